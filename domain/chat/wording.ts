@@ -1,0 +1,66 @@
+import { describeCredential } from '../experts/contract';
+import { type Day, dayInIndia, daysBetween, formatDay, formatTime, type Instant } from '../india/dates';
+import { MAX_MESSAGE_LENGTH, type MessageCard, type ThreadSummary } from './contract';
+
+const PREVIEW_LENGTH = 120;
+const COUNT_SHOWN_FROM = MAX_MESSAGE_LENGTH - 300;
+// Punctuation at the end belongs to the sentence.
+const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[\w/=#-])/;
+
+export const SUBJECT_ACTIONS: Record<ThreadSummary['kind'], string> = {
+  matter: 'View matter',
+  watch: 'View watch',
+  consultation: 'View call',
+};
+
+/** One line that stands for a message in the thread list and in a notification. */
+export function previewOf({
+  body,
+  attachment,
+  card,
+}: {
+  body: string;
+  attachment?: { name: string } | null;
+  card?: MessageCard | null;
+}): string {
+  const text = body || (attachment ? `File: ${attachment.name}` : (card?.title ?? ''));
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
+}
+
+/** Whom this user is talking to. */
+export function describeOtherParty(
+  { client, expert }: ThreadSummary,
+  userId: string,
+): { name: string; standing: string } {
+  if (client.id !== userId) return { name: client.name, standing: 'Your client' };
+  if (!expert) return { name: 'Your expert', standing: 'Not assigned yet' };
+  return { name: expert.name, standing: describeCredential(expert) };
+}
+
+/** A message's text in order, with each web address as a part of its own. */
+export function splitAtLinks(body: string): { text: string; isLink: boolean }[] {
+  return body.split(WEB_ADDRESS).map((text, index) => ({ text, isLink: index % 2 === 1 }));
+}
+
+export function describeChatDay(day: Day, today: Day): string {
+  const age = daysBetween(day, today);
+  if (age === 0) return 'Today';
+  if (age === 1) return 'Yesterday';
+  return age > 1 && age < 7 ? formatDay(day, 'dddd') : formatDay(day);
+}
+
+export function describeLastActive(instant: Instant, today: Day): string {
+  const day = dayInIndia(instant);
+  return day === today ? formatTime(instant) : describeChatDay(day, today);
+}
+
+/** What to tell a writer who is near the limit or past it. */
+export function describeLength(length: number): string | null {
+  if (length < COUNT_SHOWN_FROM) return null;
+  const limit = MAX_MESSAGE_LENGTH.toLocaleString('en-IN');
+  const excess = length - MAX_MESSAGE_LENGTH;
+  return excess > 0
+    ? `A message holds up to ${limit} characters. Remove ${excess.toLocaleString('en-IN')}, or send it in parts.`
+    : `${length.toLocaleString('en-IN')} of ${limit} characters`;
+}

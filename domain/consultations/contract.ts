@@ -1,0 +1,183 @@
+import type { InferType } from 'yup';
+import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { endpoint } from '../contract/endpoint';
+import { choice, id, instant, line, optional, shape, yesOrNo } from '../contract/fields';
+import { pageQuery } from '../contract/paging';
+import { reply } from '../contract/reply';
+import { serverEvent } from '../contract/socket';
+import { expertCard } from '../experts/contract';
+import { leaveFields, scheduleFields } from './hours';
+import { CONSULTATION_STATUSES, OBSTACLES, SETBACKS } from './status';
+
+const status = reply.oneOf(CONSULTATION_STATUSES);
+
+const consultation = shape({
+  id: reply.id,
+  /** Null for a call that was bought by itself. */
+  matterId: reply.id.nullable(),
+  matterTitle: reply.text.nullable(),
+  threadId: reply.id,
+  topic: reply.text.nullable(),
+  client: shape({ id: reply.id, name: reply.text }),
+  expert: expertCard,
+  startsAt: reply.instant,
+  minutes: reply.number,
+  status,
+  setback: reply.oneOf(SETBACKS).nullable(),
+  roomName: reply.text,
+  roomClosesAt: reply.instant,
+  otherIsInRoom: reply.flag,
+});
+export type Consultation = InferType<typeof consultation>;
+
+const openings = shape({
+  matterTitle: reply.text.nullable(),
+  /** Null when the call goes to whichever expert is free. */
+  expert: expertCard.nullable(),
+  obstacle: reply.oneOf(OBSTACLES).nullable(),
+  /** The matter's call that is already booked. */
+  upcomingId: reply.id.nullable(),
+  days: reply.list(shape({ day: reply.day, slots: reply.list(reply.instant) })),
+});
+export type Openings = InferType<typeof openings>;
+
+const allowance = shape({
+  /** Calls bought and not yet booked. */
+  credits: reply.number,
+  matters: reply.list(shape({ id: reply.id, title: reply.text, expertName: reply.text })),
+});
+export type Allowance = InferType<typeof allowance>;
+
+const PERIODS = ['upcoming', 'past'] as const;
+export type Period = (typeof PERIODS)[number];
+
+export const consultationParams = shape({ consultationId: id() });
+
+export const consultationsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/consultations',
+    summary: 'Upcoming calls, soonest first, or past calls, latest first',
+    roles: APPLICANT_OR_EXPERT,
+    query: shape({ period: choice(PERIODS), ...pageQuery }),
+    response: reply.page(consultation),
+  }),
+  clock: endpoint({
+    method: 'GET',
+    path: '/clock',
+    summary: "The server's time, by which calls open and close",
+    roles: APPLICANT_OR_EXPERT,
+    response: shape({ now: reply.instant }),
+  }),
+  allowance: endpoint({
+    method: 'GET',
+    path: '/consultations/allowance',
+    summary: 'Unused calls, and the latest matters on which a call can be booked',
+    roles: ['applicant'],
+    response: allowance,
+  }),
+  slots: endpoint({
+    method: 'GET',
+    path: '/consultations/slots',
+    summary: "Free slots for 14 days, with a matter's expert or with any consulting expert",
+    roles: ['applicant'],
+    query: shape({ matterId: optional(id()) }),
+    response: openings,
+  }),
+  book: endpoint({
+    method: 'POST',
+    path: '/consultations',
+    summary: 'Book a call on a matter, or with a bought call',
+    roles: ['applicant'],
+    body: shape({
+      matterId: optional(id()),
+      startsAt: instant('Choose a time'),
+      topic: optional(line('Say what the call is about', 120)),
+    }),
+    response: consultation,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/consultations/:consultationId',
+    summary: 'One call',
+    roles: APPLICANT_OR_EXPERT,
+    params: consultationParams,
+    response: consultation,
+  }),
+  cancel: endpoint({
+    method: 'POST',
+    path: '/consultations/:consultationId/cancel',
+    summary: 'Cancel a call',
+    roles: APPLICANT_OR_EXPERT,
+    params: consultationParams,
+    response: consultation,
+  }),
+  listAll: endpoint({
+    method: 'GET',
+    path: '/admin/consultations',
+    summary: 'List every call, or those of one expert',
+    roles: ['admin'],
+    query: shape({ period: choice(PERIODS), expertId: optional(id()), ...pageQuery }),
+    response: reply.page(consultation),
+  }),
+  assign: endpoint({
+    method: 'PUT',
+    path: '/admin/consultations/:consultationId/expert',
+    summary: 'Give a call that has no matter, and its chat, to an expert who is free then',
+    roles: ['admin'],
+    params: consultationParams,
+    body: shape({ expertId: id() }),
+    response: consultation,
+  }),
+};
+
+const leave = shape({ id: reply.id, firstDay: reply.day, lastDay: reply.day });
+export type Leave = InferType<typeof leave>;
+
+const availability = shape({
+  ...scheduleFields,
+  /** False while the expert keeps the usual hours. */
+  isOwn: reply.flag,
+  daysOff: reply.list(leave),
+  /** Calls booked before the hours changed. They stand unless the expert cancels them. */
+  callsOutsideHours: reply.number,
+});
+export type Availability = InferType<typeof availability>;
+
+export const availabilityApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/availability',
+    summary: "The expert's weekly hours and coming days off",
+    roles: ['expert'],
+    response: availability,
+  }),
+  setHours: endpoint({
+    method: 'PUT',
+    path: '/availability/hours',
+    summary: 'Set weekly hours, in minutes after midnight in India',
+    roles: ['expert'],
+    body: shape(scheduleFields),
+    response: availability,
+  }),
+  addDaysOff: endpoint({
+    method: 'POST',
+    path: '/availability/days-off',
+    summary: 'Take days off. Refused when calls are booked on them, unless `cancelCalls` is set',
+    roles: ['expert'],
+    body: shape({ ...leaveFields, cancelCalls: optional(yesOrNo()) }),
+    response: availability,
+  }),
+  removeDaysOff: endpoint({
+    method: 'DELETE',
+    path: '/availability/days-off/:leaveId',
+    summary: 'Open days off for booking again',
+    roles: ['expert'],
+    params: shape({ leaveId: id() }),
+    response: availability,
+  }),
+};
+
+export const consultationEvents = {
+  updated: serverEvent({ name: 'consultation.updated', data: shape({ consultationId: reply.id, status }) }),
+};

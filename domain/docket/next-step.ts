@@ -1,0 +1,25 @@
+import type { Day } from '../india/dates';
+import { EXPERT_NEXT_STEPS, nextStep, type Standing } from '../matters/next-step';
+import { awaitsFiling, isActive } from '../matters/status';
+import type { DocketOnMatter } from './matter-part';
+import { isWait } from './reminders';
+import { STEPS, stepBehind } from './steps';
+import { describeDue, type Reader } from './wording';
+
+/** A status stays at “Hearing” through advertisement and opposition, so the latest step can know better. */
+export function whatHappensNext(
+  matter: Standing & { today: Day; docket: DocketOnMatter },
+  reader: Reader,
+): string {
+  const { status, docket } = matter;
+  const due = docket.running.find((deadline) => !isWait(deadline));
+  const isBeforeOffice = isActive(status) && !awaitsFiling(status);
+  if (reader === 'expert' && isBeforeOffice && due && !due.isEstimate) return describeDue(due);
+  const latest = docket.steps.find(({ step }) => !STEPS[step].when)?.step;
+  if (!latest || !isBeforeOffice || latest === stepBehind(matter, status)) {
+    return reader === 'expert' && !matter.isContinued
+      ? EXPERT_NEXT_STEPS[status]
+      : nextStep(matter, matter.today);
+  }
+  return reader === 'owner' ? STEPS[latest].meaning : EXPERT_NEXT_STEPS.filed;
+}

@@ -1,0 +1,45 @@
+import { Refusal } from '../contract/refusal';
+import {
+  extensionOf,
+  FILE_KINDS,
+  type FileKind,
+  kindOfMime,
+  kindOfName,
+  listKinds,
+} from '../files/file-kinds';
+import { emptyFile, fileTooLarge, wrongFileKind } from '../files/refusals';
+import { formatSize, GB, MB } from '../files/sizes';
+
+export const MAX_DOCUMENT_BYTES = 25 * MB;
+export const VAULT_QUOTA_BYTES = 2 * GB;
+
+export function checkRoom(usedBytes: number, sizeBytes: number): void {
+  if (usedBytes + sizeBytes <= VAULT_QUOTA_BYTES) return;
+  throw new Refusal(413, {
+    code: 'vault_full',
+    message: `This file does not fit in your ${formatSize(VAULT_QUOTA_BYTES)} vault. Delete something to make room.`,
+  });
+}
+
+/** What can be told before a file is sent. The server judges its content. */
+export function faultInPickedFile(
+  { name, mime, sizeBytes }: { name: string; mime: string; sizeBytes: number },
+  kinds: readonly FileKind[] = FILE_KINDS,
+): Refusal | undefined {
+  if (sizeBytes > MAX_DOCUMENT_BYTES) return fileTooLarge(MAX_DOCUMENT_BYTES);
+  if (sizeBytes === 0) return emptyFile();
+  const kind = kindOfName(name) ?? kindOfMime(mime);
+  const mayFit = kind ? kinds.includes(kind) : extensionOf(name) === '';
+  return mayFit ? undefined : wrongFileKind(kinds);
+}
+
+export function requireFit(...[file, kinds]: Parameters<typeof faultInPickedFile>): void {
+  const fault = faultInPickedFile(file, kinds);
+  if (fault) throw fault;
+}
+
+/** "JPG or PNG, up to 25 MB". */
+export function describeLimits(kinds: readonly FileKind[] = FILE_KINDS): string {
+  const unbroken = `up to ${formatSize(MAX_DOCUMENT_BYTES)}`.replaceAll(' ', '\u00a0');
+  return `${listKinds(kinds)}, ${unbroken}`;
+}

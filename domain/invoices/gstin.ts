@@ -1,0 +1,32 @@
+import type { StringSchema } from 'yup';
+import { digits } from '../contract/fields';
+import { GST_STATE_CODES, INDIAN_STATES, type IndianState } from '../india/states';
+
+const RADIX = 36;
+const GSTIN = /^\d{2}[A-Z]{5}\d{4}[A-Z][1-9A-Z][0-9A-Z]{2}$/;
+
+function checkCharacter(first14: string): string {
+  const total = [...first14].reduce((sum, character, position) => {
+    const product = parseInt(character, RADIX) * (1 + (position % 2));
+    return sum + Math.floor(product / RADIX) + (product % RADIX);
+  }, 0);
+  return ((RADIX - (total % RADIX)) % RADIX).toString(RADIX).toUpperCase();
+}
+
+export function stateOfGstin(gstin: string): IndianState | undefined {
+  return INDIAN_STATES.find((state) => gstin.startsWith(GST_STATE_CODES[state]));
+}
+
+export function gstinField(): StringSchema<string> {
+  return digits('Enter the 15-character GSTIN, like 27AAAAA0000A1Z2', GSTIN)
+    .transform((value: unknown) => (typeof value === 'string' ? value.toUpperCase() : value))
+    .test('gstin', (value, { createError }) => {
+      if (!value || !GSTIN.test(value)) return true;
+      if (!stateOfGstin(value))
+        return createError({ message: `No state has the code ${value.slice(0, 2)}. Check the GSTIN.` });
+      return (
+        value.endsWith(checkCharacter(value.slice(0, -1))) ||
+        createError({ message: 'This GSTIN has a typing mistake. Check it against your GST certificate.' })
+      );
+    });
+}

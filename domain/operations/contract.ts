@@ -1,0 +1,73 @@
+import { profileFields, user } from '../accounts/fields';
+import { endpoint } from '../contract/endpoint';
+import { digits, emailAddress, id, line, mobileNumber, optional, shape } from '../contract/fields';
+import { pageQuery } from '../contract/paging';
+import { reply } from '../contract/reply';
+
+export const operationsApi = {
+  findUsers: endpoint({
+    method: 'GET',
+    path: '/admin/users',
+    summary: 'Find users by name, mobile number or e-mail address',
+    roles: ['admin'],
+    query: shape({ search: optional(line('Enter what to look for')), ...pageQuery }),
+    response: reply.page(user),
+  }),
+  replaceNumber: endpoint({
+    method: 'PUT',
+    path: '/admin/users/:userId/phone',
+    summary: 'Replace a lost mobile number and sign the account out everywhere',
+    roles: ['admin'],
+    params: shape({ userId: id() }),
+    body: shape({ phone: mobileNumber() }),
+    response: user,
+  }),
+  addAdmin: endpoint({
+    method: 'POST',
+    path: '/admin/admins',
+    summary: 'Add an admin',
+    roles: ['admin'],
+    body: shape({ ...profileFields, phone: mobileNumber(), email: emailAddress() }),
+    response: user,
+  }),
+  actions: endpoint({
+    method: 'GET',
+    path: '/admin/actions',
+    summary: 'What admins have changed, newest first',
+    roles: ['admin'],
+    query: shape(pageQuery),
+    response: reply.page(
+      shape({
+        adminId: reply.id,
+        adminName: reply.text,
+        action: reply.text,
+        path: reply.text,
+        at: reply.instant,
+      }),
+    ),
+  }),
+  failedJobs: endpoint({
+    method: 'GET',
+    path: '/admin/failed-jobs',
+    summary: 'Jobs whose last try failed',
+    roles: ['admin'],
+    query: shape(pageQuery),
+    response: reply.page(
+      shape({
+        id: reply.text,
+        name: reply.text,
+        attempts: reply.number,
+        error: reply.text,
+        nextTryAt: reply.instant.nullable(),
+      }),
+    ),
+  }),
+  retryJob: endpoint({
+    method: 'POST',
+    path: '/admin/failed-jobs/:jobId/retry',
+    summary: 'Run a failed job again now',
+    roles: ['admin'],
+    params: shape({ jobId: digits('Not a valid job id', /^\d{1,15}$/) }),
+    response: reply.nothing,
+  }),
+};

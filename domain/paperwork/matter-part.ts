@@ -1,0 +1,26 @@
+import type { InferType } from 'yup';
+import { shape } from '../contract/fields';
+import { reply } from '../contract/reply';
+import type { Intake } from '../intake/intake';
+import { AMENDMENT_STATUSES } from './amendments';
+import type { PatentFindings } from './patent-checklist';
+
+const amendment = shape({
+  id: reply.id,
+  status: reply.oneOf(AMENDMENT_STATUSES),
+  /** The particulars that the applicant last gave or approved, to compare with the matter's own. */
+  agreedIntake: reply.json<Intake>(),
+  note: reply.text.nullable(),
+  askedChange: reply.text.nullable(),
+  sentAt: reply.instant,
+});
+export type Amendment = InferType<typeof amendment>;
+
+/** What this feature adds to the reply for Matter detail. */
+export const paperworkOnMatter = shape({
+  paperRequests: reply.list(shape({ paper: reply.text, isAnswered: reply.flag })),
+  /** The latest one. */
+  amendment: amendment.nullable(),
+  checklist: shape({ findings: reply.json<PatentFindings>(), checkedAt: reply.instant }).nullable(),
+});
+export type PaperworkOnMatter = InferType<typeof paperworkOnMatter>;

@@ -1,0 +1,106 @@
+import type { InferType } from 'yup';
+import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { endpoint } from '../contract/endpoint';
+import { choice, id, line, optional, paragraph, shape } from '../contract/fields';
+import { pageQuery } from '../contract/paging';
+import { reply } from '../contract/reply';
+import { documentFields, vaultDocument } from '../documents/contract';
+import { matterParams } from '../matters/contract';
+import { ISSUED_PAPERS } from './rules';
+
+export const documentRequest = shape({
+  id: reply.id,
+  label: reply.text,
+  note: reply.text.nullable(),
+  /** Which of a filing's standard papers it asks for. */
+  paper: reply.text.nullable(),
+  /** Why the last answer was sent back. */
+  rejection: reply.text.nullable(),
+  raisedAt: reply.instant,
+});
+export type DocumentRequest = InferType<typeof documentRequest>;
+
+export const matterDocument = shape({
+  ...documentFields,
+  inFiling: reply.flag,
+  fromExpert: reply.flag,
+  /** The requests that it fulfilled. */
+  answers: reply.list(shape({ id: reply.id, label: reply.text })),
+});
+export type MatterDocument = InferType<typeof matterDocument>;
+
+const requestParams = shape({ matterId: id(), requestId: id() });
+
+export const requestsApi = {
+  raise: endpoint({
+    method: 'POST',
+    path: '/matters/:matterId/requests',
+    summary: 'Ask the client for a document. Asking again while it is open changes nothing',
+    roles: ['expert'],
+    params: matterParams,
+    body: shape({ label: line('Name the document', 120), note: optional(paragraph('Enter a note', 1000)) }),
+    response: documentRequest,
+  }),
+  answer: endpoint({
+    method: 'POST',
+    path: '/matters/:matterId/requests/:requestId/answer',
+    summary: 'Fulfil a request with a document from the vault',
+    roles: ['applicant'],
+    params: requestParams,
+    body: shape({ documentId: id() }),
+    response: reply.nothing,
+  }),
+  addPage: endpoint({
+    method: 'POST',
+    path: '/matters/:matterId/requests/:requestId/pages',
+    summary: 'Add a further page to an answer that was photographed page by page',
+    roles: ['applicant'],
+    params: requestParams,
+    body: shape({ documentId: id() }),
+    response: reply.nothing,
+  }),
+  reject: endpoint({
+    method: 'POST',
+    path: '/matters/:matterId/requests/:requestId/reject',
+    summary: 'Send an answer back, which opens the request again',
+    roles: ['expert'],
+    params: requestParams,
+    body: shape({ reason: paragraph('Say what is wrong with it', 500) }),
+    response: reply.nothing,
+  }),
+  cancel: endpoint({
+    method: 'POST',
+    path: '/matters/:matterId/requests/:requestId/cancel',
+    summary: 'Cancel an open request',
+    roles: ['expert'],
+    params: requestParams,
+    response: reply.nothing,
+  }),
+  documents: endpoint({
+    method: 'GET',
+    path: '/matters/:matterId/documents',
+    summary: "A matter's documents, the last attached first",
+    roles: APPLICANT_OR_EXPERT,
+    params: matterParams,
+    query: shape(pageQuery),
+    response: reply.page(matterDocument),
+  }),
+  attach: endpoint({
+    method: 'POST',
+    path: '/matters/:matterId/documents',
+    summary:
+      "Attach a document from the client's vault. The expert may mark it as the certificate or filing receipt",
+    roles: APPLICANT_OR_EXPERT,
+    params: matterParams,
+    body: shape({ documentId: id(), issued: optional(choice(ISSUED_PAPERS)) }),
+    response: vaultDocument,
+  }),
+  detach: endpoint({
+    method: 'DELETE',
+    path: '/matters/:matterId/documents/:documentId',
+    summary: "Take back a document attached by mistake. An expert's upload also leaves the vault",
+    roles: APPLICANT_OR_EXPERT,
+    params: shape({ matterId: id(), documentId: id() }),
+    response: reply.nothing,
+  }),
+};
