@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import { systemClock } from './adapters/system-clock';
+import { connectMail, connectSms, connectStorage, loadPayments, loadPush } from './environment/providers';
+import { runProgram } from './environment/run-program';
+import { readProductionSettings } from './environment/settings';
+import { startServing } from './environment/start-serving';
+import { buildServer } from './src/build-server';
+
+// Relative to server/dist, where this file runs once compiled.
+const webRoot = fileURLToPath(new URL('./web', import.meta.url));
+
+await runProgram(async () => {
+  const { host, port, ...settings } = readProductionSettings(process.env);
+  const server = await buildServer(
+    { ...settings, webRoot },
+    {
+      clock: systemClock,
+      storage: connectStorage(process.env),
+      mail: connectMail(process.env),
+      sms: connectSms(process.env),
+      payments: await loadPayments(process.env),
+      push: await loadPush(process.env),
+    },
+  );
+  await startServing(server, host, port);
+
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.close();
+  process.exit(0);
+});

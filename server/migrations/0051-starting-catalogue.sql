@@ -1,0 +1,355 @@
+-- The starting catalogue, which the admin edits. Amounts are paise, with GST included.
+insert into packages
+  (service_type, grants, variant, fee_tier, covers, gov_fee_inr, price_inr, active, name, audience, inclusions, exclusions)
+values
+  (
+    'trademark', 'filing', 'mark', 'small', '{}', 450000, 579900, true,
+    'Trademark filing',
+    'For individuals, DPIIT-recognised startups and Udyam-registered small enterprises',
+    array[
+      'One mark in one class',
+      'An expert checks the mark, class and wording',
+      'Form TM-A prepared and filed',
+      'Tracking and deadline reminders until the decision'
+    ],
+    array[
+      'Reply to an examination report, and hearings',
+      'Opposition proceedings',
+      'Stamp paper and notary charges'
+    ]
+  ),
+  (
+    'trademark', 'filing', 'mark', 'small', '{examination_reply,hearing}', 450000, 999900, true,
+    'File and defend',
+    'For individuals, DPIIT-recognised startups and Udyam-registered small enterprises',
+    array[
+      'One mark in one class',
+      'An expert checks the mark, class and wording',
+      'Form TM-A prepared and filed',
+      'Tracking and deadline reminders until the decision',
+      'Reply to the examination report',
+      'One hearing before the Registrar'
+    ],
+    array['Further hearings and appeals', 'Opposition proceedings', 'Stamp paper and notary charges']
+  ),
+  (
+    'trademark', 'filing', 'mark', 'other', '{}', 900000, 1029900, true,
+    'Trademark filing for companies',
+    'For companies, LLPs, firms and others with no startup or Udyam certificate',
+    array[
+      'One mark in one class',
+      'An expert checks the mark, class and wording',
+      'Form TM-A prepared and filed',
+      'Tracking and deadline reminders until the decision'
+    ],
+    array[
+      'Reply to an examination report, and hearings',
+      'Opposition proceedings',
+      'Stamp paper and notary charges'
+    ]
+  ),
+  (
+    'trademark', 'filing', 'mark', 'other', '{examination_reply,hearing}', 900000, 1449900, true,
+    'File and defend for companies',
+    'For companies, LLPs, firms and others with no startup or Udyam certificate',
+    array[
+      'One mark in one class',
+      'An expert checks the mark, class and wording',
+      'Form TM-A prepared and filed',
+      'Tracking and deadline reminders until the decision',
+      'Reply to the examination report',
+      'One hearing before the Registrar'
+    ],
+    array['Further hearings and appeals', 'Opposition proceedings', 'Stamp paper and notary charges']
+  ),
+  (
+    'copyright', 'filing', 'work', null, '{}', 50000, 129900, true,
+    'Writing, music, art or software',
+    'For books, lyrics, compositions, artwork and code not used to brand goods or services',
+    array[
+      'One work',
+      'An expert checks ownership and the papers needed',
+      'Form XIV prepared and filed',
+      'Tracking until the decision'
+    ],
+    array['Contested objections and hearings', 'Action against copying']
+  ),
+  (
+    'copyright', 'filing', 'sound_recording', null, '{}', 200000, 329900, true,
+    'Sound recording',
+    'For the producer of a recorded song, podcast or other audio',
+    array[
+      'One recording',
+      'An expert checks ownership and the papers needed',
+      'Form XIV prepared and filed',
+      'Tracking until the decision'
+    ],
+    array[
+      'The lyrics and composition, which are separate works',
+      'Contested objections and hearings',
+      'Action against copying'
+    ]
+  ),
+  (
+    'copyright', 'filing', 'film', null, '{}', 500000, 649900, true,
+    'Film or video',
+    'For the producer of a film, advertisement or other video',
+    array[
+      'One film',
+      'An expert checks ownership and the papers needed',
+      'Form XIV prepared and filed',
+      'Tracking until the decision'
+    ],
+    array[
+      'The script and music, which are separate works',
+      'Contested objections and hearings',
+      'Action against copying'
+    ]
+  ),
+  (
+    'copyright', 'filing', 'goods_artwork', null, '{}', 1100000, 1349900, true,
+    'Logo or label used on goods',
+    'For artwork that is, or could be, used to brand goods or services',
+    array[
+      'One artwork',
+      'Search certificate from the Trade Marks Registry (Form TM-C)',
+      'Form XIV prepared and filed',
+      'Tracking until the decision'
+    ],
+    array['Registering the logo as a trademark', 'Contested objections and hearings', 'Action against copying']
+  ),
+  (
+    'patent', 'filing', 'provisional', 'small', '{}', 160000, 999900, true,
+    'Provisional application',
+    'For individuals, startups, small entities and educational institutions',
+    array[
+      'An expert checks the legal requirements',
+      'Provisional specification of up to 30 pages, drafted and filed',
+      'Reminders for the complete specification, due in 12 months'
+    ],
+    array[
+      'The complete specification and examination',
+      'A search of earlier inventions',
+      'Government fees for extra pages'
+    ]
+  ),
+  (
+    'patent', 'filing', 'complete', 'small', '{}', 560000, 2999900, true,
+    'Complete application',
+    'For individuals, startups, small entities and educational institutions',
+    array[
+      'An expert checks the legal requirements',
+      'Complete specification of up to 30 pages and 10 claims, drafted and filed',
+      'Request for examination (Form 18)',
+      'Tracking and deadline reminders until the decision'
+    ],
+    array[
+      'Reply to the examination report, and hearings',
+      'A search of earlier inventions',
+      'Government fees for extra pages or claims',
+      'Yearly fees, and filing abroad'
+    ]
+  ),
+  (
+    'patent', 'filing', 'provisional', 'other', '{}', 800000, 1639900, true,
+    'Provisional application for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array[
+      'An expert checks the legal requirements',
+      'Provisional specification of up to 30 pages, drafted and filed',
+      'Reminders for the complete specification, due in 12 months'
+    ],
+    array[
+      'The complete specification and examination',
+      'A search of earlier inventions',
+      'Government fees for extra pages'
+    ]
+  ),
+  (
+    'patent', 'filing', 'complete', 'other', '{}', 2800000, 5239900, true,
+    'Complete application for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array[
+      'An expert checks the legal requirements',
+      'Complete specification of up to 30 pages and 10 claims, drafted and filed',
+      'Request for examination (Form 18)',
+      'Tracking and deadline reminders until the decision'
+    ],
+    array[
+      'Reply to the examination report, and hearings',
+      'A search of earlier inventions',
+      'Government fees for extra pages or claims',
+      'Yearly fees, and filing abroad'
+    ]
+  ),
+  (
+    'trademark', 'add_on', 'examination_reply', null, '{examination_reply}', 0, 249900, true,
+    'Reply to examination report',
+    'For an application that the examiner has objected to',
+    array['Study of the report and the marks that it cites', 'One written reply, drafted and filed'],
+    array['Hearings', 'Stamp paper and notary charges']
+  ),
+  (
+    'trademark', 'add_on', 'hearing', null, '{hearing}', 0, 399900, true,
+    'Hearing',
+    'For an application that the Registry has listed for a hearing',
+    array['Preparation of your case', 'Your expert appears at one hearing'],
+    array['Further hearings and appeals', 'The government fee for an adjournment']
+  ),
+  (
+    'trademark', 'opposition', 'opposition', null, '{}', 270000, 799900, true,
+    'Notice of opposition',
+    'For opposing a mark within four months of its advertisement',
+    array['One application in one class', 'Grounds drafted and Form TM-O filed', 'Tracking and deadline reminders'],
+    array['The evidence stages and the hearing', 'Appeals, and any costs awarded']
+  ),
+  (
+    'trademark', 'add_on', 'counter_statement', null, '{counter_statement}', 270000, 799900, true,
+    'Counter-statement',
+    'For an application that someone has opposed',
+    array['Study of the notice of opposition', 'Counter-statement drafted and filed on Form TM-O, for one class'],
+    array['The evidence stages and the hearing', 'Appeals, and any costs awarded']
+  ),
+  (
+    'trademark', 'add_on', 'fee_difference', null, '{}', 450000, 450000, true,
+    'Filing fee difference',
+    'For an application on which the Registry has refused the lower fee',
+    array['The extra government fee, passed on at cost'],
+    array['Any further work on the application']
+  ),
+  (
+    'renewal', 'renewal', 'on_time', null, '{}', 900000, 1049900, true,
+    'Trademark renewal',
+    'For a mark that expires within a year',
+    array[
+      'One mark in one class, for ten more years',
+      'Form TM-R prepared and filed',
+      'Reminders for the next term'
+    ],
+    array['Other classes', 'Changes of name, address or owner']
+  ),
+  (
+    'renewal', 'renewal', 'late', null, '{}', 1350000, 1499900, true,
+    'Late trademark renewal',
+    'For a mark that expired in the last six months',
+    array[
+      'One mark in one class, for ten more years',
+      'Form TM-R prepared and filed',
+      'The government surcharge for renewing late'
+    ],
+    array['Other classes', 'Changes of name, address or owner']
+  ),
+  (
+    'renewal', 'renewal', 'restoration', null, '{}', 1800000, 2049900, true,
+    'Trademark restoration',
+    'For a mark that expired six to twelve months ago',
+    array[
+      'Request to restore and renew one mark in one class, which the Registrar may refuse',
+      'Form TM-R prepared and filed'
+    ],
+    array[
+      'Other classes',
+      'Changes of name, address or owner',
+      'Hearings, or a new application if restoration is refused'
+    ]
+  ),
+  (
+    'renewal', 'renewal', 'years_3_to_6', 'small', '{}', 80000, 209900, true,
+    'Patent yearly fee, years 3 to 6',
+    'For individuals, startups, small entities and educational institutions',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_3_to_6', 'other', '{}', 400000, 529900, true,
+    'Patent yearly fee, years 3 to 6, for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_7_to_10', 'small', '{}', 240000, 369900, true,
+    'Patent yearly fee, years 7 to 10',
+    'For individuals, startups, small entities and educational institutions',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_7_to_10', 'other', '{}', 1200000, 1329900, true,
+    'Patent yearly fee, years 7 to 10, for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_11_to_15', 'small', '{}', 480000, 609900, true,
+    'Patent yearly fee, years 11 to 15',
+    'For individuals, startups, small entities and educational institutions',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_11_to_15', 'other', '{}', 2400000, 2529900, true,
+    'Patent yearly fee, years 11 to 15, for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_16_to_20', 'small', '{}', 800000, 929900, true,
+    'Patent yearly fee, years 16 to 20',
+    'For individuals, startups, small entities and educational institutions',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'renewal', 'years_16_to_20', 'other', '{}', 4000000, 4129900, true,
+    'Patent yearly fee, years 16 to 20, for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array['One year of one patent, paid to the Patent Office', 'Reminders for the next year'],
+    array['Late fees and restoration', 'Statements of working (Form 27)']
+  ),
+  (
+    'renewal', 'maintenance', 'name_or_address', null, '{}', 90000, 219900, true,
+    'Change of name or address',
+    'For a trademark owner whose name or address has changed',
+    array['One registration', 'Request prepared and filed with the Registry'],
+    array['A change of owner', 'Stamp paper and notary charges']
+  ),
+  (
+    'renewal', 'maintenance', 'owner', null, '{}', 900000, 1149900, true,
+    'Change of owner',
+    'For a trademark that has been sold, gifted or inherited',
+    array['One mark', 'An expert checks the transfer papers', 'Form TM-P prepared and filed'],
+    array['Drafting the deed of assignment', 'Stamp duty and notary charges']
+  ),
+  (
+    'renewal', 'add_on', 'fee_difference', null, '{}', 450000, 450000, true,
+    'Renewal fee difference',
+    'For a renewal that has slipped into a later period with a higher fee',
+    array['The extra government fee, passed on at cost'],
+    array['Any further work on the renewal']
+  ),
+  (
+    'watch', 'watch', 'year', null, '{}', 0, 199900, true,
+    'Watch for 12 months',
+    'For the owner of a mark or a creative work',
+    array[
+      'One mark or work for 12 months',
+      'A mark is compared with each Trade Marks Journal that we load',
+      'Alerts about conflicts that your expert finds',
+      'Ask your expert about any alert'
+    ],
+    array['Automatic scanning of websites, shops or social media', 'Oppositions, legal notices and court action']
+  ),
+  (
+    'consult', 'call', 'half_hour', null, '{}', 0, 129900, true,
+    '30-minute consultation',
+    'For anyone with a question. Calls about an active matter are already included in it',
+    array[
+      'One 30-minute video call at a time that you pick',
+      'Chat to share papers beforehand',
+      'Cancel up to 2 hours before and book again'
+    ],
+    array['A written opinion', 'Drafting or filing']
+  );

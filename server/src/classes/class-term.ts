@@ -1,0 +1,7 @@
+/** A name for some goods or service. */
+export interface ClassTerm {
+  niceClass: number;
+  text: string;
+  /** How an application should put it. */
+  wording: string;
+}

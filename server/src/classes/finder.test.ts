@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+import { adviseClasses } from './advise-classes';
+import { builtInIndex } from './build-index';
+import { groundsForRefusal } from './grounds-for-refusal';
+
+const advise = (description) => adviseClasses(builtInIndex(), description);
+
+test('the vocabulary covers every class, and every term can be found', () => {
+  const { terms } = builtInIndex();
+  expect(new Set(terms.map(({ niceClass }) => niceClass)).size).toBe(45);
+  expect(terms.length).toBeGreaterThan(6000);
+  expect(terms.filter(({ words }) => words.length === 0)).toEqual([]);
+});
+
+test.each([
+  ['mustard oil', 29],
+  ['coconut hair oil', 3],
+  ['engine oil for cars', 4],
+  ['manufacturer of covers for mobile phones', 9],
+  ['AC repair', 37],
+  ['steam ironing', 37],
+  ['steam irons', 8],
+  ['guitar classes', 41],
+  ['t-shirt printing', 40],
+  ['IT company', 42],
+  ['water cans', 32],
+  ['metal doors', 6],
+  ['doors, not of metal', 19],
+  ['sugar-free juice', 32],
+  ['whisky except beer', 33],
+  ['not only sarees', 25],
+  ['hum aam ka achaar banate hain', 29],
+  ['resturant', 43],
+  ['jewllery', 14],
+  ['furnitrue', 20],
+  ['agarbathi', 3],
+  ['lip stick', 3],
+  ['drycleaning', 37],
+  ['CAFÉ', 43],
+  ['साड़ी', 25],
+  ['लिपस्टिक', 3],
+])('"%s" is class %i', (description, niceClass) => {
+  expect(advise(description).suggestions[0]).toMatchObject({ niceClass, fit: 'likely' });
+});
+
+test.each([
+  ['we run a bakery and cafe', [30, 43]],
+  ['it is a bakery, we can make cakes', [30]],
+  ['nuts and bolts', [6]],
+])('the likely classes of "%s" are %j', (description, classes) => {
+  const likely = advise(description).suggestions.filter(({ fit }) => fit === 'likely');
+  expect(likely.map(({ niceClass }) => niceClass).sort()).toEqual(classes);
+});
+
+test.each(['zzqxv', 'we are the best', '?!'])('"%s" gets no guess', (description) => {
+  expect(advise(description)).toEqual({ suggestions: [], forgotten: [] });
+});
+
+test.each([
+  ['Apple', [9], 'Apple phones', []],
+  ['Apple', [31], 'fresh fruit', ['descriptive']],
+  ['Apple', [31], undefined, ['descriptive']],
+  ['Apple', [], 'fresh fruit', ['descriptive']],
+  ['Apple', [31], 'cattle feed', []],
+  ['BEST QUALITY RICE', [30], 'rice', ['laudatory']],
+  ['Zorvia Best Rice', [30], 'Zorvia rice', []],
+  ['555 Rice', [30], 'rice', []],
+  ['No. 1 Cement™', [19], '', ['laudatory']],
+  ['KwikLoans', [36], 'loans', ['descriptive']],
+  ['शुद्ध घी', [29], 'ghee', ['descriptive']],
+  ['Crispy', [30], 'biscuits', ['descriptive']],
+  ['SUGARFREE BISCUITS', [30], 'biscuits', ['descriptive']],
+  ['AntiDandruff', [3], 'shampoo', ['descriptive']],
+  ['Sugarfree', [25], 'shirts', []],
+  ['Garma Garam Samosa', [30], 'samosas', ['descriptive']],
+  ['Meethi Lassi', [29], 'lassi', ['descriptive']],
+  ['Crispy', [9], 'speakers', []],
+  ['Tamil Nadu Spices', [30], 'spices', ['place_name']],
+  ['जयपुर', [14], null, ['place_name']],
+  ['Zorvia India', [30], 'spices', []],
+  ['Mahatma Gandhi Zorvia', [25], null, ['protected_name']],
+  ['महात्मा गांधी', [25], null, ['protected_name']],
+  ['U.N.E.S.C.O. Tours', [39], null, ['protected_name']],
+  ['W.H.O. Masks', [10], null, ['protected_name']],
+  ['Guess Who', [28], null, []],
+  ['दिल्ली', [30], null, ['place_name']],
+  ['Gandhi & Sons', [25], null, []],
+  ['★', [25], null, []],
+])('the mark %s in %j for "%s" raises %j', (mark, classes, description, grounds) => {
+  expect(groundsForRefusal({ mark, classes, description }).map(({ ground }) => ground)).toEqual(grounds);
+});
+
+test('a warning names the words, the provision and the way out', () => {
+  expect(groundsForRefusal({ mark: 'Zorvia Ashoka Chakra', classes: [12] })).toMatchObject([
+    {
+      severity: 'high',
+      words: ['Ashoka', 'Chakra'],
+      provision: expect.stringContaining('Emblems and Names'),
+      suggestion: expect.stringContaining('Take “Ashoka Chakra” out'),
+    },
+  ]);
+});

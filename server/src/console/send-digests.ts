@@ -1,0 +1,41 @@
+import { writeDigest } from '@mohar/domain/console/digest';
+import { dayInIndia } from '@mohar/domain/india/dates';
+import { lastMorning } from '@mohar/domain/notifications/reminder-days';
+import { sql } from 'kysely';
+import { listDocket } from '../docket/list-docket';
+import { enqueueAll, type Job } from '../platform/jobs';
+import { inTransaction, type Work } from '../platform/work';
+import type { Mail } from '../ports/mail';
+import { countViews } from './read-queue';
+
+const MAX_ENTRIES = 1000;
+
+export const digestJob: Job<{ expertId: string }> = { name: 'console.digest' };
+
+/** Once a day for each expert, from the morning on. A day spent down is not made up, since today's says it all. */
+export async function queueDigests(work: Work): Promise<void> {
+  const today = dayInIndia(work.now);
+  if (lastMorning(work.now) !== today) return;
+  await inTransaction(work, async (work) => {
+    const { rows } = await sql<{ expertId: string }>`
+      insert into digests select user_id, ${today} from experts order by user_id
+      on conflict (expert_id) do update set queued_for = excluded.queued_for where digests.queued_for < excluded.queued_for
+      returning expert_id`.execute(work.db);
+    await enqueueAll(work, digestJob, rows);
+  });
+}
+
+export async function sendDigest(work: Work, mail: Mail, webUrl: string, expertId: string): Promise<void> {
+  const expert = await work.db
+    .selectFrom('users')
+    .leftJoin('notificationSettings as choice', (join) =>
+      join.onRef('choice.userId', '=', 'users.id').on('topic', '=', 'reminders'),
+    )
+    .select(['id', 'role', 'email', 'choice.mail as wantsMail'])
+    .where('id', '=', expertId)
+    .executeTakeFirst();
+  if (!expert?.email || expert.wantsMail === false) return;
+  const { items: entries, today } = await listDocket(work, expert, { limit: MAX_ENTRIES });
+  const digest = writeDigest({ today, entries, counts: await countViews(work, expertId) }, webUrl);
+  if (digest) await mail.send({ to: expert.email, ...digest });
+}

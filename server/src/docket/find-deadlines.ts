@@ -1,0 +1,22 @@
+import { type Deadline, deadline, type DocketEntry } from '@mohar/domain/docket/contract';
+import type { Day } from '@mohar/domain/india/dates';
+import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Deadlines } from '../platform/tables';
+
+export type DeadlineRow = Selectable<Deadlines> & Pick<Deadline, 'rule'>;
+
+export const DEADLINE_COLUMNS = Object.keys(deadline.fields).map(
+  (field) => `deadlines.${field}` as `deadlines.${keyof Deadline}`,
+);
+
+/** A choice or a wait simply runs out. Anything else stays, overdue, until it is met or closed. */
+export function isRunning(today: Day | Expression<Day>): RawBuilder<boolean> {
+  return sql`(deadlines.closed_at is null and (not deadlines.lapses or deadlines.due_on >= ${today}))`;
+}
+
+/** For a query that has joined `matters`. */
+export const matterOfEntry = sql<DocketEntry['matter']>`json_build_object(
+  'id', matters.id, 'threadId', matters.thread_id, 'title', matters.title, 'type', matters.type, 'kind', matters.kind,
+  'niceClass', matters.nice_class, 'number', coalesce(matters.registration_no, matters.application_no),
+  'clientName', (select name from users as client where client.id = matters.user_id)
+)`.as('matter');

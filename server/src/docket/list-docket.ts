@@ -1,0 +1,72 @@
+import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
+import type { PageQuery } from '@mohar/domain/contract/paging';
+import type { Deadline, docketApi } from '@mohar/domain/docket/contract';
+import { wordRenewal } from '@mohar/domain/docket/renewal-entry';
+import { dayInIndia } from '@mohar/domain/india/dates';
+import type { Renewable } from '@mohar/domain/renewals/standing';
+import { sql } from 'kysely';
+import { readPage } from '../platform/paging';
+import type { Actor, Work } from '../platform/work';
+import { DEADLINE_COLUMNS, isRunning, matterOfEntry } from './find-deadlines';
+
+/** Running deadlines, and the registrations whose renewal has not been ordered. An ordered one is a matter of its own. */
+export async function listDocket(
+  { db, now }: Work,
+  { id, role }: Pick<Actor, 'id' | 'role'>,
+  page: PageQuery,
+): Promise<ReplyOf<typeof docketApi.list>> {
+  const today = dayInIndia(now);
+  const isOwn = sql`${sql.ref(role === 'expert' ? 'matters.expertId' : 'matters.userId')} = ${id}`;
+  const dated = sql<Deadline & { matterId: string; registration: Renewable | null }>`(
+    select deadlines.id, matter_id, due_on, counted_on, party, deadlines.title, is_estimate, null::json as registration,
+      rule, step_id, basis, if_missed, is_covered, override_reason
+    from deadlines join matters on matters.id = matter_id
+    where ${isOwn} and ${isRunning(today)}
+    union all
+    select matter_id, matter_id, due_on, due_on, 'owner', 'Renewal', false,
+      json_build_object('type', type, 'registeredOn', registered_on, 'expiresOn', expires_on, 'paidUntil', paid_until),
+      null, null, null, null, null, null
+    from renewal_schedules join matters on matters.id = matter_id
+    where ${isOwn} and restorable_until >= ${today} and not is_ordered and not is_muted
+  )`;
+  const { items, next } = await readPage(
+    db
+      .selectFrom(dated.as('entry'))
+      .innerJoin('matters', 'matters.id', 'entry.matterId')
+      .selectAll('entry')
+      .select(matterOfEntry),
+    page,
+    { by: ['entry.dueOn', 'entry.id'], direction: 'asc' },
+  );
+  return {
+    items: items.map(({ matterId, registration, ...entry }) => ({
+      ...entry,
+      renewBy: null,
+      ...(registration && wordRenewal(registration, today)),
+    })),
+    next,
+    today,
+  };
+}
+
+export function listOverdue(
+  { db, now }: Work,
+  query: InputOf<typeof docketApi.listOverdue>['query'],
+): Promise<ReplyOf<typeof docketApi.listOverdue>> {
+  let overdue = db
+    .selectFrom('deadlines')
+    .innerJoin('matters', 'matters.id', 'deadlines.matterId')
+    .leftJoin('users as expert', 'expert.id', 'matters.expertId')
+    .select([
+      ...DEADLINE_COLUMNS,
+      matterOfEntry,
+      sql<null>`null`.as('renewBy'),
+      'expertId',
+      'expert.name as expertName',
+    ])
+    .$narrowType<Pick<Deadline, 'rule'>>()
+    .where(sql<boolean>`closed_at is null and not lapses`)
+    .where('dueOn', '<', dayInIndia(now));
+  if (query.expertId) overdue = overdue.where('expertId', '=', query.expertId);
+  return readPage(overdue, query, { by: ['dueOn', 'deadlines.id'], direction: 'asc' });
+}

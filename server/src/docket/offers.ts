@@ -1,0 +1,76 @@
+import type { InputOf } from '@mohar/domain/contract/endpoint';
+import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
+import { fitsMatter } from '@mohar/domain/docket/add-ons';
+import type { docketApi } from '@mohar/domain/docket/contract';
+import { formatRupees } from '@mohar/domain/india/money';
+import { isActive } from '@mohar/domain/matters/status';
+import { addTimelineEntry } from '../matters/add-timeline-entry';
+import { lockMatterFor, type Matter } from '../matters/find-matter';
+import { matterNotice } from '../matters/move-matter';
+import { notify } from '../notifications/notify';
+import { inTransaction, type Work } from '../platform/work';
+
+export function requireActive({ status }: Matter): void {
+  if (!isActive(status))
+    throw conflict('matter_closed', 'This matter is closed, so nothing can be added to it.');
+}
+
+/** On the timeline, and to whichever of the two people did not do it. */
+export async function reportAddOn(
+  work: Work,
+  matter: Matter,
+  actorId: string | null,
+  title: string,
+  note: string,
+): Promise<void> {
+  await addTimelineEntry(work, matter, { title, note, actorId });
+  const otherId = actorId === matter.expertId ? matter.userId : matter.expertId;
+  if (otherId) await notify(work, { ...matterNotice(matter, otherId, title, note), mail: true });
+}
+
+export function offerAddOn(
+  work: Work,
+  expertId: string,
+  { params: { matterId }, body }: InputOf<typeof docketApi.offerAddOn>,
+): Promise<void> {
+  return inTransaction(work, async (work) => {
+    const matter = await lockMatterFor(work, expertId, matterId);
+    requireActive(matter);
+    const offer = await work.db
+      .selectFrom('packages')
+      .selectAll()
+      .where('id', '=', body.packageId)
+      .executeTakeFirst();
+    if (!offer?.active || !fitsMatter(offer, matter)) {
+      throw invalidFields({ packageId: 'Choose an add-on that is on sale for this kind of matter' });
+    }
+    const made = await work.db
+      .insertInto('addOnOffers')
+      .values({ ...body, matterId, offeredAt: work.now })
+      .onConflict((repeat) => repeat.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    const note = [`${offer.name}, ${formatRupees(offer.priceInr)}`, body.note].filter(Boolean).join('\n');
+    if (made) await reportAddOn(work, matter, expertId, 'Add-on offered', note);
+  });
+}
+
+export function dropOffer(
+  work: Work,
+  userId: string,
+  { matterId, offerId }: InputOf<typeof docketApi.dropOffer>['params'],
+): Promise<void> {
+  return inTransaction(work, async (work) => {
+    const matter = await lockMatterFor(work, userId, matterId);
+    const dropped = await work.db
+      .deleteFrom('addOnOffers')
+      .using('packages')
+      .whereRef('packages.id', '=', 'packageId')
+      .where('addOnOffers.id', '=', offerId)
+      .where('matterId', '=', matterId)
+      .returning('name')
+      .executeTakeFirstOrThrow(() => notFound('offer'));
+    const title = userId === matter.userId ? 'Add-on declined' : 'Add-on withdrawn';
+    await reportAddOn(work, matter, userId, title, dropped.name);
+  });
+}

@@ -1,0 +1,60 @@
+import type { DatedStep, DocketFacts } from '@mohar/domain/docket/count-deadlines';
+import type { Credit } from '@mohar/domain/docket/cover';
+import { type Day, dayInIndia } from '@mohar/domain/india/dates';
+import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
+import { findRenewalOf, renewalStanding } from '@mohar/domain/renewals/standing';
+import type { NotNull, Selectable } from 'kysely';
+import type { Matter } from '../matters/find-matter';
+import type { DocketSteps } from '../platform/tables';
+import type { Work } from '../platform/work';
+
+export type StepRow = Selectable<DocketSteps> & DatedStep;
+
+export function readSteps({ db }: Work, matterId: string): Promise<StepRow[]> {
+  return db
+    .selectFrom('docketSteps')
+    .selectAll()
+    .where('matterId', '=', matterId)
+    .$castTo<StepRow>()
+    .execute();
+}
+
+export async function readCredits({ db }: Work, matterId: string): Promise<Credit[]> {
+  const orders = await db
+    .selectFrom('orders')
+    .select(['covers', 'grants', 'paidAt'])
+    .where((where) => where.and({ matterId, status: 'paid' }))
+    .orderBy('paidAt')
+    .$narrowType<{ paidAt: NotNull }>()
+    .execute();
+  return orders.flatMap(({ covers, grants, paidAt }) =>
+    covers.map((step) => ({ step, paidAt, isAddOn: grants === 'add_on' })),
+  );
+}
+
+function filingDay(matter: Matter): Day | null {
+  return matter.filedAt && dayInIndia(matter.filedAt);
+}
+
+/** Follows a correction to the registration's dates, while this is still its next term. */
+function endOfPaidPeriod(renewal: Matter, registration: Matter): Day {
+  const paid = renewal.intake as unknown as RenewalIntake;
+  const standing = renewalStanding(registration, dayInIndia(renewal.createdAt));
+  return standing && findRenewalOf(registration.type, standing, [paid]) ? standing.lastDay : paid.lastDay;
+}
+
+/** What a matter's own record, and its parent's or children's, say about its clocks. */
+export function recordFacts(matter: Matter, family: Matter[]): Omit<DocketFacts, 'steps' | 'closedByHand'> {
+  const parent = family.find(({ id }) => id === matter.parentId);
+  return {
+    ...matter,
+    filedOn: filingDay(matter),
+    provisionalFiledOn: parent?.isProvisional ? filingDay(parent) : null,
+    isContinued:
+      matter.isProvisional &&
+      family.some(
+        ({ parentId, status, filedAt }) => parentId === matter.id && (filedAt || status !== 'abandoned'),
+      ),
+    renewalPeriodEndsOn: parent && matter.kind === 'renewal' ? endOfPaidPeriod(matter, parent) : null,
+  };
+}

@@ -1,0 +1,52 @@
+import { invalidFields } from '@mohar/domain/contract/refusal';
+import { addDays, addYears, type Day, dayInIndia, startOfDayInIndia } from '@mohar/domain/india/dates';
+import { TAX_HEADS } from '@mohar/domain/invoices/gst';
+import { INVOICE_LABELS, stateWithCode } from '@mohar/domain/invoices/invoice';
+import type { Work } from '../platform/work';
+import { type CsvCell, writeCsv } from '../tables/write-csv';
+import { type InvoiceRow, selectInvoices } from './find-invoices';
+import { readInBatches } from './read-in-batches';
+
+type Column = (invoice: InvoiceRow & InvoiceRow['particulars']) => CsvCell;
+
+/** Rupees, negative on a credit note, so that a column's sum is the period's net figure. */
+function amount(paiseOf: (fees: InvoiceRow['particulars']['fees']) => number | undefined): Column {
+  return ({ kind, fees }) => (paiseOf(fees) ?? 0) / (kind === 'credit_note' ? -100 : 100);
+}
+
+const COLUMNS: Record<string, Column> = {
+  Type: ({ kind }) => INVOICE_LABELS[kind],
+  Number: ({ serial }) => serial,
+  Date: ({ issuedAt }) => dayInIndia(issuedAt),
+  Buyer: ({ buyer }) => buyer.name,
+  'Buyer GSTIN': ({ buyer }) => buyer.gstin,
+  'Place of supply': ({ placeOfSupply }) => stateWithCode(placeOfSupply),
+  Description: ({ packageName }) => packageName,
+  SAC: ({ sac }) => sac,
+  'GST rate': ({ fees }) => fees.taxes.reduce((rate, { percent }) => rate + percent, 0),
+  'Taxable value': amount((fees) => fees.serviceFeeInr),
+  ...Object.fromEntries(
+    TAX_HEADS.map((head) => [head, amount(({ taxes }) => taxes.find((tax) => tax.head === head)?.amountInr)]),
+  ),
+  'Government fee': amount((fees) => fees.govFeeInr),
+  Total: amount((fees) => fees.amountInr),
+  'Against invoice': ({ reverses }) => reverses?.serial,
+  'Payment reference': ({ pspReference }) => pspReference,
+  Order: ({ orderId }) => orderId,
+};
+
+export async function exportInvoices(work: Work, { from, to }: { from: Day; to: Day }): Promise<string> {
+  if (to < from) throw invalidFields({ to: 'The last day cannot come before the first' });
+  if (to >= addYears(from, 1)) throw invalidFields({ to: 'Export at most one year at a time' });
+  const inPeriod = selectInvoices(work)
+    .where('issuedAt', '>=', startOfDayInIndia(from))
+    .where('issuedAt', '<', startOfDayInIndia(addDays(to, 1)));
+  const rows: CsvCell[][] = [];
+  for await (const invoices of readInBatches(inPeriod)) {
+    for (const invoice of invoices) {
+      const facts = { ...invoice, ...invoice.particulars };
+      rows.push(Object.values(COLUMNS).map((cellOf) => cellOf(facts)));
+    }
+  }
+  return writeCsv(Object.keys(COLUMNS), rows);
+}

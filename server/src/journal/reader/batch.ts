@@ -1,0 +1,21 @@
+import { Refusal } from '@mohar/domain/contract/refusal';
+import type { Remark } from '@mohar/domain/journal/contract';
+import type { NewRegisterEntry } from '../../register/add-register-entries';
+
+export interface ReadEntry extends NewRegisterEntry {
+  /** A JPEG. */
+  picture?: Buffer;
+}
+
+/** A stretch of a file. Positions count from 1: the pages of a PDF, or the lines of a table. */
+export interface Batch {
+  /** Everything up to this position is accounted for, so reading can resume after it. */
+  readTo: number;
+  total: number;
+  entries: ReadEntry[];
+  remarks: Remark[];
+}
+
+export function unreadableFile(message: string): Refusal {
+  return new Refusal(400, { code: 'unreadable_file', message });
+}

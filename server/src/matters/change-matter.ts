@@ -1,0 +1,28 @@
+import type { UpdateObject } from 'kysely';
+import { markStale } from '../platform/realtime';
+import type { DB } from '../platform/tables';
+import type { Work } from '../platform/work';
+import type { Matter } from './find-matter';
+
+export type MatterChanges = UpdateObject<DB, 'matters'>;
+
+/** Refreshes Home, the lists and the detail for both people, with any other resources named. */
+export function markMatterStale(
+  work: Work,
+  { userId, expertId }: Pick<Matter, 'userId' | 'expertId'>,
+  ...resources: string[]
+): Promise<void> {
+  return markStale(work, [userId, expertId], 'matters', 'overview', 'console', ...resources);
+}
+
+/** Writes columns, lifts the matter to the top of its lists and refreshes them. A status needs `moveMatter`. */
+export async function changeMatter(work: Work, matterId: string, changes: MatterChanges): Promise<Matter> {
+  const matter = await work.db
+    .updateTable('matters')
+    .set({ ...changes, updatedAt: work.now })
+    .where('id', '=', matterId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await markMatterStale(work, matter);
+  return matter;
+}

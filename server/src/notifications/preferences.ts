@@ -1,0 +1,36 @@
+import type { ReplyOf } from '@mohar/domain/contract/endpoint';
+import { invalidFields } from '@mohar/domain/contract/refusal';
+import type { notificationsApi } from '@mohar/domain/notifications/contract';
+import { NOTIFICATION_TOPICS, type NotificationTopic } from '@mohar/domain/notifications/topics';
+import type { Work } from '../platform/work';
+
+type Preferences = ReplyOf<typeof notificationsApi.preferences>;
+
+export async function readPreferences({ db }: Work, userId: string): Promise<Preferences> {
+  const chosen = await db
+    .selectFrom('notificationSettings')
+    .select(['topic', 'push', 'mail'])
+    .where('userId', '=', userId)
+    .execute();
+  return {
+    topics: NOTIFICATION_TOPICS.map(
+      (topic) => chosen.find((row) => row.topic === topic) ?? { topic, push: true, mail: true },
+    ),
+  };
+}
+
+export async function setPreference(
+  work: Work,
+  userId: string,
+  topic: NotificationTopic,
+  channels: { push: boolean; mail: boolean },
+): Promise<Preferences> {
+  if (topic === 'reminders' && !channels.mail)
+    throw invalidFields({ mail: 'Reminders always come by e-mail, so that no right lapses' });
+  await work.db
+    .insertInto('notificationSettings')
+    .values({ userId, topic, ...channels })
+    .onConflict((conflict) => conflict.columns(['userId', 'topic']).doUpdateSet(channels))
+    .execute();
+  return readPreferences(work, userId);
+}

@@ -1,0 +1,42 @@
+export interface TableColumn {
+  title: string;
+  /** Its width against the other columns'. The default is 1. */
+  share?: number;
+  align?: 'left' | 'right';
+}
+
+/** Empty lines are left out. */
+export interface Panel {
+  title: string;
+  lines: (string | null | undefined)[];
+}
+
+export type Block =
+  | { kind: 'heading'; text: string }
+  | { kind: 'paragraph'; text: string; style?: 'strong' | 'note' }
+  /** Numbered from 1. */
+  | { kind: 'clauses'; items: string[] }
+  /** Facts with no value are left out. */
+  | { kind: 'facts'; facts: { label: string; value: string | null | undefined }[] }
+  /** Side by side, such as seller and buyer. */
+  | { kind: 'panels'; panels: Panel[] }
+  | { kind: 'table'; columns: TableColumn[]; rows: string[][]; total?: string[] }
+  /** Side by side, each under a line with room to sign. */
+  | { kind: 'signatures'; panels: Panel[] }
+  /** What is signed for, the place and date, and the signatures, always on one page. */
+  | { kind: 'attestation'; title: string; statement: string; panels: Panel[] };
+
+/** Filled in by hand. */
+export const BLANK = '_'.repeat(28);
+
+export interface PdfContent {
+  title: string;
+  subtitle?: string;
+  /** What tops the first page: Mohar's seal (the default), nothing, or room for a stamp paper's printed head. */
+  head?: 'seal' | 'plain' | 'stamp';
+  /** Printed beside the number of every page. */
+  footer?: string;
+  /** The same content and time give the same bytes. */
+  createdAt: Date;
+  blocks: Block[];
+}

@@ -1,0 +1,84 @@
+import { LINE_SPACING, MARGIN, type TextStyle } from './styles';
+import { drawLine, widthOf, wrap } from './text';
+
+const GUTTER = 14;
+
+export interface Cell {
+  texts: { text: string; style: TextStyle }[];
+  share?: number;
+  align?: 'left' | 'right';
+}
+
+interface PlacedCell {
+  left: number;
+  width: number;
+  align: Cell['align'];
+  lines: Cell['texts'];
+}
+
+/** Cells side by side, already broken into lines. */
+export interface Row {
+  cells: PlacedCell[];
+  lineHeights: number[];
+  height: number;
+}
+
+/** Lays rows down the page, and starts a new page when one is full. */
+export class Flow {
+  private readonly pdf: PDFKit.PDFDocument;
+  private readonly width: number;
+  private y = MARGIN;
+
+  constructor(pdf: PDFKit.PDFDocument) {
+    this.pdf = pdf;
+    this.width = pdf.page.width - 2 * MARGIN;
+  }
+
+  measure(cells: Cell[]): Row {
+    const shares = cells.reduce((sum, { share = 1 }) => sum + share, 0);
+    const unit = (this.width - GUTTER * (cells.length - 1)) / shares;
+    let next = MARGIN;
+    const placed = cells.map(({ texts, share = 1, align }) => {
+      const [left, width] = [next, share * unit];
+      next += width + GUTTER;
+      const lines = texts.flatMap(({ text, style }) =>
+        wrap(this.pdf, text, style, width).map((line) => ({ text: line, style })),
+      );
+      return { left, width, align, lines };
+    });
+    const lineHeights = Array.from(
+      { length: Math.max(...placed.map(({ lines }) => lines.length)) },
+      (_, index) => LINE_SPACING * Math.max(...placed.map(({ lines }) => lines[index]?.style.size ?? 0)),
+    );
+    return { cells: placed, lineHeights, height: lineHeights.reduce((sum, height) => sum + height, 0) };
+  }
+
+  draw({ cells, lineHeights }: Row): void {
+    for (const [index, height] of lineHeights.entries()) {
+      this.makeRoom(height);
+      for (const { left, width, align, lines } of cells) {
+        const line = lines[index];
+        if (!line) continue;
+        const indent = align === 'right' ? width - widthOf(this.pdf, line.text, line.style) : 0;
+        drawLine(this.pdf, line.text, line.style, left + indent, this.y + 0.72 * height);
+      }
+      this.y += height;
+    }
+  }
+
+  /** True when it had to turn the page. */
+  makeRoom(height: number): boolean {
+    if (this.y + height <= this.pdf.page.height - MARGIN - GUTTER) return false;
+    this.pdf.addPage();
+    this.y = MARGIN;
+    return true;
+  }
+
+  skip(height: number): void {
+    this.y += height;
+  }
+
+  rule(color: string, left: number = MARGIN, width: number = this.width): void {
+    this.pdf.rect(left, this.y, width, 0.6).fill(color);
+  }
+}

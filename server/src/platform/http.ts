@@ -1,0 +1,88 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
+import { tooManyTries } from './rate-limits';
+import { refusalFor } from './refusals';
+import type { Settings } from './settings';
+
+const MAX_JSON_BYTES = 512 * 1024;
+
+/** Providers' errors quote the address or number that they failed on. */
+function withoutContacts(text: string): string {
+  return text.replace(/[\w.+-]+@[\w-]+\.[\w.-]+|\+?\d{10,}/g, '[hidden]');
+}
+
+/** Logs a request once, when it ends. */
+class OneLineEach extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(err: Error | null | undefined, req: FastifyRequest, res: FastifyReply): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ ...line, err }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
+}
+
+export async function createHttp(settings: Settings): Promise<FastifyInstance> {
+  const http = fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: (_address, hop) => hop < settings.trustedProxies,
+    logController: new OneLineEach(),
+    logger: {
+      level: settings.logLevel,
+      // Addresses hold signatures and search words, and database errors hold rows, so neither is logged whole.
+      serializers: {
+        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
+        err: ({ name, code, message, stack }: FastifyError) => ({
+          type: name,
+          code,
+          message: withoutContacts(String(message)),
+          stack: withoutContacts(stack ?? ''),
+        }),
+      },
+    },
+  });
+
+  http.setErrorHandler((error, request, reply) => {
+    const { status, body } = refusalFor(error, request.log);
+    return reply.status(status).type('application/json').send(body);
+  });
+
+  const isHttps = settings.publicUrl.startsWith('https:');
+  await http.register(helmet, {
+    // An opener policy would cut the app off from the payment window that it opens.
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    xFrameOptions: false,
+    strictTransportSecurity: isHttps,
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        frameAncestors: ["'self'", settings.webUrl],
+        formAction: null,
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  });
+  // Sessions travel in a header and never in a cookie, so another origin gains nothing by calling.
+  await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await http.register(rateLimit, {
+    max: settings.requestsPerMinute,
+    errorResponseBuilder: (_request, { ttl }) => tooManyTries(ttl),
+  });
+  await http.register(multipart, { limits: { files: 1, fields: 0 } });
+  return http;
+}

@@ -1,0 +1,67 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { parseCronItems, type TaskList } from 'graphile-worker';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import { keepWorking } from './job-worker';
+import type { Job } from './jobs';
+import type { Work } from './work';
+
+type Sweep = (work: Work) => Promise<unknown>;
+
+/** A sweep is never retried, so the queue would keep every run that failed or was killed, for good. */
+function forgetFailedRuns({ db }: Work, name: string): Promise<unknown> {
+  return sql`
+    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs
+    where task_identifier = ${name} and attempts >= max_attempts and locked_at is null`.execute(db);
+}
+
+export class JobRunner {
+  private readonly tasks: TaskList = {};
+  private readonly sweeps = new Map<string, Sweep>();
+  private stopWorking?: () => Promise<void>;
+
+  constructor(
+    private readonly pool: Pool,
+    private readonly beginWork: () => Work,
+    private readonly log: FastifyBaseLogger,
+  ) {}
+
+  /** `stopping` aborts at shutdown; a long job should throw then, and will be run again. */
+  handle<Payload extends object>(
+    job: Job<Payload>,
+    handler: (work: Work, payload: Payload, stopping: AbortSignal) => Promise<unknown>,
+  ): void {
+    this.tasks[job.name] = async (payload, { abortSignal }) => {
+      await handler(this.beginWork(), payload as Payload, abortSignal);
+    };
+  }
+
+  /** Runs each minute on one of the servers. It must depend only on the time, and be safe to run twice. */
+  sweep(name: string, sweep: Sweep): void {
+    this.sweeps.set(name, sweep);
+    this.handle({ name }, (work) => forgetFailedRuns(work, name).then(() => sweep(work)));
+  }
+
+  async runSweeps(): Promise<void> {
+    for (const sweep of this.sweeps.values()) await sweep(this.beginWork());
+  }
+
+  async start({ scheduleSweeps }: { scheduleSweeps: boolean }): Promise<void> {
+    const scheduled = scheduleSweeps ? [...this.sweeps.keys()] : [];
+    this.stopWorking = await keepWorking(this.beginWork().db, this.log, {
+      pgPool: this.pool,
+      taskList: this.tasks,
+      parsedCronItems: parseCronItems(
+        scheduled.map((task) => ({
+          task,
+          match: '* * * * *',
+          options: { backfillPeriod: 0, jobKey: task, maxAttempts: 1 },
+        })),
+      ),
+    });
+  }
+
+  async stop(): Promise<void> {
+    await this.stopWorking?.();
+  }
+}

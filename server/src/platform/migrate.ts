@@ -1,0 +1,35 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { Logger, runMigrations } from 'graphile-worker';
+import { type Migration, Migrator, sql } from 'kysely';
+import type { Pool } from 'pg';
+import { MIGRATIONS_FOLDER } from '../../migrations/folder';
+import { databaseUnreachable, openDatabase } from './database';
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const files = (await readdir(MIGRATIONS_FOLDER)).filter((file) => file.endsWith('.sql'));
+  const migrationOf = (file: string): Migration => ({
+    async up(db) {
+      await sql.raw(await readFile(new URL(file, MIGRATIONS_FOLDER), 'utf8')).execute(db);
+    },
+  });
+  return Object.fromEntries(files.map((file) => [file, migrationOf(file)]));
+}
+
+/** Safe when several servers start at once. */
+export async function migrate(pool: Pool): Promise<void> {
+  const lock = await pool.connect().catch((cause: unknown) => {
+    throw databaseUnreachable(cause);
+  });
+  try {
+    await lock.query("select pg_advisory_lock(hashtext('migrate'))");
+    await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
+    const { error } = await new Migrator({
+      db: openDatabase(pool),
+      provider: { getMigrations },
+    }).migrateToLatest();
+    if (error) throw error;
+  } finally {
+    // Ending the connection frees the lock.
+    lock.release(true);
+  }
+}

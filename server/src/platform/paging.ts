@@ -1,0 +1,135 @@
+import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@mohar/domain/contract/paging';
+import { invalidFields, type Refusal } from '@mohar/domain/contract/refusal';
+import {
+  type CompiledQuery,
+  type Expression,
+  type SelectQueryBuilder,
+  sql,
+  type StringReference,
+} from 'kysely';
+import pg from 'pg';
+import { type Database, keepPlanOf } from './database';
+import { given, runCompiled } from './prepared';
+import type { Work } from './work';
+
+interface Ordering<DB, Table extends keyof DB> {
+  /** Never null, and unique together: end with the id. */
+  by: (StringReference<DB, Table> | Expression<unknown>)[];
+  direction: 'asc' | 'desc';
+}
+
+/** Carries its sort keys as JSON text, which is parsed for the last row alone. */
+type Positioned<Row> = Row & { pagePosition: string };
+
+const BAD_VALUE_CLASS = '22';
+const BULK_PAGE_SIZE = 500;
+
+function badCursor(): Refusal {
+  return invalidFields({ cursor: 'Not a valid cursor' });
+}
+
+function readCursor(cursor: string, length: number): string[] {
+  const position = new URLSearchParams(Buffer.from(cursor, 'base64url').toString()).getAll('k');
+  if (position.length !== length) throw badCursor();
+  return position;
+}
+
+function writeCursor(position: string[]): string {
+  const keys = new URLSearchParams(position.map((key): [string, string] => ['k', key]));
+  return Buffer.from(keys.toString()).toString('base64url');
+}
+
+function selectPage<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { by, direction }: Ordering<DB, Table>,
+  rows: number | Expression<number>,
+  after: unknown[],
+): SelectQueryBuilder<DB, Table, Positioned<Row>> {
+  const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
+  let ordered = keys.reduce<typeof query>((sorted, key) => sorted.orderBy(key, direction), query);
+  if (after.length > 0) {
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    ordered = ordered.where(sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`);
+  }
+  return ordered
+    .select(
+      sql`json_build_array(${sql.join(keys.map((key) => sql`(${key})::text`))})::text`.as('pagePosition'),
+    )
+    .limit(rows)
+    .$castTo();
+}
+
+async function pageOf<Row>(
+  { cursor, limit }: PageQuery,
+  keyCount: number,
+  read: (rows: number, after: string[]) => Promise<Positioned<Row>[]>,
+): Promise<Page<Row>> {
+  const size = limit ?? DEFAULT_PAGE_SIZE;
+  const rows = await read(size + 1, cursor ? readCursor(cursor, keyCount) : []).catch((error: unknown) => {
+    throw cursor && error instanceof pg.DatabaseError && error.code?.startsWith(BAD_VALUE_CLASS)
+      ? badCursor()
+      : error;
+  });
+  const last = rows.length > size ? rows[size - 1] : undefined;
+  return {
+    items: rows.slice(0, size).map(({ pagePosition, ...row }) => row as Row),
+    next: last ? writeCursor(JSON.parse(last.pagePosition)) : null,
+  };
+}
+
+/** One page of a query, by keyset, so that a late page costs the same as the first. */
+export function readPage<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  page: PageQuery,
+  ordering: NoInfer<Ordering<DB, Table>>,
+): Promise<Page<Row>> {
+  return pageOf<Row>(
+    page,
+    ordering.by.length,
+    (rows, after) => selectPage(query, ordering, rows, after).execute() as Promise<Positioned<Row>[]>,
+  );
+}
+
+/**
+ * `readPage` for a busy list of the `viewer`'s, prepared once for each mix of `choices`.
+ * Those must be filters with few values. Any other, such as a search, is built and planned for its request.
+ */
+export function prepareList<Filters extends object, DB, Table extends keyof DB, Row>(
+  choices: NoInfer<keyof Filters>[],
+  select: (db: Database, filters: Filters) => SelectQueryBuilder<DB, Table, Row>,
+  orderingOf: NoInfer<(filters: Filters) => Ordering<DB, Table>>,
+): (work: Work, viewerId: string, query: Filters & PageQuery) => Promise<Page<Row>> {
+  const kept = new Map<string, CompiledQuery<Positioned<Row>>>();
+
+  function compile(db: Database, filters: Filters, after: string[]): CompiledQuery<Positioned<Row>> {
+    const chosen = Object.entries(filters).filter(([, value]) => value !== undefined && value !== null);
+    const mix = JSON.stringify([chosen, after.length]);
+    let compiled = kept.get(mix);
+    if (compiled) return compiled;
+    const position = after.map((_, index) => given(String(index)));
+    compiled = selectPage(select(db, filters), orderingOf(filters), given('rows'), position).compile();
+    if (chosen.every(([name]) => choices.includes(name as keyof Filters))) {
+      kept.set(mix, compiled);
+      keepPlanOf(compiled.sql);
+    }
+    return compiled;
+  }
+
+  return (work, viewerId, { cursor, limit, ...filters }) =>
+    pageOf<Row>({ cursor, limit }, orderingOf(filters as Filters).by.length, (rows, after) =>
+      runCompiled(work, compile(work.db, filters as Filters, after), { ...after, rows, viewerId }),
+    );
+}
+
+/** Every row of a query, a page at a time, so that they are never all in memory. */
+export async function* readAllPages<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  ordering: NoInfer<Ordering<DB, Table>>,
+): AsyncGenerator<Row[]> {
+  let cursor: string | null = null;
+  do {
+    const page: Page<Row> = await readPage(query, { cursor, limit: BULK_PAGE_SIZE }, ordering);
+    yield page.items;
+    cursor = page.next;
+  } while (cursor);
+}

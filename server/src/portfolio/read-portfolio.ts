@@ -1,0 +1,87 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { parseInput } from '@mohar/domain/contract/parse-input';
+import { invalidFields } from '@mohar/domain/contract/refusal';
+import { dayInIndia } from '@mohar/domain/india/dates';
+import { MAX_PORTFOLIO_BYTES, MAX_PORTFOLIO_ROWS } from '@mohar/domain/portfolio/contract';
+import {
+  completeRegistration,
+  DATE_FIELDS,
+  type Registration,
+  registrationDetails,
+} from '@mohar/domain/renewals/registration';
+import { classesIn, describeFaults, numberIn, withoutFillers } from '../tables/cells';
+import { headerKey } from '../tables/find-header';
+import { readTable, type TableRow } from '../tables/read-table';
+import { tableTooLarge, unreadableTable } from '../tables/table-refusals';
+import { PORTFOLIO_COLUMNS, type PortfolioColumn } from './columns';
+import { readDate, refuseMonthFirst } from './read-dates';
+
+export interface Portfolio {
+  /** A row that names several classes gives one for each. */
+  entries: { line: number; registration: Registration }[];
+  faults: { line: number; title: string; message: string }[];
+}
+
+type Cells = TableRow<PortfolioColumn>['cells'];
+
+const ROWS_PER_TURN = 100;
+const MARK_TYPES =
+  /marks?$|^(tm|brand|word|device|logo|label|service|colou?r|sound|shapeofgoods|threedimensional|3d|and)+$/;
+const NOT_REGISTERED =
+  /new application|send (back )?to|formalit|exam|object|hearing|accepted|advertised|opposed|refus|abandon|withdraw|invalid|cancel|pending|applied|unregistered|not registered/i;
+
+function typeOf({ type, patentNo, copyrightNo, ofMark, niceClass }: Cells): string {
+  const named = headerKey(type.replace(/^©$/, 'copyright').replace(/^[™®]$/, 'trademark'));
+  if (named) return MARK_TYPES.test(named) ? 'trademark' : named.replace(/s$/, '');
+  if (patentNo) return 'patent';
+  if (copyrightNo) return 'copyright';
+  return (ofMark || niceClass) && 'trademark';
+}
+
+function registrationsIn(cells: Cells, now: Date): Registration[] {
+  if (NOT_REGISTERED.test(cells.status) && !/renew/i.test(cells.status))
+    throw invalidFields({ status: 'Only a registered right can be added' });
+  const type = typeOf(cells);
+  const today = dayInIndia(now);
+  const dates = Object.fromEntries(DATE_FIELDS.map((field) => [field, readDate(cells[field], field, today)]));
+  // Trade Marks Act s.23(1): a mark is registered as of its application date.
+  if (type === 'trademark') dates.registeredOn ||= dates.filedOn ?? '';
+  const details = {
+    ...dates,
+    type,
+    title: cells.title,
+    registrationNo: numberIn(cells.registrationNo, 'registrationNo'),
+  };
+  const classes = type === 'trademark' ? classesIn(cells.niceClass, 'niceClass') : [];
+  return (classes.length > 0 ? classes : ['']).map((niceClass) =>
+    completeRegistration(parseInput(registrationDetails, { ...details, niceClass }, { now })),
+  );
+}
+
+export async function readPortfolio(file: Uint8Array, now: Date): Promise<Portfolio> {
+  const rows = await readTable(file, {
+    columns: PORTFOLIO_COLUMNS,
+    maxRows: MAX_PORTFOLIO_ROWS,
+    maxBytes: MAX_PORTFOLIO_BYTES,
+  });
+  if (rows.length === 0) throw unreadableTable('This file has no rows below its header.');
+  refuseMonthFirst(rows);
+
+  const { entries, faults }: Portfolio = { entries: [], faults: [] };
+  for (const [index, { line, cells }] of rows.entries()) {
+    if (index % ROWS_PER_TURN === 0) await nextTurn();
+    try {
+      for (const registration of registrationsIn(withoutFillers(cells, 'title'), now))
+        entries.push({ line, registration });
+    } catch (error) {
+      const title = (cells.title || cells.registrationNo || 'No title').slice(0, 100);
+      faults.push({ line, title, message: describeFaults(error, cells, PORTFOLIO_COLUMNS) });
+    }
+    if (entries.length > MAX_PORTFOLIO_ROWS) {
+      throw tableTooLarge(
+        `Max ${MAX_PORTFOLIO_ROWS.toLocaleString('en-IN')} rows, counting one for each class. This file has more.`,
+      );
+    }
+  }
+  return { entries, faults };
+}

@@ -1,0 +1,103 @@
+import type { Similarity } from '@mohar/domain/similarity/compare-marks';
+import { explainLikeness } from '@mohar/domain/similarity/explain-likeness';
+import { type PreparedMark, prepareMark } from '@mohar/domain/similarity/prepare-mark';
+import { type ClassRelation, classRelation } from '@mohar/domain/similarity/related-classes';
+import { scoreMarks } from '@mohar/domain/similarity/score-marks';
+import { type Selectable, sql } from 'kysely';
+import type { Database } from '../platform/database';
+import type { RegisterEntries } from '../platform/tables';
+import { type Candidate, findCandidates } from './find-candidates';
+
+export interface RegisterSearch {
+  text: string;
+  /** These and their related classes are searched more closely, and listed first. */
+  classes?: readonly number[];
+  onlyTheseClasses?: boolean;
+  limit?: number;
+  leastScore?: number;
+}
+
+export type RegisterEntry = Omit<Selectable<RegisterEntries>, 'importId' | 'asOf'>;
+export type RegisterMatch = RegisterEntry & Similarity & { classRelation: ClassRelation };
+
+interface Scored {
+  candidate: Candidate;
+  theirs: PreparedMark;
+  score: number;
+}
+
+/** Below this, a mark is merely the nearest that there is. */
+const LEAST_SCORE_SHOWN = 0.5;
+const DEFAULT_LIMIT = 20;
+
+function bestApplications(ours: PreparedMark, candidates: readonly Candidate[], limit: number): Scored[] {
+  const ranked = candidates
+    .map((candidate) => {
+      const theirs = prepareMark({ text: candidate.mark, classes: candidate.classes });
+      return { candidate, theirs, score: scoreMarks(ours, theirs) };
+    })
+    .sort((a, b) => b.score - a.score || (a.candidate.applicationNo < b.candidate.applicationNo ? -1 : 1));
+  const best = new Map<string, Scored>();
+  for (const scored of ranked) {
+    if (best.size < limit && !best.has(scored.candidate.applicationNo))
+      best.set(scored.candidate.applicationNo, scored);
+  }
+  return [...best.values()];
+}
+
+/** One record for each application, in which later entries overrule earlier ones wherever they say anything. */
+async function readApplications(
+  db: Database,
+  applicationNos: readonly string[],
+): Promise<Map<string, RegisterEntry>> {
+  const { rows } = await sql<RegisterEntry>`
+    select id, application_no, mark, read_from_picture, classes, filed_on, proprietor, goods, status,
+      journal_no, journal_page, published_on, picture_id
+    from register_entries
+    where application_no = any (${applicationNos})
+    order by as_of, journal_no`.execute(db);
+  const applications = new Map<string, RegisterEntry>();
+  for (const entry of rows) {
+    const stated = Object.entries(entry).filter(([, value]) => value !== null && value !== '');
+    applications.set(entry.applicationNo, {
+      ...(applications.get(entry.applicationNo) ?? entry),
+      ...Object.fromEntries(stated),
+    });
+  }
+  return applications;
+}
+
+/** The applications most like a name: those in its own and related classes first, and then the closest first. */
+export async function searchRegister(
+  db: Database,
+  {
+    text,
+    classes = [],
+    onlyTheseClasses = false,
+    limit = DEFAULT_LIMIT,
+    leastScore = LEAST_SCORE_SHOWN,
+  }: RegisterSearch,
+): Promise<RegisterMatch[]> {
+  const ours = prepareMark({ text, classes });
+  const candidates = await findCandidates(db, ours, onlyTheseClasses);
+  const best = bestApplications(ours, candidates, limit).filter(({ score }) => score >= leastScore);
+  if (best.length === 0) return [];
+  const applications = await readApplications(
+    db,
+    best.map(({ candidate }) => candidate.applicationNo),
+  );
+  return best
+    .flatMap(({ candidate, theirs, score }) => {
+      const application = applications.get(candidate.applicationNo);
+      if (!application) return [];
+      const reasons = explainLikeness(ours, theirs);
+      return {
+        ...application,
+        ...candidate,
+        score,
+        reasons,
+        classRelation: classRelation(classes, candidate.classes),
+      };
+    })
+    .sort((a, b) => Number(a.classRelation === 'unrelated') - Number(b.classRelation === 'unrelated'));
+}

@@ -1,0 +1,64 @@
+import { notFound } from '@mohar/domain/contract/refusal';
+import type { RenewalsOnMatter } from '@mohar/domain/renewals/matter-part';
+import { isRegistration } from '@mohar/domain/renewals/registration';
+import { sql } from 'kysely';
+import { lockMatterFor, type Matter } from '../matters/find-matter';
+import type { Work } from '../platform/work';
+
+export const REGISTRATION_COLUMNS = [
+  'matters.id',
+  'type',
+  'title',
+  'niceClass',
+  'registrationNo',
+  'registeredOn',
+  'expiresOn',
+  'paidUntil',
+] as const;
+
+/** A column for a query on `matters`: the renewals of that row that are paid for and not finished. */
+export const underWay = sql<RenewalsOnMatter['underWay']>`(
+  select coalesce(json_agg(json_build_object('id', renewal.id, 'runsFrom', renewal.intake ->> 'runsFrom') order by renewal.created_at), '[]')
+  from matters as renewal
+  where renewal.parent_id = matters.id and renewal.kind = 'renewal' and renewal.status between 'submitted' and 'hearing'
+)`;
+
+/** For its owner or its present expert. */
+export async function lockRegistrationFor(work: Work, userId: string, matterId: string): Promise<Matter> {
+  const matter = await lockMatterFor(work, userId, matterId);
+  if (!isRegistration(matter)) throw notFound('registration');
+  return matter;
+}
+
+/**
+ * A mark registered in several classes is one entry on the register, and one matter here for each class.
+ * Take this before the lock on any one of them.
+ */
+export function lockClassesOf({ db }: Work, { userId, type, registrationNo }: Matter): Promise<Matter[]> {
+  return db
+    .selectFrom('matters')
+    .selectAll()
+    .where((where) => where.and({ userId, type, registrationNo, kind: 'application', status: 'registered' }))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Every renewal, or every change of record, ever ordered for these registrations. */
+export function findWorkOn(
+  { db }: Work,
+  registrations: Pick<Matter, 'id'>[],
+  kind: 'renewal' | 'maintenance',
+): Promise<(Matter & { runsFrom: string })[]> {
+  return db
+    .selectFrom('matters')
+    .selectAll()
+    .select(sql<string>`intake ->> 'runsFrom'`.as('runsFrom'))
+    .where(sql<boolean>`parent_id = any(${registrations.map(({ id }) => id)}::uuid[])`)
+    .where('kind', '=', kind)
+    .execute();
+}
+
+export function hasFailed({ status }: Matter): boolean {
+  return status === 'abandoned' || status === 'refused';
+}

@@ -1,0 +1,100 @@
+import { conflict } from '@mohar/domain/contract/refusal';
+import { isActive } from '@mohar/domain/matters/status';
+import {
+  endOfPatentYear,
+  endsPatentYear,
+  FREE_YEARS,
+  patentYearsBy,
+} from '@mohar/domain/renewals/patent-years';
+import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
+import { isRegistration } from '@mohar/domain/renewals/registration';
+import { findRenewalOf } from '@mohar/domain/renewals/standing';
+import { changeMatter, markMatterStale } from '../matters/change-matter';
+import { findMatterFor, lockMatter, type Matter, matterIsActive } from '../matters/find-matter';
+import type { Work } from '../platform/work';
+import { assignThread, type Thread } from '../threads/threads';
+import { findWorkOn, hasFailed, lockClassesOf } from './find-registrations';
+import { scheduleRenewals } from './schedule-renewals';
+import { extendTerm, recordOwner, undoUpdates } from './update-registration';
+
+interface Move {
+  before: Matter;
+  matter: Matter;
+  actorId: string | null;
+}
+
+/** Keeps a registration and its reminders in step with its own moves, and those of the work ordered on it. */
+export async function followMatter(work: Work, move: Move): Promise<void> {
+  const { before, matter } = move;
+  if (matter.type === 'renewal' && matter.parentId) {
+    if (matter.kind === 'maintenance')
+      await lockClassesOf(work, await findMatterFor(work, matter.userId, matter.parentId));
+    await followWork(work, await lockMatter(work, matter.parentId), move);
+    await reschedule(work, await lockMatter(work, matter.parentId));
+  } else if (isRegistration(matter) || isRegistration(before)) {
+    await reschedule(work, await alignPaidUntil(work, move));
+  }
+}
+
+async function reschedule(work: Work, matter: Matter): Promise<void> {
+  if (isRegistration(matter)) await scheduleRenewals(work, [matter]);
+  else await work.db.deleteFrom('renewalSchedules').where('matterId', '=', matter.id).execute();
+  await markMatterStale(work, matter, 'renewals', 'deadlines');
+}
+
+/** At grant no yearly fee has been paid. Later, the years paid for follow a corrected filing date. */
+async function alignPaidUntil(work: Work, { before, matter }: Move): Promise<Matter> {
+  const { type, expiresOn, paidUntil } = matter;
+  if (type !== 'patent' || !expiresOn || (paidUntil && endsPatentYear(expiresOn, paidUntil))) return matter;
+  const years = paidUntil && before.expiresOn ? patentYearsBy(before.expiresOn, paidUntil) : FREE_YEARS;
+  return changeMatter(work, matter.id, { paidUntil: endOfPatentYear(expiresOn, years) });
+}
+
+async function followWork(
+  work: Work,
+  registration: Matter,
+  { before, matter, actorId }: Move,
+): Promise<void> {
+  if (hasFailed(before) && isActive(matter.status)) await requireReopenable(work, registration, matter);
+  if (matter.expertId && !registration.expertId) await entrust(work, registration, matter.expertId);
+  if (before.status === matter.status) return;
+  const completion = { matter, registration, actorId };
+  if (before.status === 'registered') await undoUpdates(work, completion);
+  if (matter.status === 'registered')
+    await (matter.kind === 'renewal' ? extendTerm : recordOwner)(work, completion);
+}
+
+/** Whoever works on a registration obtained elsewhere must be able to read it and put its dates right. */
+async function entrust(work: Work, registration: Matter, expertId: string): Promise<void> {
+  await markMatterStale(work, registration);
+  await changeMatter(work, registration.id, { expertId });
+  await assignThread(work, registration.threadId, expertId);
+}
+
+/** When work under way is reassigned, a registration obtained elsewhere goes with it. */
+export async function followReassignment(
+  work: Work,
+  { thread, formerExpertId }: { thread: Thread; formerExpertId: string | null },
+): Promise<void> {
+  if (thread.kind !== 'matter' || !thread.expertId || !formerExpertId) return;
+  const ordered = await work.db
+    .selectFrom('matters')
+    .select('parentId')
+    .where((where) => where.and({ threadId: thread.id, type: 'renewal' }))
+    .where(matterIsActive)
+    .executeTakeFirst();
+  if (!ordered?.parentId) return;
+  const registration = await lockMatter(work, ordered.parentId);
+  if (!registration.orderId && registration.expertId === formerExpertId)
+    await entrust(work, registration, thread.expertId);
+}
+
+async function requireReopenable(work: Work, registration: Matter, matter: Matter): Promise<void> {
+  if (!isRegistration(registration))
+    throw conflict('not_a_registration', 'The registration behind this matter has been taken back.');
+  if (matter.kind !== 'renewal') return;
+  const renewals = await findWorkOn(work, [registration], 'renewal');
+  const others = renewals.filter((other) => other.id !== matter.id && !hasFailed(other));
+  if (findRenewalOf(registration.type, matter.intake as unknown as RenewalIntake, others))
+    throw conflict('ordered_again', 'The client has since ordered this renewal again.');
+}

@@ -1,0 +1,102 @@
+import { parseInput } from '@mohar/domain/contract/parse-input';
+import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
+import { dayInIndia } from '@mohar/domain/india/dates';
+import { FEE_REASONS, feeTierOf } from '@mohar/domain/intake/needed-package';
+import { isActive, matterLink } from '@mohar/domain/matters/status';
+import { TRACK_NAMES } from '@mohar/domain/matters/wording';
+import { renewalParticulars } from '@mohar/domain/renewals/particulars';
+import { type RenewalIntake, renewalRequest } from '@mohar/domain/renewals/purchases';
+import { findRenewalOf, nextToOrder, type RenewalStanding } from '@mohar/domain/renewals/standing';
+import {
+  checkoutWarning,
+  explainNoRenewal,
+  explainStanding,
+  registrationName,
+} from '@mohar/domain/renewals/wording';
+import { requireFittingPackage } from '../catalogue/require-fitting-package';
+import type { Matter } from '../matters/find-matter';
+import { abandonRefundedMatter } from '../matters/open-matter';
+import type { Grant } from '../orders/grant';
+import type { Work } from '../platform/work';
+import { findWorkOn, hasFailed, lockRegistrationFor } from './find-registrations';
+import { openWorkOn } from './open-work';
+import { settleReminders } from './send-reminders';
+
+interface UnpaidTerm {
+  registration: Matter;
+  standing: RenewalStanding;
+  claim: string;
+}
+
+async function lockUnpaidTerm(
+  work: Work,
+  userId: string,
+  wanted: Pick<RenewalIntake, 'registrationId' | 'runsFrom'>,
+): Promise<UnpaidTerm> {
+  const registration = await lockRegistrationFor(work, userId, wanted.registrationId);
+  const renewals = await findWorkOn(work, [registration], 'renewal');
+  const underWay = renewals.filter(({ status }) => isActive(status));
+  const paid = findRenewalOf(registration.type, wanted, underWay);
+  if (paid)
+    throw conflict('already_paid', 'You have already paid for this renewal.', { link: matterLink(paid.id) });
+
+  const standing = nextToOrder(registration, underWay, dayInIndia(work.now));
+  if (!standing) throw conflict('no_renewal', explainNoRenewal(registration));
+  if (standing.runsFrom !== wanted.runsFrom) {
+    throw conflict('term_changed', 'The dates of this registration have changed since you began.', {
+      link: matterLink(registration.id),
+    });
+  }
+  // A renewal that was withdrawn or refused must not bar another try, or the right would lapse.
+  const failed = renewals.filter(hasFailed).length;
+  return { registration, standing, claim: `renewal:${registration.id}:${standing.runsFrom}:${failed}` };
+}
+
+/** Sells ten more years of a trademark, or one year of a patent. */
+export const renewalGrant: Grant = {
+  async check(work, { userId, offer, intake: sent }) {
+    const request = parseInput(renewalRequest, sent, work);
+    const { registration, standing, claim } = await lockUnpaidTerm(work, userId, request);
+    const { variant, runsTo, year, period, lastDay } = standing;
+    if (!variant) throw conflict('not_renewable', explainStanding(standing));
+    const applicantType = year ? request.applicantType : null;
+    if (year && !applicantType) throw invalidFields({ applicantType: 'Choose who owns the patent' });
+    const reason = [explainStanding(standing), applicantType && FEE_REASONS[applicantType]].join(' ').trim();
+    const feeTier = applicantType && feeTierOf(applicantType);
+    await requireFittingPackage(work, offer, { variant, feeTier }, reason);
+
+    const { registrationNo, type, title } = registration;
+    const intake: RenewalIntake = {
+      ...request,
+      applicantType,
+      registrationNo,
+      runsTo,
+      year,
+      period,
+      lastDay,
+    };
+    return {
+      intake,
+      claim,
+      title: year ? `${title}, year ${year}` : title,
+      summary: [
+        { label: TRACK_NAMES[type], value: registrationName(registration) },
+        ...renewalParticulars(intake),
+      ],
+      warning: checkoutWarning(standing, dayInIndia(work.now)),
+    };
+  },
+
+  // A payment that lands just after a period ends is kept: the expert can ask for the difference in fee.
+  async fulfil(work, order) {
+    const { registration } = await lockUnpaidTerm(
+      work,
+      order.userId,
+      order.intake as unknown as RenewalIntake,
+    );
+    await settleReminders(work, registration);
+    return openWorkOn(work, registration, order, { kind: 'renewal' });
+  },
+
+  revoke: abandonRefundedMatter,
+};

@@ -1,0 +1,98 @@
+import { conflict } from '@mohar/domain/contract/refusal';
+import { type Day, dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { ownerOf } from '@mohar/domain/intake/owner';
+import { describeOwner } from '@mohar/domain/renewals/particulars';
+import { type ChangeIntake, CHANGES, type RenewalIntake } from '@mohar/domain/renewals/purchases';
+import { extensionBy, renewalStanding, retractionTo, termsBetween } from '@mohar/domain/renewals/standing';
+import { addTimelineEntry, type TimelineEntry } from '../matters/add-timeline-entry';
+import { changeMatter } from '../matters/change-matter';
+import type { Matter } from '../matters/find-matter';
+import { toJson } from '../platform/database';
+import type { Work } from '../platform/work';
+import { lockClassesOf } from './find-registrations';
+
+type Update = { expiresOn?: Day; paidUntil?: Day; intake?: object };
+
+interface Completion {
+  /** The renewal or change of record. */
+  matter: Matter;
+  registration: Matter;
+  actorId: string | null;
+}
+
+function write(work: Work, registrationId: string, { intake, ...dates }: Update): Promise<Matter> {
+  return changeMatter(work, registrationId, { ...dates, intake: intake && toJson(intake) });
+}
+
+async function applyUpdate(
+  work: Work,
+  { matter, registration, actorId }: Completion,
+  update: Update,
+  entry: Pick<TimelineEntry, 'title' | 'note'>,
+): Promise<void> {
+  const former = Object.fromEntries(
+    Object.keys(update).map((key) => [key, registration[key as keyof Update]]),
+  );
+  await write(work, registration.id, update);
+  const eventId = await addTimelineEntry(work, registration, { ...entry, actorId });
+  await work.db
+    .insertInto('registrationUpdates')
+    .values({ matterId: matter.id, registrationId: registration.id, former: toJson(former), eventId })
+    .execute();
+}
+
+export async function extendTerm(work: Work, completion: Completion): Promise<void> {
+  const { matter, registration } = completion;
+  const bought = matter.intake as unknown as RenewalIntake;
+  const term = renewalStanding(registration, dayInIndia(work.now));
+  const termsAhead = term ? termsBetween(registration.type, term.runsFrom, bought.runsFrom) : -1;
+  // The expert has already moved the date by hand, and it must not move twice.
+  if (!term || termsAhead < 0) return;
+  if (termsAhead > 0) {
+    throw conflict(
+      'earlier_term_open',
+      `Complete the renewal that runs from ${formatDay(term.runsFrom)} first.`,
+    );
+  }
+  await applyUpdate(work, completion, extensionBy(term), {
+    title: term.year ? `Fee for year ${term.year} paid` : 'Renewed',
+    note: `From ${formatDay(term.runsFrom)} until ${formatDay(term.runsTo)}`,
+  });
+}
+
+export async function recordOwner(work: Work, completion: Completion): Promise<void> {
+  const change = completion.matter.intake as unknown as ChangeIntake;
+  const entry = { title: `${CHANGES[change.change]} recorded`, note: describeOwner(change) };
+  for (const registration of await lockClassesOf(work, completion.registration)) {
+    const intake = { ...(registration.intake as object), ...ownerOf(change) };
+    await applyUpdate(work, { ...completion, registration }, { intake }, entry);
+  }
+}
+
+export async function undoUpdates(work: Work, { matter, registration, actorId }: Completion): Promise<void> {
+  const updates = await work.db
+    .deleteFrom('registrationUpdates')
+    .where('matterId', '=', matter.id)
+    .returningAll()
+    .execute();
+  const what = matter.kind === 'renewal' ? 'Renewal' : 'Change';
+  for (const { registrationId, position, former, eventId } of updates) {
+    const later = await work.db
+      .selectFrom('registrationUpdates')
+      .innerJoin('matters', 'matters.id', 'matterId')
+      .select('matterId')
+      .where((where) => where.and({ registrationId, kind: matter.kind }))
+      .where('position', '>', position)
+      .executeTakeFirst();
+    if (later)
+      throw conflict('has_dependant', `A later ${what.toLowerCase()} builds on this. Take that back first.`);
+    const { expiresOn, paidUntil, intake } = former as Update;
+    const runsFrom = expiresOn ?? paidUntil;
+    const restored = await write(
+      work,
+      registrationId,
+      runsFrom ? retractionTo(runsFrom, registration) : { intake },
+    );
+    await addTimelineEntry(work, restored, { title: `${what} taken back`, undoesId: eventId, actorId });
+  }
+}

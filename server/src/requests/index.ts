@@ -1,0 +1,35 @@
+import { requestsApi } from '@mohar/domain/requests/contract';
+import { matterMoved } from '../matters/move-matter';
+import type { FeatureHost } from '../platform/feature-host';
+import { attachToMatter, detachFromMatter } from './attach-to-matter';
+import { followMove } from './follow-requests';
+import { raiseRequest } from './raise-requests';
+import { listMatterDocuments } from './read-documents';
+import { addPageToAnswer, answerRequest, cancelRequest, rejectAnswer } from './settle-request';
+
+export function registerRequests({ routes, hooks }: FeatureHost): void {
+  routes.handle(requestsApi.raise, ({ work, actor, params, body }) =>
+    raiseRequest(work, actor, params.matterId, body),
+  );
+  routes.handle(requestsApi.answer, ({ work, actor, params, body }) =>
+    answerRequest(work, actor, params, body.documentId),
+  );
+  routes.handle(requestsApi.addPage, ({ work, actor, params, body }) =>
+    addPageToAnswer(work, actor, params, body.documentId),
+  );
+  routes.handle(requestsApi.reject, ({ work, actor, params, body }) =>
+    rejectAnswer(work, actor, params, body.reason),
+  );
+  routes.handle(requestsApi.cancel, ({ work, actor, params }) => cancelRequest(work, actor, params));
+  routes.handle(requestsApi.documents, ({ work, actor, params, query }) =>
+    listMatterDocuments(work, actor.id, params.matterId, query),
+  );
+  routes.handle(requestsApi.attach, ({ work, actor, params, body }) =>
+    attachToMatter(work, actor, params.matterId, body),
+  );
+  routes.handle(requestsApi.detach, ({ work, actor, params }) =>
+    detachFromMatter(work, actor, params.matterId, params.documentId),
+  );
+
+  hooks.on(matterMoved, (work, { matter, actorId }) => followMove(work, matter, actorId));
+}

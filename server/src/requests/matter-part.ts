@@ -1,0 +1,30 @@
+import { RECENT_DOCUMENTS, type RequestsOnMatter } from '@mohar/domain/requests/matter-part';
+import { expressionBuilder, sql } from 'kysely';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
+import type { MatterPart } from '../matters/screen-parts';
+import type { DB } from '../platform/tables';
+import { REQUEST_COLUMNS } from './find-requests';
+import { asMatterDocuments } from './read-documents';
+
+export const selectRequestsOnMatter: MatterPart<RequestsOnMatter> = (matter) => {
+  const attachments = expressionBuilder<DB>()
+    .selectFrom('matterDocuments')
+    .where('matterDocuments.matterId', '=', matter.ref('matters.id'));
+  return jsonBuildObject({
+    open: jsonArrayFrom(
+      matter
+        .selectFrom('documentRequests')
+        .select(REQUEST_COLUMNS)
+        .whereRef('matterId', '=', 'matters.id')
+        .where('documentRequests.status', '=', 'open')
+        .orderBy('position'),
+    ),
+    documents: jsonArrayFrom(
+      asMatterDocuments(attachments)
+        .orderBy('attachedAt', 'desc')
+        .orderBy('documents.position', 'desc')
+        .limit(RECENT_DOCUMENTS),
+    ),
+    documentCount: attachments.select(sql<number>`count(*)`.as('count')).$asScalar(),
+  });
+};

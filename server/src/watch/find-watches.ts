@@ -1,0 +1,134 @@
+import type { Page, PageQuery } from '@mohar/domain/contract/paging';
+import { notFound } from '@mohar/domain/contract/refusal';
+import { type Day, dayInIndia } from '@mohar/domain/india/dates';
+import type { Watch } from '@mohar/domain/watch/contract';
+import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { expertCardOf } from '../experts/find-experts';
+import { containing } from '../platform/database';
+import { readPage } from '../platform/paging';
+import { markStale } from '../platform/realtime';
+import type { Sendable } from '../platform/sendable';
+import type { DB, Watches } from '../platform/tables';
+import type { Work } from '../platform/work';
+import { ALERT_COLUMNS } from './alert-columns';
+
+export type WatchRow = Selectable<Watches> & { expertId: string | null };
+
+interface WatchFilters extends PageQuery {
+  clientId?: string;
+  expertId?: string | null;
+  search?: string | null;
+}
+
+const ALERTS_SHOWN = 3;
+
+/** True where the `watches` row is on the mark or work of the `matters` row. */
+export const watchesMatter = sql<boolean>`(
+  matters.user_id = watches.user_id and matters.kind = 'application'
+  and (matters.id = watches.matter_id
+    or matters.type::text = watches.kind::text and lower(matters.title) = lower(watches.subject)))`;
+
+/** A watch is open to its owner, its expert, and the expert of a matter on the same mark or work. */
+export function watchIsOpenTo(userId: string): RawBuilder<boolean> {
+  return sql`(
+    watches.user_id = ${userId} or threads.expert_id = ${userId}
+    or exists (select from matters where matters.expert_id = ${userId} and ${watchesMatter}))`;
+}
+
+const alertCounts = sql<Watch['counts']>`(
+  select json_build_object(
+    'new', count(*) filter (where status = 'new'), 'escalated', count(*) filter (where status = 'escalated'),
+    'dismissed', count(*) filter (where status = 'dismissed'), 'unread', count(*) filter (where is_unread))
+  from alerts where watch_id = watches.id)`;
+
+function selectWatches({ db }: Work): SelectQueryBuilder<DB, 'watches' | 'threads', object> {
+  return db.selectFrom('watches').innerJoin('threads', 'threads.id', 'watches.threadId');
+}
+
+function selectShown(work: Work): SelectQueryBuilder<DB, 'watches' | 'threads' | 'users', Sendable<Watch>> {
+  const today = dayInIndia(work.now);
+  return selectWatches(work)
+    .innerJoin('users', 'users.id', 'watches.userId')
+    .select([
+      'watches.id',
+      'watches.kind',
+      'subject',
+      'classes',
+      'threadId',
+      'ownerName',
+      'endsOn',
+      'watches.createdAt',
+    ])
+    .select((watch) => [
+      'users.name as clientName',
+      sql<boolean>`ends_on >= ${today}`.as('active'),
+      sql<Day>`${today}::date`.as('today'),
+      expertCardOf(watch.ref('threads.expertId')).as('expert'),
+      alertCounts.as('counts'),
+      jsonArrayFrom(
+        watch
+          .selectFrom('alerts')
+          .select(ALERT_COLUMNS)
+          .whereRef('alerts.watchId', '=', 'watches.id')
+          .where('alerts.status', '<>', 'dismissed')
+          .orderBy('isUnread', 'desc')
+          .orderBy('foundAt', 'desc')
+          .orderBy('similarity', 'desc')
+          .limit(ALERTS_SHOWN),
+      ).as('latestAlerts'),
+    ]);
+}
+
+export function listWatches(
+  work: Work,
+  { clientId, expertId, search, ...page }: WatchFilters,
+): Promise<Page<Sendable<Watch>>> {
+  let query = selectShown(work);
+  if (clientId) query = query.where('watches.userId', '=', clientId);
+  if (expertId) query = query.where('threads.expertId', '=', expertId);
+  if (search)
+    query = query.where(
+      clientId ? sql`subject` : sql`subject || ' ' || users.name`,
+      'ilike',
+      containing(search),
+    );
+  return readPage(query, page, { by: ['watches.activeAt', 'watches.id'], direction: 'desc' });
+}
+
+export function readWatch(work: Work, userId: string, watchId: string): Promise<Sendable<Watch>> {
+  return selectShown(work)
+    .where('watches.id', '=', watchId)
+    .where(watchIsOpenTo(userId))
+    .executeTakeFirstOrThrow(() => notFound('watch'));
+}
+
+function selectRow(
+  work: Work,
+  userId: string | null,
+  watchId: string,
+): SelectQueryBuilder<DB, 'watches' | 'threads', WatchRow> {
+  const row = selectWatches(work)
+    .selectAll('watches')
+    .select('threads.expertId')
+    .where('watches.id', '=', watchId);
+  return userId ? row.where(watchIsOpenTo(userId)) : row;
+}
+
+export function findWatchFor(work: Work, userId: string, watchId: string): Promise<WatchRow> {
+  return selectRow(work, userId, watchId).executeTakeFirstOrThrow(() => notFound('watch'));
+}
+
+/** A null `userId` skips the access check: for the admin and refunds. Lock a watch before its thread. */
+export function lockWatchFor(work: Work, userId: string | null, watchId: string): Promise<WatchRow> {
+  return selectRow(work, userId, watchId)
+    .forNoKeyUpdate('watches')
+    .executeTakeFirstOrThrow(() => notFound('watch'));
+}
+
+export function markWatchStale(
+  work: Work,
+  { userId, expertId }: Pick<WatchRow, 'userId' | 'expertId'>,
+): Promise<void> {
+  return markStale(work, [userId, expertId], 'watches', 'alerts', 'overview');
+}
