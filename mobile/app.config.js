@@ -1,0 +1,1 @@
+module.exports = require('./describeApp.js')('./assets/images');

@@ -1,0 +1,31 @@
+import { type ReactNode, useState } from 'react';
+import { EntryAlternative, EntryLink } from '@/components/auth/EntryButtons';
+import { PasswordStep } from '@/components/auth/PasswordStep';
+import { PhoneSteps } from '@/components/auth/PhoneSteps';
+import { lastEnding } from '@/lib/api/session';
+import { navigate } from '@/lib/navigation/navigate';
+import { useStore } from '@/lib/store';
+
+const WELCOME = {
+  title: 'Welcome to Mohar',
+  subtitle: 'Trademarks, copyrights and patents, filed by lawyers. Sign in or start here.',
+};
+const EXPIRED = {
+  title: 'Sign in again',
+  subtitle: 'Your session has ended. Any drafts and unsent messages are waiting for you.',
+};
+
+export function SignInScreen(): ReactNode {
+  const [byPassword, setByPassword] = useState(false);
+  const words = useStore(lastEnding) === 'expired' ? EXPIRED : WELCOME;
+  const Steps = byPassword ? PasswordStep : PhoneSteps;
+  return (
+    <Steps {...words}>
+      <EntryAlternative
+        label={byPassword ? 'Use a code by SMS' : 'Use e-mail instead'}
+        onPress={() => setByPassword(!byPassword)}
+      />
+      <EntryLink question="New here?" label="Sign up with e-mail" onPress={() => navigate('SignUp')} />
+    </Steps>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Columns, hasUsableData, QueryState, Screen } from '@/components/common';
+import { MatterCard } from '@/components/matters/MatterCard';
+import { AlertActions } from '@/components/watch/AlertActions';
+import { AlertFacts, AlertReasons } from '@/components/watch/AlertFindings';
+import { MarksSideBySide } from '@/components/watch/MarksSideBySide';
+import { OppositionOffer } from '@/components/watch/OppositionOffer';
+import { useAlert } from '@/hooks/useAlerts';
+import { useUser } from '@/hooks/useSession';
+import type { ScreenProps } from '@/lib/navigation/screens';
+
+export default function AlertScreen({ route: { params } }: ScreenProps<'Alert'>): ReactNode {
+  const user = useUser();
+  const query = useAlert(params.alertId);
+  const data = hasUsableData(query) ? query.data : undefined;
+  const isInThread = user.role === 'applicant' || user.id === data?.watch.expertId;
+  return (
+    <Screen
+      title="Watch alert"
+      subtitle={data?.watch.subject}
+      overlap={data && <MarksSideBySide alert={data} />}
+      footer={data && isInThread && <AlertActions alert={data} />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>
+        {(alert) => (
+          <Columns
+            main={
+              <>
+                {alert.oppositions.map((matter) => (
+                  <MatterCard key={matter.id} matter={matter} />
+                ))}
+                <OppositionOffer alert={alert} />
+                <AlertReasons alert={alert} />
+              </>
+            }
+            side={<AlertFacts alert={alert} />}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,207 @@
+import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { USUAL_SCHEDULE } from '@mohar/domain/consultations/hours';
+import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
+import { conflict } from '@mohar/domain/contract/refusal';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setAudioModeAsync } from 'expo-audio';
+import { AppState, Linking, NativeModules } from 'react-native';
+import { goBack, navigate } from '@/lib/navigation/navigate';
+import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { phone } from '@mohar/test/screens/webrtc';
+
+jest.mock('react-native-webrtc', () => {
+  if (!jest.requireActual('react-native').NativeModules.WebRTCModule)
+    throw new Error('WebRTC native module not found');
+  return jest.requireActual('@mohar/test/screens/webrtc');
+});
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => undefined }));
+
+const [asha, meera] = [sessionOf('applicant').user, sessionOf('expert').user];
+const expert = { id: meera.id, name: meera.name, credential: 'advocate', credentialNo: 'D/1234/2015' };
+const call = {
+  id: 'call-1',
+  matterId: 'matter-1',
+  matterTitle: 'KAVERI',
+  threadId: 'thread-1',
+  topic: null,
+  client: asha,
+  expert,
+  startsAt: '2041-03-05T05:30:00.000Z',
+  minutes: 30,
+  status: 'booked',
+  setback: null,
+  roomName: 'room-1',
+  roomClosesAt: '2041-03-05T05:40:00.000Z',
+  otherIsInRoom: false,
+};
+const iceServers = [{ urls: ['turn:relay.example'], username: 'name', credential: 'password' }];
+
+beforeEach(() => {
+  phone.reset();
+  NativeModules.WebRTCModule = {};
+  // Three minutes before the call by the server's clock, and years before it by the phone's.
+  fakeServer.on(consultationsApi.clock, { now: '2041-03-05T05:27:00.000Z' });
+  fakeServer.on(consultationsApi.get, call);
+  fakeServer.on(consultationsApi.list, { items: [call], next: null });
+  fakeServer.on(consultationsApi.allowance, { credits: 0, matters: [] });
+  fakeServer.on(roomApi.pass, { roomName: call.roomName, token: 'room-token', iceServers });
+});
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+async function press(name: string | RegExp, role = 'button') {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+const signalsSent = () => fakeServer.sent(roomEvents.signal).map(({ signal }) => signal);
+const pictures = () => screen.UNSAFE_queryAllByType('RTCView').map(({ props }) => props.streamURL);
+
+/** Answers the phone's nth request for a seat by seating both people. */
+async function seatBoth(nth: number, [me, other] = [asha, meera]) {
+  await waitFor(() => expect(fakeServer.sent(roomEvents.join)).toHaveLength(nth));
+  const { seatId } = fakeServer.sent(roomEvents.join).at(-1);
+  const seats = [
+    { userId: me.id, seatId, offers: me === meera },
+    { userId: other.id, seatId: 'their-seat', offers: other === meera },
+  ];
+  fakeServer.emit(roomEvents.seats, { roomName: call.roomName, seats, hungUp: null });
+  return (signal: object) => fakeServer.emit(roomEvents.relayed, { from: 'their-seat', to: seatId, signal });
+}
+
+test('in Expo Go a call can be booked, and its screen says that joining needs a development build', async () => {
+  NativeModules.WebRTCModule = null;
+  const days = [{ day: '2041-03-05', slots: [call.startsAt] }];
+  fakeServer.on(consultationsApi.slots, {
+    matterTitle: 'KAVERI',
+    expert,
+    obstacle: null,
+    upcomingId: null,
+    days,
+  });
+  fakeServer.on(consultationsApi.book, call);
+  await renderApp({ path: '/book-call?matterId=matter-1' });
+  await press('11:00 am', 'radio');
+  expect(await screen.findByText(/less than 2 hours away/)).toBeOnTheScreen();
+  await press('Book Tue 5 Mar, 11:00 am IST');
+
+  expect(await screen.findByText('Calls need a development build')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
+  expect(fakeServer.requests(consultationsApi.book)[0].body).toEqual({
+    matterId: 'matter-1',
+    startsAt: call.startsAt,
+  });
+});
+
+test('a phone with the mic denied answers, draws both pictures, and lets go of the camera', async () => {
+  phone.denied = ['audio'];
+  await renderApp({ path: '/calls' });
+  jest.mocked(AppState.addEventListener).mockClear();
+  await press('Join');
+  const receive = await seatBoth(1);
+  const candidate = { candidate: 'candidate:1', sdpMid: '0', sdpMLineIndex: 0 };
+  receive({ description: { type: 'offer', sdp: 'offer' }, sending: { audio: true, video: true } });
+  receive({ candidate });
+  const [connection] = phone.connections;
+  await waitFor(() => expect(connection.candidates).toEqual([candidate]));
+  expect(signalsSent()).toEqual([
+    { sending: { audio: false, video: true } },
+    { description: { type: 'answer', sdp: 'answer from the phone' } },
+  ]);
+  expect(connection.configuration).toMatchObject({ iceServers });
+
+  act(() => connection.become('connected'));
+  expect(pictures()).toEqual(['stream:remote', 'stream:user']);
+  expect(fakeServer.sent(roomEvents.connected)).toHaveLength(1);
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: true, shouldRouteThroughEarpiece: false }),
+  );
+  expect(screen.getByText('Enable camera/mic in Settings')).toBeOnTheScreen();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  phone.denied = [];
+  await press('Turn on mic');
+  await press('Flip camera');
+  await waitFor(() =>
+    expect(connection.getTransceivers()).toMatchObject([
+      { direction: 'sendrecv', sender: { track: { facingMode: 'environment' } } },
+      { direction: 'sendrecv', sender: { track: { kind: 'audio', enabled: true } } },
+    ]),
+  );
+
+  const held = () =>
+    phone.captured.filter(({ isStopped, isReleased }) => !isStopped || !isReleased).map(({ kind }) => kind);
+  for (const [state, kinds] of Object.entries({ background: ['audio'], active: ['audio', 'video'] })) {
+    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+    await waitFor(() =>
+      expect(signalsSent().at(-1)).toEqual({ sending: { audio: true, video: state === 'active' } }),
+    );
+    expect(held()).toEqual(kinds);
+  }
+  await press('Use earpiece or earphones');
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: true, shouldRouteThroughEarpiece: true }),
+  );
+
+  act(() => navigate('Calls'));
+  await waitFor(() => expect(held()).toEqual(['audio']));
+  act(goBack);
+  await press('Hang up');
+  expect(held()).toEqual([]);
+  expect(connection.connectionState).toBe('closed');
+  expect(fakeServer.sent(roomEvents.leave)).toHaveLength(1);
+});
+
+test('a call that cannot get through says so, keeps trying, and ends when another device joins', async () => {
+  phone.denied = ['audio', 'video'];
+  // React schedules its work with these, and never recovers from losing one.
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate', 'performance', 'Date'] });
+  await renderApp({ path: '/calls/call-1', role: 'expert' });
+  await screen.findByText('You can join until 11:10 am');
+  await press('Join');
+  await seatBoth(1, [meera, asha]);
+  await waitFor(() =>
+    expect(signalsSent()).toContainEqual({ description: { type: 'offer', sdp: 'offer from the phone' } }),
+  );
+  expect(screen.getByText(/You have joined as a listener/)).toBeOnTheScreen();
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+  expect(screen.getByText('Connect to continue')).toBeOnTheScreen();
+  await seatBoth(2, [meera, asha]);
+  act(() => phone.connections[1].become('connected'));
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+
+  act(() => phone.connections[1].become('disconnected'));
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await seatBoth(3, [meera, asha]);
+  expect(new Set(fakeServer.sent(roomEvents.join).map(({ seatId }) => seatId)).size).toBe(3);
+
+  const seats = [{ userId: meera.id, seatId: 'her-tablet', offers: true }];
+  fakeServer.emit(roomEvents.seats, { roomName: call.roomName, seats, hungUp: null });
+  expect(await screen.findByText('You joined this call on another device.')).toBeOnTheScreen();
+  expect(phone.connections.map(({ connectionState }) => connectionState)).toEqual([
+    'closed',
+    'closed',
+    'closed',
+  ]);
+});
+
+test('an expert is asked before a day off cancels calls', async () => {
+  const availability = { ...USUAL_SCHEDULE, isOwn: false, daysOff: [], callsOutsideHours: 0 };
+  fakeServer.on(availabilityApi.get, availability);
+  fakeServer.on(availabilityApi.addDaysOff, ({ body }) => {
+    if (!body.cancelCalls) throw conflict('calls_booked', 'You have 1 call booked then.');
+    availability.daysOff = [{ id: 'leave-1', firstDay: body.firstDay, lastDay: body.firstDay }];
+  });
+  await renderApp({ path: '/console/hours', role: 'expert' });
+  await press('Add days off');
+  fireEvent.changeText(await screen.findByLabelText('First day'), '5/3/2041');
+  await press('Save days off');
+  await press('Cancel calls');
+  expect(await screen.findByText('Tue 5 Mar 2041')).toBeOnTheScreen();
+});

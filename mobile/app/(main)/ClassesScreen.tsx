@@ -1,0 +1,66 @@
+import { classLabel, isServiceClass, type NiceClass } from '@mohar/domain/classes/nice-classes';
+import { Fragment, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Grid, Icon, IconSquare, Row, Screen, SearchBar, Stack } from '@/components/common';
+import { NoClassFound } from '@/components/nameCheck/NoClassFound';
+import { useClassSearch } from '@/hooks/useClasses';
+import { looksOfClass } from '@/lib/nameCheck/looks';
+import { navigate } from '@/lib/navigation/navigate';
+
+function ClassCard({ number, summary, examples }: NiceClass): ReactNode {
+  return (
+    <Card onPress={() => navigate('NameCheck', { niceClass: String(number) })} style={styles.card}>
+      <Row align="flex-start">
+        <IconSquare {...looksOfClass(number)} size={44} />
+        <Stack gap="xxs" grow>
+          <AppText variant="strong">{classLabel(number)}</AppText>
+          <AppText variant="small" color="body">
+            {summary}
+          </AppText>
+          <AppText variant="caption">{`Such as ${examples.join(', ')}`}</AppText>
+        </Stack>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+    </Card>
+  );
+}
+
+export default function ClassesScreen(): ReactNode {
+  const [search, setSearch] = useState('');
+  const { classes, isLooking } = useClassSearch(search);
+  const groups = [
+    { title: 'Goods', members: classes.filter(({ number }) => !isServiceClass(number)) },
+    { title: 'Services', members: classes.filter(({ number }) => isServiceClass(number)) },
+  ].filter(({ members }) => members.length > 0);
+
+  return (
+    <Screen
+      title="Find a class"
+      subtitle="Goods and services"
+      overlap={
+        <Stack gap="sm">
+          <SearchBar label="Search classes" value={search} onSearch={setSearch} />
+          <AppText variant="caption">
+            Every trademark is filed in one of 45 classes. Choose one to check a name in it.
+          </AppText>
+        </Stack>
+      }
+    >
+      {groups.map(({ title, members }) => (
+        <Fragment key={title}>
+          <AppText variant="overline" heading>
+            {title}
+          </AppText>
+          <Grid minWidth={340} maxColumns={2}>
+            {members.map((each) => (
+              <ClassCard key={each.number} {...each} />
+            ))}
+          </Grid>
+        </Fragment>
+      ))}
+      {groups.length === 0 && <NoClassFound isLooking={isLooking} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { AskForEmail } from '@/components/account/AskForEmail';
+import { Columns, QueryState, Screen } from '@/components/common';
+import { HomeDeadlines } from '@/components/docket/HomeDeadlines';
+import { ActiveMatters } from '@/components/home/ActiveMatters';
+import { FirstFiling } from '@/components/home/FirstFiling';
+import { Greeting } from '@/components/home/Greeting';
+import { PortfolioFigures } from '@/components/home/PortfolioFigures';
+import { ServiceTiles } from '@/components/home/ServiceTiles';
+import { SmsReminderNotice } from '@/components/home/SmsReminderNotice';
+import { UnfinishedDrafts } from '@/components/home/UnfinishedDrafts';
+import { HomeNameCheck } from '@/components/nameCheck/HomeNameCheck';
+import { useHome } from '@/hooks/useMatters';
+
+export default function HomeScreen(): ReactNode {
+  const query = useHome();
+  const home = query.data;
+  return (
+    <Screen
+      title="Home"
+      subtitle="Where things stand"
+      overlap={<Greeting counts={home?.counts} />}
+      onRefresh={query.refetch}
+    >
+      {home && <AskForEmail hasPaid={home.hasPaid} />}
+      {home && (home.hasPaid || home.counts.all > 0) && <PortfolioFigures home={home} />}
+      <SmsReminderNotice />
+      <Columns
+        main={
+          <>
+            {home && <HomeDeadlines home={home} />}
+            {/* Drafts are on the device, so they show even when the server cannot be reached. */}
+            <UnfinishedDrafts />
+            <QueryState query={query}>
+              {(loaded) => (loaded.counts.all === 0 ? <FirstFiling /> : <ActiveMatters home={loaded} />)}
+            </QueryState>
+          </>
+        }
+        side={
+          <>
+            <ServiceTiles />
+            <HomeNameCheck />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { consoleApi } from '@mohar/domain/console/contract';
+import { notFound } from '@mohar/domain/contract/refusal';
+import { connectionEvents } from '@mohar/domain/contract/socket';
+import { mattersApi } from '@mohar/domain/matters/contract';
+import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { overviewApi, RECENT_EVENTS } from '@mohar/domain/overview/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
+
+const filed = sampleMatter({ status: 'filed', applicationNo: '5123456', filedAt: '2026-01-04T19:00:00Z' });
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+beforeEach(() => {
+  fakeServer.on(overviewApi.home, sampleHome());
+  fakeServer.on(overviewApi.matter, filed);
+  fakeServer.on(mattersApi.list, { items: [filed], next: null });
+  fakeServer.on(mattersApi.counts, { counts: [{ type: 'trademark', status: 'filed', count: 1 }] });
+});
+
+test('Home invites a first filing, and promises SMS when notifications are denied', async () => {
+  fakeServer.on(notificationsApi.unregisterDevice, {});
+  await renderApp({
+    pushGateway: { requestToken: async () => null, unregister: jest.fn(), onReceive: () => jest.fn() },
+  });
+  await expectText('Start your first filing');
+  await expectText('Reminders will also arrive by SMS');
+});
+
+test('a link filters the list, which opens the matter and its whole timeline', async () => {
+  const event = (title) => ({ id: title, kind: 'entry', toStatus: null, title, at: filed.updatedAt });
+  const timeline = Array.from({ length: RECENT_EVENTS }, (_, index) => event(`Entry ${index}`));
+  fakeServer.on(overviewApi.matter, { ...filed, timeline });
+  fakeServer.on(mattersApi.timeline, { items: [...timeline, event('The first entry')], next: null });
+  await renderApp({ path: '/matters?status=filed&type=nonsense' });
+  await press(/Kaapi Katte/);
+  expect(fakeServer.requests(mattersApi.list).map(({ query }) => query)).toContainEqual({ status: 'filed' });
+  await expectText('You may now use ™ with this mark');
+  expect(screen.getByLabelText('Examination, in progress')).toBeOnTheScreen();
+  await press('Show earlier');
+  await expectText('The first entry');
+});
+
+test('an expert saves an unusual number despite the warning, and loses a reassigned matter', async () => {
+  fakeServer.on(mattersApi.correct, filed);
+  const queued = { ...filed, band: 'no_date', deadline: null, hoursUnfiled: null };
+  fakeServer.on(consoleApi.queue, { items: [queued], next: null });
+  await renderApp({ path: '/console', role: 'expert' });
+  await press(/Kaapi Katte/);
+  await press('Correct a number or date');
+  fireEvent.changeText(await screen.findByLabelText('Application number'), 'tm 77');
+  await expectText(/usually seven digits/);
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'As on the receipt');
+  await press('Save correction');
+  await waitFor(() =>
+    expect(fakeServer.requests(mattersApi.correct)).toMatchObject([
+      { body: { applicationNo: 'TM77', filedOn: '2026-01-05' } },
+    ]),
+  );
+
+  fakeServer.on(overviewApi.matter, () => Promise.reject(notFound('matter')));
+  fakeServer.emit(connectionEvents.stale, { resources: ['matters'] });
+  await expectText('We could not find that matter');
+  expect(screen.queryByText('Chat with client')).toBeNull();
+});

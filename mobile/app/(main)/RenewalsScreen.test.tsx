@@ -1,0 +1,115 @@
+import { catalogueApi } from '@mohar/domain/catalogue/contract';
+import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
+import { ordersApi } from '@mohar/domain/orders/contract';
+import { overviewApi } from '@mohar/domain/overview/contract';
+import { portfolioApi } from '@mohar/domain/portfolio/contract';
+import { renewalsApi } from '@mohar/domain/renewals/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const patent = sampleMatter({
+  type: 'patent',
+  title: 'Solar dryer',
+  niceClass: null,
+  status: 'registered',
+  orderId: null,
+  registrationNo: '412345',
+  registeredOn: '2021-01-10',
+  expiresOn: '2040-03-05',
+  paidUntil: '2027-03-05',
+});
+const yearlyFee = (feeTier, priceInr) => ({
+  id: feeTier,
+  serviceType: 'renewal',
+  grants: 'renewal',
+  variant: 'years_7_to_10',
+  feeTier,
+  name: 'Patent yearly fee',
+  covers: [],
+  inclusions: [],
+  exclusions: [],
+  priceInr,
+  govFeeInr: priceInr - 129_900,
+});
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+beforeEach(() => {
+  fakeServer.on(overviewApi.home, sampleHome());
+  fakeServer.on(overviewApi.matter, patent);
+  fakeServer.on(catalogueApi.list, {
+    items: [yearlyFee('small', 369_900), yearlyFee('other', 1_329_900)],
+    next: null,
+  });
+  fakeServer.on(renewalsApi.list, {
+    items: [{ ...patent, ...patent.renewals, group: 'open' }],
+    next: null,
+    today: patent.today,
+    counts: [{ group: 'open', count: 1 }],
+  });
+});
+
+test("a patent's yearly fee is priced by who owns it", async () => {
+  fakeServer.on(ordersApi.quote, () => Promise.reject(conflict('off_sale', 'Not on sale now')));
+  await renderApp({ path: '/renewals' });
+  await expectText('57 days left');
+  await press('Pay year 8 Solar dryer');
+  await press('Other organisation', 'radio');
+  await expectText('₹13,299.00');
+  await press('Review and pay');
+  await waitFor(() =>
+    expect(fakeServer.requests(ordersApi.quote)[0].body).toMatchObject({
+      packageId: 'other',
+      intake: { registrationId: patent.id, runsFrom: '2027-03-05', applicantType: 'other' },
+    }),
+  );
+});
+
+test('a change that no package covers leads to the expert', async () => {
+  await renderApp({ path: `/matters/${patent.id}/maintain` });
+  await expectText('Ask your expert');
+});
+
+test('the form offers the expiry that fits, and keeps what was typed when the number is refused', async () => {
+  fakeServer.on(renewalsApi.add, () =>
+    Promise.reject(invalidFields({ registrationNo: 'You already have this number' })),
+  );
+  await renderApp({ path: '/renewals/add' });
+  fireEvent.changeText(await screen.findByLabelText('Registration number'), '345 6789');
+  fireEvent.changeText(screen.getByLabelText('Filing date'), '5/3/2018');
+  fireEvent.changeText(screen.getByLabelText('Registration date'), '1/2/2020');
+  fireEvent.changeText(screen.getByLabelText('Expiry date'), '1/2/2030');
+  await press('Use 5 Mar 2028');
+  await press('Save registration');
+  await expectText('You already have this number');
+  expect(fakeServer.requests(renewalsApi.add)).toMatchObject([
+    { body: { registrationNo: '3456789', expiresOn: '2028-03-05' } },
+  ]);
+  expect(screen.getByDisplayValue('345 6789')).toBeOnTheScreen();
+});
+
+test("a file from the phone's picker is previewed and then imported, unless it is too large", async () => {
+  const report = {
+    counts: { faulty: 0, doubtful: 0, ready: 1, known: 0 },
+    rows: [{ line: 2, outcome: 'ready', title: 'Chai Ghar', message: 'Trademark' }],
+  };
+  fakeServer.on(portfolioApi.preview, report);
+  fakeServer.on(portfolioApi.import, report);
+  for (const size of [6e6, 900])
+    getDocumentAsync.mockResolvedValueOnce({
+      assets: [{ uri: 'file:///marks.csv', name: 'marks.csv', size }],
+    });
+  await renderApp({ path: '/renewals/import' });
+  await press(/Choose a spreadsheet/);
+  await expectText('Max 5 MB');
+  expect(fakeServer.requests(portfolioApi.preview)).toEqual([]);
+  await press(/Choose a spreadsheet/);
+  await press('Add 1 registration');
+  await expectText('Solar dryer');
+  expect(fakeServer.requests(portfolioApi.import)).toHaveLength(1);
+});

@@ -1,0 +1,165 @@
+import { createHash } from 'node:crypto';
+import { documentsApi } from '@mohar/domain/documents/contract';
+import { VAULT_QUOTA_BYTES } from '@mohar/domain/documents/limits';
+import { requestsApi } from '@mohar/domain/requests/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { UploadCard } from '@/components/files';
+import { MatterRequests } from '@/components/requests/MatterRequests';
+import { online } from '@/lib/api/connectivity';
+import { currentSession, expireToken } from '@/lib/api/session';
+import { fileStore } from '@/lib/offline/files';
+import { fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
+import { disk } from '@mohar/test/screens/fileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('@mohar/test/screens/fileSystem'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(), maybeCompleteAuthSession: jest.fn() }));
+jest.mock('expo-audio', () => ({}));
+
+const BYTES = new Uint8Array([1, 2, 3]);
+const deed = {
+  id: '00000000-0000-4000-8000-0000000000d1',
+  name: 'Deed: M/s Rao [2].pdf',
+  mime: 'application/pdf',
+  sizeBytes: 3,
+  folder: 'agreements',
+  uploadedAt: '2027-01-05T05:00:00.000Z',
+};
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const sent = () => fakeServer.requests(documentsApi.upload).map(({ query }) => query);
+
+beforeEach(() => {
+  disk.clear();
+  disk.set('cache/ImagePicker/1.jpeg', BYTES).set('cache/DocumentPicker/2.pdf', BYTES);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'cache/DocumentPicker/2.pdf', name: 'SCAN.PDF' }] });
+  fakeServer.on(documentsApi.list, ({ query }) => ({ items: query.sha256 ? [] : [deed], next: null }));
+  fakeServer.on(documentsApi.usage, { usedBytes: 3, folders: [{ folder: 'agreements', count: 1 }] });
+  fakeServer.on(documentsApi.upload, { document: deed, existing: false });
+  fakeServer.on(documentsApi.get, { ...deed, addedBy: null, uses: [], keptBecause: null });
+  fakeServer.on(documentsApi.link, { url: '/api/signed' });
+});
+
+test('uploads a HEIC photo as the JPEG that the picker makes of it, unless the vault is full', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'cache/ImagePicker/1.jpeg', fileName: 'IMG_0042.HEIC', mimeType: 'image/heic' }],
+  });
+  await renderApp({ path: '/vault?folder=evidence' });
+  await press('Upload');
+  await press(/Photos/);
+  await waitFor(() => expect(sent()).toEqual([{ name: 'IMG_0042.HEIC', folder: 'evidence' }]));
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+  expect(fakeServer.requests(documentsApi.list).map(({ query }) => query.sha256)).toContain(
+    createHash('sha256').update(BYTES).digest('hex'),
+  );
+
+  fakeServer.on(documentsApi.usage, { usedBytes: VAULT_QUOTA_BYTES, folders: [] });
+  await press('Upload');
+  await press(/Files/);
+  expect(await screen.findByText(/does not fit in your 2 GB vault/)).toBeOnTheScreen();
+  expect(sent()).toHaveLength(1);
+});
+
+test('takes the JPEG that Android makes of a WebP, but no logo whose content turns out to be a PDF', async () => {
+  disk.set('cache/ImagePicker/3.webp', BYTES);
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'cache/ImagePicker/3.webp', fileName: 'logo.webp', mimeType: 'image/webp' }],
+  });
+  const onChange = jest.fn();
+  await renderScreen(<UploadCard label="Logo" kinds={['jpg', 'png']} value={null} onChange={onChange} />);
+  await press('Upload Logo');
+  await press(/Photos/);
+  expect(await screen.findByText('This is not a JPG or PNG file')).toBeOnTheScreen();
+  expect(sent()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('answers a request with the camera page by page, once it is allowed', async () => {
+  fakeServer.on(requestsApi.addPage, {});
+  fakeServer.on(requestsApi.answer, {});
+  requestCameraPermissionsAsync
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValue({ granted: true });
+  launchCameraAsync.mockResolvedValue({ assets: [{ uri: 'cache/ImagePicker/1.jpeg', fileName: '1.jpeg' }] });
+  const open = [{ id: 'r1', label: 'PAN card', raisedAt: deed.uploadedAt }];
+  await renderScreen(<MatterRequests matter={{ id: 'm1', status: 'info_needed', requests: { open } }} />);
+  await press('Upload PAN card');
+  await press(/Camera/);
+  expect(await screen.findByText('Enable the camera in Settings')).toBeOnTheScreen();
+  await press(/Camera/);
+  await press('Take the next page');
+  await screen.findByText('Page 2 taken');
+  await press('That is all');
+  const page = { params: { requestId: 'r1' }, body: { documentId: deed.id } };
+  await waitFor(() => expect(fakeServer.requests(requestsApi.addPage)).toMatchObject([page]));
+  expect(fakeServer.requests(requestsApi.answer)).toMatchObject([page]);
+  expect(sent()[0].name).toMatch(/^Photo \d/);
+});
+
+test("opens a PDF in the phone's viewer, shares it under its own name, and erases every copy when the session ends", async () => {
+  await renderApp({ path: `/documents/${deed.id}` });
+  await press('Open PDF');
+  const copy = expect.stringMatching(/\/Deed_ M_s Rao \(2\)\.pdf$/);
+  await waitFor(() =>
+    Platform.OS === 'ios'
+      ? expect(openBrowserAsync).toHaveBeenCalledWith('http://mohar.test/api/signed', expect.anything())
+      : expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', {
+          data: copy,
+          type: deed.mime,
+          flags: 1,
+        }),
+  );
+  await press('Share');
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(copy, expect.objectContaining({ mimeType: deed.mime })),
+  );
+  await act(() => expireToken(currentSession.get().token));
+  expect(disk.size).toBe(0);
+});
+
+test('a file picked offline outlasts a restart and an emptied cache, then uploads by itself', async () => {
+  let draft = null;
+  function Field() {
+    const [value, setValue] = useState(draft);
+    return (
+      <UploadCard keepOffline label="Work" value={value} onChange={(choice) => setValue(save(choice))} />
+    );
+  }
+  const save = (choice) => (draft = JSON.parse(JSON.stringify(choice)));
+
+  fakeServer.setReachable(false);
+  await renderScreen(<Field />);
+  await press('Upload Work');
+  await press(/Files/);
+  expect(await screen.findByText(/Saved on this device/)).toBeOnTheScreen();
+  const { keptId } = draft;
+  screen.unmount();
+  disk.clear();
+
+  fakeServer.setReachable(true);
+  online.set(true);
+  let sending;
+  fakeServer.on(documentsApi.upload, () => {
+    sending = [...disk.values()].map((bytes) => [...bytes]);
+    return { document: deed, existing: false };
+  });
+  await renderScreen(<Field />);
+  expect(await screen.findByText(deed.name)).toBeOnTheScreen();
+  expect([sending, disk.size]).toEqual([[[...BYTES]], 0]);
+  await waitFor(async () => expect(await fileStore.get(keptId)).toBeNull());
+});

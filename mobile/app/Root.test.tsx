@@ -1,0 +1,227 @@
+import { accountsApi } from '@mohar/domain/accounts/contract';
+import { invalidFields, Refusal } from '@mohar/domain/contract/refusal';
+import { connectionEvents, SOCKET_SIGNED_OUT } from '@mohar/domain/contract/socket';
+import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { readSecret } from '@/lib/api/secrets';
+import { readStoredSession } from '@/lib/api/sessionStorage';
+import { socketReady } from '@/lib/api/socket';
+import { fileStore } from '@/lib/offline/files';
+import { recordStore } from '@/lib/offline/records';
+import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+
+const drafts = recordStore('drafts');
+const draft = { id: 'd1', service: 'trademark', title: 'Kesar' };
+const notification = {
+  id: 'n1',
+  topic: 'matters',
+  title: 'Kesar is filed',
+  body: 'You may now use ™',
+  link: '/more/notifications',
+  createdAt: '2027-01-05T04:30:00.000Z',
+  readAt: null,
+};
+
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const shows = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const badGateway = () =>
+  Promise.reject(new AxiosError('Bad Gateway', undefined, undefined, null, { status: 502, data: '<html>' }));
+const cached = async () => String(await recordStore('cache').list());
+
+describe('signing in', () => {
+  beforeEach(() => fakeServer.on(accountsApi.sendPhoneCode, {}));
+
+  async function enterCode(code: string) {
+    await type('6-digit code', code);
+    await press('Verify');
+  }
+
+  test('a new number gives a profile, then lands on the link that opened the app', async () => {
+    fakeServer.on(accountsApi.verifyPhoneCode, ({ body }) => {
+      if (body.code !== '123456') throw invalidFields({ code: 'That code is not right' });
+      return { next: 'profile', ticket: 'proof', session: null, emailHint: null };
+    });
+    fakeServer.on(accountsApi.createAccount, sessionOf('applicant'));
+    fakeServer.on(notificationsApi.list, { items: [notification], next: null });
+    await renderApp({ role: null, path: '/notifications' });
+
+    await type('Mobile number', '098765 43210');
+    await press('Send code');
+    await enterCode('111111');
+    await shows('That code is not right');
+    await enterCode('123 456');
+
+    await type('Your name', ' Asha  Rao ');
+    await press('Create account');
+    await shows('Choose your state');
+    await press(/^State/);
+    await type('Search', 'kera');
+    await press('Kerala', 'radio');
+    await press(/I accept/, 'checkbox');
+    await press('Create account');
+
+    await shows(notification.title);
+    expect(fakeServer.requests(accountsApi.sendPhoneCode)[0].body).toEqual({ phone: '+919876543210' });
+    expect(fakeServer.requests(accountsApi.createAccount)).toMatchObject([
+      { body: { ticket: 'proof', name: 'Asha Rao', state: 'Kerala', acceptsTerms: true } },
+    ]);
+    expect(await readStoredSession()).toContain('applicant-token');
+  });
+
+  test('a long-idle account also gives the e-mailed code', async () => {
+    fakeServer.on(accountsApi.verifyPhoneCode, {
+      next: 'email_code',
+      ticket: 'proof',
+      session: null,
+      emailHint: 'a•••@example.com',
+    });
+    fakeServer.on(accountsApi.confirmReturn, sessionOf('applicant'));
+    await renderApp({ role: null, path: '/more' });
+
+    await type('Mobile number', '9876543210');
+    await press('Send code');
+    await enterCode('123456');
+    await shows(/e-mailed a code to a•••@example.com/);
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    await enterCode('654321');
+
+    await shows('Asha Rao');
+    expect(fakeServer.requests(accountsApi.confirmReturn)[0].body).toMatchObject({
+      ticket: 'proof',
+      code: '654321',
+    });
+  });
+
+  test('an admin is pointed to the API page', async () => {
+    await renderApp({ role: 'admin' });
+    await shows('Open the API page');
+  });
+});
+
+describe("the device's data", () => {
+  test('a cold start with no connection shows the cache as offline, to its own account only', async () => {
+    fakeServer.on(notificationsApi.list, { items: [notification], next: null });
+    await renderApp({ path: '/notifications' });
+    await waitFor(async () => expect(await cached()).toContain(notification.title));
+    screen.unmount();
+
+    fakeServer.setReachable(false);
+    await renderApp({ path: '/notifications' });
+    await shows('Offline');
+    await shows(notification.title);
+    screen.unmount();
+
+    await renderApp({ path: '/notifications', role: 'expert' });
+    await shows('Connect to continue');
+    expect(screen.queryByText(notification.title)).toBeNull();
+  });
+
+  test("a proxy's 502 for only some requests counts as offline, and sets off no flood of retries", async () => {
+    fakeServer.on(notificationsApi.list, badGateway);
+    await renderApp({ path: '/notifications' });
+    await shows('Connect to continue');
+
+    fakeServer.on(notificationsApi.list, { items: [notification], next: null });
+    await shows(notification.title);
+    expect(fakeServer.requests(notificationsApi.list).length).toBeLessThan(10);
+  });
+
+  test.each([
+    [
+      'a 401',
+      () => {
+        fakeServer.on(accountsApi.me, () =>
+          Promise.reject(new Refusal(401, { code: 'signed_out', message: 'Sign in' })),
+        );
+        fakeServer.emit(connectionEvents.stale, { resources: ['me'] });
+      },
+    ],
+    ['a revoked socket', () => fakeServer.closeSockets(SOCKET_SIGNED_OUT)],
+  ])('%s returns to Sign in, dropping the cache and keeping drafts', async (_cause, revoke) => {
+    fakeServer.on(notificationsApi.list, { items: [notification], next: null });
+    await renderApp({ path: '/notifications' });
+    await drafts.put('d1', draft);
+    await waitFor(async () => expect(socketReady.get() && (await cached())).toContain(notification.title));
+
+    revoke();
+    await shows('Sign in again');
+    expect(await readStoredSession()).toBeNull();
+    screen.unmount();
+
+    fakeServer.reset();
+    await renderApp({ path: '/more' });
+    expect(await drafts.list()).toEqual([draft]);
+    expect(await cached()).not.toContain(notification.title);
+  });
+
+  test('records keep their order, and signing out warns before wiping them', async () => {
+    fakeServer.on(accountsApi.signOut, {});
+    await renderApp({ path: '/more', role: 'expert' });
+    await Promise.all([
+      drafts.put('b', 'first'),
+      drafts.put('a', 'second'),
+      drafts.put('b', 'first, edited'),
+    ]);
+    await fileStore.put('logo', new Uint8Array([1, 2, 3]));
+    expect(await drafts.list()).toEqual(['first, edited', 'second']);
+    expect(await fileStore.get('logo')).toEqual(new Uint8Array([1, 2, 3]));
+
+    await press('Sign out');
+    await shows(/deletes 2 drafts/);
+    fireEvent.press(screen.getByLabelText('Sign out'));
+    await shows('Welcome to Mohar');
+    expect(fakeServer.requests(accountsApi.signOut)).toHaveLength(1);
+    screen.unmount();
+
+    await renderApp({ path: '/more', role: 'expert' });
+    expect(await drafts.list()).toEqual([]);
+    expect(await fileStore.get('logo')).toBeNull();
+  });
+
+  test('a sign-out made offline reaches the server after a restart', async () => {
+    fakeServer.on(accountsApi.signOut, {});
+    fakeServer.setReachable(false);
+    await renderApp({ path: '/more' });
+    await press('Sign out');
+    await shows('Sign out?');
+    fireEvent.press(screen.getByLabelText('Sign out'));
+    await shows('Welcome to Mohar');
+    expect(await readSecret('mohar.revocations')).toContain('applicant-token');
+    screen.unmount();
+
+    fakeServer.setReachable(true);
+    await renderApp({ role: null });
+    await waitFor(async () => expect(await readSecret('mohar.revocations')).toBeNull());
+    expect(fakeServer.requests(accountsApi.signOut)).toHaveLength(1);
+  });
+});
+
+test('a push shows as a toast that opens its link and marks it read', async () => {
+  const pushGateway = {
+    requestToken: async () => 'device-1',
+    register: jest.fn(),
+    unregister: jest.fn(),
+    onReceive: jest.fn(),
+  };
+  fakeServer.on(notificationsApi.registerDevice, { pushAvailable: true });
+  fakeServer.on(notificationsApi.markRead, {});
+  fakeServer.on(notificationsApi.preferences, { topics: [{ topic: 'news', push: true, mail: false }] });
+  await renderApp({ path: '/more', pushGateway });
+  await waitFor(() =>
+    expect(fakeServer.requests(notificationsApi.registerDevice)).toMatchObject([
+      { body: { token: 'device-1' } },
+    ]),
+  );
+
+  act(() => pushGateway.onReceive.mock.lastCall[0]({ ...notification, notificationId: 'n1', opened: false }));
+  await press(/Kesar is filed/);
+
+  expect(await screen.findByLabelText('News by push')).toBeOnTheScreen();
+  expect(fakeServer.requests(notificationsApi.markRead)).toMatchObject([
+    { params: { notificationId: 'n1' } },
+  ]);
+});

@@ -1,0 +1,54 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '@/components/shell/Gestures';
+import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
+import { Splash } from '@/components/shell/Splash';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { SessionContext } from '@/hooks/useSession';
+import { keepRevoking } from '@/lib/api/revocations';
+import { currentSession, restoreSession } from '@/lib/api/session';
+import { loadEntryFonts } from '@/lib/loadFonts';
+import { nextStartPath } from '@/lib/navigation/position';
+import type { PushGateway } from '@/lib/pushGateway';
+import { useStore } from '@/lib/store';
+import { ThemeProvider } from './providers/ThemeProvider';
+import { SignedOutApp } from './SignedOutApp';
+
+void SplashScreen.preventAutoHideAsync();
+
+const SignedInApp = lazyWithRetry(async () => (await import('./deferred')).signedInApp(), <Splash />);
+
+export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode {
+  const session = useStore(currentSession);
+  const [started, setStarted] = useState(false);
+
+  useEffect(() => {
+    // A stored session that cannot be read leaves the user signed out.
+    void Promise.allSettled([restoreSession(), loadEntryFonts()]).then(() => {
+      setStarted(true);
+      SplashScreen.hide();
+    });
+  }, []);
+  useEffect(() => keepRevoking(), []);
+  // Android can close the app and keep its code running, and the next launch brings a link of its own.
+  useEffect(() => () => nextStartPath.set(null), []);
+
+  if (!started) return null;
+  return (
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <SessionContext value={session}>
+            {session ? (
+              <SignedInApp key={session.user.id} session={session} pushGateway={pushGateway} />
+            ) : (
+              <SignedOutApp />
+            )}
+          </SessionContext>
+          <ToastHost />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

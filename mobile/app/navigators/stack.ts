@@ -1,0 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
+import type { AppRoute } from '@/lib/navigation/screens';
+
+export const RootStack = createNativeStackNavigator();
+
+const components = new Map<AppRoute, ComponentType>();
+
+/** A route as a navigator's `Screen` takes it. */
+export function screenFor(route: AppRoute): {
+  name: string;
+  component: ComponentType;
+  options: { title: string };
+} {
+  const component =
+    components.get(route) ?? lazyWithRetry(async () => (await import('../deferred')).screens[route.name]());
+  components.set(route, component);
+  return { name: route.name, component, options: { title: route.title } };
+}

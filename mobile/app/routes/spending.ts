@@ -1,0 +1,5 @@
+import type { AppRoute } from '@/lib/navigation/screens';
+
+export const spendingRoutes: AppRoute[] = [
+  { name: 'Spending', path: '/spending', title: 'Spending', roles: ['applicant'] },
+];

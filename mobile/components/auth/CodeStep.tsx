@@ -1,0 +1,28 @@
+import { oneTimeCode } from '@mohar/domain/accounts/fields';
+import { shape } from '@mohar/domain/contract/fields';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CodeField } from '../form/TextFields';
+import { useAppForm } from '../form/useAppForm';
+import { EntrySubmit } from './EntryButtons';
+import { EntryLayout } from './EntryLayout';
+
+const schema = shape({ code: oneTimeCode });
+
+interface Props {
+  title: string;
+  subtitle: string;
+  onCode: (code: string) => Promise<void>;
+  children: ReactNode;
+}
+
+export function CodeStep({ onCode, children, ...words }: Props): ReactNode {
+  const form = useAppForm({ schema, onSubmit: ({ code }) => onCode(code) });
+  return (
+    <EntryLayout {...words}>
+      <CodeField form={form} name="code" label="6-digit code" autoFocus onSubmitEditing={form.submit} />
+      <EntrySubmit form={form} label="Verify" />
+      <View>{children}</View>
+    </EntryLayout>
+  );
+}

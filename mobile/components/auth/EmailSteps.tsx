@@ -1,0 +1,74 @@
+import { accountsApi } from '@mohar/domain/accounts/contract';
+import type { InputOf } from '@mohar/domain/contract/endpoint';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { goBack } from '@/lib/navigation/navigate';
+import { CodeField, EmailField, PasswordField } from '../form/TextFields';
+import { useAppForm } from '../form/useAppForm';
+import { EntryLink, EntrySubmit } from './EntryButtons';
+import { EntryLayout } from './EntryLayout';
+import { ResendCode } from './ResendCode';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  describeSent: (email: string) => string;
+  submitLabel: string;
+  sendCode: (input: { body: { email: string } }) => Promise<unknown>;
+  onConfirm: (body: InputOf<typeof accountsApi.verifySignUpEmail>['body']) => Promise<void>;
+}
+
+/** Proves an e-mail address and takes a new password, for signing up and for resetting alike. */
+export function EmailSteps(props: Props): ReactNode {
+  const { title, subtitle, sendCode } = props;
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const form = useAppForm({
+    schema: accountsApi.sendSignUpEmailCode.body,
+    onSubmit: async (body) => {
+      await sendCode({ body });
+      setSentTo(body.email);
+    },
+  });
+
+  if (sentTo) return <ConfirmStep {...props} email={sentTo} onChangeAddress={() => setSentTo(null)} />;
+  return (
+    <EntryLayout title={title} subtitle={subtitle}>
+      <EmailField form={form} name="email" label="E-mail address" onSubmitEditing={form.submit} />
+      <EntrySubmit form={form} label="Send code" />
+      <EntryLink label="Back to sign in" onPress={goBack} />
+    </EntryLayout>
+  );
+}
+
+function ConfirmStep({
+  email,
+  describeSent,
+  submitLabel,
+  sendCode,
+  onConfirm,
+  onChangeAddress,
+}: Props & { email: string; onChangeAddress: () => void }): ReactNode {
+  const form = useAppForm({
+    schema: accountsApi.verifySignUpEmail.body,
+    defaultValues: { email },
+    onSubmit: onConfirm,
+  });
+  return (
+    <EntryLayout title="Check your e-mail" subtitle={describeSent(email)}>
+      <CodeField form={form} name="code" label="6-digit code" autoFocus />
+      <PasswordField
+        form={form}
+        name="password"
+        label="New password"
+        hint="At least 8 characters."
+        isNew
+        onSubmitEditing={form.submit}
+      />
+      <EntrySubmit form={form} label={submitLabel} />
+      <View>
+        <ResendCode onResend={() => sendCode({ body: { email } })} />
+        <EntryLink question="Wrong address?" label="Change it" onPress={onChangeAddress} />
+      </View>
+    </EntryLayout>
+  );
+}

@@ -1,0 +1,98 @@
+import { accountsApi } from '@mohar/domain/accounts/contract';
+import { CODE_LIFE_MINUTES } from '@mohar/domain/accounts/fields';
+import { formatMobileNumber } from '@mohar/domain/india/phone';
+import { type ReactNode, useState } from 'react';
+import { startSession } from '@/lib/api/session';
+import { deviceName } from '@/lib/deviceName';
+import { accountsService } from '@/services/accountsApi';
+import { TextField } from '../form/TextFields';
+import { useAppForm } from '../form/useAppForm';
+import { CodeStep } from './CodeStep';
+import { EntryLink, EntrySubmit } from './EntryButtons';
+import { EntryLayout } from './EntryLayout';
+import { ProfileStep } from './ProfileStep';
+import { ResendCode } from './ResendCode';
+
+type Step =
+  | { at: 'number' }
+  | { at: 'sms_code'; phone: string }
+  | { at: 'profile' | 'email_code'; ticket: string; emailHint: string | null };
+
+interface Props {
+  title: string;
+  subtitle: string;
+  /** Carries a confirmed e-mail address and password into the account. */
+  emailTicket?: string;
+  /** Shown under the first step. */
+  children?: ReactNode;
+}
+
+/** From a mobile number to a session. */
+export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNode {
+  const [step, setStep] = useState<Step>({ at: 'number' });
+  const startAgain = (): void => setStep({ at: 'number' });
+  const form = useAppForm({
+    schema: accountsApi.sendPhoneCode.body,
+    onSubmit: async (body) => {
+      await accountsService.sendPhoneCode({ body });
+      setStep({ at: 'sms_code', phone: body.phone });
+    },
+  });
+
+  async function verify(phone: string, code: string): Promise<void> {
+    const { next, session, ticket, emailHint } = await accountsService.verifyPhoneCode({
+      body: { phone, code, emailTicket, device: deviceName() },
+    });
+    if (session) await startSession(session);
+    else if (next !== 'home' && ticket) setStep({ at: next, ticket, emailHint });
+  }
+
+  async function confirmReturn(ticket: string, code: string): Promise<void> {
+    await startSession(await accountsService.confirmReturn({ body: { ticket, code, device: deviceName() } }));
+  }
+
+  switch (step.at) {
+    case 'number':
+      return (
+        <EntryLayout {...words}>
+          <TextField
+            form={form}
+            name="phone"
+            label="Mobile number"
+            prefix="+91"
+            placeholder="10-digit number"
+            inputMode="tel"
+            autoComplete="tel"
+            onSubmitEditing={form.submit}
+          />
+          <EntrySubmit form={form} label="Send code" />
+          {children}
+        </EntryLayout>
+      );
+    case 'sms_code':
+      return (
+        <CodeStep
+          key={step.at}
+          title="Enter the code"
+          subtitle={`We sent it by SMS to ${formatMobileNumber(step.phone)}. It works for ${CODE_LIFE_MINUTES} minutes.`}
+          onCode={(code) => verify(step.phone, code)}
+        >
+          <ResendCode onResend={() => accountsService.sendPhoneCode({ body: { phone: step.phone } })} />
+          <EntryLink question="Wrong number?" label="Change it" onPress={startAgain} />
+        </CodeStep>
+      );
+    case 'email_code':
+      return (
+        <CodeStep
+          key={step.at}
+          title="One more check"
+          subtitle={`You have been away a while, so we also e-mailed a code to ${step.emailHint}.`}
+          onCode={(code) => confirmReturn(step.ticket, code)}
+        >
+          <EntryLink question="No e-mail?" label="Start again" onPress={startAgain} />
+        </CodeStep>
+      );
+    case 'profile':
+      return <ProfileStep ticket={step.ticket} onStartAgain={startAgain} />;
+  }
+}

@@ -1,0 +1,17 @@
+import type { ConsultationStatus } from '@mohar/domain/consultations/status';
+import { CALL_STATUS_LABELS } from '@mohar/domain/consultations/wording';
+import type { ReactNode } from 'react';
+import { StatusChip } from '@/components/common';
+import type { Tone } from '@/constants/colors';
+
+const TONES: Record<ConsultationStatus, Tone> = {
+  booked: 'blue',
+  live: 'orange',
+  done: 'green',
+  cancelled: 'grey',
+  missed: 'red',
+};
+
+export function CallStatusChip({ status }: { status: ConsultationStatus }): ReactNode {
+  return <StatusChip label={CALL_STATUS_LABELS[status]} tone={TONES[status]} />;
+}

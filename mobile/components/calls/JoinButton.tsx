@@ -1,0 +1,28 @@
+import type { Consultation } from '@mohar/domain/consultations/contract';
+import { roomAccess } from '@mohar/domain/consultations/timing';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/common';
+import { useOnline } from '@/hooks/useOnline';
+import { canMakeCalls } from '@/lib/call/canMakeCalls';
+
+interface Props {
+  call: Consultation;
+  /** The server's time. */
+  now: Date | null;
+  onJoin: () => void;
+  compact?: boolean;
+}
+
+export function JoinButton({ call, now, onJoin, compact }: Props): ReactNode {
+  const canJoin = useOnline() && canMakeCalls() && now !== null && roomAccess(call, now) === 'open';
+  return (
+    <Button
+      label={call.status === 'done' ? 'Rejoin' : 'Join'}
+      icon="videocam"
+      variant="accent"
+      compact={compact}
+      disabled={!canJoin}
+      onPress={onJoin}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { type Schedule, spansOn, WEEKDAYS } from '@mohar/domain/consultations/hours';
+import { formatSpan, WEEKDAY_NAMES } from '@mohar/domain/consultations/wording';
+import { Fragment, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Divider, Icon, SectionCard, Stack, Touchable } from '@/components/common';
+import { space } from '@/constants/layout';
+import { DayHoursSheet } from './DayHoursSheet';
+
+export function WeeklyHoursCard({ schedule }: { schedule: Schedule }): ReactNode {
+  const [editing, setEditing] = useState<number | null>(null);
+  return (
+    <SectionCard title="Weekly hours" icon="time" tone="green" hint="Indian time, in 30-minute slots">
+      <View>
+        {WEEKDAYS.map((weekday) => {
+          const spans = spansOn(schedule.hours, weekday);
+          return (
+            <Fragment key={weekday}>
+              <Divider />
+              <Touchable onPress={() => setEditing(weekday)} style={styles.day}>
+                <AppText variant="strong" grow>
+                  {WEEKDAY_NAMES[weekday]}
+                </AppText>
+                <Stack gap="xxs" align="flex-end" style={styles.hours}>
+                  {spans.map((span) => (
+                    <AppText key={span.from} variant="small" color="body">
+                      {formatSpan(span)}
+                    </AppText>
+                  ))}
+                  {spans.length === 0 && (
+                    <AppText variant="small" color="muted">
+                      No calls
+                    </AppText>
+                  )}
+                </Stack>
+                <Icon name="chevron-forward" size={18} />
+              </Touchable>
+            </Fragment>
+          );
+        })}
+      </View>
+      {editing !== null && (
+        <DayHoursSheet schedule={schedule} weekday={editing} onClose={() => setEditing(null)} />
+      )}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  hours: { flexShrink: 1 },
+});

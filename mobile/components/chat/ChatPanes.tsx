@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, IconSquare } from '@/components/common';
+import { ScreenFrame } from '@/components/shell/ScreenFrame';
+import { TitleRow } from '@/components/shell/TitleRow';
+import { space } from '@/constants/layout';
+import { makeStyles } from '@/hooks/useTheme';
+import { ThreadList } from './ThreadList';
+import { ThreadPane } from './ThreadPane';
+
+interface Props {
+  threadId: string | undefined;
+  onSelect: (threadId: string) => void;
+}
+
+/** The list and the open thread, side by side. With no banner above them, the thread has the full height. */
+export function ChatPanes({ threadId, onSelect }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScreenFrame title="Chat">
+      <View style={styles.panes}>
+        <View style={styles.list}>
+          <View style={styles.title}>
+            <TitleRow title="Chat" />
+          </View>
+          <ThreadList selectedId={threadId} onSelect={onSelect} />
+        </View>
+        {threadId ? (
+          <ThreadPane key={threadId} threadId={threadId} namesOtherParty />
+        ) : (
+          <View style={styles.unchosen}>
+            <IconSquare icon="chatbubbles-outline" tone="navy" size={64} round />
+            <AppText variant="subheading">Choose a conversation</AppText>
+            <AppText color="muted">Its messages and files appear here.</AppText>
+          </View>
+        )}
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: 350, borderRightWidth: 1, borderRightColor: colors.divider },
+  title: {
+    height: 68,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    backgroundColor: colors.header,
+  },
+  unchosen: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
+}));

@@ -1,0 +1,113 @@
+import { type ReactNode, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { EmptyState, LoadingState, Notice, Pills, QueryState, SearchBar } from '@/components/common';
+import { space } from '@/constants/layout';
+import { useRecords } from '@/hooks/useRecords';
+import { useUser } from '@/hooks/useSession';
+import { makeStyles } from '@/hooks/useTheme';
+import { useThreads, useUnreadCounts } from '@/hooks/useThreads';
+import { outbox } from '@/lib/chat/outbox';
+import { navigate } from '@/lib/navigation/navigate';
+import { ThreadRow } from './ThreadRow';
+
+type Filter = 'all' | 'unread';
+
+interface Props {
+  selectedId?: string;
+  onSelect: (threadId: string) => void;
+}
+
+export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
+  const styles = useStyles();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  const threads = useThreads(search, filter === 'unread');
+  const unreadThreads = useUnreadCounts().data?.threads;
+  const unsent = useRecords(outbox) ?? [];
+  const lastUnsent = new Map(unsent.map((message) => [message.threadId, message]));
+  const failed = unsent.find(({ failure, threadId }) => failure && threadId !== selectedId);
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <SearchBar label="Search by name or matter" value={search} onSearch={setSearch} />
+        <Pills<Filter>
+          label="Show"
+          options={[
+            { value: 'all', label: 'All' },
+            { value: 'unread', label: 'Unread', count: unreadThreads || undefined },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+        {failed && (
+          <Notice
+            tone="red"
+            icon="alert-circle"
+            title="A message was not sent"
+            action={{ label: 'Review it', onPress: () => onSelect(failed.threadId) }}
+          />
+        )}
+      </View>
+      <FlatList
+        data={threads.items}
+        contentContainerStyle={styles.rows}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={threads.loadMore}
+        renderItem={({ item }) => (
+          <ThreadRow
+            thread={item}
+            unsent={lastUnsent.get(item.id)}
+            selected={item.id === selectedId}
+            onSelect={onSelect}
+          />
+        )}
+        ListEmptyComponent={
+          <QueryState query={threads}>{() => <NoThreads search={search} filter={filter} />}</QueryState>
+        }
+        ListFooterComponent={threads.isLoadingMore ? <LoadingState label="Loading more" /> : null}
+      />
+    </>
+  );
+}
+
+function NoThreads({ search, filter }: { search: string; filter: Filter }): ReactNode {
+  const { role } = useUser();
+  if (search)
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No conversation matches"
+        message="Try a person's name or the title of a matter."
+      />
+    );
+  if (filter === 'unread')
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        title="You have read everything"
+        message="New messages appear here."
+      />
+    );
+  if (role === 'expert')
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title="No conversations yet"
+        message="One opens for each matter, watch and call assigned to you."
+      />
+    );
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title="No conversations yet"
+      message="Each filing comes with a chat with the expert who handles it."
+      action={{ label: 'See our services', onPress: () => navigate('Home') }}
+    />
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  controls: { padding: space.md, paddingBottom: space.xs, gap: space.sm },
+  rows: { padding: space.md, paddingTop: space.xs, gap: space.sm },
+}));

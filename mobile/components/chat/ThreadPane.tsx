@@ -1,0 +1,60 @@
+import type { Conversation } from '@mohar/domain/chat/contract';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Notice, QueryState } from '@/components/common';
+import { space } from '@/constants/layout';
+import { useConversation } from '@/hooks/useConversation';
+import { useReadReceipts } from '@/hooks/useReadReceipts';
+import { makeStyles } from '@/hooks/useTheme';
+import { Composer } from './Composer';
+import { LostThread } from './LostThread';
+import { MessageList } from './MessageList';
+import { SubjectBar } from './SubjectBar';
+
+interface Props {
+  threadId: string;
+  /** For when the screen's own header does not. */
+  namesOtherParty?: boolean;
+}
+
+export function ThreadPane({ threadId, namesOtherParty }: Props): ReactNode {
+  const styles = useStyles();
+  const conversation = useConversation(threadId);
+  if (conversation.data)
+    return <OpenThread conversation={conversation.data} namesOtherParty={namesOtherParty} />;
+  return (
+    <ScrollView style={styles.pane} contentContainerStyle={styles.inset}>
+      <QueryState query={conversation}>{() => <LostThread threadId={threadId} />}</QueryState>
+    </ScrollView>
+  );
+}
+
+function OpenThread({
+  conversation,
+  namesOtherParty,
+}: {
+  conversation: Conversation;
+  namesOtherParty?: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const { thread } = conversation;
+  useReadReceipts(conversation);
+  return (
+    <View style={styles.pane}>
+      <SubjectBar thread={thread} namesOtherParty={namesOtherParty} />
+      {!thread.expert && (
+        <View style={styles.inset}>
+          <Notice
+            tone="amber"
+            icon="hourglass-outline"
+            message="We are assigning your expert. You can write now: your messages will wait here for them."
+          />
+        </View>
+      )}
+      <MessageList conversation={conversation} />
+      <Composer threadId={thread.id} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(() => ({ pane: { flex: 1 }, inset: { padding: space.md } }));

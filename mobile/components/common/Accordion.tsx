@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_TARGET } from '@/constants/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function Accordion({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>
+        <AppText weight="medium" grow>
+          {title}
+        </AppText>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
+      </Touchable>
+      {open && (
+        <View style={styles.details}>
+          {typeof children === 'string' ? <AppText color="body">{children}</AppText> : children}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  details: { gap: space.sm, paddingBottom: space.md },
+});

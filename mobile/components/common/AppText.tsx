@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Colors, Tone } from '@/constants/colors';
+import { fonts, typeScale } from '@/constants/fonts';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: keyof Colors;
+  /** Takes the tone's ink in place of `color`. */
+  tone?: Tone;
+  weight?: keyof typeof fonts;
+  center?: boolean;
+  /** Takes the rest of a row, and wraps within it. */
+  grow?: boolean;
+  /** Announced as a heading. 1 is the screen's title. */
+  heading?: boolean | 1;
+}
+
+export function AppText({
+  variant = 'body',
+  color,
+  tone,
+  weight,
+  center,
+  grow,
+  heading,
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  const { colors, tones } = useTheme();
+  const usualColor = variant === 'caption' || variant === 'overline' ? 'muted' : 'text';
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...(heading ? { role: 'heading', 'aria-level': heading === 1 ? 1 : 2 } : undefined)}
+      {...rest}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: tone ? tones[tone].ink : colors[color ?? usualColor] },
+        weight && { fontFamily: fonts[weight] },
+        center && styles.center,
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  grow: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/layout';
+import { PageColumn } from '../shell/PageColumn';
+import { ScreenBanner } from '../shell/ScreenBanner';
+import { ScreenFrame, type ScreenFrameProps } from '../shell/ScreenFrame';
+import { ScrollArea } from '../shell/ScrollArea';
+import { useRefreshControl } from '../shell/useRefreshControl';
+
+interface Props extends ScreenFrameProps {
+  onRefresh?: () => unknown;
+  /** False gives the children all the space under the header, to scroll as they like. */
+  scroll?: boolean;
+}
+
+export function Screen({ onRefresh, scroll = true, children, ...frame }: Props): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      {scroll ? (
+        <ScrollArea refreshControl={refreshControl}>
+          <ScreenBanner {...frame} />
+          <PageColumn narrow={frame.narrow} style={styles.content}>
+            {children}
+          </PageColumn>
+        </ScrollArea>
+      ) : (
+        <>
+          <ScreenBanner {...frame} />
+          <View style={styles.fill}>{children}</View>
+        </>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xl },
+  fill: { flex: 1 },
+});

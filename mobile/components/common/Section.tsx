@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/constants/colors';
+import { space, TOUCH_TARGET } from '@/constants/layout';
+import { AppText } from './AppText';
+import { type Action, Button } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Row } from './Stack';
+
+interface HeadingProps {
+  title: string;
+  action?: Action;
+}
+
+interface CardProps extends HeadingProps {
+  icon?: IconName;
+  tone?: Tone;
+  hint?: string;
+  stripe?: boolean;
+  children?: ReactNode;
+}
+
+export function SectionHeading({ title, action }: HeadingProps): ReactNode {
+  return (
+    <Row style={styles.heading}>
+      <AppText variant="heading" heading grow>
+        {title}
+      </AppText>
+      {action && <Button {...action} variant="text" style={styles.action} />}
+    </Row>
+  );
+}
+
+export function SectionCard({
+  title,
+  icon,
+  tone = 'navy',
+  hint,
+  action,
+  stripe,
+  children,
+}: CardProps): ReactNode {
+  return (
+    <Card stripe={stripe ? tone : undefined} style={stripe && styles.striped}>
+      <Row>
+        {icon && <IconSquare icon={icon} tone={tone} size={hint ? 40 : 32} />}
+        <View style={styles.titles}>
+          <AppText variant="subheading" heading>
+            {title}
+          </AppText>
+          {hint ? <AppText variant="caption">{hint}</AppText> : null}
+        </View>
+        {action && <Button {...action} variant="text" style={styles.action} />}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall with no action as with one, so that headings side by side line up.
+  heading: { minHeight: TOUCH_TARGET - 2 * space.sm },
+  titles: { flex: 1 },
+  striped: { paddingTop: space.lg + space.xs, gap: space.lg },
+  action: { marginVertical: -space.sm, marginRight: -space.sm, maxWidth: '50%' },
+});

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { shadows, type Tone } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { makeStyles } from '@/hooks/useTheme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+interface TileProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  hint?: string;
+  onPress?: () => unknown;
+}
+
+export function ActionTile({
+  icon,
+  tone,
+  label,
+  hint,
+  onPress,
+  selected,
+}: TileProps & { selected?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} current={selected} style={[styles.action, selected && styles.selected]}>
+      <IconSquare icon={icon} tone={tone} size={46} solid={selected} />
+      <View style={styles.words}>
+        <AppText variant="small" weight="semibold" center>
+          {label}
+        </AppText>
+        {hint ? (
+          <AppText variant="caption" center>
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const LONGEST_LARGE_FIGURE = 8;
+
+export function FigureTile({
+  icon,
+  tone,
+  label,
+  value,
+  hint,
+  onPress,
+}: TileProps & { value: string | number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card onPress={onPress} style={styles.figure}>
+      <Row gap="sm">
+        <AppText variant="label" color="body" grow>
+          {label}
+        </AppText>
+        <IconSquare icon={icon} tone={tone} size={32} />
+      </Row>
+      <View style={styles.value}>
+        <AppText variant={String(value).length > LONGEST_LARGE_FIGURE ? 'heading' : 'figure'} weight="bold">
+          {value}
+        </AppText>
+      </View>
+      {hint ? (
+        <AppText variant="caption" numberOfLines={2}>
+          {hint}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tile,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  selected: { borderColor: colors.link },
+  words: { alignSelf: 'stretch' },
+  figure: { flexGrow: 1, gap: space.xxs, padding: 14, borderRadius: radius.tile },
+  value: { minHeight: 34, justifyContent: 'center' },
+}));

@@ -1,0 +1,127 @@
+import type { VaultDocument } from '@mohar/domain/documents/contract';
+import { describeLimits, faultInPickedFile } from '@mohar/domain/documents/limits';
+import type { FileKind } from '@mohar/domain/files/file-kinds';
+import { formatSize } from '@mohar/domain/files/sizes';
+import { type ReactNode, useState } from 'react';
+import { Linking, View } from 'react-native';
+import { confirm, ListRow, Notice, Sheet, toast } from '@/components/common';
+import { useUser } from '@/hooks/useSession';
+import { HAS_CAMERA } from '@/lib/files/deviceFiles';
+import type { PickedFile } from '@/lib/files/pickedFile';
+import { pickFromFiles, pickFromPhotos, takePhoto } from '@/lib/files/pickFiles';
+import { VaultPicker } from './VaultPicker';
+
+interface Props {
+  title: string;
+  kinds?: readonly FileKind[];
+  multiple?: boolean;
+  /** Called for each file that passes the checks. The sheet stays open to explain any that does not. */
+  onPick: (file: PickedFile) => unknown;
+  /** Offers the vault too, to someone who has one. */
+  onPickDocument?: (document: VaultDocument) => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+async function photographPages(earlier: PickedFile[] = []): Promise<PickedFile[] | 'denied'> {
+  const taken = await takePhoto();
+  if (taken === 'denied') return taken;
+  if (taken.length === 0) return earlier;
+  const pages = [...earlier, ...taken];
+  const hasMore = await confirm({
+    title: `Page ${pages.length} taken`,
+    message: 'Does this document have another page?',
+    confirmLabel: 'Take the next page',
+    cancelLabel: 'That is all',
+    icon: 'camera-outline',
+  });
+  return hasMore ? photographPages(pages) : pages;
+}
+
+export function FileSourceSheet({
+  title,
+  kinds,
+  multiple = false,
+  onPick,
+  onPickDocument,
+  onClose,
+  children,
+}: Props): ReactNode {
+  const hasVault = useUser().role === 'applicant';
+  const [inVault, setInVault] = useState(false);
+  const [cameraDenied, setCameraDenied] = useState(false);
+  const [refused, setRefused] = useState<PickedFile[]>([]);
+  const takesPhotos = kinds?.includes('jpg') ?? true;
+
+  function receive(files: PickedFile[] | 'denied'): void {
+    setCameraDenied(files === 'denied');
+    if (files === 'denied' || files.length === 0) return;
+    const faulty = files.filter((file) => faultInPickedFile(file, kinds));
+    setRefused(faulty);
+    for (const file of files) if (!faulty.includes(file)) onPick(file);
+    if (faulty.length === 0) onClose();
+  }
+
+  const from = (picking: Promise<PickedFile[] | 'denied'>): Promise<void> =>
+    picking.then(receive, toast.error);
+
+  if (inVault && onPickDocument)
+    return <VaultPicker kinds={kinds} onPick={onPickDocument} onClose={onClose} />;
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {children}
+      {refused.map((file) => (
+        <Notice
+          key={file.uri}
+          tone="red"
+          title={faultInPickedFile(file, kinds)?.message}
+          message={`${file.name} (${formatSize(file.sizeBytes)}) was not added. Choose another file.`}
+        />
+      ))}
+      {cameraDenied && (
+        <Notice
+          tone="amber"
+          title="Enable the camera in Settings"
+          message="Or choose a photo that you have already taken."
+          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      <View>
+        <ListRow
+          icon="document-outline"
+          tone="blue"
+          title="Files"
+          hint={describeLimits(kinds)}
+          onPress={() => from(pickFromFiles(multiple, kinds))}
+        />
+        {takesPhotos && (
+          <ListRow
+            icon="images-outline"
+            tone="teal"
+            title="Photos"
+            hint="Choose from your library"
+            onPress={() => from(pickFromPhotos(multiple))}
+          />
+        )}
+        {takesPhotos && HAS_CAMERA && (
+          <ListRow
+            icon="camera-outline"
+            tone="violet"
+            title="Camera"
+            hint="Lay the page flat, in good light"
+            onPress={() => from(multiple ? photographPages() : takePhoto())}
+          />
+        )}
+        {hasVault && onPickDocument && (
+          <ListRow
+            icon="folder-outline"
+            tone="orange"
+            title="Your vault"
+            hint="Use one that is already here"
+            onPress={() => setInVault(true)}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,140 @@
+import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { radius, space } from '@/constants/layout';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import type { ChoiceProps, Option } from '../common/Pills';
+import { Sheet } from '../common/Sheet';
+import { Touchable } from '../common/Touchable';
+import { FieldFrame } from './FieldFrame';
+import { Input, useFieldBox } from './Input';
+import { type FieldProps, useField } from './useField';
+
+const MOST_WITHOUT_SEARCH = 8;
+
+interface Props<Values extends FieldValues> extends FieldProps<Values> {
+  options: readonly Option<unknown>[];
+  placeholder?: string;
+  searchable?: boolean;
+}
+
+export function SelectField<Values extends FieldValues>({
+  form,
+  name,
+  options,
+  placeholder = 'Choose',
+  searchable,
+  ...frame
+}: Props<Values>): ReactNode {
+  const { value, onChange, error, anchor } = useField(form, name);
+  const box = useFieldBox(Boolean(error));
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <FieldFrame {...frame} error={error} anchor={anchor}>
+      <Touchable
+        aria-label={`${frame.label}: ${chosen?.label ?? placeholder}`}
+        aria-expanded={open}
+        onPress={() => setOpen(true)}
+        style={box}
+      >
+        <AppText
+          variant="subheading"
+          weight="regular"
+          color={chosen ? 'text' : 'muted'}
+          grow
+          numberOfLines={2}
+        >
+          {chosen?.label ?? placeholder}
+        </AppText>
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      {open && (
+        <Sheet title={frame.label} onClose={() => setOpen(false)}>
+          <OptionList
+            label={frame.label}
+            options={frame.optional && chosen ? [{ value: null, label: 'None' }, ...options] : options}
+            searchable={searchable ?? options.length > MOST_WITHOUT_SEARCH}
+            value={value}
+            onChange={(next) => {
+              onChange(next);
+              setOpen(false);
+            }}
+          />
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}
+
+function OptionList({
+  label,
+  options,
+  value,
+  onChange,
+  searchable,
+}: ChoiceProps<unknown> & { searchable: boolean }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [search, setSearch] = useState('');
+  const words = search.toLowerCase().split(/\s+/);
+  const matches = options.filter((option) =>
+    words.every((word) => `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(word)),
+  );
+  return (
+    <>
+      {searchable && (
+        <Input
+          label="Search"
+          placeholder="Search"
+          icon="search-outline"
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <View role="radiogroup" aria-label={label} style={searchable && styles.steady}>
+        {matches.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, chosen && styles.chosen]}
+            >
+              <View style={styles.words}>
+                <AppText weight={chosen ? 'semibold' : 'regular'}>{option.label}</AppText>
+                {option.hint ? <AppText variant="caption">{option.hint}</AppText> : null}
+              </View>
+              {chosen && <Icon name="checkmark-circle" color={colors.link} />}
+            </Touchable>
+          );
+        })}
+        {matches.length === 0 && (
+          <AppText color="muted" center>
+            Nothing matches. Try fewer letters.
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  steady: { minHeight: 240 },
+  option: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+  chosen: { backgroundColor: colors.sunken },
+  words: { flex: 1 },
+}));

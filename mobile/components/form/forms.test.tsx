@@ -1,0 +1,105 @@
+import { day, line, shape } from '@mohar/domain/contract/fields';
+import { invalidFields } from '@mohar/domain/contract/refusal';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { OfflineError } from '@/lib/api/errors';
+import { goBack, navigationRef } from '@/lib/navigation/navigate';
+import { renderScreen } from '@mohar/test/screens/index';
+import { DateField, FormSheet, TextField, useAppForm, useConfirmLeaving } from '.';
+
+const schema = shape({ note: line('Enter a note'), heardOn: day() });
+const press = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+
+async function openSheet() {
+  const handlers = { onSubmit: jest.fn(), onClose: jest.fn() };
+  await renderScreen(
+    <FormSheet title="Hearing" submitLabel="Save" schema={schema} {...handlers}>
+      {(form) => (
+        <>
+          <TextField form={form} name="note" label="Note" />
+          <DateField form={form} name="heardOn" label="Date" />
+        </>
+      )}
+    </FormSheet>,
+  );
+  return handlers;
+}
+
+async function pickInCalendar(date: Date) {
+  await press('Open the calendar');
+  if (Platform.OS === 'android')
+    return act(() => jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onValueChange({}, date));
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+  await press('Done');
+}
+
+test('every kind of failure is shown, and nothing typed is lost', async () => {
+  const { onSubmit, onClose } = await openSheet();
+  await press('Save');
+  expect(await screen.findByText('Enter a note')).toBeOnTheScreen();
+
+  fireEvent.changeText(screen.getByLabelText('Note'), ' Adjourned ');
+  await pickInCalendar(new Date('2027-03-04T19:00:00Z'));
+  expect(screen.getByLabelText('Date')).toHaveDisplayValue('05/03/2027');
+
+  for (const failure of [
+    invalidFields({ note: 'Say more' }),
+    invalidFields({ unseen: 'Not on this form' }),
+    new OfflineError(),
+  ]) {
+    onSubmit.mockRejectedValueOnce(failure);
+    await press('Save');
+    expect(await screen.findByText(failure.message)).toBeOnTheScreen();
+  }
+  expect(onClose).not.toHaveBeenCalled();
+
+  await press('Save');
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  expect(onSubmit).toHaveBeenLastCalledWith({ note: 'Adjourned', heardOn: '2027-03-05' });
+});
+
+test('closing asks first only when something was typed, also from the back button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = await openSheet();
+  await press('Close');
+  expect(onClose).toHaveBeenCalledTimes(1);
+
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Half a thought');
+  act(() => void listen.mock.calls.findLast(([, handle]) => handle()));
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Half a thought');
+
+  await press('Close');
+  await press('Discard');
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(2));
+});
+
+test('a long pull closes a sheet, and a short one does not', async () => {
+  const { onClose } = await openSheet();
+  const pull = (translationY: number) =>
+    act(async () => fireGestureHandler(getByGestureTestId('pull-down'), [{ translationY, velocityY: 0 }]));
+  await pull(30);
+  expect(onClose).not.toHaveBeenCalled();
+  await pull(200);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a screen with a half-filled form asks before going back', async () => {
+  function NoteScreen() {
+    const form = useAppForm({ schema, onSubmit: jest.fn() });
+    useConfirmLeaving(form);
+    return <TextField form={form} name="note" label="Note" />;
+  }
+  await renderScreen(<NoteScreen />);
+  act(() => navigationRef.dispatch(StackActions.push('Part')));
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Half a thought');
+
+  act(goBack);
+  expect(navigationRef.canGoBack()).toBe(true);
+  await press('Discard');
+  await waitFor(() => expect(navigationRef.canGoBack()).toBe(false));
+});

@@ -1,0 +1,12 @@
+export { Checkbox } from './Checkbox';
+export { CheckboxField, ChipsField, SwitchField } from './ChoiceFields';
+export { DateField } from './DateField';
+export { FieldFrame } from './FieldFrame';
+export { FormSheet } from './FormSheet';
+export { Input } from './Input';
+export { SelectField } from './SelectField';
+export { FormError, SubmitButton } from './Submit';
+export { CodeField, EmailField, PasswordField, TextField } from './TextFields';
+export { type AppForm, type FieldName, type TypedValues, useAppForm } from './useAppForm';
+export { useConfirmLeaving } from './useConfirmLeaving';
+export { type FieldProps, useField } from './useField';

@@ -1,0 +1,108 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useRef, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObjectSchema } from 'yup';
+import { isRefusal, messageOf } from '@/lib/api/errors';
+
+/** Values as they are while being typed: perhaps missing, with numbers and choices still plain text. */
+export type Typed<Value> = Value extends readonly (infer Item)[]
+  ? Typed<Item>[]
+  : Value extends object
+    ? TypedValues<Value>
+    : Value extends boolean
+      ? boolean
+      : Value | string;
+
+export type TypedValues<Values> = { [Key in keyof Values]?: Typed<Values[Key]> | null };
+
+export type FieldName<Values extends FieldValues> = FieldPath<TypedValues<Values>> & string;
+
+export interface AppForm<Values extends FieldValues> extends UseFormReturn<
+  TypedValues<Values>,
+  unknown,
+  Values
+> {
+  submit: () => void;
+  submitting: boolean;
+  /** Why the last attempt failed, when no field on screen can say. */
+  failure: string | null;
+  /** Each field on screen, with the function that brings it into view. */
+  fieldsShown: Map<string, () => void>;
+}
+
+export interface AppFormOptions<Values extends FieldValues> {
+  /** A yup object schema. */
+  schema: { __outputType: Values };
+  defaultValues?: NoInfer<TypedValues<Values>>;
+  onSubmit: (tidied: NoInfer<Values>) => unknown;
+}
+
+function messagesByField(errors: object, prefix: string = ''): [string, string][] {
+  return Object.entries(errors).flatMap(([key, error]): [string, string][] =>
+    typeof error?.message === 'string'
+      ? [[`${prefix}${key}`, error.message]]
+      : messagesByField(error ?? {}, `${prefix}${key}.`),
+  );
+}
+
+export function useAppForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: AppFormOptions<Values>): AppForm<Values> {
+  const validate = yupResolver(schema as AnyObjectSchema) as unknown as Resolver<
+    TypedValues<Values>,
+    unknown,
+    Values
+  >;
+  const form = useForm<TypedValues<Values>, unknown, Values>({
+    defaultValues: defaultValues as DefaultValues<TypedValues<Values>>,
+    resolver: (values, _context, options) => validate(values, { now: new Date() }, options),
+    shouldFocusError: false,
+  });
+  const [fieldsShown] = useState(() => new Map<string, () => void>());
+  const [failure, setFailure] = useState<string | null>(null);
+  const [submitting, setSubmitting] = useState(false);
+  const underWay = useRef(false);
+
+  function pointOut(faults: [field: string, message: string][]): void {
+    const first = [...fieldsShown.keys()].find((name) => faults.some(([field]) => field === name));
+    if (first) fieldsShown.get(first)?.();
+    setFailure(faults.find(([field]) => !fieldsShown.has(field))?.[1] ?? null);
+  }
+
+  function showRefusal(error: unknown): void {
+    const faults = isRefusal(error) ? Object.entries(error.body.fields ?? {}) : [];
+    if (faults.length === 0) return setFailure(messageOf(error));
+    for (const [field, message] of faults) {
+      if (fieldsShown.has(field)) form.setError(field as FieldName<Values>, { type: 'server', message });
+    }
+    pointOut(faults);
+  }
+
+  function submit(): void {
+    if (underWay.current) return;
+    underWay.current = true;
+    setSubmitting(true);
+    setFailure(null);
+    void form
+      .handleSubmit(
+        (tidied) => onSubmit(tidied),
+        (errors) => pointOut(messagesByField(errors)),
+      )()
+      .catch(showRefusal)
+      .finally(() => {
+        underWay.current = false;
+        setSubmitting(false);
+      });
+  }
+
+  return { ...form, submit, submitting, failure, fieldsShown };
+}

@@ -1,0 +1,30 @@
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { confirm } from '../common/confirm';
+import type { AppForm } from './useAppForm';
+
+export function confirmDiscarding(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+}
+
+export function useHasUnsavedChanges<Values extends FieldValues>({ control }: AppForm<Values>): boolean {
+  // `isDirty` is also true of a field that merely has no default.
+  const { dirtyFields } = useFormState({ control });
+  return Object.keys(dirtyFields).length > 0;
+}
+
+/** Asks before Back throws away what was typed. A screen that stays open after saving resets its form. */
+export function useConfirmLeaving<Values extends FieldValues>(form: AppForm<Values>): void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const unsaved = useHasUnsavedChanges(form);
+  usePreventRemove(unsaved && isFocused && !form.submitting, async ({ data }) => {
+    if (await confirmDiscarding()) navigation.dispatch(data.action);
+  });
+}

@@ -1,0 +1,55 @@
+import { formatDay, formatInstant } from '@mohar/domain/india/dates';
+import type { MatterSummary } from '@mohar/domain/matters/contract';
+import { isUnderWay } from '@mohar/domain/matters/status';
+import { stepsOf } from '@mohar/domain/matters/steps';
+import { describeNature, trackOf } from '@mohar/domain/matters/wording';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Divider, Icon, IconSquare, Row, Stack } from '@/components/common';
+import { TRACK_LOOKS } from '@/lib/matters/looks';
+import { navigate } from '@/lib/navigation/navigate';
+import { MatterStatusChip } from './MatterStatusChip';
+import { StepSegments } from './StepSegments';
+
+interface Props {
+  matter: MatterSummary;
+  /** In place of the number and date. The card is a button, so this can hold none. */
+  footer?: ReactNode;
+}
+
+export function MatterCard({ matter, footer }: Props): ReactNode {
+  const number = matter.registrationNo ?? matter.applicationNo;
+  const unfiled = isUnderWay(matter) ? 'Not filed yet' : 'Never filed';
+  return (
+    <Card onPress={() => navigate('Matter', { matterId: matter.id })} style={styles.card}>
+      <Row align="flex-start" style={styles.card}>
+        <IconSquare {...TRACK_LOOKS[trackOf(matter)]} size={44} />
+        <Stack gap="xxs" grow>
+          <Row align="flex-start" gap="sm">
+            <AppText variant="subheading" numberOfLines={2} grow>
+              {matter.title}
+            </AppText>
+            <MatterStatusChip matter={matter} />
+          </Row>
+          <AppText variant="caption">{describeNature(matter)}</AppText>
+        </Stack>
+      </Row>
+      {isUnderWay(matter) ? <StepSegments steps={stepsOf(matter)} /> : <Divider />}
+      {footer ?? (
+        <Row gap="sm">
+          <AppText variant="label" color="body" grow>
+            {number ? `No. ${number}` : unfiled}
+          </AppText>
+          <AppText variant="caption">
+            {matter.expiresOn
+              ? `Valid until ${formatDay(matter.expiresOn)}`
+              : `Updated ${formatInstant(matter.updatedAt, 'D MMM YYYY')}`}
+          </AppText>
+          <Icon name="chevron-forward" size={16} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

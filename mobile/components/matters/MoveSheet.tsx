@@ -1,0 +1,64 @@
+import { mattersApi } from '@mohar/domain/matters/contract';
+import { moveAdvice, moveLabel } from '@mohar/domain/matters/move-wording';
+import type { MatterStatus } from '@mohar/domain/matters/status';
+import { recordLabels } from '@mohar/domain/matters/wording';
+import type { MatterDetail } from '@mohar/domain/overview/contract';
+import type { ReactNode } from 'react';
+import { DateField, FormSheet, TextField } from '@/components/form';
+import { useMoveMatter } from '@/hooks/useMatters';
+import { OfficeNumberField } from './OfficeNumberField';
+
+export function MoveSheet({
+  matter,
+  to,
+  onClose,
+}: {
+  matter: MatterDetail;
+  to: MatterStatus;
+  onClose: () => void;
+}): ReactNode {
+  const move = useMoveMatter();
+  const labels = recordLabels(matter);
+  const isClosing = to === 'abandoned';
+  const hasCertificate = to === 'registered' && matter.kind === 'application';
+  // A mark is registered under its application number.
+  const registrationNo = hasCertificate && matter.type === 'trademark' ? matter.applicationNo : undefined;
+  return (
+    <FormSheet
+      title={moveLabel(matter, to)}
+      message={moveAdvice(matter, to)}
+      submitLabel="Save and tell the client"
+      destructive={isClosing}
+      schema={mattersApi.move.body}
+      defaultValues={{ to, registrationNo }}
+      onSubmit={(body) => move.mutateAsync({ params: { matterId: matter.id }, body })}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          {to === 'filed' && <OfficeNumberField form={form} name="applicationNo" matter={matter} />}
+          {hasCertificate && <OfficeNumberField form={form} name="registrationNo" matter={matter} />}
+          {hasCertificate && (
+            <DateField form={form} name="registeredOn" label={labels.registeredOn} max={matter.today} />
+          )}
+          {hasCertificate && matter.type === 'copyright' && (
+            <DateField
+              form={form}
+              name="expiresOn"
+              label={labels.expiresOn}
+              hint="Leave it empty while the term depends on a living author."
+              optional
+            />
+          )}
+          <TextField
+            form={form}
+            name="note"
+            label={isClosing ? 'Reason' : 'Note for the client'}
+            optional={!isClosing}
+            multiline
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}

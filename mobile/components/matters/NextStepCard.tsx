@@ -1,0 +1,31 @@
+import { whatHappensNext } from '@mohar/domain/docket/next-step';
+import type { MatterDetail } from '@mohar/domain/overview/contract';
+import type { ReactNode } from 'react';
+import { AppText, Button, SectionCard } from '@/components/common';
+import { useUser } from '@/hooks/useSession';
+import { useStartFiling } from '@/hooks/useStartFiling';
+import { navigate } from '@/lib/navigation/navigate';
+
+export function NextStepCard({ matter }: { matter: MatterDetail }): ReactNode {
+  const isExpert = useUser().role === 'expert';
+  const { completeSpecification } = useStartFiling(matter);
+  const completion =
+    matter.isProvisional &&
+    matter.related.find(({ status, applicationNo }) => applicationNo || status !== 'abandoned');
+  return (
+    <SectionCard title="What happens next" icon="compass-outline" tone="orange">
+      <AppText color="body">{whatHappensNext(matter, isExpert ? 'expert' : 'owner')}</AppText>
+      {completeSpecification && !isExpert && (
+        <Button label="File the complete specification" compact onPress={completeSpecification} />
+      )}
+      {completion && (
+        <Button
+          label="Open the complete specification"
+          variant="outlined"
+          compact
+          onPress={() => navigate('Matter', { matterId: completion.id })}
+        />
+      )}
+    </SectionCard>
+  );
+}

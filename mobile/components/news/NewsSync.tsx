@@ -1,0 +1,12 @@
+import { notificationEvents } from '@mohar/domain/notifications/contract';
+import { useNews } from '@/hooks/useNews';
+import { useSocketEvent } from '@/hooks/useSocket';
+
+/** Keeps the latest headlines on the device, so that they are there offline even if News was never opened. */
+export function NewsSync(): null {
+  const { refetch } = useNews();
+  useSocketEvent(notificationEvents.created, ({ notification: { topic } }) => {
+    if (topic === 'news') void refetch();
+  });
+  return null;
+}

@@ -1,0 +1,44 @@
+import { formatTime } from '@mohar/domain/india/dates';
+import type { Notification } from '@mohar/domain/notifications/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/layout';
+import { AppText, Card, Icon, IconSquare, Row, Stack, StatusChip } from '../common';
+import { TOPIC_LOOKS } from './topicLooks';
+
+export function NotificationCard({
+  notification,
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}): ReactNode {
+  const { topic, title, body, createdAt, readAt } = notification;
+  const { icon, tone } = TOPIC_LOOKS[topic];
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row align="flex-start">
+        <IconSquare icon={icon} tone={tone} size={44} solid={!readAt} />
+        <Stack gap="xxs" grow>
+          <Row gap="sm">
+            <AppText weight={readAt ? 'medium' : 'semibold'} grow>
+              {title}
+            </AppText>
+            {!readAt && <StatusChip label="New" tone="orange" />}
+          </Row>
+          <AppText variant="small" color="body" numberOfLines={3}>
+            {body}
+          </AppText>
+          <Row>
+            <AppText variant="caption" grow>
+              {formatTime(createdAt)}
+            </AppText>
+            <Icon name="chevron-forward" size={16} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.md } });

@@ -1,0 +1,46 @@
+import { isPaperToSign, PRINTOUT_NAMES } from '@mohar/domain/paperwork/papers';
+import type { ReactNode } from 'react';
+import { AppText, Button, Row, Stack } from '@/components/common';
+import { radius, space } from '@/constants/layout';
+import { makeStyles } from '@/hooks/useTheme';
+import { openFile, SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
+import { printoutFile } from '@/lib/paperwork/printouts';
+
+/** The filled-in PDF that a document request asks to have signed. */
+export function PaperOffer({ matterId, paper }: { matterId: string; paper: string }): ReactNode {
+  const styles = useStyles();
+  if (!isPaperToSign(paper)) return null;
+  const file = printoutFile(matterId, paper);
+  return (
+    <Row wrap gap="sm" style={styles.offer}>
+      <Stack gap="xxs" style={styles.words}>
+        <AppText variant="strong">{PRINTOUT_NAMES[paper]}</AppText>
+        <AppText variant="caption" color="body">
+          Filled in and ready to sign
+        </AppText>
+      </Stack>
+      <Row wrap gap="sm">
+        <Button
+          label="View"
+          aria-label={`View ${file.name}`}
+          icon="eye-outline"
+          variant="outlined"
+          compact
+          onPress={() => openFile(file)}
+        />
+        <Button
+          label={SHARE_LABEL}
+          aria-label={`${SHARE_LABEL} ${file.name}`}
+          icon={SHARE_ICON}
+          compact
+          onPress={() => shareFile(file)}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  offer: { padding: space.md, borderRadius: radius.tile, backgroundColor: colors.sunken },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+}));

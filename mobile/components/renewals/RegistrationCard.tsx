@@ -1,0 +1,46 @@
+import { type Day, formatDay } from '@mohar/domain/india/dates';
+import type { ListedRegistration } from '@mohar/domain/renewals/contract';
+import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
+import { keyDate, registrationName, renewLabel } from '@mohar/domain/renewals/wording';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Card, Divider, Row, Touchable } from '@/components/common';
+import { navigate } from '@/lib/navigation/navigate';
+import { RegistrationSummary } from './RegistrationSummary';
+
+export function RegistrationCard({
+  registration,
+  today,
+}: {
+  registration: ListedRegistration;
+  today: Day;
+}): ReactNode {
+  const { id: matterId, underWay, isMuted } = registration;
+  const standing = nextToOrder(registration, underWay, today);
+  const { label, day } = keyDate(registration, today);
+  const action = canBeRenewed(standing)
+    ? { label: renewLabel(standing), onPress: () => navigate('Renew', { matterId }) }
+    : {
+        label: underWay[0] ? 'Track' : 'View',
+        variant: 'outlined' as const,
+        onPress: () => navigate('Matter', { matterId: underWay[0]?.id ?? matterId }),
+      };
+  return (
+    <Card style={styles.fill}>
+      <Touchable onPress={() => navigate('Matter', { matterId })} style={styles.fill}>
+        <RegistrationSummary registration={registration} today={today} />
+      </Touchable>
+      <Divider />
+      <Row>
+        <View style={styles.date}>
+          <AppText variant="caption">{label}</AppText>
+          <AppText variant="strong">{day ? formatDay(day) : 'No end date yet'}</AppText>
+          {isMuted && <AppText variant="caption">Reminders are off</AppText>}
+        </View>
+        <Button {...action} aria-label={`${action.label} ${registrationName(registration)}`} compact />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 }, date: { flex: 1 } });

@@ -1,0 +1,24 @@
+import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { isFullyOrdered, nextToOrder } from '@mohar/domain/renewals/standing';
+import { explainBuiltUpFees, explainNoRenewal, explainStanding } from '@mohar/domain/renewals/wording';
+import type { ReactNode } from 'react';
+import { AppText, Notice } from '@/components/common';
+import { RenewalPeriods } from './RenewalPeriods';
+import { RenewalsUnderWay } from './RenewalsUnderWay';
+
+/** Where a registration's renewal stands, as the contents of a card. */
+export function RenewalStatus({ matter }: { matter: MatterDetail }): ReactNode {
+  const { today, renewals } = matter;
+  const standing = nextToOrder(matter, renewals.underWay, today);
+  if (isFullyOrdered(standing, renewals.underWay)) return <RenewalsUnderWay matter={matter} />;
+  if (!standing) return <AppText color="body">{explainNoRenewal(matter)}</AppText>;
+  const builtUp = explainBuiltUpFees(standing);
+  return (
+    <>
+      <RenewalsUnderWay matter={matter} />
+      <AppText color="body">{explainStanding(standing)}</AppText>
+      <RenewalPeriods standing={standing} today={today} />
+      {builtUp && <Notice message={builtUp} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { takesDocuments } from '@mohar/domain/requests/rules';
+import { type ReactNode, useState } from 'react';
+import { AppText, SectionCard } from '@/components/common';
+import { DocumentRows } from '@/components/files';
+import { useMatterDocuments } from '@/hooks/useRequests';
+import { AddToMatter } from './AddToMatter';
+import { MatterDocumentRow } from './MatterDocumentRow';
+
+const NONE = 'Nothing is attached yet.';
+
+function AllDocuments({ matter }: { matter: MatterDetail }): ReactNode {
+  const documents = useMatterDocuments(matter.id);
+  return (
+    <DocumentRows
+      query={documents}
+      empty={NONE}
+      renderItem={(document) => <MatterDocumentRow matter={matter} document={document} />}
+    />
+  );
+}
+
+export function MatterDocuments({ matter }: { matter: MatterDetail }): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const { documents, documentCount } = matter.requests;
+  const toggle = {
+    label: showsAll ? 'Show fewer' : `View all ${documentCount}`,
+    onPress: () => setShowsAll(!showsAll),
+  };
+  return (
+    <SectionCard
+      title="Documents"
+      icon="folder-open-outline"
+      tone="orange"
+      action={showsAll || documentCount > documents.length ? toggle : undefined}
+    >
+      {showsAll && <AllDocuments matter={matter} />}
+      {!showsAll &&
+        documents.map((document) => (
+          <MatterDocumentRow key={document.id} matter={matter} document={document} />
+        ))}
+      {!showsAll && documentCount === 0 && (
+        <AppText variant="small" color="muted">
+          {NONE}
+        </AppText>
+      )}
+      {takesDocuments(matter.status) && <AddToMatter matter={matter} />}
+    </SectionCard>
+  );
+}

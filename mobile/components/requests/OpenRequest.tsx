@@ -1,0 +1,82 @@
+import { formatInstant } from '@mohar/domain/india/dates';
+import type { DocumentRequest } from '@mohar/domain/requests/contract';
+import { type ReactNode, useRef } from 'react';
+import { AppText, Button, confirm, Notice, Row, Stack } from '@/components/common';
+import { UploadCard } from '@/components/files';
+import { PaperOffer } from '@/components/paperwork/PaperOffer';
+import { useAddPage, useAnswerRequest, useCancelRequest } from '@/hooks/useRequests';
+import { useUser } from '@/hooks/useSession';
+import { type FileChoice, isKept } from '@/lib/files/pickedFile';
+
+export function OpenRequest({
+  matterId,
+  request,
+}: {
+  matterId: string;
+  request: DocumentRequest;
+}): ReactNode {
+  const isExpert = useUser().role === 'expert';
+  const answer = useAnswerRequest();
+  const addPage = useAddPage();
+  const isAnswered = useRef(false);
+  const cancel = useCancelRequest();
+  const { label, note, paper, rejection, raisedAt } = request;
+  const params = { matterId, requestId: request.id };
+
+  async function answerWith(choice: FileChoice | null): Promise<void> {
+    if (!choice || isKept(choice)) return;
+    // The first page closes the request and removes this card. The others follow in the background.
+    await (isAnswered.current ? addPage : answer).mutateAsync({ params, body: { documentId: choice.id } });
+    isAnswered.current = true;
+  }
+
+  async function askToCancel(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Cancel this request?',
+      message: `The client is told that “${label}” is no longer needed.`,
+      confirmLabel: 'Cancel request',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+    if (agreed) await cancel.mutateAsync({ params });
+  }
+
+  return (
+    <Stack role="group" aria-label={label}>
+      <Row align="flex-start">
+        <Stack gap="xxs" grow>
+          <AppText variant="strong">{label}</AppText>
+          {note ? (
+            <AppText variant="small" color="body">
+              {note}
+            </AppText>
+          ) : null}
+          <AppText variant="caption">Asked on {formatInstant(raisedAt, 'D MMM YYYY')}</AppText>
+        </Stack>
+        {isExpert && (
+          <Button
+            label="Cancel"
+            aria-label={`Cancel the request for ${label}`}
+            variant="text"
+            onPress={askToCancel}
+          />
+        )}
+      </Row>
+      {rejection ? (
+        <Notice tone="amber" title={isExpert ? 'Sent back' : 'Please send it again'} message={rejection} />
+      ) : null}
+      {paper ? <PaperOffer matterId={matterId} paper={paper} /> : null}
+      {!isExpert && (
+        <UploadCard
+          compact
+          multiple
+          hint="Upload a scan, or a photo of each page"
+          label={label}
+          folder="applications"
+          value={null}
+          onChange={answerWith}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,90 @@
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '@/constants/layout';
+import { useResponsive } from '@/hooks/useResponsive';
+import { useSession } from '@/hooks/useSession';
+import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { isTab, menuEntryOf } from '@/lib/navigation/menu';
+import { goBack } from '@/lib/navigation/navigate';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Row } from '../common/Stack';
+import { Seal } from '../icons/Seal';
+import { Bell } from '../notifications/Bell';
+
+export interface TitleProps {
+  title: string;
+  subtitle?: string | null;
+  actions?: ReactNode;
+  onBack?: () => unknown;
+}
+
+export function useIsTab(): boolean {
+  return isTab(useRoute().name, useSession()?.user.role);
+}
+
+/** What a phone's header and a wide screen's banner both hold. */
+export function TitleRow({ title, subtitle, actions, onBack }: TitleProps): ReactNode {
+  const styles = useStyles();
+  const { isWide } = useResponsive();
+  const onTab = useIsTab();
+  return (
+    <Row gap="sm">
+      {onTab && !onBack ? (
+        <Emblem />
+      ) : (
+        <IconButton icon="arrow-back" label="Back" variant="header" onPress={onBack ?? goBack} />
+      )}
+      <View style={styles.words}>
+        <AppText
+          variant={isWide ? 'title' : 'heading'}
+          color="onHeader"
+          heading={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant={isWide ? 'small' : 'caption'}
+            color="onHeaderMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {actions}
+      {onTab && !isWide && <Bell variant="header" />}
+    </Row>
+  );
+}
+
+function Emblem(): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isWide } = useResponsive();
+  const icon = menuEntryOf(useRoute().name)?.icon;
+  if (!isWide || !icon) return <Seal size={42} />;
+  return (
+    <View style={styles.emblem}>
+      <Icon name={icon} size={24} color={colors.onHeader} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  words: { flex: 1, paddingLeft: space.xs },
+  emblem: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.tile,
+    backgroundColor: colors.headerControl,
+  },
+}));

@@ -1,0 +1,77 @@
+import { reloadAppAsync } from 'expo';
+import { Component, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/layout';
+import { online } from '@/lib/api/connectivity';
+import { OfflineError } from '@/lib/api/errors';
+import { loadOtherFonts } from '@/lib/loadFonts';
+import { goBack, navigationRef } from '@/lib/navigation/navigate';
+import { Button } from '../common/Button';
+import { EmptyState, ErrorState, LoadingState } from '../common/States';
+
+/**
+ * Loads a screen's code when it is first shown, and catches its crashes. React.lazy would remember a failed
+ * download for good, and holds every first showing back by 300 ms.
+ */
+export function lazyWithRetry<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+  placeholder?: ReactNode,
+): ComponentType<Props> {
+  let Loaded: ComponentType<Props> | undefined;
+
+  return class LazyScreen extends Component<Props, { failed: boolean }> {
+    state = { failed: false };
+
+    static getDerivedStateFromError(): { failed: boolean } {
+      return { failed: true };
+    }
+
+    componentDidMount(): void {
+      if (!Loaded) void this.fetchCode();
+    }
+
+    fetchCode = async (): Promise<void> => {
+      try {
+        [{ default: Loaded }] = await Promise.all([load(), loadOtherFonts()]);
+        this.setState({ failed: false });
+      } catch (error) {
+        if (online.get()) console.error(error);
+        this.setState({ failed: true });
+      }
+    };
+
+    render(): ReactNode {
+      if (this.state.failed) return <Failure onRetry={this.fetchCode} />;
+      if (Loaded) return <Loaded {...this.props} />;
+      return (
+        placeholder ?? (
+          <View style={styles.page}>
+            <LoadingState />
+          </View>
+        )
+      );
+    }
+  };
+}
+
+function Failure({ onRetry }: { onRetry: () => Promise<void> }): ReactNode {
+  return (
+    <View style={styles.page}>
+      {online.get() ? (
+        <EmptyState
+          icon="construct-outline"
+          title="This screen could not open"
+          message="Your drafts and messages are safe. Restarting usually helps."
+          action={{ label: 'Restart Mohar', onPress: () => reloadAppAsync() }}
+        />
+      ) : (
+        <ErrorState error={new OfflineError()} onRetry={onRetry} />
+      )}
+      {navigationRef.isReady() && <Button label="Go back" variant="text" onPress={goBack} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
+});

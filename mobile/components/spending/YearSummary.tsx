@@ -1,0 +1,60 @@
+import { counted } from '@mohar/domain/wording/counted';
+import { formatRupees } from '@mohar/domain/india/money';
+import type { SpendingSummary } from '@mohar/domain/spending/contract';
+import { financialYearLabel } from '@mohar/domain/spending/financial-year';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, FigureTile, Grid, Row, Stack } from '@/components/common';
+import { useResponsive } from '@/hooks/useResponsive';
+import { MonthlyChart } from './MonthlyChart';
+
+export function YearSummary({ summary }: { summary: SpendingSummary }): ReactNode {
+  const { year, totalInr, govFeesInr, serviceFeesInr, orderCount, months } = summary;
+  const total = (
+    <Card aria-label="Total for the year" style={styles.total}>
+      <Stack gap="xxs">
+        <AppText variant="label" color="body">
+          Spent in {financialYearLabel(year)}
+        </AppText>
+        <AppText variant="figure" weight="bold" color="link">
+          {formatRupees(totalInr)}
+        </AppText>
+        <AppText variant="caption">
+          {counted(orderCount, 'paid order')}, April {year} to March {year + 1}
+        </AppText>
+      </Stack>
+      <MonthlyChart months={months} />
+    </Card>
+  );
+  const tiles = [
+    <FigureTile
+      key="government"
+      icon="business-outline"
+      tone="amber"
+      label="Government"
+      value={formatRupees(govFeesInr)}
+      hint="Fees paid at cost"
+    />,
+    <FigureTile
+      key="service"
+      icon="briefcase-outline"
+      tone="green"
+      label="Service"
+      value={formatRupees(serviceFeesInr)}
+      hint="Fees with their GST"
+    />,
+  ];
+  return useResponsive().isDesktop ? (
+    <Row align="stretch">
+      <Stack style={styles.wide}>{total}</Stack>
+      <Stack grow>{tiles}</Stack>
+    </Row>
+  ) : (
+    <Stack>
+      {total}
+      <Grid>{tiles}</Grid>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 }, wide: { flex: 2 } });

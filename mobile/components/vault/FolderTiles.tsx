@@ -1,0 +1,52 @@
+import { counted } from '@mohar/domain/wording/counted';
+import { type Folder, FOLDER_LABELS, FOLDERS } from '@mohar/domain/documents/folders';
+import type { ReactNode } from 'react';
+import { ActionTile, Grid, type IconName } from '@/components/common';
+import type { Tone } from '@/constants/colors';
+
+export const FOLDER_LOOKS: Record<Folder, { icon: IconName; tone: Tone }> = {
+  certificates: { icon: 'ribbon-outline', tone: 'green' },
+  applications: { icon: 'document-text-outline', tone: 'blue' },
+  agreements: { icon: 'create-outline', tone: 'violet' },
+  evidence: { icon: 'receipt-outline', tone: 'orange' },
+  other: { icon: 'folder-outline', tone: 'teal' },
+};
+
+export const FOLDER_OPTIONS = FOLDERS.map((value) => ({ value, label: FOLDER_LABELS[value] }));
+
+interface Props {
+  counts?: { folder: Folder; count: number }[];
+  selected?: Folder;
+  onSelect: (folder?: Folder) => void;
+}
+
+export function FolderTiles({ counts, selected, onSelect }: Props): ReactNode {
+  function holding(folder?: Folder): string {
+    // A blank line keeps the tiles' height while the counts load.
+    if (!counts) return ' ';
+    const total = counts.reduce((sum, row) => sum + (!folder || row.folder === folder ? row.count : 0), 0);
+    return total === 0 ? 'Empty' : counted(total, 'file');
+  }
+
+  return (
+    <Grid minWidth={92} gap="sm">
+      <ActionTile
+        icon="albums-outline"
+        label="All"
+        hint={holding()}
+        selected={!selected}
+        onPress={() => onSelect()}
+      />
+      {FOLDERS.map((folder) => (
+        <ActionTile
+          key={folder}
+          {...FOLDER_LOOKS[folder]}
+          label={FOLDER_LABELS[folder]}
+          hint={holding(folder)}
+          selected={folder === selected}
+          onPress={() => onSelect(folder)}
+        />
+      ))}
+    </Grid>
+  );
+}

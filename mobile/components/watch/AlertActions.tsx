@@ -1,0 +1,49 @@
+import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
+import type { ReactNode } from 'react';
+import { Button, Grid, Row, toast } from '@/components/common';
+import { useDismissAlert, useEscalateAlert } from '@/hooks/useAlerts';
+import { useResponsive } from '@/hooks/useResponsive';
+import { useUser } from '@/hooks/useSession';
+import { goBack, navigate } from '@/lib/navigation/navigate';
+
+export function AlertActions({ alert }: { alert: AlertDetail }): ReactNode {
+  const isOwner = useUser().role === 'applicant';
+  const { isWide } = useResponsive();
+  const dismiss = useDismissAlert();
+  const escalate = useEscalateAlert();
+  const params = { alertId: alert.id };
+  const isDismissed = alert.status === 'dismissed';
+  const openChat = (): void => navigate('Thread', { threadId: alert.watch.threadId });
+
+  async function toggleDismissed(): Promise<void> {
+    await dismiss.mutateAsync({ params, body: { isDismissed: !isDismissed } });
+    if (isDismissed) return;
+    toast.success('Alert dismissed', 'The watch keeps it under Dismissed.');
+    goBack();
+  }
+
+  if (!isOwner) return <Button label="Chat with the client" icon="chatbubbles-outline" onPress={openChat} />;
+  const buttons = [
+    <Button
+      key="dismiss"
+      label={isDismissed ? 'Bring back' : 'Dismiss'}
+      variant="outlined"
+      compact={isWide}
+      onPress={toggleDismissed}
+    />,
+    <Button
+      key="ask"
+      label="Ask expert"
+      icon="chatbubbles-outline"
+      compact={isWide}
+      onPress={() => escalate.mutateAsync({ params }).then(openChat)}
+    />,
+  ];
+  return isWide ? (
+    <Row justify="flex-end">{buttons}</Row>
+  ) : (
+    <Grid minWidth={140} maxColumns={2}>
+      {buttons}
+    </Grid>
+  );
+}

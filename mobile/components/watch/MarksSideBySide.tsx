@@ -1,0 +1,87 @@
+import { nameClasses } from '@mohar/domain/classes/nice-classes';
+import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
+import { describeScope, formatSimilarity } from '@mohar/domain/watch/wording';
+import type { ReactNode } from 'react';
+import { AppText, ProgressBar, Row, Stack } from '@/components/common';
+import { DocumentImage } from '@/components/files';
+import { EntryPicture } from '@/components/register/EntryPicture';
+import { radius, space } from '@/constants/layout';
+import { makeStyles } from '@/hooks/useTheme';
+import { AlertChips } from './AlertRow';
+import { similarityTone } from './looks';
+
+const LONGEST_LARGE_WORD = 10;
+
+function Side({
+  label,
+  words,
+  scope,
+  children,
+}: {
+  label: string;
+  words: string;
+  scope: string | null;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const fitsLarge = words.split(' ').every((word) => word.length <= LONGEST_LARGE_WORD);
+  return (
+    <Stack grow gap="sm" role="group" aria-label={label} style={styles.side}>
+      <AppText variant="overline" color="body" center>
+        {label}
+      </AppText>
+      {children}
+      <Stack style={styles.mark}>
+        <AppText variant={fitsLarge ? 'heading' : 'small'} weight="bold" center selectable>
+          {words}
+        </AppText>
+      </Stack>
+      <AppText variant="caption" color="body" center>
+        {scope ?? '\u00a0'}
+      </AppText>
+    </Stack>
+  );
+}
+
+export function MarksSideBySide({ alert }: { alert: AlertDetail }): ReactNode {
+  const styles = useStyles();
+  const { watch, entry, similarity } = alert;
+  const tone = similarityTone(similarity);
+  return (
+    <>
+      <Row align="stretch" gap="sm">
+        <Side label="Watched" words={watch.subject} scope={describeScope(watch)}>
+          {watch.logoDocumentId ? (
+            <DocumentImage
+              documentId={watch.logoDocumentId}
+              label={`Logo of ${watch.subject}`}
+              style={styles.logo}
+            />
+          ) : null}
+        </Side>
+        <Side label="Found" words={alert.conflictingName} scope={nameClasses(alert.classes)}>
+          {entry && <EntryPicture entry={entry} label="The advertised logo" style={styles.logo} />}
+        </Side>
+      </Row>
+      <Row wrap justify="space-between" gap="sm">
+        <AppText variant="subheading" tone={tone}>
+          {formatSimilarity(similarity)} similar
+        </AppText>
+        <AlertChips alert={alert} today={alert.today} />
+      </Row>
+      <ProgressBar label="Similarity" value={similarity} tone={tone} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  side: {
+    paddingVertical: space.md,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.sunken,
+  },
+  mark: { flexGrow: 1, minHeight: 48, justifyContent: 'center' },
+  // Logos are drawn for white paper, whatever the theme.
+  logo: { height: 112, borderRadius: radius.control, backgroundColor: colors.onHeader },
+}));

@@ -1,0 +1,81 @@
+import { classWithTitle } from '@mohar/domain/classes/nice-classes';
+import type { KnownOwner } from '@mohar/domain/intake/owner';
+import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
+import { OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
+import { classesToOppose, oppositionRequest } from '@mohar/domain/watch/opposition';
+import type { ReactNode } from 'react';
+import { SectionCard } from '@/components/common';
+import {
+  FormError,
+  SelectField,
+  SubmitButton,
+  TextField,
+  useAppForm,
+  useConfirmLeaving,
+} from '@/components/form';
+import { OwnerCard } from '@/components/intake/OwnerCard';
+import { useUser } from '@/hooks/useSession';
+import { useStartPurchase } from '@/hooks/useStartPurchase';
+import type { IntakeForm } from '@/lib/intake/intakeForm';
+import { TRACK_LOOKS } from '@/lib/matters/looks';
+
+export function OppositionForm({
+  alert,
+  lastOwner,
+}: {
+  alert: AlertDetail;
+  lastOwner: KnownOwner | null;
+}): ReactNode {
+  const user = useUser();
+  const startPurchase = useStartPurchase();
+  const classes = classesToOppose(alert);
+  const { ownerName = user.name, state = user.state, address, city, pin } = lastOwner ?? {};
+  const niceClass =
+    classes.length === 1 ? classes[0] : classes.find((number) => alert.watch.classes.includes(number));
+  const form = useAppForm({
+    schema: oppositionRequest,
+    defaultValues: { alertId: alert.id, niceClass, ownerName, address, city, state, pin },
+    onSubmit: (intake) => startPurchase({ offer: OPPOSITION_PACKAGE, intake, title: alert.conflictingName }),
+  });
+  useConfirmLeaving(form);
+  return (
+    <>
+      <SectionCard
+        stripe
+        {...TRACK_LOOKS.opposition}
+        title={alert.conflictingName}
+        hint={`Application ${alert.applicationNo} · ${alert.source}`}
+      >
+        <SelectField
+          form={form}
+          name="niceClass"
+          label="Class to oppose"
+          options={classes.map((value) => ({ value, label: classWithTitle(value) }))}
+          hint={
+            classes.length > 1
+              ? 'The Registry charges for each class, so each is a separate order'
+              : undefined
+          }
+        />
+        <TextField
+          form={form}
+          name="grounds"
+          label="Why you object"
+          placeholder={`Such as: since when and where you have used ${alert.watch.subject}`}
+          hint="Your expert drafts the legal grounds"
+          multiline
+          optional
+        />
+      </SectionCard>
+      {/* As for a copyright, the fee is the same for everyone, so the card asks only for a name and address. */}
+      <OwnerCard
+        form={form as unknown as IntakeForm}
+        type="copyright"
+        title="Who opposes"
+        hint="Usually the owner of your mark"
+      />
+      <FormError form={form} />
+      <SubmitButton form={form} label="Review and pay" />
+    </>
+  );
+}

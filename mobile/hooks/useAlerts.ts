@@ -1,0 +1,50 @@
+import type { Package } from '@mohar/domain/catalogue/contract';
+import { pickPackage } from '@mohar/domain/catalogue/pick-package';
+import type { alertsApi } from '@mohar/domain/watch/alerts-contract';
+import { type AlertStatus, OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
+import { useEffect } from 'react';
+import { alertsService } from '@/services/watchApi';
+import {
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from './useApi';
+import { useCatalogue } from './useCatalogue';
+import { useOnline } from './useOnline';
+import { useUser } from './useSession';
+
+const invalidates = ['watches', 'alerts', 'overview'];
+
+export const useAlerts = (watchId: string, status: AlertStatus): PagedQuery<typeof alertsApi.list> =>
+  usePagedQuery(alertsService.list, { params: { watchId }, query: { status } }, { keepPrevious: false });
+
+/** An alert counts as read once its owner has loaded it. */
+export function useAlert(alertId: string): ApiQuery<typeof alertsApi.get> {
+  const alert = useApiQuery(alertsService.get, { params: { alertId } });
+  const { mutateAsync: markRead } = useApiMutation(alertsService.read, { invalidates });
+  const isOwner = useUser().role === 'applicant';
+  const isToBeMarked = useOnline() && isOwner && alert.data?.isUnread;
+  useEffect(() => {
+    // If this fails the alert stays unread, which needs no message.
+    if (isToBeMarked) markRead({ params: { alertId } }).catch(() => undefined);
+  }, [isToBeMarked, alertId, markRead]);
+  return alert;
+}
+
+export const useReadAllAlerts = (): ApiMutation<typeof alertsApi.readAll> =>
+  useApiMutation(alertsService.readAll, { invalidates });
+
+export const useDismissAlert = (): ApiMutation<typeof alertsApi.dismiss> =>
+  useApiMutation(alertsService.dismiss, { invalidates });
+
+export const useEscalateAlert = (): ApiMutation<typeof alertsApi.escalate> =>
+  useApiMutation(alertsService.escalate, { invalidates: [...invalidates, 'threads'] });
+
+export const useLogAlert = (): ApiMutation<typeof alertsApi.log> =>
+  useApiMutation(alertsService.log, { invalidates, success: 'Alert sent to the client' });
+
+export const useOppositionPackage = (): Package | undefined =>
+  pickPackage(useCatalogue().data ?? [], OPPOSITION_PACKAGE);

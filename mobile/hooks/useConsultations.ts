@@ -1,0 +1,40 @@
+import type { consultationsApi, Period } from '@mohar/domain/consultations/contract';
+import { MINUTE_MS } from '@mohar/domain/india/dates';
+import { consultationsService } from '@/services/consultationsApi';
+import {
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from './useApi';
+
+export function useConsultations(period: Period): PagedQuery<typeof consultationsApi.list> {
+  return usePagedQuery(consultationsService.list, { query: { period } }, { keepPrevious: false });
+}
+
+export function useConsultation(consultationId: string): ApiQuery<typeof consultationsApi.get> {
+  return useApiQuery(consultationsService.get, { params: { consultationId } });
+}
+
+export function useCallAllowance(): ApiQuery<typeof consultationsApi.allowance> {
+  return useApiQuery(consultationsService.allowance, undefined, { staleTime: 0 });
+}
+
+/** Other people's bookings send no event, so the slots are asked for again while they are shown. */
+export function useOpenings(matterId: string | undefined): ApiQuery<typeof consultationsApi.slots> {
+  return useApiQuery(
+    consultationsService.slots,
+    { query: { matterId } },
+    { persist: false, refetchInterval: MINUTE_MS },
+  );
+}
+
+export function useBookCall(): ApiMutation<typeof consultationsApi.book> {
+  return useApiMutation(consultationsService.book, { invalidates: ['threads'] });
+}
+
+export function useCancelCall(): ApiMutation<typeof consultationsApi.cancel> {
+  return useApiMutation(consultationsService.cancel, { success: 'Call cancelled' });
+}

@@ -1,0 +1,11 @@
+import type { privacyApi } from '@mohar/domain/privacy/contract';
+import { privacyService } from '@/services/privacyApi';
+import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './useApi';
+
+export const useOperator = (): ApiQuery<typeof privacyApi.operator> => useApiQuery(privacyService.operator);
+
+export const useHoldings = (): ApiQuery<typeof privacyApi.holdings> =>
+  useApiQuery(privacyService.holdings, undefined, { persist: false });
+
+export const useCancelDeletion = (): ApiMutation<typeof privacyApi.cancelDeletion> =>
+  useApiMutation(privacyService.cancelDeletion, { success: 'Your account will be kept' });

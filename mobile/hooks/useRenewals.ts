@@ -1,0 +1,26 @@
+import type { RenewalGroup, renewalsApi } from '@mohar/domain/renewals/contract';
+import { type ApiMutation, type PagedQuery, useApiMutation, usePagedQuery } from '@/hooks/useApi';
+import { renewalsService } from '@/services/renewalsApi';
+
+const invalidates = ['matters', 'overview'];
+
+export const useRegistrations = (query: {
+  group?: RenewalGroup;
+  search: string;
+}): PagedQuery<typeof renewalsApi.list> =>
+  usePagedQuery(renewalsService.list, { query }, { persist: !query.search });
+
+export const useAddRegistration = (): ApiMutation<typeof renewalsApi.add> =>
+  useApiMutation(renewalsService.add, { invalidates, success: 'Registration added' });
+
+export const useCorrectRegistration = (): ApiMutation<typeof renewalsApi.correct> =>
+  useApiMutation(renewalsService.correct, { invalidates, success: 'Details saved' });
+
+export const useRemoveRegistration = (): ApiMutation<typeof renewalsApi.remove> =>
+  useApiMutation(renewalsService.remove, { invalidates, success: 'Registration removed' });
+
+export const useMuteReminders = (): ApiMutation<typeof renewalsApi.mute> =>
+  useApiMutation(renewalsService.mute, { invalidates });
+
+export const useSetExpiry = (): ApiMutation<typeof renewalsApi.setExpiry> =>
+  useApiMutation(renewalsService.setExpiry, { invalidates, success: 'Dates saved' });

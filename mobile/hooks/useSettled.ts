@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+const PAUSE_MS = 400;
+
+/** The text as it stood when typing last paused. */
+export function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    if (text === settled) return;
+    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text, settled]);
+  return settled;
+}

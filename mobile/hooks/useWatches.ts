@@ -1,0 +1,46 @@
+import { type Watch, WATCH_PACKAGE, type watchesApi } from '@mohar/domain/watch/contract';
+import { TERM_MONTHS } from '@mohar/domain/watch/term';
+import { confirm } from '@/components/common';
+import { watchesService } from '@/services/watchApi';
+import {
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from './useApi';
+import { useStartPurchase } from './useStartPurchase';
+
+const invalidates = ['alerts', 'overview'];
+
+export const useWatches = (search: string): PagedQuery<typeof watchesApi.list> =>
+  usePagedQuery(watchesService.list, { query: { search } }, { persist: !search });
+
+export const useWatchDetail = (watchId: string | null | undefined): ApiQuery<typeof watchesApi.get> =>
+  useApiQuery(watchesService.get, { params: { watchId: watchId ?? '' } }, { enabled: Boolean(watchId) });
+
+export const useUnspentTerms = (): ApiQuery<typeof watchesApi.unspent> =>
+  useApiQuery(watchesService.unspent, undefined, { persist: false, staleTime: 0 });
+
+export const useAddWatch = (): ApiMutation<typeof watchesApi.add> =>
+  useApiMutation(watchesService.add, { invalidates, success: 'Your watch has started' });
+
+export const useChangeWatch = (): ApiMutation<typeof watchesApi.change> =>
+  useApiMutation(watchesService.change, { invalidates, success: 'Watch updated' });
+
+/** Uses a term that is already paid for, and otherwise goes to checkout. */
+export function useRenewWatch({ id: watchId, subject }: Watch): () => Promise<void> {
+  const startPurchase = useStartPurchase();
+  const renew = useApiMutation(watchesService.renew, { invalidates, success: 'Watch renewed' });
+  return async () => {
+    const { terms } = await watchesService.unspent();
+    if (terms === 0) return startPurchase({ offer: WATCH_PACKAGE, intake: { watchId }, title: subject });
+    const agreed = await confirm({
+      title: 'Use the watch that you paid for?',
+      message: `It adds ${TERM_MONTHS} months to “${subject}”, with nothing more to pay.`,
+      confirmLabel: 'Use it',
+    });
+    if (agreed) await renew.mutateAsync({ params: { watchId } });
+  };
+}

@@ -1,0 +1,27 @@
+import { Refusal } from '@mohar/domain/contract/refusal';
+
+export const OFFLINE_MESSAGE = 'Connect to continue';
+
+/** The server could not be reached. */
+export class OfflineError extends Error {
+  constructor() {
+    super(OFFLINE_MESSAGE);
+    this.name = 'OfflineError';
+  }
+}
+
+export function isRefusal(error: unknown, code?: string): error is Refusal {
+  return error instanceof Refusal && (code === undefined || error.body.code === code);
+}
+
+/** The record is gone or no longer the user's, so a cached copy must not stand in for it. */
+export function isWithdrawn(error: unknown): boolean {
+  return isRefusal(error) && (error.status === 403 || error.status === 404);
+}
+
+export function messageOf(error: unknown): string {
+  if (typeof error === 'string') return error;
+  return isRefusal(error) || error instanceof OfflineError
+    ? error.message
+    : 'Something went wrong. Try again.';
+}

@@ -1,0 +1,38 @@
+import { setAudioModeAsync } from 'expo-audio';
+import * as native from 'react-native-webrtc';
+import type { SoundOutput } from './callState';
+
+/** All that differs between a browser's WebRTC and a phone's. */
+export interface Rtc {
+  connect(configuration: RTCConfiguration): RTCPeerConnection;
+  capture(constraints: MediaStreamConstraints): Promise<MediaStream>;
+  streamOf(tracks: MediaStreamTrack[]): MediaStream;
+  release(stream: MediaStream): void;
+  /** Null when the call is over. */
+  routeSound(output: SoundOutput | null): Promise<void>;
+}
+
+// react-native-webrtc follows the browser's interface but declares types of its own.
+export const rtc: Rtc = {
+  connect: ({ iceServers, bundlePolicy }) =>
+    new native.RTCPeerConnection({ iceServers, bundlePolicy }) as unknown as RTCPeerConnection,
+  capture: async (constraints) =>
+    (await native.mediaDevices.getUserMedia(constraints as object)) as unknown as MediaStream,
+  streamOf: (tracks) =>
+    new native.MediaStream(tracks as unknown as native.MediaStreamTrack[]) as unknown as MediaStream,
+
+  release(stream) {
+    // Stopping a track only silences it. Releasing it frees the camera.
+    stream.getTracks().forEach((track) => track.stop());
+    (stream as unknown as native.MediaStream).release();
+  },
+
+  routeSound: (output) =>
+    setAudioModeAsync({
+      allowsRecording: output !== null,
+      shouldPlayInBackground: output !== null,
+      playsInSilentMode: true,
+      shouldRouteThroughEarpiece: output === 'earpiece',
+      interruptionMode: 'doNotMix',
+    }),
+};

@@ -1,0 +1,35 @@
+import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
+import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { IconName } from '@/components/common';
+import { absoluteUrl } from '../api/address';
+import { openLink } from '../openLink';
+import { newCopy } from './deviceFiles';
+import type { LinkedFile } from './pickedFile';
+
+export const SHARE_LABEL: string = 'Share';
+export const SHARE_ICON: IconName = Platform.OS === 'ios' ? 'share-outline' : 'share-social-outline';
+
+const GRANT_READ_URI_PERMISSION = 1;
+
+async function download({ name, getLink }: LinkedFile): Promise<File> {
+  return File.downloadFileAsync(absoluteUrl((await getLink()).url), newCopy(name));
+}
+
+export async function shareFile(file: LinkedFile): Promise<void> {
+  await shareAsync((await download(file)).uri, { mimeType: file.mime, dialogTitle: file.name });
+}
+
+export async function openFile(file: LinkedFile): Promise<void> {
+  if (file.mime === MIME_TYPES.zip) return shareFile(file);
+  if (Platform.OS === 'ios') return openLink((await file.getLink()).url);
+  // Android's web view cannot show a PDF. With no app that can either, the user can still send it on.
+  const copy = await download(file);
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: copy.contentUri,
+    type: file.mime,
+    flags: GRANT_READ_URI_PERMISSION,
+  }).catch(() => shareAsync(copy.uri, { mimeType: file.mime }));
+}

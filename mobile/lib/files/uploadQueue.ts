@@ -1,0 +1,71 @@
+import { toast } from '@/components/common/toast';
+import { currentSession } from '../api/session';
+import { newId } from '../newId';
+import { createStore, type Store } from '../store';
+import type { FileFacts } from './pickedFile';
+import type { UploadOptions } from './uploadFile';
+
+export interface Upload {
+  id: string;
+  file: FileFacts;
+  /** From 0 to 1, or null while it waits its turn. */
+  progress: number | null;
+  error: unknown;
+  cancel: () => void;
+  retry: () => void;
+}
+
+type Send = (controls: Required<Pick<UploadOptions, 'onProgress' | 'signal'>>) => Promise<void>;
+
+/** Sends files one at a time, and goes on when the user leaves the screen. A finished upload leaves the list. */
+export function createUploadQueue(): Store<Upload[]> & { add: (file: FileFacts, send: Send) => void } {
+  const uploads = createStore<Upload[]>([]);
+  let lastTurn = Promise.resolve();
+  let watchers = 0;
+
+  function add(file: FileFacts, send: Send): void {
+    const id = newId();
+    const accountId = currentSession.get()?.user.id;
+    const stop = new AbortController();
+    const change = (changes: Partial<Upload>): void =>
+      uploads.set(uploads.get().map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
+    const leave = (): void => uploads.set(uploads.get().filter((upload) => upload.id !== id));
+
+    function cancel(): void {
+      stop.abort();
+      leave();
+    }
+
+    async function run(): Promise<void> {
+      // A file that was still waiting at sign-out must not go to the next account's vault.
+      if (stop.signal.aborted || currentSession.get()?.user.id !== accountId) return;
+      change({ progress: 0 });
+      try {
+        await send({ signal: stop.signal, onProgress: (progress) => change({ progress }) });
+        leave();
+      } catch (error) {
+        change({ error });
+        if (watchers === 0 && !stop.signal.aborted) toast.error(error, `${file.name} was not uploaded.`);
+      }
+    }
+
+    function retry(): void {
+      change({ progress: null, error: null });
+      lastTurn = lastTurn.then(run);
+    }
+
+    uploads.set([...uploads.get(), { id, file, progress: null, error: null, cancel, retry }]);
+    retry();
+  }
+
+  function subscribe(listener: () => void): () => void {
+    const unsubscribe = uploads.subscribe(listener);
+    watchers += 1;
+    return () => {
+      watchers -= 1;
+      unsubscribe();
+    };
+  }
+
+  return { ...uploads, subscribe, add };
+}

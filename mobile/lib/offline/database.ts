@@ -1,0 +1,54 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { currentSession } from '../api/session';
+import { MIGRATIONS } from './migrations';
+
+export const ACCOUNT_TABLES = ['cache', 'drafts', 'outbox', 'composer', 'files'] as const;
+export type AccountTable = (typeof ACCOUNT_TABLES)[number];
+
+let opening: Promise<SQLiteDatabase> | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+async function openAndMigrate(): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync('mohar.db');
+  const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const pending = MIGRATIONS.slice(stored?.user_version);
+  if (pending.length > 0) {
+    await database.execAsync(
+      `BEGIN; ${pending.join('\n')} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`,
+    );
+  }
+  return database;
+}
+
+/** Runs work in the order asked, so an earlier keystroke's save never overwrites a later one. */
+export function withDatabase<Result>(work: (database: SQLiteDatabase) => Promise<Result>): Promise<Result> {
+  const result = queue.then(() => (opening ??= openAndMigrate())).then(work);
+  queue = Promise.allSettled([result]);
+  return result;
+}
+
+/** Resolves once the database is open and all earlier work is done. */
+export function databaseIdle(): Promise<void> {
+  return withDatabase(async () => undefined);
+}
+
+/** Work on the signed-in account's rows. It is skipped when nobody is signed in. */
+export async function withAccount<Result>(
+  work: (database: SQLiteDatabase, accountId: string) => Promise<Result>,
+): Promise<Result | null> {
+  const accountId = currentSession.get()?.user.id;
+  return accountId ? withDatabase((database) => work(database, accountId)) : null;
+}
+
+export function eraseAccountRows(accountId: string, tables: readonly AccountTable[]): Promise<void> {
+  return withDatabase(async (database) => {
+    for (const table of tables)
+      await database.runAsync(`DELETE FROM ${table} WHERE account_id = ?`, [accountId]);
+  });
+}
+
+export async function removeRow(table: AccountTable, id: string): Promise<void> {
+  await withAccount((database, accountId) =>
+    database.runAsync(`DELETE FROM ${table} WHERE account_id = ? AND id = ?`, [accountId, id]),
+  );
+}

@@ -1,0 +1,4 @@
+import { consoleApi } from '@mohar/domain/console/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const consoleService = serviceFor(consoleApi);

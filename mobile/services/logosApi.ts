@@ -1,0 +1,4 @@
+import { logosApi } from '@mohar/domain/journal/logos-contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const logosService = serviceFor(logosApi);

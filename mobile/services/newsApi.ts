@@ -1,0 +1,4 @@
+import { newsApi } from '@mohar/domain/news/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const newsService = serviceFor(newsApi);

@@ -1,0 +1,4 @@
+import { ordersApi } from '@mohar/domain/orders/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const ordersService = serviceFor(ordersApi);

@@ -1,0 +1,4 @@
+import { overviewApi } from '@mohar/domain/overview/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const overviewService = serviceFor(overviewApi);

@@ -1,0 +1,4 @@
+import { paperworkApi } from '@mohar/domain/paperwork/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const paperworkService = serviceFor(paperworkApi);

@@ -1,0 +1,4 @@
+import { renewalsApi } from '@mohar/domain/renewals/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const renewalsService = serviceFor(renewalsApi);
