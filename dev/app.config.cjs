@@ -1,0 +1,1 @@
+module.exports = require('../mobile/describeApp.js')('../mobile/assets/images');
