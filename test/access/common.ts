@@ -1,0 +1,88 @@
+import { accountsApi } from '@mohar/domain/accounts/contract';
+import { addDays, dayInIndia } from '@mohar/domain/india/dates';
+import { profileApi } from '@mohar/domain/profile/contract';
+import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
+import type { WantedPackage } from '@mohar/domain/catalogue/pick-package';
+import { FileStore } from '@mohar/server/src/files/file-store';
+import { sql } from 'kysely';
+import type { Person } from '../support/client';
+import { bytesOf, samplePng } from '../support/documents';
+import { writePost } from '../support/news';
+import { orderBody } from '../support/orders';
+import { newEmail, newPhone, type TestServer } from '../support/server';
+import { advertise } from '../support/watch';
+import { rowOf } from './records';
+
+export type Common = Awaited<ReturnType<typeof commonFacts>>;
+
+/** Codes and tickets that have been sent and not yet used. */
+async function unusedProofs(server: TestServer, owner: Person) {
+  const { stranger, inbox } = server;
+  async function phoneCode(phone = newPhone()) {
+    await stranger.call(accountsApi.sendPhoneCode, { body: { phone } });
+    return { phone, code: inbox.codeFor(phone) };
+  }
+  async function ticketFor(phone?: string) {
+    return (await stranger.call(accountsApi.verifyPhoneCode, { body: await phoneCode(phone) })).ticket;
+  }
+
+  const [signUp, idleEmail, nextEmail, nextPhone] = [newEmail(), newEmail(), newEmail(), newPhone()];
+  const email = owner.user.email as string;
+  const idle = await server.applicant({ email: idleEmail });
+  await idle.call(accountsApi.signOut);
+  await server.db
+    .updateTable('users')
+    .set({ lastActiveAt: '2020-01-01' })
+    .where('id', '=', idle.id)
+    .execute();
+  await stranger.call(accountsApi.sendSignUpEmailCode, { body: { email: signUp } });
+  await stranger.call(accountsApi.sendResetCode, { body: { email } });
+  await owner.call(profileApi.sendEmailCode, { body: { address: nextEmail } });
+  await owner.call(profileApi.sendPhoneCode, { body: { address: nextPhone } });
+  return {
+    phone: await phoneCode(),
+    newNumber: { ticket: await ticketFor() },
+    idleAccount: { ticket: await ticketFor(idle.user.phone), code: inbox.codeFor(idleEmail) },
+    signUp: { email: signUp, code: inbox.codeFor(signUp) },
+    reset: { code: inbox.codeFor(email) },
+    nextEmail: { address: nextEmail, code: inbox.codeFor(nextEmail) },
+    nextPhone: { address: nextPhone, code: inbox.codeFor(nextPhone) },
+  };
+}
+
+/** What samples need that is nobody's private record. */
+export async function commonFacts(server: TestServer, admin: Person, owner: Person) {
+  const { db } = server;
+  const packageOf = async (wanted: WantedPackage) => (await orderBody(server, wanted)).packageId;
+  const pictureId = await new FileStore(server).save(server.beginWork(), await bytesOf(samplePng()));
+  const importId = await advertise(server, [{ pictureId }]);
+  await db
+    .insertInto('journalImports')
+    .values({ id: importId, fileName: 'Journal.pdf', sha256: '0'.repeat(64), stage: 'finished' })
+    .execute();
+  const { rows: jobs } = await sql<{ id: string }>`select id::text from graphile_worker.add_job(
+    'notifications.mail', json_build_object('id', gen_random_uuid()), run_at => '2199-01-01')`.execute(db);
+
+  const today = dayInIndia(server.clock.now());
+  return {
+    today,
+    inDays: (days: number) => addDays(today, days),
+    importId,
+    entryId: (await rowOf(server, 'registerEntries', { pictureId })).id,
+    postId: (await writePost(admin, { isQuiet: true })).id,
+    jobId: jobs[0]?.id,
+    spareExpertId: (await server.expert({ takesNewWork: false })).id,
+    proofs: await unusedProofs(server, owner),
+    packages: {
+      mark: await packageOf({ grants: 'filing', variant: 'mark', feeTier: 'small' }),
+      work: await packageOf({ grants: 'filing', variant: 'work' }),
+      patent: await packageOf({ grants: 'filing', variant: 'complete', feeTier: 'small' }),
+      reply: await packageOf({ grants: 'add_on', variant: 'examination_reply' }),
+      opposition: await packageOf({ grants: 'opposition', variant: 'opposition' }),
+      renewal: await packageOf({ grants: 'renewal', variant: 'on_time' }),
+      change: await packageOf({ grants: 'maintenance', variant: 'owner' }),
+      watch: await packageOf(WATCH_PACKAGE),
+      call: await packageOf({ grants: 'call', variant: 'half_hour' }),
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { catalogueApi } from '@mohar/domain/catalogue/contract';
+import { classesApi } from '@mohar/domain/classes/contract';
+import { consoleApi } from '@mohar/domain/console/contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
+import { docketApi } from '@mohar/domain/docket/contract';
+import { expertsApi } from '@mohar/domain/experts/contract';
+import { invoicesApi } from '@mohar/domain/invoices/contract';
+import { journalApi } from '@mohar/domain/journal/contract';
+import { mattersApi } from '@mohar/domain/matters/contract';
+import { newsApi } from '@mohar/domain/news/contract';
+import { operationsApi } from '@mohar/domain/operations/contract';
+import { ordersApi } from '@mohar/domain/orders/contract';
+import { watchesApi } from '@mohar/domain/watch/contract';
+import { SAMPLE_POST } from '../../support/news';
+import { newEmail, newPhone } from '../../support/server';
+import { admin, type Facts, linkHolder } from '../rule';
+
+const person = { name: 'Kiran Shah', state: 'Gujarat', phone: newPhone(), email: newEmail() };
+const practice = { credential: 'advocate', credentialNo: 'G/77/2019', services: ['trademark'] };
+const offer = {
+  serviceType: 'trademark',
+  grants: 'filing',
+  variant: 'mark',
+  feeTier: 'small',
+  covers: ['hearing'],
+  name: 'Festival offer',
+  audience: 'New shops',
+  inclusions: ['Filing'],
+  exclusions: ['Appeals'],
+  priceInr: 900_000,
+  govFeeInr: 450_000,
+  active: true,
+};
+const byExpert = ({ expertId }: Facts) => ({ query: { expertId } });
+const toSpareExpert = ({ spareExpertId }: Facts) => ({ body: { expertId: spareExpertId } });
+
+export const ADMIN_RULES = [
+  admin(catalogueApi.listAll),
+  admin(catalogueApi.add, { body: offer }),
+  admin(catalogueApi.edit, ({ packages }) => ({ params: { packageId: packages.mark }, body: offer })),
+
+  admin(classesApi.vocabulary),
+  admin(classesApi.importTerms, { file: new File(['class,term\n30,masala tea'], 'terms.csv') }),
+  admin(classesApi.removeImportedTerms),
+
+  admin(expertsApi.list),
+  admin(expertsApi.add, { body: { ...person, ...practice } }),
+  admin(expertsApi.change, { body: practice }),
+  admin(consoleApi.handOver, ({ spareExpertId }) => ({ body: { toExpertId: spareExpertId } })),
+  admin(mattersApi.listAll, byExpert),
+  admin(mattersApi.assign, toSpareExpert),
+  admin(watchesApi.listAll, byExpert),
+  admin(watchesApi.assign, toSpareExpert),
+  admin(consultationsApi.listAll, ({ expertId }) => ({ query: { period: 'upcoming', expertId } })),
+  admin(consultationsApi.assign, ({ boughtCallId, expertId }) => ({
+    params: { consultationId: boughtCallId },
+    body: { expertId },
+  })),
+  admin(docketApi.listOverdue, byExpert),
+
+  admin(ordersApi.listAll, ({ userId }) => ({ query: { userId } })),
+  admin(ordersApi.refund, { body: { reason: 'Asked for' } }),
+  admin(ordersApi.listRefunds),
+  admin(invoicesApi.export, ({ today, inDays }) => ({ query: { from: inDays(-7), to: today } })),
+
+  admin(journalApi.import, { file: new File(['Application No,Mark,Class\n5123456,Lotus,3'], 'entries.csv') }),
+  admin(journalApi.list),
+  admin(journalApi.report),
+  admin(journalApi.remarks),
+
+  admin(newsApi.listAll),
+  admin(newsApi.write, { body: SAMPLE_POST }),
+  admin(newsApi.edit, { body: SAMPLE_POST }),
+  admin(newsApi.remove),
+  admin(newsApi.previewLink),
+  linkHolder(newsApi.preview),
+
+  admin(operationsApi.findUsers),
+  admin(operationsApi.replaceNumber, { body: { phone: newPhone() } }),
+  admin(operationsApi.addAdmin, { body: person }),
+  admin(operationsApi.actions),
+  admin(operationsApi.failedJobs),
+  admin(operationsApi.retryJob),
+];

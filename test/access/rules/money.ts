@@ -1,0 +1,83 @@
+import { catalogueApi } from '@mohar/domain/catalogue/contract';
+import { type GrantKind } from '@mohar/domain/catalogue/kinds';
+import { invoicesApi } from '@mohar/domain/invoices/contract';
+import { ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
+import { spendingApi } from '@mohar/domain/spending/contract';
+import { SAMPLE_OWNER, sampleCopyright, samplePatent, sampleTrademark } from '../../support/intakes';
+import { DAYS_TO_EXPIRY } from '../records';
+import { anyone, applicant, applicantOrAdmin, either, type Facts, linkHolder } from '../rule';
+
+type Purchase = [offer: keyof Facts['packages'], intake: (facts: Facts) => object];
+
+// The contract leaves an order's intake to the feature that sells it, so each has its samples here.
+const PURCHASES: Record<GrantKind, Purchase[]> = {
+  filing: [
+    ['mark', ({ logoId }) => sampleTrademark({ logoDocumentId: logoId })],
+    ['work', ({ documentId }) => sampleCopyright(documentId)],
+    [
+      'patent',
+      ({ provisionalId, documentId }) =>
+        samplePatent({
+          specification: 'complete',
+          provisionalMatterId: provisionalId,
+          drawingDocumentIds: [documentId],
+        }),
+    ],
+  ],
+  add_on: [['reply', ({ objectedId }) => ({ matterId: objectedId })]],
+  opposition: [
+    ['opposition', ({ alertId }) => ({ alertId, niceClass: 30, grounds: 'Too close', ...SAMPLE_OWNER })],
+  ],
+  renewal: [
+    ['renewal', ({ registrationId, inDays }) => ({ registrationId, runsFrom: inDays(DAYS_TO_EXPIRY) })],
+  ],
+  maintenance: [
+    [
+      'change',
+      ({ registrationId, documentId }) => ({
+        registrationId,
+        proofDocumentId: documentId,
+        change: 'owner',
+        applicantType: 'individual',
+        ...SAMPLE_OWNER,
+      }),
+    ],
+  ],
+  watch: [
+    ['watch', ({ watchId }) => ({ watchId })],
+    ['watch', ({ matterId }) => ({ matterId })],
+  ],
+  call: [['call', () => ({})]],
+};
+
+// A file or provisional that is not the buyer's is a fault in one field of the form, as a deleted one is.
+const AT_THE_FIELD = { refusedWith: 400 };
+
+const unpaid = ({ unpaidOrderId }: Facts) => ({ params: { orderId: unpaidOrderId } });
+const invoice = { params: { kind: 'invoice' } };
+
+export const MONEY_RULES = [
+  either(catalogueApi.list),
+  ...[ordersApi.quote, ordersApi.place].flatMap((endpoint) =>
+    Object.values(PURCHASES)
+      .flat()
+      .map(([offer, intakeOf]) =>
+        applicant(
+          endpoint,
+          (facts) => ({
+            body: { draftId: crypto.randomUUID(), packageId: facts.packages[offer], intake: intakeOf(facts) },
+          }),
+          AT_THE_FIELD,
+        ),
+      ),
+  ),
+  applicant(ordersApi.get),
+  applicant(ordersApi.startPayment, (facts) => ({ ...unpaid(facts), body: { window: 'popup' } })),
+  applicant(ordersApi.lookUp, unpaid),
+  applicant(ordersApi.cancel, unpaid),
+  anyone(paymentsApi.confirm, { body: { outcome: 'paid' } }, { stoppedBy: 'bad_signature' }),
+  anyone(paymentsApi.returnPage, { params: { window: 'popup', draftId: crypto.randomUUID() } }),
+  applicantOrAdmin(invoicesApi.link, invoice),
+  linkHolder(invoicesApi.file, invoice),
+  applicant(spendingApi.list),
+];

@@ -1,0 +1,56 @@
+import { classesApi } from '@mohar/domain/classes/contract';
+import { logosApi } from '@mohar/domain/journal/logos-contract';
+import { nameCheckApi } from '@mohar/domain/name-check/contract';
+import { registerApi } from '@mohar/domain/register/contract';
+import { alertsApi } from '@mohar/domain/watch/alerts-contract';
+import { watchesApi } from '@mohar/domain/watch/contract';
+import { applicant, either, expert, linkHolder, signedIn } from '../rule';
+
+const name = { markText: 'Kaveri', niceClass: 30, description: 'Tea and coffee' };
+const watched = { subject: 'Kaveri', classes: [30] };
+
+export const REGISTER_RULES = [
+  signedIn(classesApi.suggest, { body: { description: name.description } }),
+  signedIn(registerApi.coverage),
+  linkHolder(registerApi.picture),
+
+  either(nameCheckApi.check, { body: name }),
+  either(nameCheckApi.check, ({ matterId }) => ({ body: { ...name, matterId } })),
+  either(nameCheckApi.checkLink, ({ matterId }) => ({ body: { ...name, matterId } })),
+  either(nameCheckApi.orderReport),
+  either(nameCheckApi.orderReportLink),
+  linkHolder(nameCheckApi.pdf),
+
+  either(watchesApi.list),
+  applicant(watchesApi.unspent),
+  applicant(watchesApi.add, ({ matterId }) => ({ body: { kind: 'trademark', ...watched, matterId } })),
+  either(watchesApi.get),
+  applicant(watchesApi.change, { body: watched }),
+  applicant(watchesApi.renew),
+
+  either(alertsApi.list),
+  applicant(alertsApi.readAll),
+  expert(alertsApi.log, ({ watchId, today }) => ({
+    body: {
+      watchId,
+      conflictingName: 'Cauvery',
+      source: 'The Journal',
+      similarity: 0.8,
+      isAdvertised: true,
+      applicationNo: '6123456',
+      advertisedOn: today,
+      classes: [30],
+    },
+  })),
+  either(alertsApi.get),
+  applicant(alertsApi.read),
+  applicant(alertsApi.dismiss, { body: { isDismissed: true } }),
+  applicant(alertsApi.escalate),
+
+  expert(logosApi.list),
+  expert(logosApi.counts),
+  expert(logosApi.review, ({ entryId }) => ({ body: { entryIds: [entryId], isReviewed: true } })),
+  expert(logosApi.typeWords, { body: { words: 'Sunrise' } }),
+  expert(logosApi.watches),
+  expert(logosApi.alert, ({ watchId }) => ({ body: { watchId, similarity: 0.8 } })),
+];

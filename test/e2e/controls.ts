@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+import type { TestServer } from '../support/server';
+
+export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+export async function enterCode(page: Page, server: TestServer, sentTo: string) {
+  await field(page, '6-digit code').waitFor();
+  await server.settle();
+  await field(page, '6-digit code').fill(String(server.inbox.codeFor(sentTo)));
+}

@@ -1,0 +1,38 @@
+import { readFile } from 'node:fs/promises';
+import { sampleTrademark } from '../support/intakes';
+import { buy, refund } from '../support/orders';
+import { textOf } from '../support/pdf';
+import { expectAccessible } from './accessibility';
+import { expect, test } from './fixtures';
+
+test('Spending totals each financial year, follows a refund live, and hands over the papers', async ({
+  server,
+  openAs,
+}) => {
+  const asha = await server.applicant();
+  const file = (markText: string) =>
+    buy(server, asha, { grants: 'filing', variant: 'mark' }, sampleTrademark({ markText }));
+  server.clock.set('2025-03-31T23:00:00+05:30');
+  await file('Old Mark');
+  server.clock.reset();
+  await file('Kaveri');
+  const regretted = await file('Tunga');
+
+  const page = await openAs(asha, '/spending');
+  const total = page.getByRole('group', { name: 'Total for the year' });
+  await expect(total).toContainText('₹11,598.00');
+  await expectAccessible(page);
+  await refund(server, regretted.id);
+  await expect(total).toContainText('₹5,799.00');
+  await expect(page.getByRole('button', { name: /^Tunga/ })).toContainText('Refunded');
+
+  await page.getByRole('radio', { name: 'FY 2024–25' }).click();
+  await expect(page.getByRole('img', { name: 'Spending by month: March ₹5,799.00' })).toBeVisible();
+  await page.getByRole('button', { name: 'Old Mark' }).click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Download invoice' }).click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('INV-24-25-000001.pdf');
+  expect(await textOf(await readFile(await download.path()))).toContain('Old Mark');
+});

@@ -1,0 +1,3 @@
+export { fakeServer } from './fakeServer';
+export { sessionOf } from './people';
+export { renderApp, renderScreen } from './render';
