@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { CODE_LIFE_MINUTES } from '@mohar/domain/accounts/fields';
 import { invalidFields, Refusal } from '@mohar/domain/contract/refusal';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@mohar/domain/india/dates';
@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import pRetry from 'p-retry';
 import type { FeatureHost } from '../platform/feature-host';
 import { limitTries } from '../platform/rate-limits';
+import { sign } from '../platform/signatures';
 import type { Work } from '../platform/work';
 
 const MAX_WRONG_TRIES = 5;
@@ -82,9 +83,7 @@ export class OneTimeCodes {
 
   // Keyed, because a million plain hashes are searched in an instant.
   private hash({ purpose, address }: CodeTarget, code: string): string {
-    return createHmac('sha256', this.host.settings.secret)
-      .update(`code\n${purpose}\n${address}\n${code}`)
-      .digest('base64url');
+    return sign(this.host.settings.secret, 'code', purpose, address, code);
   }
 
   private deliver({ purpose, address }: CodeTarget, code: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import type { RoomPass } from '@mohar/domain/consultations/room-contract';
 import { cutOffAt, joinOpensAt, roomAccess } from '@mohar/domain/consultations/timing';
 import { formatCallStart } from '@mohar/domain/consultations/wording';
@@ -6,14 +6,14 @@ import { conflict, Refusal } from '@mohar/domain/contract/refusal';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@mohar/domain/india/dates';
 import type { Sendable } from '../platform/sendable';
 import type { Settings } from '../platform/settings';
+import { sign, signaturesMatch } from '../platform/signatures';
 import type { Work } from '../platform/work';
 import { type CallRow, type Participant, viewConsultation } from './find-consultations';
 
 const TOKEN_LIFE_MS = 2 * MINUTE_MS;
 
 function roomToken(secret: string, roomName: string, userId: string, expires: number): string {
-  const signature = createHmac('sha256', secret).update(`room\n${roomName}\n${userId}\n${expires}`);
-  return `${expires}.${signature.digest('base64url')}`;
+  return `${expires}.${sign(secret, 'room', roomName, userId, String(expires))}`;
 }
 
 /** What coturn checks with `use-auth-secret`: the name starts with its own expiry, and the password signs the name. */
@@ -61,8 +61,6 @@ export function requireRoomToken(
   { roomName, token }: { roomName: string; token: string },
 ): void {
   const expires = Number.parseInt(token, 10);
-  const expected = Buffer.from(roomToken(secret, roomName, userId, expires));
-  const given = Buffer.from(token);
-  if (given.length === expected.length && timingSafeEqual(given, expected) && expires > now.getTime()) return;
+  if (signaturesMatch(token, roomToken(secret, roomName, userId, expires)) && expires > now.getTime()) return;
   throw new Refusal(403, { code: 'bad_room_token', message: 'That took too long. Join the call again.' });
 }

@@ -1,6 +1,6 @@
 import { REMINDER_LEAD_MS } from '@mohar/domain/consultations/timing';
 import { addMilliseconds } from '@mohar/domain/india/dates';
-import { inTransaction, type Work } from '../platform/work';
+import { inBatches, inTransaction, type Work } from '../platform/work';
 import { conclude } from './end-consultation';
 import { callIsUpcoming, lockCalls } from './find-consultations';
 import { remindOfCalls } from './notices';
@@ -21,20 +21,17 @@ export function sendCallReminders(work: Work): Promise<void> {
 }
 
 /** Makes every call whose room has closed done or missed, each in a transaction of its own. */
-export async function concludeClosedCalls(work: Work): Promise<void> {
-  let found = true;
-  while (found) {
-    found = await inTransaction(work, async (work) => {
-      const call = await lockCalls(work)
-        .skipLocked()
-        .where(callIsUpcoming)
-        .where('roomClosesAt', '<=', work.now)
-        .clearOrderBy()
-        .orderBy('roomClosesAt')
-        .limit(1)
-        .executeTakeFirst();
-      if (call) await conclude(work, call);
-      return call !== undefined;
-    });
-  }
+export function concludeClosedCalls(work: Work): Promise<void> {
+  return inBatches(work, async (work) => {
+    const call = await lockCalls(work)
+      .skipLocked()
+      .where(callIsUpcoming)
+      .where('roomClosesAt', '<=', work.now)
+      .clearOrderBy()
+      .orderBy('roomClosesAt')
+      .limit(1)
+      .executeTakeFirst();
+    if (call) await conclude(work, call);
+    return call !== undefined;
+  });
 }

@@ -3,20 +3,18 @@ import { dayInIndia } from '@mohar/domain/india/dates';
 import { lastMorning } from '@mohar/domain/notifications/reminder-days';
 import { sql } from 'kysely';
 import { notifyAll } from '../notifications/notify';
-import { inTransaction, type Work } from '../platform/work';
+import { inBatches, type Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
 import { remindersOf } from './notices';
 
 const BATCH = 500;
 
 /** After downtime each deadline gets one reminder, worded for today, however many were missed. */
-export async function sendDeadlineReminders(work: Work): Promise<void> {
-  let sent: number;
-  do sent = await inTransaction(work, remindBatch);
-  while (sent === BATCH);
+export function sendDeadlineReminders(work: Work): Promise<void> {
+  return inBatches(work, remindBatch);
 }
 
-async function remindBatch(work: Work): Promise<number> {
+async function remindBatch(work: Work): Promise<boolean> {
   const today = dayInIndia(work.now);
   const owed = await work.db
     .selectFrom('deadlines')
@@ -29,7 +27,7 @@ async function remindBatch(work: Work): Promise<number> {
     .forNoKeyUpdate('deadlines')
     .skipLocked()
     .execute();
-  if (owed.length === 0) return 0;
+  if (owed.length === 0) return false;
   await notifyAll(
     work,
     owed.flatMap((row) => remindersOf({ ...row, id: row.matterId, title: row.matterTitle }, row, today)),
@@ -40,5 +38,5 @@ async function remindBatch(work: Work): Promise<number> {
     from unnest(${ids}::uuid[], ${days}::date[]) as coming (id, day) where deadlines.id = coming.id`.execute(
     work.db,
   );
-  return owed.length;
+  return owed.length === BATCH;
 }

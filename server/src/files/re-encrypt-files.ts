@@ -1,5 +1,4 @@
-import type { Page } from '@mohar/domain/contract/paging';
-import { readPage } from '../platform/paging';
+import { readAllPages } from '../platform/paging';
 import { inTransaction, type Work } from '../platform/work';
 import type { FileStore } from './file-store';
 
@@ -40,14 +39,8 @@ export async function reEncryptFiles(work: Work, files: FileStore): Promise<ReEn
     .select('id')
     .where('keyId', '!=', files.currentKeyId)
     .where((where) => where('holders', '>', 0).or('reservedUntil', '>', work.now));
-  let cursor: string | null = null;
-  do {
-    const page: Page<{ id: string }> = await readPage(
-      outdated,
-      { cursor, limit: 100 },
-      { by: ['id'], direction: 'asc' },
-    );
-    for (const { id } of page.items) {
+  for await (const page of readAllPages(outdated, { by: ['id'], direction: 'asc' })) {
+    for (const { id } of page) {
       try {
         await reEncrypt(work, files, id);
         result.rewritten += 1;
@@ -55,7 +48,6 @@ export async function reEncryptFiles(work: Work, files: FileStore): Promise<ReEn
         result.failures.push({ fileId: id, reason: (error as Error).message });
       }
     }
-    cursor = page.next;
-  } while (cursor);
+  }
   return result;
 }

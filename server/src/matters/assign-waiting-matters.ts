@@ -2,7 +2,7 @@ import { addMilliseconds, SECOND_MS } from '@mohar/domain/india/dates';
 import { MATTER_TYPES, type MatterType } from '@mohar/domain/matters/status';
 import { leastLoadedExpert } from '../experts/find-experts';
 import type { Job } from '../platform/jobs';
-import { inTransaction, takeLock, type Work } from '../platform/work';
+import { inBatches, takeLock, type Work } from '../platform/work';
 import { assignMatter } from './assign-matter';
 
 /** Runs the sweep as a matter's wait ends, since the wait can be shorter than the minute between sweeps. */
@@ -11,10 +11,7 @@ export const waitEndedJob: Job<object> = { name: 'matters.wait-ended' };
 /** Gives each matter that the admin has left unassigned for `waitSeconds` to the least loaded expert. */
 export async function assignWaitingMatters(work: Work, waitSeconds: number): Promise<void> {
   const paidBy = addMilliseconds(work.now, -waitSeconds * SECOND_MS);
-  for (const type of MATTER_TYPES) {
-    let assigned = true;
-    while (assigned) assigned = await inTransaction(work, (work) => assignOldest(work, type, paidBy));
-  }
+  for (const type of MATTER_TYPES) await inBatches(work, (work) => assignOldest(work, type, paidBy));
 }
 
 async function assignOldest(work: Work, type: MatterType, paidBy: Date): Promise<boolean> {

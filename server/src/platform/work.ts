@@ -24,6 +24,12 @@ export function inTransaction<Result>(work: Work, run: (work: Work) => Promise<R
   return work.db.isTransaction ? run(work) : work.db.transaction().execute((db) => run({ ...work, db }));
 }
 
+/** Runs a step in one transaction after another, for as long as it answers that there may be more to do. */
+export async function inBatches(work: Work, step: (work: Work) => Promise<boolean>): Promise<void> {
+  let more = true;
+  while (more) more = await inTransaction(work, step);
+}
+
 /** Makes every server wait its turn for this name, until the transaction ends. */
 export async function takeLock({ db }: Work, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);

@@ -8,7 +8,7 @@ import { markMatterStale } from '../matters/change-matter';
 import type { Matter } from '../matters/find-matter';
 import { type Notice, notifyAll } from '../notifications/notify';
 import type { RenewalSchedules } from '../platform/tables';
-import { inTransaction, takeLock, type Work } from '../platform/work';
+import { inBatches, inTransaction, takeLock, type Work } from '../platform/work';
 import { findWorkOn, lockRegistrationFor } from './find-registrations';
 import { type DueReminder, expertReminder, remindOwners, settleReminders } from './send-reminders';
 
@@ -92,13 +92,11 @@ export async function scheduleRenewals(work: Work, registrations: Matter[]): Pro
   await notifyAll(work, forExperts);
 }
 
-export async function sendDueReminders(work: Work): Promise<void> {
-  let found: number;
-  do found = await inTransaction(work, remindSomeOwners);
-  while (found > 0);
+export function sendDueReminders(work: Work): Promise<void> {
+  return inBatches(work, remindSomeOwners);
 }
 
-async function remindSomeOwners(work: Work): Promise<number> {
+async function remindSomeOwners(work: Work): Promise<boolean> {
   // Two servers that shared out one owner's registrations would each send a message.
   await takeLock(work, 'renewal-reminders');
   const due = work.db.selectFrom('renewalSchedules').where('remindOn', '<=', lastMorning(work.now));
@@ -110,8 +108,9 @@ async function remindSomeOwners(work: Work): Promise<number> {
     .orderBy('matters.id')
     .forNoKeyUpdate('matters')
     .execute();
-  if (registrations.length > 0) await scheduleRenewals(work, registrations);
-  return registrations.length;
+  if (registrations.length === 0) return false;
+  await scheduleRenewals(work, registrations);
+  return true;
 }
 
 export function muteReminders(work: Work, userId: string, matterId: string, isMuted: boolean): Promise<void> {

@@ -5,7 +5,7 @@ import { TERM_REMINDER_DAYS } from '@mohar/domain/watch/term';
 import { type NotNull, sql } from 'kysely';
 import { notifyAll } from '../notifications/notify';
 import { toJson } from '../platform/database';
-import { inTransaction, takeLock, type Work } from '../platform/work';
+import { inBatches, takeLock, type Work } from '../platform/work';
 import { ALERT_COLUMNS } from './alert-columns';
 import { selectAlerts } from './find-alerts';
 import { oppositionReminders, termReminders } from './notices';
@@ -78,7 +78,6 @@ async function remindSomeOwners(work: Work): Promise<boolean> {
 }
 
 /** Reminders that were missed while the server was down go out as one. */
-export async function sendWatchReminders(work: Work): Promise<void> {
-  let reminded = true;
-  while (reminded) reminded = await inTransaction(work, remindSomeOwners);
+export function sendWatchReminders(work: Work): Promise<void> {
+  return inBatches(work, remindSomeOwners);
 }
