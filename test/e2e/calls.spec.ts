@@ -13,13 +13,12 @@ import {
   readMedia,
   watchConnections,
 } from './call-media';
+import { button } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
 const BOTH = { permissions: ['camera', 'microphone'] };
 const SETTINGS_HINT = 'Enable camera/mic in Settings';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function join(page: Page, policy?: RTCIceTransportPolicy) {
   await watchConnections(page, policy);

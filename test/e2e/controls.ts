@@ -1,7 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { TestServer } from '../support/server';
 
-export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });
+export const press = (page: Page, name: string) => button(page, name).click();
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 export async function enterCode(page: Page, server: TestServer, sentTo: string) {

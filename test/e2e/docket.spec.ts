@@ -1,18 +1,15 @@
 import { readFile } from 'node:fs/promises';
-import type { Locator, Page } from '@playwright/test';
 import { say } from '../support/chat';
 import { docketedMatter, goToDay } from '../support/docket';
 import { assignedMatter } from '../support/matters';
 import { expectAccessible } from './accessibility';
+import { button } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
 const REPLY = 'Reply to examination report';
 // Ahead of the browser's own clock, so that the server's day is the one shown.
 const YEAR = new Date().getFullYear() + 2;
-
-const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
 
 test('an objection starts a deadline, which the owner pays to cover and the expert meets', async ({
   server,

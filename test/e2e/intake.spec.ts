@@ -10,11 +10,11 @@ import type { TestServer } from '../support/server';
 import { serveWebOnly } from '../support/web-only';
 import { expectAccessible } from './accessibility';
 import { chooseFile } from './choose-file';
+import { button } from './controls';
 import { chip, field, fillFields, fillOwner, fillTrademarkIntake, reviewAndPay, select } from './fill-intake';
 import { DESKTOP, expect, signedInState, test } from './fixtures';
 import { payAtCheckout, payButton } from './pay';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const choosePackage = (page: Page, price: string) =>
   page.getByRole('radio').filter({ hasText: price }).click();
 

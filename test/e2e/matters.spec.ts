@@ -1,13 +1,12 @@
 import { mattersApi } from '@mohar/domain/matters/contract';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { filedMatter, paidMatter, registeredMatter } from '../support/matters';
 import { expectAccessible } from './accessibility';
+import { button } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 
 const TM_BANNER = 'You may now use ™ with this mark';
 
-const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 const timeline = (page: Page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
 const openTab = (page: Page, name: string) =>

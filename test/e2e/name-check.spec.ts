@@ -3,11 +3,11 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import { textOf } from '../support/pdf';
 import { advertise } from '../support/watch';
 import { expectAccessible } from './accessibility';
+import { button } from './controls';
 import { chip, field, fillOwner, reviewAndPay } from './fill-intake';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('a plain description leads through a warning to a paid filing in the suggested class', async ({

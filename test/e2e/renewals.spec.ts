@@ -1,13 +1,12 @@
 import { addDays, addYears, dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { completeWork, outsideRegistration } from '../support/renewals';
 import { expectAccessible } from './accessibility';
+import { button } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
-const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });

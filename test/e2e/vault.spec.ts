@@ -7,9 +7,9 @@ import { bytesOf, download, sampleMp3, samplePdf, samplePng, upload } from '../s
 import { assignedMatter } from '../support/matters';
 import { expectAccessible } from './accessibility';
 import { chooseFile } from './choose-file';
+import { button } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const inDialog = (page: Page, name: string) =>
   page.getByRole('dialog').last().getByRole('button', { name, exact: true });
 const UPLOADS = /\/api\/documents\?name=/;

@@ -6,4 +6,3 @@ export { FileIcon } from './FileIcon';
 export { FileSourceSheet } from './FileSourceSheet';
 export { UploadCard } from './UploadCard';
 export { UploadRow } from './UploadRow';
-export { VaultPicker } from './VaultPicker';
