@@ -1,7 +1,11 @@
 import type { Package } from '../catalogue/contract';
-import { pickPackage } from '../catalogue/pick-package';
+import { isAmong, LATE_CHARGES, RESTORATION_DUES } from '../catalogue/kinds';
+import { fitsFee, pickPackage } from '../catalogue/pick-package';
 import { type Day, daysBetween, formatDay } from '../india/dates';
-import type { MatterType } from '../matters/status';
+import { feeTierOf } from '../intake/needed-package';
+import type { MatterNature, MatterType } from '../matters/status';
+import type { RenewalIntake } from '../renewals/purchases';
+import { restoresPatent } from '../renewals/standing';
 import type { Deadline } from './contract';
 import { addOnFor } from './cover';
 
@@ -12,6 +16,19 @@ export function fitsMatter(
   matter: { type: MatterType },
 ): boolean {
   return offer.grants === 'add_on' && offer.serviceType === matter.type;
+}
+
+/** Renewals and changes of every right share one service, and each must be kept from the others' government fees. */
+export function canBeOffered(offer: Package, matter: MatterNature & { intake: unknown }): boolean {
+  if (!fitsMatter(offer, matter)) return false;
+  if (matter.type !== 'renewal' || offer.covers.length > 0) return true;
+  if (matter.kind !== 'renewal') return false;
+  const renewal = matter.intake as RenewalIntake;
+  if (!renewal.applicantType) return offer.variant === 'fee_difference';
+  return (
+    isAmong(restoresPatent(renewal) ? RESTORATION_DUES : LATE_CHARGES, offer.variant) &&
+    fitsFee(offer, { feeTier: feeTierOf(renewal.applicantType) })
+  );
 }
 
 export function wouldCover(

@@ -1,6 +1,9 @@
 import type { Day } from '../india/dates';
 import { EXPERT_NEXT_STEPS, nextStep, type Standing } from '../matters/next-step';
 import { awaitsFiling, isActive } from '../matters/status';
+import type { RenewalIntake } from '../renewals/purchases';
+import { restoresPatent } from '../renewals/standing';
+import { PATENT_RESTORATION } from '../renewals/wording';
 import type { DocketOnMatter } from './matter-part';
 import { isWait } from './reminders';
 import { STEPS, stepBehind } from './steps';
@@ -8,13 +11,15 @@ import { describeDue, type Reader } from './wording';
 
 /** A status stays at “Hearing” through advertisement and opposition, so the latest step can know better. */
 export function whatHappensNext(
-  matter: Standing & { today: Day; docket: DocketOnMatter },
+  matter: Standing & { today: Day; docket: DocketOnMatter; intake: object },
   reader: Reader,
 ): string {
   const { status, docket } = matter;
   const due = docket.running.find((deadline) => !isWait(deadline));
   const isBeforeOffice = isActive(status) && !awaitsFiling(status);
   if (reader === 'expert' && isBeforeOffice && due && !due.isEstimate) return describeDue(due);
+  const isRestoring = matter.kind === 'renewal' && restoresPatent(matter.intake as RenewalIntake);
+  if (isRestoring && (status === 'in_review' || status === 'filed')) return PATENT_RESTORATION[reader];
   const latest = docket.steps.find(({ step }) => !STEPS[step].when)?.step;
   if (!latest || !isBeforeOffice || latest === stepBehind(matter, status)) {
     return reader === 'expert' && !matter.isContinued

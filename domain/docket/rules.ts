@@ -144,7 +144,7 @@ const TABLE = {
     party: 'expert',
     metBy: 'applicant_evidence',
     endedBy: ['opposition_ended'],
-    cover: false,
+    cover: 'evidence',
   },
   their_reply_evidence: {
     title: 'Opponent’s reply is due',
@@ -192,7 +192,7 @@ const TABLE = {
     ifMissed: 'The opposition is treated as abandoned.',
     party: 'expert',
     metBy: 'opponent_evidence',
-    cover: false,
+    cover: 'evidence',
   },
   their_supporting_evidence: {
     title: 'Applicant’s evidence is due',
@@ -214,7 +214,7 @@ const TABLE = {
     ifMissed: 'The case goes to a hearing on the evidence already filed.',
     party: 'expert',
     metBy: 'reply_evidence',
-    cover: false,
+    cover: 'evidence',
     lapses: true,
   },
   // Each opponent gets a hearing, so a new notice does not end an earlier one.

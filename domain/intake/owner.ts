@@ -58,7 +58,7 @@ export const organisationFields = {
 
 /** What one filing passes on to the next. A copyright has no applicant type. */
 export type KnownOwner = Owner & {
-  applicantType?: ApplicantType;
+  applicantType?: ApplicantType | null;
   legalForm?: keyof typeof LEGAL_FORMS | null;
   signatory?: string | null;
 };

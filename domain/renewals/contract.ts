@@ -6,6 +6,7 @@ import { reply } from '../contract/reply';
 import { matterCard, matterCardFields, matterParams } from '../matters/contract';
 import { matterLink } from '../matters/status';
 import { registrationDetails } from './registration';
+import { PERIODS } from './standing';
 
 export const RENEWALS_LINK = '/renewals';
 
@@ -25,7 +26,9 @@ export const GROUP_LABELS: Record<RenewalGroup, string> = {
   none: 'Nothing to renew',
 };
 
-export const renewalsUnderWay = reply.list(shape({ id: reply.id, runsFrom: reply.day }));
+export const renewalsUnderWay = reply.list(
+  shape({ id: reply.id, runsFrom: reply.day, period: reply.oneOf(PERIODS) }),
+);
 
 export const registrationFields = {
   id: reply.id,

@@ -2,8 +2,11 @@ import { formatDay } from '../india/dates';
 import { type KnownOwner, PATENT_APPLICANTS, postalAddressOf } from '../intake/owner';
 import { recordOf } from '../matters/record';
 import { recordLabels, TRACK_NAMES } from '../matters/wording';
-import { type ChangeIntake, CHANGES, type RenewalIntake } from './purchases';
+import { counted } from '../wording/counted';
+import { type ChangeIntake, CHANGES, WORK_KINDS } from './changes';
+import type { RenewalIntake } from './purchases';
 import { DATE_FIELDS, type Registration } from './registration';
+import { restoresPatent } from './standing';
 import { PAID_UNTIL_LABEL, renewalName } from './wording';
 
 interface Particular {
@@ -16,24 +19,29 @@ function present(values: Record<string, string | null | undefined>): Particular[
 }
 
 export function renewalParticulars(intake: RenewalIntake): Particular[] {
-  const { year, applicantType } = intake;
+  const { year, applicantType, monthsLate } = intake;
+  const verb = year ? 'Pays' : 'Renews';
+  const term = restoresPatent(intake)
+    ? { [PAID_UNTIL_LABEL]: formatDay(intake.runsFrom), 'First unpaid year': String(year) }
+    : { [`${verb} from`]: formatDay(intake.runsFrom), [`${verb} until`]: formatDay(intake.runsTo) };
   return present({
     Request: renewalName(intake),
     [year ? 'Patent number' : 'Registration number']: intake.registrationNo,
-    [year ? 'Pays from' : 'Renews from']: formatDay(intake.runsFrom),
-    [year ? 'Pays until' : 'Renews until']: formatDay(intake.runsTo),
+    ...term,
+    'Late charge for': monthsLate ? counted(monthsLate, 'month') : null,
     'To be filed by': formatDay(intake.lastDay),
     Owner: applicantType && PATENT_APPLICANTS[applicantType].label,
   });
 }
 
 export function changeParticulars(intake: ChangeIntake): Particular[] {
-  const { formerOwner } = intake;
+  const { formerOwner, applicantType, workKind } = intake;
   return present({
     Request: CHANGES[intake.change],
-    'Registration number': intake.registrationNo,
+    [intake.type === 'patent' ? 'Patent number' : 'Registration number']: intake.registrationNo,
+    'Kind of work': workKind && WORK_KINDS[workKind],
     'Name to record': intake.ownerName,
-    'Applicant type': PATENT_APPLICANTS[intake.applicantType].label,
+    'Applicant type': applicantType && PATENT_APPLICANTS[applicantType].label,
     'Address to record': postalAddressOf(intake),
     'In place of': formerOwner && describeOwner(formerOwner),
   });

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { addDays, addYears } from '../india/dates';
 import { expiryDoubt } from './registration';
 import { remindersAround } from './reminders';
-import { extensionBy, nextToOrder, renewalStanding } from './standing';
+import { extensionBy, monthsLate, nextToOrder, renewalStanding } from './standing';
 import { checkoutWarning } from './wording';
 
 const mark = { type: 'trademark', registeredOn: '2019-02-01', expiresOn: '2027-08-31', paidUntil: null };
@@ -47,13 +47,24 @@ describe('periods', () => {
     });
   });
 
-  test('a patent can be paid six months late, then restored by no package for a year more', () => {
+  test('a patent can be paid six months late, then restored for a year more', () => {
     expect(renewalStanding(patent, '2027-09-05')).toMatchObject({ period: 'late', variant: 'years_7_to_10' });
     expect(renewalStanding(patent, '2027-09-06')).toMatchObject({
       period: 'restoration',
       lastDay: '2028-09-05',
-      variant: null,
+      variant: 'patent_restoration',
     });
+  });
+
+  test.each([
+    ['2027-03-05', 0],
+    ['2027-03-06', 1],
+    ['2027-04-05', 1],
+    ['2027-04-06', 2],
+    ['2027-09-05', 6],
+    ['2027-09-06', 0],
+  ])('a yearly fee due on 5 March 2027 is charged, on %s, for %i months of delay', (today, months) => {
+    expect(monthsLate(renewalStanding(patent, today), today)).toBe(months);
   });
 
   test('a copyright, and a patent paid to its end, have nothing to renew', () => {

@@ -1,4 +1,4 @@
-import type { Variant } from '../catalogue/kinds';
+import { LATE_CHARGES, type Variant } from '../catalogue/kinds';
 import { addMonths, addYears, type Day, daysBetween } from '../india/dates';
 import type { MatterType } from '../matters/status';
 import { endOfPatentYear, FREE_YEARS, PATENT_YEARS, patentYearsBy } from './patent-years';
@@ -11,7 +11,8 @@ export interface Renewable {
   paidUntil: Day | null;
 }
 
-export type Period = 'not_open' | 'on_time' | 'late' | 'restoration' | 'lapsed';
+export const PERIODS = ['not_open', 'on_time', 'late', 'restoration', 'lapsed'] as const;
+export type Period = (typeof PERIODS)[number];
 
 /** What the next renewal buys, and the last day of each period in which it can be paid for. */
 export interface Term {
@@ -94,7 +95,7 @@ function periodOn(term: Term, today: Day): [Period, Day] {
 function variantFor({ year }: Term, period: Period): Variant<'renewal'> | null {
   if (period === 'not_open' || period === 'lapsed') return null;
   if (year === null) return period;
-  if (period === 'restoration') return null;
+  if (period === 'restoration') return 'patent_restoration';
   if (year <= 6) return 'years_3_to_6';
   if (year <= 10) return 'years_7_to_10';
   return year <= 15 ? 'years_11_to_15' : 'years_16_to_20';
@@ -106,6 +107,17 @@ export function renewalStanding(registration: Renewable, today: Day): RenewalSta
   if (!term) return null;
   const [period, lastDay] = periodOn(term, today);
   return { ...term, period, lastDay, variant: variantFor(term, period) };
+}
+
+/** It buys the request alone. The unpaid years fall due only if the Controller allows it. */
+export function restoresPatent({ year, period }: Pick<RenewalStanding, 'year' | 'period'>): boolean {
+  return year !== null && period === 'restoration';
+}
+
+/** The months of extension that a patent's yearly fee needs today. Part of a month counts as one. */
+export function monthsLate({ year, period, dueOn }: RenewalStanding, today: Day): number {
+  if (year === null || period !== 'late') return 0;
+  return LATE_CHARGES.filter((_charge, passed) => addMonths(dueOn, passed) < today).length;
 }
 
 export function canBeRenewed(standing: RenewalStanding | null): standing is RenewalStanding {
@@ -143,12 +155,26 @@ export function retractionTo(runsFrom: Day, { type, expiresOn, paidUntil }: Rene
   return { expiresOn: addYears(runsFrom, years) === expiresOn ? runsFrom : addYears(expiresOn, -years) };
 }
 
+interface OrderedRenewal {
+  runsFrom: Day;
+  period?: Period;
+}
+
+/** While one is under way, every yearly fee is paid through it. */
+export function findPatentRestoration<Renewal extends OrderedRenewal>(
+  type: MatterType,
+  underWay: readonly Renewal[],
+): Renewal | undefined {
+  return underWay.find(({ period }) => type === 'patent' && period === 'restoration');
+}
+
 /** The first term that the owner has not paid for. A new patent can owe several at once. */
 export function nextToOrder(
   registration: Renewable,
-  underWay: readonly { runsFrom: Day }[],
+  underWay: readonly OrderedRenewal[],
   today: Day,
 ): RenewalStanding | null {
+  if (findPatentRestoration(registration.type, underWay)) return null;
   const standing = renewalStanding(registration, today);
   return standing && findRenewalOf(registration.type, standing, underWay)
     ? nextToOrder({ ...registration, ...extensionBy(standing) }, underWay, today)

@@ -1,8 +1,15 @@
 import { type Day, daysBetween, formatDay } from '../india/dates';
+import { formatRupees } from '../india/money';
 import { counted } from '../wording/counted';
 import type { RegistrationType } from './registration';
 import { DAYS_BEFORE_EXPIRY } from './reminders';
-import { type Period, type Renewable, type RenewalStanding, renewalStanding } from './standing';
+import {
+  type Period,
+  type Renewable,
+  type RenewalStanding,
+  renewalStanding,
+  restoresPatent,
+} from './standing';
 
 export const PAID_UNTIL_LABEL = 'Fees paid until';
 export const PAID_UNTIL_HINT =
@@ -14,6 +21,13 @@ export const TERM_HINTS: Record<RegistrationType, string> = {
     'The ten years run from the application date, not from the certificate. IP India shows this date as “Valid upto”.',
   patent: 'Twenty years from the filing date. Leave it empty and we work it out.',
   copyright: 'Leave it empty while the author is living. Copyright needs no renewal.',
+};
+
+export const PATENT_RESTORATION = {
+  owner:
+    'Your expert files the request, and others can oppose it. If the Controller allows it, the unpaid yearly fees and an additional fee are due within a month. They are not in this package.',
+  expert:
+    'File Form 15. Once it is allowed, add a one-month deadline and offer each unpaid yearly fee as an add-on. Mark it as renewed when the office is paid.',
 };
 
 const BOUNDARY_WARNING_DAYS = 3;
@@ -102,16 +116,35 @@ export function explainBuiltUpFees({ runsFrom, dueOn }: RenewalStanding): string
     : null;
 }
 
-export function checkoutWarning(standing: RenewalStanding, today: Day): string | undefined {
-  const { period, year, lastDay } = standing;
-  const ifMissed =
-    period === 'restoration' ? 'the mark can no longer be restored' : 'a higher government fee is due';
+/** `priceInr` is left out when no package on sale carries the charge. */
+interface LateCharge {
+  months: number;
+  priceInr?: number;
+}
+
+function explainLateCharge({ months, priceInr }: LateCharge): string {
+  const delay = `${counted(months, 'month')} of delay`;
+  return priceInr
+    ? `The Patent Office also charges ${formatRupees(priceInr)} for ${delay}. You pay that next, from the matter that this opens.`
+    : `The Patent Office also charges for ${delay}, which this package does not include. Your expert will tell you the amount.`;
+}
+
+function ifMissed({ period, year }: RenewalStanding): string {
+  if (period === 'restoration') return `the ${year ? 'patent' : 'mark'} can no longer be restored`;
+  return year && period === 'late' ? 'the patent ceases' : 'a higher government fee is due';
+}
+
+export function checkoutWarning(
+  standing: RenewalStanding,
+  today: Day,
+  late?: LateCharge,
+): string | undefined {
+  const { lastDay } = standing;
   const warnings = [
     daysBetween(today, lastDay) <= BOUNDARY_WARNING_DAYS &&
-      `The last day is ${formatDay(lastDay)}. If it cannot be filed by then, ${ifMissed}. Message your expert as soon as you have paid.`,
-    year &&
-      period === 'late' &&
-      'The Patent Office also charges for each month of delay, which this package does not include. Your expert will tell you the amount.',
+      `The last day is ${formatDay(lastDay)}. If it cannot be filed by then, ${ifMissed(standing)}. Message your expert as soon as you have paid.`,
+    late?.months && explainLateCharge(late),
+    restoresPatent(standing) && PATENT_RESTORATION.owner,
   ];
   return warnings.filter(Boolean).join('\n') || undefined;
 }

@@ -353,3 +353,118 @@ values
     ],
     array['A written opinion', 'Drafting or filing']
   );
+
+-- Work and fees that only some matters come to.
+insert into packages
+  (service_type, grants, variant, fee_tier, covers, gov_fee_inr, price_inr, active, name, audience, inclusions, exclusions)
+values
+  (
+    'trademark', 'add_on', 'evidence', null, '{evidence}', 0, 799900, true,
+    'Evidence in an opposition',
+    'For either side, once the counter-statement is in',
+    array['One round of evidence', 'Affidavit drafted, and filed with your exhibits'],
+    array['The hearing', 'Stamp paper and notary charges']
+  ),
+  (
+    'patent', 'add_on', 'examination_reply', null, '{examination_reply}', 0, 1499900, true,
+    'Reply to examination report',
+    'For a patent application that the examiner has objected to',
+    array['Study of the report and the inventions that it cites', 'One written reply, drafted and filed'],
+    array['Hearings', 'Government fees for more time, amendments or extra claims']
+  ),
+  (
+    'patent', 'add_on', 'hearing', null, '{hearing}', 0, 999900, true,
+    'Hearing',
+    'For an application that the Controller has listed for a hearing',
+    array['Your expert appears at one hearing', 'Written submissions after it'],
+    array['Further hearings, oppositions and appeals', 'The government fee for an adjournment']
+  ),
+  (
+    'patent', 'add_on', 'fee_difference', null, '{}', 640000, 640000, true,
+    'Filing fee difference',
+    'For an application on which the Patent Office has refused the lower fee',
+    array['The extra government fee on Form 1, passed on at cost'],
+    array['Any further work on the application']
+  ),
+  (
+    'patent', 'add_on', 'fee_difference', null, '{}', 1600000, 1600000, true,
+    'Examination fee difference',
+    'For an examination request on which the Patent Office has refused the lower fee',
+    array['The extra government fee on Form 18, passed on at cost'],
+    array['Any further work on the application']
+  ),
+  (
+    'copyright', 'add_on', 'hearing', null, '{hearing}', 0, 399900, true,
+    'Hearing',
+    'For an application that the Copyright Office has listed for a hearing',
+    array['Preparation of your case', 'Your expert appears at one hearing'],
+    array['Further hearings and appeals']
+  ),
+  (
+    'renewal', 'add_on', 'hearing', null, '{hearing}', 0, 399900, true,
+    'Hearing on a restoration or change',
+    'For a request that the office has listed for a hearing',
+    array['Preparation of your case', 'Your expert appears at one hearing'],
+    array['Further hearings and appeals', 'The government fee for an adjournment']
+  ),
+  (
+    'renewal', 'renewal', 'patent_restoration', 'small', '{}', 240000, 739900, true,
+    'Patent restoration',
+    'For individuals, startups, small entities and educational institutions',
+    array['Request to restore one patent, which the Controller may refuse', 'Form 15 and its statement prepared and filed'],
+    array['The unpaid yearly fees and the additional fee, due if it is allowed', 'Hearings and oppositions']
+  ),
+  (
+    'renewal', 'renewal', 'patent_restoration', 'other', '{}', 1200000, 1699900, true,
+    'Patent restoration for companies',
+    'For companies and others that are not a startup, small entity or educational institution',
+    array['Request to restore one patent, which the Controller may refuse', 'Form 15 and its statement prepared and filed'],
+    array['The unpaid yearly fees and the additional fee, due if it is allowed', 'Hearings and oppositions']
+  );
+
+insert into packages
+  (service_type, grants, variant, fee_tier, covers, gov_fee_inr, price_inr, active, name, audience, inclusions, exclusions)
+select
+  'renewal', 'add_on', 'late_' || months, tier::fee_tier, '{}', monthly * months, monthly * months, true,
+  format('Patent late charge, %s%s', case months when 1 then '1 month' else months || ' months' end, suffix),
+  'For a yearly fee that is paid after its due date',
+  array['Form 4 filed, and its government fee passed on at cost'],
+  array['The yearly fee itself']
+from (values ('small', 48000, ''), ('other', 240000, ', for companies')) as tiers (tier, monthly, suffix),
+  generate_series(1, 6) as months
+order by months, monthly;
+
+insert into packages
+  (service_type, grants, variant, fee_tier, covers, gov_fee_inr, price_inr, active, name, audience, inclusions, exclusions)
+select
+  'renewal', 'add_on', 'unpaid_year', fee_tier, '{}', gov_fee_inr, gov_fee_inr, true,
+  replace(name, 'Patent', 'Unpaid'),
+  'For a patent whose restoration has been allowed',
+  array['The government fee for one year, passed on at cost'],
+  array['Other years', 'The additional fee for restoration']
+from packages
+where variant like 'years%'
+order by position;
+
+insert into packages
+  (service_type, grants, variant, fee_tier, covers, gov_fee_inr, price_inr, active, name, audience, inclusions, exclusions)
+select
+  'renewal', 'maintenance', work || '_' || change, null, '{}', fee, fee + service_fee, true,
+  title || ': ' || label,
+  audience,
+  array['One work', 'An expert checks the proof', 'Request prepared and filed with the Copyright Office'],
+  array[excluded, 'Stamp duty and notary charges']
+from
+  (values
+    ('work', 20000, 'writing, music, art or software'),
+    ('goods_artwork', 100000, 'logo or label'),
+    ('sound_recording', 100000, 'sound recording'),
+    ('film', 200000, 'film or video')
+  ) as works (work, fee, label),
+  (values
+    ('name_or_address', 129900, 'Change of name or address',
+      'For a copyright owner whose name or address has changed', 'A change of owner'),
+    ('owner', 249900, 'Change of owner',
+      'For a copyright that has been sold, gifted or inherited', 'Drafting the deed of assignment')
+  ) as changes (change, service_fee, title, audience, excluded)
+order by fee, work, service_fee;

@@ -1,6 +1,4 @@
-import { GRANT_VARIANTS } from '@mohar/domain/catalogue/kinds';
-import { pickPackage } from '@mohar/domain/catalogue/pick-package';
-import { canBeMaintained } from '@mohar/domain/renewals/purchases';
+import { canBeMaintained, changesOnSale } from '@mohar/domain/renewals/changes';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/components/common';
 import { AskExpertBanner } from '@/components/renewals/AskExpertBanner';
@@ -11,9 +9,6 @@ import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function MaintainScreen({ route }: ScreenProps<'Maintain'>): ReactNode {
   const catalogue = useCatalogue();
-  const offers = GRANT_VARIANTS.maintenance.flatMap(
-    (variant) => pickPackage(catalogue.data ?? [], { grants: 'maintenance', variant }) ?? [],
-  );
   return (
     <RegistrationScreen
       matterId={route.params.matterId}
@@ -22,9 +17,9 @@ export default function MaintainScreen({ route }: ScreenProps<'Maintain'>): Reac
     >
       {(matter) => (
         <QueryState query={catalogue}>
-          {() =>
-            offers.length > 0 && canBeMaintained(matter, matter.today) ? (
-              <ChangeForm matter={matter} offers={offers} />
+          {(packages) =>
+            changesOnSale(packages, matter).length > 0 && canBeMaintained(matter, matter.today) ? (
+              <ChangeForm matter={matter} catalogue={packages} />
             ) : (
               <AskExpertBanner matter={matter} />
             )

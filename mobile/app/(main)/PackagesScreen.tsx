@@ -1,5 +1,6 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
 import { SERVICE_TYPES, SOLD_DIRECTLY } from '@mohar/domain/catalogue/kinds';
+import { priceLists } from '@mohar/domain/catalogue/price-list';
 import { SERVICE_LABELS, SERVICE_PURPOSES } from '@mohar/domain/catalogue/wording';
 import { isIntakeType } from '@mohar/domain/intake/intake';
 import type { ReactNode } from 'react';
@@ -24,7 +25,6 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
 
   const offers = catalogue.data?.filter(({ serviceType }) => serviceType === service) ?? [];
   const direct = offers.filter(({ grants }) => SOLD_DIRECTLY.includes(grants));
-  const later = offers.filter((offer) => !direct.includes(offer));
   const isRenewal = service === 'renewal';
 
   const choose = async (offer: Package): Promise<void> => {
@@ -76,9 +76,9 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
                 action={{ label: 'Go back', onPress: goBack }}
               />
             )}
-            {later.length > 0 && (
-              <PriceList title={isRenewal ? 'Prices' : 'Only if you need it later'} offers={later} />
-            )}
+            {priceLists(service, offers).map((list) => (
+              <PriceList key={list.title} {...list} />
+            ))}
             {offers.length > 0 && (
               <AppText variant="caption" center>
                 Prices include all taxes. Nothing is added at checkout.

@@ -1,5 +1,5 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
-import { fitsMatter } from '@mohar/domain/docket/add-ons';
+import { canBeOffered } from '@mohar/domain/docket/add-ons';
 import { docketApi } from '@mohar/domain/docket/contract';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
@@ -13,7 +13,7 @@ import type { DocketPartProps, DocketSheetProps } from './tasks';
 function useUnoffered(matter: MatterDetail): Package[] {
   const offered = matter.docket.offers.map(({ packageId }) => packageId);
   return (useCatalogue().data ?? []).filter(
-    (offer) => fitsMatter(offer, matter) && !offered.includes(offer.id),
+    (offer) => canBeOffered(offer, matter) && !offered.includes(offer.id),
   );
 }
 

@@ -1,8 +1,9 @@
 import { formatDay } from '@mohar/domain/india/dates';
 import { TRACK_NAMES, trackOf } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import type { ChangeIntake } from '@mohar/domain/renewals/changes';
 import { changeParticulars, describeOwner, renewalParticulars } from '@mohar/domain/renewals/particulars';
-import { type ChangeIntake, ownerOnRecord, type RenewalIntake } from '@mohar/domain/renewals/purchases';
+import { ownerOnRecord, type RenewalIntake } from '@mohar/domain/renewals/purchases';
 import { isRegistration } from '@mohar/domain/renewals/registration';
 import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
 import { PAID_UNTIL_LABEL, renewLabel } from '@mohar/domain/renewals/wording';

@@ -14,13 +14,13 @@ const { items: starting } = await admin.call(catalogueApi.listAll, { query });
 const edit = (packageId: string, body: object) =>
   admin.call(catalogueApi.edit, { params: { packageId }, body });
 
-test('the starting catalogue carries the government fee for every variant and applicant, from ₹1,299', async () => {
+test('the starting catalogue carries the government fee for each variant and applicant, from ₹1,299', async () => {
   const fees = GRANT_KINDS.flatMap((grants) =>
     GRANT_VARIANTS[grants].map((variant) => [
       variant,
-      (['small', 'other'] as const).map(
-        (feeTier) => pickPackage(starting, { grants, variant, feeTier })!.govFeeInr / 100,
-      ),
+      (['small', 'other'] as const)
+        .flatMap((feeTier) => pickPackage(starting, { grants, variant, feeTier }) ?? [])
+        .map(({ govFeeInr }) => govFeeInr / 100),
     ]),
   );
   expect(Object.fromEntries(fees)).toEqual({
@@ -34,7 +34,16 @@ test('the starting catalogue carries the government fee for every variant and ap
     examination_reply: [0, 0],
     hearing: [0, 0],
     counter_statement: [2700, 2700],
+    evidence: [0, 0],
     fee_difference: [4500, 4500],
+    late_1: [480, 2400],
+    late_2: [960, 4800],
+    late_3: [1440, 7200],
+    late_4: [1920, 9600],
+    late_5: [2400, 12000],
+    late_6: [2880, 14400],
+    unpaid_year: [800, 4000],
+    restoration_fee: [],
     opposition: [2700, 2700],
     on_time: [9000, 9000],
     late: [13500, 13500],
@@ -43,8 +52,19 @@ test('the starting catalogue carries the government fee for every variant and ap
     years_7_to_10: [2400, 12000],
     years_11_to_15: [4800, 24000],
     years_16_to_20: [8000, 40000],
+    patent_restoration: [2400, 12000],
     name_or_address: [900, 900],
     owner: [9000, 9000],
+    patent_name_or_address: [],
+    patent_owner: [],
+    work_name_or_address: [200, 200],
+    work_owner: [200, 200],
+    goods_artwork_name_or_address: [1000, 1000],
+    goods_artwork_owner: [1000, 1000],
+    sound_recording_name_or_address: [1000, 1000],
+    sound_recording_owner: [1000, 1000],
+    film_name_or_address: [2000, 2000],
+    film_owner: [2000, 2000],
     year: [0, 0],
     half_hour: [0, 0],
   });
@@ -86,10 +106,13 @@ test('the admin adds a package, is told which field is wrong, and a large sale n
     { variant: 'year' },
     { serviceType: 'patent' },
     { inclusions: [] },
+    { feeTier: null },
   ]) {
     const { fields = {} } = await admin.refusal(catalogueApi.add, { body: { ...details, ...fault } });
     expect(Object.keys(fields)).toEqual(Object.keys(fault));
   }
+  const hearing = pickPackage(starting, { grants: 'add_on', variant: 'hearing' })!;
+  await expect(edit(hearing.id, { covers: [] })).rejects.toThrow('Include hearing');
   await expect(edit(id, { name: ' ' })).rejects.toThrow('Name the package');
 
   const added = await admin.call(catalogueApi.add, { body: { ...details, priceInr: 9_999_900 } });

@@ -8,7 +8,7 @@ import { createFeed, findFeed, revokeFeed, writeFeed } from './calendar-feed';
 import { addDeadline, closeDeadline, overrideDeadline, reopenDeadline } from './change-deadline';
 import { followMatter } from './follow-matter';
 import { listDocket, listOverdue } from './list-docket';
-import { dropOffer, offerAddOn } from './offers';
+import { dropOffer, offerAddOn, offerLateCharge } from './offers';
 import { correctStep, recordStep } from './record-step';
 import { sendDeadlineReminders } from './send-reminders';
 import { takeBackStep } from './take-back-step';
@@ -43,6 +43,7 @@ export function registerDocket({ routes, jobs, hooks, settings }: FeatureHost): 
   routes.handle(calendarApi.feed, ({ work, params }) => writeFeed(work, settings.webUrl, params.token));
 
   hooks.on(matterMoved, followMatter);
+  hooks.on(matterMoved, offerLateCharge);
   hooks.on(orderRefunded, withdrawCover);
 
   jobs.sweep('docket.remind', sendDeadlineReminders);

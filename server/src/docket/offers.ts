@@ -1,14 +1,17 @@
+import type { Package } from '@mohar/domain/catalogue/contract';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
-import { fitsMatter } from '@mohar/domain/docket/add-ons';
+import { canBeOffered } from '@mohar/domain/docket/add-ons';
 import type { docketApi } from '@mohar/domain/docket/contract';
 import { formatRupees } from '@mohar/domain/india/money';
 import { isActive } from '@mohar/domain/matters/status';
+import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
 import { matterNotice } from '../matters/move-matter';
 import { notify } from '../notifications/notify';
 import { inTransaction, type Work } from '../platform/work';
+import { findLateCharge } from '../renewals/renewal-grant';
 
 export function requireActive({ status }: Matter): void {
   if (!isActive(status))
@@ -41,18 +44,39 @@ export function offerAddOn(
       .selectAll()
       .where('id', '=', body.packageId)
       .executeTakeFirst();
-    if (!offer?.active || !fitsMatter(offer, matter)) {
+    if (!offer?.active || !canBeOffered(offer, matter)) {
       throw invalidFields({ packageId: 'Choose an add-on that is on sale for this kind of matter' });
     }
-    const made = await work.db
-      .insertInto('addOnOffers')
-      .values({ ...body, matterId, offeredAt: work.now })
-      .onConflict((repeat) => repeat.doNothing())
-      .returning('id')
-      .executeTakeFirst();
+    const isNew = await recordOffer(work, matter, offer, body.note);
     const note = [`${offer.name}, ${formatRupees(offer.priceInr)}`, body.note].filter(Boolean).join('\n');
-    if (made) await reportAddOn(work, matter, expertId, 'Add-on offered', note);
+    if (isNew) await reportAddOn(work, matter, expertId, 'Add-on offered', note);
   });
+}
+
+async function recordOffer(
+  { db, now }: Work,
+  matter: Matter,
+  offer: Package,
+  note?: string | null,
+): Promise<boolean> {
+  const made = await db
+    .insertInto('addOnOffers')
+    .values({ matterId: matter.id, packageId: offer.id, note, offeredAt: now })
+    .onConflict((repeat) => repeat.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return made !== undefined;
+}
+
+/** A late yearly fee opens with the office's charge already waiting to be paid. */
+export async function offerLateCharge(
+  work: Work,
+  { before, matter }: { before: Matter; matter: Matter },
+): Promise<void> {
+  if (before.status !== 'draft' || matter.kind !== 'renewal') return;
+  const charge = await findLateCharge(work, matter.intake as unknown as RenewalIntake);
+  const note = 'Pay this now. The Patent Office takes a late yearly fee only together with it.';
+  if (charge) await recordOffer(work, matter, charge, note);
 }
 
 export function dropOffer(

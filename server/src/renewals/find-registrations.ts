@@ -1,6 +1,7 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { RenewalsOnMatter } from '@mohar/domain/renewals/matter-part';
 import { isRegistration } from '@mohar/domain/renewals/registration';
+import type { Period } from '@mohar/domain/renewals/standing';
 import { sql } from 'kysely';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
@@ -18,7 +19,8 @@ export const REGISTRATION_COLUMNS = [
 
 /** A column for a query on `matters`: the renewals of that row that are paid for and not finished. */
 export const underWay = sql<RenewalsOnMatter['underWay']>`(
-  select coalesce(json_agg(json_build_object('id', renewal.id, 'runsFrom', renewal.intake ->> 'runsFrom') order by renewal.created_at), '[]')
+  select coalesce(json_agg(
+    json_build_object('id', renewal.id, 'runsFrom', renewal.intake -> 'runsFrom', 'period', renewal.intake -> 'period') order by renewal.created_at), '[]')
   from matters as renewal
   where renewal.parent_id = matters.id and renewal.kind = 'renewal' and renewal.status between 'submitted' and 'hearing'
 )`;
@@ -49,11 +51,12 @@ export function findWorkOn(
   { db }: Work,
   registrations: Pick<Matter, 'id'>[],
   kind: 'renewal' | 'maintenance',
-): Promise<(Matter & { runsFrom: string })[]> {
+): Promise<(Matter & { runsFrom: string; period: Period })[]> {
   return db
     .selectFrom('matters')
     .selectAll()
     .select(sql<string>`intake ->> 'runsFrom'`.as('runsFrom'))
+    .select(sql<Period>`intake ->> 'period'`.as('period'))
     .where(sql<boolean>`parent_id = any(${registrations.map(({ id }) => id)}::uuid[])`)
     .where('kind', '=', kind)
     .execute();

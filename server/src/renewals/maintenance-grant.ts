@@ -2,7 +2,7 @@ import { parseInput } from '@mohar/domain/contract/parse-input';
 import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { isActive, matterLink } from '@mohar/domain/matters/status';
-import { changeParticulars } from '@mohar/domain/renewals/particulars';
+import { TRACK_NAMES } from '@mohar/domain/matters/wording';
 import {
   canBeMaintained,
   type ChangeIntake,
@@ -10,8 +10,11 @@ import {
   type ChangeRequest,
   CHANGES,
   checkChange,
-  ownerOnRecord,
-} from '@mohar/domain/renewals/purchases';
+  packageForChange,
+  workKindOnRecord,
+} from '@mohar/domain/renewals/changes';
+import { changeParticulars } from '@mohar/domain/renewals/particulars';
+import { ownerOnRecord } from '@mohar/domain/renewals/purchases';
 import { requireFittingPackage } from '../catalogue/require-fitting-package';
 import { findOwnDocuments } from '../documents/find-documents';
 import { findMatterFor, type Matter } from '../matters/find-matter';
@@ -26,6 +29,10 @@ async function lockChangeable(work: Work, userId: string, request: ChangeRequest
   const registration = await lockRegistrationFor(work, userId, request.registrationId);
   if (!canBeMaintained(registration, dayInIndia(work.now)))
     throw conflict('no_package', 'No package covers a change to this registration. Ask your expert.');
+  if (request.type !== registration.type) throw invalidFields({ type: `This is a ${registration.type}` });
+  const filedAs = workKindOnRecord(registration.intake);
+  if (filedAs && request.workKind !== filedAs)
+    throw invalidFields({ workKind: 'This is not the kind of work that was registered' });
   const changes = await findWorkOn(work, classes, 'maintenance');
   const underWay = changes.find(({ status }) => isActive(status));
   if (underWay) {
@@ -39,7 +46,7 @@ async function lockChangeable(work: Work, userId: string, request: ChangeRequest
   return registration;
 }
 
-/** Sells a change of a trademark's owner, or of the owner's name or address. */
+/** Sells a change of a registration's owner, or of the owner's name or address. */
 export const maintenanceGrant: Grant = {
   async check(work, { userId, offer, intake: sent }) {
     const request = parseInput(changeRequest, sent, work);
@@ -47,9 +54,13 @@ export const maintenanceGrant: Grant = {
     const formerOwner = ownerOnRecord(recorded);
     checkChange(request, formerOwner);
     const reason = `${CHANGES[request.change]} has its own government fee.`;
-    await requireFittingPackage(work, offer, { variant: request.change }, reason);
+    await requireFittingPackage(work, offer, packageForChange(request), reason);
     const intake: ChangeIntake = { ...request, registrationNo, formerOwner };
-    return { intake, title, summary: [{ label: 'Trademark', value: title }, ...changeParticulars(intake)] };
+    return {
+      intake,
+      title,
+      summary: [{ label: TRACK_NAMES[request.type], value: title }, ...changeParticulars(intake)],
+    };
   },
 
   async fulfil(work, order) {

@@ -1,3 +1,4 @@
+import { LATE_CHARGES } from '@mohar/domain/catalogue/kinds';
 import { parseInput } from '@mohar/domain/contract/parse-input';
 import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
 import { dayInIndia } from '@mohar/domain/india/dates';
@@ -6,13 +7,20 @@ import { isActive, matterLink } from '@mohar/domain/matters/status';
 import { TRACK_NAMES } from '@mohar/domain/matters/wording';
 import { renewalParticulars } from '@mohar/domain/renewals/particulars';
 import { type RenewalIntake, renewalRequest } from '@mohar/domain/renewals/purchases';
-import { findRenewalOf, nextToOrder, type RenewalStanding } from '@mohar/domain/renewals/standing';
+import {
+  findPatentRestoration,
+  findRenewalOf,
+  monthsLate,
+  nextToOrder,
+  type RenewalStanding,
+} from '@mohar/domain/renewals/standing';
 import {
   checkoutWarning,
   explainNoRenewal,
   explainStanding,
   registrationName,
 } from '@mohar/domain/renewals/wording';
+import { findPackage, type PackageRow } from '../catalogue/find-packages';
 import { requireFittingPackage } from '../catalogue/require-fitting-package';
 import type { Matter } from '../matters/find-matter';
 import { abandonRefundedMatter } from '../matters/open-matter';
@@ -26,6 +34,7 @@ interface UnpaidTerm {
   registration: Matter;
   standing: RenewalStanding;
   claim: string;
+  monthsToCharge: number;
 }
 
 async function lockUnpaidTerm(
@@ -36,7 +45,8 @@ async function lockUnpaidTerm(
   const registration = await lockRegistrationFor(work, userId, wanted.registrationId);
   const renewals = await findWorkOn(work, [registration], 'renewal');
   const underWay = renewals.filter(({ status }) => isActive(status));
-  const paid = findRenewalOf(registration.type, wanted, underWay);
+  const paid =
+    findRenewalOf(registration.type, wanted, underWay) ?? findPatentRestoration(registration.type, underWay);
   if (paid)
     throw conflict('already_paid', 'You have already paid for this renewal.', { link: matterLink(paid.id) });
 
@@ -49,14 +59,32 @@ async function lockUnpaidTerm(
   }
   // A renewal that was withdrawn or refused must not bar another try, or the right would lapse.
   const failed = renewals.filter(hasFailed).length;
-  return { registration, standing, claim: `renewal:${registration.id}:${standing.runsFrom}:${failed}` };
+  // Fees that built up before grant fall due together, and one extension serves them all.
+  const isExtended = renewals.some(
+    (other) =>
+      !hasFailed(other) &&
+      other.period === 'late' &&
+      (other.intake as unknown as RenewalIntake).lastDay === standing.lateUntil,
+  );
+  return {
+    registration,
+    standing,
+    claim: `renewal:${registration.id}:${standing.runsFrom}:${failed}`,
+    monthsToCharge: isExtended ? 0 : monthsLate(standing, dayInIndia(work.now)),
+  };
 }
 
-/** Sells ten more years of a trademark, or one year of a patent. */
+export async function findLateCharge(work: Work, renewal: RenewalIntake): Promise<PackageRow | undefined> {
+  const variant = LATE_CHARGES[renewal.monthsLate - 1];
+  if (!variant || !renewal.applicantType) return undefined;
+  return findPackage(work, { grants: 'add_on', variant, feeTier: feeTierOf(renewal.applicantType) });
+}
+
+/** Sells ten more years of a trademark, or one year of a patent or its restoration. */
 export const renewalGrant: Grant = {
   async check(work, { userId, offer, intake: sent }) {
     const request = parseInput(renewalRequest, sent, work);
-    const { registration, standing, claim } = await lockUnpaidTerm(work, userId, request);
+    const { registration, standing, claim, monthsToCharge } = await lockUnpaidTerm(work, userId, request);
     const { variant, runsTo, year, period, lastDay } = standing;
     if (!variant) throw conflict('not_renewable', explainStanding(standing));
     const applicantType = year ? request.applicantType : null;
@@ -74,16 +102,18 @@ export const renewalGrant: Grant = {
       year,
       period,
       lastDay,
+      monthsLate: monthsToCharge,
     };
+    const lateCharge = { months: monthsToCharge, priceInr: (await findLateCharge(work, intake))?.priceInr };
     return {
       intake,
       claim,
-      title: year ? `${title}, year ${year}` : title,
+      title: year ? `${title}, ${period === 'restoration' ? period : `year ${year}`}` : title,
       summary: [
         { label: TRACK_NAMES[type], value: registrationName(registration) },
         ...renewalParticulars(intake),
       ],
-      warning: checkoutWarning(standing, dayInIndia(work.now)),
+      warning: checkoutWarning(standing, dayInIndia(work.now), lateCharge),
     };
   },
 

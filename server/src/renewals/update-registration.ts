@@ -1,9 +1,17 @@
 import { conflict } from '@mohar/domain/contract/refusal';
 import { type Day, dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import { ownerOf } from '@mohar/domain/intake/owner';
+import { type ChangeIntake, CHANGES } from '@mohar/domain/renewals/changes';
 import { describeOwner } from '@mohar/domain/renewals/particulars';
-import { type ChangeIntake, CHANGES, type RenewalIntake } from '@mohar/domain/renewals/purchases';
-import { extensionBy, renewalStanding, retractionTo, termsBetween } from '@mohar/domain/renewals/standing';
+import { endOfPatentYear, PATENT_YEARS } from '@mohar/domain/renewals/patent-years';
+import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
+import {
+  extensionBy,
+  renewalStanding,
+  restoresPatent,
+  retractionTo,
+  termsBetween,
+} from '@mohar/domain/renewals/standing';
 import { addTimelineEntry, type TimelineEntry } from '../matters/add-timeline-entry';
 import { changeMatter } from '../matters/change-matter';
 import type { Matter } from '../matters/find-matter';
@@ -54,10 +62,34 @@ export async function extendTerm(work: Work, completion: Completion): Promise<vo
       `Complete the renewal that runs from ${formatDay(term.runsFrom)} first.`,
     );
   }
+  if (term.year && restoresPatent(bought)) return restorePatent(work, completion, term.year);
   await applyUpdate(work, completion, extensionBy(term), {
     title: term.year ? `Fee for year ${term.year} paid` : 'Renewed',
     note: `From ${formatDay(term.runsFrom)} until ${formatDay(term.runsTo)}`,
   });
+}
+
+/** The request itself pays for no year, so the date moves only by the unpaid years that were bought on it. */
+async function restorePatent(work: Work, completion: Completion, firstUnpaidYear: number): Promise<void> {
+  const years = await work.db
+    .selectFrom('orders')
+    .select('id')
+    .where((where) => where.and({ matterId: completion.matter.id, variant: 'unpaid_year', status: 'paid' }))
+    .execute();
+  if (years.length === 0) {
+    throw conflict(
+      'years_unpaid',
+      'Offer each unpaid yearly fee as an add-on first. If they were paid another way, set the patent’s dates instead.',
+    );
+  }
+  const lastYear = Math.min(firstUnpaidYear + years.length - 1, PATENT_YEARS);
+  const paidUntil = endOfPatentYear(completion.registration.expiresOn as Day, lastYear);
+  await applyUpdate(
+    work,
+    completion,
+    { paidUntil },
+    { title: 'Restored', note: `Fees paid until ${formatDay(paidUntil)}` },
+  );
 }
 
 export async function recordOwner(work: Work, completion: Completion): Promise<void> {

@@ -52,12 +52,22 @@ export const oppositionGrant: Grant = {
       source: alert.source,
       earlierMark: alert.subject,
     };
+    const claim = `opposition:${applicationNo}:${advertisedOn}:${request.niceClass}:`;
+    // One that was withdrawn must not bar another while there is still time.
+    const abandoned = await work.db
+      .selectFrom('orders')
+      .innerJoin('matters', 'matters.orderId', 'orders.id')
+      .select('orders.id')
+      .where('orders.userId', '=', userId)
+      .where('claim', '^@', claim)
+      .where('matters.status', '=', 'abandoned')
+      .execute();
     return {
       intake,
       title: `Opposition to ${alert.conflictingName}`,
       summary: oppositionParticulars(intake),
       warning: oppositionWarning(opposeBy, dayInIndia(work.now)),
-      claim: `opposition:${applicationNo}:${advertisedOn}:${request.niceClass}`,
+      claim: `${claim}${abandoned.length}`,
     };
   },
 

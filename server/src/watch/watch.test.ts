@@ -318,6 +318,8 @@ describe('an alert', () => {
     await expect(placeOrder(server, await server.applicant(), OPPOSITION_PACKAGE, intake)).rejects.toThrow(
       'could not find',
     );
+    const withdrawn = await buy(server, asha, OPPOSITION_PACKAGE, intake);
+    await asha.call(mattersApi.withdraw, { params: { matterId: withdrawn.matterId }, body: {} });
     const { matterId, id } = await buy(server, asha, OPPOSITION_PACKAGE, intake);
     await expect(placeOrder(server, asha, OPPOSITION_PACKAGE, intake)).rejects.toThrow('already paid');
     expect(await asha.call(overviewApi.matter, { params: { matterId } })).toMatchObject({
