@@ -3,8 +3,8 @@ import { isAmong, LATE_CHARGES, rightKeptBy, type ServiceType, SOLD_DIRECTLY } f
 
 const RIGHT_TITLES = { trademark: 'Trademarks', patent: 'Patents', copyright: 'Copyright' };
 
-/** Multiples and repeats of prices that are listed. */
-const UNLISTED = [...LATE_CHARGES.slice(1), 'unpaid_year'] as const;
+/** Government charges that are only passed on, and depend on how late a patent's fee is. */
+const UNLISTED = [...LATE_CHARGES, 'unpaid_year'] as const;
 
 /** A service's packages that are bought from a matter, a registration or an alert. */
 export function priceLists(

@@ -68,7 +68,8 @@ test('the starting catalogue carries the government fee for each variant and app
     year: [0, 0],
     half_hour: [0, 0],
   });
-  expect(Math.min(...starting.map(({ priceInr }) => priceInr))).toBe(129900);
+  const services = starting.filter(({ priceInr, govFeeInr }) => priceInr > govFeeInr);
+  expect(Math.min(...services.map(({ priceInr }) => priceInr))).toBe(129900);
   for (const offer of starting) expect(await edit(offer.id, {})).toEqual(offer);
 });
 
