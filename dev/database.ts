@@ -19,10 +19,10 @@ async function run(connectionString: string, statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
-async function createDatabase(name: string): Promise<void> {
+async function createDatabase(name: string, template = 'template0'): Promise<void> {
   await run(
     urlOf('postgres'),
-    `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
   ).catch((error: unknown) => {
     throw databaseUnreachable(error);
   });
@@ -38,13 +38,14 @@ export async function createDatabaseIfMissing(): Promise<void> {
 }
 
 export interface ThrowAwayDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-/** An empty database on the same server. */
-export async function createThrowAwayDatabase(): Promise<ThrowAwayDatabase> {
+/** A database on the same server: empty, or a copy of the one named `template`. */
+export async function createThrowAwayDatabase(template?: string): Promise<ThrowAwayDatabase> {
   const name = `mohar_scratch_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
-  return { url: urlOf(name), drop: () => run(urlOf('postgres'), `drop database ${name} with (force)`) };
+  await createDatabase(name, template);
+  return { name, url: urlOf(name), drop: () => run(urlOf('postgres'), `drop database ${name} with (force)`) };
 }

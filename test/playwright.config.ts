@@ -5,7 +5,7 @@ import { CHROMIUM_ARGS, findChromium } from './support/chromium';
 export default defineConfig({
   testDir: 'e2e',
   outputDir: '../test-results',
-  globalSetup: './support/export-web.ts',
+  globalSetup: ['./support/template-database.ts', './support/export-web.ts'],
   workers: 3,
   fullyParallel: true,
   // A test that needs its second try is reported as flaky.

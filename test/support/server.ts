@@ -44,7 +44,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on a throw-away database, with stand-ins. Jobs run by themselves; sweeps only when asked. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const database = await createThrowAwayDatabase();
+  const database = await createThrowAwayDatabase(process.env.TEMPLATE_DATABASE);
   const standIns = createStandIns();
   const clock = new MovableClock();
   const storage = new MemoryStorage();
