@@ -49,7 +49,7 @@ export function CallControls({
           icon={isLoud ? 'volume-high' : 'ear'}
           look={isLoud ? 'on' : 'off'}
           caption={isLoud ? 'Speaker' : 'Earpiece'}
-          label={isLoud ? 'Use earpiece or earphones' : 'Use speaker'}
+          label={isLoud ? 'Use earpiece' : 'Use speaker or earphones'}
           onPress={() => session.setOutput(isLoud ? 'earpiece' : 'loudspeaker')}
         />
       )}

@@ -11,7 +11,8 @@ const PICTURE = { width: 960, height: 540, frameRate: 24 };
 export class Devices {
   media: OwnMedia = STARTING_CALL.own;
   private turns: Promise<void> = Promise.resolve();
-  private isClosed = false;
+  private readonly closing = new AbortController();
+  private micHold?: Promise<void>;
   private isCameraPaused = false;
   private readonly appState =
     Platform.OS === 'web' ? undefined : AppState.addEventListener('change', (state) => this.followApp(state));
@@ -39,7 +40,7 @@ export class Devices {
   }
 
   close(): void {
-    this.isClosed = true;
+    this.closing.abort();
     this.appState?.remove();
     TRACK_KINDS.forEach((kind) => this.release(kind));
   }
@@ -54,7 +55,7 @@ export class Devices {
   }
 
   private inTurn(change: () => Promise<void>): Promise<void> {
-    this.turns = this.turns.then(() => (this.isClosed ? undefined : change()));
+    this.turns = this.turns.then(() => (this.closing.signal.aborted ? undefined : change()));
     return this.turns;
   }
 
@@ -63,12 +64,14 @@ export class Devices {
       const stream = await rtc.capture(
         kind === 'audio' ? { audio: true } : { video: { ...PICTURE, facingMode: this.media.facing } },
       );
-      if (this.isClosed) return rtc.release(stream);
+      if (this.closing.signal.aborted) return rtc.release(stream);
       stream.getTracks()[0]?.addEventListener('ended', () => {
         this.release(kind);
         this.update({ [kind]: 'unavailable' });
       });
       this.update({ [kind]: 'on', streams: { ...this.media.streams, [kind]: stream } });
+      // Awaited, because it may ask a question, and Android asks one at a time.
+      if (kind === 'audio') await (this.micHold ??= rtc.holdMic(this.closing.signal).catch(console.error));
     } catch (error) {
       this.update({ [kind]: DENIALS.includes((error as Error).name) ? 'denied' : 'unavailable' });
     }

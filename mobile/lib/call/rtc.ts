@@ -1,19 +1,25 @@
-import { setAudioModeAsync } from 'expo-audio';
 import * as native from 'react-native-webrtc';
 import type { SoundOutput } from './callState';
+import { phoneSound } from './phoneSound';
+
+export interface CallSound {
+  /** Null when the call is over. */
+  routeSound(output: SoundOutput | null): Promise<void>;
+  /** Keeps a mic that is already open working behind other apps, until the call ends. */
+  holdMic(callEnd: AbortSignal): Promise<void>;
+}
 
 /** All that differs between a browser's WebRTC and a phone's. */
-export interface Rtc {
+export interface Rtc extends CallSound {
   connect(configuration: RTCConfiguration): RTCPeerConnection;
   capture(constraints: MediaStreamConstraints): Promise<MediaStream>;
   streamOf(tracks: MediaStreamTrack[]): MediaStream;
   release(stream: MediaStream): void;
-  /** Null when the call is over. */
-  routeSound(output: SoundOutput | null): Promise<void>;
 }
 
 // react-native-webrtc follows the browser's interface but declares types of its own.
 export const rtc: Rtc = {
+  ...phoneSound,
   connect: ({ iceServers, bundlePolicy }) =>
     new native.RTCPeerConnection({ iceServers, bundlePolicy }) as unknown as RTCPeerConnection,
   capture: async (constraints) =>
@@ -26,13 +32,4 @@ export const rtc: Rtc = {
     stream.getTracks().forEach((track) => track.stop());
     (stream as unknown as native.MediaStream).release();
   },
-
-  routeSound: (output) =>
-    setAudioModeAsync({
-      allowsRecording: output !== null,
-      shouldPlayInBackground: output !== null,
-      playsInSilentMode: true,
-      shouldRouteThroughEarpiece: output === 'earpiece',
-      interruptionMode: 'doNotMix',
-    }),
 };

@@ -6,4 +6,5 @@ export const rtc: Rtc = {
   streamOf: (tracks) => new MediaStream(tracks),
   release: (stream) => stream.getTracks().forEach((track) => track.stop()),
   routeSound: () => Promise.resolve(),
+  holdMic: () => Promise.resolve(),
 };
