@@ -1,7 +1,34 @@
+const withCallService = require('./plugins/withCallService.js');
+const withoutIphoneBackup = require('./plugins/withoutIphoneBackup.js');
+const withWebLinks = require('./plugins/withWebLinks.js');
+
 const cameraPermission =
   'Mohar uses the camera to photograph documents and for video calls with your expert.';
 const microphonePermission = 'Mohar uses the microphone for calls with your expert.';
 const photosPermission = 'Mohar opens your photos so that you can choose a logo, a drawing or evidence.';
+
+const ANDROID_PERMISSIONS = {
+  INTERNET: 'Reaching the server',
+  ACCESS_NETWORK_STATE: 'Noticing that the connection is back',
+  CAMERA: 'Photographing documents, and video calls',
+  WRITE_EXTERNAL_STORAGE: 'Photographing documents on Android 9 and earlier',
+  RECORD_AUDIO: 'Calls',
+  MODIFY_AUDIO_SETTINGS: "Choosing a call's speaker or earpiece",
+  BLUETOOTH: 'Wireless earphones in a call, on Android 11 and earlier',
+  BLUETOOTH_CONNECT: 'Wireless earphones in a call',
+  FOREGROUND_SERVICE: 'Keeping a call going behind other apps',
+  FOREGROUND_SERVICE_MICROPHONE: 'Being heard in a call behind other apps',
+  WAKE_LOCK: 'Keeping a call going while the screen is off',
+};
+/** Libraries ask for these, for parts of theirs that Mohar does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+];
+
+const inFull = (permission) => `android.permission.${permission}`;
 
 /** The Expo config. `images` is the path from the Expo project to assets/images. */
 module.exports = (images) => ({
@@ -20,6 +47,10 @@ module.exports = (images) => ({
     infoPlist: {
       // A call goes on while the user looks something up in another app.
       UIBackgroundModes: ['audio'],
+      // The share sheet's Save Image needs this one.
+      NSPhotoLibraryAddUsageDescription: 'Mohar adds a picture to your photos when you choose to save it.',
+      NSLocalNetworkUsageDescription:
+        'Mohar connects a call directly when the other person is on the same network.',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -29,8 +60,8 @@ module.exports = (images) => ({
     predictiveBackGestureEnabled: false,
     // Drafts can describe inventions that are not public yet.
     allowBackup: false,
-    // Libraries ask for these, and Mohar uses neither.
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.VIBRATE'],
+    permissions: Object.keys(ANDROID_PERMISSIONS).map(inFull),
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map(inFull),
   },
   web: { output: 'single', favicon: `${images}/favicon.png`, lang: 'en-IN', themeColor: '#151D4F' },
   plugins: [
@@ -47,6 +78,9 @@ module.exports = (images) => ({
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    withCallService,
+    withoutIphoneBackup,
+    withWebLinks,
   ],
   experiments: { reactCompiler: true },
 });
