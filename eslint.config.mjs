@@ -51,6 +51,16 @@ const importZones = [
   })),
 ];
 
+// Node and browsers have these, so no test would notice that a phone's engine does not.
+const NOT_IN_HERMES = 'Hermes, the engine on phones, lacks this.';
+const globalsNotInHermes = ['crypto', 'Buffer', 'Iterator', 'FinalizationRegistry'];
+const propertiesNotInHermes = [
+  ...['toSorted', 'toArray', 'toHex', 'toBase64', 'formatToParts'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
 export default defineConfig([
@@ -78,6 +88,20 @@ export default defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['{domain,mobile}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*', ...TESTS],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...globalsNotInHermes.map((name) => ({ name, message: NOT_IN_HERMES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...propertiesNotInHermes.map((rule) => ({ ...rule, message: NOT_IN_HERMES })),
+      ],
     },
   },
   {
