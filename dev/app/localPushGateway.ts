@@ -5,9 +5,10 @@ import type { PushGateway } from '@/lib/pushGateway';
 
 /** Stands in for a push service by turning the socket's notifications into pushes. */
 export function localPushGateway(): PushGateway {
+  const token = `local-${newId()}`;
   let registered = false;
   return {
-    requestToken: async () => (globalThis.Notification?.permission === 'denied' ? null : `local-${newId()}`),
+    requestToken: async () => (globalThis.Notification?.permission === 'denied' ? null : token),
     register: async () => {
       registered = true;
     },

@@ -4,12 +4,15 @@ import { connectionEvents, SOCKET_SIGNED_OUT } from '@mohar/domain/contract/sock
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { readSecret } from '@/lib/api/secrets';
 import { readStoredSession } from '@/lib/api/sessionStorage';
 import { socketReady } from '@/lib/api/socket';
+import { navigationRef } from '@/lib/navigation/navigate';
 import { fileStore } from '@/lib/offline/files';
 import { recordStore } from '@/lib/offline/records';
-import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
 
 const drafts = recordStore('drafts');
 const draft = { id: 'd1', service: 'trademark', title: 'Kesar' };
@@ -95,6 +98,27 @@ describe('signing in', () => {
       code: '654321',
     });
   });
+
+  if (Platform.OS === 'android') {
+    test('Back undoes one step at a time, and leaves the app only from the first', async () => {
+      fakeServer.on(accountsApi.verifyPhoneCode, { next: 'profile', ticket: 'proof', session: null });
+      await renderApp({ role: null });
+      await type('Mobile number', '9876543210');
+      await press('Send code');
+      await screen.findByLabelText('6-digit code');
+      await device.pressBack();
+      expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('9876543210');
+
+      await press('Send code');
+      await enterCode('123456');
+      await press(/^State/);
+      await screen.findByLabelText('Search');
+      expect(screen.queryByLabelText('Your name')).toBeNull();
+      await device.pressBack();
+      expect(screen.getByLabelText('Your name')).toBeOnTheScreen();
+      expect([await device.pressBack(), await device.pressBack()]).toEqual(['stayed', 'left']);
+    });
+  }
 
   test('an admin is pointed to the API page', async () => {
     await renderApp({ role: 'admin' });
@@ -182,6 +206,12 @@ describe("the device's data", () => {
     expect(await fileStore.get('logo')).toBeNull();
   });
 
+  test('an app that was deleted and installed again does not take its old session from the keychain', async () => {
+    await renderApp({ path: '/more' });
+    new Directory(Paths.document).delete();
+    expect(await readStoredSession()).toBeNull();
+  });
+
   test('a sign-out made offline reaches the server after a restart', async () => {
     fakeServer.on(accountsApi.signOut, {});
     fakeServer.setReachable(false);
@@ -198,6 +228,34 @@ describe("the device's data", () => {
     await waitFor(async () => expect(await readSecret('mohar.revocations')).toBeNull());
     expect(fakeServer.requests(accountsApi.signOut)).toHaveLength(1);
   });
+});
+
+test('a link to another record opens over the one shown, and a link to the same one does not', async () => {
+  await renderApp({ path: '/legal/terms' });
+  await device.openLink('mohar://legal/terms?from=sms');
+  await device.openLink('http://mohar.test/legal/privacy');
+  expect(navigationRef.getRootState().routes.map(({ params }) => params?.document)).toEqual([
+    undefined,
+    'terms',
+    'privacy',
+  ]);
+});
+
+test('the tap that launched the app opens its link, and push allowed in Settings counts on return', async () => {
+  const requestToken = jest.fn().mockResolvedValueOnce(null).mockResolvedValue('device-1');
+  const onReceive = (handler) => handler({ notificationId: 'n1', link: '/legal/terms', opened: true });
+  fakeServer.on(notificationsApi.unregisterDevice, {});
+  fakeServer.on(notificationsApi.registerDevice, { pushAvailable: true });
+  fakeServer.on(notificationsApi.markRead, {});
+  await renderApp({ path: '/more', pushGateway: { requestToken, onReceive, register: jest.fn() } });
+  expect(navigationRef.getCurrentRoute().name).toBe('Legal');
+  await waitFor(() => expect(fakeServer.requests(notificationsApi.unregisterDevice)).toHaveLength(1));
+
+  for (const state of ['background', 'active', 'background', 'active']) await device.moveApp(state);
+  await waitFor(() =>
+    expect(requestToken.mock.calls.map(([{ mayAsk }]) => mayAsk)).toEqual([true, false, false]),
+  );
+  expect(fakeServer.requests(notificationsApi.registerDevice)).toHaveLength(1);
 });
 
 test('a push shows as a toast that opens its link and marks it read', async () => {

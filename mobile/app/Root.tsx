@@ -1,3 +1,4 @@
+import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { keepRevoking } from '@/lib/api/revocations';
 import { currentSession, restoreSession } from '@/lib/api/session';
 import { loadEntryFonts } from '@/lib/loadFonts';
 import { nextStartPath } from '@/lib/navigation/position';
+import { letTabletTurn } from '@/lib/orientation';
 import type { PushGateway } from '@/lib/pushGateway';
 import { useStore } from '@/lib/store';
 import { ThemeProvider } from './providers/ThemeProvider';
@@ -19,20 +21,25 @@ void SplashScreen.preventAutoHideAsync();
 
 const SignedInApp = lazyWithRetry(async () => (await import('./deferred')).signedInApp(), <Splash />);
 
+/** Android can close the app and keep its code running, and the next launch brings a link of its own. */
+function forgetLaunchLink(): void {
+  nextStartPath.set(null);
+  clearInitialURL();
+}
+
 export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode {
   const session = useStore(currentSession);
   const [started, setStarted] = useState(false);
 
   useEffect(() => {
     // A stored session that cannot be read leaves the user signed out.
-    void Promise.allSettled([restoreSession(), loadEntryFonts()]).then(() => {
+    void Promise.allSettled([restoreSession(), loadEntryFonts(), letTabletTurn()]).then(() => {
       setStarted(true);
       SplashScreen.hide();
     });
   }, []);
   useEffect(() => keepRevoking(), []);
-  // Android can close the app and keep its code running, and the next launch brings a link of its own.
-  useEffect(() => () => nextStartPath.set(null), []);
+  useEffect(() => forgetLaunchLink, []);
 
   if (!started) return null;
   return (

@@ -2,6 +2,7 @@ import type { Session } from '@mohar/domain/accounts/fields';
 import type { ReactNode } from 'react';
 import { PurchaseSync } from '@/components/checkout/PurchaseSync';
 import { ChatSync } from '@/components/chat/ChatSync';
+import { PhotoRecovery } from '@/components/files/PhotoRecovery';
 import { NewsSync } from '@/components/news/NewsSync';
 import { OfflineCopies } from '@/components/offline/OfflineCopies';
 import { Overlays } from '@/components/shell/Overlays';
@@ -45,6 +46,7 @@ export default function SignedInApp({
                   <AlertSync />
                   <NewsSync />
                   <OfflineCopies />
+                  <PhotoRecovery />
                 </Overlays>
               </PushProvider>
             </NavigationRoot>

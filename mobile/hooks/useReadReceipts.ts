@@ -2,25 +2,20 @@ import type { Conversation } from '@mohar/domain/chat/contract';
 import { threadPath, unreadIn } from '@mohar/domain/chat/conversation';
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { socketReady } from '@/lib/api/socket';
 import { refreshThreadLists } from '@/lib/chat/conversationCache';
 import { pathBeingRead } from '@/lib/chat/pathBeingRead';
 import { chatService } from '@/services/chatApi';
+import { useIsInFront } from './useIsInFront';
 import { useOnline } from './useOnline';
 import { useUser } from './useSession';
-
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
 
 /** Marks messages as read while, and only while, the thread is in front of the user. */
 export function useReadReceipts(conversation: Conversation): void {
   const client = useQueryClient();
   const isOnline = useOnline();
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const isInFront = useIsInFront();
   const isSeen = useIsFocused() && isInFront;
   const threadId = conversation.thread.id;
   const position = unreadIn(conversation, useUser().id)[0]?.position;

@@ -10,8 +10,8 @@ export interface PushMessage {
 
 /** The device's side of a push service. The entry point hands one to `Root`. */
 export interface PushGateway {
-  /** Asks for permission if need be. Null when the user has denied it. */
-  requestToken: () => Promise<string | null>;
+  /** Null without permission. It asks the user for that only when `mayAsk` is true. */
+  requestToken: (options: { mayAsk: boolean }) => Promise<string | null>;
   register: (token: string) => Promise<void>;
   unregister: () => Promise<void>;
   /** Returns a function that stops listening. */

@@ -1,7 +1,9 @@
 /** Takes the place of expo-file-system. Files are kept by address. */
 export const disk = new Map<string, Uint8Array>();
 
-export const Paths = { cache: 'cache' };
+const writtenAt = new WeakMap<Uint8Array, number>();
+
+export const Paths = { cache: 'cache', document: 'documents' };
 
 class Entry {
   uri: string;
@@ -16,8 +18,12 @@ export class Directory extends Entry {
 
   create() {}
 
+  list() {
+    return [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  }
+
   delete() {
-    for (const uri of disk.keys()) if (uri.startsWith(`${this.uri}/`)) disk.delete(uri);
+    for (const { uri } of this.list()) disk.delete(uri);
   }
 }
 
@@ -30,6 +36,14 @@ export class File extends Entry {
     return destination;
   }
 
+  get exists() {
+    return disk.has(this.uri);
+  }
+
+  get lastModified() {
+    return writtenAt.get(disk.get(this.uri)) ?? 0;
+  }
+
   get size() {
     return disk.get(this.uri)?.length ?? 0;
   }
@@ -38,7 +52,12 @@ export class File extends Entry {
     return disk.get(this.uri);
   }
 
+  create() {
+    this.write(new Uint8Array());
+  }
+
   write(bytes: Uint8Array) {
+    writtenAt.set(bytes, Date.now());
     disk.set(this.uri, bytes);
   }
 }

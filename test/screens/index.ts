@@ -1,3 +1,4 @@
+export { device } from './device';
 export { fakeServer } from './fakeServer';
 export { sessionOf } from './people';
 export { renderApp, renderScreen } from './render';

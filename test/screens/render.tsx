@@ -1,8 +1,8 @@
-import type { User } from '@mohar/domain/accounts/fields';
+import type { Session, User } from '@mohar/domain/accounts/fields';
 import type { Role } from '@mohar/domain/accounts/roles';
 import { render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { NavigationRoot } from '@/app/navigators/NavigationRoot';
 import { RootStack } from '@/app/navigators/stack';
 import { AccountDataProvider } from '@/app/providers/AccountDataProvider';
@@ -30,11 +30,12 @@ export async function renderApp({
   path = '/',
   role = 'applicant',
   user,
+  session = role && sessionOf(role, user),
   pushGateway,
-}: Options & { path?: string; pushGateway?: PushGateway } = {}) {
-  await writeStoredSession(role && JSON.stringify(sessionOf(role, user)));
+}: Options & { path?: string; session?: Session | null; pushGateway?: PushGateway } = {}) {
+  await writeStoredSession(session && JSON.stringify(session));
   nextStartPath.set(null);
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`mohar:/${path}`);
+  jest.mocked(getLinkingURL).mockReturnValue(`mohar:/${path}`);
   render(<Root pushGateway={pushGateway} />);
   if (role !== 'admin') await waitFor(() => expect(navigationRef.isReady()).toBe(true), FIRST_COMPILE);
   return screen;

@@ -8,6 +8,7 @@ import { fakeAdapter, fakeServer, FakeWebSocket } from './fakeServer';
 import { emptyEveryTable } from './sqlite';
 
 jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
+jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
@@ -29,6 +30,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `mohar://${path}`,
+  getLinkingURL: jest.fn(),
 }));
 jest.mock(
   'react-native-safe-area-context',

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { EntryAlternative, EntryLink } from '@/components/auth/EntryButtons';
 import { PasswordStep } from '@/components/auth/PasswordStep';
 import { PhoneSteps } from '@/components/auth/PhoneSteps';
+import { useBackButton } from '@/hooks/useBackButton';
 import { lastEnding } from '@/lib/api/session';
 import { navigate } from '@/lib/navigation/navigate';
 import { useStore } from '@/lib/store';
@@ -17,6 +18,7 @@ const EXPIRED = {
 
 export function SignInScreen(): ReactNode {
   const [byPassword, setByPassword] = useState(false);
+  useBackButton(byPassword, () => setByPassword(false));
   const words = useStore(lastEnding) === 'expired' ? EXPIRED : WELCOME;
   const Steps = byPassword ? PasswordStep : PhoneSteps;
   return (

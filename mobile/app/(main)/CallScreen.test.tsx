@@ -4,9 +4,11 @@ import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
-import { AppState, Linking, NativeModules } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
+import ForegroundService from 'react-native-background-actions';
+import InCallManager from 'react-native-incall-manager';
 import { goBack, navigate } from '@/lib/navigation/navigate';
-import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
 import { phone } from '@mohar/test/screens/webrtc';
 
 jest.mock('react-native-webrtc', () => {
@@ -15,6 +17,8 @@ jest.mock('react-native-webrtc', () => {
   return jest.requireActual('@mohar/test/screens/webrtc');
 });
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => undefined) }));
+jest.mock('react-native-background-actions', () => ({ start: jest.fn() }));
+jest.mock('react-native-incall-manager');
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: () => undefined }));
 
 const [asha, meera] = [sessionOf('applicant').user, sessionOf('expert').user];
@@ -59,6 +63,16 @@ async function press(name: string | RegExp, role = 'button') {
 const signalsSent = () => fakeServer.sent(roomEvents.signal).map(({ signal }) => signal);
 const pictures = () => screen.UNSAFE_queryAllByType('RTCView').map(({ props }) => props.streamURL);
 
+function expectSoundFrom(output: 'loudspeaker' | 'earpiece') {
+  const isEarpiece = output === 'earpiece';
+  if (Platform.OS === 'android')
+    expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(isEarpiece ? false : null);
+  else
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ allowsRecording: true, shouldRouteThroughEarpiece: isEarpiece }),
+    );
+}
+
 /** Answers the phone's nth request for a seat by seating both people. */
 async function seatBoth(nth: number, [me, other] = [asha, meera]) {
   await waitFor(() => expect(fakeServer.sent(roomEvents.join)).toHaveLength(nth));
@@ -98,7 +112,6 @@ test('in Expo Go a call can be booked, and its screen says that joining needs a 
 test('a phone with the mic denied answers, draws both pictures, and lets go of the camera', async () => {
   phone.denied = ['audio'];
   await renderApp({ path: '/calls' });
-  jest.mocked(AppState.addEventListener).mockClear();
   await press('Join');
   const receive = await seatBoth(1);
   const candidate = { candidate: 'candidate:1', sdpMid: '0', sdpMLineIndex: 0 };
@@ -115,9 +128,9 @@ test('a phone with the mic denied answers, draws both pictures, and lets go of t
   act(() => connection.become('connected'));
   expect(pictures()).toEqual(['stream:remote', 'stream:user']);
   expect(fakeServer.sent(roomEvents.connected)).toHaveLength(1);
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ allowsRecording: true, shouldRouteThroughEarpiece: false }),
-  );
+  expectSoundFrom('loudspeaker');
+  // Android closes an app that starts a microphone service without that permission.
+  expect(ForegroundService.start).not.toHaveBeenCalled();
   expect(screen.getByText('Enable camera/mic in Settings')).toBeOnTheScreen();
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
@@ -135,21 +148,23 @@ test('a phone with the mic denied answers, draws both pictures, and lets go of t
   const held = () =>
     phone.captured.filter(({ isStopped, isReleased }) => !isStopped || !isReleased).map(({ kind }) => kind);
   for (const [state, kinds] of Object.entries({ background: ['audio'], active: ['audio', 'video'] })) {
-    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+    await device.moveApp(state);
     await waitFor(() =>
       expect(signalsSent().at(-1)).toEqual({ sending: { audio: true, video: state === 'active' } }),
     );
     expect(held()).toEqual(kinds);
   }
-  await press('Use earpiece or earphones');
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ allowsRecording: true, shouldRouteThroughEarpiece: true }),
-  );
+  await press('Use earpiece');
+  expectSoundFrom('earpiece');
+  const services = new Set(jest.mocked(ForegroundService.start).mock.calls.map(([task]) => task));
+  services.forEach((task) => task().then(() => services.delete(task)));
 
   act(() => navigate('Calls'));
   await waitFor(() => expect(held()).toEqual(['audio']));
   act(goBack);
+  expect(services.size).toBe(Platform.OS === 'android' ? 1 : 0);
   await press('Hang up');
+  await waitFor(() => expect(services.size).toBe(0));
   expect(held()).toEqual([]);
   expect(connection.connectionState).toBe('closed');
   expect(fakeServer.sent(roomEvents.leave)).toHaveLength(1);

@@ -8,7 +8,6 @@ import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
 import { fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
 import { sampleMatter } from '@mohar/test/screens/matters';
 
-jest.mock('expo-file-system', () => jest.requireActual('@mohar/test/screens/fileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 

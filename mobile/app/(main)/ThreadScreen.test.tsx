@@ -1,14 +1,13 @@
 import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
 import { notFound, Refusal } from '@mohar/domain/contract/refusal';
 import { connectionEvents } from '@mohar/domain/contract/socket';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentSession } from '@/lib/api/session';
 import { ACK_WAIT_MS } from '@/lib/chat/deliver';
 import { keepFlushingOutbox } from '@/lib/chat/flushOutbox';
 import { outbox, queueMessage } from '@/lib/chat/outbox';
 import { recordStore } from '@/lib/offline/records';
-import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
 
 const client = sessionOf('applicant').user;
 const expert = sessionOf('expert').user;
@@ -145,22 +144,16 @@ test('a refused message says why, holds up no other, and can be retried or disca
 });
 
 test('a skipped message is fetched, and nothing counts as read while the app is in the background', async () => {
-  const moveApp = (state) =>
-    act(() => {
-      AppState.currentState = state;
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
-    });
   const readPositions = () => fakeServer.requests(chatApi.markRead).map(({ body }) => body.position);
-  jest.mocked(AppState.addEventListener).mockClear();
   await openThread();
   await waitFor(() => expect(readPositions()).toEqual([1]));
 
-  moveApp('background');
+  await device.moveApp('background');
   store({ body: 'Skipped' }, expert);
   fakeServer.emit(chatEvents.relayed, store({ body: 'Latest' }, expert));
   expect(await screen.findByText('Skipped')).toBeOnTheScreen();
   expect(readPositions()).toEqual([1]);
-  moveApp('active');
+  await device.moveApp('active');
   await waitFor(() => expect(readPositions()).toEqual([1, 3]));
 });
 

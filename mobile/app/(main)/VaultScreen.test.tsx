@@ -4,6 +4,7 @@ import { VAULT_QUOTA_BYTES } from '@mohar/domain/documents/limits';
 import { requestsApi } from '@mohar/domain/requests/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
@@ -15,10 +16,9 @@ import { MatterRequests } from '@/components/requests/MatterRequests';
 import { online } from '@/lib/api/connectivity';
 import { currentSession, expireToken } from '@/lib/api/session';
 import { fileStore } from '@/lib/offline/files';
-import { fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
+import { device, fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
 import { disk } from '@mohar/test/screens/fileSystem';
 
-jest.mock('expo-file-system', () => jest.requireActual('@mohar/test/screens/fileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -40,6 +40,7 @@ const deed = {
   uploadedAt: '2027-01-05T05:00:00.000Z',
 };
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const cache = new Directory('cache');
 const sent = () => fakeServer.requests(documentsApi.upload).map(({ query }) => query);
 
 beforeEach(() => {
@@ -111,6 +112,34 @@ test('answers a request with the camera page by page, once it is allowed', async
   expect(sent()[0].name).toMatch(/^Photo \d/);
 });
 
+if (Platform.OS === 'android') {
+  test('pages outlive the app being ended behind the camera, and Back leaves a folder before the vault', async () => {
+    const photograph = (uri, bytes) => new File(uri).write(new Uint8Array(bytes));
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    launchCameraAsync
+      .mockImplementationOnce(async () => {
+        photograph('cache/ImagePicker/first.jpeg', [4]);
+        return { assets: [{ uri: 'cache/ImagePicker/first.jpeg' }] };
+      })
+      .mockImplementationOnce(() => new Promise(() => photograph('cache/ImagePicker/second.jpeg', [5])));
+    await renderApp({ path: '/vault?folder=evidence' });
+    await press('Upload');
+    await press(/Camera/);
+    await press('Take the next page');
+    await waitFor(() => expect(disk.has('cache/ImagePicker/second.jpeg')).toBe(true));
+    screen.unmount();
+
+    await renderApp({ path: '/more' });
+    expect(await screen.findByText('Your photo is safe')).toBeOnTheScreen();
+    await press('Upload');
+    await press(/Use the 2 photos you just took/);
+    await waitFor(() => expect(sent()).toMatchObject([{ folder: 'evidence' }, { folder: 'evidence' }]));
+
+    await device.pressBack();
+    expect(screen.getByLabelText('Search your vault')).toBeOnTheScreen();
+  });
+}
+
 test("opens a PDF in the phone's viewer, shares it under its own name, and erases every copy when the session ends", async () => {
   await renderApp({ path: `/documents/${deed.id}` });
   await press('Open PDF');
@@ -129,7 +158,7 @@ test("opens a PDF in the phone's viewer, shares it under its own name, and erase
     expect(shareAsync).toHaveBeenCalledWith(copy, expect.objectContaining({ mimeType: deed.mime })),
   );
   await act(() => expireToken(currentSession.get().token));
-  expect(disk.size).toBe(0);
+  expect(cache.list()).toEqual([]);
 });
 
 test('a file picked offline outlasts a restart and an emptied cache, then uploads by itself', async () => {
@@ -149,17 +178,17 @@ test('a file picked offline outlasts a restart and an emptied cache, then upload
   expect(await screen.findByText(/Saved on this device/)).toBeOnTheScreen();
   const { keptId } = draft;
   screen.unmount();
-  disk.clear();
+  cache.delete();
 
   fakeServer.setReachable(true);
   online.set(true);
   let sending;
   fakeServer.on(documentsApi.upload, () => {
-    sending = [...disk.values()].map((bytes) => [...bytes]);
+    sending = cache.list().map(({ uri }) => [...disk.get(uri)]);
     return { document: deed, existing: false };
   });
   await renderScreen(<Field />);
   expect(await screen.findByText(deed.name)).toBeOnTheScreen();
-  expect([sending, disk.size]).toEqual([[[...BYTES]], 0]);
+  expect([sending, cache.list()]).toEqual([[[...BYTES]], []]);
   await waitFor(async () => expect(await fileStore.get(keptId)).toBeNull());
 });

@@ -17,6 +17,7 @@ import { ExistingCopy } from '@/components/vault/ExistingCopy';
 import { FOLDER_LOOKS, FOLDER_OPTIONS, FolderTiles } from '@/components/vault/FolderTiles';
 import { StorageSummary } from '@/components/vault/StorageSummary';
 import { space } from '@/constants/layout';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useVaultDocuments, useVaultUsage } from '@/hooks/useDocuments';
 import { useOnline } from '@/hooks/useOnline';
 import { useUploads } from '@/hooks/useUploads';
@@ -60,6 +61,7 @@ export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>)
   const documents = useVaultDocuments(folder, search);
   const usage = useVaultUsage();
   const { uploads, upload } = useUploads();
+  useBackButton(folder !== undefined, () => navigation.setParams({ folder: undefined }));
 
   const chooseFiles = (): void =>
     isOnline ? setUploadingTo(folder ?? 'other') : toast.error(OFFLINE_MESSAGE);

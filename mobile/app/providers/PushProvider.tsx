@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { toast } from '@/components/common/toast';
+import { useIsInFront } from '@/hooks/useIsInFront';
 import { useMarkNotificationRead } from '@/hooks/useNotifications';
 import { useOnline } from '@/hooks/useOnline';
 import { PushReachableContext } from '@/hooks/usePushReachable';
@@ -10,8 +11,7 @@ import { openPath } from '@/lib/navigation/navigate';
 import type { PushGateway, PushMessage } from '@/lib/pushGateway';
 import { notificationsService } from '@/services/notificationsApi';
 
-async function registerDevice(gateway: PushGateway | undefined): Promise<boolean> {
-  const token = await gateway?.requestToken();
+async function registerDevice(gateway: PushGateway | undefined, token: string | null): Promise<boolean> {
   if (!gateway || !token) {
     // Permission may have been withdrawn, and the server must know to send reminders by SMS.
     await notificationsService.unregisterDevice();
@@ -22,6 +22,30 @@ async function registerDevice(gateway: PushGateway | undefined): Promise<boolean
   return (await notificationsService.registerDevice({ body: { platform, token } })).pushAvailable;
 }
 
+/** Keeps the server told of this device's token, which can change or be withdrawn while the app is away. */
+function useRegistration(gateway: PushGateway | undefined): boolean | undefined {
+  const [registered, setRegistered] = useState<{ token: string | null; reachable: boolean }>();
+  const lastCheck = useRef<Promise<unknown>>(null);
+  const isOnline = useOnline();
+  const isInFront = useIsInFront();
+
+  const check = useEffectEvent(async (mayAsk: boolean) => {
+    const token = (await gateway?.requestToken({ mayAsk })) ?? null;
+    if (token !== registered?.token)
+      setRegistered({ token, reachable: await registerDevice(gateway, token) });
+  });
+
+  useEffect(() => {
+    if (!isOnline || !isInFront) return;
+    // Only the first check asks, since Android's question itself takes the app out of the front.
+    const earlier = lastCheck.current;
+    // A failed check is repeated when the connection or the user returns.
+    lastCheck.current = Promise.allSettled([earlier ? earlier.then(() => check(false)) : check(true)]);
+  }, [isOnline, isInFront]);
+
+  return registered?.reachable;
+}
+
 export function PushProvider({
   gateway,
   children,
@@ -29,14 +53,8 @@ export function PushProvider({
   gateway?: PushGateway;
   children: ReactNode;
 }): ReactNode {
-  const [reachable, setReachable] = useState<boolean>();
-  const isOnline = useOnline();
+  const reachable = useRegistration(gateway);
   const markRead = useMarkNotificationRead();
-
-  useEffect(() => {
-    // A failed attempt is repeated when the connection returns.
-    if (isOnline && reachable === undefined) registerDevice(gateway).then(setReachable, () => undefined);
-  }, [gateway, isOnline, reachable]);
 
   const receive = useEffectEvent(({ notificationId, title, body, link, opened }: PushMessage) => {
     const open = (): void => {

@@ -2,6 +2,7 @@ import { accountsApi } from '@mohar/domain/accounts/contract';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useBackButton } from '@/hooks/useBackButton';
 import { goBack } from '@/lib/navigation/navigate';
 import { CodeField, EmailField, PasswordField } from '../form/TextFields';
 import { useAppForm } from '../form/useAppForm';
@@ -22,6 +23,8 @@ interface Props {
 export function EmailSteps(props: Props): ReactNode {
   const { title, subtitle, sendCode } = props;
   const [sentTo, setSentTo] = useState<string | null>(null);
+  const changeAddress = (): void => setSentTo(null);
+  useBackButton(sentTo !== null, changeAddress);
   const form = useAppForm({
     schema: accountsApi.sendSignUpEmailCode.body,
     onSubmit: async (body) => {
@@ -30,7 +33,7 @@ export function EmailSteps(props: Props): ReactNode {
     },
   });
 
-  if (sentTo) return <ConfirmStep {...props} email={sentTo} onChangeAddress={() => setSentTo(null)} />;
+  if (sentTo) return <ConfirmStep {...props} email={sentTo} onChangeAddress={changeAddress} />;
   return (
     <EntryLayout title={title} subtitle={subtitle}>
       <EmailField form={form} name="email" label="E-mail address" onSubmitEditing={form.submit} />

@@ -2,6 +2,7 @@ import { accountsApi } from '@mohar/domain/accounts/contract';
 import { CODE_LIFE_MINUTES } from '@mohar/domain/accounts/fields';
 import { formatMobileNumber } from '@mohar/domain/india/phone';
 import { type ReactNode, useState } from 'react';
+import { useBackButton } from '@/hooks/useBackButton';
 import { startSession } from '@/lib/api/session';
 import { deviceName } from '@/lib/deviceName';
 import { accountsService } from '@/services/accountsApi';
@@ -31,6 +32,7 @@ interface Props {
 export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNode {
   const [step, setStep] = useState<Step>({ at: 'number' });
   const startAgain = (): void => setStep({ at: 'number' });
+  useBackButton(step.at !== 'number', startAgain);
   const form = useAppForm({
     schema: accountsApi.sendPhoneCode.body,
     onSubmit: async (body) => {

@@ -6,9 +6,11 @@ import { type ReactNode, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { confirm, ListRow, Notice, Sheet, toast } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
+import { recoveredPhotos, visitCamera } from '@/lib/files/cameraVisit';
 import { HAS_CAMERA } from '@/lib/files/deviceFiles';
 import type { PickedFile } from '@/lib/files/pickedFile';
 import { pickFromFiles, pickFromPhotos, takePhoto } from '@/lib/files/pickFiles';
+import { useStore } from '@/lib/store';
 import { VaultPicker } from './VaultPicker';
 
 interface Props {
@@ -51,6 +53,7 @@ export function FileSourceSheet({
   const [inVault, setInVault] = useState(false);
   const [cameraDenied, setCameraDenied] = useState(false);
   const [refused, setRefused] = useState<PickedFile[]>([]);
+  const recovered = useStore(recoveredPhotos);
   const takesPhotos = kinds?.includes('jpg') ?? true;
 
   function receive(files: PickedFile[] | 'denied'): void {
@@ -64,6 +67,11 @@ export function FileSourceSheet({
 
   const from = (picking: Promise<PickedFile[] | 'denied'>): Promise<void> =>
     picking.then(receive, toast.error);
+
+  function takeRecovered(): void {
+    recoveredPhotos.set([]);
+    receive(recovered);
+  }
 
   if (inVault && onPickDocument)
     return <VaultPicker kinds={kinds} onPick={onPickDocument} onClose={onClose} />;
@@ -87,6 +95,15 @@ export function FileSourceSheet({
         />
       )}
       <View>
+        {takesPhotos && (recovered.length === 1 || (multiple && recovered.length > 1)) && (
+          <ListRow
+            icon="time-outline"
+            tone="green"
+            title={`Use the ${recovered.length > 1 ? `${recovered.length} photos` : 'photo'} you just took`}
+            hint="Kept when Mohar restarted"
+            onPress={takeRecovered}
+          />
+        )}
         <ListRow
           icon="document-outline"
           tone="blue"
@@ -109,7 +126,7 @@ export function FileSourceSheet({
             tone="violet"
             title="Camera"
             hint="Lay the page flat, in good light"
-            onPress={() => from(multiple ? photographPages() : takePhoto())}
+            onPress={() => from(visitCamera(multiple ? photographPages : takePhoto))}
           />
         )}
         {hasVault && onPickDocument && (

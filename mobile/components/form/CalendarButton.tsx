@@ -1,4 +1,4 @@
-import { type Day, dayInIndia, startOfDayInIndia } from '@mohar/domain/india/dates';
+import { addMilliseconds, type Day, dayInIndia, HOUR_MS, startOfDayInIndia } from '@mohar/domain/india/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -15,6 +15,14 @@ export interface CalendarButtonProps {
   onPick: (day: Day) => void;
 }
 
+// Given a last day and no first, Android's calendar turns every day before 1970 into 1 January 1970.
+const EARLIEST = '1900-01-01';
+
+/** The calendars know that India's clocks once ran differently, which would move an old midnight to the day before. */
+function noonOf(day: Day): Date {
+  return addMilliseconds(startOfDayInIndia(day), 12 * HOUR_MS);
+}
+
 /** An iPhone's calendar marks this day without saying so, and Done must give the day that is marked. */
 function nearestAllowed(day: Day, min?: Day, max?: Day): Day {
   if (min && day < min) return min;
@@ -26,8 +34,8 @@ export function CalendarButton({ title, day, min, max, onPick }: CalendarButtonP
   const [marked, setMarked] = useState<Date | null>(null);
   const calendar = {
     timeZoneName: 'Asia/Kolkata',
-    minimumDate: min ? startOfDayInIndia(min) : undefined,
-    maximumDate: max ? startOfDayInIndia(max) : undefined,
+    minimumDate: noonOf(min ?? EARLIEST),
+    maximumDate: max ? noonOf(max) : undefined,
   };
 
   function pick(date: Date): void {
@@ -36,7 +44,7 @@ export function CalendarButton({ title, day, min, max, onPick }: CalendarButtonP
   }
 
   function open(): void {
-    const value = startOfDayInIndia(nearestAllowed(day ?? dayInIndia(new Date()), min, max));
+    const value = noonOf(nearestAllowed(day ?? dayInIndia(new Date()), min, max));
     if (Platform.OS === 'android')
       DateTimePickerAndroid.open({ ...calendar, value, onValueChange: (_event, date) => pick(date) });
     else setMarked(value);

@@ -8,6 +8,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 import { isRefusal, messageOf } from '@/lib/api/errors';
 
@@ -52,6 +53,12 @@ function messagesByField(errors: object, prefix: string = ''): [string, string][
   );
 }
 
+/** An iPhone has no live regions, so VoiceOver would not notice an error appear. */
+function announce(message: string | undefined): void {
+  if (message && Platform.OS === 'ios')
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
 export function useAppForm<Values extends FieldValues>({
   schema,
   defaultValues,
@@ -75,12 +82,16 @@ export function useAppForm<Values extends FieldValues>({
   function pointOut(faults: [field: string, message: string][]): void {
     const first = [...fieldsShown.keys()].find((name) => faults.some(([field]) => field === name));
     if (first) fieldsShown.get(first)?.();
+    announce((faults.find(([field]) => field === first) ?? faults[0])?.[1]);
     setFailure(faults.find(([field]) => !fieldsShown.has(field))?.[1] ?? null);
   }
 
   function showRefusal(error: unknown): void {
     const faults = isRefusal(error) ? Object.entries(error.body.fields ?? {}) : [];
-    if (faults.length === 0) return setFailure(messageOf(error));
+    if (faults.length === 0) {
+      announce(messageOf(error));
+      return setFailure(messageOf(error));
+    }
     for (const [field, message] of faults) {
       if (fieldsShown.has(field)) form.setError(field as FieldName<Values>, { type: 'server', message });
     }

@@ -1,6 +1,8 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useId, useRef } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useBackButton } from '@/hooks/useBackButton';
+import { createStore, useStore } from '@/lib/store';
 
 export interface OverlayProps {
   label: string;
@@ -8,30 +10,45 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+/**
+ * The last is on top, and screen readers may reach only that. `aria-modal` would not do: Android ignores it, and
+ * an iPhone hides only a view's siblings, of which a portal's view has none.
+ */
+const openOverlays = createStore<string[]>([]);
+
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  return <Portal.Host>{children}</Portal.Host>;
+  const isCovered = useStore(openOverlays).length > 0;
+  return (
+    <Portal.Host>
+      <View aria-hidden={isCovered} collapsable={false} style={styles.app}>
+        {children}
+      </View>
+    </Portal.Host>
+  );
 }
 
 // Not a native Modal: iOS presents one at a time, so a question or a file picker could not follow a sheet.
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
-  const close = useEffectEvent(onClose);
+  const id = useId();
+  const dialog = useRef<View>(null);
+  const isCovered = useStore(openOverlays).slice(0, -1).includes(id);
+  useBackButton(true, onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+    openOverlays.set([...openOverlays.get(), id]);
+    return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
+  }, [id]);
 
   return (
     <Portal>
       <View
+        ref={dialog}
         role="dialog"
-        aria-modal
-        accessibilityViewIsModal
         aria-label={label}
+        aria-hidden={isCovered}
+        collapsable={false}
         onAccessibilityEscape={onClose}
+        onLayout={() => dialog.current && AccessibilityInfo.sendAccessibilityEvent(dialog.current, 'focus')}
         style={StyleSheet.absoluteFill}
       >
         {children}
@@ -39,3 +56,5 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

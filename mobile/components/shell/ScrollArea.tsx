@@ -8,6 +8,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 
 const HEADROOM = 72;
 
@@ -24,6 +25,7 @@ export function ScrollArea({
 }: ScrollViewProps & { contentStyle?: StyleProp<ViewStyle> }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const keepingFieldInView = useFocusedFieldInView(scroller, content);
 
   function reveal(view: View): void {
     if (!content.current) return;
@@ -38,6 +40,7 @@ export function ScrollArea({
       keyboardShouldPersistTaps="handled"
       tabIndex={KEYBOARD_SCROLLABLE}
       contentContainerStyle={styles.container}
+      {...keepingFieldInView}
       {...rest}
     >
       <View ref={content} collapsable={false} style={contentStyle}>

@@ -4,7 +4,8 @@ import { newId } from '../newId';
 import type { PickedFile } from './pickedFile';
 
 const COPIES_FOLDER = 'copies';
-const PICKERS_FOLDERS = ['DocumentPicker', 'ImagePicker'];
+const PHOTOS_FOLDER = 'ImagePicker';
+const PICKERS_FOLDERS = ['DocumentPicker', PHOTOS_FOLDER];
 
 export const HAS_CAMERA: boolean = true;
 
@@ -40,6 +41,17 @@ export async function withAddress<Result>(
   } finally {
     copy.parentDirectory.delete();
   }
+}
+
+/** The addresses of the photos taken from then on, oldest first. The camera leaves an empty file when cancelled. */
+export function photosSince(time: number): string[] {
+  const folder = new Directory(Paths.cache, PHOTOS_FOLDER);
+  return (folder.exists ? folder.list() : [])
+    .filter((entry) => entry instanceof File)
+    .map(({ uri, size, lastModified }) => ({ uri, size, takenAt: lastModified ?? 0 }))
+    .filter(({ size, takenAt }) => size > 0 && takenAt >= time)
+    .sort((a, b) => a.takenAt - b.takenAt)
+    .map(({ uri }) => uri);
 }
 
 /** Removes what picking, opening and sharing have left in the cache. */

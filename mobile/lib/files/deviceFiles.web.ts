@@ -27,5 +27,10 @@ export async function withAddress<Result>(
   return send(uri).finally(() => URL.revokeObjectURL(uri));
 }
 
+/** A browser keeps no photo past its page. */
+export function photosSince(_time: number): string[] {
+  return [];
+}
+
 /** The app makes no copies in a browser. */
 export function eraseFileCopies(): void {}

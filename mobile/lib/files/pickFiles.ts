@@ -40,7 +40,11 @@ export async function pickOfTypes(multiple: boolean, type: string[]): Promise<Pi
 }
 
 // A converted photo may still be described by its original's type and size, so the copy itself is asked.
-async function photoOf({ uri, fileName, mimeType }: ImagePickerAsset): Promise<PickedFile> {
+export async function photoOf({
+  uri,
+  fileName,
+  mimeType,
+}: Pick<ImagePickerAsset, 'uri' | 'fileName' | 'mimeType'>): Promise<PickedFile> {
   // Android saves all but PNG as JPEG, even under the ending .webp, .gif or .bmp.
   const kind = kindOfName(uri) ?? (Platform.OS === 'android' ? 'jpg' : undefined);
   return {

@@ -1,6 +1,5 @@
 import type { Role } from '@mohar/domain/accounts/roles';
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 import { routesFor } from '@/app/routes';
 import { isTab, tabsFor } from './menu';
 import type { AppRoute } from './screens';
@@ -16,7 +15,7 @@ function pathsOf(routes: AppRoute[]): Record<string, string> {
 }
 
 // `initialRouteName` puts a screen under every deep link, so that Back has somewhere to go.
-function configFor(role: Role | undefined): Linking['config'] {
+export function configFor(role: Role | undefined): Linking['config'] {
   const routes = routesFor(role);
   if (!role) return { initialRouteName: 'SignIn', screens: { ...ENTRY_PATHS, ...pathsOf(routes) } };
   const tabs = { screens: pathsOf(routes.filter(({ name }) => isTab(name, role))) };
@@ -39,12 +38,4 @@ export function stateForPath(path: string, role: Role | undefined): LinkState {
     };
   }
   return state ?? { routes: [{ name: TABS_ROUTE }, { name: 'NotFound' }] };
-}
-
-export function linkingFor(role: Role | undefined): Linking {
-  return {
-    prefixes: [createURL('/'), 'mohar://'],
-    config: configFor(role),
-    getStateFromPath: (path) => stateForPath(path, role),
-  };
 }

@@ -1,0 +1,2 @@
+/** iPads and browsers turn by themselves. */
+export async function letTabletTurn(): Promise<void> {}
