@@ -1,6 +1,7 @@
 import { profileFields, user } from '../accounts/fields';
+import { ROLES } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
-import { digits, emailAddress, id, line, mobileNumber, optional, shape } from '../contract/fields';
+import { choice, digits, emailAddress, id, line, mobileNumber, optional, shape } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 
@@ -8,9 +9,13 @@ export const operationsApi = {
   findUsers: endpoint({
     method: 'GET',
     path: '/admin/users',
-    summary: 'Find users by name, mobile number or e-mail address',
+    summary: 'Find users by role, name, mobile number or e-mail address',
     roles: ['admin'],
-    query: shape({ search: optional(line('Enter what to look for')), ...pageQuery }),
+    query: shape({
+      search: optional(line('Enter what to look for')),
+      role: optional(choice(ROLES)),
+      ...pageQuery,
+    }),
     response: reply.page(user),
   }),
   replaceNumber: endpoint({
@@ -29,6 +34,14 @@ export const operationsApi = {
     roles: ['admin'],
     body: shape({ ...profileFields, phone: mobileNumber(), email: emailAddress() }),
     response: user,
+  }),
+  removeStaff: endpoint({
+    method: 'DELETE',
+    path: '/admin/staff/:userId',
+    summary: 'Remove another admin, or an expert whose work has been handed over',
+    roles: ['admin'],
+    params: shape({ userId: id() }),
+    response: reply.nothing,
   }),
   actions: endpoint({
     method: 'GET',

@@ -4,8 +4,8 @@ create table users (
   id uuid primary key default gen_random_uuid(),
   role user_role not null,
   name text not null,
-  phone text not null unique,
-  email text unique,
+  phone text not null,
+  email text,
   password_hash text,
   state text not null,
   business_name text,
@@ -13,8 +13,12 @@ create table users (
   terms_accepted_at timestamptz,
   created_at timestamptz not null,
   last_active_at timestamptz not null,
-  deletion_requested_at timestamptz
+  deletion_requested_at timestamptz,
+  -- An admin or expert who has left keeps their row, so that what they did still bears their name.
+  removed_at timestamptz
 );
+create unique index users_phone_key on users (phone) where removed_at is null;
+create unique index users_email_key on users (email) where removed_at is null;
 create index on users (deletion_requested_at) where deletion_requested_at is not null;
 
 create table sessions (

@@ -67,14 +67,18 @@ function TopicCard({ topic, ...saved }: Channels & { topic: NotificationTopic })
           value={channels.push}
           onChange={(push) => change({ push })}
         />
-        <Divider />
-        <SwitchRow
-          title={alwaysMailed ? 'E-mail (always on)' : 'E-mail'}
-          aria-label={`${title} by e-mail`}
-          value={channels.mail || alwaysMailed}
-          disabled={alwaysMailed}
-          onChange={(mail) => change({ mail })}
-        />
+        {topic !== 'news' && (
+          <>
+            <Divider />
+            <SwitchRow
+              title={alwaysMailed ? 'E-mail (always on)' : 'E-mail'}
+              aria-label={`${title} by e-mail`}
+              value={channels.mail || alwaysMailed}
+              disabled={alwaysMailed}
+              onChange={(mail) => change({ mail })}
+            />
+          </>
+        )}
       </View>
     </SectionCard>
   );

@@ -45,7 +45,12 @@ export function findUserBy(
   key: 'id' | 'phone' | 'email',
   value: string,
 ): Promise<UserRow | undefined> {
-  return db.selectFrom('users').selectAll().where(key, '=', value).executeTakeFirst();
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where(key, '=', value)
+    .where('removedAt', 'is', null)
+    .executeTakeFirst();
 }
 
 export function selectUsers({ db }: Work): SelectQueryBuilder<DB, 'users', Sendable<User>> {
@@ -62,7 +67,8 @@ export function selectUsers({ db }: Work): SelectQueryBuilder<DB, 'users', Senda
       'createdAt',
       'deletionRequestedAt',
     ])
-    .select(sql<boolean>`password_hash is not null`.as('hasPassword'));
+    .select(sql<boolean>`password_hash is not null`.as('hasPassword'))
+    .where('removedAt', 'is', null);
 }
 
 export function describeUser(work: Work, userId: string): Promise<Sendable<User>> {

@@ -97,9 +97,11 @@ export async function sendSms(work: Work, sms: Sms, id: string): Promise<void> {
 export async function sendMail(work: Work, mail: Mail, webUrl: string, id: string): Promise<void> {
   const delivery = await findDelivery(work, id);
   if (!delivery?.email || delivery.wantsMail === false) return;
+  // What a client and their lawyer write to each other stays in the app.
+  const body = delivery.topic === 'messages' ? 'You have a new message.' : delivery.body;
   await mail.send({
     to: delivery.email,
     subject: delivery.title,
-    text: `${delivery.body}\n\n${webUrl}${delivery.link}`,
+    text: `${body}\n\n${webUrl}${delivery.link}`,
   });
 }

@@ -15,10 +15,11 @@ import { numberChangedJob } from '../profile/account-notices';
 
 export function findUsers(
   work: Work,
-  { search, ...page }: InputOf<typeof operationsApi.findUsers>['query'],
+  { search, role, ...page }: InputOf<typeof operationsApi.findUsers>['query'],
 ): Promise<Page<Sendable<User>>> {
   const phone = search && parseMobileNumber(search);
   let users = selectUsers(work);
+  if (role) users = users.where('role', '=', role);
   if (phone) users = users.where('phone', '=', phone);
   else if (search?.includes('@')) users = users.where('email', '=', search.toLowerCase());
   else if (search) users = users.where('name', 'ilike', containing(search));

@@ -1,0 +1,56 @@
+import { accountsApi } from '@mohar/domain/accounts/contract';
+import { consoleApi } from '@mohar/domain/console/contract';
+import { operationsApi } from '@mohar/domain/operations/contract';
+import { filedMatter } from '@mohar/test/support/matters';
+import { serverForFile } from '@mohar/test/support/server-for-file';
+import { expect, test } from 'vitest';
+
+const server = await serverForFile();
+const about = ({ id }) => ({ params: { userId: id } });
+
+test('a removed admin is signed out, stays named in the log, and their number starts a new account', async () => {
+  const [admin, leaver] = [await server.admin(), await server.admin()];
+  const { phone, name } = leaver.user;
+  await leaver.call(operationsApi.removeStaff, about(await server.expert()));
+  await admin.call(operationsApi.removeStaff, about(leaver));
+
+  expect((await leaver.refusal(accountsApi.me)).status).toBe(401);
+  await server.stranger.call(accountsApi.sendPhoneCode, { body: { phone } });
+  const body = { phone, code: server.inbox.codeFor(phone) };
+  expect((await server.stranger.call(accountsApi.verifyPhoneCode, { body })).next).toBe('profile');
+  expect((await admin.call(operationsApi.findUsers, { query: { role: 'admin' } })).items).toEqual([
+    admin.user,
+  ]);
+  expect((await admin.call(operationsApi.actions, { query: {} })).items[1]).toMatchObject({
+    adminId: leaver.id,
+    adminName: name,
+  });
+  await admin.call(operationsApi.addAdmin, {
+    body: { name, phone, state: 'Goa', email: 'back@firm.example' },
+  });
+});
+
+test('no client is removed, and one admin always remains', async () => {
+  const [one, other] = [await server.admin(), await server.admin()];
+  expect((await one.refusal(operationsApi.removeStaff, about(await server.applicant()))).status).toBe(404);
+  expect((await one.refusal(operationsApi.removeStaff, about(one))).code).toBe('own_account');
+  const outcomes = await Promise.allSettled([
+    one.call(operationsApi.removeStaff, about(other)),
+    other.call(operationsApi.removeStaff, about(one)),
+  ]);
+  expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('an expert is removed once their work is handed over', async () => {
+  const { admin, expert, params, read } = await filedMatter(server);
+  expect((await admin.refusal(operationsApi.removeStaff, about(expert))).code).toBe('has_work');
+  const toExpertId = (await server.expert()).id;
+  await admin.call(consoleApi.handOver, { params: { expertId: expert.id }, body: { toExpertId } });
+  await server.settle();
+  await admin.call(operationsApi.removeStaff, about(expert));
+
+  expect((await expert.refusal(accountsApi.me)).status).toBe(401);
+  expect((await read()).timeline).toContainEqual(
+    expect.objectContaining({ title: 'Filed', actorName: expert.user.name }),
+  );
+});
