@@ -3,7 +3,7 @@ import { EXPERT_NEXT_STEPS, nextStep, type Standing } from '../matters/next-step
 import { awaitsFiling, isActive } from '../matters/status';
 import type { RenewalIntake } from '../renewals/purchases';
 import { restoresPatent } from '../renewals/standing';
-import { PATENT_RESTORATION } from '../renewals/wording';
+import { LATE_CHARGE_UNPAID, PATENT_RESTORATION } from '../renewals/wording';
 import type { DocketOnMatter } from './matter-part';
 import { isWait } from './reminders';
 import { STEPS, stepBehind } from './steps';
@@ -18,8 +18,11 @@ export function whatHappensNext(
   const due = docket.running.find((deadline) => !isWait(deadline));
   const isBeforeOffice = isActive(status) && !awaitsFiling(status);
   if (reader === 'expert' && isBeforeOffice && due && !due.isEstimate) return describeDue(due);
-  const isRestoring = matter.kind === 'renewal' && restoresPatent(matter.intake as RenewalIntake);
-  if (isRestoring && (status === 'in_review' || status === 'filed')) return PATENT_RESTORATION[reader];
+  const renewal = matter.kind === 'renewal' ? (matter.intake as RenewalIntake) : undefined;
+  if (renewal && restoresPatent(renewal) && (status === 'in_review' || status === 'filed'))
+    return PATENT_RESTORATION[reader];
+  if (renewal?.monthsLate && awaitsFiling(status) && docket.offers.length > 0)
+    return LATE_CHARGE_UNPAID[reader];
   const latest = docket.steps.find(({ step }) => !STEPS[step].when)?.step;
   if (!latest || !isBeforeOffice || latest === stepBehind(matter, status)) {
     return reader === 'expert' && !matter.isContinued

@@ -19,6 +19,7 @@ export interface RenewalIntake extends InferType<typeof renewalRequest> {
   runsTo: Day;
   year: number | null;
   period: Period;
+  dueOn: Day;
   lastDay: Day;
   /** The months of a patent's late charge that go with this fee. */
   monthsLate: number;

@@ -135,6 +135,9 @@ test('checkout warns within three days of a boundary', () => {
   expect(warningOn('2027-08-27')).toBeUndefined();
   expect(warningOn('2027-08-28')).toMatch(/last day is 31 Aug 2027.*higher government fee/);
   expect(warningOn('2028-08-31')).toMatch(/can no longer be restored/);
+  const lateOn = (today) => checkoutWarning(renewalStanding(patent, today), today);
+  expect(lateOn('2027-04-02')).toMatch(/last day is 5 Apr 2027.*higher government fee/);
+  expect(lateOn('2027-09-02')).toMatch(/last day is 5 Sep 2027.*patent ceases/);
 });
 
 test('an expiry is questioned unless it fits the filing date', () => {

@@ -120,6 +120,12 @@ export function monthsLate({ year, period, dueOn }: RenewalStanding, today: Day)
   return LATE_CHARGES.filter((_charge, passed) => addMonths(dueOn, passed) < today).length;
 }
 
+/** A patent's late charge rises each month, so it holds for less than the whole period. */
+export function lastDayAtTodaysFee(standing: RenewalStanding, today: Day): Day {
+  const months = monthsLate(standing, today);
+  return months > 0 && months < LATE_CHARGES.length ? addMonths(standing.dueOn, months) : standing.lastDay;
+}
+
 export function canBeRenewed(standing: RenewalStanding | null): standing is RenewalStanding {
   return standing !== null && standing.period !== 'not_open' && standing.period !== 'lapsed';
 }

@@ -4,6 +4,7 @@ import { counted } from '../wording/counted';
 import type { RegistrationType } from './registration';
 import { DAYS_BEFORE_EXPIRY } from './reminders';
 import {
+  lastDayAtTodaysFee,
   type Period,
   type Renewable,
   type RenewalStanding,
@@ -21,6 +22,11 @@ export const TERM_HINTS: Record<RegistrationType, string> = {
     'The ten years run from the application date, not from the certificate. IP India shows this date as “Valid upto”.',
   patent: 'Twenty years from the filing date. Leave it empty and we work it out.',
   copyright: 'Leave it empty while the author is living. Copyright needs no renewal.',
+};
+
+export const LATE_CHARGE_UNPAID = {
+  owner: 'Pay the late charge. Your expert then pays the Patent Office.',
+  expert: 'Waiting for the client to pay the late charge. Then file Form 4 and pay the yearly fee.',
 };
 
 export const PATENT_RESTORATION = {
@@ -129,9 +135,9 @@ function explainLateCharge({ months, priceInr }: LateCharge): string {
     : `The Patent Office also charges for ${delay}, which this package does not include. Your expert will tell you the amount.`;
 }
 
-function ifMissed({ period, year }: RenewalStanding): string {
+function ifMissed({ period, year, lateUntil }: RenewalStanding, lastDay: Day): string {
   if (period === 'restoration') return `the ${year ? 'patent' : 'mark'} can no longer be restored`;
-  return year && period === 'late' ? 'the patent ceases' : 'a higher government fee is due';
+  return year && lastDay === lateUntil ? 'the patent ceases' : 'a higher government fee is due';
 }
 
 export function checkoutWarning(
@@ -139,10 +145,10 @@ export function checkoutWarning(
   today: Day,
   late?: LateCharge,
 ): string | undefined {
-  const { lastDay } = standing;
+  const lastDay = lastDayAtTodaysFee(standing, today);
   const warnings = [
     daysBetween(today, lastDay) <= BOUNDARY_WARNING_DAYS &&
-      `The last day is ${formatDay(lastDay)}. If it cannot be filed by then, ${ifMissed(standing)}. Message your expert as soon as you have paid.`,
+      `The last day is ${formatDay(lastDay)}. If it cannot be filed by then, ${ifMissed(standing, lastDay)}. Message your expert as soon as you have paid.`,
     late?.months && explainLateCharge(late),
     restoresPatent(standing) && PATENT_RESTORATION.owner,
   ];

@@ -2,7 +2,7 @@ import type { DatedStep, DocketFacts } from '@mohar/domain/docket/count-deadline
 import type { Credit } from '@mohar/domain/docket/cover';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
-import { findRenewalOf, renewalStanding } from '@mohar/domain/renewals/standing';
+import { findRenewalOf, lastDayAtTodaysFee, renewalStanding } from '@mohar/domain/renewals/standing';
 import type { NotNull, Selectable } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import type { DocketSteps } from '../platform/tables';
@@ -39,8 +39,11 @@ function filingDay(matter: Matter): Day | null {
 /** Follows a correction to the registration's dates, while this is still its next term. */
 function endOfPaidPeriod(renewal: Matter, registration: Matter): Day {
   const paid = renewal.intake as unknown as RenewalIntake;
-  const standing = renewalStanding(registration, dayInIndia(renewal.createdAt));
-  return standing && findRenewalOf(registration.type, standing, [paid]) ? standing.lastDay : paid.lastDay;
+  const paidOn = dayInIndia(renewal.createdAt);
+  const standing = renewalStanding(registration, paidOn);
+  return standing && findRenewalOf(registration.type, standing, [paid])
+    ? lastDayAtTodaysFee(standing, paidOn)
+    : paid.lastDay;
 }
 
 /** What a matter's own record, and its parent's or children's, say about its clocks. */

@@ -42,7 +42,7 @@ test('no client is removed, and one admin always remains', async () => {
 });
 
 test('an expert is removed once their work is handed over', async () => {
-  const { admin, expert, params, read } = await filedMatter(server);
+  const { admin, expert, read } = await filedMatter(server);
   expect((await admin.refusal(operationsApi.removeStaff, about(expert))).code).toBe('has_work');
   const toExpertId = (await server.expert()).id;
   await admin.call(consoleApi.handOver, { params: { expertId: expert.id }, body: { toExpertId } });

@@ -29,6 +29,8 @@ test('a late yearly fee names the charge at checkout, and opens with it waiting 
 
   const renewal = await buyRenewal(server, patent, 'other');
   expect(await offersOn(owner, renewal)).toMatchObject([{ priceInr: 480_000 }]);
+  const { docket } = await owner.call(overviewApi.matter, { params: { matterId: renewal.matterId } });
+  expect(docket.running).toMatchObject([{ dueOn: '2027-05-05' }]);
   const charge = { grants: 'add_on', variant: 'late_2', feeTier: 'other' };
   expect(await buy(server, owner, charge, { matterId: renewal.matterId })).toMatchObject({
     govFeeInr: 480_000,

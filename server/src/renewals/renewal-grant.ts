@@ -10,6 +10,7 @@ import { type RenewalIntake, renewalRequest } from '@mohar/domain/renewals/purch
 import {
   findPatentRestoration,
   findRenewalOf,
+  lastDayAtTodaysFee,
   monthsLate,
   nextToOrder,
   type RenewalStanding,
@@ -60,17 +61,16 @@ async function lockUnpaidTerm(
   // A renewal that was withdrawn or refused must not bar another try, or the right would lapse.
   const failed = renewals.filter(hasFailed).length;
   // Fees that built up before grant fall due together, and one extension serves them all.
-  const isExtended = renewals.some(
-    (other) =>
-      !hasFailed(other) &&
-      other.period === 'late' &&
-      (other.intake as unknown as RenewalIntake).lastDay === standing.lateUntil,
-  );
+  const monthsCharged = renewals
+    .filter((other) => !hasFailed(other))
+    .map(({ intake }) => intake as unknown as RenewalIntake)
+    .filter(({ dueOn }) => dueOn === standing.dueOn)
+    .reduce((months, other) => months + other.monthsLate, 0);
   return {
     registration,
     standing,
     claim: `renewal:${registration.id}:${standing.runsFrom}:${failed}`,
-    monthsToCharge: isExtended ? 0 : monthsLate(standing, dayInIndia(work.now)),
+    monthsToCharge: Math.max(0, monthsLate(standing, dayInIndia(work.now)) - monthsCharged),
   };
 }
 
@@ -85,7 +85,8 @@ export const renewalGrant: Grant = {
   async check(work, { userId, offer, intake: sent }) {
     const request = parseInput(renewalRequest, sent, work);
     const { registration, standing, claim, monthsToCharge } = await lockUnpaidTerm(work, userId, request);
-    const { variant, runsTo, year, period, lastDay } = standing;
+    const { variant, runsTo, year, period, dueOn } = standing;
+    const today = dayInIndia(work.now);
     if (!variant) throw conflict('not_renewable', explainStanding(standing));
     const applicantType = year ? request.applicantType : null;
     if (year && !applicantType) throw invalidFields({ applicantType: 'Choose who owns the patent' });
@@ -101,7 +102,8 @@ export const renewalGrant: Grant = {
       runsTo,
       year,
       period,
-      lastDay,
+      dueOn,
+      lastDay: lastDayAtTodaysFee(standing, today),
       monthsLate: monthsToCharge,
     };
     const lateCharge = { months: monthsToCharge, priceInr: (await findLateCharge(work, intake))?.priceInr };
@@ -113,7 +115,7 @@ export const renewalGrant: Grant = {
         { label: TRACK_NAMES[type], value: registrationName(registration) },
         ...renewalParticulars(intake),
       ],
-      warning: checkoutWarning(standing, dayInIndia(work.now), lateCharge),
+      warning: checkoutWarning(standing, today, lateCharge),
     };
   },
 
