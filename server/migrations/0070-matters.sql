@@ -43,6 +43,34 @@ create index on matters (type, created_at) where status = 'submitted';
 create index matters_search on matters
   using gin ((title || ' ' || coalesce(application_no, '') || ' ' || coalesce(registration_no, '')) gin_trgm_ops);
 
+create function is_active(matter matters) returns boolean language sql immutable as $$
+  select matter.status between 'submitted' and 'hearing' and not matter.is_continued
+$$;
+
+-- Summaries are written as a transaction commits, under this lock. It is the last one taken, so it adds no deadlock.
+create function lock_summaries() returns void language sql as $$
+  select pg_advisory_xact_lock(hashtextextended('summaries', 0))
+$$;
+
+alter table experts add active_matters integer not null default 0;
+create index on experts (active_matters) where takes_new_work;
+
+create function count_active_matters() returns trigger language plpgsql as $$
+declare
+  relieved uuid := case when is_active(old) then old.expert_id end;
+  burdened uuid := case when is_active(new) then new.expert_id end;
+begin
+  if relieved is distinct from burdened then
+    perform lock_summaries();
+    update experts set active_matters = active_matters + case user_id when burdened then 1 else -1 end
+    where user_id in (relieved, burdened);
+  end if;
+  return null;
+end $$;
+
+create constraint trigger counts_for_expert after insert or delete or update of expert_id, status, is_continued on matters
+  initially deferred for each row execute function count_active_matters();
+
 create type timeline_event_kind as enum ('move', 'take_back', 'correction', 'entry');
 create type move_cause as enum ('payment', 'assignment', 'requests', 'expert', 'withdrawal', 'refund');
 

@@ -21,6 +21,8 @@ create type deadline_party as enum ('expert', 'owner', 'other_side', 'public');
 create table deadlines (
   id uuid primary key default gen_random_uuid(),
   matter_id uuid not null references matters on delete cascade,
+  -- The matter's owner, who never changes.
+  owner_id uuid not null,
   -- Both null for one that the expert added.
   rule text,
   key text check ((key is null) = (rule is null)),
@@ -45,6 +47,7 @@ create table deadlines (
   unique (matter_id, key)
 );
 create index on deadlines (matter_id, due_on) where closed_at is null;
+create index on deadlines (owner_id, due_on, id) where closed_at is null;
 create index on deadlines (due_on, id) where closed_at is null and not lapses;
 create index on deadlines (remind_on) where remind_on is not null;
 create index on deadlines (step_id) where step_id is not null;

@@ -2,10 +2,10 @@ import { threadPath } from '@mohar/domain/chat/conversation';
 import { previewOf } from '@mohar/domain/chat/wording';
 import { MINUTE_MS } from '@mohar/domain/india/dates';
 import { notify } from '../notifications/notify';
-import { enqueue, type Job } from '../platform/jobs';
+import { enqueue, enqueueAll, type Job } from '../platform/jobs';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
-import type { Thread } from '../threads/threads';
+import type { Assignment, Thread } from '../threads/threads';
 import { selectMessages } from './find-messages';
 import { sentTo, type Side, sideIn } from './sides';
 
@@ -31,12 +31,14 @@ export async function queueNotice(work: Work, thread: Thread, side: Side): Promi
 
 async function withdrawNotices(
   { db }: Work,
-  { threadId, userId }: Reader,
+  userId: string,
+  threadIds: string[],
   exceptKey: string = '',
 ): Promise<void> {
   await db
     .deleteFrom('notifications')
-    .where((where) => where.and({ userId, topic: 'messages', link: threadPath(threadId) }))
+    .where((where) => where.and({ userId, topic: 'messages' }))
+    .where('link', 'in', threadIds.map((id) => threadPath(id)))
     .where('onceKey', '<>', exceptKey)
     .execute();
 }
@@ -60,7 +62,7 @@ export function noticeIfUnread(work: Work, reader: Reader): Promise<void> {
       .limit(1)
       .executeTakeFirstOrThrow();
     const onceKey = `message:${latest.id}`;
-    await withdrawNotices(work, reader, onceKey);
+    await withdrawNotices(work, userId, [threadId], onceKey);
     await notify(work, {
       userId,
       topic: 'messages',
@@ -73,14 +75,11 @@ export function noticeIfUnread(work: Work, reader: Reader): Promise<void> {
 }
 
 /** Notices quote messages, so a former expert loses them with the thread. The new one hears of what waits. */
-export async function handOverNotices(
-  work: Work,
-  { thread, formerExpertId }: { thread: Thread; formerExpertId: string | null },
-): Promise<void> {
+export async function handOverNotices(work: Work, { threads, expertId, formerExpertId }: Assignment): Promise<void> {
   if (formerExpertId) {
-    await withdrawNotices(work, { threadId: thread.id, userId: formerExpertId });
+    await withdrawNotices(work, formerExpertId, threads.map(({ id }) => id));
     await markStale(work, [formerExpertId], 'notifications');
   }
-  if (thread.expertId && thread.expertUnread > 0)
-    await noticeIfUnread(work, { threadId: thread.id, userId: thread.expertId });
+  const unread = threads.filter(({ expertUnread }) => expertUnread > 0);
+  await enqueueAll(work, unreadNoticeJob, unread.map(({ id }) => ({ threadId: id, userId: expertId })));
 }

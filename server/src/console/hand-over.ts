@@ -1,15 +1,96 @@
 import type { consoleApi } from '@mohar/domain/console/contract';
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import { invalidFields } from '@mohar/domain/contract/refusal';
-import { describeCredential } from '@mohar/domain/experts/contract';
+import { describeCredential, type Expert } from '@mohar/domain/experts/contract';
+import { matterLink } from '@mohar/domain/matters/status';
 import { findExpert } from '../experts/find-experts';
-import { assignMatter } from '../matters/assign-matter';
-import { notifyAll } from '../notifications/notify';
+import { transferMatters } from '../matters/assign-matter';
+import { type Notice, notifyAll } from '../notifications/notify';
 import { markStale } from '../platform/realtime';
-import { inTransaction, type Work } from '../platform/work';
-import { assignThread } from '../threads/threads';
+import { inBatches, type Work } from '../platform/work';
+import { assignThreads } from '../threads/threads';
 
-/** Each piece moves in a transaction of its own, so nobody is locked out meanwhile and a repeat finishes the job. */
+const BATCH = 200;
+
+interface HandOver {
+  adminId: string;
+  former: Expert;
+  successor: Expert;
+  onceKey: string;
+}
+
+/** A matter or another thread that has moved. */
+interface Piece {
+  userId: string;
+  link: string;
+}
+
+/** Moves a batch of the pieces that nobody has locked or, with `waits`, one piece whoever has. */
+type Mover = (work: Work, handOver: HandOver, waits: boolean) => Promise<Piece[]>;
+
+const moveMatters: Mover = async (work, { adminId, former, successor }, waits) => {
+  const held = work.db
+    .selectFrom('matters')
+    .select(['id', 'threadId', 'userId', 'expertId'])
+    .where('expertId', '=', former.id)
+    .orderBy('updatedAt', 'desc')
+    .forNoKeyUpdate();
+  const matters = await (waits ? held.limit(1) : held.limit(BATCH).skipLocked()).execute();
+  if (matters.length > 0) await transferMatters(work, matters, successor, adminId);
+  return matters.map(({ id, userId }) => ({ userId, link: matterLink(id) }));
+};
+
+const moveOtherThreads: Mover = async (work, { former, successor }, waits) => {
+  const held = work.db
+    .selectFrom('threads')
+    .select(['id', 'clientId as userId', 'link'])
+    .where('expertId', '=', former.id)
+    .where('kind', '<>', 'matter')
+    .forNoKeyUpdate();
+  const threads = await (waits ? held.limit(1) : held.limit(BATCH).skipLocked()).execute();
+  if (threads.length === 0) return [];
+  await assignThreads(work, threads.map(({ id }) => id), successor.id);
+  await markStale(work, [...threads.map(({ userId }) => userId), former.id, successor.id], 'watches');
+  return threads;
+};
+
+/** The key lets each person hear once, however many of the pieces are theirs. */
+function noticesOf({ former, successor, onceKey }: HandOver, pieces: Piece[]): Notice[] {
+  const onceEach = { topic: 'matters', onceKey, mail: true } as const;
+  const firstOfEach = new Map(pieces.toReversed().map(({ userId, link }) => [userId, link]));
+  return [
+    {
+      ...onceEach,
+      userId: successor.id,
+      title: `You have taken over from ${former.name}`,
+      body: 'Their matters, watches and chats are now yours. Check what is due first.',
+      link: '/console',
+    },
+    ...[...firstOfEach].map(([userId, link]) => ({
+      ...onceEach,
+      userId,
+      title: `Your expert is now ${successor.name}`,
+      body: `${successor.name}, ${describeCredential(successor)}, has taken over your work from ${former.name}.`,
+      link,
+    })),
+  ];
+}
+
+/** Each batch is a transaction of its own, so nobody is locked out meanwhile and a repeat finishes the job. */
+async function moveAll(work: Work, handOver: HandOver, move: Mover, count: number): Promise<void> {
+  let left = count;
+  await inBatches(work, async (work) => {
+    // Waiting for one piece while holding others could deadlock.
+    const unlocked = await move(work, handOver, false);
+    const pieces = unlocked.length > 0 ? unlocked : await move(work, handOver, true);
+    if (pieces.length === 0) return false;
+    await notifyAll(work, noticesOf(handOver, pieces));
+    left -= pieces.length;
+    // One round more than the count catches a piece that arrived meanwhile. No more, or two opposite hand-overs never end.
+    return left >= 0;
+  });
+}
+
 export async function handOverWork(
   work: Work,
   adminId: string,
@@ -20,39 +101,16 @@ export async function handOverWork(
   // With nothing left they would be the least loaded, and get every new matter.
   await work.db.updateTable('experts').set({ takesNewWork: false }).where('userId', '=', expertId).execute();
 
-  const pieces = await work.db
+  const handOver = { adminId, former, successor, onceKey: `handover:${crypto.randomUUID()}` };
+  const counts = await work.db
     .selectFrom('threads')
-    .leftJoin('matters', 'matters.threadId', 'threads.id')
-    .select(['threads.id as threadId', 'matters.id as matterId', 'clientId', 'link'])
-    .where('threads.expertId', '=', expertId)
-    .orderBy('matters.updatedAt')
-    .execute();
-  const latestLinks = new Map(pieces.map(({ clientId, link }) => [clientId, link]));
-  const onceEach = { topic: 'matters', onceKey: `handover:${crypto.randomUUID()}`, mail: true } as const;
-
-  for (const { threadId, matterId, clientId, link } of pieces) {
-    await inTransaction(work, async (work) => {
-      if (matterId) await assignMatter(work, matterId, toExpertId, adminId, { isQuiet: true });
-      else await assignThread(work, threadId, toExpertId);
-      await notifyAll(work, [
-        {
-          ...onceEach,
-          userId: toExpertId,
-          title: `You have taken over from ${former.name}`,
-          body: 'Their matters, watches and chats are now yours. Check what is due first.',
-          link: '/console',
-        },
-        {
-          ...onceEach,
-          userId: clientId,
-          title: `Your expert is now ${successor.name}`,
-          body: `${successor.name}, ${describeCredential(successor)}, has taken over your work from ${former.name}.`,
-          link: latestLinks.get(clientId) ?? link,
-        },
-      ]);
-      if (!matterId) await markStale(work, [clientId, expertId, toExpertId], 'watches');
-    });
-  }
-  const matters = pieces.filter(({ matterId }) => matterId).length;
-  return { matters, otherThreads: pieces.length - matters };
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere('kind', '=', 'matter').as('matters'),
+      fn.countAll<number>().filterWhere('kind', '<>', 'matter').as('otherThreads'),
+    ])
+    .where('expertId', '=', expertId)
+    .executeTakeFirstOrThrow();
+  await moveAll(work, handOver, moveMatters, counts.matters);
+  await moveAll(work, handOver, moveOtherThreads, counts.otherThreads);
+  return counts;
 }

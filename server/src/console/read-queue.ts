@@ -1,108 +1,105 @@
 import type { consoleApi, QueueItem } from '@mohar/domain/console/contract';
-import { type Band, BAND_NAMES, type View, VIEW_NAMES } from '@mohar/domain/console/views';
+import { type Band, type View, VIEW_NAMES } from '@mohar/domain/console/views';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
-import { OUTSIDE_PARTIES } from '@mohar/domain/docket/reminders';
 import { SOON_DAYS } from '@mohar/domain/docket/wording';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
-import { type AliasedExpression, type RawBuilder, sql } from 'kysely';
-import { isRunning } from '../docket/find-deadlines';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { CARD_COLUMNS, type MatterCardRow, matterIsActive } from '../matters/find-matter';
 import { matterMatches } from '../matters/list-matters';
 import { containing, type Database } from '../platform/database';
-import { prepareList } from '../platform/paging';
+import { type PageCutter, prepareList } from '../platform/paging';
 import { runCompiled, viewer } from '../platform/prepared';
+import type { DB, QueuePlaces } from '../platform/tables';
 import type { Work } from '../platform/work';
 
 export type QueueRow = MatterCardRow & Omit<QueueItem, keyof MatterCardRow>;
 
 type QueueQuery = InputOf<typeof consoleApi.queue>['query'];
 type Search = string | null | undefined;
+type Placed = QueueRow & Pick<QueuePlaces, 'dueOn' | 'matterId'> & { openedAt: Date; section: Band };
+type Queue = SelectQueryBuilder<DB & { queue: Placed }, 'queue', QueueRow>;
 
-const isUnfiled = sql`matters.status between 'submitted' and 'info_needed'`;
+const { now, today } = viewer;
+const lastDaySoon = sql`${today} + ${sql.lit(SOON_DAYS)}`;
+const isUnfiled = sql`resting_band = 'to_file'`;
+
+function selectFromQueue(db: Database, rows: RawBuilder<Placed>): Queue {
+  return db.selectFrom(rows.as('queue')).$castTo();
+}
 
 /** What the order does not need is a subquery, not a join, so that PostgreSQL works it out for one page only. */
-function selectAssigned(
-  db: Database,
-  search: Search,
-): AliasedExpression<QueueRow & { dueOn: Day | null }, 'queue'> {
-  const { now, today } = viewer;
-  const ofClient = <Value>(value: RawBuilder<Value>): RawBuilder<Value> =>
-    sql`(select ${value} from users where id = matters.user_id)`;
-  // A wait that ends sooner must not hide work that is due.
-  const nearest = sql<{ dueOn: Day }>`(
-    select title, due_on, party, is_covered, is_estimate from deadlines
-    where matter_id = matters.id and ${isRunning(today)}
-    order by party = any (${OUTSIDE_PARTIES}), due_on, is_minor limit 1
-  )`;
+function selectAssigned(db: Database, search: Search, section: RawBuilder<Band> = sql`resting_band`): Queue {
   let assigned = db
-    .selectFrom('matters')
-    .leftJoinLateral(nearest.as('nearest'), (join) => join.onTrue())
+    .selectFrom('queuePlaces as place')
+    .innerJoin('matters', 'matters.id', 'place.matterId')
+    .leftJoin('users as client', 'client.id', 'matters.userId')
     .select(CARD_COLUMNS.map((column) => `matters.${column}` as const))
+    .select(['restingBand', 'dueOn', 'openedAt', 'matterId', 'client.name as clientName', 'businessName'])
     .select([
-      'nearest.dueOn',
-      ofClient(sql<string>`name`).as('clientName'),
-      ofClient(sql<string | null>`business_name`).as('businessName'),
+      section.as('section'),
       sql<number>`(select expert_unread from threads where id = matters.thread_id)`.as('unread'),
-      sql<QueueItem['deadline']>`(select to_json(shown) from ${nearest} as shown)`.as('deadline'),
+      sql<QueueItem['deadline']>`(select to_json(shown) from (
+        select title, due_on, party, is_covered, is_estimate from deadlines where id = deadline_id
+      ) as shown)`.as('deadline'),
       sql<Band>`case
-        when nearest.due_on < ${today} then 'overdue'
-        when nearest.due_on <= ${today} + ${sql.lit(SOON_DAYS)} then 'soon'
-        when ${isUnfiled} then 'to_file'
-        when nearest.due_on is not null then 'later'
-        when ${matterIsActive} then 'no_date'
-        else 'closed'
+        when due_on < ${today} then 'overdue' when due_on <= ${lastDaySoon} then 'soon' else resting_band
       end`.as('band'),
       sql<number | null>`case when ${isUnfiled}
-        then greatest(0, floor(extract(epoch from ${now} - matters.created_at) / 3600))::integer
+        then greatest(0, floor(date_part('epoch', ${now} - opened_at) / 3600))::integer
       end`.as('hoursUnfiled'),
-      sql<boolean>`${matterIsActive} and (
+      sql<boolean>`client_owes_until >= ${today} or ${matterIsActive} and (
         exists (select from document_requests as asked where matter_id = matters.id and asked.status = 'open')
         or (${isUnfiled} and exists (select from amendments where matter_id = matters.id and amendments.status = 'pending'))
         or exists (select from add_on_offers where matter_id = matters.id)
-      ) or exists (
-        select from deadlines
-        where matter_id = matters.id and ${isRunning(today)} and (party = 'owner' or not is_covered)
       )`.as('waitsOnClient'),
     ])
-    .where('matters.expertId', '=', viewer.id);
+    .where('place.expertId', '=', viewer.id)
+    .where('holdsAfter', '<', today)
+    .where('holdsUntil', '>=', today);
   if (search) {
     const words = search.split(' ').map(containing);
-    const names = ofClient(sql`concat_ws(' ', name, business_name)`);
     assigned = assigned.where(sql<boolean>`(
-      ${matterMatches(search)} or concat_ws(' ', matters.title, ${names}) ilike all(${words}::text[])
+      ${matterMatches(search)} or concat_ws(' ', matters.title, name, business_name) ilike all(${words}::text[])
     )`);
   }
-  return assigned.as('queue');
+  return selectFromQueue(db, sql`${assigned}`);
 }
 
 function isIn(view: View, search: Search): RawBuilder<boolean> {
   const conditions: Record<View, RawBuilder<boolean>> = {
-    queue: search ? sql`true` : sql`band <> 'closed'`,
-    overdue: sql`band = 'overdue'`,
-    to_file: sql`hours_unfiled is not null`,
-    waiting: sql`waits_on_client`,
+    queue: search ? sql`true` : sql`resting_band < 'closed'`,
+    overdue: sql`due_on < ${today}`,
+    to_file: sql`${isUnfiled}`,
+    waiting: sql`resting_band < 'closed' and waits_on_client`,
     unread: sql`unread > 0`,
-    no_date: sql`band = 'no_date'`,
-    closed: sql`band = 'closed'`,
+    no_date: sql`resting_band = 'no_date'`,
+    closed: sql`resting_band = 'closed'`,
   };
   return conditions[view];
 }
 
-const URGENCY = [sql`array_position(${BAND_NAMES}::text[], band)`, sql`coalesce(due_on, 'infinity')`];
+/** Whatever is overdue or due soon comes first, by date alone. The rest follows, band by band. */
+function selectView(db: Database, { view, search }: QueueQuery, cut: PageCutter<Queue>): Queue {
+  const inView = (section?: RawBuilder<Band>): Queue =>
+    selectAssigned(db, search, section).where(isIn(view ?? 'queue', search));
+  if (view === 'closed' || view === 'to_file') return inView();
+  const pressing = inView(sql`'soon'::queue_band`).where(sql<boolean>`due_on <= ${lastDaySoon} and due_on < 'infinity'`);
+  const rest = inView().where(sql<boolean>`due_on > ${lastDaySoon}`);
+  return selectFromQueue(db, sql`(${cut(pressing).selectAll()} union all ${cut(rest).selectAll()})`);
+}
 
 const readQueuePage = prepareList(
   ['view'],
-  (db: Database, { view, search }: QueueQuery) =>
-    db
-      .selectFrom(selectAssigned(db, search))
+  (db: Database, query: QueueQuery, cut: PageCutter<Queue>): Queue =>
+    selectView(db, query, cut)
       .select(CARD_COLUMNS)
-      .select(['clientName', 'businessName', 'band', 'deadline', 'hoursUnfiled', 'waitsOnClient', 'unread'])
-      .where(isIn(view ?? 'queue', search)),
-  ({ view }) =>
-    view === 'closed'
-      ? { by: ['updatedAt', 'id'], direction: 'desc' }
-      : { by: [...(view === 'to_file' ? [] : URGENCY), 'createdAt', 'id'], direction: 'asc' },
+      .select(['clientName', 'businessName', 'band', 'deadline', 'hoursUnfiled', 'waitsOnClient', 'unread']),
+  ({ view }) => {
+    if (view === 'closed') return { by: ['updatedAt', 'id'], direction: 'desc' };
+    if (view === 'to_file') return { by: ['openedAt', 'matterId'], direction: 'asc' };
+    return { by: ['section', 'dueOn', 'openedAt', 'matterId'], direction: 'asc' };
+  },
 );
 
 export async function readQueue(
@@ -120,9 +117,7 @@ export async function countViews(
 ): Promise<Record<View, number>> {
   // As an array, because Kysely would turn a column named `to_file` into `toFile`.
   const counts = VIEW_NAMES.map((view) => sql`count(*) filter (where ${isIn(view, search)})`);
-  const counting = work.db
-    .selectFrom(selectAssigned(work.db, search))
-    .select(sql<number[]>`json_build_array(${sql.join(counts)})`.as('totals'));
+  const counting = selectAssigned(work.db, search).select(sql<number[]>`json_build_array(${sql.join(counts)})`.as('totals'));
   const [row] = await runCompiled(work, counting.compile(), { viewerId });
   return Object.fromEntries(VIEW_NAMES.map((view, index) => [view, row?.totals[index]])) as Record<
     View,

@@ -10,7 +10,7 @@ import { lockMatterFor } from '../matters/find-matter';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
 import { assignThread, findThreadFor, openThread, type Thread } from '../threads/threads';
-import { type ExpertCalendar, lockCalendars, readCalendars } from './calendars';
+import { allConsultants, type ExpertCalendar, type Experts, expertsToCall, lockCalendars, readCalendars } from './calendars';
 import { publishConsultation } from './change-consultation';
 import { lockThreadsOfCredits, spendCredit } from './credits';
 import type { CallRow } from './find-consultations';
@@ -40,8 +40,12 @@ export function bookConsultation(work: Work, userId: string, booking: Booking): 
     const { obstacle, credit } = await readEntitlement(work, userId, matter);
     if (obstacle) throw conflict(obstacle, OBSTACLE_WORDING[obstacle].message);
     const earlierThread = credit?.threadId ? await findThreadFor(work, userId, credit.threadId) : undefined;
-    const calendars = await readCalendars(work, matter?.expertId ?? null, userId);
-    const expertId = chooseExpert(calendarsFreeAt(calendars, startsAt, work.now), earlierThread);
+    const findFree = async (experts: Experts): Promise<ExpertCalendar[]> =>
+      calendarsFreeAt(await readCalendars(work, experts, userId), startsAt, work.now);
+    let free = await findFree(expertsToCall(matter?.expertId ?? null, earlierThread?.expertId));
+    // Whoever offered this time may have taken on more work since.
+    if (free.length === 0 && !matter) free = await findFree(allConsultants);
+    const expertId = chooseExpert(free, earlierThread);
 
     const wanted = { id: crypto.randomUUID(), userId, expertId, matterId, topic, startsAt };
     const call = await addConsultation(

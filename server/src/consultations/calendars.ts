@@ -6,6 +6,8 @@ import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { takeLock, type Work } from '../platform/work';
 
+const CONSULTANTS_OFFERED = 100;
+
 export interface ExpertCalendar extends Calendar {
   expertId: string;
 }
@@ -25,10 +27,22 @@ function takenTimes(now: Date, whose: RawBuilder<unknown>): RawBuilder<number[]>
   ))`;
 }
 
-/** One expert's calendar, or with no id those of all who take consultations. A client's own calls count as taken. */
+export type Experts = RawBuilder<boolean>;
+
+export const allConsultants: Experts = sql`takes_new_work and 'consult' = any(services)`;
+
+/** This expert or, for a call with no matter, the least loaded consultants and the one who knows the question. */
+export function expertsToCall(expertId: string | null, familiarId: string | null = null): Experts {
+  if (expertId) return sql`experts.user_id = ${expertId}`;
+  return sql`${allConsultants} and experts.user_id = any (${familiarId}::uuid || array(
+    select user_id from experts where ${allConsultants} order by active_matters limit ${CONSULTANTS_OFFERED}
+  ))`;
+}
+
+/** A client's own calls count as taken. */
 export async function readCalendars(
   { db, now }: Work,
-  expertId: string | null,
+  experts: Experts,
   clientId: string | null,
 ): Promise<ExpertCalendar[]> {
   const rows = await db
@@ -47,11 +61,7 @@ export async function readCalendars(
       takenTimes(now, sql`consultations.expert_id = experts.user_id`).as('expertBusy'),
       takenTimes(now, sql`consultations.user_id = ${clientId}`).as('clientBusy'),
     ])
-    .where(
-      expertId
-        ? sql<boolean>`experts.user_id = ${expertId}`
-        : sql<boolean>`takes_new_work and 'consult' = any(services)`,
-    )
+    .where(experts)
     .execute();
   return rows.map(({ hours, noticeMinutes, expertBusy, clientBusy, ...row }) => ({
     ...row,

@@ -9,6 +9,7 @@ import { interleave } from '@mohar/test/support/interleave';
 import { assignedMatter, paidMatter } from '@mohar/test/support/matters';
 import { refund } from '@mohar/test/support/orders';
 import { serverForFile } from '@mohar/test/support/server-for-file';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { assignThread, lockThreadFor } from '../threads/threads';
 import { addConsultation } from './book-consultation';
@@ -52,6 +53,24 @@ describe('slots', () => {
     expect(Object.keys(await freeTimes(owner, id))[0]).toBe(TUESDAY);
     for (const startsAt of [at('13:00'), at('10:15'), at('15:00', MONDAY), at('10:00', '2031-03-18')])
       expect(await refusedBooking(owner, { matterId: id, startsAt })).toBe('slot_taken');
+  });
+
+  test('a bought call is offered the hours of the 100 least loaded experts, and any free time can be booked', async () => {
+    const { expert: busiest } = await assignedMatter(server);
+    await openAllHours(busiest);
+    const client = await server.applicant();
+    await buyCall(server, client);
+    expect((await freeTimes(client))[TUESDAY]).toHaveLength(48);
+
+    await sql`
+      with idle as (
+        insert into users (role, name, phone, state, created_at, last_active_at)
+        select 'expert', 'Idle', '+917000000' || n, 'Goa', now(), now() from generate_series(100, 199) as n returning id
+      )
+      insert into experts (user_id, credential, credential_no, services, takes_new_work)
+      select id, 'advocate', 'G/1/2020', '{consult}', true from idle`.execute(server.db);
+    expect((await freeTimes(client))[TUESDAY]).toHaveLength(14);
+    expect((await book(client, { startsAt: at('22:00') })).expert.id).toBe(busiest.id);
   });
 
   test('new hours replace the old and leave booked calls standing', async () => {

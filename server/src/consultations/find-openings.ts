@@ -7,7 +7,7 @@ import { expertCardOf } from '../experts/find-experts';
 import { findMatterFor, type Matter, matterIsActive } from '../matters/find-matter';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
-import { readCalendars } from './calendars';
+import { expertsToCall, readCalendars } from './calendars';
 import { countCredits, type Credit, oldestCredit } from './credits';
 import { callIsUpcoming } from './find-consultations';
 
@@ -53,7 +53,7 @@ export async function findOpenings(
     .executeTakeFirstOrThrow();
   // Someone who has yet to buy a call may see how soon they could have it.
   const showsSlots = obstacle === null || obstacle === 'no_credit';
-  const days = showsSlots ? freeSlots(await readCalendars(work, expertId, userId), work.now) : [];
+  const days = showsSlots ? freeSlots(await readCalendars(work, expertsToCall(expertId), userId), work.now) : [];
   return { matterTitle: matter?.title ?? null, expert, obstacle, upcomingId, days };
 }
 

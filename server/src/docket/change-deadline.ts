@@ -125,7 +125,7 @@ export function addDeadline(
     const remindOn = nextReminderDay({ ...body, rule: null }, dayInIndia(work.now));
     const deadline = await work.db
       .insertInto('deadlines')
-      .values({ ...words, matterId, countedOn: dueOn, remindOn })
+      .values({ ...words, matterId, ownerId: matter.userId, countedOn: dueOn, remindOn })
       .returningAll()
       .$castTo<DeadlineRow>()
       .executeTakeFirstOrThrow();

@@ -13,7 +13,7 @@ export const selectDocketOnHome: HomePart<DocketOnHome> = (home, viewer) =>
         .selectFrom('deadlines')
         .innerJoin('matters', 'matters.id', 'deadlines.matterId')
         .select([...DEADLINE_COLUMNS, matterOfEntry, sql`null`.as('renewBy')])
-        .where('matters.userId', '=', viewer.id)
+        .where('ownerId', '=', viewer.id)
         .where(isRunning(viewer.today))
         .where('isMinor', '=', false)
         .orderBy('dueOn')

@@ -75,7 +75,7 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
   if (counted.length === 0) return [];
 
   const rows = allotCover(counted, await readCredits(work, matter.id)).map((deadline) =>
-    rowOf(matter.id, deadline, dayInIndia(work.now)),
+    rowOf(matter, deadline, dayInIndia(work.now)),
   );
   const replacements = Object.keys(rows[0] ?? {}).map((column) => [column, sql.ref(`excluded.${column}`)]);
   const saved = await work.db
@@ -93,7 +93,7 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
 }
 
 function rowOf(
-  matterId: string,
+  { id: matterId, userId: ownerId }: Matter,
   { stored, wasPutOff, ...counted }: Recounted,
   today: Day,
 ): Insertable<Deadlines> {
@@ -107,6 +107,7 @@ function rowOf(
   return {
     ...counted,
     matterId,
+    ownerId,
     title,
     party,
     ifMissed,

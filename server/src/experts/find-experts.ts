@@ -10,11 +10,6 @@ import type { Work } from '../platform/work';
 /** Threads break a tie, and counting them for every expert would read them all. */
 const SHORTLIST = 50;
 
-const activeMatters = sql<number>`(
-  select count(*) from matters
-  where expert_id = experts.user_id and status between 'submitted' and 'hearing' and not is_continued
-)`;
-
 function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users', Expert> {
   return db
     .selectFrom('experts')
@@ -28,7 +23,7 @@ function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users'
       'credentialNo',
       'services',
       'takesNewWork',
-      activeMatters.as('activeMatters'),
+      'activeMatters',
     ]);
 }
 

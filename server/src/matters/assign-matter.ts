@@ -1,32 +1,48 @@
 import { conflict } from '@mohar/domain/contract/refusal';
-import { describeCredential } from '@mohar/domain/experts/contract';
+import { describeCredential, type Expert } from '@mohar/domain/experts/contract';
 import { describeNature } from '@mohar/domain/matters/wording';
 import { findExpert, leastLoadedExpert } from '../experts/find-experts';
 import { notify } from '../notifications/notify';
 import { inTransaction, type Work } from '../platform/work';
-import { assignThread } from '../threads/threads';
-import { addTimelineEntry } from './add-timeline-entry';
-import { changeMatter, markMatterStale } from './change-matter';
+import { assignThread, assignThreads } from '../threads/threads';
+import { markMatterStale } from './change-matter';
 import { lockMatter, lockMatterFor, type Matter } from './find-matter';
 import { matterNotice, moveMatter } from './move-matter';
 
-/** Gives a matter and its thread to an expert. A former expert loses sight of both. With `isQuiet`, the caller tells them. */
-export function assignMatter(
-  work: Work,
-  matterId: string,
-  expertId: string,
-  actorId: string | null,
-  { isQuiet = false }: { isQuiet?: boolean } = {},
-): Promise<Matter> {
+type Transferable = Pick<Matter, 'id' | 'threadId' | 'userId' | 'expertId'>;
+
+function assignedTo(expert: Expert): string {
+  return `Assigned to ${expert.name}, ${describeCredential(expert)}`;
+}
+
+function transferTitle({ expertId }: Transferable): string {
+  return expertId ? 'Expert changed' : 'Expert assigned';
+}
+
+/** Gives locked matters and their threads to another expert, with their status as it is. It notifies nobody. */
+export async function transferMatters(work: Work, matters: Transferable[], expert: Expert, actorId: string | null): Promise<void> {
+  const { db, now } = work;
+  const [ids, threadIds] = [matters.map(({ id }) => id), matters.map(({ threadId }) => threadId)];
+  await db.updateTable('matters').set({ expertId: expert.id, updatedAt: now }).where('id', 'in', ids).execute();
+  await assignThreads(work, threadIds, expert.id);
+  const entry = { kind: 'entry', note: assignedTo(expert), actorId, at: now } as const;
+  await db
+    .insertInto('timelineEvents')
+    .values(matters.map((matter) => ({ ...entry, matterId: matter.id, title: transferTitle(matter) })))
+    .execute();
+  await markMatterStale(work, matters.flatMap((matter) => [matter, { ...matter, expertId: expert.id }]));
+}
+
+/** Gives a matter and its thread to an expert. A former expert loses sight of both. */
+export function assignMatter(work: Work, matterId: string, expertId: string, actorId: string | null): Promise<Matter> {
   return inTransaction(work, async (work) => {
     const before = await lockMatter(work, matterId);
     if (before.expertId === expertId) return before;
     const expert = await findExpert(work, expertId);
-    const note = `Assigned to ${expert.name}, ${describeCredential(expert)}`;
-    await assignThread(work, before.threadId, expertId);
-    if (!isQuiet)
-      await notify(work, matterNotice(before, expertId, 'Assigned to you', describeNature(before)));
+    const note = assignedTo(expert);
+    await notify(work, matterNotice(before, expertId, 'Assigned to you', describeNature(before)));
     if (before.status === 'submitted') {
+      await assignThread(work, before.threadId, expertId);
       return moveMatter(work, before, {
         to: 'in_review',
         by: 'assignment',
@@ -35,12 +51,9 @@ export function assignMatter(
         changes: { expertId },
       });
     }
-    const title = before.expertId ? 'Expert changed' : 'Expert assigned';
-    await markMatterStale(work, before);
-    const matter = await changeMatter(work, matterId, { expertId });
-    await addTimelineEntry(work, matter, { title, note, actorId });
-    if (!isQuiet) await notify(work, matterNotice(matter, matter.userId, title, note));
-    return matter;
+    await transferMatters(work, [before], expert, actorId);
+    await notify(work, matterNotice(before, before.userId, transferTitle(before), note));
+    return lockMatter(work, matterId);
   });
 }
 

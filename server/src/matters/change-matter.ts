@@ -6,13 +6,12 @@ import type { Matter } from './find-matter';
 
 export type MatterChanges = UpdateObject<DB, 'matters'>;
 
+type Parties = Pick<Matter, 'userId' | 'expertId'>;
+
 /** Refreshes Home, the lists and the detail for both people, with any other resources named. */
-export function markMatterStale(
-  work: Work,
-  { userId, expertId }: Pick<Matter, 'userId' | 'expertId'>,
-  ...resources: string[]
-): Promise<void> {
-  return markStale(work, [userId, expertId], 'matters', 'overview', 'console', ...resources);
+export function markMatterStale(work: Work, matters: Parties | Parties[], ...resources: string[]): Promise<void> {
+  const people = [matters].flat().flatMap(({ userId, expertId }) => [userId, expertId]);
+  return markStale(work, people, 'matters', 'overview', 'console', ...resources);
 }
 
 /** Writes columns, lifts the matter to the top of its lists and refreshes them. A status needs `moveMatter`. */

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {
@@ -9,6 +8,7 @@ import fastify, {
   type FastifyRequest,
   LogController,
 } from 'fastify';
+import helmet from 'helmet';
 import { tooManyTries } from './rate-limits';
 import { refusalFor } from './refusals';
 import type { Settings } from './settings';
@@ -57,7 +57,8 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
   });
 
   const isHttps = settings.publicUrl.startsWith('https:');
-  await http.register(helmet, {
+  // Helmet itself, because its Fastify plugin works the policy out again for every request.
+  const setSecurityHeaders = helmet({
     // An opener policy would cut the app off from the payment window that it opens.
     crossOriginOpenerPolicy: false,
     crossOriginResourcePolicy: { policy: 'cross-origin' },
@@ -77,6 +78,7 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
       },
     },
   });
+  http.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   // Sessions travel in a header and never in a cookie, so another origin gains nothing by calling.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await http.register(rateLimit, {

@@ -39,23 +39,32 @@ function writeCursor(position: string[]): string {
   return Buffer.from(keys.toString()).toString('base64url');
 }
 
+function keysOf<DB, Table extends keyof DB>({ by }: Ordering<DB, Table>): Expression<unknown>[] {
+  return by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
+}
+
+function cutToPage<DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  ordering: Ordering<DB, Table>,
+  rows: number | Expression<number>,
+  after: unknown[],
+): SelectQueryBuilder<DB, Table, Row> {
+  const keys = keysOf(ordering);
+  const ordered = keys.reduce<typeof query>((sorted, key) => sorted.orderBy(key, ordering.direction), query).limit(rows);
+  if (after.length === 0) return ordered;
+  const beyond = sql.raw(ordering.direction === 'asc' ? '>' : '<');
+  return ordered.where(sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`);
+}
+
 function selectPage<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
-  { by, direction }: Ordering<DB, Table>,
+  ordering: Ordering<DB, Table>,
   rows: number | Expression<number>,
   after: unknown[],
 ): SelectQueryBuilder<DB, Table, Positioned<Row>> {
-  const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
-  let ordered = keys.reduce<typeof query>((sorted, key) => sorted.orderBy(key, direction), query);
-  if (after.length > 0) {
-    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
-    ordered = ordered.where(sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`);
-  }
-  return ordered
-    .select(
-      sql`json_build_array(${sql.join(keys.map((key) => sql`(${key})::text`))})::text`.as('pagePosition'),
-    )
-    .limit(rows)
+  const position = sql.join(keysOf(ordering).map((key) => sql`(${key})::text`));
+  return cutToPage(query, ordering, rows, after)
+    .select(sql`json_build_array(${position})::text`.as('pagePosition'))
     .$castTo();
 }
 
@@ -90,13 +99,16 @@ export function readPage<DB, Table extends keyof DB, Row>(
   );
 }
 
+/** Cuts one arm of a union down to the page, so that each arm can be read in the order of an index of its own. */
+export type PageCutter<Query> = (arm: Query) => Query;
+
 /**
  * `readPage` for a busy list of the `viewer`'s, prepared once for each mix of `choices`.
  * Those must be filters with few values. Any other, such as a search, is built and planned for its request.
  */
 export function prepareList<Filters extends object, DB, Table extends keyof DB, Row>(
   choices: NoInfer<keyof Filters>[],
-  select: (db: Database, filters: Filters) => SelectQueryBuilder<DB, Table, Row>,
+  select: (db: Database, filters: Filters, cut: PageCutter<SelectQueryBuilder<DB, Table, Row>>) => SelectQueryBuilder<DB, Table, Row>,
   orderingOf: NoInfer<(filters: Filters) => Ordering<DB, Table>>,
 ): (work: Work, viewerId: string, query: Filters & PageQuery) => Promise<Page<Row>> {
   const kept = new Map<string, CompiledQuery<Positioned<Row>>>();
@@ -107,7 +119,9 @@ export function prepareList<Filters extends object, DB, Table extends keyof DB, 
     let compiled = kept.get(mix);
     if (compiled) return compiled;
     const position = after.map((_, index) => given(String(index)));
-    compiled = selectPage(select(db, filters), orderingOf(filters), given('rows'), position).compile();
+    const ordering = orderingOf(filters);
+    const query = select(db, filters, (arm) => cutToPage(arm, ordering, given('rows'), position));
+    compiled = selectPage(query, ordering, given('rows'), position).compile();
     if (chosen.every(([name]) => choices.includes(name as keyof Filters))) {
       kept.set(mix, compiled);
       keepPlanOf(compiled.sql);

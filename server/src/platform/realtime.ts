@@ -5,6 +5,7 @@ import type { Work } from './work';
 // Events cross servers by NOTIFY, which PostgreSQL delivers only if the transaction commits.
 
 export const REALTIME_CHANNEL = 'mohar_realtime';
+const RECIPIENTS_PER_NOTIFY = 150;
 
 export type Broadcast = { to: string[]; event: string; data?: unknown; id?: string } | { endSession: string };
 
@@ -39,5 +40,9 @@ export function publishById(work: Work, userIds: Recipients, event: ServerEvent,
 
 /** Has these users' open screens refetch whatever is under these first path segments. */
 export function markStale(work: Work, userIds: Recipients, ...resources: string[]): Promise<void> {
-  return publish(work, userIds, connectionEvents.stale, { resources });
+  const waiting = present(userIds);
+  const messages: Broadcast[] = [];
+  while (waiting.length > 0)
+    messages.push({ to: waiting.splice(0, RECIPIENTS_PER_NOTIFY), event: connectionEvents.stale.name, data: { resources } });
+  return broadcast(work, messages);
 }

@@ -101,7 +101,7 @@ export const NOT_EXPORTED: Record<string, (keyof DB)[]> = {
     'roomSeats',
     'roomSignals',
   ],
-  expertsOwn: ['experts', 'expertHours', 'daysOff', 'privateNotes', 'digests', 'logoReviews'],
+  expertsOwn: ['experts', 'expertHours', 'daysOff', 'privateNotes', 'digests', 'queuePlaces', 'logoReviews'],
   aboutNoClient: [
     'workerHeartbeats',
     'files',

@@ -12,7 +12,7 @@ import { findRenewalOf } from '@mohar/domain/renewals/standing';
 import { changeMatter, markMatterStale } from '../matters/change-matter';
 import { findMatterFor, lockMatter, type Matter, matterIsActive } from '../matters/find-matter';
 import type { Work } from '../platform/work';
-import { assignThread, type Thread } from '../threads/threads';
+import { type Assignment, assignThread } from '../threads/threads';
 import { findWorkOn, hasFailed, lockClassesOf } from './find-registrations';
 import { scheduleRenewals } from './schedule-renewals';
 import { extendTerm, recordOwner, undoUpdates } from './update-registration';
@@ -72,21 +72,24 @@ async function entrust(work: Work, registration: Matter, expertId: string): Prom
 }
 
 /** When work under way is reassigned, a registration obtained elsewhere goes with it. */
-export async function followReassignment(
-  work: Work,
-  { thread, formerExpertId }: { thread: Thread; formerExpertId: string | null },
-): Promise<void> {
-  if (thread.kind !== 'matter' || !thread.expertId || !formerExpertId) return;
-  const ordered = await work.db
+export async function followReassignment(work: Work, { threads, expertId, formerExpertId }: Assignment): Promise<void> {
+  if (!formerExpertId) return;
+  const threadIds = threads.map(({ id }) => id);
+  const orderedOn = work.db
     .selectFrom('matters')
     .select('parentId')
-    .where((where) => where.and({ threadId: thread.id, type: 'renewal' }))
-    .where(matterIsActive)
-    .executeTakeFirst();
-  if (!ordered?.parentId) return;
-  const registration = await lockMatter(work, ordered.parentId);
-  if (!registration.orderId && registration.expertId === formerExpertId)
-    await entrust(work, registration, thread.expertId);
+    .where('threadId', 'in', threadIds)
+    .where('type', '=', 'renewal')
+    .where(matterIsActive);
+  const registrations = await work.db
+    .selectFrom('matters')
+    .selectAll()
+    .where('id', 'in', orderedOn)
+    .where('orderId', 'is', null)
+    .where('expertId', '=', formerExpertId)
+    .forNoKeyUpdate()
+    .execute();
+  for (const registration of registrations) await entrust(work, registration, expertId);
 }
 
 async function requireReopenable(work: Work, registration: Matter, matter: Matter): Promise<void> {

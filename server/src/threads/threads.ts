@@ -8,9 +8,14 @@ import type { Work } from '../platform/work';
 /** Ties a client to an expert over one matter, watch or consultation. */
 export type Thread = Selectable<Threads>;
 
-export const threadAssigned: Hook<{ thread: Thread; formerExpertId: string | null }> = {
-  name: 'thread.assigned',
-};
+/** Threads that have just passed from one expert, or from none, to another. */
+export interface Assignment {
+  threads: Thread[];
+  expertId: string;
+  formerExpertId: string | null;
+}
+
+export const threadAssigned: Hook<Assignment> = { name: 'thread.assigned' };
 
 export async function openThread(
   work: Work,
@@ -24,22 +29,29 @@ export async function openThread(
     .executeTakeFirstOrThrow();
 }
 
-export async function assignThread(work: Work, threadId: string, expertId: string): Promise<void> {
-  const former = await work.db
+export function assignThread(work: Work, threadId: string, expertId: string): Promise<void> {
+  return assignThreads(work, [threadId], expertId);
+}
+
+export async function assignThreads(work: Work, threadIds: string[], expertId: string): Promise<void> {
+  const before = await work.db
     .selectFrom('threads')
-    .select('expertId')
-    .where('id', '=', threadId)
+    .select(['id', 'expertId'])
+    .where('id', 'in', threadIds)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (former.expertId === expertId) return;
-  const thread = await work.db
-    .updateTable('threads')
-    .set({ expertId })
-    .where('id', '=', threadId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await markStale(work, [thread.clientId, expertId, former.expertId], 'threads');
-  await announce(work, threadAssigned, { thread, formerExpertId: former.expertId });
+    .execute();
+  for (const formerExpertId of new Set(before.map((thread) => thread.expertId))) {
+    if (formerExpertId === expertId) continue;
+    const theirs = before.filter((thread) => thread.expertId === formerExpertId).map(({ id }) => id);
+    const threads = await work.db
+      .updateTable('threads')
+      .set({ expertId })
+      .where('id', 'in', theirs)
+      .returningAll()
+      .execute();
+    await markStale(work, [...threads.map(({ clientId }) => clientId), expertId, formerExpertId], 'threads');
+    await announce(work, threadAssigned, { threads, expertId, formerExpertId });
+  }
 }
 
 function selectThreadFor(
