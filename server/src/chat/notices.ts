@@ -38,7 +38,11 @@ async function withdrawNotices(
   await db
     .deleteFrom('notifications')
     .where((where) => where.and({ userId, topic: 'messages' }))
-    .where('link', 'in', threadIds.map((id) => threadPath(id)))
+    .where(
+      'link',
+      'in',
+      threadIds.map((id) => threadPath(id)),
+    )
     .where('onceKey', '<>', exceptKey)
     .execute();
 }
@@ -75,11 +79,22 @@ export function noticeIfUnread(work: Work, reader: Reader): Promise<void> {
 }
 
 /** Notices quote messages, so a former expert loses them with the thread. The new one hears of what waits. */
-export async function handOverNotices(work: Work, { threads, expertId, formerExpertId }: Assignment): Promise<void> {
+export async function handOverNotices(
+  work: Work,
+  { threads, expertId, formerExpertId }: Assignment,
+): Promise<void> {
   if (formerExpertId) {
-    await withdrawNotices(work, formerExpertId, threads.map(({ id }) => id));
+    await withdrawNotices(
+      work,
+      formerExpertId,
+      threads.map(({ id }) => id),
+    );
     await markStale(work, [formerExpertId], 'notifications');
   }
   const unread = threads.filter(({ expertUnread }) => expertUnread > 0);
-  await enqueueAll(work, unreadNoticeJob, unread.map(({ id }) => ({ threadId: id, userId: expertId })));
+  await enqueueAll(
+    work,
+    unreadNoticeJob,
+    unread.map(({ id }) => ({ threadId: id, userId: expertId })),
+  );
 }

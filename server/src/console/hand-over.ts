@@ -49,7 +49,11 @@ const moveOtherThreads: Mover = async (work, { former, successor }, waits) => {
     .forNoKeyUpdate();
   const threads = await (waits ? held.limit(1) : held.limit(BATCH).skipLocked()).execute();
   if (threads.length === 0) return [];
-  await assignThreads(work, threads.map(({ id }) => id), successor.id);
+  await assignThreads(
+    work,
+    threads.map(({ id }) => id),
+    successor.id,
+  );
   await markStale(work, [...threads.map(({ userId }) => userId), former.id, successor.id], 'watches');
   return threads;
 };

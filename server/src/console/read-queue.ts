@@ -84,7 +84,9 @@ function selectView(db: Database, { view, search }: QueueQuery, cut: PageCutter<
   const inView = (section?: RawBuilder<Band>): Queue =>
     selectAssigned(db, search, section).where(isIn(view ?? 'queue', search));
   if (view === 'closed' || view === 'to_file') return inView();
-  const pressing = inView(sql`'soon'::queue_band`).where(sql<boolean>`due_on <= ${lastDaySoon} and due_on < 'infinity'`);
+  const pressing = inView(sql`'soon'::queue_band`).where(
+    sql<boolean>`due_on <= ${lastDaySoon} and due_on < 'infinity'`,
+  );
   const rest = inView().where(sql<boolean>`due_on > ${lastDaySoon}`);
   return selectFromQueue(db, sql`(${cut(pressing).selectAll()} union all ${cut(rest).selectAll()})`);
 }
@@ -117,7 +119,9 @@ export async function countViews(
 ): Promise<Record<View, number>> {
   // As an array, because Kysely would turn a column named `to_file` into `toFile`.
   const counts = VIEW_NAMES.map((view) => sql`count(*) filter (where ${isIn(view, search)})`);
-  const counting = selectAssigned(work.db, search).select(sql<number[]>`json_build_array(${sql.join(counts)})`.as('totals'));
+  const counting = selectAssigned(work.db, search).select(
+    sql<number[]>`json_build_array(${sql.join(counts)})`.as('totals'),
+  );
   const [row] = await runCompiled(work, counting.compile(), { viewerId });
   return Object.fromEntries(VIEW_NAMES.map((view, index) => [view, row?.totals[index]])) as Record<
     View,

@@ -31,7 +31,12 @@ async function wholeQueue({ id }) {
     rows.push(...page.items);
     cursor = page.next;
   } while (cursor);
-  return rows.map(({ id, band, deadline, waitsOnClient }) => ({ id, band, dueOn: deadline?.dueOn, waitsOnClient }));
+  return rows.map(({ id, band, deadline, waitsOnClient }) => ({
+    id,
+    band,
+    dueOn: deadline?.dueOn,
+    waitsOnClient,
+  }));
 }
 
 const anyMatter = fc.record({
@@ -52,7 +57,14 @@ function placeOn(today: string, { id, status, deadlines }) {
   const running = deadlines.filter(({ lapses, countedOn }) => !lapses || countedOn >= today);
   const work = running.filter(({ party }) => !OUTSIDE_PARTIES.includes(party));
   const [dueOn] = (work.length > 0 ? work : running).map(({ countedOn }) => countedOn).sort();
-  const fits = [dueOn < today, dueOn <= addDays(today, SOON_DAYS), awaitsFiling(status), dueOn, isActive(status), true];
+  const fits = [
+    dueOn < today,
+    dueOn <= addDays(today, SOON_DAYS),
+    awaitsFiling(status),
+    dueOn,
+    isActive(status),
+    true,
+  ];
   const waitsOnClient = running.some(({ party, isCovered }) => party === 'owner' || isCovered === false);
   return { id, band: BAND_NAMES[fits.findIndex(Boolean)], dueOn, waitsOnClient };
 }
@@ -67,13 +79,22 @@ test('queues and loads follow any changes made at once, and the queue follows th
   }
 
   for (let seed = 0; seed < 15; seed += 1) {
-    const matters = fc.sample(anyMatter, { seed, numRuns: ids.length }).map((matter, at) => ({ ...matter, id: ids[at]! }));
+    const matters = fc
+      .sample(anyMatter, { seed, numRuns: ids.length })
+      .map((matter, at) => ({ ...matter, id: ids[at]! }));
     await db.deleteFrom('deadlines').execute();
     await Promise.all(
       matters.flatMap(({ id, expert, status, deadlines }) => [
-        db.updateTable('matters').set({ status, expertId: experts[expert].id }).where('id', '=', id).execute(),
+        db
+          .updateTable('matters')
+          .set({ status, expertId: experts[expert].id })
+          .where('id', '=', id)
+          .execute(),
         ...deadlines.map((deadline) =>
-          db.insertInto('deadlines').values({ ...deadline, matterId: id, ownerId: owner.id, title: 'Act' }).execute(),
+          db
+            .insertInto('deadlines')
+            .values({ ...deadline, matterId: id, ownerId: owner.id, title: 'Act' })
+            .execute(),
         ),
       ]),
     );
@@ -85,7 +106,9 @@ test('queues and loads follow any changes made at once, and the queue follows th
         const places = theirs
           .map((matter) => placeOn(today, matter))
           .sort((one, other) => (one.dueOn ?? '9999').localeCompare(other.dueOn ?? '9999'));
-        const inOrder = BAND_NAMES.slice(0, -1).flatMap((band) => places.filter((place) => place.band === band));
+        const inOrder = BAND_NAMES.slice(0, -1).flatMap((band) =>
+          places.filter((place) => place.band === band),
+        );
         expect(await wholeQueue(expert), `seed ${seed} on ${today}`).toEqual(inOrder);
       }
     }
@@ -114,13 +137,19 @@ test('a hand-over of several batches waits for a matter that is being changed, a
   const moved = await interleave(
     server,
     (work) => lockMatter(work, id),
-    () => admin.call(consoleApi.handOver, { params: { expertId: former.id }, body: { toExpertId: successor.id } }),
+    () =>
+      admin.call(consoleApi.handOver, {
+        params: { expertId: former.id },
+        body: { toExpertId: successor.id },
+      }),
     (work) => lockMatter(work, other!.id),
   );
 
   expect(moved).toEqual({ matters: 251, otherThreads: 0 });
   for (const table of ['matters', 'threads', 'queuePlaces'] as const)
-    expect(await db.selectFrom(table).select('expertId').where('expertId', '=', successor.id).execute()).toHaveLength(251);
+    expect(
+      await db.selectFrom(table).select('expertId').where('expertId', '=', successor.id).execute(),
+    ).toHaveLength(251);
   expect([await loadOf(former), await loadOf(successor)]).toEqual([0, 1]);
   expect((await newsFor(owner)()).filter((news) => news.startsWith('Your expert is now'))).toHaveLength(1);
 });

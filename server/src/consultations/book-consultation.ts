@@ -10,7 +10,14 @@ import { lockMatterFor } from '../matters/find-matter';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
 import { assignThread, findThreadFor, openThread, type Thread } from '../threads/threads';
-import { allConsultants, type ExpertCalendar, type Experts, expertsToCall, lockCalendars, readCalendars } from './calendars';
+import {
+  allConsultants,
+  type ExpertCalendar,
+  type Experts,
+  expertsToCall,
+  lockCalendars,
+  readCalendars,
+} from './calendars';
 import { publishConsultation } from './change-consultation';
 import { lockThreadsOfCredits, spendCredit } from './credits';
 import type { CallRow } from './find-consultations';

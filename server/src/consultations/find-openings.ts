@@ -53,7 +53,9 @@ export async function findOpenings(
     .executeTakeFirstOrThrow();
   // Someone who has yet to buy a call may see how soon they could have it.
   const showsSlots = obstacle === null || obstacle === 'no_credit';
-  const days = showsSlots ? freeSlots(await readCalendars(work, expertsToCall(expertId), userId), work.now) : [];
+  const days = showsSlots
+    ? freeSlots(await readCalendars(work, expertsToCall(expertId), userId), work.now)
+    : [];
   return { matterTitle: matter?.title ?? null, expert, obstacle, upcomingId, days };
 }
 

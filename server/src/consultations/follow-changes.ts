@@ -10,10 +10,7 @@ import { type CallRow, lockCalls } from './find-consultations';
 import { tellOfBooking } from './notices';
 
 /** A booked call passes to the thread's new expert if they are free. Any other room that is still open closes. */
-export async function handOverCalls(
-  work: Work,
-  { threads, expertId }: Assignment,
-): Promise<void> {
+export async function handOverCalls(work: Work, { threads, expertId }: Assignment): Promise<void> {
   const threadIds = threads.map(({ id }) => id);
   // Most threads have no call, and their assignment need not hold everyone's calendar.
   const anyCall = await work.db

@@ -20,21 +20,38 @@ function transferTitle({ expertId }: Transferable): string {
 }
 
 /** Gives locked matters and their threads to another expert, with their status as it is. It notifies nobody. */
-export async function transferMatters(work: Work, matters: Transferable[], expert: Expert, actorId: string | null): Promise<void> {
+export async function transferMatters(
+  work: Work,
+  matters: Transferable[],
+  expert: Expert,
+  actorId: string | null,
+): Promise<void> {
   const { db, now } = work;
   const [ids, threadIds] = [matters.map(({ id }) => id), matters.map(({ threadId }) => threadId)];
-  await db.updateTable('matters').set({ expertId: expert.id, updatedAt: now }).where('id', 'in', ids).execute();
+  await db
+    .updateTable('matters')
+    .set({ expertId: expert.id, updatedAt: now })
+    .where('id', 'in', ids)
+    .execute();
   await assignThreads(work, threadIds, expert.id);
   const entry = { kind: 'entry', note: assignedTo(expert), actorId, at: now } as const;
   await db
     .insertInto('timelineEvents')
     .values(matters.map((matter) => ({ ...entry, matterId: matter.id, title: transferTitle(matter) })))
     .execute();
-  await markMatterStale(work, matters.flatMap((matter) => [matter, { ...matter, expertId: expert.id }]));
+  await markMatterStale(
+    work,
+    matters.flatMap((matter) => [matter, { ...matter, expertId: expert.id }]),
+  );
 }
 
 /** Gives a matter and its thread to an expert. A former expert loses sight of both. */
-export function assignMatter(work: Work, matterId: string, expertId: string, actorId: string | null): Promise<Matter> {
+export function assignMatter(
+  work: Work,
+  matterId: string,
+  expertId: string,
+  actorId: string | null,
+): Promise<Matter> {
   return inTransaction(work, async (work) => {
     const before = await lockMatter(work, matterId);
     if (before.expertId === expertId) return before;

@@ -9,7 +9,11 @@ export type MatterChanges = UpdateObject<DB, 'matters'>;
 type Parties = Pick<Matter, 'userId' | 'expertId'>;
 
 /** Refreshes Home, the lists and the detail for both people, with any other resources named. */
-export function markMatterStale(work: Work, matters: Parties | Parties[], ...resources: string[]): Promise<void> {
+export function markMatterStale(
+  work: Work,
+  matters: Parties | Parties[],
+  ...resources: string[]
+): Promise<void> {
   const people = [matters].flat().flatMap(({ userId, expertId }) => [userId, expertId]);
   return markStale(work, people, 'matters', 'overview', 'console', ...resources);
 }

@@ -78,7 +78,9 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
       },
     },
   });
-  http.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  http.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Sessions travel in a header and never in a cookie, so another origin gains nothing by calling.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await http.register(rateLimit, {

@@ -50,7 +50,9 @@ function cutToPage<DB, Table extends keyof DB, Row>(
   after: unknown[],
 ): SelectQueryBuilder<DB, Table, Row> {
   const keys = keysOf(ordering);
-  const ordered = keys.reduce<typeof query>((sorted, key) => sorted.orderBy(key, ordering.direction), query).limit(rows);
+  const ordered = keys
+    .reduce<typeof query>((sorted, key) => sorted.orderBy(key, ordering.direction), query)
+    .limit(rows);
   if (after.length === 0) return ordered;
   const beyond = sql.raw(ordering.direction === 'asc' ? '>' : '<');
   return ordered.where(sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`);
@@ -108,7 +110,11 @@ export type PageCutter<Query> = (arm: Query) => Query;
  */
 export function prepareList<Filters extends object, DB, Table extends keyof DB, Row>(
   choices: NoInfer<keyof Filters>[],
-  select: (db: Database, filters: Filters, cut: PageCutter<SelectQueryBuilder<DB, Table, Row>>) => SelectQueryBuilder<DB, Table, Row>,
+  select: (
+    db: Database,
+    filters: Filters,
+    cut: PageCutter<SelectQueryBuilder<DB, Table, Row>>,
+  ) => SelectQueryBuilder<DB, Table, Row>,
   orderingOf: NoInfer<(filters: Filters) => Ordering<DB, Table>>,
 ): (work: Work, viewerId: string, query: Filters & PageQuery) => Promise<Page<Row>> {
   const kept = new Map<string, CompiledQuery<Positioned<Row>>>();

@@ -43,6 +43,10 @@ export function markStale(work: Work, userIds: Recipients, ...resources: string[
   const waiting = present(userIds);
   const messages: Broadcast[] = [];
   while (waiting.length > 0)
-    messages.push({ to: waiting.splice(0, RECIPIENTS_PER_NOTIFY), event: connectionEvents.stale.name, data: { resources } });
+    messages.push({
+      to: waiting.splice(0, RECIPIENTS_PER_NOTIFY),
+      event: connectionEvents.stale.name,
+      data: { resources },
+    });
   return broadcast(work, messages);
 }

@@ -72,7 +72,10 @@ async function entrust(work: Work, registration: Matter, expertId: string): Prom
 }
 
 /** When work under way is reassigned, a registration obtained elsewhere goes with it. */
-export async function followReassignment(work: Work, { threads, expertId, formerExpertId }: Assignment): Promise<void> {
+export async function followReassignment(
+  work: Work,
+  { threads, expertId, formerExpertId }: Assignment,
+): Promise<void> {
   if (!formerExpertId) return;
   const threadIds = threads.map(({ id }) => id);
   const orderedOn = work.db
