@@ -1,3 +1,4 @@
+const withAndroidAccent = require('./plugins/withAndroidAccent.js');
 const withCallService = require('./plugins/withCallService.js');
 const withoutIphoneBackup = require('./plugins/withoutIphoneBackup.js');
 const withWebLinks = require('./plugins/withWebLinks.js');
@@ -78,6 +79,7 @@ module.exports = (images) => ({
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    [withAndroidAccent, { light: '#BF5105', dark: '#FB923C' }],
     withCallService,
     withoutIphoneBackup,
     withWebLinks,

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { documentsApi } from '@mohar/domain/documents/contract';
 import { VAULT_QUOTA_BYTES } from '@mohar/domain/documents/limits';
+import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import { requestsApi } from '@mohar/domain/requests/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -15,6 +16,7 @@ import { UploadCard } from '@/components/files';
 import { MatterRequests } from '@/components/requests/MatterRequests';
 import { online } from '@/lib/api/connectivity';
 import { currentSession, expireToken } from '@/lib/api/session';
+import { openFile } from '@/lib/files/linkedFiles';
 import { fileStore } from '@/lib/offline/files';
 import { device, fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
 import { disk } from '@mohar/test/screens/fileSystem';
@@ -159,6 +161,13 @@ test("opens a PDF in the phone's viewer, shares it under its own name, and erase
   );
   await act(() => expireToken(currentSession.get().token));
   expect(cache.list()).toEqual([]);
+});
+
+test('a Word file goes to another app, never to the browser', async () => {
+  await openFile({ name: 'Reply.docx', mime: MIME_TYPES.docx, getLink: async () => ({ url: '/api/reply' }) });
+  const opened =
+    Platform.OS === 'ios' ? shareAsync.mock.lastCall[0] : startActivityAsync.mock.lastCall[1].data;
+  expect(opened).toMatch(/\/Reply\.docx$/);
 });
 
 test('a file picked offline outlasts a restart and an emptied cache, then uploads by itself', async () => {

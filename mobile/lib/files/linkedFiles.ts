@@ -1,4 +1,4 @@
-import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
+import { isViewable, MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
@@ -24,7 +24,9 @@ export async function shareFile(file: LinkedFile): Promise<void> {
 
 export async function openFile(file: LinkedFile): Promise<void> {
   if (file.mime === MIME_TYPES.zip) return shareFile(file);
-  if (Platform.OS === 'ios') return openLink((await file.getLink()).url);
+  // The server lets a browser show only pictures and PDFs. An iPhone's share sheet opens the rest in their apps.
+  if (Platform.OS === 'ios')
+    return isViewable(file.mime) ? openLink((await file.getLink()).url) : shareFile(file);
   // Android's web view cannot show a PDF. With no app that can either, the user can still send it on.
   const copy = await download(file);
   await startActivityAsync('android.intent.action.VIEW', {
