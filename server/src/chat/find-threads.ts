@@ -1,19 +1,20 @@
-import type { chatApi, ThreadSummary } from '@mohar/domain/chat/contract';
+import { chatApi, type ThreadSummary } from '@mohar/domain/chat/contract';
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { expertCardOf } from '../experts/find-experts';
 import { containing, type Database } from '../platform/database';
-import { prepareList } from '../platform/paging';
+import type { JsonText } from '../platform/json-text';
 import { viewer } from '../platform/prepared';
+import { prepareList } from '../platform/prepared-list';
 import type { DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
 import { type Side, sideOf } from './sides';
 
-const client = sql<ThreadSummary['client']>`(
-  select json_build_object('id', id, 'name', name) from users where id = threads.client_id
-)`;
+function clientCardOf(clientId: Expression<string>): RawBuilder<ThreadSummary['client']> {
+  return sql`(select json_build_object('id', id, 'name', name) from users where id = ${clientId})`;
+}
 
 const lastMessage = sql<ThreadSummary['lastMessage']>`case when last_position > 0 then json_build_object(
   'position', last_position, 'senderId', last_sender_id, 'preview', last_preview, 'sentAt', active_at
@@ -22,14 +23,15 @@ const lastMessage = sql<ThreadSummary['lastMessage']>`case when last_position > 
 type ThreadsQuery = SelectQueryBuilder<DB, 'threads', ThreadSummary>;
 type ListQuery = InputOf<typeof chatApi.threads>['query'];
 
-function selectThreads(db: Database, side: Side, personId: string | Expression<string>): ThreadsQuery {
+/** The reader's own card is named by their id and not the row's, so that it is looked up once. */
+function selectThreads(db: Database, side: Side, personId: Expression<string>): ThreadsQuery {
   return db
     .selectFrom('threads')
     .select(['id', 'kind', 'title', 'link', 'clientReadTo', 'expertReadTo'])
     .select(({ ref }) => [
       ref(side.unread).as('unread'),
-      client.as('client'),
-      expertCardOf(ref('threads.expertId')).as('expert'),
+      clientCardOf(side.person === 'clientId' ? personId : ref('threads.clientId')).as('client'),
+      expertCardOf(side.person === 'expertId' ? personId : ref('threads.expertId')).as('expert'),
       lastMessage.as('lastMessage'),
     ])
     .where(side.person, '=', personId);
@@ -47,17 +49,17 @@ function selectListed(db: Database, query: ListQuery & Pick<Actor, 'role'>): Thr
   return threads;
 }
 
-const readThreadsPage = prepareList(['role', 'unreadOnly'], selectListed, () => ({
+const readThreadsPage = prepareList(chatApi.threads, ['role', 'unreadOnly'], selectListed, () => ({
   by: ['activeAt', 'id'],
   direction: 'desc',
 }));
 
-export function listThreads(work: Work, { id, role }: Actor, query: ListQuery): Promise<Page<ThreadSummary>> {
+export function listThreads(work: Work, { id, role }: Actor, query: ListQuery): Promise<JsonText<Page<ThreadSummary>>> {
   return readThreadsPage(work, id, { ...query, role });
 }
 
 export function summariseThread(work: Work, actor: Actor, threadId: string): Promise<ThreadSummary> {
-  return selectThreads(work.db, sideOf(actor), actor.id)
+  return selectThreads(work.db, sideOf(actor), sql.val(actor.id))
     .where('id', '=', threadId)
     .executeTakeFirstOrThrow(() => notFound('conversation'));
 }

@@ -1,14 +1,16 @@
+import type { QueueItem } from '@mohar/domain/console/contract';
+import type { Page } from '@mohar/domain/contract/paging';
 import type { View } from '@mohar/domain/console/views';
 import { describeCover, whoActs } from '@mohar/domain/docket/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { statusName, TRACK_NAMES, trackOf } from '@mohar/domain/matters/wording';
 import type { Work } from '../platform/work';
 import { type CsvCell, writeCsv } from '../tables/write-csv';
-import { type QueueRow, readQueue } from './read-queue';
+import { readQueue } from './read-queue';
 
 const ROWS_PER_READ = 2000;
 
-const COLUMNS: Record<string, (row: QueueRow) => CsvCell> = {
+const COLUMNS: Record<string, (row: QueueItem) => CsvCell> = {
   Title: (row) => row.title,
   Client: (row) => row.clientName,
   Business: (row) => row.businessName,
@@ -30,10 +32,10 @@ const COLUMNS: Record<string, (row: QueueRow) => CsvCell> = {
 };
 
 export async function exportQueue(work: Work, expertId: string, view: View): Promise<string> {
-  const rows: QueueRow[] = [];
+  const rows: QueueItem[] = [];
   let cursor: string | null = null;
   do {
-    const page = await readQueue(work, expertId, { view, cursor, limit: ROWS_PER_READ });
+    const page: Page<QueueItem> = (await readQueue(work, expertId, { view, cursor, limit: ROWS_PER_READ })).parse();
     rows.push(...page.items);
     cursor = page.next;
   } while (cursor);

@@ -1,4 +1,4 @@
-import type { consoleApi, QueueItem } from '@mohar/domain/console/contract';
+import { consoleApi, type QueueItem } from '@mohar/domain/console/contract';
 import { type Band, type View, VIEW_NAMES } from '@mohar/domain/console/views';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
@@ -8,12 +8,13 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { CARD_COLUMNS, type MatterCardRow, matterIsActive } from '../matters/find-matter';
 import { matterMatches } from '../matters/list-matters';
 import { containing, type Database } from '../platform/database';
-import { type PageCutter, prepareList } from '../platform/paging';
+import type { JsonText } from '../platform/json-text';
 import { runCompiled, viewer } from '../platform/prepared';
+import { type PageCutter, prepareList } from '../platform/prepared-list';
 import type { DB, QueuePlaces } from '../platform/tables';
 import type { Work } from '../platform/work';
 
-export type QueueRow = MatterCardRow & Omit<QueueItem, keyof MatterCardRow>;
+type QueueRow = MatterCardRow & Omit<QueueItem, keyof MatterCardRow>;
 
 type QueueQuery = InputOf<typeof consoleApi.queue>['query'];
 type Search = string | null | undefined;
@@ -39,9 +40,10 @@ function selectAssigned(db: Database, search: Search, section: RawBuilder<Band> 
     .select([
       section.as('section'),
       sql<number>`(select expert_unread from threads where id = matters.thread_id)`.as('unread'),
-      sql<QueueItem['deadline']>`(select to_json(shown) from (
-        select title, due_on, party, is_covered, is_estimate from deadlines where id = deadline_id
-      ) as shown)`.as('deadline'),
+      sql<QueueItem['deadline']>`(
+        select json_build_object('title', title, 'dueOn', due_on, 'party', party, 'isCovered', is_covered, 'isEstimate', is_estimate)
+        from deadlines where id = deadline_id
+      )`.as('deadline'),
       sql<Band>`case
         when due_on < ${today} then 'overdue' when due_on <= ${lastDaySoon} then 'soon' else resting_band
       end`.as('band'),
@@ -91,8 +93,7 @@ function selectView(db: Database, { view, search }: QueueQuery, cut: PageCutter<
   return selectFromQueue(db, sql`(${cut(pressing).selectAll()} union all ${cut(rest).selectAll()})`);
 }
 
-const readQueuePage = prepareList(
-  ['view'],
+const readQueuePage = prepareList(consoleApi.queue,  ['view'],
   (db: Database, query: QueueQuery, cut: PageCutter<Queue>): Queue =>
     selectView(db, query, cut)
       .select(CARD_COLUMNS)
@@ -104,12 +105,12 @@ const readQueuePage = prepareList(
   },
 );
 
-export async function readQueue(
+export function readQueue(
   work: Work,
   expertId: string,
   query: QueueQuery,
-): Promise<Page<QueueRow> & { today: Day }> {
-  return { ...(await readQueuePage(work, expertId, query)), today: dayInIndia(work.now) };
+): Promise<JsonText<Page<QueueItem> & { today: Day }>> {
+  return readQueuePage(work, expertId, query, { today: dayInIndia(work.now) });
 }
 
 export async function countViews(

@@ -27,7 +27,7 @@ async function wholeQueue({ id }) {
   const rows = [];
   let cursor: string | null = null;
   do {
-    const page = await readQueue(server.beginWork(), id, { cursor, limit: 2 });
+    const page = (await readQueue(server.beginWork(), id, { cursor, limit: 2 })).parse();
     rows.push(...page.items);
     cursor = page.next;
   } while (cursor);

@@ -4,7 +4,7 @@ import type { Deadline, docketApi } from '@mohar/domain/docket/contract';
 import { wordRenewal } from '@mohar/domain/docket/renewal-entry';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import type { Renewable } from '@mohar/domain/renewals/standing';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { readPage } from '../platform/paging';
 import type { Actor, Work } from '../platform/work';
 import { DEADLINE_COLUMNS, isRunning, matterOfEntry } from './find-deadlines';
@@ -16,18 +16,21 @@ export async function listDocket(
   page: PageQuery,
 ): Promise<ReplyOf<typeof docketApi.list>> {
   const today = dayInIndia(now);
-  const isOwn = sql`${sql.ref(role === 'expert' ? 'matters.expertId' : 'matters.userId')} = ${id}`;
+  // As an array, or PostgreSQL reads a whole table to join it with a large account's matters.
+  const isOwn = (owner: string): RawBuilder<boolean> =>
+    role === 'expert'
+      ? sql`matter_id = any (array(select id from matters where expert_id = ${id}))`
+      : sql`${sql.ref(owner)} = ${id}`;
   const dated = sql<Deadline & { matterId: string; registration: Renewable | null }>`(
     select deadlines.id, matter_id, due_on, counted_on, party, deadlines.title, is_estimate, null::json as registration,
       rule, step_id, basis, if_missed, is_covered, override_reason
-    from deadlines join matters on matters.id = matter_id
-    where ${isOwn} and ${isRunning(today)}
+    from deadlines where ${isOwn('ownerId')} and ${isRunning(today)}
     union all
     select matter_id, matter_id, due_on, due_on, 'owner', 'Renewal', false,
       json_build_object('type', type, 'registeredOn', registered_on, 'expiresOn', expires_on, 'paidUntil', paid_until),
       null, null, null, null, null, null
     from renewal_schedules join matters on matters.id = matter_id
-    where ${isOwn} and restorable_until >= ${today} and not is_ordered and not is_muted
+    where ${isOwn('renewalSchedules.userId')} and restorable_until >= ${today} and not is_ordered and not is_muted
   )`;
   const { items, next } = await readPage(
     db

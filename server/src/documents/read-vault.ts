@@ -1,12 +1,12 @@
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import { notFound } from '@mohar/domain/contract/refusal';
-import type { DocumentDetail, documentsApi, VaultDocument } from '@mohar/domain/documents/contract';
+import { type DocumentDetail, documentsApi, type VaultDocument } from '@mohar/domain/documents/contract';
 import { FOLDERS } from '@mohar/domain/documents/folders';
 import { FILE_KINDS, MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { containing, type Database } from '../platform/database';
-import { prepareList } from '../platform/paging';
 import { viewer } from '../platform/prepared';
+import { prepareList } from '../platform/prepared-list';
 import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
@@ -32,7 +32,7 @@ function selectListed(
   return found;
 }
 
-export const listDocuments = prepareList(['folder'], selectListed, () => ({
+export const listDocuments = prepareList(documentsApi.list, ['folder'], selectListed, () => ({
   by: ['position'],
   direction: 'desc',
 }));

@@ -1,10 +1,12 @@
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
-import type { MatterFilters, mattersApi } from '@mohar/domain/matters/contract';
+import { type MatterFilters, mattersApi } from '@mohar/domain/matters/contract';
 import { tidyOfficeNumber } from '@mohar/domain/matters/numbers';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { containing, type Database } from '../platform/database';
-import { prepareList, readPage } from '../platform/paging';
+import type { JsonText } from '../platform/json-text';
+import { readPage } from '../platform/paging';
 import { viewer } from '../platform/prepared';
+import { prepareList } from '../platform/prepared-list';
 import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
@@ -31,8 +33,7 @@ function selectFiltered(db: Database, { type, status, search }: MatterFilters): 
   return search ? query.where(matterMatches(search)) : query;
 }
 
-const readOwnPage = prepareList(
-  ['type', 'status'],
+const readOwnPage = prepareList(mattersApi.list,  ['type', 'status'],
   (db: Database, filters: MatterFilters) =>
     selectFiltered(db, filters).where('userId', '=', viewer.id).select(CARD_COLUMNS),
   () => ({ by: ['updatedAt', 'id'], direction: 'desc' }),
@@ -42,7 +43,7 @@ export function listMatters(
   work: Work,
   actor: Actor,
   query: InputOf<typeof mattersApi.list>['query'],
-): Promise<Sendable<ReplyOf<typeof mattersApi.list>>> {
+): Promise<JsonText<ReplyOf<typeof mattersApi.list>>> {
   return readOwnPage(work, actor.id, query);
 }
 

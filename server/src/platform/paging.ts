@@ -1,25 +1,21 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@mohar/domain/contract/paging';
 import { invalidFields, type Refusal } from '@mohar/domain/contract/refusal';
 import {
-  type CompiledQuery,
   type Expression,
   type SelectQueryBuilder,
   sql,
   type StringReference,
 } from 'kysely';
 import pg from 'pg';
-import { type Database, keepPlanOf } from './database';
-import { given, runCompiled } from './prepared';
-import type { Work } from './work';
 
-interface Ordering<DB, Table extends keyof DB> {
+export interface Ordering<DB, Table extends keyof DB> {
   /** Never null, and unique together: end with the id. */
   by: (StringReference<DB, Table> | Expression<unknown>)[];
   direction: 'asc' | 'desc';
 }
 
 /** Carries its sort keys as JSON text, which is parsed for the last row alone. */
-type Positioned<Row> = Row & { pagePosition: string };
+export type Positioned<Row> = Row & { pagePosition: string };
 
 const BAD_VALUE_CLASS = '22';
 const BULK_PAGE_SIZE = 500;
@@ -43,7 +39,7 @@ function keysOf<DB, Table extends keyof DB>({ by }: Ordering<DB, Table>): Expres
   return by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
 }
 
-function cutToPage<DB, Table extends keyof DB, Row>(
+export function cutToPage<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   ordering: Ordering<DB, Table>,
   rows: number | Expression<number>,
@@ -58,7 +54,7 @@ function cutToPage<DB, Table extends keyof DB, Row>(
   return ordered.where(sql<boolean>`(${sql.join(keys)}) ${beyond} (${sql.join(after)})`);
 }
 
-function selectPage<DB, Table extends keyof DB, Row>(
+export function selectPage<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   ordering: Ordering<DB, Table>,
   rows: number | Expression<number>,
@@ -70,7 +66,7 @@ function selectPage<DB, Table extends keyof DB, Row>(
     .$castTo();
 }
 
-async function pageOf<Row>(
+export async function pageOf<Row>(
   { cursor, limit }: PageQuery,
   keyCount: number,
   read: (rows: number, after: string[]) => Promise<Positioned<Row>[]>,
@@ -99,46 +95,6 @@ export function readPage<DB, Table extends keyof DB, Row>(
     ordering.by.length,
     (rows, after) => selectPage(query, ordering, rows, after).execute() as Promise<Positioned<Row>[]>,
   );
-}
-
-/** Cuts one arm of a union down to the page, so that each arm can be read in the order of an index of its own. */
-export type PageCutter<Query> = (arm: Query) => Query;
-
-/**
- * `readPage` for a busy list of the `viewer`'s, prepared once for each mix of `choices`.
- * Those must be filters with few values. Any other, such as a search, is built and planned for its request.
- */
-export function prepareList<Filters extends object, DB, Table extends keyof DB, Row>(
-  choices: NoInfer<keyof Filters>[],
-  select: (
-    db: Database,
-    filters: Filters,
-    cut: PageCutter<SelectQueryBuilder<DB, Table, Row>>,
-  ) => SelectQueryBuilder<DB, Table, Row>,
-  orderingOf: NoInfer<(filters: Filters) => Ordering<DB, Table>>,
-): (work: Work, viewerId: string, query: Filters & PageQuery) => Promise<Page<Row>> {
-  const kept = new Map<string, CompiledQuery<Positioned<Row>>>();
-
-  function compile(db: Database, filters: Filters, after: string[]): CompiledQuery<Positioned<Row>> {
-    const chosen = Object.entries(filters).filter(([, value]) => value !== undefined && value !== null);
-    const mix = JSON.stringify([chosen, after.length]);
-    let compiled = kept.get(mix);
-    if (compiled) return compiled;
-    const position = after.map((_, index) => given(String(index)));
-    const ordering = orderingOf(filters);
-    const query = select(db, filters, (arm) => cutToPage(arm, ordering, given('rows'), position));
-    compiled = selectPage(query, ordering, given('rows'), position).compile();
-    if (chosen.every(([name]) => choices.includes(name as keyof Filters))) {
-      kept.set(mix, compiled);
-      keepPlanOf(compiled.sql);
-    }
-    return compiled;
-  }
-
-  return (work, viewerId, { cursor, limit, ...filters }) =>
-    pageOf<Row>({ cursor, limit }, orderingOf(filters as Filters).by.length, (rows, after) =>
-      runCompiled(work, compile(work.db, filters as Filters, after), { ...after, rows, viewerId }),
-    );
 }
 
 /** Every row of a query, a page at a time, so that they are never all in memory. */

@@ -10,6 +10,7 @@ import { parseInput } from '@mohar/domain/contract/parse-input';
 import { Refusal } from '@mohar/domain/contract/refusal';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { announce, type Hook } from './hooks';
+import { JsonText } from './json-text';
 import { requireRole } from './refusals';
 import type { Sendable } from './sendable';
 import type { SignedLinks } from './signed-links';
@@ -26,7 +27,7 @@ type Result<E extends Endpoint> = E['response'] extends string
   ? unknown
   : keyof ReplyOf<E> extends never
     ? void
-    : Sendable<ReplyOf<E>>;
+    : Sendable<ReplyOf<E>> | JsonText<ReplyOf<E>>;
 
 export interface AdminAction {
   adminId: string;
@@ -75,7 +76,9 @@ export class Routes {
             path: pathOf(endpoint, input),
           });
         }
-        return result ?? {};
+        if (!(result instanceof JsonText)) return result ?? {};
+        reply.type('application/json; charset=utf-8');
+        return result.text;
       },
     });
   }
