@@ -33,8 +33,10 @@ export async function buildServer(
   features: (host: FeatureHost) => void = registerFeatures,
 ): Promise<Server> {
   const http = await createHttp(settings);
-  const pool = openPool(settings.databaseUrl, settings.databasePoolSize, (err) =>
-    http.log.warn({ err }, 'database connection lost'),
+  const pool = openPool(
+    settings.databaseUrl,
+    settings.databasePoolSize,
+    (err) => http.log.warn({ err }, 'database connection lost'),
     // Starting workers to share a large account's query takes longer than the query.
     ['max_parallel_workers_per_gather=0'],
   );

@@ -54,7 +54,11 @@ const readThreadsPage = prepareList(chatApi.threads, ['role', 'unreadOnly'], sel
   direction: 'desc',
 }));
 
-export function listThreads(work: Work, { id, role }: Actor, query: ListQuery): Promise<JsonText<Page<ThreadSummary>>> {
+export function listThreads(
+  work: Work,
+  { id, role }: Actor,
+  query: ListQuery,
+): Promise<JsonText<Page<ThreadSummary>>> {
   return readThreadsPage(work, id, { ...query, role });
 }
 

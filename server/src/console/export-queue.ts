@@ -35,7 +35,9 @@ export async function exportQueue(work: Work, expertId: string, view: View): Pro
   const rows: QueueItem[] = [];
   let cursor: string | null = null;
   do {
-    const page: Page<QueueItem> = (await readQueue(work, expertId, { view, cursor, limit: ROWS_PER_READ })).parse();
+    const page: Page<QueueItem> = (
+      await readQueue(work, expertId, { view, cursor, limit: ROWS_PER_READ })
+    ).parse();
     rows.push(...page.items);
     cursor = page.next;
   } while (cursor);

@@ -93,7 +93,9 @@ function selectView(db: Database, { view, search }: QueueQuery, cut: PageCutter<
   return selectFromQueue(db, sql`(${cut(pressing).selectAll()} union all ${cut(rest).selectAll()})`);
 }
 
-const readQueuePage = prepareList(consoleApi.queue,  ['view'],
+const readQueuePage = prepareList(
+  consoleApi.queue,
+  ['view'],
   (db: Database, query: QueueQuery, cut: PageCutter<Queue>): Queue =>
     selectView(db, query, cut)
       .select(CARD_COLUMNS)

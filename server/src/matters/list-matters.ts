@@ -33,7 +33,9 @@ function selectFiltered(db: Database, { type, status, search }: MatterFilters): 
   return search ? query.where(matterMatches(search)) : query;
 }
 
-const readOwnPage = prepareList(mattersApi.list,  ['type', 'status'],
+const readOwnPage = prepareList(
+  mattersApi.list,
+  ['type', 'status'],
   (db: Database, filters: MatterFilters) =>
     selectFiltered(db, filters).where('userId', '=', viewer.id).select(CARD_COLUMNS),
   () => ({ by: ['updatedAt', 'id'], direction: 'desc' }),

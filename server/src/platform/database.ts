@@ -39,7 +39,12 @@ class SingleReleasePool extends pg.Pool {
   }
 }
 
-export function openPool(connectionString: string, max: number, onError: (error: Error) => void, settings: string[] = []): pg.Pool {
+export function openPool(
+  connectionString: string,
+  max: number,
+  onError: (error: Error) => void,
+  settings: string[] = [],
+): pg.Pool {
   // Compiling a plan to machine code takes longer than any statement here runs.
   const options = ['jit=off', ...settings].map((setting) => `-c ${setting}`).join(' ');
   // A cut connection emits on the pool when idle and on the client when in use; unheard, either ends the process.

@@ -1,11 +1,6 @@
 import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@mohar/domain/contract/paging';
 import { invalidFields, type Refusal } from '@mohar/domain/contract/refusal';
-import {
-  type Expression,
-  type SelectQueryBuilder,
-  sql,
-  type StringReference,
-} from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 import pg from 'pg';
 
 export interface Ordering<DB, Table extends keyof DB> {

@@ -20,7 +20,9 @@ function fieldsOf(page: Schema): RawBuilder<unknown> {
     Object.entries(fields).map(([name, field]) => {
       const isInstant = (field as SchemaDescription).tests.some((test) => test.name === 'datetime');
       const column = sql.ref(`listed.${name}`);
-      const value = isInstant ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : column;
+      const value = isInstant
+        ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+        : column;
       // Raw, because Kysely would put the name in snake case.
       return sql`${value} as "${sql.raw(name)}"`;
     }),
@@ -47,7 +49,12 @@ export function prepareList<
     cut: PageCutter<SelectQueryBuilder<DB, Table, Row>>,
   ) => SelectQueryBuilder<DB, Table, Row>,
   orderingOf: NoInfer<(filters: Filters) => Ordering<DB, Table>>,
-): (work: Work, viewerId: string, query: Filters & PageQuery, extra?: Omit<Reply, keyof Page<unknown>>) => Promise<JsonText<Reply>> {
+): (
+  work: Work,
+  viewerId: string,
+  query: Filters & PageQuery,
+  extra?: Omit<Reply, keyof Page<unknown>>,
+) => Promise<JsonText<Reply>> {
   const kept = new Map<string, CompiledQuery<Positioned<Written>>>();
   const fields = fieldsOf(response);
 
@@ -61,7 +68,9 @@ export function prepareList<
     const query = select(db, filters, (arm) => cutToPage(arm, ordering, given('rows'), position));
     compiled = sql<Positioned<Written>>`
       select to_json(item)::text as item, page_position
-      from ${selectPage(query, ordering, given('rows'), position)} as listed, lateral (select ${fields}) as item`.compile(db);
+      from ${selectPage(query, ordering, given('rows'), position)} as listed, lateral (select ${fields}) as item`.compile(
+      db,
+    );
     if (chosen.every(([name]) => choices.includes(name as keyof Filters))) {
       kept.set(mix, compiled);
       keepPlanOf(compiled.sql);
@@ -70,8 +79,11 @@ export function prepareList<
   }
 
   return async (work, viewerId, { cursor, limit, ...filters }, extra) => {
-    const { items, next } = await pageOf<Written>({ cursor, limit }, orderingOf(filters as Filters).by.length, (rows, after) =>
-      runCompiled(work, compile(work.db, filters as Filters, after), { ...after, rows, viewerId }),
+    const { items, next } = await pageOf<Written>(
+      { cursor, limit },
+      orderingOf(filters as Filters).by.length,
+      (rows, after) =>
+        runCompiled(work, compile(work.db, filters as Filters, after), { ...after, rows, viewerId }),
     );
     const rest = JSON.stringify({ next, ...extra }).slice('{'.length);
     return new JsonText(`{"items":[${items.map(({ item }) => item).join()}],${rest}`);
