@@ -33,7 +33,7 @@ export type PurchaseRequest = InferType<typeof purchase>;
 const quote = shape({
   title: reply.text,
   packageName: reply.text,
-  summary: reply.list(shape({ label: reply.text, value: reply.text })),
+  summary: reply.list(shape({ label: reply.text, value: reply.text, wide: reply.flag.optional() })),
   warning: reply.text.nullable(),
   fees: feeBreakdown,
   /** From the last order that had any, to save typing them again. */

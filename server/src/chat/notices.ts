@@ -74,6 +74,7 @@ export function noticeIfUnread(work: Work, reader: Reader): Promise<void> {
       body: previewOf(latest),
       link: threadPath(threadId),
       onceKey,
+      mail: true,
     });
   });
 }

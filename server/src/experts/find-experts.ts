@@ -24,7 +24,8 @@ function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users'
       'services',
       'takesNewWork',
       'activeMatters',
-    ]);
+    ])
+    .where('removedAt', 'is', null);
 }
 
 export function listExperts(work: Work, page: PageQuery): Promise<Page<Expert>> {

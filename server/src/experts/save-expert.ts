@@ -21,6 +21,7 @@ export async function changeExpert(
   expertId: string,
   practice: InputOf<typeof expertsApi.change>['body'],
 ): Promise<Expert> {
+  const expert = await findExpert(work, expertId);
   await work.db.updateTable('experts').set(practice).where('userId', '=', expertId).execute();
-  return findExpert(work, expertId);
+  return { ...expert, ...practice };
 }

@@ -310,6 +310,12 @@ describe('buying a filing', () => {
       body: await orderBody(server, { grants: 'filing', variant, feeTier }, intake),
     });
 
+  test('its quote shows the particulars', async () => {
+    const body = await orderBody(server, { grants: 'filing', variant: 'mark' }, sampleTrademark());
+    const { summary } = await (await server.applicant()).call(ordersApi.quote, { body });
+    expect(summary[0]).toEqual({ label: 'Mark', value: 'Kaapi Katte', wide: false });
+  });
+
   test("a bad intake, the wrong fee or someone else's file is refused before payment", async () => {
     const [buyer, neighbour] = [await server.applicant(), await server.applicant()];
     const refusedMark = (changes) => refusedOrder(buyer, 'mark', sampleTrademark(changes));

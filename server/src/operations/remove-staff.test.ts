@@ -1,5 +1,6 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { consoleApi } from '@mohar/domain/console/contract';
+import { mattersApi } from '@mohar/domain/matters/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
 import { filedMatter } from '@mohar/test/support/matters';
 import { serverForFile } from '@mohar/test/support/server-for-file';
@@ -41,8 +42,8 @@ test('no client is removed, and one admin always remains', async () => {
   expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
 });
 
-test('an expert is removed once their work is handed over', async () => {
-  const { admin, expert, read } = await filedMatter(server);
+test('an expert is removed once their work is handed over, and can be given no more', async () => {
+  const { admin, expert, params, read } = await filedMatter(server);
   expect((await admin.refusal(operationsApi.removeStaff, about(expert))).code).toBe('has_work');
   const toExpertId = (await server.expert()).id;
   await admin.call(consoleApi.handOver, { params: { expertId: expert.id }, body: { toExpertId } });
@@ -50,6 +51,9 @@ test('an expert is removed once their work is handed over', async () => {
   await admin.call(operationsApi.removeStaff, about(expert));
 
   expect((await expert.refusal(accountsApi.me)).status).toBe(401);
+  expect((await admin.refusal(mattersApi.assign, { params, body: { expertId: expert.id } })).status).toBe(
+    404,
+  );
   expect((await read()).timeline).toContainEqual(
     expect.objectContaining({ title: 'Filed', actorName: expert.user.name }),
   );
