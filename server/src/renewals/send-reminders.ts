@@ -2,7 +2,7 @@ import { type Day, dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import { matterLink } from '@mohar/domain/matters/status';
 import { RENEWALS_LINK, renewLink } from '@mohar/domain/renewals/contract';
 import type { Reminder } from '@mohar/domain/renewals/reminders';
-import type { RenewalStanding } from '@mohar/domain/renewals/standing';
+import { nextToOrder, type RenewalStanding } from '@mohar/domain/renewals/standing';
 import {
   digestOf,
   type DueRenewal,
@@ -18,6 +18,8 @@ import { markAllRead } from '../notifications/inbox';
 import { type Notice, notifyAll } from '../notifications/notify';
 import { toJson } from '../platform/database';
 import type { Work } from '../platform/work';
+import type { SmsContent } from '../ports/sms';
+import { REGISTRATION_COLUMNS, underWay } from './find-registrations';
 
 export interface DueReminder {
   registration: Matter;
@@ -41,17 +43,23 @@ async function keepUnsent({ db, now }: Work, due: DueReminder[]): Promise<DueRem
   return due.filter(({ registration }) => unsent.has(registration.id));
 }
 
+function digestSms(count: number, firstLastDay: Day): SmsContent {
+  return {
+    template: 'reminder',
+    values: ['the first renewal', counted(count, 'registration'), formatDay(firstLastDay)],
+  };
+}
+
 function ownerReminder(due: [DueReminder, ...DueReminder[]], today: Day): Notice {
   const [{ registration, standing }] = due;
   const lastDay = formatDay(standing.lastDay);
   const notice = { userId: registration.userId, topic: 'reminders', mail: true } as const;
   if (due.length > 1) {
-    const values = ['the first renewal', counted(due.length, 'registration'), lastDay];
     return {
       ...notice,
       ...digestOf(due.map(named)),
       link: RENEWALS_LINK,
-      sms: { template: 'reminder', values },
+      sms: digestSms(due.length, standing.lastDay),
     };
   }
   return {
@@ -77,9 +85,48 @@ export async function remindOwners(work: Work, due: DueReminder[]): Promise<void
   await notifyAll(work, notices);
 }
 
+/** The last days, nearest first, of the terms in one digest that the owner has still done nothing about. */
+async function lastDaysLeftIn({ db, now }: Work, settled: Matter, digestId: string): Promise<Day[]> {
+  const reminded = await db
+    .selectFrom('renewalReminders')
+    .innerJoin('renewalSchedules', 'renewalSchedules.matterId', 'renewalReminders.matterId')
+    .innerJoin('matters', 'matters.id', 'renewalReminders.matterId')
+    .select([...REGISTRATION_COLUMNS, 'renewalReminders.dueOn', underWay.as('underWay')])
+    .where('renewalSchedules.userId', '=', settled.userId)
+    .where('sentAt', '=', db.selectFrom('notifications').select('createdAt').where('id', '=', digestId))
+    .where('matters.id', '!=', settled.id)
+    .where('isMuted', '=', false)
+    .execute();
+  return reminded
+    .flatMap((registration) => {
+      const standing = nextToOrder(registration, registration.underWay, dayInIndia(now));
+      return standing?.dueOn === registration.dueOn ? [standing.lastDay] : [];
+    })
+    .sort();
+}
+
+async function settleDigests(work: Work, settled: Matter): Promise<void> {
+  const digests = await work.db
+    .selectFrom('notifications')
+    .select('id')
+    .where((where) => where.and({ userId: settled.userId, link: RENEWALS_LINK, smsOwed: true }))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  for (const { id } of digests) {
+    const left = await lastDaysLeftIn(work, settled, id);
+    await work.db
+      .updateTable('notifications')
+      .set(left[0] ? { sms: toJson(digestSms(left.length, left[0])) } : { smsOwed: false })
+      .where('id', '=', id)
+      .execute();
+  }
+}
+
 /** The owner has acted, so a reminder that they never opened must not follow by SMS. */
-export function settleReminders(work: Work, { id, userId }: Matter): Promise<void> {
-  return markAllRead(work, userId, renewLink(id));
+export async function settleReminders(work: Work, registration: Matter): Promise<void> {
+  await settleDigests(work, registration);
+  await markAllRead(work, registration.userId, renewLink(registration.id));
 }
 
 export function expertReminder(renewal: Matter, due: DueReminder, today: Day): Notice | undefined {
