@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { SERVICE_TYPES } from '../catalogue/kinds';
 import { endpoint } from '../contract/endpoint';
-import { optional, shape, wholeNumber } from '../contract/fields';
+import { id, optional, shape, wholeNumber } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { feeBreakdown } from '../invoices/gst';
@@ -38,6 +38,8 @@ const summary = shape({
 });
 export type SpendingSummary = InferType<typeof summary>;
 
+const year = wholeNumber('Give the year in which the financial year starts', 2000, 2199);
+
 export const spendingApi = {
   list: endpoint({
     method: 'GET',
@@ -45,9 +47,25 @@ export const spendingApi = {
     summary: "A financial year's payments and totals. By default, the latest year with a payment",
     roles: ['applicant'],
     query: shape({
-      year: optional(wholeNumber('Give the year in which the financial year starts', 2000, 2199)),
+      year: optional(year),
       ...pageQuery,
     }),
     response: reply.page(payment, { summary }),
+  }),
+  packLink: endpoint({
+    method: 'POST',
+    path: '/spending/exports',
+    summary: "A link to all of a financial year's invoices",
+    roles: ['applicant'],
+    body: shape({ year }),
+    response: reply.signedLink,
+  }),
+  pack: endpoint({
+    method: 'GET',
+    path: '/spending/exports/:userId/:year',
+    summary: "A financial year's invoices and credit notes as PDFs, with a CSV of their amounts and taxes",
+    roles: 'signed_link',
+    params: shape({ userId: id(), year }),
+    response: 'application/zip',
   }),
 };

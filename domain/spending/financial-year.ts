@@ -11,3 +11,7 @@ export function monthsOf(financialYear: number): Day[] {
 export function financialYearLabel(financialYear: number): string {
   return `FY ${financialYear}–${String(financialYear + 1).slice(-2)}`;
 }
+
+export function yearPackName(financialYear: number): string {
+  return `mohar-invoices-${financialYear}-${financialYear + 1}.zip`;
+}

@@ -3,11 +3,11 @@ import { formatRupees } from '@mohar/domain/india/money';
 import type { Payment, SpendingSummary } from '@mohar/domain/spending/contract';
 import { financialYearLabel } from '@mohar/domain/spending/financial-year';
 import { type ReactNode, useState } from 'react';
-import { ListScreen, Pills } from '@/components/common';
+import { Button, ListScreen, Pills } from '@/components/common';
 import { PaymentRow } from '@/components/spending/PaymentRow';
 import { PaymentSheet } from '@/components/spending/PaymentSheet';
 import { YearSummary } from '@/components/spending/YearSummary';
-import { useSpending } from '@/hooks/useSpending';
+import { useShareYearPack, useSpending } from '@/hooks/useSpending';
 import { navigate } from '@/lib/navigation/navigate';
 
 function monthHeading({ paidAt }: Payment, summary: SpendingSummary | undefined): string {
@@ -23,6 +23,7 @@ export default function SpendingScreen(): ReactNode {
   const latest = useSpending(undefined).data?.summary;
   const spending = useSpending(chosenYear === latest?.year ? undefined : chosenYear);
   const summary = spending.data?.summary;
+  const sharePack = useShareYearPack();
   const opened = spending.items.find(({ id }) => id === openId);
 
   return (
@@ -41,7 +42,18 @@ export default function SpendingScreen(): ReactNode {
                 value={chosenYear ?? latest.year}
                 onChange={setChosenYear}
               />
-              {summary && spending.items.length > 0 && <YearSummary summary={summary} />}
+              {summary && spending.items.length > 0 && (
+                <>
+                  <YearSummary summary={summary} />
+                  <Button
+                    label="All invoices for your accountant"
+                    icon="download-outline"
+                    variant="outlined"
+                    loading={sharePack.isPending}
+                    onPress={() => sharePack.mutate(summary.year)}
+                  />
+                </>
+              )}
             </>
           )
         }

@@ -18,6 +18,8 @@ const COLUMNS: Record<string, Column> = {
   Type: ({ kind }) => INVOICE_LABELS[kind],
   Number: ({ serial }) => serial,
   Date: ({ issuedAt }) => dayInIndia(issuedAt),
+  Seller: ({ seller }) => seller.name,
+  'Seller GSTIN': ({ seller }) => seller.gstin,
   Buyer: ({ buyer }) => buyer.name,
   'Buyer GSTIN': ({ buyer }) => buyer.gstin,
   'Place of supply': ({ placeOfSupply }) => stateWithCode(placeOfSupply),
@@ -35,14 +37,28 @@ const COLUMNS: Record<string, Column> = {
   Order: ({ orderId }) => orderId,
 };
 
-export async function exportInvoices(work: Work, { from, to }: { from: Day; to: Day }): Promise<string> {
-  if (to < from) throw invalidFields({ to: 'The last day cannot come before the first' });
-  if (to >= addYears(from, 1)) throw invalidFields({ to: 'Export at most one year at a time' });
-  const inPeriod = selectInvoices(work)
+interface Period {
+  from: Day;
+  to: Day;
+}
+
+type InvoiceQuery = ReturnType<typeof selectInvoices>;
+
+export function selectIssuedIn(work: Work, { from, to }: Period): InvoiceQuery {
+  return selectInvoices(work)
     .where('issuedAt', '>=', startOfDayInIndia(from))
     .where('issuedAt', '<', startOfDayInIndia(addDays(to, 1)));
+}
+
+export async function exportInvoices(work: Work, { from, to }: Period): Promise<string> {
+  if (to < from) throw invalidFields({ to: 'The last day cannot come before the first' });
+  if (to >= addYears(from, 1)) throw invalidFields({ to: 'Export at most one year at a time' });
+  return tabulateInvoices(selectIssuedIn(work, { from, to }));
+}
+
+export async function tabulateInvoices(chosen: InvoiceQuery): Promise<string> {
   const rows: CsvCell[][] = [];
-  for await (const invoices of readInBatches(inPeriod)) {
+  for await (const invoices of readInBatches(chosen)) {
     for (const invoice of invoices) {
       const facts = { ...invoice, ...invoice.particulars };
       rows.push(Object.values(COLUMNS).map((cellOf) => cellOf(facts)));

@@ -9,6 +9,7 @@ import { textOf } from '@mohar/test/support/pdf';
 import { newEmail } from '@mohar/test/support/server';
 import { moneyFeatures } from '@mohar/test/support/recording-grant';
 import { serverForFile } from '@mohar/test/support/server-for-file';
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { orderPaid } from '../orders/hooks';
@@ -221,4 +222,28 @@ test('spending sums paid orders by Indian month and financial year, and lists a 
     items: [{ title: 'March' }],
     summary: { totalInr: 579900 },
   });
+});
+
+test("a year's pack holds the buyer's own papers of that year, and its table adds up to what was spent", async () => {
+  const asha = await server.applicant();
+  server.clock.set('2041-03-31T23:59:00+05:30');
+  await buy(server, asha, MARK, KAVERI);
+  server.clock.set('2041-04-01T00:01:00+05:30');
+  await buy(server, asha, WORK, KAVERI);
+  await refund(server, (await buy(server, asha, MARK, KAVERI)).id);
+  await buy(server, await server.applicant(), MARK, KAVERI);
+
+  const { url } = await asha.call(spendingApi.packLink, { body: { year: 2041 } });
+  const { 'Summary.csv': table, ...papers } = unzipSync(
+    new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()),
+  );
+  expect(Object.keys(papers).sort()).toEqual([
+    'CRN-41-42-000001.pdf',
+    'INV-41-42-000001.pdf',
+    'INV-41-42-000002.pdf',
+  ]);
+  const rows = Papa.parse(strFromU8(table), { header: true, skipEmptyLines: true }).data;
+  expect(rows.reduce((sum, { Total }) => sum + Number(Total), 0)).toBe(1299);
+  expect(rows[0]['Seller GSTIN']).toHaveLength(15);
+  expect((await fetch(server.url + url.replace('/2041?', '/2040?'))).ok).toBe(false);
 });

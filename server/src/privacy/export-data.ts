@@ -4,12 +4,12 @@ import { notFound } from '@mohar/domain/contract/refusal';
 import { savedFileName } from '@mohar/domain/documents/names';
 import { formatInstant, HOUR_MS } from '@mohar/domain/india/dates';
 import type { FileStore } from '../files/file-store';
+import { streamZip, type ZipEntry } from '../files/stream-zip';
 import { invoiceFilesOf } from '../invoices/invoice-files-of';
 import { readAllPages } from '../platform/paging';
 import { limitTries } from '../platform/rate-limits';
 import type { Work } from '../platform/work';
 import { recordEntries } from './export-records';
-import { streamZip, type ZipEntry } from './stream-zip';
 
 const EXPORTS_AN_HOUR = 10;
 

@@ -4,7 +4,7 @@ import { readAllPages } from '../platform/paging';
 import type { Work } from '../platform/work';
 import { belongsTo } from './belongs-to';
 import { EXPORTED, type ExportRule } from './personal-tables';
-import type { ZipEntry } from './stream-zip';
+import type { ZipEntry } from '../files/stream-zip';
 
 type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
 

@@ -14,9 +14,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { issueTicket } from '../accounts/tickets';
+import { streamZip } from '../files/stream-zip';
 import { notify } from '../notifications/notify';
 import { EXPORTED, NOT_EXPORTED } from './personal-tables';
-import { streamZip } from './stream-zip';
 
 const server = await serverForFile();
 const CONFIRMED = { body: { understands: true } };

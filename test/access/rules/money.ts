@@ -80,4 +80,6 @@ export const MONEY_RULES = [
   applicantOrAdmin(invoicesApi.link, invoice),
   linkHolder(invoicesApi.file, invoice),
   applicant(spendingApi.list),
+  applicant(spendingApi.packLink, { body: { year: 2026 } }),
+  linkHolder(spendingApi.pack, { params: { year: 2026 } }),
 ];
