@@ -39,6 +39,18 @@ const message = shape({
 });
 export type Message = InferType<typeof message>;
 
+const foundMessage = shape({
+  id: reply.id,
+  threadId: reply.id,
+  position: reply.number,
+  senderId: reply.id,
+  senderName: reply.text,
+  sentAt: reply.instant,
+  threadTitle: reply.text,
+  excerpt: reply.text,
+});
+export type FoundMessage = InferType<typeof foundMessage>;
+
 const readMarks = {
   /** The position up to which each side has read. */
   clientReadTo: reply.number,
@@ -99,6 +111,15 @@ export const chatApi = {
     summary: 'How many messages are unread, and in how many threads',
     roles: APPLICANT_OR_EXPERT,
     response: shape({ messages: reply.number, threads: reply.number }),
+  }),
+  search: endpoint({
+    method: 'GET',
+    path: '/threads/messages',
+    summary:
+      "The messages in all of the caller's threads whose text or file name holds every word, newest first",
+    roles: APPLICANT_OR_EXPERT,
+    query: shape({ search: line('Enter a word to look for', 100), ...pageQuery }),
+    response: reply.page(foundMessage),
   }),
   conversation: endpoint({
     method: 'GET',

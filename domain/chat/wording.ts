@@ -3,6 +3,7 @@ import { type Day, dayInIndia, daysBetween, formatDay, formatTime, type Instant 
 import { MAX_MESSAGE_LENGTH, type MessageCard, type ThreadSummary } from './contract';
 
 const PREVIEW_LENGTH = 120;
+const WORDS_BEFORE_MATCH = 4;
 const COUNT_SHOWN_FROM = MAX_MESSAGE_LENGTH - 300;
 // Punctuation at the end belongs to the sentence.
 const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[\w/=#-])/;
@@ -26,6 +27,22 @@ export function previewOf({
   const text = body || (attachment ? `File: ${attachment.name}` : (card?.title ?? ''));
   const characters = [...text.replace(/\s+/g, ' ')];
   return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
+}
+
+/** A text's words, with those that hold a searched word marked. */
+export function markMatches(text: string, search: string): { word: string; matches: boolean }[] {
+  const wanted = search.toLowerCase().split(/\s+/);
+  return text
+    .split(/\s+/)
+    .map((word) => ({ word, matches: wanted.some((part) => word.toLowerCase().includes(part)) }));
+}
+
+/** One line of a long message, starting just before what was searched for. */
+export function excerptAround(text: string, search: string): string {
+  const words = markMatches(text, search);
+  const start = Math.max(0, words.findIndex(({ matches }) => matches) - WORDS_BEFORE_MATCH);
+  const kept = words.slice(start).map(({ word }) => word);
+  return previewOf({ body: (start > 0 ? '…' : '') + kept.join(' ') });
 }
 
 /** Whom this user is talking to. */

@@ -16,3 +16,20 @@ export function useThreads(
 export function useUnreadCounts(): ApiQuery<typeof chatApi.unread> {
   return useApiQuery(chatService.unread);
 }
+
+export function useFoundMessages(search: string): PagedQuery<typeof chatApi.search> {
+  return usePagedQuery(chatService.search, { query: { search } }, { persist: false });
+}
+
+/** The messages from one position to another, both included, newest first. */
+export function useMessageRun(
+  threadId: string,
+  first: number,
+  last: number,
+): ApiQuery<typeof chatApi.history> {
+  return useApiQuery(
+    chatService.history,
+    { params: { threadId }, query: { before: last + 1, limit: last - first + 1 } },
+    { persist: false },
+  );
+}

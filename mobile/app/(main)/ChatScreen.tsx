@@ -14,7 +14,8 @@ export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): 
     return (
       <ChatPanes
         threadId={route.params?.threadId}
-        onSelect={(threadId) => navigation.setParams({ threadId })}
+        at={route.params?.at}
+        onSelect={(threadId, at) => navigation.setParams({ threadId, at })}
       />
     );
   return (
@@ -23,7 +24,7 @@ export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): 
       subtitle={role === 'expert' ? 'With your clients' : 'With your experts'}
       scroll={false}
     >
-      <ThreadList onSelect={(threadId) => navigate('Thread', { threadId })} />
+      <ThreadList onSelect={(threadId, at) => navigate('Thread', { threadId, at })} />
     </Screen>
   );
 }

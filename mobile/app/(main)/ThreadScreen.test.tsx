@@ -184,3 +184,23 @@ test('with no socket the outbox goes by HTTP, and a passing server fault does no
   expect(stored.map(({ body }) => body)).toEqual(['Second', 'First', 'Welcome']);
   expect(await outbox.list()).toMatchObject([{ body: 'Poison', failure: 'Our fault' }]);
 });
+
+test('a search opens an old message among its neighbours, and reads nothing until the newest is shown', async () => {
+  const old = store({ body: 'The Ludhiana bill' }, expert);
+  for (let count = 0; count < 80; count++) store({ body: `Later ${count}` }, expert);
+  fakeServer.on(chatApi.conversation, { thread: thread(), messages: stored.slice(0, 30) });
+  fakeServer.on(chatApi.history, { items: stored.slice(-3) });
+  fakeServer.on(chatApi.search, {
+    items: [{ ...old, threadTitle: 'KAVERI', excerpt: old.body }],
+    next: null,
+  });
+  await renderApp({ path: '/chat' });
+  fireEvent.changeText(await screen.findByLabelText('Name, matter or message'), 'ludhiana');
+  fireEvent.press(await screen.findByText('Meera Iyer: The Ludhiana bill'));
+  expect(await screen.findByText('Later 0')).toBeOnTheScreen();
+  expect(fakeServer.requests(chatApi.markRead)).toEqual([]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go to the newest message' }));
+  expect(await screen.findByText('Later 78')).toBeOnTheScreen();
+  await waitFor(() => expect(fakeServer.requests(chatApi.markRead)).toHaveLength(1));
+});

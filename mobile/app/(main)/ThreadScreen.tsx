@@ -1,5 +1,5 @@
 import { describeOtherParty } from '@mohar/domain/chat/wording';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ChatPanes } from '@/components/chat/ChatPanes';
 import { ThreadPane } from '@/components/chat/ThreadPane';
 import { Screen } from '@/components/common';
@@ -10,23 +10,23 @@ import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>): ReactNode {
   const { isDesktop } = useResponsive();
-  if (isDesktop)
-    return (
-      <ChatPanes
-        threadId={route.params.threadId}
-        onSelect={(threadId) => navigation.setParams({ threadId })}
-      />
-    );
-  return <ThreadAlone threadId={route.params.threadId} />;
+  const Layout = isDesktop ? ChatPanes : ThreadAlone;
+  return (
+    <Layout
+      threadId={route.params.threadId}
+      at={route.params.at}
+      onSelect={(threadId: string, at?: string) => navigation.setParams({ threadId, at })}
+    />
+  );
 }
 
-function ThreadAlone({ threadId }: { threadId: string }): ReactNode {
+function ThreadAlone(pane: ComponentProps<typeof ThreadPane>): ReactNode {
   const user = useUser();
-  const { data } = useConversation(threadId);
+  const { data } = useConversation(pane.threadId);
   const party = data ? describeOtherParty(data.thread, user.id) : undefined;
   return (
     <Screen title={party?.name ?? 'Chat'} subtitle={party?.standing} scroll={false}>
-      <ThreadPane key={threadId} threadId={threadId} />
+      <ThreadPane key={pane.threadId} {...pane} />
     </Screen>
   );
 }

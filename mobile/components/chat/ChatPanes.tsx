@@ -10,11 +10,12 @@ import { ThreadPane } from './ThreadPane';
 
 interface Props {
   threadId: string | undefined;
-  onSelect: (threadId: string) => void;
+  at: string | undefined;
+  onSelect: (threadId: string, at?: string) => void;
 }
 
 /** The list and the open thread, side by side. With no banner above them, the thread has the full height. */
-export function ChatPanes({ threadId, onSelect }: Props): ReactNode {
+export function ChatPanes({ threadId, at, onSelect }: Props): ReactNode {
   const styles = useStyles();
   return (
     <ScreenFrame title="Chat">
@@ -26,7 +27,7 @@ export function ChatPanes({ threadId, onSelect }: Props): ReactNode {
           <ThreadList selectedId={threadId} onSelect={onSelect} />
         </View>
         {threadId ? (
-          <ThreadPane key={threadId} threadId={threadId} namesOtherParty />
+          <ThreadPane key={threadId} threadId={threadId} at={at} onSelect={onSelect} namesOtherParty />
         ) : (
           <View style={styles.unchosen}>
             <IconSquare icon="chatbubbles-outline" tone="navy" size={64} round />

@@ -12,8 +12,8 @@ import { StagedFile } from './StagedFile';
 
 // A phone's field grows with its text by itself.
 const GROWS_IN_BROWSER = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
-// A touch keyboard has no Shift+Enter, so there Enter must start a new line.
-const ENTER_SENDS = Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
+// A touch keyboard has no Shift+Enter, so there Enter must start a new line. It would also cover the messages.
+const HAS_KEYS = Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
 
 export function Composer({ threadId }: { threadId: string }): ReactNode {
   const styles = useStyles();
@@ -51,7 +51,8 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
           invalid={isTooLong}
           value={composer.text}
           onChangeText={composer.setText}
-          onKeyPress={ENTER_SENDS ? sendOnEnter : undefined}
+          autoFocus={HAS_KEYS}
+          onKeyPress={HAS_KEYS ? sendOnEnter : undefined}
           frameStyle={styles.field}
           style={[styles.text, GROWS_IN_BROWSER]}
         />

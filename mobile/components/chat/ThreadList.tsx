@@ -8,13 +8,15 @@ import { makeStyles } from '@/hooks/useTheme';
 import { useThreads, useUnreadCounts } from '@/hooks/useThreads';
 import { outbox } from '@/lib/chat/outbox';
 import { navigate } from '@/lib/navigation/navigate';
+import { FoundMessages } from './FoundMessages';
 import { ThreadRow } from './ThreadRow';
 
 type Filter = 'all' | 'unread';
 
 interface Props {
   selectedId?: string;
-  onSelect: (threadId: string) => void;
+  /** `at` is the position of a message that was searched for. */
+  onSelect: (threadId: string, at?: string) => void;
 }
 
 export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
@@ -30,7 +32,7 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
   return (
     <>
       <View style={styles.controls}>
-        <SearchBar label="Search by name or matter" value={search} onSearch={setSearch} />
+        <SearchBar label="Name, matter or message" value={search} onSearch={setSearch} />
         <Pills<Filter>
           label="Show"
           options={[
@@ -63,24 +65,35 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
           />
         )}
         ListEmptyComponent={
-          <QueryState query={threads}>{() => <NoThreads search={search} filter={filter} />}</QueryState>
+          search ? null : <QueryState query={threads}>{() => <NoThreads filter={filter} />}</QueryState>
         }
-        ListFooterComponent={threads.isLoadingMore ? <LoadingState label="Loading more" /> : null}
+        ListFooterComponent={
+          <>
+            {threads.isLoadingMore && <LoadingState label="Loading more" />}
+            {search !== '' && (
+              <FoundMessages
+                search={search}
+                onOpen={({ threadId, position }) => onSelect(threadId, String(position))}
+                whenNone={
+                  threads.items.length === 0 && (
+                    <EmptyState
+                      icon="search-outline"
+                      title="No conversation matches"
+                      message="Try a person's name, the title of a matter or a word from a message."
+                    />
+                  )
+                }
+              />
+            )}
+          </>
+        }
       />
     </>
   );
 }
 
-function NoThreads({ search, filter }: { search: string; filter: Filter }): ReactNode {
+function NoThreads({ filter }: { filter: Filter }): ReactNode {
   const { role } = useUser();
-  if (search)
-    return (
-      <EmptyState
-        icon="search-outline"
-        title="No conversation matches"
-        message="Try a person's name or the title of a matter."
-      />
-    );
   if (filter === 'unread')
     return (
       <EmptyState

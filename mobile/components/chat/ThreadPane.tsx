@@ -1,4 +1,5 @@
 import type { Conversation } from '@mohar/domain/chat/contract';
+import { newestPosition } from '@mohar/domain/chat/conversation';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Notice, QueryState } from '@/components/common';
@@ -8,18 +9,37 @@ import { useReadReceipts } from '@/hooks/useReadReceipts';
 import { makeStyles } from '@/hooks/useTheme';
 import { Composer } from './Composer';
 import { LostThread } from './LostThread';
+import { MessageInContext } from './MessageInContext';
 import { MessageList } from './MessageList';
 import { SubjectBar } from './SubjectBar';
 
 interface Props {
   threadId: string;
+  /** The position of a message to open at, in place of the newest. */
+  at: string | undefined;
+  onSelect: (threadId: string) => void;
   /** For when the screen's own header does not. */
   namesOtherParty?: boolean;
 }
 
-export function ThreadPane({ threadId, namesOtherParty }: Props): ReactNode {
+export function ThreadPane({ threadId, at, onSelect, namesOtherParty }: Props): ReactNode {
   const styles = useStyles();
   const conversation = useConversation(threadId);
+  if (conversation.data && Number(at) > 0) {
+    const { thread } = conversation.data;
+    return (
+      <View style={styles.pane}>
+        <SubjectBar thread={thread} namesOtherParty={namesOtherParty} />
+        <MessageInContext
+          key={at}
+          thread={thread}
+          position={Number(at)}
+          newest={newestPosition(conversation.data)}
+          onLeave={() => onSelect(threadId)}
+        />
+      </View>
+    );
+  }
   if (conversation.data)
     return <OpenThread conversation={conversation.data} namesOtherParty={namesOtherParty} />;
   return (

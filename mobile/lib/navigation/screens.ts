@@ -9,7 +9,7 @@ export type ScreenParams = {
   Home: undefined;
   Matters: { search?: string; type?: string; status?: string } | undefined;
   Vault: { folder?: string } | undefined;
-  Chat: { threadId?: string } | undefined;
+  Chat: { threadId?: string; at?: string } | undefined;
   More: undefined;
 
   Packages: { service: string; draftId?: string };
@@ -22,7 +22,7 @@ export type ScreenParams = {
 
   Document: { documentId: string };
 
-  Thread: { threadId: string };
+  Thread: { threadId: string; at?: string };
 
   Calls: undefined;
   BookCall: { matterId?: string } | undefined;

@@ -264,3 +264,26 @@ describe('notifications', () => {
     expect([await bellOf(client), await bellOf(expert)]).toEqual([[], []]);
   });
 });
+
+test("a search finds words and file names in the caller's own threads, and follows a handover", async () => {
+  const { client, expert, threadId } = await twoInThread(server);
+  const other = await twoInThread(server);
+  const found = async (person, search) => (await person.call(chatApi.search, { query: { search } })).items;
+  await say(client, threadId, `${'As I said before. '.repeat(20)}We sold 100% of it at the Ludhiana fair`);
+  await say(expert, threadId, 'मेले का बिल भेजिए, from the fair in ludhiana');
+  const bill = await upload(client, samplePdf('Stall bill.pdf'));
+  await say(client, threadId, '', { attachmentId: bill.id });
+  await say(other.client, other.threadId, 'Ludhiana fair');
+
+  expect(await found(expert, ' FAIR  ludhiana ')).toMatchObject([
+    { threadId, position: 2, threadTitle: 'KAVERI' },
+    { position: 1, senderName: 'Asha Rao', excerpt: '…of it at the Ludhiana fair' },
+  ]);
+  expect(await found(client, 'बिल')).toMatchObject([{ position: 2 }]);
+  expect(await found(client, 'stall')).toMatchObject([{ excerpt: 'Stall bill.pdf' }]);
+  expect(await found(client, '%')).toMatchObject([{ position: 1 }]);
+
+  await handThreadTo(server, threadId, other.expert);
+  expect(await found(expert, 'ludhiana')).toEqual([]);
+  expect(await found(other.expert, 'ludhiana')).toHaveLength(3);
+});

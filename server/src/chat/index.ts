@@ -8,10 +8,12 @@ import { countUnreadMessages, listThreads } from './find-threads';
 import { markThreadRead } from './mark-thread-read';
 import { handOverNotices, noticeIfUnread, unreadNoticeJob } from './notices';
 import { postMessage } from './post-message';
+import { searchMessages } from './search-messages';
 
 export function registerChat({ routes, sockets, jobs, hooks }: FeatureHost): void {
   routes.handle(chatApi.threads, ({ work, actor, query }) => listThreads(work, actor, query));
   routes.handle(chatApi.unread, ({ work, actor }) => countUnreadMessages(work, actor));
+  routes.handle(chatApi.search, ({ work, actor, query }) => searchMessages(work, actor, query));
   routes.handle(chatApi.conversation, ({ work, actor, params }) =>
     readConversation(work, actor, params.threadId),
   );

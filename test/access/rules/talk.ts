@@ -21,6 +21,7 @@ export const TALK_RULES = [
   either(chatApi.threads),
   either(chatApi.threads, { query: { search: 'Gold' } }),
   either(chatApi.unread),
+  either(chatApi.search, { query: { search: 'e' } }),
   either(chatApi.conversation),
   either(chatApi.history),
   either(chatApi.send, (facts) => ({ body: message(facts) })),
