@@ -10,6 +10,7 @@ import { ServiceTiles } from '@/components/home/ServiceTiles';
 import { SmsReminderNotice } from '@/components/home/SmsReminderNotice';
 import { UnfinishedDrafts } from '@/components/home/UnfinishedDrafts';
 import { HomeNameCheck } from '@/components/nameCheck/HomeNameCheck';
+import { DueRenewals } from '@/components/renewals/DueRenewals';
 import { useHome } from '@/hooks/useMatters';
 
 export default function HomeScreen(): ReactNode {
@@ -29,6 +30,10 @@ export default function HomeScreen(): ReactNode {
         main={
           <>
             {home && <HomeDeadlines home={home} />}
+            {/* The tile above already shows a single renewal. */}
+            {home?.renewals.next && home.counts.registered > 1 && (
+              <DueRenewals title="To renew" shown={3} from={2} />
+            )}
             {/* Drafts are on the device, so they show even when the server cannot be reached. */}
             <UnfinishedDrafts />
             <QueryState query={query}>

@@ -113,3 +113,41 @@ test("a file from the phone's picker is previewed and then imported, unless it i
   await expectText('Solar dryer');
   expect(fakeServer.requests(portfolioApi.import)).toHaveLength(1);
 });
+
+test('a paid renewal leads on to the one whose fee rises soonest', async () => {
+  const mark = (title, expiresOn, group, isMuted = false) => ({
+    ...patent,
+    id: title,
+    type: 'trademark',
+    title,
+    paidUntil: null,
+    underWay: [],
+    expiresOn,
+    group,
+    isMuted,
+  });
+  fakeServer.on(renewalsApi.list, {
+    items: [
+      mark('Expired', '2026-12-01', 'overdue'),
+      mark('Given up', '2027-01-10', 'open', true),
+      mark('Pressing', '2027-01-20', 'open'),
+    ],
+    next: null,
+    today: patent.today,
+    counts: [
+      { group: 'overdue', count: 1 },
+      { group: 'open', count: 2 },
+    ],
+  });
+  const intake = {
+    registrationNo: '1234567',
+    runsFrom: '2027-02-01',
+    runsTo: '2037-02-01',
+    period: 'on_time',
+    lastDay: '2027-02-01',
+  };
+  const paid = sampleMatter({ type: 'renewal', kind: 'renewal', status: 'submitted', intake });
+  fakeServer.on(overviewApi.matter, paid);
+  await renderApp({ path: `/matters/${paid.id}` });
+  expect(await screen.findByRole('button', { name: /^Renew / })).toHaveAccessibleName('Renew Pressing');
+});

@@ -1,4 +1,5 @@
 import { formatDay } from '@mohar/domain/india/dates';
+import { awaitsFiling } from '@mohar/domain/matters/status';
 import { TRACK_NAMES, trackOf } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import type { ChangeIntake } from '@mohar/domain/renewals/changes';
@@ -12,6 +13,7 @@ import { Button, Facts, SectionCard } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
+import { DueRenewals } from './DueRenewals';
 import { ExpiryControl } from './ExpiryControl';
 import { RegistrationActions } from './RegistrationActions';
 import { RenewalStatus } from './RenewalStatus';
@@ -21,8 +23,16 @@ interface Props {
 }
 
 export function MatterRenewal({ matter }: Props): ReactNode {
-  if (matter.type === 'renewal') return <OrderedWork matter={matter} />;
-  return isRegistration(matter) ? <KeepInForce matter={matter} /> : null;
+  const isOwner = useUser().role === 'applicant';
+  if (matter.type !== 'renewal') return isRegistration(matter) ? <KeepInForce matter={matter} /> : null;
+  // Paying leads here, so an owner with several to renew goes straight on to the next.
+  const isNewRenewal = trackOf(matter) === 'renewal' && awaitsFiling(matter.status);
+  return (
+    <>
+      {isOwner && isNewRenewal && <DueRenewals title="Still to renew" shown={1} />}
+      <OrderedWork matter={matter} />
+    </>
+  );
 }
 
 function OrderedWork({ matter }: Props): ReactNode {
