@@ -252,3 +252,8 @@ export function stepsOpenTo(matter: Standing, recorded: { step: Step; isAssumed:
     return isTime[when] && !(once && earlier.some(({ isAssumed }) => !isAssumed));
   });
 }
+
+/** The expert's own filing is mostly recorded on its day. A notice's date must be read from the paper. */
+export function isOwnFiling(step: Step): boolean {
+  return STEPS[step].dateLabel === FILED;
+}

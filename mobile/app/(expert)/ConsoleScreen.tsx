@@ -2,6 +2,7 @@ import { BANDS, VIEW_NAMES, VIEWS } from '@mohar/domain/console/views';
 import type { ReactNode } from 'react';
 import { CountedTabs, type EmptyStateProps, IconButton, ListScreen, SearchBar } from '@/components/common';
 import { QueueCard } from '@/components/console/QueueCard';
+import { ArrowStop } from '@/components/shell/ScreenKeys';
 import { useExportView, useQueue, useViewCounts } from '@/hooks/useConsole';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import type { ScreenProps } from '@/lib/navigation/screens';
@@ -64,7 +65,11 @@ export default function ConsoleScreen({ route, navigation }: ScreenProps<'Consol
       empty={
         search ? noMatch : { icon: 'file-tray-outline', title: VIEWS[view].empty, message: VIEWS[view].hint }
       }
-      renderItem={(matter) => <QueueCard matter={matter} today={today} />}
+      renderItem={(matter) => (
+        <ArrowStop>
+          <QueueCard matter={matter} today={today} />
+        </ArrowStop>
+      )}
     />
   );
 }

@@ -8,12 +8,11 @@ import { Input } from '@/components/form/Input';
 import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useComposer } from '@/hooks/useComposer';
 import { makeStyles } from '@/hooks/useTheme';
+import { HAS_KEYBOARD } from '@/lib/hasKeyboard';
 import { StagedFile } from './StagedFile';
 
 // A phone's field grows with its text by itself.
 const GROWS_IN_BROWSER = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
-// A touch keyboard has no Shift+Enter, so there Enter must start a new line. It would also cover the messages.
-const HAS_KEYS = Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
 
 export function Composer({ threadId }: { threadId: string }): ReactNode {
   const styles = useStyles();
@@ -51,8 +50,9 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
           invalid={isTooLong}
           value={composer.text}
           onChangeText={composer.setText}
-          autoFocus={HAS_KEYS}
-          onKeyPress={HAS_KEYS ? sendOnEnter : undefined}
+          autoFocus={HAS_KEYBOARD}
+          // A touch keyboard has no Shift+Enter, so there Enter must start a new line.
+          onKeyPress={HAS_KEYBOARD ? sendOnEnter : undefined}
           frameStyle={styles.field}
           style={[styles.text, GROWS_IN_BROWSER]}
         />

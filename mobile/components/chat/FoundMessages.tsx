@@ -4,6 +4,7 @@ import { dayInIndia } from '@mohar/domain/india/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, QueryState, Row, Stack } from '@/components/common';
+import { ArrowStop } from '@/components/shell/ScreenKeys';
 import { space } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
@@ -23,7 +24,9 @@ export function FoundMessages({ whenNone, ...row }: Props & { whenNone: ReactNod
         Messages
       </AppText>
       {found.items.map((message) => (
-        <FoundRow key={message.id} message={message} {...row} />
+        <ArrowStop key={message.id}>
+          <FoundRow message={message} {...row} />
+        </ArrowStop>
       ))}
       {found.hasMore && (
         <Button

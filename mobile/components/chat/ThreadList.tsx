@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { EmptyState, LoadingState, Notice, Pills, QueryState, SearchBar } from '@/components/common';
+import { ArrowStop } from '@/components/shell/ScreenKeys';
 import { space } from '@/constants/layout';
 import { useRecords } from '@/hooks/useRecords';
 import { useUser } from '@/hooks/useSession';
@@ -57,12 +58,14 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         onEndReached={threads.loadMore}
         renderItem={({ item }) => (
-          <ThreadRow
-            thread={item}
-            unsent={lastUnsent.get(item.id)}
-            selected={item.id === selectedId}
-            onSelect={onSelect}
-          />
+          <ArrowStop>
+            <ThreadRow
+              thread={item}
+              unsent={lastUnsent.get(item.id)}
+              selected={item.id === selectedId}
+              onSelect={onSelect}
+            />
+          </ArrowStop>
         )}
         ListEmptyComponent={
           search ? null : <QueryState query={threads}>{() => <NoThreads filter={filter} />}</QueryState>

@@ -1,6 +1,6 @@
 import { docketApi } from '@mohar/domain/docket/contract';
 import type { RecordedStep } from '@mohar/domain/docket/matter-part';
-import { type Step, STEPS, stepsOpenTo } from '@mohar/domain/docket/steps';
+import { isOwnFiling, type Step, STEPS, stepsOpenTo } from '@mohar/domain/docket/steps';
 import type { ReactNode } from 'react';
 import { FormSheet, SelectField, TextField } from '@/components/form';
 import { useCorrectStep, useRecordStep, useTakeBackStep } from '@/hooks/useDocket';
@@ -26,7 +26,7 @@ export function RecordStepSheet({
       title={step ? STEPS[step].title : 'Record a step'}
       submitLabel="Save and tell the client"
       schema={docketApi.recordStep.body}
-      defaultValues={{ step, deadlineId }}
+      defaultValues={{ step, deadlineId, happenedOn: step && isOwnFiling(step) ? matter.today : undefined }}
       onSubmit={(body) => record.mutateAsync({ params: { matterId: matter.id }, body })}
       onClose={onClose}
     >

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
+import { SheetKeys } from './SheetKeys';
 import { FormError, SubmitButton } from './Submit';
 import { type AppForm, type AppFormOptions, useAppForm } from './useAppForm';
 import { confirmDiscarding, useHasUnsavedChanges } from './useConfirmLeaving';
@@ -46,6 +47,7 @@ export function FormSheet<Values extends FieldValues>({
       onClose={askToClose}
       footer={
         <>
+          <SheetKeys onSubmit={() => form.submitting || form.submit()} />
           <FormError form={form} />
           <SubmitButton form={form} label={submitLabel} variant={destructive ? 'danger' : 'primary'} />
         </>

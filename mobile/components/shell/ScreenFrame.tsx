@@ -11,6 +11,7 @@ import { ButtonsAtEnd } from '../common/Button';
 import { OfflineBar } from './OfflineBar';
 import { PageColumn } from './PageColumn';
 import type { BannerProps } from './ScreenBanner';
+import { ScreenKeys } from './ScreenKeys';
 import { TitleRow, useIsTab } from './TitleRow';
 
 export interface ScreenFrameProps extends BannerProps {
@@ -37,6 +38,7 @@ export function ScreenFrame({ footer, narrow, children, ...title }: ScreenFrameP
       keyboardVerticalOffset={distanceFromTop - homeBar}
       style={styles.page}
     >
+      <ScreenKeys />
       {isFocused && <StatusBar style={isWide ? 'auto' : 'light'} />}
       <View style={[!isWide && styles.header, !underTopBar && { paddingTop: insets.top }]}>
         {isFocused && <OfflineBar />}
