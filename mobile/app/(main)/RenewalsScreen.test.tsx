@@ -151,3 +151,17 @@ test('a paid renewal leads on to the one whose fee rises soonest', async () => {
   await renderApp({ path: `/matters/${paid.id}` });
   expect(await screen.findByRole('button', { name: /^Renew / })).toHaveAccessibleName('Renew Pressing');
 });
+
+test('an expired mark stops asking to be renewed once that is paid for', async () => {
+  const underWay = [{ id: patent.id, runsFrom: '2026-12-01', period: 'late' }];
+  fakeServer.on(overviewApi.matter, {
+    ...patent,
+    type: 'trademark',
+    paidUntil: null,
+    expiresOn: '2026-12-01',
+    renewals: { ...patent.renewals, underWay },
+  });
+  await renderApp({ path: `/matters/${patent.id}` });
+  await expectText(/^You have paid for its renewal/);
+  expect(screen.queryByText(/can be renewed late/)).toBeNull();
+});
