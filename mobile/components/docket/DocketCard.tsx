@@ -4,6 +4,7 @@ import { registrationName } from '@mohar/domain/renewals/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Icon, Touchable } from '@/components/common';
+import { ArrowStop } from '@/components/shell/ScreenKeys';
 import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
 import { CoverActions } from './CoverActions';
@@ -14,15 +15,19 @@ export function DocketCard({ entry, today }: { entry: DocketEntry; today: Day })
   const isExpert = useUser().role === 'expert';
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => navigate(renewBy && !isExpert ? 'Renew' : 'Matter', { matterId: matter.id })}>
-        <DeadlineSummary
-          deadline={entry}
-          lastDay={renewBy}
-          today={today}
-          subject={[registrationName(matter), isExpert && matter.clientName].filter(Boolean).join(' · ')}
-          trailing={<Icon name="chevron-forward" size={18} />}
-        />
-      </Touchable>
+      <ArrowStop>
+        <Touchable
+          onPress={() => navigate(renewBy && !isExpert ? 'Renew' : 'Matter', { matterId: matter.id })}
+        >
+          <DeadlineSummary
+            deadline={entry}
+            lastDay={renewBy}
+            today={today}
+            subject={[registrationName(matter), isExpert && matter.clientName].filter(Boolean).join(' · ')}
+            trailing={<Icon name="chevron-forward" size={18} />}
+          />
+        </Touchable>
+      </ArrowStop>
       {renewBy ? (
         <AppText variant="small" color="body">
           {entry.basis}

@@ -6,8 +6,10 @@ const CONTROLS = 'input, textarea, button, [role="radio"], [role="checkbox"]';
 
 function focusFirstField(sheet: HTMLElement): void {
   const [close, ...rest] = sheet.querySelectorAll<HTMLElement>(CONTROLS);
-  const fields = rest.slice(0, -1);
-  if (document.activeElement === close || !sheet.contains(document.activeElement)) fields[0]?.focus();
+  const [first] = rest.slice(0, -1);
+  if (document.activeElement !== close && sheet.contains(document.activeElement)) return;
+  first?.focus();
+  if (first instanceof HTMLInputElement) first.select();
 }
 
 /** At a desk, the form around it opens in its first field, and Enter saves it: Ctrl+Enter where Enter has another job. */

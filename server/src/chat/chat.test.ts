@@ -271,7 +271,7 @@ test("a search finds words and file names in the caller's own threads, and follo
   const found = async (person, search) => (await person.call(chatApi.search, { query: { search } })).items;
   await say(client, threadId, `${'As I said before. '.repeat(20)}We sold 100% of it at the Ludhiana fair`);
   await say(expert, threadId, 'मेले का बिल भेजिए, from the fair in ludhiana');
-  const bill = await upload(client, samplePdf('Stall bill.pdf'));
+  const bill = await upload(client, samplePdf({ name: 'Stall bill.pdf' }));
   await say(client, threadId, '', { attachmentId: bill.id });
   await say(other.client, other.threadId, 'Ludhiana fair');
 

@@ -1,0 +1,45 @@
+import { say } from '../support/chat';
+import { docketedMatter } from '../support/docket';
+import { assignedMatter } from '../support/matters';
+import { expectAccessible } from './accessibility';
+import { button, field } from './controls';
+import { DESKTOP, expect, test } from './fixtures';
+
+test('an expert finds a matter, records a reply, answers a client and finds a message by keyboard', async ({
+  server,
+  openAs,
+}) => {
+  const matter = await docketedMatter(server);
+  const { expert } = matter;
+  await matter.record('examination_report', (await matter.read()).today);
+  const other = await assignedMatter(server, { expert, intake: { markText: 'Megh Trail' } });
+  await say(other.owner, other.threadId, 'Is the Ludhiana bill enough?');
+  const desk = await openAs(expert, '/console', DESKTOP);
+  const { keyboard } = desk;
+  const row = button(desk, new RegExp(matter.applicationNo));
+
+  await row.waitFor();
+  await keyboard.type(`/${matter.applicationNo}`);
+  await expect(button(desk, /to be filed/)).toBeHidden();
+  await keyboard.press('ArrowDown');
+  await keyboard.press('Enter');
+  await button(desk, 'Mark done').press('Enter');
+  await expect(field(desk, 'Date it was filed')).toBeFocused();
+  await keyboard.press('Enter');
+  await expect(desk.getByText('No deadline is running')).toBeVisible();
+  await desk.goBack();
+  await expect(row).toBeFocused();
+
+  await desk.getByRole('link', { name: /^Chat/ }).press('Enter');
+  await button(desk, /Ludhiana/).waitFor();
+  await keyboard.press('Alt+ArrowDown');
+  await expect(field(desk, 'Message')).toBeFocused();
+  await keyboard.type('Yes, and/or a label\n');
+  await expect(desk.getByRole('log')).toContainText('Yes, and/or a label');
+
+  await field(desk, 'Name, matter or message').fill('ludhiana');
+  await button(desk, /: Is the Ludhiana bill/).press('Enter');
+  await expect(button(desk, 'Go to the newest message')).toBeVisible();
+  await expect(desk.getByRole('log')).toContainText('Is the Ludhiana bill enough?');
+  await expectAccessible(desk);
+});
