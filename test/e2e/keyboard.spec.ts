@@ -37,7 +37,7 @@ test('an expert finds a matter, records a reply, answers a client and finds a me
   await keyboard.type('Yes, and/or a label\n');
   await expect(desk.getByRole('log')).toContainText('Yes, and/or a label');
 
-  await field(desk, 'Name, matter or message').fill('ludhiana');
+  await field(desk, 'Search chats').fill('ludhiana');
   await button(desk, /: Is the Ludhiana bill/).press('Enter');
   await expect(button(desk, 'Go to the newest message')).toBeVisible();
   await expect(desk.getByRole('log')).toContainText('Is the Ludhiana bill enough?');

@@ -195,7 +195,7 @@ test('a search opens an old message among its neighbours, and reads nothing unti
     next: null,
   });
   await renderApp({ path: '/chat' });
-  fireEvent.changeText(await screen.findByLabelText('Name, matter or message'), 'ludhiana');
+  fireEvent.changeText(await screen.findByLabelText('Search chats'), 'ludhiana');
   fireEvent.press(await screen.findByText('Meera Iyer: The Ludhiana bill'));
   expect(await screen.findByText('Later 0')).toBeOnTheScreen();
   expect(fakeServer.requests(chatApi.markRead)).toEqual([]);

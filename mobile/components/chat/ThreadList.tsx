@@ -33,7 +33,7 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
   return (
     <>
       <View style={styles.controls}>
-        <SearchBar label="Name, matter or message" value={search} onSearch={setSearch} />
+        <SearchBar label="Search chats" value={search} onSearch={setSearch} />
         <Pills<Filter>
           label="Show"
           options={[
