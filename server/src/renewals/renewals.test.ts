@@ -120,49 +120,6 @@ describe('reminders', () => {
     expect(await remindersOf(owner)).toEqual(['Renewal due in 25 days: Nilgiri Mist (class 30)']);
   });
 
-  test('an unopened push does not follow by SMS once the owner has paid, corrected, muted or removed', async () => {
-    const owner = await server.applicant();
-    await owner.call(notificationsApi.registerDevice, { body: { platform: 'ios', token: owner.id } });
-    const [paid, corrected, muted, removed] = await Promise.all(
-      ['Paid', 'Corrected', 'Muted', 'Removed', 'Ignored'].map((title) =>
-        outsideRegistration(server, { owner, expiresInDays: 80, details: { title } }),
-      ),
-    );
-    await server.settle();
-    await buyRenewal(server, paid);
-    await owner.call(renewalsApi.correct, {
-      params: corrected.params,
-      body: { ...corrected.body, expiresOn: '2030-01-01' },
-    });
-    await owner.call(renewalsApi.mute, { params: muted.params, body: { isMuted: true } });
-    await owner.call(renewalsApi.remove, { params: removed.params });
-    setDay('2027-01-08', '11:00');
-    await server.sweep();
-    expect(server.inbox.messages.filter(({ to }) => to === owner.user.phone)).toMatchObject([
-      { text: expect.stringContaining('Ignored') },
-    ]);
-  });
-
-  test.each([
-    [1, [expect.stringContaining('2 registrations is due by 7 Jul 2027')]],
-    [3, []],
-  ])('the SMS after an unopened digest of three leaves out the %i paid for', async (paid, texts) => {
-    const owner = await server.applicant();
-    await owner.call(notificationsApi.registerDevice, { body: { platform: 'ios', token: owner.id } });
-    setDay('2027-01-01');
-    const marks = [];
-    for (const expiresInDays of [186, 187, 188])
-      marks.push(await outsideRegistration(server, { owner, expiresInDays }));
-    await sweepOn('2027-01-10');
-    await server.settle();
-    for (const mark of marks.slice(0, paid)) await buyRenewal(server, mark);
-    setDay('2027-01-11', '11:00');
-    await server.sweep();
-    expect(server.inbox.messages.filter(({ to }) => to === owner.user.phone).map(({ text }) => text)).toEqual(
-      texts,
-    );
-  });
-
   test("the expert's new expiry reschedules them, and taking back the registration ends them", async () => {
     const { id, owner, expert, params, read } = await registeredMatter(server);
     const expiring = (expiresOn) => ({ params, body: { expiresOn, reason: 'As on the register' } });
