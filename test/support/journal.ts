@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
-import { fontFileOf } from '@mohar/server/src/pdf/fonts';
+import { fontFileOf, runsOf } from '@mohar/server/src/pdf/fonts';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
@@ -43,10 +43,11 @@ const slashed = (day: string) => formatDay(day, 'DD/MM/YYYY');
 /** A drawing, with these words under it. */
 export async function madeUpLogo(words = '', colour = '#b45309') {
   const drawing = `<svg width="420" height="260"><circle cx="210" cy="90" r="70" fill="${colour}"/><path d="M110 160 210 110 310 160Z" fill="#14532d"/></svg>`;
+  const script = runsOf(words).find((run) => run.script)?.script;
   const lettering = {
     text: words,
-    font: 'Noto Sans Bold',
-    fontfile: fontFileOf(undefined, true),
+    font: ['Noto Sans', script, 'Bold'].filter(Boolean).join(' '),
+    fontfile: fontFileOf(script, true),
     width: 380,
     height: 48,
     rgba: true,

@@ -11,28 +11,34 @@ interface Attempt {
 
 const { OEM, PSM } = Tesseract;
 
-// Words scattered round a drawing, then a few large letters, then light letters on a dark ground.
-const ATTEMPTS: Attempt[] = [
+// Each language is read apart: given both at once, Tesseract loses Latin words.
+const ATTEMPTS = {
+  // Words scattered round a drawing, then a few large letters, then light letters on a dark ground.
+  eng: [
   { longestSide: 800, inverted: false, segmentation: PSM.SPARSE_TEXT },
   { longestSide: 240, inverted: false, segmentation: PSM.SINGLE_BLOCK },
   { longestSide: 240, inverted: true, segmentation: PSM.SINGLE_BLOCK },
-];
+],
+hin: [{ longestSide: 400, inverted: false, segmentation: PSM.SPARSE_TEXT }],
+} satisfies Record<string, Attempt[]>;
+type Language = keyof typeof ATTEMPTS;
+
 const MARGIN = 20;
 const LEAST_CONFIDENCE = 70;
 // Parts of a drawing are often taken for a letter or two.
-const LEAST_LETTERS = /\p{L}.*\p{L}.*\p{L}/u;
+const LEAST_LETTERS = /\p{L}.*[\p{L}\p{M}].*\p{L}/u;
 // Words under this share of the tallest one's height are a label's small print.
 const SMALL_PRINT = 0.3;
 const MOST_WORDS = 10;
 
-let starting: Promise<Worker> | undefined;
+const workers: Partial<Record<Language, Promise<Worker>>> = {};
 
-function startTesseract(): Promise<Worker> {
+function startTesseract(language: Language): Promise<Worker> {
   const model = createRequire(import.meta.url).resolve(
-    '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+    `@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`,
   );
   // By default it downloads the model and caches it in the working folder.
-  return Tesseract.createWorker('eng', OEM.LSTM_ONLY, { langPath: dirname(model), cacheMethod: 'none' });
+  return Tesseract.createWorker(language, OEM.LSTM_ONLY, { langPath: dirname(model), cacheMethod: 'none' });
 }
 
 async function prepare(picture: Buffer, { longestSide, inverted }: Attempt): Promise<Buffer> {
@@ -57,7 +63,7 @@ function sureWordsOf(line: Line): { text: string; height: number }[] {
   const words = line.words
     .filter(({ confidence }) => confidence >= LEAST_CONFIDENCE)
     .map(({ text, bbox }) => ({
-      text: text.replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu, ''),
+      text: text.replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N}]+$/gu, ''),
       height: bbox.y1 - bbox.y0,
     }))
     .filter(({ text }) => text.length > 1 && text !== 'TM');
@@ -74,10 +80,9 @@ function markOf(lines: Line[]): string {
     .join(' ');
 }
 
-/** A logo's Latin-script words, or '' when none can be read with confidence. */
-export async function readLogo(picture: Buffer): Promise<string> {
-  const tesseract = await (starting ??= startTesseract());
-  for (const attempt of ATTEMPTS) {
+async function wordsIn(picture: Buffer, language: Language): Promise<string> {
+  const tesseract = await (workers[language] ??= startTesseract(language));
+  for (const attempt of ATTEMPTS[language]) {
     await tesseract.setParameters({ tessedit_pageseg_mode: attempt.segmentation, user_defined_dpi: '150' });
     const { data } = await tesseract.recognize(
       await prepare(picture, attempt),
@@ -91,4 +96,9 @@ export async function readLogo(picture: Buffer): Promise<string> {
     if (mark) return mark;
   }
   return '';
+}
+
+/** A logo's words in Latin and Devanagari letters, or '' when none can be read with confidence. */
+export async function readLogo(picture: Buffer): Promise<string> {
+  return `${await wordsIn(picture, 'eng')} ${await wordsIn(picture, 'hin')}`.trim();
 }
