@@ -1,6 +1,7 @@
 import { nameCheckApi } from '@mohar/domain/name-check/contract';
 import type { NameReport } from '@mohar/domain/name-check/report';
 import { create as contentDisposition } from 'content-disposition';
+import { FileStore } from '../files/file-store';
 import { matterMoved } from '../matters/move-matter';
 import type { FeatureHost } from '../platform/feature-host';
 import { pictureUrlOf } from '../register/entry-pictures';
@@ -10,7 +11,10 @@ import { printReport } from './print-report';
 import { dropSharedReports, findReport } from './saved-reports';
 import { shareCheck } from './share-check';
 
-export function registerNameCheck({ routes, links, hooks, jobs }: FeatureHost): void {
+export function registerNameCheck(host: FeatureHost): void {
+  const { routes, links, hooks, jobs } = host;
+  const files = new FileStore(host);
+
   function withPictures(report: Report, now: Date): NameReport {
     const pictured = report.similarMarks?.map(({ pictureId, ...mark }) => ({
       ...mark,
@@ -36,7 +40,7 @@ export function registerNameCheck({ routes, links, hooks, jobs }: FeatureHost): 
   routes.handle(nameCheckApi.pdf, async ({ work, params, reply }) => {
     const { report } = await findReport(work, { id: params.reportId });
     reply.header('content-disposition', contentDisposition('Name check.pdf', { type: 'inline' }));
-    return printReport(report);
+    return printReport(report, (fileId) => files.read(work, fileId));
   });
 
   hooks.on(matterMoved, queueOrderReport);

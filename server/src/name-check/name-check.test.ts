@@ -2,6 +2,7 @@ import { HOUR_MS } from '@mohar/domain/india/dates';
 import { nameCheckApi } from '@mohar/domain/name-check/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { sampleTrademark } from '@mohar/test/support/intakes';
+import { madeUpLogo } from '@mohar/test/support/journal';
 import { assignedMatter, filedMatter, paidMatter } from '@mohar/test/support/matters';
 import { textOf } from '@mohar/test/support/pdf';
 import { serverForFile } from '@mohar/test/support/server-for-file';
@@ -13,6 +14,7 @@ import { saveOrderReport } from './order-reports';
 
 const server = await serverForFile();
 const founder = await server.applicant();
+const logo = await madeUpLogo('LAXMI');
 
 const check = (markText, details = {}, person = founder) =>
   person.call(nameCheckApi.check, { body: { markText, niceClass: 30, description: 'rice', ...details } });
@@ -51,7 +53,7 @@ describe('with nothing imported', () => {
 
 describe('with a register', () => {
   beforeAll(async () => {
-    const pictureId = await new FileStore(server).save(server.beginWork(), Buffer.from('a logo'));
+    const pictureId = await new FileStore(server).save(server.beginWork(), logo);
     await advertise(
       server,
       [
@@ -81,7 +83,7 @@ describe('with a register', () => {
     ]);
     expect(similarMarks[0].reasons).toContain('Both are in class 30');
     expect(similarMarks[0].goods).toMatch(/^Rice, flour.{200,240}…$/);
-    expect(await (await fetch(server.url + similarMarks[0].pictureUrl)).text()).toBe('a logo');
+    expect(await (await fetch(server.url + similarMarks[0].pictureUrl)).text()).toBe(logo.toString());
   });
 
   test.each([
@@ -129,6 +131,7 @@ describe('with a register', () => {
     ])
       expect(text).toContain(words);
     expect(text).not.toMatch(/available/i);
+    expect((await (await fetch(server.url + link.url)).text()).match(/\/Subtype \/Image/g)).toHaveLength(1);
 
     server.clock.advance(2 * HOUR_MS);
     await server.sweep();

@@ -1,7 +1,6 @@
 import { classLabel } from '@mohar/domain/classes/nice-classes';
 import type { GroundWarning } from '@mohar/domain/grounds/warning';
 import { dayInIndia, formatInstant } from '@mohar/domain/india/dates';
-import type { SimilarMark } from '@mohar/domain/name-check/report';
 import {
   CLOSENESS_LABELS,
   describeApplication,
@@ -14,6 +13,9 @@ import { describeCoverage } from '@mohar/domain/register/describe-coverage';
 import type { Block } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render-pdf';
 import type { Report } from './check-name';
+import type { FoundMark } from './find-similar-marks';
+
+type PictureReader = (fileId: string) => Promise<Buffer>;
 
 function paragraph(text: string, style?: 'strong' | 'note'): Block {
   return { kind: 'paragraph', text, style };
@@ -33,7 +35,7 @@ function warningBlocks({ title, explanation, provision, suggestion }: GroundWarn
   return [paragraph(title, 'strong'), { kind: 'facts', facts }];
 }
 
-function markBlocks(similar: SimilarMark): Block[] {
+async function markBlocks(similar: FoundMark, readPicture: PictureReader): Promise<Block[]> {
   const facts = [
     { label: 'Application', value: describeApplication(similar) },
     ...factsOfMark(similar),
@@ -41,12 +43,14 @@ function markBlocks(similar: SimilarMark): Block[] {
     { label: 'Note', value: similar.readFromPicture ? REPORT_WORDS.readFromPicture : null },
   ];
   const title = `${similar.mark} (${CLOSENESS_LABELS[similar.closeness].toLowerCase()})`;
-  return [paragraph(title, 'strong'), { kind: 'facts', facts }];
+  const picture = similar.pictureId && (await readPicture(similar.pictureId));
+  return [picture ? { kind: 'picture', title, picture } : paragraph(title, 'strong'), { kind: 'facts', facts }];
 }
 
-export function printReport(report: Report): Promise<Buffer> {
+export async function printReport(report: Report, readPicture: PictureReader): Promise<Buffer> {
   const { markText, checkedAt, risk, similarMarks, coverage } = report;
   const searched = describeCoverage(coverage, dayInIndia(checkedAt));
+  const marks = similarMarks && (await Promise.all(similarMarks.map((mark) => markBlocks(mark, readPicture))));
   const subject = [
     { label: 'Name', value: markText },
     { label: 'Class', value: classLabel(report.niceClass) },
@@ -63,7 +67,7 @@ export function printReport(report: Report): Promise<Buffer> {
       ...section(REPORT_WORDS.groundsTitle, report.warnings.flatMap(warningBlocks), REPORT_WORDS.noGrounds),
       ...section(
         REPORT_WORDS.marksTitle,
-        similarMarks?.flatMap(markBlocks) ?? [paragraph(whyNotSearched(coverage.entries))],
+        marks?.flat() ?? [paragraph(whyNotSearched(coverage.entries))],
         REPORT_WORDS.noMarks,
       ),
       ...section(

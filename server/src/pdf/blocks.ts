@@ -14,6 +14,8 @@ export interface Panel {
 export type Block =
   | { kind: 'heading'; text: string }
   | { kind: 'paragraph'; text: string; style?: 'strong' | 'note' }
+  /** A JPEG or PNG under its title, on one page. */
+  | { kind: 'picture'; title: string; picture: Buffer }
   /** Numbered from 1. */
   | { kind: 'clauses'; items: string[] }
   /** Facts with no value are left out. */

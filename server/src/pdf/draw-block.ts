@@ -5,6 +5,7 @@ import { HAIRLINE, TEXT, type TextStyle } from './styles';
 const BLOCK_GAP = 10;
 const ROW_PADDING = 4;
 const ROOM_TO_SIGN = 46;
+const PICTURE_BOX = { width: 200, height: 84 };
 /** A row up to this tall moves to the next page whole. */
 const UNBROKEN_HEIGHT = 90;
 
@@ -42,6 +43,14 @@ function drawTable(flow: Flow, { columns, rows, total }: Extract<Block, { kind: 
     if (keepTogether(flow, row)) drawRuledRow(flow, header, TEXT.heading.color);
     drawRuledRow(flow, row);
   }
+}
+
+function drawPicture(flow: Flow, { title, picture }: Extract<Block, { kind: 'picture' }>): void {
+  const row = flow.measure([cell(title, TEXT.strong)]);
+  flow.makeRoom(row.height + ROW_PADDING + PICTURE_BOX.height);
+  flow.draw(row);
+  flow.skip(ROW_PADDING);
+  flow.picture(picture, PICTURE_BOX);
 }
 
 function signatureRow(flow: Flow, panels: Panel[]): Row {
@@ -87,6 +96,9 @@ export function drawBlock(flow: Flow, block: Block): void {
       return;
     case 'paragraph':
       flow.draw(flow.measure([cell(block.text, TEXT[block.style ?? 'body'])]));
+      break;
+    case 'picture':
+      drawPicture(flow, block);
       break;
     case 'clauses':
       for (const [index, text] of block.items.entries()) {

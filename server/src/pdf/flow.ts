@@ -66,6 +66,11 @@ export class Flow {
     }
   }
 
+  picture(picture: Buffer, box: { width: number; height: number }): void {
+    this.pdf.image(picture, MARGIN, this.y, { fit: [box.width, box.height], valign: 'center' });
+    this.y += box.height;
+  }
+
   /** True when it had to turn the page. */
   makeRoom(height: number): boolean {
     if (this.y + height <= this.pdf.page.height - MARGIN - GUTTER) return false;
