@@ -3,21 +3,23 @@ import type { TableColumns } from './find-header';
 
 const NOTHING = /^([-–—]+|n\.?\/?a\.?|#n\/a|nil|none|null)$/i;
 const SPREADSHEET_NUMBER = /^'?\d[\d,]*(\.0+)?$/;
-const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
-const GROUPED_BY_POINTS = /^\d{1,3}(\.\d{3})+$/;
+const WITH_EXPONENT = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
+const GROUPED_NUMBER = /^\d{1,3}([.\s]\d{3})+$/;
 const FORMULA_ERROR = /^#[A-Z\d/]+[!?]$/;
-const NUMBER_WORD = /^(no\b\.?|#)[\s:]*(?=\d)/i;
+const NUMBER_WORD = /^((tm|trade ?mark|patent|app(l|lication)?|reg(n|istration)?|number|no)\b[\s.:#-]*|#[\s:]*)+(?=\d)/i;
 const CLASS_WORD = /\bcl(ass(es)?)?(?![a-z])(\s*nos?\b)?[\s.:–-]*/gi;
 // As in "30 (Tea, coffee)" and "30 - Tea".
 const GOODS_AFTER_CLASS = /(\d)\s*(\(\p{L}[^)\d]*\)|[:–-]\s*\p{L}\D*([,;\n]|$))/gu;
 
 /** An office's number, without what a spreadsheet has added. A refusal names `column`. */
 export function numberIn(cell: string, column: string): string {
-  if (ROUNDED_NUMBER.test(cell))
+  const [, units, decimals = '', exponent] = WITH_EXPONENT.exec(cell) ?? [];
+  if (decimals.length === Number(exponent)) return units + decimals;
+  if (exponent)
     throw invalidFields({ [column]: 'The spreadsheet has rounded it. Format the column as text' });
   if (FORMULA_ERROR.test(cell)) throw invalidFields({ [column]: 'Its formula has failed. Type the number' });
-  const number = cell.replace(NUMBER_WORD, '');
-  if (GROUPED_BY_POINTS.test(number)) return number.replaceAll('.', '');
+  const number = cell.normalize('NFKC').replace(NUMBER_WORD, '');
+  if (GROUPED_NUMBER.test(number)) return number.replace(/\D/g, '');
   return SPREADSHEET_NUMBER.test(number) ? number.replace(/\.0+$|\D/g, '') : number;
 }
 

@@ -85,6 +85,8 @@ const COLUMNS = {
 type Cells = Record<keyof typeof COLUMNS, string>;
 
 const BATCH_ROWS = 500;
+// As in "Cl.9;", "Class 9:" and "[CLASS : 9]".
+const CLASS_IN_GOODS = /(?<=\bcl(?:ass)?[ .:]{0,3})\d{1,2}(?= ?[:\]])|(?<=\bCl\.)\d{1,2}(?=;)/gi;
 
 const checkedCells = shape({
   applicationNo: digits('Give the application number in figures', /^\d{1,9}$/),
@@ -96,7 +98,8 @@ const checkedCells = shape({
 
 const oneClass = shape({ classes: niceClassField });
 
-function classesOf(cell: string, now: Date): number[] {
+function classesOf({ classes: declared, goods }: Cells, now: Date): number[] {
+  const cell = declared === '99' ? [declared, ...(goods.match(CLASS_IN_GOODS) ?? [])].join(' ') : declared;
   const [first = '', ...rest] = classesIn(cell, 'classes');
   return distinctClasses(
     [first, ...rest].map((classes) => parseInput(oneClass, { classes }, { now }).classes),
@@ -121,7 +124,7 @@ function entryIn(cells: Cells, now: Date): ReadEntry {
     ...checked,
     applicationNo: String(Number(checked.applicationNo)),
     mark: checked.mark ?? '',
-    classes: classesOf(cells.classes, now),
+    classes: classesOf(cells, now),
     // Without its date an advertisement has no last day to oppose, so the Journal's own entry stays apart.
     journalNo: checked.publishedOn ? checked.journalNo : null,
   };
