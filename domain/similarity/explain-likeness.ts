@@ -1,11 +1,12 @@
 import { distance } from 'fastest-levenshtein';
-import { likeness, spellingLikeness } from './likeness';
+import { spellingLikeness } from './likeness';
 import type { PreparedMark } from './prepare-mark';
 import type { Word } from './read-words';
 import { classRelation, relatedClassesOf } from './related-classes';
 import { findSharedParts, scoreSharedParts, type SharedPart } from './shared-parts';
 import { commonEnd, commonStart } from './sound-distance';
 import { WEIGHT } from './vocabulary';
+import { likenessOfWholes } from './whole-likeness';
 
 const CLEARLY_ALIKE = 0.67;
 const FAINTLY_ALIKE = 0.5;
@@ -102,7 +103,7 @@ function explainClasses(ours: readonly number[], theirs: readonly number[]): str
 /** Why two marks scored as they did, in words for the owner of `ours`. Empty when they have nothing in common. */
 export function explainLikeness(ours: PreparedMark, theirs: PreparedMark): string[] {
   if (ours.words.length === 0 || theirs.words.length === 0) return [];
-  const asWholes = likeness(ours.whole, theirs.whole, ours.script !== theirs.script);
+  const asWholes = likenessOfWholes(ours, theirs);
   const parts = findSharedParts(ours, theirs);
   const byParts = scoreSharedParts(parts, ours, theirs);
   const oneWordEach = ours.words.length === 1 && theirs.words.length === 1;

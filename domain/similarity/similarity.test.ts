@@ -14,6 +14,7 @@ const SIMILAR = [
   ['Kwiklite', 'QUICK LIGHT', 'They sound the same'],
   ['4 You Velmo', 'FOUR U VELMO', 'They sound the same'],
   ['Brindolex', 'BRINDOMEX', 'Only one letter differs'],
+  ['Dev Motors', 'DEB MOTORS', '“DEV” and “DEB” sound alike'],
   ['Fennick Vale', 'FENNICKVALE', 'Only the spacing differs'],
   ['Tarn Quillo', 'QUILLO TARN', 'The same words come in another order'],
   ['Tarnquillo', 'QUILLO TARN', '“TARNQUILLO” ends with “QUILLO”'],
@@ -34,6 +35,11 @@ describe('the scorer', () => {
     const alerts = (a, b) => compare(a, b).score >= ALERT_THRESHOLD;
     expect(alerts('Ree Infratech', 'GREE INFRATECH')).toBe(true);
     expect(alerts('Ree Infratech', 'GREE FOODS')).toBe(false);
+  });
+
+  test('a name with an ending added alerts even where that changes its sound, and its plural comes first', () => {
+    expect(compare('Velma', 'VELMAEX').score).toBeGreaterThanOrEqual(ALERT_THRESHOLD);
+    expect(compare('Tarns', 'TARN').score).toBeGreaterThan(compare('Tarns', 'TARNS MOTORS').score);
   });
 
   test.each(SIMILAR)('%s and %s: %s', (a, b, reason) => {
@@ -65,6 +71,9 @@ describe('the scorer', () => {
     ['Zorvapharma', 'Ombipharma'],
     ['Velprazole', 'Tomiprazole'],
     ['RK Industries', 'MJ Industries'],
+    ['Ram Traders', 'Raj Traders'],
+    ['Shree Ram Traders', 'Shree Raj Traders Pvt Ltd'],
+    ['Mohan Textiles', 'Madan Textiles'],
     ['Zorvath 500', 'Ombrel 500'],
     ['ज़ोरवथ इंडस्ट्रीज', 'Ombrel Industries'],
     ['ज़ोरवथ इंडस्ट्रीज', 'कमल इंडस्ट्रीज'],

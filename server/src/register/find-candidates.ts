@@ -2,7 +2,7 @@ import type { PreparedMark } from '@mohar/domain/similarity/prepare-mark';
 import { relatedClassesOf } from '@mohar/domain/similarity/related-classes';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../platform/database';
-import { probesFor, type Respelling } from './search-keys';
+import { probesFor } from './search-keys';
 
 export interface Candidate {
   applicationNo: string;
@@ -18,13 +18,13 @@ interface Effort {
   /** The closest of those, which go on to the scorer. */
   kept: number;
   keptPerExactKey: number;
-  respeltUpTo: Respelling;
+  respeltUpTo: number;
 }
 
 const EFFORT = {
-  allClasses: { keysRead: 10_000, kept: 360, keptPerExactKey: 3, respeltUpTo: { name: 14, firstWord: 6 } },
-  ownClasses: { keysRead: 500, kept: 48, keptPerExactKey: 1, respeltUpTo: { name: 4, firstWord: 4 } },
-  relatedClasses: { keysRead: 240, kept: 24, keptPerExactKey: 1, respeltUpTo: { name: 0, firstWord: 0 } },
+  allClasses: { keysRead: 10_000, kept: 360, keptPerExactKey: 4, respeltUpTo: 14 },
+  ownClasses: { keysRead: 500, kept: 48, keptPerExactKey: 2, respeltUpTo: 4 },
+  relatedClasses: { keysRead: 240, kept: 24, keptPerExactKey: 1, respeltUpTo: 0 },
 } satisfies Record<string, Effort>;
 
 /** Application numbers, from each of these classes or, given null, from the whole register. */

@@ -1,4 +1,4 @@
-import { type PreparedMark, prepareMark } from '@mohar/domain/similarity/prepare-mark';
+import type { PreparedMark } from '@mohar/domain/similarity/prepare-mark';
 import { meaningsOf, searchTermsOf, unspacedSoundOf } from '@mohar/domain/similarity/search-terms';
 import { skeletonOf } from '@mohar/domain/similarity/sound';
 import { WEIGHT } from '@mohar/domain/similarity/vocabulary';
@@ -6,8 +6,9 @@ import { WEIGHT } from '@mohar/domain/similarity/vocabulary';
 // A term is filed three ways, so that a change to its end, its beginning or its vowels leaves one key close by.
 const MAX_KEY_LETTERS = 16;
 const SHORTEST_PART = 3;
-const ENDING_LETTERS = [2, 3];
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const MAX_SPELT_LETTERS = 24;
+const LONGEST_BLANKED = 7;
+const ANY_LETTER = '?';
 const KEY_ALPHABET = [...'abcdfghijklmnprstuvz'];
 
 function lettersOf(sound: string): string[] {
@@ -51,10 +52,31 @@ function soundKeysOf(mark: PreparedMark): { key: string; rest: number }[] {
   ];
 }
 
+function spellingKey(spelling: string): string {
+  return `~${[...spelling].slice(0, MAX_SPELT_LETTERS).join('')}`;
+}
+
+function spellingKeyWith({ words, leading }: PreparedMark, name: string): string {
+  const nameAt = words.findIndex((word) => word === leading[0]);
+  return spellingKey(words.map((word, at) => (at === nameAt ? name : word.spelling)).join(''));
+}
+
+/**
+ * The whole mark as it is spelt. One letter can move a short name far from all its sound keys, so that is filed again
+ * with each letter blanked.
+ */
+function spellingKeysOf(mark: PreparedMark): string[] {
+  const name = mark.leading[0]?.spelling;
+  if (!name) return [];
+  const letters = name.length > LONGEST_BLANKED ? [] : [...name];
+  const blanked = letters.map((_, at) => letters.with(at, ANY_LETTER).join(''));
+  return [name, ...blanked].map((spelling) => spellingKeyWith(mark, spelling));
+}
+
 /** The rows of `register_keys` for a mark. */
 export function searchKeysOf(mark: PreparedMark): { key: string; rest: number }[] {
   const meanings = meaningsOf(mark).map(({ meaning, rest }) => ({ key: meaningKey(meaning), rest }));
-  return [...soundKeysOf(mark), ...meanings]
+  return [...soundKeysOf(mark), ...meanings, ...spellingKeysOf(mark).map((key) => ({ key, rest: 0 }))]
     .filter(({ key }, at, all) => all.findIndex((other) => other.key === key) === at)
     .map(({ key, rest }) => ({ key, rest: Math.round(10 * rest) }));
 }
@@ -62,17 +84,12 @@ export function searchKeysOf(mark: PreparedMark): { key: string; rest: number }[
 interface Probes {
   /** Keys whose neighbours in sorted order are candidates. */
   near: string[];
-  /** Keys that a candidate must have exactly: meanings, and shorter marks that begin or end one of these words. */
+  /** Keys that a candidate must have exactly: meanings, near copies, and shorter marks that begin or end one of these words. */
   exact: string[];
 }
 
-/** Up to so many letters, each is also looked up with every letter changed. */
-export interface Respelling {
-  name: number;
-  firstWord: number;
-}
-
-export function probesFor(mark: PreparedMark, respeltUpTo: Respelling): Probes {
+/** A name of up to `respeltUpTo` letters is also looked up with every letter changed. */
+export function probesFor(mark: PreparedMark, respeltUpTo: number): Probes {
   const parts = mark.leading.flatMap(({ sound }) =>
     [forwardKey(sound), backwardKey(sound)].flatMap((key) =>
       [...key].map((_, length, letters) => letters.slice(0, length).join('')).slice(SHORTEST_PART + 1),
@@ -83,9 +100,9 @@ export function probesFor(mark: PreparedMark, respeltUpTo: Respelling): Probes {
     exact: [
       ...new Set([
         ...meaningsOf(mark).map(({ meaning }) => meaningKey(meaning)),
-        ...otherOrdersOf(mark).map(forwardKey),
-        ...respeltKeysOf(mark, respeltUpTo.name),
-        ...nearCopyKeysOf(mark, respeltUpTo.firstWord),
+        ...otherOrdersOf(mark.leading.map((word) => word.sound)).map(forwardKey),
+        ...respeltKeysOf(mark, respeltUpTo),
+        ...nearCopyKeysOf(mark),
         ...mark.words.map((word) => forwardKey(word.sound)),
         ...parts,
       ]),
@@ -93,11 +110,10 @@ export function probesFor(mark: PreparedMark, respeltUpTo: Respelling): Probes {
   };
 }
 
-/** The leading words backwards, and begun at each of them. */
-function otherOrdersOf({ leading }: PreparedMark): string[] {
-  const sounds = leading.map((word) => word.sound);
-  const turned = sounds.map((_, at) => [...sounds.slice(at), ...sounds.slice(0, at)]);
-  return [sounds.toReversed(), ...turned].map((order) => order.join(''));
+/** The words backwards, and begun at each of them. */
+function otherOrdersOf(words: readonly string[]): string[] {
+  const turned = words.map((_, at) => [...words.slice(at), ...words.slice(0, at)]);
+  return [words.toReversed(), ...turned].map((order) => order.join(''));
 }
 
 function oneLetterFrom(letters: readonly string[], alphabet: readonly string[]): string[] {
@@ -116,17 +132,14 @@ function respeltKeysOf(mark: PreparedMark, longest: number): string[] {
   return letters.length > longest ? [] : oneLetterFrom(letters, KEY_ALPHABET).map(forwardKey);
 }
 
-/** The same by spelling. Thousands of marks are a letter from a short word, so these keys hold its other words too. */
-function nearCopyKeysOf({ words: [first, ...others] }: PreparedMark, longest: number): string[] {
-  if (!first) return [];
-  const respelt = first.spelling.length > longest ? [] : oneLetterFrom([...first.spelling], ALPHABET);
-  const rest = others.map((word) => word.written).join(' ');
-  const shortened = ENDING_LETTERS.map((letters) => [...first.spelling].slice(0, -letters).join('')).filter(
-    (word) => word.length > SHORTEST_PART,
-  );
-  return [first.stem.spelling, ...shortened, ...respelt].flatMap((word) => {
-    const copy = prepareMark({ text: `${word} ${rest}`, classes: [] });
-    const name = tradeKeysOf(copy)[0] ?? forwardKey(searchTermsOf(copy)[0]?.sound ?? '');
-    return [name, ...unspacedSoundOf(copy).map(skeletonKey)];
-  });
+/** The mark with a letter more, fewer or changed, with an ending or its first word dropped, or begun at another word. */
+function nearCopyKeysOf(mark: PreparedMark): string[] {
+  const letters = [...(mark.leading[0]?.spelling ?? '')].slice(0, MAX_KEY_LETTERS);
+  const shortened = letters.map((_, length) => letters.slice(0, length).join('')).slice(SHORTEST_PART - 1);
+  const respelt = letters.length > LONGEST_BLANKED + 1 ? [] : oneLetterFrom(letters, [ANY_LETTER]);
+  const spellings = mark.words.map((word) => word.spelling);
+  return [
+    ...[...shortened, ...respelt].map((name) => spellingKeyWith(mark, name)),
+    ...[...otherOrdersOf(spellings), spellings.slice(1).join('')].map(spellingKey),
+  ];
 }
