@@ -5,10 +5,10 @@ import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 
 /**
- * Each page is an entry's first, `continued`, `other` (an index or notice) or `unread`.
+ * Each page is an entry's first, `continued`, `corrigenda`, `other` (an index or notice) or `unread`.
  * A `doubtful` entry was imported with something missing.
  */
-export const REMARK_KINDS = ['continued', 'other', 'unread', 'doubtful'] as const;
+export const REMARK_KINDS = ['continued', 'corrigenda', 'other', 'unread', 'doubtful'] as const;
 export type RemarkKind = (typeof REMARK_KINDS)[number];
 
 /** `position` is a page of the PDF, or a line of the table. */
@@ -17,7 +17,7 @@ export type Remark = InferType<typeof remark>;
 
 /** `positions` reads like "1–11, 340". */
 const tally = shape({ count: reply.number, positions: reply.text });
-const tallies = shape({ continued: tally, other: tally, unread: tally, doubtful: tally });
+const tallies = shape({ continued: tally, corrigenda: tally, other: tally, unread: tally, doubtful: tally });
 export type Tallies = InferType<typeof tallies>;
 
 const importFields = {

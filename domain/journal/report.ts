@@ -2,11 +2,13 @@ import { counted } from '../wording/counted';
 import { type JournalReport, type Remark, REMARK_KINDS, type RemarkKind, type Tallies } from './contract';
 
 type Source = JournalReport['source'];
+type Reading = Pick<JournalReport, 'source' | 'total' | 'entries' | 'remarks'>;
 
 export const POSITION_NAMES: Record<Source, string> = { journal: 'page', csv: 'line' };
 
 const REMARK_LABELS: Record<RemarkKind, string> = {
   continued: 'Later pages of an entry',
+  corrigenda: 'Pages of corrigenda',
   other: 'Other pages',
   unread: 'Unread',
   doubtful: 'Entries to check',
@@ -36,7 +38,7 @@ export function describeReading({
   total,
   entries,
   remarks,
-}: Pick<JournalReport, 'source' | 'total' | 'entries' | 'remarks'>): string {
+}: Reading): string {
   const unit = POSITION_NAMES[source];
   const kinds: readonly RemarkKind[] = source === 'journal' ? REMARK_KINDS : ['unread'];
   const lines = kinds.map((kind) => {
@@ -46,8 +48,12 @@ export function describeReading({
   return [`Read ${counted(total ?? 0, unit)}`, `Entries: ${entries}`, ...lines].join('\n');
 }
 
-export const NO_ENTRIES: Record<Source, string> = {
+const NO_ENTRIES: Record<Source, string> = {
   journal:
     'No advertised application was found. Is this a part of the Trade Marks Journal that lists classes?',
   csv: 'No row of this file could be read.',
 };
+
+export function whyNothingWasRead({ source, entries, remarks }: Reading): string | null {
+  return entries + remarks.corrigenda.count === 0 ? NO_ENTRIES[source] : null;
+}

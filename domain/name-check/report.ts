@@ -31,6 +31,7 @@ const similarMark = shape({
   status: reply.text.nullable(),
   filedOn: reply.day.nullable(),
   journalNo: reply.number.nullable(),
+  corrigenda: reply.text.nullable(),
   score: reply.number,
   reasons: reply.list(reply.text),
   closeness: reply.oneOf(CLOSENESSES),

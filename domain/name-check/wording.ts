@@ -45,10 +45,12 @@ export function factsOfMark({
   status,
   journalNo,
   goods,
-}: SimilarMark): { label: string; value: string; wide?: boolean }[] {
+  corrigenda,
+}: SimilarMark): { label: string; value: string | null; wide?: boolean }[] {
   return [
     { label: 'Owner', value: proprietor },
     { label: 'Status', value: status ?? (journalNo ? `Advertised in Journal ${journalNo}` : 'Not known') },
     { label: 'Goods or services', value: goods, wide: true },
+    { label: 'Corrected since', value: corrigenda, wide: true },
   ];
 }

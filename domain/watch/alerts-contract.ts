@@ -26,6 +26,8 @@ const alertDetail = shape({
   applicationNo: reply.text.nullable(),
   classes: reply.list(reply.number),
   advertisedOn: reply.day.nullable(),
+  /** What later issues of the Journal have corrected in the application. */
+  corrigenda: reply.text.nullable(),
   entry: shape({
     id: reply.id,
     proprietor: reply.text,

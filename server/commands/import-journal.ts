@@ -5,7 +5,7 @@ import { basename } from 'node:path';
 import { emptyFile } from '@mohar/domain/files/refusals';
 import { SECOND_MS } from '@mohar/domain/india/dates';
 import type { Remark } from '@mohar/domain/journal/contract';
-import { describeReading, NO_ENTRIES, POSITION_NAMES, tallyRemarks } from '@mohar/domain/journal/report';
+import { describeReading, POSITION_NAMES, tallyRemarks, whyNothingWasRead } from '@mohar/domain/journal/report';
 import { Command } from 'commander';
 import { systemClock } from '../adapters/system-clock';
 import { findImport, readReport } from '../src/journal/find-imports';
@@ -64,12 +64,13 @@ async function printEntries(file: LocalFile, source: RegisterSource, readLogos: 
     counts.entries += batch.entries.length;
     counts.total = batch.total;
   }
-  const tallies = tallyRemarks(remarks);
-  console.error(describeReading({ ...counts, source, remarks: tallies }));
+  const reading = { ...counts, source, remarks: tallyRemarks(remarks) };
+  console.error(describeReading(reading));
   if (counts.logos > 0 && !readLogos)
     console.error(`Logos: ${counts.logos} (--read-logos shows their words)`);
-  if (counts.entries === 0) throw unreadableFile(NO_ENTRIES[source]);
-  if (tallies.unread.count > 0) process.exitCode = 1;
+  const failure = whyNothingWasRead(reading);
+  if (failure) throw unreadableFile(failure);
+  if (reading.remarks.unread.count > 0) process.exitCode = 1;
 }
 
 async function printProgress(work: Work, importId: string): Promise<void> {

@@ -42,6 +42,19 @@ create index on register_entries (published_on, id) where published_on is not nu
 create index on register_entries (picture_id) where picture_id is not null;
 call hold_files('register_entries', 'picture_id');
 
+-- The Journal's correction to an earlier advertisement, which may be imported later or never.
+create table register_corrigenda (
+  import_id uuid not null references register_imports,
+  application_no text collate "C" not null,
+  journal_no integer not null,
+  words text not null,
+  -- Null unless the words plainly give a new one.
+  mark text,
+  nice_class smallint check (nice_class between 1 and 45)
+);
+create unique index register_corrigenda_once on register_corrigenda (application_no, journal_no, md5(words));
+create index on register_corrigenda (import_id);
+
 -- Keys that sort similar marks near each other. A search reads only the two indexes.
 create table register_keys (
   -- 0 when the entry names no class.

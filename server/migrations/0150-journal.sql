@@ -1,5 +1,5 @@
 create type journal_import_stage as enum ('entries', 'logos', 'finished');
-create type journal_remark_kind as enum ('continued', 'other', 'unread', 'doubtful');
+create type journal_remark_kind as enum ('continued', 'corrigenda', 'other', 'unread', 'doubtful');
 
 -- How far the reading of one file has come. Each step moves this in the transaction that stores its results.
 create table journal_imports (

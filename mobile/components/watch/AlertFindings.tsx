@@ -41,6 +41,7 @@ export function AlertFacts({ alert }: { alert: AlertDetail }): ReactNode {
       <Facts
         facts={[
           { label: 'Source', value: alert.source, wide: true },
+          { label: 'Corrected since', value: alert.corrigenda, wide: true },
           { label: 'Applied for by', value: entry?.proprietor, wide: true },
           { label: 'Application number', value: alert.applicationNo },
           { label: 'Status on the register', value: entry?.status },

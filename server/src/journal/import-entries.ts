@@ -6,6 +6,7 @@ import type { FileStore } from '../files/file-store';
 import type { RegisterSource } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
 import { addRegisterEntries, type NewRegisterEntry } from '../register/add-register-entries';
+import { addCorrigenda } from '../register/corrigenda';
 import type { Batch } from './reader/batch';
 import { ReaderProcess } from './reader/reader-process';
 
@@ -49,6 +50,7 @@ async function storeBatch(
         .execute();
     }
     await addRegisterEntries(db, id, entries);
+    await addCorrigenda(db, id, batch.corrigenda ?? []);
     if (batch.remarks.length === 0) return;
     await db
       .insertInto('journalRemarks')

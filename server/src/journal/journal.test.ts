@@ -11,6 +11,7 @@ import { madeUpJournal, madeUpLogo } from '@mohar/test/support/journal';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { watching } from '@mohar/test/support/watch';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { searchRegister } from '../register/search-register';
 import { ReaderCrash, ReaderProcess } from './reader/reader-process';
 
 const server = await serverForFile();
@@ -206,4 +207,44 @@ test('a dry run prints each entry and needs no database', async () => {
     goods: 'Tea, coffee and spices',
   });
   expect(stderr).toContain('Other pages: 1 (page 1)');
+});
+
+test('corrigenda correct an entry in either order of import, and reach those who were alerted', async () => {
+  const [alerted, missed] = [await server.applicant(), await server.applicant()];
+  const [early, late] = [await watching(server, alerted, 'Brindolex'), await watching(server, missed, 'Quillora')];
+  const entries = [
+    { applicationNo: '7700001', mark: 'BRINDOLEX' },
+    { applicationNo: '7700002', mark: 'WORD', goods: { 7: 'Tea' } },
+  ];
+  await imported(await madeUpJournal(entries));
+  await alerted.call(alertsApi.read, { params: { alertId: (await early.alerts())[0].id } });
+
+  const lines = [
+    'CORRIGENDA',
+    '7700001 - The advertisement is treated as cancelled.',
+    '7700002 - The mark should be read as "QUILLORE". Class should be read as 30.',
+    '7700003 - The mark should be read as "KWILLORA".',
+  ];
+  const corrigenda = await madeUpJournal([{ lines }], { journalNo: 2291 });
+  expect(await (await imported(corrigenda))()).toMatchObject({
+    state: 'done',
+    remarks: { corrigenda: { count: 1 } },
+  });
+  await imported(corrigenda);
+  await imported(await madeUpJournal([...entries, { applicationNo: '7700003', mark: 'WORD' }]));
+
+  expect(await alerted.call(alertsApi.get, { params: { alertId: (await early.alerts())[0].id } })).toMatchObject({
+    isUnread: true,
+    corrigenda: `Journal 2291: ${lines[1]}`,
+  });
+  expect((await noticesOf(alerted)).filter(({ title }) => title.startsWith('Correction'))).toHaveLength(1);
+  expect((await late.alerts()).map(({ conflictingName }) => conflictingName).sort()).toEqual([
+    'KWILLORA',
+    'QUILLORE',
+  ]);
+  expect((await searchRegister(server.db, { text: 'Quillore' }))[0]).toMatchObject({
+    mark: 'QUILLORE',
+    classes: [7, 30],
+    corrigenda: `Journal 2291: ${lines[2]}`,
+  });
 });

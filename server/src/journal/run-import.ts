@@ -1,14 +1,17 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { Refusal } from '@mohar/domain/contract/refusal';
 import { SECOND_MS } from '@mohar/domain/india/dates';
-import { NO_ENTRIES } from '@mohar/domain/journal/report';
+import { whyNothingWasRead } from '@mohar/domain/journal/report';
 import { type Selectable, sql } from 'kysely';
 import type { FileStore } from '../files/file-store';
 import type { JournalImports, RegisterSource } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
 import type { Clock } from '../ports/clock';
+import { applyCorrigenda } from '../register/corrigenda';
 import { finishRegisterImport } from '../register/register-imports';
+import { markCorrectedAlertsUnread } from '../watch/corrected-alerts';
 import { queueMatching } from '../watch/match-entries';
+import { readReport } from './find-imports';
 import { importEntries } from './import-entries';
 import { importLogoWords, LOGOS_PER_STEP, nextLogosOf, wordlessLogosOf } from './import-logo-words';
 import { ReaderCrash } from './reader/reader-process';
@@ -64,18 +67,20 @@ function finishEntries(work: Work, importId: string, failure: string | null): Pr
       .set({ stage: 'logos', logos, failure, crashes: 0, fileId: null })
       .where('id', '=', importId)
       .execute();
+    await applyCorrigenda(work.db, importId);
+    await markCorrectedAlertsUnread(work, importId);
     await queueMatching(work, { importId });
   });
 }
 
 function finishImport(
   work: Work,
-  { id, source, entries, logos }: Progress,
+  { id, logos }: Progress,
   stoppedBy: string | null,
 ): Promise<void> {
-  const failure = stoppedBy ?? (entries === 0 ? NO_ENTRIES[source] : null);
   return inTransaction(work, async (work) => {
     const { db, now } = work;
+    const failure = stoppedBy ?? whyNothingWasRead(await readReport(work, id));
     await db.updateTable('journalImports').set({ stage: 'finished', failure }).where('id', '=', id).execute();
     await finishRegisterImport(db, id, failure ? 'failed' : 'done', now);
     if (logos === 0) return;

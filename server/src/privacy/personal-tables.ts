@@ -109,6 +109,7 @@ export const NOT_EXPORTED: Record<string, (keyof DB)[]> = {
     'registerImports',
     'registerEntries',
     'registerKeys',
+    'registerCorrigenda',
     'journalImports',
     'journalRemarks',
     'classTermImports',

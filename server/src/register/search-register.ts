@@ -6,6 +6,7 @@ import { scoreMarks } from '@mohar/domain/similarity/score-marks';
 import { type Selectable, sql } from 'kysely';
 import type { Database } from '../platform/database';
 import type { RegisterEntries } from '../platform/tables';
+import { corrigendaTo } from './corrigenda';
 import { type Candidate, findCandidates } from './find-candidates';
 
 export interface RegisterSearch {
@@ -18,7 +19,8 @@ export interface RegisterSearch {
 }
 
 export type RegisterEntry = Omit<Selectable<RegisterEntries>, 'importId' | 'asOf'>;
-export type RegisterMatch = RegisterEntry & Similarity & { classRelation: ClassRelation };
+type Application = RegisterEntry & { corrigenda: string | null };
+export type RegisterMatch = Application & Similarity & { classRelation: ClassRelation };
 
 interface Scored {
   candidate: Candidate;
@@ -49,14 +51,15 @@ function bestApplications(ours: PreparedMark, candidates: readonly Candidate[], 
 async function readApplications(
   db: Database,
   applicationNos: readonly string[],
-): Promise<Map<string, RegisterEntry>> {
-  const { rows } = await sql<RegisterEntry>`
+): Promise<Map<string, Application>> {
+  const { rows } = await sql<Application>`
     select id, application_no, mark, read_from_picture, classes, filed_on, proprietor, goods, status,
-      journal_no, journal_page, published_on, picture_id
+      journal_no, journal_page, published_on, picture_id,
+      ${corrigendaTo('registerEntries.applicationNo')} as corrigenda
     from register_entries
     where application_no = any (${applicationNos})
     order by as_of, journal_no`.execute(db);
-  const applications = new Map<string, RegisterEntry>();
+  const applications = new Map<string, Application>();
   for (const entry of rows) {
     const stated = Object.entries(entry).filter(([, value]) => value !== null && value !== '');
     applications.set(entry.applicationNo, {

@@ -6,6 +6,8 @@ export const opposesAlert = sql<boolean>`
   and matters.intake ->> 'applicationNo' = alerts.application_no
   and matters.intake -> 'advertisedOn' = to_jsonb(alerts.advertised_on)`;
 
+export const isOpposed = sql<boolean>`exists (select from matters where ${opposesAlert})`;
+
 /** An `AlertSummary`, for a query that has `alerts` and `watches` in scope. */
 export const ALERT_COLUMNS = [
   'alerts.id',
@@ -17,5 +19,5 @@ export const ALERT_COLUMNS = [
   'alerts.status',
   'alerts.isUnread',
   'alerts.opposeBy',
-  sql<boolean>`exists (select from matters where ${opposesAlert})`.as('isOpposed'),
+  isOpposed.as('isOpposed'),
 ] as const;

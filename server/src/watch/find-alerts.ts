@@ -12,6 +12,7 @@ import type { Sendable } from '../platform/sendable';
 import type { SignedLinks } from '../platform/signed-links';
 import type { Alerts, DB } from '../platform/tables';
 import type { Work } from '../platform/work';
+import { corrigendaTo } from '../register/corrigenda';
 import { pictureUrlOf } from '../register/entry-pictures';
 import { ALERT_COLUMNS, opposesAlert } from './alert-columns';
 import { findWatchFor, watchIsOpenTo, type WatchRow } from './find-watches';
@@ -70,6 +71,7 @@ export async function readAlert(
     .select(ALERT_COLUMNS)
     .select(['reasons', 'note', 'applicationNo', 'alerts.classes', 'advertisedOn'])
     .select(({ ref, selectFrom }) => [
+      corrigendaTo('alerts.applicationNo').as('corrigenda'),
       selectFrom('users').select('name').whereRef('users.id', '=', 'loggedBy').as('loggedBy'),
       jsonBuildObject({
         id: ref('watches.id'),

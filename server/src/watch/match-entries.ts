@@ -6,14 +6,16 @@ import type { Mark } from '@mohar/domain/similarity/prepare-mark';
 import { earliestOpposable, isPastOpposition } from '@mohar/domain/watch/opposition';
 import { raisesAlert } from '@mohar/domain/watch/raises-alert';
 import { sql } from 'kysely';
-import { notifyAll } from '../notifications/notify';
+import { type Notice, notifyAll } from '../notifications/notify';
 import { reviseNotices } from '../notifications/revise-notices';
 import { enqueue, type Job } from '../platform/jobs';
 import { readPage } from '../platform/paging';
 import type { Work } from '../platform/work';
+import { correctedBy } from '../register/corrigenda';
+import { findCorrectedAlerts } from './corrected-alerts';
 import { selectAlerts } from './find-alerts';
 import type { WatchRow } from './find-watches';
-import { alertNotices, NOTICE_COLUMNS } from './notices';
+import { alertNotices, corrigendumNotices, NOTICE_COLUMNS } from './notices';
 import { CONFLICT_COLUMNS, conflictWith, raiseAlerts } from './raise-alerts';
 
 type NewEntries = { importId: string; onlyLogos?: boolean } | { entryIds: string[] };
@@ -74,13 +76,13 @@ function readEntries({ db, now }: Work, { scope, cursor }: Run): Promise<Page<En
     .select(['id', 'mark as text', 'classes'])
     .where('mark', '<>', '');
   const page = { cursor, limit: ENTRIES_PER_JOB };
-  if (scope === 'catch_up') {
-    const open = worded.where('publishedOn', '>=', earliestOpposable(dayInIndia(now)));
-    return readPage(open, page, { by: ['publishedOn', 'id'], direction: 'asc' });
-  }
+  const isOpen = sql<boolean>`published_on >= ${earliestOpposable(dayInIndia(now))}`;
+  if (scope === 'catch_up')
+    return readPage(worded.where(isOpen), page, { by: ['publishedOn', 'id'], direction: 'asc' });
   const chosen =
     'importId' in scope
-      ? sql<boolean>`import_id = ${scope.importId} and (read_from_picture or ${!scope.onlyLogos})`
+      ? sql<boolean>`(import_id = ${scope.importId} or application_no = any (${correctedBy(scope.importId)}) and ${isOpen})
+          and (read_from_picture or ${!scope.onlyLogos})`
       : sql<boolean>`id = any (${scope.entryIds})`;
   return readPage(worded.where(chosen), page, { by: ['id'], direction: 'asc' });
 }
@@ -122,12 +124,11 @@ async function tellOwners(work: Work, runId: string): Promise<void> {
     .where('runId', '=', runId)
     .orderBy('similarity', 'desc')
     .execute();
-  const notices = alertNotices(alerts, dayInIndia(work.now)).map((notice) => ({
-    ...notice,
-    onceKey: `alerts:${runId}`,
-  }));
+  const once = (notice: Notice): Notice & { onceKey: string } => ({ ...notice, onceKey: `alerts:${runId}` });
+  const notices = alertNotices(alerts, dayInIndia(work.now)).map(once);
   await reviseNotices(work, notices);
   while (notices.length > 0) await notifyAll(work, notices.splice(0, ROWS_PER_WRITE));
+  await notifyAll(work, corrigendumNotices(await findCorrectedAlerts(work, runId)).map(once));
 }
 
 /** Matches one page of entries and queues the next, so a crash repeats one page at most. Safe to run twice. */

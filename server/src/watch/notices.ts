@@ -16,6 +16,7 @@ export const NOTICE_COLUMNS = [
 ] as const;
 
 type Told = Pick<AlertRow, 'id' | 'watchId' | 'userId' | 'subject' | 'conflictingName' | 'opposeBy'>;
+export type CorrectedAlert = Told & Pick<AlertRow, 'expertId'>;
 type Some<Item> = [Item, ...Item[]];
 
 function byOwner<Item extends { userId: string }>(items: readonly Item[]): Some<Item>[] {
@@ -44,6 +45,22 @@ export function alertNotices(alerts: readonly Told[], today: Day): Notice[] {
       title: isOne ? `Watch alert: ${conflictingName}` : counted(own.length, 'new watch alert'),
       body: `${isOne ? '' : 'The closest: '}“${conflictingName}” may conflict with “${subject}”.${deadline}`,
       link: linkTo(own),
+      mail: true,
+    };
+  });
+}
+
+/** One for each owner, and one for each of their experts. */
+export function corrigendumNotices(alerts: readonly CorrectedAlert[]): Notice[] {
+  const forExperts = alerts.flatMap((alert) => (alert.expertId ? { ...alert, userId: alert.expertId } : []));
+  return byOwner([...alerts, ...forExperts]).map(([{ id, userId, subject, conflictingName }, ...others]) => {
+    const more = others.length > 0 ? ` It has corrections for ${counted(others.length, 'other alert')} too.` : '';
+    return {
+      userId,
+      topic: 'alerts',
+      title: `Correction in the Journal: ${conflictingName}`,
+      body: `The Journal has corrected this application, which may conflict with “${subject}”.${more}`,
+      link: alertLink(id),
       mail: true,
     };
   });

@@ -1,6 +1,7 @@
 import { Refusal } from '@mohar/domain/contract/refusal';
 import type { Remark } from '@mohar/domain/journal/contract';
 import type { NewRegisterEntry } from '../../register/add-register-entries';
+import type { Corrigendum } from '../../register/corrigenda';
 
 export interface ReadEntry extends NewRegisterEntry {
   /** A JPEG. */
@@ -13,6 +14,7 @@ export interface Batch {
   readTo: number;
   total: number;
   entries: ReadEntry[];
+  corrigenda?: Corrigendum[];
   remarks: Remark[];
 }
 

@@ -32,10 +32,14 @@ export interface Advertisement {
   holdsAnother: boolean;
 }
 
-/** One way in which the Journal prints an application. Each application starts a page. */
-export interface Layout {
+/** Something in the Journal that starts a page and may run over more. */
+export interface Section {
   starts(page: PageText): boolean;
   continues(earlier: Pages, page: PageText, hasPicture: PictureCheck): boolean | Promise<boolean>;
+}
+
+/** One way in which the Journal prints an application. */
+export interface Layout extends Section {
   /** Null when the pages give no application number. */
   read(pages: Pages): Advertisement | null;
 }

@@ -28,6 +28,7 @@ export interface PageText {
 const SAME_LINE = 0.3;
 const WORD_GAP = 0.15;
 const OVERPRINT = 0.1;
+const PARAGRAPH_GAP = 1.3;
 // Shares of the page's height.
 const FOOTER_FROM = 0.92;
 const FULL_FROM = 0.85;
@@ -84,6 +85,10 @@ export function isFull({ lines, height }: PageText): boolean {
 
 export function haveSameSize(a: Line | undefined, b: Line | undefined): boolean {
   return a !== undefined && b !== undefined && Math.abs(a.size - b.size) < 0.25;
+}
+
+export function startsParagraph(line: Line, above: Line): boolean {
+  return line.page === above.page && line.y - above.y > PARAGRAPH_GAP * line.size;
 }
 
 /** Wrapped lines as one text. */

@@ -16,6 +16,7 @@ import {
   linesAfter,
   linesBefore,
   type PageText,
+  startsParagraph,
   textOf,
 } from './page-text';
 
@@ -36,12 +37,10 @@ const ASSOCIATION = new RegExp(String.raw`^(${anyOf('To be associated with')}.*|
 const OFFICE = /^(MUMBAI|(NEW)?DELHI|KOLKATA|CHENNAI|AHMEDABAD|IRDIVISION)$/i;
 const CLASS_MARKER = /\bCl ?\. ?(\d{1,2}) ?[;:] ?/gi;
 const CONDITION =
-  /^((nil|n\/?a|none)\W*$|registration of this trade ?mark|this is (subject to|(a )?condition)|(mark |it is )?subject to (association|the condition|no exclusive|use|restrict|disclaim)|(the |this )?(trade ?)?(mark|label)s? (shall|should|is to|to be|will be|must|be) |no exclusive right|to be (used as|associated)|(the )?applicants? (shall|will) |disclaimer\b|(the )?(goods|services)\S* (for sale|to be sold|restricted) |for sale in the states? of)/i;
+  /^((nil|n\/?a|none)\W*$|registration of this trade ?mark|this is (subject to|(a )?condition)|(mark |it is )?subject to (association|(the )?(condition|mark)|no exclusive|use|restrict|disclaim)|(the |this )?(trade ?)?(mark|label)s? (shall|should|is to|to be|will be|must|be) |no exclusive right|to be (used as|associated)|(the )?applicants? (shall|will) |disclaimer\b|(the )?(goods|services)\S* (for sale|to be sold|restricted) |associated? with (application|\d)|(for sale in|accepted for) the states?\b)/i;
 const SECTION_TITLE =
   /^(index|corrigend\w+|(public |official )?(notices?|notes)|advertised applications|applications? advertised.*|international registrations? designating.*|(list of |following )?(trade ?marks? )?(registered|renewed|removed)( trade ?marks?)?|post registration.*|class\W*\d+(\W+\d+)?)\W*$/i;
 
-// Line spacing, as a share of the type size, beyond which a new paragraph has begun.
-const PARAGRAPH_GAP = 1.3;
 const MARK_ENLARGEMENT = 1.2;
 // In type this much larger, even COLLECTIVE MARKET is a mark and no note.
 const SURE_MARK_ENLARGEMENT = 1.8;
@@ -58,10 +57,6 @@ function headingOf({ lines }: PageText): { parts: RegExpExecArray; lines: Line[]
 
 function bodyOf(page: PageText): Line[] {
   return page.lines.slice(headingOf(page)?.lines.length);
-}
-
-function startsParagraph(line: Line, above: Line): boolean {
-  return line.page === above.page && line.y - above.y > PARAGRAPH_GAP * line.size;
 }
 
 function wrapsFrom(line: Line, above: Line, pageWidth: number): boolean {

@@ -7,7 +7,7 @@ import { type PageText, textOf } from './page-text';
 import type { PdfFile } from './pdf-file';
 import { isGarbled, tidyText } from './tidy-text';
 
-export type Findings = Pick<Batch, 'entries' | 'remarks'>;
+export type Findings = Pick<Batch, 'entries' | 'corrigenda' | 'remarks'>;
 
 const APPLICATION_WORDING =
   /Proposed to be Used|Used Since|Address for service in India\/|Proprietor\/Applicant|Advertised Trade Mark/;

@@ -1,20 +1,23 @@
+import type { RemarkKind } from '@mohar/domain/journal/contract';
 import { MAX_JOURNAL_PAGES } from '@mohar/domain/journal/limits';
 import { type Batch, unreadableFile } from './batch';
 import { cutPicture } from './cut-picture';
-import type { Layout, Pages, PictureCheck } from './layout';
+import type { Pages, PictureCheck, Section } from './layout';
 import { PdfFile } from './pdf-file';
 import { plainLayout } from './plain-layout';
 import { type Findings, judgeStrayPage, readApplication } from './read-application';
+import { corrigendaSection, readCorrigenda } from './read-corrigenda';
 import { tableLayout } from './table-layout';
 
-/** One application's pages, one page that belongs to none, or, with no `pages`, a damaged one. */
+/** A section's pages, one page that belongs to none, or, with no `pages`, a damaged one. */
 interface Group {
   lastPage: number;
   pages?: Pages;
-  layout?: Layout;
+  section?: Section;
 }
 
 const LAYOUTS = [tableLayout, plainLayout];
+const SECTIONS = [...LAYOUTS, corrigendaSection];
 const BATCH_PAGES = 100;
 
 async function* groupsAfter(file: PdfFile, readTo: number): AsyncGenerator<Group> {
@@ -23,39 +26,45 @@ async function* groupsAfter(file: PdfFile, readTo: number): AsyncGenerator<Group
   for (let number = readTo + 1; number <= file.pageCount; number++) {
     await file.release();
     const page = await file.text(number).catch(() => undefined);
-    const layout = page && LAYOUTS.find(({ starts }) => starts(page));
-    const changesLayout = layout && layout !== open?.layout;
+    const section = page && SECTIONS.find(({ starts }) => starts(page));
+    const changesSection = section && section !== open?.section;
     if (
       page &&
       open?.pages &&
-      !changesLayout &&
-      (await open.layout?.continues(open.pages, page, hasPicture))
+      !changesSection &&
+      (await open.section?.continues(open.pages, page, hasPicture))
     ) {
       open.pages.push(page);
       open.lastPage = number;
     } else {
       if (open) yield open;
-      open = { lastPage: number, pages: page && [page], layout };
+      open = { lastPage: number, pages: page && [page], section };
     }
   }
   if (open) yield open;
 }
 
-async function readGroup(file: PdfFile, { lastPage, pages, layout }: Group): Promise<Findings> {
-  const unread = (reason: string): Findings => ({
+async function readGroup(file: PdfFile, { lastPage, pages, section }: Group): Promise<Findings> {
+  const remarked = (kind: RemarkKind, reason: string): Findings => ({
     entries: [],
     remarks: (pages ?? [{ number: lastPage }]).map(({ number }) => ({
       position: number,
-      kind: 'unread',
+      kind,
       reason,
     })),
   });
-  if (!pages) return unread('It is damaged');
+  if (!pages) return remarked('unread', 'It is damaged');
   try {
+    const layout = LAYOUTS.find((known) => known === section);
     if (layout) return await readApplication(file, layout, pages);
-    return { entries: [], remarks: [await judgeStrayPage(file, pages[0])] };
+    const corrigenda = section ? readCorrigenda(pages) : [];
+    if (!corrigenda) return remarked('unread', 'It holds corrigenda in a form that could not be read');
+    if (corrigenda.length === 0)
+      return { entries: [], remarks: await Promise.all(pages.map((page) => judgeStrayPage(file, page))) };
+    const numbers = corrigenda.map(({ applicationNo }) => applicationNo).join(', ');
+    return { ...remarked('corrigenda', `Corrigenda to ${numbers}`), corrigenda };
   } catch (error) {
-    return unread(`It could not be read (${(error as Error).message})`);
+    return remarked('unread', `It could not be read (${(error as Error).message})`);
   }
 }
 
@@ -68,15 +77,16 @@ export async function* readJournal(descriptor: number, readTo: number): AsyncGen
       throw unreadableFile(
         `Max ${MAX_JOURNAL_PAGES.toLocaleString('en-IN')} pages. Import the issue in its parts.`,
       );
-    let found: Findings = { entries: [], remarks: [] };
+    let found: Required<Findings> = { entries: [], corrigenda: [], remarks: [] };
     for await (const group of groupsAfter(file, readTo)) {
-      const { entries, remarks } = await readGroup(file, group);
+      const { entries, corrigenda = [], remarks } = await readGroup(file, group);
       found.entries.push(...entries);
+      found.corrigenda.push(...corrigenda);
       found.remarks.push(...remarks);
       if (group.lastPage - readTo < BATCH_PAGES && group.lastPage < total) continue;
       readTo = group.lastPage;
       yield { ...found, readTo, total };
-      found = { entries: [], remarks: [] };
+      found = { entries: [], corrigenda: [], remarks: [] };
     }
   } finally {
     await file.close();

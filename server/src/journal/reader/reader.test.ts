@@ -7,6 +7,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { pageTextOf } from './page-text';
 import { plainLayout } from './plain-layout';
 import { readJournal } from './read-journal';
+import { readLogo } from './read-logo';
 import { readRegisterTable } from './read-register-table';
 import { isGarbled, tidyText } from './tidy-text';
 
@@ -84,7 +85,7 @@ describe.each(['plain', 'table'] as const)('the %s layout', (layout) => {
       '1 other',
       '4 unread',
       '6 doubtful',
-      '7 other',
+      '7 corrigenda',
       '8 unread',
     ]);
   });
@@ -114,6 +115,43 @@ test('goods that read like a condition are kept', async () => {
     layout: 'plain',
   });
   expect((await readWith(readJournal, file)).entries).toMatchObject([{ goods }]);
+});
+
+test('corrigenda are read up to the next section, and only plain words change a mark or class', async () => {
+  const { batches, remarks } = await readWith(
+    readJournal,
+    await madeUpJournal([
+      { lines: ['CORRIGENDA', '11620', 'REGISTERED TRADEMARK APPLICATIONS', '11621-11689'] },
+      {
+        lines: [
+          'CORRIGENDA',
+          '7100001 - The mark should be read as “LAXMI GOLD”, and is associated with',
+          '6100009 of the same applicant.',
+          '2. 7100002 - Class should be read as 35. The mark shall be read as a whole.',
+        ],
+      },
+      {
+        lines: [
+          'The advertisement of application Nos. 7100003 and 7100004 is treated as cancelled.',
+          'Following Trade Mark applications have been Registered',
+          '5000001 5000002',
+        ],
+      },
+      { lines: ['5000003 5000004'] },
+      { lines: ['CORRIGENDUM', 'The last mark on page 12 is withdrawn.'] },
+    ]),
+  );
+  expect(batches[0].corrigenda).toMatchObject([
+    { applicationNo: '7100001', journalNo: 2290, mark: 'LAXMI GOLD', niceClass: null },
+    { applicationNo: '7100002', mark: null, niceClass: 35 },
+    { applicationNo: '7100003', words: expect.stringMatching(/^The advertisement .* cancelled\.$/) },
+    { applicationNo: '7100004', mark: null, niceClass: null },
+  ]);
+  expect(remarks.map(({ kind }) => kind)).toEqual(['other', 'corrigenda', 'corrigenda', 'other', 'unread']);
+});
+
+test('a logo is read in Devanagari too, with its last vowel sign', async () => {
+  expect(await readLogo(await madeUpLogo('राजहंस मसाले'))).toBe('राजहंस मसाले');
 });
 
 test('a PDF that was cut short is refused', async () => {
@@ -156,6 +194,8 @@ test('a table of register entries gives its good rows and names the fault in eac
       '3;5123458;Lotus;46;;;;;',
       '4;5.12E+06;Lotus;3;;;;;',
       '5;5123459;Lotus;3;31/02/2021;;;;',
+      '6;5.123461E+06;Lotus;3;;;;2 290;07/12/2026',
+      '7;TM No. ５１２３４６２;Lotus;3;;;;;',
     ].join('\r\n'),
   );
   expect(entries).toMatchObject([
@@ -168,12 +208,16 @@ test('a table of register entries gives its good rows and names the fault in eac
       journalNo: null,
     },
     { mark: 'NIL', proprietor: '', filedOn: null, journalNo: 2290, publishedOn: '2026-12-07' },
+    { applicationNo: '5123461', journalNo: 2290 },
+    { applicationNo: '5123462' },
   ]);
   expect(remarks.map(({ position, reason }) => `${position} ${reason}`)).toEqual([
     '5 Class “46”: Class must be 1–45',
     expect.stringMatching(/^6 Application number .* rounded/),
     expect.stringMatching(/^7 Filing date “31\/02\/2021”/),
   ]);
+  const multiClass = 'Number,Mark,Class,Goods\n1,A,99,Cl.3;Soap. Cl.35;Retail of goods in class 25; advertising';
+  expect((await readWith(readRegisterTable, multiClass)).entries).toMatchObject([{ classes: [3, 35] }]);
   await expect(readWith(readRegisterTable, 'Number,Mark,Class,Filed\n1,A,3,03/25/2021')).rejects.toThrow(
     'month first',
   );

@@ -44,6 +44,8 @@ const MARK_LABEL = new RegExp(String.raw`${anyOf('Advertised Trade Mark')}\W*$`,
 const GOODS_START = /^Class ?\d{1,2} ?:/i;
 const USE = new RegExp(String.raw`^(Class ?\d+ ?: ?)?(${PRINTED_DAY}|Proposed to be Used)\W*$`, 'i');
 const ONLY_DAYS = new RegExp(`^(${PRINTED_DAY} ?)+$`);
+// A mark proposed as well known is printed in a like table, under a number that is no application's.
+const WELL_KNOWN = /well\W{0,3}known/i;
 const DIVIDER = /ADVERTISED APPLICATIONS/;
 
 // Where the values usually start, as a share of the page's width.
@@ -142,6 +144,7 @@ function read(pages: Pages): Advertisement | null {
   const table = linesBefore(lines, markLabel);
   const edge = valueEdgeOf(table, first.width);
   const [labels, values] = [columnOf(table, 0, edge), columnOf(table, edge, Infinity)];
+  if (!findLine(labels, CLASS_ROW) && findLine(first.lines, WELL_KNOWN)) return null;
   const end = { page: first.number + pages.length - 1, y: Infinity };
   return {
     applicationNo,
