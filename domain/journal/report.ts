@@ -33,12 +33,7 @@ export function tallyRemarks(remarks: Pick<Remark, 'kind' | 'position'>[]): Tall
   return Object.fromEntries(tallies);
 }
 
-export function describeReading({
-  source,
-  total,
-  entries,
-  remarks,
-}: Reading): string {
+export function describeReading({ source, total, entries, remarks }: Reading): string {
   const unit = POSITION_NAMES[source];
   const kinds: readonly RemarkKind[] = source === 'journal' ? REMARK_KINDS : ['unread'];
   const lines = kinds.map((kind) => {

@@ -13,7 +13,10 @@ const MOST_LETTERS_APART = 1;
 export type Alteration = 'plural' | 'letter' | 'ending';
 
 /** Such marks look alike at a glance, though common words count for little and an ending can change a word's sound. */
-export function alterationOf({ words: ours }: PreparedMark, { words: theirs }: PreparedMark): Alteration | undefined {
+export function alterationOf(
+  { words: ours }: PreparedMark,
+  { words: theirs }: PreparedMark,
+): Alteration | undefined {
   if (ours.length !== theirs.length) return undefined;
   const differs = ({ spelling }: Word, at: number): boolean => spelling !== theirs[at]?.spelling;
   const at = ours.findIndex(differs);
@@ -40,6 +43,7 @@ export function likenessOfWholes(ours: PreparedMark, theirs: PreparedMark): numb
   if (asWholes === 0 || !our || !their || ours.whole.sound === theirs.whole.sound) return asWholes;
   const namesDecide =
     ours.words.indexOf(our) === theirs.words.indexOf(their) &&
-    Math.abs(our.spelling.length - their.spelling.length) <= MOST_LETTERS_APART && !alterationOf(ours, theirs);
+    Math.abs(our.spelling.length - their.spelling.length) <= MOST_LETTERS_APART &&
+    !alterationOf(ours, theirs);
   return namesDecide ? Math.min(asWholes, likeness(our, their, acrossScripts)) : asWholes;
 }

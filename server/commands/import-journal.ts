@@ -5,7 +5,12 @@ import { basename } from 'node:path';
 import { emptyFile } from '@mohar/domain/files/refusals';
 import { SECOND_MS } from '@mohar/domain/india/dates';
 import type { Remark } from '@mohar/domain/journal/contract';
-import { describeReading, POSITION_NAMES, tallyRemarks, whyNothingWasRead } from '@mohar/domain/journal/report';
+import {
+  describeReading,
+  POSITION_NAMES,
+  tallyRemarks,
+  whyNothingWasRead,
+} from '@mohar/domain/journal/report';
 import { Command } from 'commander';
 import { systemClock } from '../adapters/system-clock';
 import { findImport, readReport } from '../src/journal/find-imports';

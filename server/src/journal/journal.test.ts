@@ -211,7 +211,10 @@ test('a dry run prints each entry and needs no database', async () => {
 
 test('corrigenda correct an entry in either order of import, and reach those who were alerted', async () => {
   const [alerted, missed] = [await server.applicant(), await server.applicant()];
-  const [early, late] = [await watching(server, alerted, 'Brindolex'), await watching(server, missed, 'Quillora')];
+  const [early, late] = [
+    await watching(server, alerted, 'Brindolex'),
+    await watching(server, missed, 'Quillora'),
+  ];
   const entries = [
     { applicationNo: '7700001', mark: 'BRINDOLEX' },
     { applicationNo: '7700002', mark: 'WORD', goods: { 7: 'Tea' } },
@@ -233,7 +236,9 @@ test('corrigenda correct an entry in either order of import, and reach those who
   await imported(corrigenda);
   await imported(await madeUpJournal([...entries, { applicationNo: '7700003', mark: 'WORD' }]));
 
-  expect(await alerted.call(alertsApi.get, { params: { alertId: (await early.alerts())[0].id } })).toMatchObject({
+  expect(
+    await alerted.call(alertsApi.get, { params: { alertId: (await early.alerts())[0].id } }),
+  ).toMatchObject({
     isUnread: true,
     corrigenda: `Journal 2291: ${lines[1]}`,
   });

@@ -73,11 +73,7 @@ function finishEntries(work: Work, importId: string, failure: string | null): Pr
   });
 }
 
-function finishImport(
-  work: Work,
-  { id, logos }: Progress,
-  stoppedBy: string | null,
-): Promise<void> {
+function finishImport(work: Work, { id, logos }: Progress, stoppedBy: string | null): Promise<void> {
   return inTransaction(work, async (work) => {
     const { db, now } = work;
     const failure = stoppedBy ?? whyNothingWasRead(await readReport(work, id));

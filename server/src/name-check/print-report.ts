@@ -44,13 +44,17 @@ async function markBlocks(similar: FoundMark, readPicture: PictureReader): Promi
   ];
   const title = `${similar.mark} (${CLOSENESS_LABELS[similar.closeness].toLowerCase()})`;
   const picture = similar.pictureId && (await readPicture(similar.pictureId));
-  return [picture ? { kind: 'picture', title, picture } : paragraph(title, 'strong'), { kind: 'facts', facts }];
+  return [
+    picture ? { kind: 'picture', title, picture } : paragraph(title, 'strong'),
+    { kind: 'facts', facts },
+  ];
 }
 
 export async function printReport(report: Report, readPicture: PictureReader): Promise<Buffer> {
   const { markText, checkedAt, risk, similarMarks, coverage } = report;
   const searched = describeCoverage(coverage, dayInIndia(checkedAt));
-  const marks = similarMarks && (await Promise.all(similarMarks.map((mark) => markBlocks(mark, readPicture))));
+  const marks =
+    similarMarks && (await Promise.all(similarMarks.map((mark) => markBlocks(mark, readPicture))));
   const subject = [
     { label: 'Name', value: markText },
     { label: 'Class', value: classLabel(report.niceClass) },

@@ -27,14 +27,18 @@ const EFFORT = {
   relatedClasses: { keysRead: 240, kept: 24, keptPerExactKey: 1, respeltUpTo: 0 },
 } satisfies Record<string, Effort>;
 
+/** Each candidate costs a page of the table, so a search for few results reads few. */
+const KEPT_PER_RESULT = 2;
+
 /** Application numbers, from each of these classes or, given null, from the whole register. */
 function applicationsNear(
   mark: PreparedMark,
   classes: readonly number[] | null,
   effort: Effort,
+  share: number = 1,
 ): RawBuilder<unknown> {
   const probes = probesFor(mark, effort.respeltUpTo);
-  const eachSide = Math.ceil(effort.keysRead / probes.near.length / 2);
+  const eachSide = Math.ceil((share * effort.keysRead) / probes.near.length / 2);
   const scopes = classes ? sql`unnest(${classes}::smallint[]) as scope (class),` : sql``;
   const keys = sql`select key, rest, application_no from register_keys where ${classes ? sql`class = scope.class and` : sql``}`;
   // Adding letters costs least, so that a mark which contains the probe stays close to it.
@@ -46,7 +50,7 @@ function applicationsNear(
         (${keys} key < wanted order by key desc, rest desc limit ${eachSide})
       ) neighbours
       order by levenshtein(wanted, key, 3, 5, 5) + least(rest, 10)
-      limit ${Math.ceil(effort.kept / probes.near.length)}
+      limit ${Math.ceil((share * effort.kept) / probes.near.length)}
     ) closest
     union all
     select application_no from ${scopes} unnest(${probes.exact}::text[]) as probe (wanted), lateral (
@@ -59,10 +63,12 @@ export async function findCandidates(
   db: Database,
   mark: PreparedMark,
   onlyItsClasses: boolean,
+  results: number,
 ): Promise<Candidate[]> {
   if (mark.words.length === 0) return [];
   const hasClasses = mark.classes.length > 0;
-  const sources = hasClasses ? [applicationsNear(mark, mark.classes, EFFORT.ownClasses)] : [];
+  const share = Math.min(1, (KEPT_PER_RESULT * results) / EFFORT.ownClasses.kept);
+  const sources = hasClasses ? [applicationsNear(mark, mark.classes, EFFORT.ownClasses, share)] : [];
   if (hasClasses && !onlyItsClasses)
     sources.push(applicationsNear(mark, relatedClassesOf(mark.classes), EFFORT.relatedClasses));
   if (!hasClasses || !onlyItsClasses) sources.push(applicationsNear(mark, null, EFFORT.allClasses));

@@ -124,10 +124,14 @@ describe('searching', () => {
   test.each([
     ['Med Engineering Works', 'SMED ENGINEERING WORKS'],
     ['Shinplus Pharmaceuticals', 'SHIN PHARMACEUTICALS'],
+    ['Opton Group', 'OPTION GROUP'],
+    ['Shree Habun', 'SHREE HANUN'],
+    ['Signfinance and Leasing', 'SIGN FINANCE AND LEASING'],
+    ['P Sure', 'SURE P'],
     ['Tarn Fennick Quillo', 'QUILLO TARN FENNICK'],
   ])('%s asks for a key of %s exactly, so that no crowd can hide it', (ours, theirs) => {
     const [query, mark] = [ours, theirs].map((text) => prepareMark({ text, classes: [] }));
-    const { exact } = probesFor(query, { name: 0, firstWord: 4 });
+    const { exact } = probesFor(query, 0);
     expect(searchKeysOf(mark).some(({ key, rest }) => rest === 0 && exact.includes(key))).toBe(true);
   });
 

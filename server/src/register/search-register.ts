@@ -82,7 +82,7 @@ export async function searchRegister(
   }: RegisterSearch,
 ): Promise<RegisterMatch[]> {
   const ours = prepareMark({ text, classes });
-  const candidates = await findCandidates(db, ours, onlyTheseClasses);
+  const candidates = await findCandidates(db, ours, onlyTheseClasses, limit);
   const best = bestApplications(ours, candidates, limit).filter(({ score }) => score >= leastScore);
   if (best.length === 0) return [];
   const applications = await readApplications(

@@ -6,7 +6,8 @@ const SPREADSHEET_NUMBER = /^'?\d[\d,]*(\.0+)?$/;
 const WITH_EXPONENT = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
 const GROUPED_NUMBER = /^\d{1,3}([.\s]\d{3})+$/;
 const FORMULA_ERROR = /^#[A-Z\d/]+[!?]$/;
-const NUMBER_WORD = /^((tm|trade ?mark|patent|app(l|lication)?|reg(n|istration)?|number|no)\b[\s.:#-]*|#[\s:]*)+(?=\d)/i;
+const NUMBER_WORD =
+  /^((tm|trade ?mark|patent|app(l|lication)?|reg(n|istration)?|number|no)\b[\s.:#-]*|#[\s:]*)+(?=\d)/i;
 const CLASS_WORD = /\bcl(ass(es)?)?(?![a-z])(\s*nos?\b)?[\s.:–-]*/gi;
 // As in "30 (Tea, coffee)" and "30 - Tea".
 const GOODS_AFTER_CLASS = /(\d)\s*(\(\p{L}[^)\d]*\)|[:–-]\s*\p{L}\D*([,;\n]|$))/gu;

@@ -54,7 +54,8 @@ export function alertNotices(alerts: readonly Told[], today: Day): Notice[] {
 export function corrigendumNotices(alerts: readonly CorrectedAlert[]): Notice[] {
   const forExperts = alerts.flatMap((alert) => (alert.expertId ? { ...alert, userId: alert.expertId } : []));
   return byOwner([...alerts, ...forExperts]).map(([{ id, userId, subject, conflictingName }, ...others]) => {
-    const more = others.length > 0 ? ` It has corrections for ${counted(others.length, 'other alert')} too.` : '';
+    const more =
+      others.length > 0 ? ` It has corrections for ${counted(others.length, 'other alert')} too.` : '';
     return {
       userId,
       topic: 'alerts',

@@ -35,13 +35,14 @@ const KIND_OF_MARK = /^(word|device|label|logo)( ?mark)?$/i;
 const CORRECTED_CLASS = /\bclass (?:should|shall|may|is to|to) be read as\W*(?:class\W*)?(\d{1,2})\b/i;
 
 function linesUnderTitle(pages: Pages): Line[] {
-  const lines = pages.flatMap((page) => page.lines.filter(({ text }, at) => at > 0 || !JOURNAL_NO.test(text)));
+  const lines = pages.flatMap((page) =>
+    page.lines.filter(({ text }, at) => at > 0 || !JOURNAL_NO.test(text)),
+  );
   return linesAfter(lines, findLine(lines, TITLE));
 }
 
 export const corrigendaSection: Section = {
-  starts: ({ lines }) =>
-    findLine(lines.slice(0, TITLE_WITHIN_LINES), TITLE) !== undefined,
+  starts: ({ lines }) => findLine(lines.slice(0, TITLE_WITHIN_LINES), TITLE) !== undefined,
   continues: (earlier, { lines }) =>
     !findLine(linesUnderTitle(earlier), NEXT_SECTION) &&
     CORRECTS.test(textOf(linesBefore(lines, findLine(lines, NEXT_SECTION)))),

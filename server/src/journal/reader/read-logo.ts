@@ -15,11 +15,11 @@ const { OEM, PSM } = Tesseract;
 const ATTEMPTS = {
   // Words scattered round a drawing, then a few large letters, then light letters on a dark ground.
   eng: [
-  { longestSide: 800, inverted: false, segmentation: PSM.SPARSE_TEXT },
-  { longestSide: 240, inverted: false, segmentation: PSM.SINGLE_BLOCK },
-  { longestSide: 240, inverted: true, segmentation: PSM.SINGLE_BLOCK },
-],
-hin: [{ longestSide: 400, inverted: false, segmentation: PSM.SPARSE_TEXT }],
+    { longestSide: 800, inverted: false, segmentation: PSM.SPARSE_TEXT },
+    { longestSide: 240, inverted: false, segmentation: PSM.SINGLE_BLOCK },
+    { longestSide: 240, inverted: true, segmentation: PSM.SINGLE_BLOCK },
+  ],
+  hin: [{ longestSide: 400, inverted: false, segmentation: PSM.SPARSE_TEXT }],
 } satisfies Record<string, Attempt[]>;
 type Language = keyof typeof ATTEMPTS;
 

@@ -216,7 +216,8 @@ test('a table of register entries gives its good rows and names the fault in eac
     expect.stringMatching(/^6 Application number .* rounded/),
     expect.stringMatching(/^7 Filing date “31\/02\/2021”/),
   ]);
-  const multiClass = 'Number,Mark,Class,Goods\n1,A,99,Cl.3;Soap. Cl.35;Retail of goods in class 25; advertising';
+  const multiClass =
+    'Number,Mark,Class,Goods\n1,A,99,Cl.3;Soap. Cl.35;Retail of goods in class 25; advertising';
   expect((await readWith(readRegisterTable, multiClass)).entries).toMatchObject([{ classes: [3, 35] }]);
   await expect(readWith(readRegisterTable, 'Number,Mark,Class,Filed\n1,A,3,03/25/2021')).rejects.toThrow(
     'month first',
