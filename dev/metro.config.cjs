@@ -1,7 +1,2 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const app = require('../mobile/metro.config.js');
-
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts = app.resolver.assetExts;
-
-module.exports = config;
+// Under the app's own config, a module that either build has transformed is in the cache for the other.
+module.exports = require('../mobile/metro.config.js');

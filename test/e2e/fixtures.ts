@@ -1,4 +1,10 @@
-import { type BrowserContextOptions, expect, type Page, test as base } from '@playwright/test';
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+  test as base,
+} from '@playwright/test';
 import type { Person } from '../support/client';
 import { WEB_ROOT } from '../support/export-web';
 import { startTestServer, type TestServer } from '../support/server';
@@ -17,6 +23,17 @@ export function signedInState({ url, token, user }: Person) {
   };
 }
 
+/** Cheaper than `storageState`, for which Playwright opens a page of its own. */
+function signInOnFirstLoad(context: BrowserContext, person: Person) {
+  return context.addInitScript(`{
+    const [state] = ${JSON.stringify(signedInState(person).origins)};
+    if (origin === state.origin && !localStorage.getItem('test.signedIn')) {
+      localStorage.setItem('test.signedIn', 'once');
+      for (const { name, value } of state.localStorage) localStorage.setItem(name, value);
+    }
+  }`);
+}
+
 export const test = base.extend<{ server: TestServer; openAs: OpenAs }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, provide) => {
@@ -32,11 +49,8 @@ export const test = base.extend<{ server: TestServer; openAs: OpenAs }>({
     const pages: Page[] = [];
     const crashes: Error[] = [];
     await provide(async (person, path = '/', options = {}) => {
-      const context = await browser.newContext({
-        baseURL: person.url,
-        storageState: signedInState(person),
-        ...options,
-      });
+      const context = await browser.newContext({ baseURL: person.url, ...options });
+      await signInOnFirstLoad(context, person);
       const page = await context.newPage();
       pages.push(page.on('pageerror', (error) => crashes.push(error)));
       await page.goto(path);

@@ -12,6 +12,8 @@ export function findChromium() {
 const DISABLED_FEATURES = [
   // Even headless, each new window would spend over a second drawing Chromium's own address bar.
   'WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,InitialWebUI,WebUIReloadButton',
+  // Each context would start a second renderer and never use it.
+  'SpareRendererForSitePerProcess',
   // The flag replaces Playwright's own, so these repeat the ones that keep pages steady and off the network.
   'PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync,HttpsUpgrades',
   'MediaRouter,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch,Translate',
