@@ -14,6 +14,7 @@ import { MainNavigator } from './navigators/MainNavigator';
 import { NavigationRoot } from './navigators/NavigationRoot';
 import { AccountDataProvider } from './providers/AccountDataProvider';
 import { DatabaseGate } from './providers/DatabaseGate';
+import { PaperTheme } from './providers/PaperTheme';
 import { PushProvider } from './providers/PushProvider';
 
 export default function SignedInApp({
@@ -25,34 +26,36 @@ export default function SignedInApp({
 }): ReactNode {
   const { role, deletionRequestedAt } = session.user;
   return (
-    <DatabaseGate>
-      {role === 'admin' ? (
-        <Overlays>
-          <AdminScreen />
-        </Overlays>
-      ) : (
-        <AccountDataProvider session={session}>
-          {deletionRequestedAt ? (
-            <Overlays>
-              <DeletionPendingScreen requestedAt={deletionRequestedAt} />
-            </Overlays>
-          ) : (
-            <NavigationRoot role={role}>
-              <PushProvider gateway={pushGateway}>
-                <Overlays>
-                  <MainNavigator role={role} />
-                  {role === 'applicant' && <PurchaseSync />}
-                  <ChatSync />
-                  <AlertSync />
-                  <NewsSync />
-                  <OfflineCopies />
-                  <PhotoRecovery />
-                </Overlays>
-              </PushProvider>
-            </NavigationRoot>
-          )}
-        </AccountDataProvider>
-      )}
-    </DatabaseGate>
+    <PaperTheme>
+      <DatabaseGate>
+        {role === 'admin' ? (
+          <Overlays>
+            <AdminScreen />
+          </Overlays>
+        ) : (
+          <AccountDataProvider session={session}>
+            {deletionRequestedAt ? (
+              <Overlays>
+                <DeletionPendingScreen requestedAt={deletionRequestedAt} />
+              </Overlays>
+            ) : (
+              <NavigationRoot role={role}>
+                <PushProvider gateway={pushGateway}>
+                  <Overlays>
+                    <MainNavigator role={role} />
+                    {role === 'applicant' && <PurchaseSync />}
+                    <ChatSync />
+                    <AlertSync />
+                    <NewsSync />
+                    <OfflineCopies />
+                    <PhotoRecovery />
+                  </Overlays>
+                </PushProvider>
+              </NavigationRoot>
+            )}
+          </AccountDataProvider>
+        )}
+      </DatabaseGate>
+    </PaperTheme>
   );
 }

@@ -9,26 +9,33 @@ import { NavigationRoot } from './navigators/NavigationRoot';
 import { RootStack, screenFor } from './navigators/stack';
 import { routesFor } from './routes';
 
-export function SignedOutApp(): ReactNode {
+/** Only around the screens that run queries, so that Sign in shows without starting react-query. */
+function PublicData({ children }: { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
+
+export function SignedOutApp(): ReactNode {
   return (
-    <QueryClientProvider client={queryClient}>
-      <NavigationRoot role={undefined}>
-        <OverlayHost>
-          <RootStack.Navigator screenOptions={{ headerShown: false }}>
-            <RootStack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
-            <RootStack.Screen name="SignUp" component={SignUpScreen} options={{ title: 'Sign up' }} />
+    <NavigationRoot role={undefined}>
+      <OverlayHost>
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          <RootStack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+          <RootStack.Screen name="SignUp" component={SignUpScreen} options={{ title: 'Sign up' }} />
+          <RootStack.Screen
+            name="ResetPassword"
+            component={ResetPasswordScreen}
+            options={{ title: 'Reset password' }}
+          />
+          {routesFor(undefined).map((route) => (
             <RootStack.Screen
-              name="ResetPassword"
-              component={ResetPasswordScreen}
-              options={{ title: 'Reset password' }}
+              key={route.name}
+              {...screenFor(route)}
+              layout={({ children }) => <PublicData>{children}</PublicData>}
             />
-            {routesFor(undefined).map((route) => (
-              <RootStack.Screen key={route.name} {...screenFor(route)} />
-            ))}
-          </RootStack.Navigator>
-        </OverlayHost>
-      </NavigationRoot>
-    </QueryClientProvider>
+          ))}
+        </RootStack.Navigator>
+      </OverlayHost>
+    </NavigationRoot>
   );
 }

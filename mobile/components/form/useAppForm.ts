@@ -1,16 +1,15 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
-  type Resolver,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
 import { AccessibilityInfo, Platform } from 'react-native';
 import type { AnyObjectSchema } from 'yup';
 import { isRefusal, messageOf } from '@/lib/api/errors';
+import { resolverFor } from './resolverFor';
 
 /** Values as they are while being typed: perhaps missing, with numbers and choices still plain text. */
 export type Typed<Value> = Value extends readonly (infer Item)[]
@@ -64,14 +63,9 @@ export function useAppForm<Values extends FieldValues>({
   defaultValues,
   onSubmit,
 }: AppFormOptions<Values>): AppForm<Values> {
-  const validate = yupResolver(schema as AnyObjectSchema) as unknown as Resolver<
-    TypedValues<Values>,
-    unknown,
-    Values
-  >;
   const form = useForm<TypedValues<Values>, unknown, Values>({
     defaultValues: defaultValues as DefaultValues<TypedValues<Values>>,
-    resolver: (values, _context, options) => validate(values, { now: new Date() }, options),
+    resolver: resolverFor(schema as AnyObjectSchema),
     shouldFocusError: false,
   });
   const [fieldsShown] = useState(() => new Map<string, () => void>());
