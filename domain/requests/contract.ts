@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import { array, type InferType } from 'yup';
 import { APPLICANT_OR_EXPERT } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, line, optional, paragraph, shape } from '../contract/fields';
@@ -29,6 +29,8 @@ export const matterDocument = shape({
 });
 export type MatterDocument = InferType<typeof matterDocument>;
 
+const MAX_PAGES = 50;
+
 const requestParams = shape({ matterId: id(), requestId: id() });
 
 export const requestsApi = {
@@ -44,19 +46,13 @@ export const requestsApi = {
   answer: endpoint({
     method: 'POST',
     path: '/matters/:matterId/requests/:requestId/answer',
-    summary: 'Fulfil a request with a document from the vault',
+    summary: 'Fulfil a request with a document from the vault, and any further pages of it',
     roles: ['applicant'],
     params: requestParams,
-    body: shape({ documentId: id() }),
-    response: reply.nothing,
-  }),
-  addPage: endpoint({
-    method: 'POST',
-    path: '/matters/:matterId/requests/:requestId/pages',
-    summary: 'Add a further page to an answer that was photographed page by page',
-    roles: ['applicant'],
-    params: requestParams,
-    body: shape({ documentId: id() }),
+    body: shape({
+      documentId: id(),
+      furtherPageIds: array(id()).max(MAX_PAGES - 1, `Send up to ${MAX_PAGES} pages, or one PDF of them all`),
+    }),
     response: reply.nothing,
   }),
   reject: endpoint({

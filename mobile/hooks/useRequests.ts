@@ -14,10 +14,6 @@ export function useAnswerRequest(): ApiMutation<Api['answer']> {
   return useApiMutation(requestsService.answer, { invalidates, success: 'Sent to your expert' });
 }
 
-export function useAddPage(): ApiMutation<Api['addPage']> {
-  return useApiMutation(requestsService.addPage, { invalidates, success: 'Next page sent' });
-}
-
 export function useRejectAnswer(): ApiMutation<Api['reject']> {
   return useApiMutation(requestsService.reject, { invalidates, success: 'Sent back to the client' });
 }

@@ -6,7 +6,7 @@ import { refreshResources } from '@/lib/api/queries';
 import { discardKeptFile, keepFile } from '@/lib/files/keptFiles';
 import type { KeptFile, PickedFile } from '@/lib/files/pickedFile';
 import { type Destination, type Uploaded, uploadFile } from '@/lib/files/uploadFile';
-import { createUploadQueue, type Upload } from '@/lib/files/uploadQueue';
+import { createUploadQueue, type Upload, type UploadQueue } from '@/lib/files/uploadQueue';
 import { useStore } from '@/lib/store';
 
 interface Plan extends Destination {
@@ -22,9 +22,9 @@ interface Uploads {
   keep: (file: PickedFile, onKept: (kept: KeptFile) => unknown) => void;
 }
 
-export function useUploads(): Uploads {
+export function useUploads(given?: UploadQueue): Uploads {
   const queryClient = useQueryClient();
-  const [queue] = useState(createUploadQueue);
+  const [queue] = useState(() => given ?? createUploadQueue());
   return {
     uploads: useStore(queue),
     upload: (file, { kinds, onUploaded, ...destination }) =>

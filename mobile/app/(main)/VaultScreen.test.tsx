@@ -92,8 +92,16 @@ test('takes the JPEG that Android makes of a WebP, but no logo whose content tur
   expect(onChange).not.toHaveBeenCalled();
 });
 
-test('answers a request with the camera page by page, once it is allowed', async () => {
-  fakeServer.on(requestsApi.addPage, {});
+test('photographs an answer page by page, and sends nothing while a page is missing', async () => {
+  const page = (id) => ({ document: { ...deed, id, mime: 'image/jpeg' }, existing: false });
+  fakeServer.on(
+    documentsApi.upload,
+    jest
+      .fn()
+      .mockResolvedValueOnce(page('front'))
+      .mockRejectedValueOnce(new Error('The signal dropped'))
+      .mockResolvedValue(page('back')),
+  );
   fakeServer.on(requestsApi.answer, {});
   requestCameraPermissionsAsync
     .mockResolvedValueOnce({ granted: false })
@@ -108,9 +116,15 @@ test('answers a request with the camera page by page, once it is allowed', async
   await press('Take the next page');
   await screen.findByText('Page 2 taken');
   await press('That is all');
-  const page = { params: { requestId: 'r1' }, body: { documentId: deed.id } };
-  await waitFor(() => expect(fakeServer.requests(requestsApi.addPage)).toMatchObject([page]));
-  expect(fakeServer.requests(requestsApi.answer)).toMatchObject([page]);
+  await screen.findByRole('button', { name: /^Retry/ });
+  expect(screen.getByRole('button', { name: 'Send this page' })).toBeDisabled();
+  await press(/^Retry/);
+  fireEvent.press(await screen.findByRole('button', { name: 'Send 2 pages', disabled: false }));
+  await waitFor(() =>
+    expect(fakeServer.requests(requestsApi.answer)).toMatchObject([
+      { params: { requestId: 'r1' }, body: { documentId: 'front', furtherPageIds: ['back'] } },
+    ]),
+  );
   expect(sent()[0].name).toMatch(/^Photo \d/);
 });
 

@@ -12,6 +12,7 @@ import { useUploads } from '@/hooks/useUploads';
 import { OFFLINE_MESSAGE } from '@/lib/api/errors';
 import { type FileChoice, isKept, type PickedFile } from '@/lib/files/pickedFile';
 import type { Destination, Uploaded } from '@/lib/files/uploadFile';
+import type { UploadQueue } from '@/lib/files/uploadQueue';
 import { DocumentImage } from './DocumentImage';
 import { DocumentRow } from './DocumentRow';
 import { DropZone } from './DropZone';
@@ -34,6 +35,8 @@ interface Props extends Destination {
   compact?: boolean;
   /** Takes several files, and calls `onChange` with each in turn. */
   multiple?: boolean;
+  /** For a parent that must know what is still on its way. */
+  queue?: UploadQueue;
 }
 
 function Filled({ document, onRemove }: { document: VaultDocument; onRemove: () => unknown }): ReactNode {
@@ -64,11 +67,12 @@ export function UploadCard({
   keepOffline,
   compact,
   multiple,
+  queue,
 }: Props): ReactNode {
   const styles = useStyles();
   const canPick = useOnline() || keepOffline;
   const [choosing, setChoosing] = useState(false);
-  const { uploads, upload, keep } = useUploads();
+  const { uploads, upload, keep } = useUploads(queue);
 
   async function onUploaded({ document, existing }: Uploaded): Promise<void> {
     await onChange(document);

@@ -15,7 +15,7 @@ export function MatterRequests({ matter }: { matter: MatterDetail }): ReactNode 
       icon="document-attach-outline"
       tone="orange"
       title={isExpert ? `Waiting for ${wanted}` : `Your expert needs ${wanted}`}
-      hint={matter.status === 'info_needed' ? 'Filing goes ahead once nothing is open' : undefined}
+      hint={matter.status === 'info_needed' ? 'Filing waits until everything is sent' : undefined}
     >
       {open.map((request) => (
         <Fragment key={request.id}>

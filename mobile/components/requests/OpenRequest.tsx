@@ -1,12 +1,11 @@
 import { formatInstant } from '@mohar/domain/india/dates';
 import type { DocumentRequest } from '@mohar/domain/requests/contract';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { AppText, Button, confirm, Notice, Row, Stack } from '@/components/common';
-import { UploadCard } from '@/components/files';
 import { PaperOffer } from '@/components/paperwork/PaperOffer';
-import { useAddPage, useAnswerRequest, useCancelRequest } from '@/hooks/useRequests';
+import { useCancelRequest } from '@/hooks/useRequests';
 import { useUser } from '@/hooks/useSession';
-import { type FileChoice, isKept } from '@/lib/files/pickedFile';
+import { RequestAnswer } from './RequestAnswer';
 
 export function OpenRequest({
   matterId,
@@ -16,19 +15,9 @@ export function OpenRequest({
   request: DocumentRequest;
 }): ReactNode {
   const isExpert = useUser().role === 'expert';
-  const answer = useAnswerRequest();
-  const addPage = useAddPage();
-  const isAnswered = useRef(false);
   const cancel = useCancelRequest();
   const { label, note, paper, rejection, raisedAt } = request;
   const params = { matterId, requestId: request.id };
-
-  async function answerWith(choice: FileChoice | null): Promise<void> {
-    if (!choice || isKept(choice)) return;
-    // The first page closes the request and removes this card. The others follow in the background.
-    await (isAnswered.current ? addPage : answer).mutateAsync({ params, body: { documentId: choice.id } });
-    isAnswered.current = true;
-  }
 
   async function askToCancel(): Promise<void> {
     const agreed = await confirm({
@@ -66,17 +55,7 @@ export function OpenRequest({
         <Notice tone="amber" title={isExpert ? 'Sent back' : 'Please send it again'} message={rejection} />
       ) : null}
       {paper ? <PaperOffer matterId={matterId} paper={paper} /> : null}
-      {!isExpert && (
-        <UploadCard
-          compact
-          multiple
-          hint="Upload a scan, or a photo of each page"
-          label={label}
-          folder="applications"
-          value={null}
-          onChange={answerWith}
-        />
-      )}
+      {!isExpert && <RequestAnswer label={label} params={params} />}
     </Stack>
   );
 }

@@ -17,8 +17,12 @@ export interface Upload {
 
 type Send = (controls: Required<Pick<UploadOptions, 'onProgress' | 'signal'>>) => Promise<void>;
 
+export interface UploadQueue extends Store<Upload[]> {
+  add: (file: FileFacts, send: Send) => void;
+}
+
 /** Sends files one at a time, and goes on when the user leaves the screen. A finished upload leaves the list. */
-export function createUploadQueue(): Store<Upload[]> & { add: (file: FileFacts, send: Send) => void } {
+export function createUploadQueue(): UploadQueue {
   const uploads = createStore<Upload[]>([]);
   let lastTurn = Promise.resolve();
   let watchers = 0;

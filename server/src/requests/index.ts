@@ -5,17 +5,14 @@ import { attachToMatter, detachFromMatter } from './attach-to-matter';
 import { followMove } from './follow-requests';
 import { raiseRequest } from './raise-requests';
 import { listMatterDocuments } from './read-documents';
-import { addPageToAnswer, answerRequest, cancelRequest, rejectAnswer } from './settle-request';
+import { answerRequest, cancelRequest, rejectAnswer } from './settle-request';
 
 export function registerRequests({ routes, hooks }: FeatureHost): void {
   routes.handle(requestsApi.raise, ({ work, actor, params, body }) =>
     raiseRequest(work, actor, params.matterId, body),
   );
   routes.handle(requestsApi.answer, ({ work, actor, params, body }) =>
-    answerRequest(work, actor, params, body.documentId),
-  );
-  routes.handle(requestsApi.addPage, ({ work, actor, params, body }) =>
-    addPageToAnswer(work, actor, params, body.documentId),
+    answerRequest(work, actor, params, body.documentId, body.furtherPageIds),
   );
   routes.handle(requestsApi.reject, ({ work, actor, params, body }) =>
     rejectAnswer(work, actor, params, body.reason),

@@ -112,16 +112,20 @@ describe('requests', () => {
     expect(await statusOf(matter)).toBe('in_review');
   });
 
-  test("an answer's further pages go into the filing too", async () => {
+  test("an answer's pages go into the filing together, or not at all", async () => {
     const matter = await assignedMatter(server);
     const request = await raise(matter, 'Affidavit');
     const page = await upload(matter.owner);
-    const addPage = (document) =>
-      matter.owner.call(requestsApi.addPage, answering(matter, request, document));
-    await expect(addPage(page)).rejects.toThrow('still waiting');
-    await answer(matter, request);
-    await expect(addPage(await upload(await server.applicant()))).rejects.toMatchObject({ status: 404 });
-    await addPage(page);
+    const first = await upload(matter.owner);
+    const answerWith = ({ id }) =>
+      matter.owner.call(requestsApi.answer, {
+        params: at(matter, request),
+        body: { documentId: first.id, furtherPageIds: [id] },
+      });
+    await expect(answerWith(await upload(await server.applicant()))).rejects.toMatchObject({ status: 404 });
+    expect(await matter.read()).toMatchObject({ status: 'info_needed', requests: { documentCount: 0 } });
+    await answerWith(page);
+    await answerWith(page);
     expect((await matter.read(matter.expert)).requests.documentCount).toBe(2);
     expect((await matter.owner.refusal(documentsApi.remove, on(page))).code).toBe('document_in_use');
   });

@@ -30,27 +30,17 @@ export function answerRequest(
   owner: Actor,
   address: RequestAddress,
   documentId: string,
+  furtherPageIds: string[] = [],
 ): Promise<void> {
   return onRequest(work, owner, address, async (work, matter, request) => {
     if (request.documentId === documentId) return;
     if (request.status !== 'open') throw tooLate(request);
-    await requireAttachableDocument(work, owner, matter.userId, documentId);
+    for (const pageId of new Set([documentId, ...furtherPageIds])) {
+      await requireAttachableDocument(work, owner, matter.userId, pageId);
+      await attachDocument(work, matter, pageId, { inFiling: true });
+    }
     await change(work, request, { status: 'fulfilled', documentId, rejection: null, answeredAt: work.now });
-    await attachDocument(work, matter, documentId, { inFiling: true });
     await followRequests(work, matter, owner.id, { headline: 'Document received', detail: request.label });
-  });
-}
-
-export function addPageToAnswer(
-  work: Work,
-  owner: Actor,
-  address: RequestAddress,
-  documentId: string,
-): Promise<void> {
-  return onRequest(work, owner, address, async (work, matter, request) => {
-    if (request.status !== 'fulfilled') throw tooLate(request);
-    await requireAttachableDocument(work, owner, matter.userId, documentId);
-    await attachDocument(work, matter, documentId, { inFiling: true });
   });
 }
 

@@ -37,9 +37,8 @@ export const MATTER_RULES = [
     params: { requestId: answeredRequestId },
     body: { reason },
   })),
-  applicant(requestsApi.addPage, ({ answeredRequestId, looseDocumentId }) => ({
-    params: { requestId: answeredRequestId },
-    body: { documentId: looseDocumentId },
+  applicant(requestsApi.answer, ({ documentId, looseDocumentId }) => ({
+    body: { documentId, furtherPageIds: [looseDocumentId] },
   })),
   expert(requestsApi.cancel),
   either(requestsApi.documents),
