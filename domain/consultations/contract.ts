@@ -104,6 +104,23 @@ export const consultationsApi = {
     params: consultationParams,
     response: consultation,
   }),
+  otherSlots: endpoint({
+    method: 'GET',
+    path: '/consultations/:consultationId/slots',
+    summary: 'The free slots that a call can move to, with the same expert',
+    roles: ['applicant'],
+    params: consultationParams,
+    response: openings.pick(['days']),
+  }),
+  move: endpoint({
+    method: 'PUT',
+    path: '/consultations/:consultationId/time',
+    summary: 'Move a call to another time, while it could still be cancelled',
+    roles: ['applicant'],
+    params: consultationParams,
+    body: shape({ startsAt: instant('Choose a time') }),
+    response: consultation,
+  }),
   cancel: endpoint({
     method: 'POST',
     path: '/consultations/:consultationId/cancel',

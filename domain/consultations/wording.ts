@@ -43,7 +43,9 @@ export const NOTICE_CHOICES = [
 
 export const UNTITLED_CALL = 'Consultation';
 export const TOO_LATE_TO_CANCEL =
-  'A call can be cancelled up to 2 hours before it starts. If you cannot come, tell your expert in chat.';
+  'A call can be moved or cancelled up to 2 hours before it starts. If you cannot come, tell your expert in chat.';
+
+export const SLOT_TAKEN = 'That time is no longer free. Choose another.';
 
 export const OBSTACLE_WORDING: Record<Obstacle, { title: string; message: string }> = {
   no_credit: {
@@ -60,8 +62,7 @@ export const OBSTACLE_WORDING: Record<Obstacle, { title: string; message: string
   },
   already_booked: {
     title: 'You already have a call booked',
-    message:
-      'A matter has one upcoming call at a time. Book the next after it, or cancel it to choose another time.',
+    message: 'A matter has one upcoming call at a time. Book the next after it, or move it to another time.',
   },
 };
 

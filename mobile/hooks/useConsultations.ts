@@ -10,6 +10,9 @@ import {
   usePagedQuery,
 } from './useApi';
 
+/** Other people's bookings send no event, so the slots are asked for again while they are shown. */
+const WHILE_SHOWN = { persist: false, refetchInterval: MINUTE_MS };
+
 export function useConsultations(period: Period): PagedQuery<typeof consultationsApi.list> {
   return usePagedQuery(consultationsService.list, { query: { period } }, { keepPrevious: false });
 }
@@ -22,17 +25,20 @@ export function useCallAllowance(): ApiQuery<typeof consultationsApi.allowance> 
   return useApiQuery(consultationsService.allowance, undefined, { staleTime: 0 });
 }
 
-/** Other people's bookings send no event, so the slots are asked for again while they are shown. */
 export function useOpenings(matterId: string | undefined): ApiQuery<typeof consultationsApi.slots> {
-  return useApiQuery(
-    consultationsService.slots,
-    { query: { matterId } },
-    { persist: false, refetchInterval: MINUTE_MS },
-  );
+  return useApiQuery(consultationsService.slots, { query: { matterId } }, WHILE_SHOWN);
 }
 
 export function useBookCall(): ApiMutation<typeof consultationsApi.book> {
   return useApiMutation(consultationsService.book, { invalidates: ['threads'] });
+}
+
+export function useOtherSlots(consultationId: string): ApiQuery<typeof consultationsApi.otherSlots> {
+  return useApiQuery(consultationsService.otherSlots, { params: { consultationId } }, WHILE_SHOWN);
+}
+
+export function useMoveCall(): ApiMutation<typeof consultationsApi.move> {
+  return useApiMutation(consultationsService.move, { success: 'Call moved' });
 }
 
 export function useCancelCall(): ApiMutation<typeof consultationsApi.cancel> {

@@ -36,7 +36,7 @@ test('check 11: with a booking 3 minutes away Join is enabled, and with the mic 
     permissions: ['camera'],
     timezoneId: 'America/New_York',
   });
-  await expect(asha.getByText('A call can be cancelled up to 2 hours before')).toBeVisible();
+  await expect(asha.getByText('A call can be moved or cancelled up to 2 hours before')).toBeVisible();
   await expect(asha.getByText('Join opens at 10:55 am')).toBeVisible();
   await expect(button(asha, 'Join')).toBeDisabled();
 

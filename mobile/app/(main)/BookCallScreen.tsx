@@ -1,15 +1,15 @@
 import { consultationsApi } from '@mohar/domain/consultations/contract';
-import { describeCancelling, formatCallStart } from '@mohar/domain/consultations/wording';
 import { describeCredential, type ExpertCard } from '@mohar/domain/experts/contract';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { BookingObstacle } from '@/components/calls/BookingObstacle';
 import { IncludedCalls } from '@/components/calls/CallAllowance';
 import { SlotPicker } from '@/components/calls/SlotPicker';
+import { TakeSlot } from '@/components/calls/TakeSlot';
 import {
   AppText,
   Avatar,
-  Button,
   Card,
   IconSquare,
   QueryState,
@@ -18,9 +18,8 @@ import {
   Stack,
   StatusChip,
 } from '@/components/common';
-import { FormError, TextField, useAppForm } from '@/components/form';
-import { useBookCall, useOpenings } from '@/hooks/useConsultations';
-import { useServerNow } from '@/hooks/useServerNow';
+import { TextField, useAppForm } from '@/components/form';
+import { useBookCall, useConsultations, useOpenings } from '@/hooks/useConsultations';
 import { replace } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
@@ -28,7 +27,7 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
   const matterId = route.params?.matterId;
   const openings = useOpenings(matterId);
   const book = useBookCall();
-  const now = useServerNow();
+  const isFocused = useIsFocused();
   const form = useAppForm({
     schema: consultationsApi.book.body,
     onSubmit: async (body) => {
@@ -43,8 +42,14 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
 
   const slots = openings.data?.obstacle === null ? openings.data.days.flatMap((day) => day.slots) : [];
   const canBook = slots.length > 0;
-  // A chosen slot that somebody else takes drops out of the list.
-  const startsAt = slots.find((slot) => slot === wanted) ?? null;
+
+  // The matter's call, or a booking whose reply was lost. Someone who did not see it might buy another.
+  const bookedId = useConsultations('upcoming').items.find((call) =>
+    matterId ? call.id === openings.data?.upcomingId : call.startsAt === wanted,
+  )?.id;
+  useEffect(() => {
+    if (bookedId && isFocused) replace('Call', { consultationId: bookedId });
+  }, [bookedId, isFocused]);
 
   return (
     <Screen
@@ -53,29 +58,7 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
       narrow
       onRefresh={openings.refetch}
       overlap={canBook && <Host expert={openings.data?.expert} />}
-      footer={
-        canBook && (
-          <>
-            <FormError form={form} />
-            {Boolean(wanted) && !startsAt && !form.failure && !form.submitting && (
-              <AppText role="alert" variant="caption" color="danger" center>
-                The time that you chose has gone. Choose another.
-              </AppText>
-            )}
-            {startsAt && now && (
-              <AppText variant="caption" center>
-                {describeCancelling({ startsAt }, now)}
-              </AppText>
-            )}
-            <Button
-              label={startsAt ? `Book ${formatCallStart(startsAt)}` : 'Choose a time to book'}
-              disabled={!startsAt}
-              loading={form.submitting}
-              onPress={form.submit}
-            />
-          </>
-        )
-      }
+      footer={canBook && <TakeSlot form={form} verb="Book" wanted={wanted} free={slots} />}
     >
       {!matterId && <IncludedCalls />}
       <QueryState query={openings}>
@@ -84,7 +67,7 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
             <>
               <SlotPicker
                 days={data.days}
-                value={startsAt}
+                value={wanted ?? null}
                 onChange={(slot) => form.setValue('startsAt', slot)}
               />
               <Card>

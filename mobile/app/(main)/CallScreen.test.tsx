@@ -1,8 +1,10 @@
 import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
 import { USUAL_SCHEDULE } from '@mohar/domain/consultations/hours';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
+import { SLOT_TAKEN } from '@mohar/domain/consultations/wording';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { setAudioModeAsync } from 'expo-audio';
 import { Linking, NativeModules, Platform } from 'react-native';
 import ForegroundService from 'react-native-background-actions';
@@ -219,4 +221,41 @@ test('an expert is asked before a day off cancels calls', async () => {
   await press('Save days off');
   await press('Cancel calls');
   expect(await screen.findByText('Tue 5 Mar 2041')).toBeOnTheScreen();
+});
+
+describe('choosing a time', () => {
+  const [three, four] = ['2041-03-06T09:30:00.000Z', '2041-03-06T10:30:00.000Z'];
+  const offering = (...slots) => ({ obstacle: null, days: [{ day: '2041-03-06', slots }] });
+
+  test('a bought call whose booking got no reply is opened, not offered for sale again', async () => {
+    fakeServer.on(consultationsApi.slots, offering(three));
+    fakeServer.on(consultationsApi.book, () => {
+      fakeServer.on(consultationsApi.slots, { ...offering(four), obstacle: 'no_credit' });
+      fakeServer.on(consultationsApi.list, { items: [{ ...call, startsAt: three }], next: null });
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    });
+    await renderApp({ path: '/book-call' });
+    await press('3:00 pm', 'radio');
+    await press(/^Book Wed 6 Mar/);
+    expect(await screen.findByText('Chat with expert')).toBeOnTheScreen();
+  });
+
+  test('moving a call says that a time has gone, until another is chosen', async () => {
+    fakeServer.on(consultationsApi.clock, { now: '2041-03-04T05:27:00.000Z' });
+    fakeServer.on(consultationsApi.otherSlots, offering(three, four));
+    fakeServer.on(consultationsApi.move, ({ body }) => {
+      fakeServer.on(consultationsApi.otherSlots, offering(four));
+      if (body.startsAt === three) throw conflict('slot_taken', SLOT_TAKEN);
+      fakeServer.on(consultationsApi.get, { ...call, ...body });
+    });
+    await renderApp({ path: '/calls/call-1' });
+    await press(/Change the time/);
+    await press('3:00 pm', 'radio');
+    await press(/^Move to Wed 6 Mar, 3:00 pm/);
+    expect(await screen.findByText(SLOT_TAKEN)).toBeOnTheScreen();
+    await press('4:00 pm', 'radio');
+    await waitFor(() => expect(screen.queryByText(SLOT_TAKEN)).toBeNull());
+    await press(/^Move to Wed 6 Mar, 4:00 pm/);
+    expect(await screen.findByText('4:00 pm – 4:30 pm')).toBeOnTheScreen();
+  });
 });

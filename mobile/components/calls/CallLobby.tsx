@@ -11,7 +11,7 @@ import {
   TOO_LATE_TO_CANCEL,
 } from '@mohar/domain/consultations/wording';
 import { formatInstant } from '@mohar/domain/india/dates';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   AppText,
   Avatar,
@@ -35,6 +35,7 @@ import { canMakeCalls } from '@/lib/call/canMakeCalls';
 import { navigate, replace } from '@/lib/navigation/navigate';
 import { CallStatusChip } from './CallStatusChip';
 import { JoinButton } from './JoinButton';
+import { MoveCallSheet } from './MoveCallSheet';
 
 interface Props {
   call: Consultation;
@@ -48,10 +49,12 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
   const isOnline = useOnline();
   const now = useServerNow();
   const cancel = useCancelCall();
+  const [moving, setMoving] = useState(false);
   const { matterId, threadId } = call;
   const isExpert = user.role === 'expert';
   const other = otherPersonIn(call, user.id);
   const offersJoin = isUpcoming(call.status) || (now !== null && roomAccess(call, now) === 'open');
+  const canChange = now !== null && canCancel(call, isExpert, now);
   const offersAnother = !isExpert && !isUpcoming(call.status);
 
   async function askToCancel(): Promise<void> {
@@ -144,7 +147,16 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
             onPress={() => navigate('Matter', { matterId })}
           />
         )}
-        {now && canCancel(call, isExpert, now) && (
+        {canChange && !isExpert && (
+          <ListRow
+            icon="calendar"
+            tone="orange"
+            title="Change the time"
+            hint="At no charge"
+            onPress={() => setMoving(true)}
+          />
+        )}
+        {canChange && (
           <ListRow
             icon="close-circle"
             danger
@@ -154,9 +166,8 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
           />
         )}
       </RowGroup>
-      {now && call.status === 'booked' && !canCancel(call, isExpert, now) && (
-        <Notice message={TOO_LATE_TO_CANCEL} />
-      )}
+      {now && call.status === 'booked' && !canChange && <Notice message={TOO_LATE_TO_CANCEL} />}
+      {moving && <MoveCallSheet call={call} onClose={() => setMoving(false)} />}
     </Screen>
   );
 }

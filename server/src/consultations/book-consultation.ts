@@ -2,7 +2,7 @@ import type { consultationsApi } from '@mohar/domain/consultations/contract';
 import { calendarsFreeAt } from '@mohar/domain/consultations/slots';
 import { callLink } from '@mohar/domain/consultations/status';
 import { endOf, lateAt } from '@mohar/domain/consultations/timing';
-import { OBSTACLE_WORDING, UNTITLED_CALL } from '@mohar/domain/consultations/wording';
+import { OBSTACLE_WORDING, SLOT_TAKEN, UNTITLED_CALL } from '@mohar/domain/consultations/wording';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { requireStaying } from '../accounts/users';
@@ -89,7 +89,7 @@ function chooseExpert(free: ExpertCalendar[], earlierThread: Thread | undefined)
   const chosen =
     free.find(({ expertId }) => expertId === earlierThread?.expertId) ??
     free.sort((one, other) => one.taken.length - other.taken.length)[0];
-  if (!chosen) throw conflict('slot_taken', 'That time is no longer free. Choose another.');
+  if (!chosen) throw conflict('slot_taken', SLOT_TAKEN);
   return chosen.expertId;
 }
 

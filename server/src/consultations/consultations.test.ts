@@ -354,3 +354,25 @@ describe('booking', () => {
     expect(texts(expert)).toEqual([]);
   });
 });
+
+test('a call moves once, only to a free time, and only until 2 hours before it', async () => {
+  const { owner, expert, id } = await assignedMatter(server);
+  const params = { consultationId: (await book(owner, { matterId: id, startsAt: at('11:00') })).id };
+  const moveTo = (time: string) =>
+    owner.call(consultationsApi.move, { params, body: { startsAt: at(time) } });
+
+  await expect(moveTo('22:00')).rejects.toThrow('no longer free');
+  await moveTo('15:00');
+  const moved = await moveTo('15:00');
+  expect([moved.startsAt, moved.roomClosesAt].map(formatTime)).toEqual(['3:00 pm', '3:10 pm']);
+  const { days } = await owner.call(consultationsApi.otherSlots, { params });
+  const free = days.find(({ day }) => day === TUESDAY)?.slots.map(formatTime);
+  expect(free).toContain('11:00 am');
+  expect(free).not.toContain('3:00 pm');
+  expect((await callNotices(expert)).filter(({ title }) => title.endsWith('moved'))).toMatchObject([
+    { body: 'It is now on Tue 4 Mar, 3:00 pm IST, instead of Tue 4 Mar, 11:00 am IST.' },
+  ]);
+
+  server.clock.set(at('13:01'));
+  await expect(moveTo('16:00')).rejects.toThrow('up to 2 hours before');
+});

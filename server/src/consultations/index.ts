@@ -12,6 +12,7 @@ import { cancelConsultation } from './end-consultation';
 import { listConsultations, viewConsultation } from './find-consultations';
 import { findOpenings, readAllowance } from './find-openings';
 import { cancelCallOfAbandoned, handOverCalls } from './follow-changes';
+import { findOtherSlots, moveConsultation } from './move-consultation';
 import { issueRoomPass, requireRoomToken } from './room-pass';
 import { leaveSeats, markConnected, takeSeat } from './room-seats';
 import { dropOldSignals, findSignal, relaySignal } from './room-signals';
@@ -30,6 +31,13 @@ export function registerConsultations({ routes, sockets, jobs, hooks, settings }
   routes.handle(consultationsApi.book, async ({ work, actor, body }) => {
     const { id } = await bookConsultation(work, actor.id, body);
     return viewConsultation(work, actor, id);
+  });
+  routes.handle(consultationsApi.otherSlots, ({ work, actor, params }) =>
+    findOtherSlots(work, actor, params.consultationId),
+  );
+  routes.handle(consultationsApi.move, async ({ work, actor, params, body }) => {
+    await moveConsultation(work, actor, params.consultationId, new Date(body.startsAt));
+    return viewConsultation(work, actor, params.consultationId);
   });
   routes.handle(consultationsApi.cancel, async ({ work, actor, params }) => {
     await cancelConsultation(work, actor, params.consultationId);

@@ -53,6 +53,14 @@ export function tellOfBooking(
   }));
 }
 
+export function tellOfMove(work: Work, call: CallRow, from: Date): Promise<void> {
+  return tellBoth(work, [call], ({ otherName }) => ({
+    title: `Call with ${otherName} moved`,
+    body: `It is now on ${formatCallStart(call.startsAt)}, instead of ${formatCallStart(from)}.`,
+    mail: true,
+  }));
+}
+
 export function remindOfCalls(work: Work, calls: CallRow[]): Promise<void> {
   return tellBoth(work, calls, ({ call, otherName }) => ({
     title: `Your call with ${otherName} starts at ${formatTime(call.startsAt)}`,
