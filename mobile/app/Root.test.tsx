@@ -40,7 +40,6 @@ describe('signing in', () => {
 
   async function enterCode(code: string) {
     await type('6-digit code', code);
-    await press('Verify');
   }
 
   test('a new number gives a profile, then lands on the link that opened the app', async () => {

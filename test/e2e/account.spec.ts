@@ -101,7 +101,6 @@ test('a client downloads their data, withdraws, deletes the account, and signs i
   await field(page, 'Mobile number').fill(owner.user.phone);
   await field(page, 'Mobile number').press('Enter');
   await enterCode(page, server, owner.user.phone);
-  await press(page, 'Verify');
   await press(page, 'Keep my account');
   await expect(page.getByRole('link', { name: 'Matters' })).toBeVisible();
   expect((await server.signIn(owner.id)).user.deletionRequestedAt).toBeNull();

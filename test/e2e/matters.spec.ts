@@ -21,7 +21,6 @@ test('check 1: a new account sees "Start your first filing", no matters and an e
   await button(page, 'Send code').click();
   await expect.poll(() => server.inbox.codeFor('+919876543210')).toBeDefined();
   await page.getByLabel('6-digit code').fill(String(server.inbox.codeFor('+919876543210')));
-  await button(page, 'Verify').click();
   await page.getByLabel('Your name').fill('Nikhil Borah');
   await button(page, /^State/).click();
   await page.getByRole('radio', { name: 'Assam' }).click();

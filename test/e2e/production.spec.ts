@@ -78,7 +78,6 @@ test('the production build runs on an empty database, with no demo login or dev 
   await press(page, 'Send code');
   await field(page, '6-digit code').waitFor();
   await field(page, '6-digit code').fill(lastCode());
-  await press(page, 'Verify');
   await giveProfile(page);
   await expect(page.getByText('Start your first filing')).toBeVisible();
   await expect(page.getByText('Reminders will also arrive by SMS')).toBeVisible();

@@ -33,8 +33,9 @@ test('a new user signs in by SMS code and lands on the link they followed', asyn
   await expectAccessible(page);
   await field(page, 'Mobile number').fill('+91-98765-43210');
   await page.keyboard.press('Enter');
+  await field(page, '6-digit code').waitFor();
+  await page.reload();
   await enterCode(page, server, PHONE);
-  await press(page, 'Verify');
 
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText([
@@ -61,7 +62,6 @@ test('signing up by e-mail, signing in with the password, and resetting it', asy
   await field(page, 'Mobile number').fill('98765 43210');
   await press(page, 'Send code');
   await enterCode(page, server, PHONE);
-  await press(page, 'Verify');
   await giveProfile(page);
   await signOut(page);
 

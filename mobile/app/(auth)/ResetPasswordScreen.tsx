@@ -7,6 +7,7 @@ import { accountsService } from '@/services/accountsApi';
 export function ResetPasswordScreen(): ReactNode {
   return (
     <EmailSteps
+      purpose="reset"
       title="Reset your password"
       subtitle="We will e-mail you a code. A new password signs your other devices out."
       describeSent={(email) => `If ${email} has an account, a code is on its way.`}

@@ -9,7 +9,7 @@ import { useStore } from '@/lib/store';
 
 const WELCOME = {
   title: 'Welcome to Mohar',
-  subtitle: 'Trademarks, copyrights and patents, filed by lawyers. Sign in or start here.',
+  subtitle: 'Trademarks, copyrights and patents, filed by lawyers. New or returning, start here.',
 };
 const EXPIRED = {
   title: 'Sign in again',
@@ -27,7 +27,7 @@ export function SignInScreen(): ReactNode {
         label={byPassword ? 'Use a code by SMS' : 'Use e-mail instead'}
         onPress={() => setByPassword(!byPassword)}
       />
-      <EntryLink question="New here?" label="Sign up with e-mail" onPress={() => navigate('SignUp')} />
+      <EntryLink label="Sign up with e-mail" onPress={() => navigate('SignUp')} />
     </Steps>
   );
 }

@@ -16,6 +16,7 @@ export function SignUpScreen(): ReactNode {
     </PhoneSteps>
   ) : (
     <EmailSteps
+      purpose="sign_up"
       title="Create your account"
       subtitle="We confirm your e-mail address, then your mobile number."
       describeSent={(email) => `We sent a code to ${email}. Enter it and choose a password.`}

@@ -1,6 +1,7 @@
 import { oneTimeCode } from '@mohar/domain/accounts/fields';
 import { shape } from '@mohar/domain/contract/fields';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CodeField } from '../form/TextFields';
 import { useAppForm } from '../form/useAppForm';
@@ -18,6 +19,13 @@ interface Props {
 
 export function CodeStep({ onCode, children, ...words }: Props): ReactNode {
   const form = useAppForm({ schema, onSubmit: ({ code }) => onCode(code) });
+  const typed = useWatch({ control: form.control, name: 'code' });
+  const whole = oneTimeCode.isValidSync(typed) ? oneTimeCode.cast(typed) : null;
+  const verify = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (whole) verify();
+  }, [whole]);
+
   return (
     <EntryLayout {...words}>
       <CodeField form={form} name="code" label="6-digit code" autoFocus onSubmitEditing={form.submit} />

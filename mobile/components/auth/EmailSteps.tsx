@@ -1,8 +1,9 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBackButton } from '@/hooks/useBackButton';
+import { type CodePurpose, useCodeSentTo } from '@/hooks/useCodeSentTo';
 import { goBack } from '@/lib/navigation/navigate';
 import { CodeField, EmailField, PasswordField } from '../form/TextFields';
 import { useAppForm } from '../form/useAppForm';
@@ -11,6 +12,7 @@ import { EntryLayout } from './EntryLayout';
 import { ResendCode } from './ResendCode';
 
 interface Props {
+  purpose: CodePurpose;
   title: string;
   subtitle: string;
   describeSent: (email: string) => string;
@@ -22,7 +24,7 @@ interface Props {
 /** Proves an e-mail address and takes a new password, for signing up and for resetting alike. */
 export function EmailSteps(props: Props): ReactNode {
   const { title, subtitle, sendCode } = props;
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [sentTo, setSentTo] = useCodeSentTo(props.purpose);
   const changeAddress = (): void => setSentTo(null);
   useBackButton(sentTo !== null, changeAddress);
   const form = useAppForm({
@@ -33,7 +35,7 @@ export function EmailSteps(props: Props): ReactNode {
     },
   });
 
-  if (sentTo) return <ConfirmStep {...props} email={sentTo} onChangeAddress={changeAddress} />;
+  if (sentTo) return <ConfirmStep {...props} email={sentTo} onLeave={changeAddress} />;
   return (
     <EntryLayout title={title} subtitle={subtitle}>
       <EmailField form={form} name="email" label="E-mail address" onSubmitEditing={form.submit} />
@@ -49,12 +51,12 @@ function ConfirmStep({
   submitLabel,
   sendCode,
   onConfirm,
-  onChangeAddress,
-}: Props & { email: string; onChangeAddress: () => void }): ReactNode {
+  onLeave,
+}: Props & { email: string; onLeave: () => void }): ReactNode {
   const form = useAppForm({
     schema: accountsApi.verifySignUpEmail.body,
     defaultValues: { email },
-    onSubmit: onConfirm,
+    onSubmit: (body) => onConfirm(body).then(onLeave),
   });
   return (
     <EntryLayout title="Check your e-mail" subtitle={describeSent(email)}>
@@ -70,7 +72,7 @@ function ConfirmStep({
       <EntrySubmit form={form} label={submitLabel} />
       <View>
         <ResendCode onResend={() => sendCode({ body: { email } })} />
-        <EntryLink question="Wrong address?" label="Change it" onPress={onChangeAddress} />
+        <EntryLink question="Wrong address?" label="Change it" onPress={onLeave} />
       </View>
     </EntryLayout>
   );

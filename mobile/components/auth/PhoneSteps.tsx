@@ -3,6 +3,7 @@ import { CODE_LIFE_MINUTES } from '@mohar/domain/accounts/fields';
 import { formatMobileNumber } from '@mohar/domain/india/phone';
 import { type ReactNode, useState } from 'react';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useCodeSentTo } from '@/hooks/useCodeSentTo';
 import { startSession } from '@/lib/api/session';
 import { deviceName } from '@/lib/deviceName';
 import { accountsService } from '@/services/accountsApi';
@@ -30,23 +31,31 @@ interface Props {
 
 /** From a mobile number to a session. */
 export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNode {
-  const [step, setStep] = useState<Step>({ at: 'number' });
-  const startAgain = (): void => setStep({ at: 'number' });
+  const [sentTo, setSentTo] = useCodeSentTo('sign_in');
+  const [laterStep, setLaterStep] = useState<Step | null>(null);
+  const step: Step = laterStep ?? (sentTo ? { at: 'sms_code', phone: sentTo } : { at: 'number' });
+  const startAgain = (): void => {
+    setSentTo(null);
+    setLaterStep(null);
+  };
   useBackButton(step.at !== 'number', startAgain);
   const form = useAppForm({
     schema: accountsApi.sendPhoneCode.body,
-    onSubmit: async (body) => {
-      await accountsService.sendPhoneCode({ body });
-      setStep({ at: 'sms_code', phone: body.phone });
-    },
+    onSubmit: sendCode,
   });
+
+  async function sendCode({ phone }: { phone: string }): Promise<void> {
+    await accountsService.sendPhoneCode({ body: { phone } });
+    setSentTo(phone);
+  }
 
   async function verify(phone: string, code: string): Promise<void> {
     const { next, session, ticket, emailHint } = await accountsService.verifyPhoneCode({
       body: { phone, code, emailTicket, device: deviceName() },
     });
     if (session) await startSession(session);
-    else if (next !== 'home' && ticket) setStep({ at: next, ticket, emailHint });
+    else if (next !== 'home' && ticket) setLaterStep({ at: next, ticket, emailHint });
+    setSentTo(null);
   }
 
   async function confirmReturn(ticket: string, code: string): Promise<void> {
@@ -79,7 +88,7 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
           subtitle={`We sent it by SMS to ${formatMobileNumber(step.phone)}. It works for ${CODE_LIFE_MINUTES} minutes.`}
           onCode={(code) => verify(step.phone, code)}
         >
-          <ResendCode onResend={() => accountsService.sendPhoneCode({ body: { phone: step.phone } })} />
+          <ResendCode onResend={() => sendCode(step)} />
           <EntryLink question="Wrong number?" label="Change it" onPress={startAgain} />
         </CodeStep>
       );
