@@ -33,8 +33,14 @@ export function describeBasis({ basis, countedOn, overrideReason }: Deadline): s
     .join('\n');
 }
 
-export function whoActs({ party }: Pick<Deadline, 'party'>, reader: Reader): string {
-  return WHO_ACTS[party][reader];
+/** Work that the expert will not do until the owner buys it. */
+function awaitsPayment({ party, isCovered }: Pick<Deadline, 'party' | 'isCovered'>): boolean {
+  return party === 'expert' && isCovered === false;
+}
+
+export function whoActs(deadline: Pick<Deadline, 'party' | 'isCovered'>, reader: Reader): string {
+  const who = WHO_ACTS[deadline.party][reader];
+  return reader === 'owner' && awaitsPayment(deadline) ? `${who} once you pay` : who;
 }
 
 export function describeCover({ isCovered }: Pick<Deadline, 'isCovered'>, reader: Reader): string | null {

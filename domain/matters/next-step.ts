@@ -22,7 +22,7 @@ export function awaitsCompletion({ isProvisional, isContinued, status, related =
 
 const FOR_ANY_TRACK: Record<MatterStatus, string> = {
   draft: 'Pay to send this to an expert.',
-  submitted: 'We are choosing your expert. There is nothing for you to do yet.',
+  submitted: 'Your payment is received, and we are choosing your expert. There is nothing for you to do yet.',
   in_review: 'Your expert is checking the details and preparing the papers to file.',
   info_needed: 'Your expert needs a document from you before they can file.',
   filed: 'The office is processing the request. We will tell you when it answers.',

@@ -53,8 +53,9 @@ export const notificationsApi = {
   markAllRead: endpoint({
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Mark every notification as read',
+    summary: 'Mark every notification as read, or those that lead to one screen',
     roles: APPLICANT_OR_EXPERT,
+    query: shape({ link: optional(line('Give the path of the screen')) }),
     response: reply.nothing,
   }),
   preferences: endpoint({

@@ -1,4 +1,5 @@
 import type { Role } from '../accounts/roles';
+import { GLOSSARY } from './glossary';
 
 interface HelpTopic {
   title: string;
@@ -82,11 +83,18 @@ const TOPICS: HelpTopic[] = [
       ],
     ],
   },
+  {
+    title: 'Words explained',
+    isForApplicants: true,
+    answers: GLOSSARY.map(({ name, meaning }) => [name, meaning]),
+  },
 ];
+
+const FILLER = /^(what|whats|how|why|when|where|is|are|do|does|can|get|i|my|an?|the|to|of|means?|meaning|kya|hai)$/;
 
 /** The answers for this role that hold every word searched for. */
 export function findHelp(role: Role, search: string): HelpTopic[] {
-  const words = search.toLowerCase().split(/\s+/);
+  const words = (search.toLowerCase().match(/[^\s?!.,'"‘’“”]+/g) ?? []).filter((word) => !FILLER.test(word));
   return TOPICS.filter(({ isForApplicants }) => !isForApplicants || role === 'applicant')
     .map((topic) => ({
       ...topic,

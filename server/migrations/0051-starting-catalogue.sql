@@ -9,12 +9,12 @@ values
     array[
       'One mark in one class',
       'An expert checks the mark, class and wording',
-      'Form TM-A prepared and filed',
+      'Your application prepared and filed',
       'Tracking and deadline reminders until the decision'
     ],
     array[
-      'Reply to an examination report, and hearings',
-      'Opposition proceedings',
+      'A reply or hearing, if the examiner objects',
+      'Defending the mark if someone opposes it',
       'Stamp paper and notary charges'
     ]
   ),
@@ -25,12 +25,12 @@ values
     array[
       'One mark in one class',
       'An expert checks the mark, class and wording',
-      'Form TM-A prepared and filed',
+      'Your application prepared and filed',
       'Tracking and deadline reminders until the decision',
-      'Reply to the examination report',
+      'A written reply, if the examiner objects',
       'One hearing before the Registrar'
     ],
-    array['Further hearings and appeals', 'Opposition proceedings', 'Stamp paper and notary charges']
+    array['Further hearings and appeals', 'Defending the mark if someone opposes it', 'Stamp paper and notary charges']
   ),
   (
     'trademark', 'filing', 'mark', 'other', '{}', 900000, 1029900, true,
@@ -39,12 +39,12 @@ values
     array[
       'One mark in one class',
       'An expert checks the mark, class and wording',
-      'Form TM-A prepared and filed',
+      'Your application prepared and filed',
       'Tracking and deadline reminders until the decision'
     ],
     array[
-      'Reply to an examination report, and hearings',
-      'Opposition proceedings',
+      'A reply or hearing, if the examiner objects',
+      'Defending the mark if someone opposes it',
       'Stamp paper and notary charges'
     ]
   ),
@@ -55,12 +55,12 @@ values
     array[
       'One mark in one class',
       'An expert checks the mark, class and wording',
-      'Form TM-A prepared and filed',
+      'Your application prepared and filed',
       'Tracking and deadline reminders until the decision',
-      'Reply to the examination report',
+      'A written reply, if the examiner objects',
       'One hearing before the Registrar'
     ],
-    array['Further hearings and appeals', 'Opposition proceedings', 'Stamp paper and notary charges']
+    array['Further hearings and appeals', 'Defending the mark if someone opposes it', 'Stamp paper and notary charges']
   ),
   (
     'copyright', 'filing', 'work', null, '{}', 50000, 129900, true,
@@ -69,7 +69,7 @@ values
     array[
       'One work',
       'An expert checks ownership and the papers needed',
-      'Form XIV prepared and filed',
+      'Your application prepared and filed',
       'Tracking until the decision'
     ],
     array['Contested objections and hearings', 'Action against copying']
@@ -81,7 +81,7 @@ values
     array[
       'One recording',
       'An expert checks ownership and the papers needed',
-      'Form XIV prepared and filed',
+      'Your application prepared and filed',
       'Tracking until the decision'
     ],
     array[
@@ -97,7 +97,7 @@ values
     array[
       'One film',
       'An expert checks ownership and the papers needed',
-      'Form XIV prepared and filed',
+      'Your application prepared and filed',
       'Tracking until the decision'
     ],
     array[
@@ -113,7 +113,7 @@ values
     array[
       'One artwork',
       'Search certificate from the Trade Marks Registry (Form TM-C)',
-      'Form XIV prepared and filed',
+      'Your application prepared and filed',
       'Tracking until the decision'
     ],
     array['Registering the logo as a trademark', 'Contested objections and hearings', 'Action against copying']

@@ -6,6 +6,7 @@ import { AlertFacts, AlertReasons } from '@/components/watch/AlertFindings';
 import { MarksSideBySide } from '@/components/watch/MarksSideBySide';
 import { OppositionOffer } from '@/components/watch/OppositionOffer';
 import { useAlert } from '@/hooks/useAlerts';
+import { useMarkSeen } from '@/hooks/useMarkSeen';
 import { useUser } from '@/hooks/useSession';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
@@ -14,6 +15,7 @@ export default function AlertScreen({ route: { params } }: ScreenProps<'Alert'>)
   const query = useAlert(params.alertId);
   const data = hasUsableData(query) ? query.data : undefined;
   const isInThread = user.role === 'applicant' || user.id === data?.watch.expertId;
+  useMarkSeen(`/alerts/${params.alertId}`, data !== undefined);
   return (
     <Screen
       title="Watch alert"

@@ -3,6 +3,7 @@ import { USUAL_SCHEDULE } from '@mohar/domain/consultations/hours';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { SLOT_TAKEN } from '@mohar/domain/consultations/wording';
 import { conflict } from '@mohar/domain/contract/refusal';
+import { overviewApi } from '@mohar/domain/overview/contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { setAudioModeAsync } from 'expo-audio';
@@ -11,6 +12,7 @@ import ForegroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { goBack, navigate } from '@/lib/navigation/navigate';
 import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { sampleHome } from '@mohar/test/screens/matters';
 import { phone } from '@mohar/test/screens/webrtc';
 
 jest.mock('react-native-webrtc', () => {
@@ -248,7 +250,9 @@ describe('choosing a time', () => {
       if (body.startsAt === three) throw conflict('slot_taken', SLOT_TAKEN);
       fakeServer.on(consultationsApi.get, { ...call, ...body });
     });
-    await renderApp({ path: '/calls/call-1' });
+    fakeServer.on(overviewApi.home, sampleHome({ hasPaid: true }));
+    await renderApp();
+    await press(/Your call with Meera/);
     await press(/Change the time/);
     await press('3:00 pm', 'radio');
     await press(/^Move to Wed 6 Mar, 3:00 pm/);

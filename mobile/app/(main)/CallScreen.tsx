@@ -1,9 +1,11 @@
+import { callLink } from '@mohar/domain/consultations/status';
 import { type ReactNode, useEffect, useState } from 'react';
 import { CallLobby } from '@/components/calls/CallLobby';
 import { QueryState, Screen } from '@/components/common';
 import { hasUsableData } from '@/components/common/States';
 import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
 import { useConsultation } from '@/hooks/useConsultations';
+import { useMarkSeen } from '@/hooks/useMarkSeen';
 import { callToJoin } from '@/lib/call/joinCall';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
@@ -17,6 +19,7 @@ export default function CallScreen({ route }: ScreenProps<'Call'>): ReactNode {
   const consultation = useConsultation(route.params.consultationId);
   const [joinedId, setJoinedId] = useState(callToJoin.get);
   useEffect(() => callToJoin.set(null), []);
+  useMarkSeen(callLink(route.params.consultationId), consultation.isSuccess);
 
   if (!hasUsableData(consultation)) {
     return (

@@ -196,3 +196,14 @@ test('a burst of typing shares one write, and a late save does not bring a draft
   await Promise.all([saveDraft(id, { title: 'Kave' }), discardDraft(id), saveDraft(id, { title: 'Kaver' })]);
   expect(await readDraft(id)).toBeNull();
 });
+
+test('someone who loses the signal on the payment page is told not to pay again', async () => {
+  await renderApp({ path: '/packages/consult' });
+  await press(/30-minute consultation/, 'radio');
+  await press('Pay ₹1,299.00');
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+  await waitFor(() => expect(fakeServer.requests(ordersApi.get)).not.toEqual([]));
+  fakeServer.setReachable(false);
+  closeBrowser();
+  expect(await screen.findByText(/do not pay again/)).toBeOnTheScreen();
+});

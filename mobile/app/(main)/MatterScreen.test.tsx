@@ -64,3 +64,15 @@ test('an expert saves an unusual number despite the warning, and loses a reassig
   await expectText('We could not find that matter');
   expect(screen.queryByText('Chat with client')).toBeNull();
 });
+
+test('opening a matter reads its notifications, and its legal words are explained', async () => {
+  fakeServer.on(overviewApi.matter, { ...filed, status: 'objected' });
+  fakeServer.on(notificationsApi.unread, { total: 2, topics: [] });
+  fakeServer.on(notificationsApi.markAllRead, {});
+  const link = `/matters/${filed.id}`;
+  await renderApp({ path: link });
+  await press('Explain these words');
+  await expectText(/is not a refusal/);
+  expect(screen.queryByText('Stamp paper')).toBeNull();
+  expect(fakeServer.requests(notificationsApi.markAllRead)).toMatchObject([{ query: { link } }]);
+});

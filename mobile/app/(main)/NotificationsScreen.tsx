@@ -54,7 +54,7 @@ export default function NotificationsScreen(): ReactNode {
               icon="checkmark-done"
               label="Mark all as read"
               variant="header"
-              onPress={() => markAllRead.mutate()}
+              onPress={() => markAllRead.mutate({ query: {} })}
             />
           )}
           <IconButton

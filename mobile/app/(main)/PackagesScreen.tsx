@@ -4,6 +4,7 @@ import { priceLists } from '@mohar/domain/catalogue/price-list';
 import { SERVICE_LABELS, SERVICE_PURPOSES } from '@mohar/domain/catalogue/wording';
 import { isIntakeType } from '@mohar/domain/intake/intake';
 import type { ReactNode } from 'react';
+import { ExplainWords } from '@/components/account/ExplainWords';
 import { PackageCard } from '@/components/checkout/PackageCard';
 import { PriceList } from '@/components/checkout/PriceList';
 import { AppText, EmptyState, Grid, HelpBanner, QueryState, Screen, Stack, toast } from '@/components/common';
@@ -49,6 +50,14 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
           title="Start from the registration"
           message="Its dates decide the government fee, so we pick the right package for you."
           action={{ label: 'Choose what to renew', onPress: () => navigate('Renewals') }}
+        />
+      )}
+      {isIntakeType(service) && (
+        <ExplainWords
+          texts={[
+            ...offers.map(({ name }) => name),
+            ...direct.flatMap(({ audience, inclusions, exclusions }) => [audience, ...inclusions, ...exclusions]),
+          ]}
         />
       )}
       <QueryState query={catalogue}>

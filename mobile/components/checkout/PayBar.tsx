@@ -52,7 +52,11 @@ export function PayBar({
           tone="amber"
           icon="cloud-offline-outline"
           title={OFFLINE_MESSAGE}
-          message="Your draft is saved on this device."
+          message={
+            attempted
+              ? 'If you have just paid, do not pay again. We will confirm it when you are back online.'
+              : 'Your draft is saved on this device.'
+          }
         />
       )}
       <Button

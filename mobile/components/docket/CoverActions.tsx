@@ -2,7 +2,7 @@ import { pickAddOn } from '@mohar/domain/docket/add-ons';
 import type { Deadline, DocketEntry } from '@mohar/domain/docket/contract';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { ReactNode } from 'react';
-import { type Action, Button, Row } from '@/components/common';
+import { Button, Row } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { navigate } from '@/lib/navigation/navigate';
@@ -10,17 +10,14 @@ import { navigate } from '@/lib/navigation/navigate';
 interface Props {
   deadline: Deadline;
   matter: Pick<DocketEntry['matter'], 'id' | 'threadId' | 'title' | 'type'>;
-  /** For work that is bought as a filing of its own. */
-  instead?: Action;
 }
 
 /** The owner's ways forward from a deadline that their package does not cover. */
-export function CoverActions({ deadline, matter, instead }: Props): ReactNode {
+export function CoverActions({ deadline, matter }: Props): ReactNode {
   const startPurchase = useStartPurchase();
   const offer = pickAddOn(useCatalogue().data ?? [], deadline, matter);
   return (
     <Row gap="sm" wrap>
-      {instead && <Button {...instead} variant="accent" compact />}
       {offer && (
         <Button
           label={`Add for ${formatRupees(offer.priceInr)}`}

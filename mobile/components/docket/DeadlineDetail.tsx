@@ -4,7 +4,6 @@ import { describeBasis, describeRisk, ESTIMATE_WARNING, readerOf } from '@mohar/
 import type { ReactNode } from 'react';
 import { AppText, Button, Notice, Row, Stack } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
-import { useStartFiling } from '@/hooks/useStartFiling';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import { CoverActions } from './CoverActions';
 import { DeadlineSummary } from './DeadlineSummary';
@@ -17,7 +16,6 @@ export function DeadlineDetail({
 }: DocketPartProps & { deadline: Deadline }): ReactNode {
   const reader = readerOf(useUser());
   const today = useDocketDay(matter.today);
-  const { completeSpecification } = useStartFiling(matter);
   const [risk, basis] = [describeRisk(deadline), describeBasis(deadline)];
   const metBy = deadline.rule && RULES[deadline.rule].metBy;
   const putOffBy = deadline.rule && RULES[deadline.rule].putOffBy;
@@ -71,7 +69,6 @@ export function DeadlineDetail({
         <CoverActions
           deadline={deadline}
           matter={matter}
-          instead={completeSpecification && { label: 'Start it now', onPress: completeSpecification }}
         />
       )}
     </Stack>

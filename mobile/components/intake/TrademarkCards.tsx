@@ -26,7 +26,7 @@ function MarkCard({ form, files }: IntakeSectionProps): ReactNode {
         form={form}
         name="markText"
         label="Mark text"
-        hint="Spelt exactly as it is used"
+        hint="Your brand name, spelt exactly as you use it"
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -102,7 +102,7 @@ function UseCard({ form }: { form: IntakeForm }): ReactNode {
       title="First use"
       hint="Earlier use in India strengthens a claim"
     >
-      <ChipsField form={form} name="use" label="Use of the mark" options={optionsOf(MARK_USES)} />
+      <ChipsField form={form} name="use" label="Use of the mark" options={optionsOf(MARK_USES)} hint="Choose “Proposed” if nothing has been sold under it yet" />
       {isInUse && (
         <DateField
           form={form}

@@ -1,6 +1,7 @@
 import { symbolNotice } from '@mohar/domain/matters/symbols';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { type ReactNode, useState } from 'react';
+import { NextCall } from '@/components/calls/NextCall';
 import { Columns, HelpBanner } from '@/components/common';
 import { PrivateNotes } from '@/components/console/PrivateNotes';
 import { MatterDeadlines } from '@/components/docket/MatterDeadlines';
@@ -39,6 +40,7 @@ export function MatterSections({ matter }: { matter: MatterDetail }): ReactNode 
             {symbol && <HelpBanner icon={symbol.symbol} title={symbol.title} message={symbol.message} />}
             <NextStepCard matter={matter} />
             {!isDesktop && controls}
+            {!isExpert && <NextCall matterId={matter.id} />}
             <MatterRequests matter={matter} />
             <MatterDeadlines matter={matter} />
             {isExpert && <PrivateNotes matterId={matter.id} />}

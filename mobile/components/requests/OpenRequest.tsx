@@ -1,6 +1,7 @@
 import { formatInstant } from '@mohar/domain/india/dates';
 import type { DocumentRequest } from '@mohar/domain/requests/contract';
 import type { ReactNode } from 'react';
+import { ExplainWords } from '@/components/account/ExplainWords';
 import { AppText, Button, confirm, Notice, Row, Stack } from '@/components/common';
 import { PaperOffer } from '@/components/paperwork/PaperOffer';
 import { useCancelRequest } from '@/hooks/useRequests';
@@ -51,6 +52,7 @@ export function OpenRequest({
           />
         )}
       </Row>
+      {!isExpert && <ExplainWords texts={[label, note ?? '']} />}
       {rejection ? (
         <Notice tone="amber" title={isExpert ? 'Sent back' : 'Please send it again'} message={rejection} />
       ) : null}

@@ -40,7 +40,7 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
     due: ['2027-03-01 Reply to examination report'],
     told: [
       expect.stringMatching(/^Objected: Kaapi Katte/),
-      `Deadline: Kaapi Katte | ${reply('Your expert acts. Not in your package')}`,
+      `Deadline: Kaapi Katte | ${reply('Your expert acts once you pay. Not in your package')}`,
     ],
   });
   expect((await owner.call(overviewApi.home)).docket.nearest).toMatchObject([
@@ -73,7 +73,7 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
       ['hearing_fixed', '2027-06-01', { fixedFor: '2027-07-05' }],
       ['2027-07-05 Attend the hearing'],
       /^Hearing: /,
-      /Attend the hearing: 5 Jul 2027\. Your expert acts\. Not in your package/,
+      /Attend the hearing: 5 Jul 2027\. Your expert acts once you pay\. Not in your package/,
     ],
     [
       ['hearing_adjourned', '2027-07-01', { fixedFor: '2/8/2027' }],
@@ -105,7 +105,7 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
     [
       ['opponent_evidence', '2028-05-10'],
       ['2028-07-10 File evidence for the mark'],
-      /for the mark: 10 Jul 2028\. Your expert acts\. Not in your package/,
+      /for the mark: 10 Jul 2028\. Your expert acts once you pay\. Not in your package/,
     ],
     [
       ['applicant_evidence', '2028-07-01'],
