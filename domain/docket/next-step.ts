@@ -5,6 +5,7 @@ import type { RenewalsOnMatter } from '../renewals/matter-part';
 import type { RenewalIntake } from '../renewals/purchases';
 import { restoresPatent } from '../renewals/standing';
 import { LATE_CHARGE_UNPAID, PATENT_RESTORATION } from '../renewals/wording';
+import { statusName } from '../matters/wording';
 import type { DocketOnMatter } from './matter-part';
 import { isWait } from './reminders';
 import { STEPS, stepBehind } from './steps';
@@ -32,5 +33,9 @@ export function whatHappensNext(
       ? EXPERT_NEXT_STEPS[status]
       : nextStep(matter, matter.today);
   }
-  return reader === 'owner' ? STEPS[latest].meaning : EXPERT_NEXT_STEPS.filed;
+  if (reader === 'expert') return EXPERT_NEXT_STEPS.filed;
+  const isCleared = status !== 'filed' && (latest === 'accepted' || latest === 'advertised');
+  return isCleared
+    ? `Your mark has moved ahead, though its status reads “${statusName(matter)}” until the decision. ${STEPS[latest].meaning}`
+    : STEPS[latest].meaning;
 }

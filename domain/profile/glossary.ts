@@ -21,7 +21,8 @@ export const GLOSSARY: Term[] = [
   {
     name: 'Affidavit',
     mention: /affidavit|notary/i,
-    meaning: 'A statement that you swear is true, signed in front of a notary. Notaries sit near most courts.',
+    meaning:
+      'A statement that you swear is true, signed in front of a notary. Notaries sit near most courts.',
   },
   {
     name: 'Authorisation',
@@ -55,7 +56,8 @@ export const GLOSSARY: Term[] = [
   {
     name: 'Hearing',
     mention: /hearing/i,
-    meaning: 'A meeting, usually by video, where your expert argues your case before the officer who decides it.',
+    meaning:
+      'A meeting, usually by video, where your expert argues your case before the officer who decides it.',
   },
   {
     name: 'Mark',
@@ -65,7 +67,8 @@ export const GLOSSARY: Term[] = [
   {
     name: 'Matter',
     mention: /\bmatter\b/i,
-    meaning: 'One piece of work that we do for you, such as one application, with its papers, dates and chat.',
+    meaning:
+      'One piece of work that we do for you, such as one application, with its papers, dates and chat.',
   },
   {
     name: 'Objected',
@@ -88,7 +91,8 @@ export const GLOSSARY: Term[] = [
   {
     name: 'Registry',
     mention: /Registry|Registrar/,
-    meaning: 'The government office that registers trademarks. The Registrar is the officer who decides there.',
+    meaning:
+      'The government office that registers trademarks. The Registrar is the officer who decides there.',
   },
   {
     name: 'Stamp paper',

@@ -90,7 +90,8 @@ const TOPICS: HelpTopic[] = [
   },
 ];
 
-const FILLER = /^(what|whats|how|why|when|where|is|are|do|does|can|get|i|my|an?|the|to|of|means?|meaning|kya|hai)$/;
+const FILLER =
+  /^(what|whats|how|why|when|where|is|are|do|does|can|get|i|my|an?|the|to|of|means?|meaning|kya|hai)$/;
 
 /** The answers for this role that hold every word searched for. */
 export function findHelp(role: Role, search: string): HelpTopic[] {

@@ -14,7 +14,9 @@ export function useMarkSeen(link: string, isLoaded: boolean): void {
   const { mutate } = useMarkAllNotificationsRead();
   const isSeen = useIsFocused() && isLoaded;
   const mark = useEffectEvent(() => {
-    const unread = queryClient.getQueryData<{ total: number }>(queryKeyOf(notificationsService.unread.endpoint));
+    const unread = queryClient.getQueryData<{ total: number }>(
+      queryKeyOf(notificationsService.unread.endpoint),
+    );
     if (unread?.total !== 0) mutate({ query: { link } }, { onError: undefined });
   });
   useEffect(() => {

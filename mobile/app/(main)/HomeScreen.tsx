@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AskForEmail } from '@/components/account/AskForEmail';
+import { NextCall } from '@/components/calls/NextCall';
 import { Columns, QueryState, Screen } from '@/components/common';
 import { HomeDeadlines } from '@/components/docket/HomeDeadlines';
 import { ActiveMatters } from '@/components/home/ActiveMatters';
@@ -12,10 +13,16 @@ import { UnfinishedDrafts } from '@/components/home/UnfinishedDrafts';
 import { HomeNameCheck } from '@/components/nameCheck/HomeNameCheck';
 import { DueRenewals } from '@/components/renewals/DueRenewals';
 import { useHome } from '@/hooks/useMatters';
+import { useResponsive } from '@/hooks/useResponsive';
+
+const FEW_MATTERS = 3;
 
 export default function HomeScreen(): ReactNode {
   const query = useHome();
   const home = query.data;
+  const figures = home && (home.hasPaid || home.counts.all > 0) && <PortfolioFigures home={home} />;
+  // On a phone, totals would push a newcomer's only matter off the screen.
+  const figuresLead = useResponsive().isWide || (home?.counts.all ?? 0) > FEW_MATTERS;
   return (
     <Screen
       title="Home"
@@ -24,13 +31,14 @@ export default function HomeScreen(): ReactNode {
       onRefresh={query.refetch}
     >
       {home && <AskForEmail hasPaid={home.hasPaid} />}
-      {home && (home.hasPaid || home.counts.all > 0) && <PortfolioFigures home={home} />}
+      {figuresLead && figures}
       <SmsReminderNotice />
       <Columns
         main={
           <>
+            {home?.hasPaid && <NextCall />}
             {home && <HomeDeadlines home={home} />}
-            {/* The tile above already shows a single renewal. */}
+            {/* The renewal tile already shows a single renewal. */}
             {home?.renewals.next && home.counts.registered > 1 && (
               <DueRenewals title="To renew" shown={3} from={2} />
             )}
@@ -43,6 +51,7 @@ export default function HomeScreen(): ReactNode {
         }
         side={
           <>
+            {!figuresLead && figures}
             <ServiceTiles />
             <HomeNameCheck />
           </>

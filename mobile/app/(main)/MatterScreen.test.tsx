@@ -76,3 +76,10 @@ test('opening a matter reads its notifications, and its legal words are explaine
   expect(screen.queryByText('Stamp paper')).toBeNull();
   expect(fakeServer.requests(notificationsApi.markAllRead)).toMatchObject([{ query: { link } }]);
 });
+
+test('an advertised mark says why its status is still Objected', async () => {
+  const steps = [{ id: 's1', step: 'advertised', happenedOn: '2027-01-04' }];
+  fakeServer.on(overviewApi.matter, { ...filed, status: 'objected', docket: { ...filed.docket, steps } });
+  await renderApp({ path: `/matters/${filed.id}` });
+  await expectText(/has moved ahead, though its status reads “Objected”/);
+});

@@ -56,7 +56,11 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
         <ExplainWords
           texts={[
             ...offers.map(({ name }) => name),
-            ...direct.flatMap(({ audience, inclusions, exclusions }) => [audience, ...inclusions, ...exclusions]),
+            ...direct.flatMap(({ audience, inclusions, exclusions }) => [
+              audience,
+              ...inclusions,
+              ...exclusions,
+            ]),
           ]}
         />
       )}

@@ -66,10 +66,7 @@ export function DeadlineDetail({
         </Row>
       )}
       {reader === 'owner' && deadline.isCovered === false && (
-        <CoverActions
-          deadline={deadline}
-          matter={matter}
-        />
+        <CoverActions deadline={deadline} matter={matter} />
       )}
     </Stack>
   );

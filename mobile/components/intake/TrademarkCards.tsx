@@ -102,7 +102,13 @@ function UseCard({ form }: { form: IntakeForm }): ReactNode {
       title="First use"
       hint="Earlier use in India strengthens a claim"
     >
-      <ChipsField form={form} name="use" label="Use of the mark" options={optionsOf(MARK_USES)} hint="Choose “Proposed” if nothing has been sold under it yet" />
+      <ChipsField
+        form={form}
+        name="use"
+        label="Use of the mark"
+        options={optionsOf(MARK_USES)}
+        hint="Choose “Proposed” if nothing has been sold under it yet"
+      />
       {isInUse && (
         <DateField
           form={form}

@@ -11,7 +11,9 @@ export function registerNotifications({ routes, jobs, sockets, ports, settings }
   routes.handle(notificationsApi.markRead, ({ work, actor, params }) =>
     markRead(work, actor.id, params.notificationId),
   );
-  routes.handle(notificationsApi.markAllRead, ({ work, actor, query }) => markAllRead(work, actor.id, query.link ?? undefined));
+  routes.handle(notificationsApi.markAllRead, ({ work, actor, query }) =>
+    markAllRead(work, actor.id, query.link ?? undefined),
+  );
   routes.handle(notificationsApi.preferences, ({ work, actor }) => readPreferences(work, actor.id));
   routes.handle(notificationsApi.setPreference, ({ work, actor, params, body }) =>
     setPreference(work, actor.id, params.topic, body),

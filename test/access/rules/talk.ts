@@ -38,6 +38,11 @@ export const TALK_RULES = [
     body: { matterId: patentId, startsAt: `${inDays(2)}T15:00:00+05:30` },
   })),
   either(consultationsApi.get),
+  applicant(consultationsApi.otherSlots),
+  applicant(consultationsApi.move, ({ laterCallId, inDays }) => ({
+    params: { consultationId: laterCallId },
+    body: { startsAt: `${inDays(2)}T16:00:00+05:30` },
+  })),
   either(consultationsApi.cancel, ({ laterCallId }) => ({ params: { consultationId: laterCallId } })),
 
   expert(availabilityApi.get),
