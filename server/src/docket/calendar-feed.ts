@@ -1,19 +1,30 @@
 import { setImmediate as giveWay } from 'node:timers/promises';
 import { pathOf } from '@mohar/domain/contract/endpoint';
 import { notFound } from '@mohar/domain/contract/refusal';
-import { calendarApi } from '@mohar/domain/docket/contract';
+import { calendarApi, type DocketEntry } from '@mohar/domain/docket/contract';
 import { describeBasis, explainDeadline, readerOf } from '@mohar/domain/docket/wording';
 import { addDays } from '@mohar/domain/india/dates';
 import { matterLink } from '@mohar/domain/matters/status';
 import { registrationName } from '@mohar/domain/renewals/wording';
-import ical, { type ICalEventData, ICalEventTransparency } from 'ical-generator';
+import ICAL from 'ical.js';
 import { hashToken, newToken } from '../accounts/tokens';
 import type { Work } from '../platform/work';
 import { listDocket } from './list-docket';
 
 const MAX_EVENTS = 10_000;
-const EVENTS_PER_PART = 25;
-const REFRESH_SECONDS = 60 * 60;
+const EVENTS_AT_A_TIME = 100;
+const NAME = 'Mohar deadlines';
+const HOURLY = 'PT1H';
+
+// In jCal (RFC 7265), a property is its name, parameters, type and value.
+const CALENDAR = [
+  ['version', {}, 'text', '2.0'],
+  ['prodid', {}, 'text', '-//Mohar//Docket//EN'],
+  ['name', {}, 'unknown', NAME],
+  ['x-wr-calname', {}, 'unknown', NAME],
+  ['refresh-interval', {}, 'duration', HOURLY],
+  ['x-published-ttl', {}, 'unknown', HOURLY],
+];
 
 export async function findFeed({ db }: Work, userId: string): Promise<{ createdAt: Date | null }> {
   const feed = await db
@@ -43,20 +54,27 @@ export async function revokeFeed({ db }: Work, userId: string): Promise<void> {
   await db.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
 }
 
-function writeCalendar(events: ICalEventData[]): string {
-  const prodId = { company: 'Mohar', product: 'Docket' };
-  return ical({ name: 'Mohar deadlines', prodId, ttl: REFRESH_SECONDS, events }).toString();
-}
-
-/** The library folds lines slowly, so a long docket written in one go would hold up every other request. */
-async function writeInParts(events: ICalEventData[]): Promise<string> {
-  const [head = '', foot = ''] = writeCalendar([]).split(/(?=END:VCALENDAR)/);
-  let body = '';
-  for (let start = 0; start < events.length; start += EVENTS_PER_PART) {
-    body += writeCalendar(events.slice(start, start + EVENTS_PER_PART)).slice(head.length, -foot.length);
-    await giveWay();
-  }
-  return head + body + foot;
+function eventOf(entry: DocketEntry, reader: ReturnType<typeof readerOf>, webUrl: string, now: Date): unknown[] {
+  const { matter, renewBy } = entry;
+  const day = renewBy ?? entry.dueOn;
+  const facts = [
+    !renewBy && explainDeadline(entry, reader),
+    describeBasis(entry),
+    matter.number && `No. ${matter.number}`,
+    reader === 'expert' && `Client: ${matter.clientName}`,
+  ];
+  const properties = [
+    ['uid', {}, 'text', entry.id],
+    ['dtstamp', {}, 'date-time', now.toISOString().replace(/\.\d+/, '')],
+    ['dtstart', {}, 'date', day],
+    ['dtend', {}, 'date', addDays(day, 1)],
+    ['x-microsoft-cdo-alldayevent', {}, 'unknown', 'TRUE'],
+    ['summary', {}, 'text', `${entry.title}: ${registrationName(matter)}`],
+    ['transp', {}, 'text', 'TRANSPARENT'],
+    ['description', {}, 'text', facts.filter(Boolean).join('\n')],
+    ['url', {}, 'uri', webUrl + matterLink(matter.id)],
+  ];
+  return ['vevent', properties, []];
 }
 
 export async function writeFeed(work: Work, webUrl: string, token: string): Promise<string> {
@@ -67,29 +85,12 @@ export async function writeFeed(work: Work, webUrl: string, token: string): Prom
     .where('tokenHash', '=', hashToken(token))
     .where('deletionRequestedAt', 'is', null)
     .executeTakeFirstOrThrow(() => notFound('calendar'));
-  const reader = readerOf(user);
   const { items } = await listDocket(work, user, { limit: MAX_EVENTS });
-  const events = items.map((entry) => {
-    const { matter, renewBy } = entry;
-    const day = renewBy ?? entry.dueOn;
-    const facts = [
-      !renewBy && explainDeadline(entry, reader),
-      describeBasis(entry),
-      matter.number && `No. ${matter.number}`,
-      reader === 'expert' && `Client: ${matter.clientName}`,
-    ];
-    return {
-      id: entry.id,
-      stamp: work.now,
-      // With no zone named, a day is read and written in UTC, so the server's own zone cannot shift it.
-      start: day,
-      end: addDays(day, 1),
-      allDay: true,
-      transparency: ICalEventTransparency.TRANSPARENT,
-      summary: `${entry.title}: ${registrationName(matter)}`,
-      description: facts.filter(Boolean).join('\n'),
-      url: webUrl + matterLink(matter.id),
-    };
-  });
-  return writeInParts(events);
+  const events = [];
+  for (const entry of items) {
+    events.push(eventOf(entry, readerOf(user), webUrl, work.now));
+    // A long docket worded in one go would hold up every other request.
+    if (events.length % EVENTS_AT_A_TIME === 0) await giveWay();
+  }
+  return ICAL.stringify(['vcalendar', CALENDAR, events]);
 }

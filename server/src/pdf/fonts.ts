@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import type * as Fontkit from 'fontkit';
 
 // Unicode's name for each script of India's scheduled languages. Noto Sans has a family for each.
 const SCRIPTS = [
@@ -41,15 +42,21 @@ export function runsOf(text: string): Run[] {
   }));
 }
 
-const { resolve } = createRequire(import.meta.url);
-const fontFiles = new Map<string, string>();
+const load = createRequire(import.meta.url);
 
-/** pdfkit reads a font's file only when a document first uses it. */
 export function fontFileOf(script: Script | undefined, bold: boolean): string {
   const words = ['Noto', 'Sans', ...(script?.split('_') ?? [])];
   const weight = bold ? '700Bold' : '400Regular';
   const name = `@expo-google-fonts/${words.join('-').toLowerCase()}/${weight}/${words.join('')}_${weight}.ttf`;
-  const file = fontFiles.get(name) ?? resolve(name);
-  fontFiles.set(name, file);
-  return file;
+  return load.resolve(name);
+}
+
+const fonts = new Map<string, unknown>();
+
+/** Opened on first use and shared by all documents, because decoding its tables costs more than setting a page. */
+export function fontOf(script: Script | undefined, bold: boolean): PDFKit.Mixins.PDFFontSource {
+  const key = `${script} ${bold}`;
+  if (!fonts.has(key)) fonts.set(key, (load('fontkit') as typeof Fontkit).openSync(fontFileOf(script, bold)));
+  // pdfkit takes a parsed font, which its types do not yet say.
+  return fonts.get(key) as PDFKit.Mixins.PDFFontSource;
 }

@@ -36,6 +36,11 @@ test('embeds only the fonts that it uses, and gives the same bytes again', async
   expect(pdf.equals(await render(block))).toBe(true);
 });
 
+test('a letter first met inside an accented one is still text in a later document', async () => {
+  await render({ kind: 'paragraph', text: 'Žŷ' });
+  expect(await textOf(await render({ kind: 'paragraph', text: 'Zy' }))).toContain('Zy');
+});
+
 test('a long table repeats its header, loses no row and numbers its pages', async () => {
   const rows = Array.from({ length: 60 }, (_, index) => [`Row ${index}.`]);
   const pages = await pagesOf(await render({ kind: 'table', columns: [{ title: 'Particulars' }], rows }));

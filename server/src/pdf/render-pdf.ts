@@ -3,7 +3,6 @@ import { SEAL } from '@mohar/domain/brand/seal';
 import type { PdfContent } from './blocks';
 import { drawBlock } from './draw-block';
 import { Flow } from './flow';
-import { fontFileOf } from './fonts';
 import { MARGIN, TEXT } from './styles';
 import { drawLine, widthOf, wrap } from './text';
 
@@ -65,7 +64,8 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
     size: 'A4',
     margin: 0,
     bufferPages: true,
-    font: fontFileOf(undefined, false),
+    // Every run names its own font.
+    font: '',
     lang: 'en-IN',
     displayTitle: true,
     info: { Title: content.title, Creator: BRAND, CreationDate: content.createdAt },

@@ -1,4 +1,4 @@
-import { fontFileOf, type Run, runsOf } from './fonts';
+import { fontOf, type Run, runsOf } from './fonts';
 import type { TextStyle } from './styles';
 
 // pdfkit has one font per call and no fallback, so lines are measured, broken and drawn run by run.
@@ -7,7 +7,7 @@ const graphemes = new Intl.Segmenter();
 
 /** With `features` set, pdfkit shapes a run whole, which keeps Urdu's words in right-to-left order. */
 function selectFont(pdf: PDFKit.PDFDocument, { script }: Run, style: TextStyle): PDFKit.Mixins.TextOptions {
-  pdf.font(fontFileOf(script, style.bold), style.size);
+  pdf.font(fontOf(script, style.bold), style.size);
   return { lineBreak: false, baseline: 'alphabetic', features: script === 'Arabic' ? [] : undefined };
 }
 
