@@ -19,6 +19,7 @@ create table users (
 );
 create unique index users_phone_key on users (phone) where removed_at is null;
 create unique index users_email_key on users (email) where removed_at is null;
+create index on users (created_at, id) where role = 'expert';
 create index on users (deletion_requested_at) where deletion_requested_at is not null;
 
 create table sessions (

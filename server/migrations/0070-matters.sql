@@ -36,6 +36,7 @@ create index on matters (user_id, updated_at, id);
 create index on matters (user_id, status, type, kind) include (is_continued);
 create index on matters (user_id, (status = 'info_needed'), updated_at) where status between 'submitted' and 'hearing';
 create index on matters (expert_id, updated_at, id);
+create index on matters (expert_id, created_at, id);
 create index on matters (expert_id, status, type) include (is_continued);
 create index on matters (parent_id) where parent_id is not null;
 create index on matters (created_at, id);

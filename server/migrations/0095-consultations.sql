@@ -48,6 +48,10 @@ create table consultations (
 create unique index one_booking_per_matter on consultations (matter_id) where status = 'booked';
 create index on consultations (user_id, starts_at, id);
 create index on consultations (expert_id, starts_at, id);
+create index on consultations (starts_at, id);
+create index on consultations (starts_at, id) where status in ('booked', 'live');
+create index on consultations (user_id, starts_at, id) where status in ('booked', 'live');
+create index on consultations (expert_id, starts_at, id) where status in ('booked', 'live');
 create index on consultations (matter_id);
 create index on consultations (thread_id);
 create index on consultations (room_closes_at) where status in ('booked', 'live');

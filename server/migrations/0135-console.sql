@@ -13,6 +13,15 @@ create table digests (
   expert_id uuid primary key references experts,
   queued_for date not null
 );
+create index on digests (queued_for);
+
+create function start_digests() returns trigger language plpgsql as $$
+begin
+  insert into digests values (new.user_id, '-infinity');
+  return null;
+end $$;
+
+create trigger starts_digests after insert on experts for each row execute function start_digests();
 
 create type queue_band as enum ('overdue', 'soon', 'to_file', 'later', 'no_date', 'closed');
 

@@ -28,6 +28,7 @@ create index on watches (active_at, id);
 create index on watches (matter_id) where matter_id is not null;
 create index on watches (caught_up_by);
 create index on watches (remind_on) where remind_on is not null;
+create index on threads (expert_id) where kind = 'watch';
 create index on threads (active_at) where kind = 'watch' and expert_id is null;
 
 -- Twelve paid months. They start to count once they are spent on a watch.

@@ -26,6 +26,9 @@ export interface Server extends FeatureHost {
 
 const CLOSING_GRACE_MS = 15_000;
 
+/** PostgreSQL's defaults suit reports on spinning disks. They have workers scan whole tables for one large account. */
+const PLANNER_SETTINGS = ['max_parallel_workers_per_gather=0', 'random_page_cost=1.1'];
+
 /** Migrates the database and wires every feature. The caller starts the jobs and listens. */
 export async function buildServer(
   settings: Settings,
@@ -37,8 +40,7 @@ export async function buildServer(
     settings.databaseUrl,
     settings.databasePoolSize,
     (err) => http.log.warn({ err }, 'database connection lost'),
-    // Starting workers to share a large account's query takes longer than the query.
-    ['max_parallel_workers_per_gather=0'],
+    PLANNER_SETTINGS,
   );
   await migrate(pool);
 

@@ -61,8 +61,9 @@ function selectAssigned(db: Database, search: Search, section: RawBuilder<Band> 
     .where('holdsUntil', '>=', today);
   if (search) {
     const words = search.split(' ').map(containing);
+    const names = sql`(select concat_ws(' ', name, business_name) from users where id = matters.user_id)`;
     assigned = assigned.where(sql<boolean>`(
-      ${matterMatches(search)} or concat_ws(' ', matters.title, name, business_name) ilike all(${words}::text[])
+      ${matterMatches(search)} or concat_ws(' ', matters.title, ${names}) ilike all(${words}::text[])
     )`);
   }
   return selectFromQueue(db, sql`${assigned}`);

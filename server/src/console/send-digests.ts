@@ -1,7 +1,6 @@
 import { writeDigest } from '@mohar/domain/console/digest';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { lastMorning } from '@mohar/domain/notifications/reminder-days';
-import { sql } from 'kysely';
 import { listDocket } from '../docket/list-docket';
 import { enqueueAll, type Job } from '../platform/jobs';
 import { inTransaction, type Work } from '../platform/work';
@@ -17,10 +16,13 @@ export async function queueDigests(work: Work): Promise<void> {
   const today = dayInIndia(work.now);
   if (lastMorning(work.now) !== today) return;
   await inTransaction(work, async (work) => {
-    const { rows } = await sql<{ expertId: string }>`
-      insert into digests select user_id, ${today} from experts order by user_id
-      on conflict (expert_id) do update set queued_for = excluded.queued_for where digests.queued_for < excluded.queued_for
-      returning expert_id`.execute(work.db);
+    const due = work.db.selectFrom('digests').select('expertId').where('queuedFor', '<', today);
+    const rows = await work.db
+      .updateTable('digests')
+      .set({ queuedFor: today })
+      .where('expertId', 'in', due.forNoKeyUpdate().skipLocked())
+      .returning('expertId')
+      .execute();
     await enqueueAll(work, digestJob, rows);
   });
 }

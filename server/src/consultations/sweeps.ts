@@ -1,5 +1,5 @@
 import { REMINDER_LEAD_MS } from '@mohar/domain/consultations/timing';
-import { addMilliseconds } from '@mohar/domain/india/dates';
+import { addMilliseconds, DAY_MS } from '@mohar/domain/india/dates';
 import { inBatches, inTransaction, type Work } from '../platform/work';
 import { conclude } from './end-consultation';
 import { callIsUpcoming, lockCalls } from './find-consultations';
@@ -13,6 +13,8 @@ export function sendCallReminders(work: Work): Promise<void> {
       .where('status', '=', 'booked')
       .where('remindedAt', 'is', null)
       .where('startsAt', '<=', addMilliseconds(work.now, REMINDER_LEAD_MS))
+      // With no lower end, PostgreSQL expects years of calls here and reads every coming one instead.
+      .where('startsAt', '>', addMilliseconds(work.now, -DAY_MS))
       .where('roomClosesAt', '>', work.now)
       .returningAll()
       .execute();

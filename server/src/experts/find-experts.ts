@@ -29,7 +29,9 @@ function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users'
 }
 
 export function listExperts(work: Work, page: PageQuery): Promise<Page<Expert>> {
-  return readPage(selectExperts(work), page, { by: ['users.createdAt', 'users.id'], direction: 'asc' });
+  // The role lets PostgreSQL read them in order from an index of experts alone.
+  const experts = selectExperts(work).where('role', '=', 'expert');
+  return readPage(experts, page, { by: ['users.createdAt', 'users.id'], direction: 'asc' });
 }
 
 export function findExpert(work: Work, expertId: string): Promise<Expert> {

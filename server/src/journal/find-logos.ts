@@ -9,6 +9,7 @@ import type { SignedLinks } from '../platform/signed-links';
 import type { DB, RegisterEntries } from '../platform/tables';
 import type { Work } from '../platform/work';
 import { pictureUrlOf } from '../register/entry-pictures';
+import { isWatchThreadOf } from '../watch/find-watches';
 import { watchedLogo } from '../watch/watched-logo';
 
 type Expert = string | Expression<string>;
@@ -22,7 +23,7 @@ function watchesOf({ db, now }: Work, expert: Expert): SelectQueryBuilder<DB, 'w
   return db
     .selectFrom('watches')
     .innerJoin('threads', 'threads.id', 'watches.threadId')
-    .where('threads.expertId', '=', expert)
+    .where(isWatchThreadOf(expert))
     .where('watches.kind', '=', 'trademark')
     .where('endsOn', '>=', dayInIndia(now));
 }

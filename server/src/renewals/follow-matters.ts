@@ -78,16 +78,19 @@ export async function followReassignment(
 ): Promise<void> {
   if (!formerExpertId) return;
   const threadIds = threads.map(({ id }) => id);
-  const orderedOn = work.db
+  const ordered = await work.db
     .selectFrom('matters')
     .select('parentId')
     .where('threadId', 'in', threadIds)
     .where('type', '=', 'renewal')
-    .where(matterIsActive);
+    .where(matterIsActive)
+    .execute();
+  if (ordered.length === 0) return;
+  const parentIds = ordered.map(({ parentId }) => parentId);
   const registrations = await work.db
     .selectFrom('matters')
     .selectAll()
-    .where('id', 'in', orderedOn)
+    .where('id', 'in', parentIds)
     .where('orderId', 'is', null)
     .where('expertId', '=', formerExpertId)
     .forNoKeyUpdate()

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import type { Watch } from '@mohar/domain/watch/contract';
-import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { expertCardOf } from '../experts/find-experts';
 import { containing } from '../platform/database';
@@ -34,6 +34,11 @@ export function watchIsOpenTo(userId: string): RawBuilder<boolean> {
   return sql`(
     watches.user_id = ${userId} or threads.expert_id = ${userId}
     or exists (select from matters where matters.expert_id = ${userId} and ${watchesMatter}))`;
+}
+
+/** Naming the kind keeps PostgreSQL from reading all of the expert's other threads. */
+export function isWatchThreadOf(expert: string | Expression<string>): RawBuilder<boolean> {
+  return sql`(threads.kind = 'watch' and threads.expert_id = ${expert})`;
 }
 
 const alertCounts = sql<Watch['counts']>`(
@@ -86,7 +91,7 @@ export function listWatches(
 ): Promise<Page<Sendable<Watch>>> {
   let query = selectShown(work);
   if (clientId) query = query.where('watches.userId', '=', clientId);
-  if (expertId) query = query.where('threads.expertId', '=', expertId);
+  if (expertId) query = query.where(isWatchThreadOf(expertId));
   if (search)
     query = query.where(
       clientId ? sql`subject` : sql`subject || ' ' || users.name`,
