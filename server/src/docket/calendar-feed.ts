@@ -54,7 +54,12 @@ export async function revokeFeed({ db }: Work, userId: string): Promise<void> {
   await db.deleteFrom('calendarFeeds').where('userId', '=', userId).execute();
 }
 
-function eventOf(entry: DocketEntry, reader: ReturnType<typeof readerOf>, webUrl: string, now: Date): unknown[] {
+function eventOf(
+  entry: DocketEntry,
+  reader: ReturnType<typeof readerOf>,
+  webUrl: string,
+  now: Date,
+): unknown[] {
   const { matter, renewBy } = entry;
   const day = renewBy ?? entry.dueOn;
   const facts = [

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import type * as Fontkit from 'fontkit';
 
@@ -56,7 +57,8 @@ const fonts = new Map<string, unknown>();
 /** Opened on first use and shared by all documents, because decoding its tables costs more than setting a page. */
 export function fontOf(script: Script | undefined, bold: boolean): PDFKit.Mixins.PDFFontSource {
   const key = `${script} ${bold}`;
-  if (!fonts.has(key)) fonts.set(key, (load('fontkit') as typeof Fontkit).openSync(fontFileOf(script, bold)));
+  if (!fonts.has(key))
+    fonts.set(key, (load('fontkit') as typeof Fontkit).create(readFileSync(fontFileOf(script, bold))));
   // pdfkit takes a parsed font, which its types do not yet say.
   return fonts.get(key) as PDFKit.Mixins.PDFFontSource;
 }
