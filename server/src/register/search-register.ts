@@ -4,7 +4,7 @@ import { type PreparedMark, prepareMark } from '@mohar/domain/similarity/prepare
 import { type ClassRelation, classRelation } from '@mohar/domain/similarity/related-classes';
 import { scoreMarks } from '@mohar/domain/similarity/score-marks';
 import { type Selectable, sql } from 'kysely';
-import type { Database } from '../platform/database';
+import { type Database, keepPlanOf } from '../platform/database';
 import type { RegisterEntries } from '../platform/tables';
 import { corrigendaTo } from './corrigenda';
 import { type Candidate, findCandidates } from './find-candidates';
@@ -52,13 +52,15 @@ async function readApplications(
   db: Database,
   applicationNos: readonly string[],
 ): Promise<Map<string, Application>> {
-  const { rows } = await sql<Application>`
+  const statement = sql<Application>`
     select id, application_no, mark, read_from_picture, classes, filed_on, proprietor, goods, status,
       journal_no, journal_page, published_on, picture_id,
       ${corrigendaTo('registerEntries.applicationNo')} as corrigenda
     from register_entries
     where application_no = any (${applicationNos})
-    order by as_of, journal_no`.execute(db);
+    order by as_of, journal_no`.compile(db);
+  keepPlanOf(statement.sql);
+  const { rows } = await db.executeQuery(statement);
   const applications = new Map<string, Application>();
   for (const entry of rows) {
     const stated = Object.entries(entry).filter(([, value]) => value !== null && value !== '');
