@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { breakpoints, space } from '@/constants/layout';
+import { browserTextScale, MAX_TEXT_SCALE } from '@/lib/textScale';
 
 export interface Responsive {
   width: number;
@@ -17,7 +18,7 @@ export function useResponsive(): Responsive {
   const phoneGutter = width >= breakpoints.roomy ? space.lg : space.md;
   return {
     width,
-    fontScale,
+    fontScale: Math.min(fontScale * browserTextScale, MAX_TEXT_SCALE),
     gutter: isWide ? space.xl : phoneGutter,
     isWide,
     isDesktop: width >= breakpoints.desktop,

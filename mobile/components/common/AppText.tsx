@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors, Tone } from '@/constants/colors';
 import { fonts, typeScale } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
+import { MAX_TEXT_SCALE, scaledForBrowser } from '@/lib/textScale';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typeScale;
@@ -26,24 +27,29 @@ export function AppText({
   grow,
   heading,
   style,
+  maxFontSizeMultiplier,
   ...rest
 }: AppTextProps): ReactNode {
   const { colors, tones } = useTheme();
   const usualColor = variant === 'caption' || variant === 'overline' ? 'muted' : 'text';
+  const maxScale = maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       {...(heading ? { role: 'heading', 'aria-level': heading === 1 ? 1 : 2 } : undefined)}
       {...rest}
-      style={[
-        styles.text,
-        styles[variant],
-        { color: tone ? tones[tone].ink : colors[color ?? usualColor] },
-        weight && { fontFamily: fonts[weight] },
-        center && styles.center,
-        grow && styles.grow,
-        style,
-      ]}
+      style={scaledForBrowser(
+        [
+          styles.text,
+          styles[variant],
+          { color: tone ? tones[tone].ink : colors[color ?? usualColor] },
+          weight && { fontFamily: fonts[weight] },
+          center && styles.center,
+          grow && styles.grow,
+          style,
+        ],
+        maxScale,
+      )}
     />
   );
 }

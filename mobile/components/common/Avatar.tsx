@@ -20,7 +20,7 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
       <AppText
         weight="semibold"
         tone="navy"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.56 }}
       >
         {initialsOf(name)}

@@ -3,6 +3,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 import { fonts } from '@/constants/fonts';
 import { FIELD_HEIGHT, radius, space } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
+import { MAX_TEXT_SCALE, scaledForBrowser } from '@/lib/textScale';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 
@@ -62,7 +63,7 @@ export function Input({
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         {...rest}
         onFocus={(event) => {
           setFocused(true);
@@ -72,7 +73,7 @@ export function Input({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
+        style={scaledForBrowser([styles.input, rest.multiline && styles.multiline, style], MAX_TEXT_SCALE)}
       />
       {trailing}
     </View>
@@ -109,5 +110,6 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, paddingVertical: space.md, textAlignVertical: 'top' },
+  // Any taller, and it could not stay above a small phone's keyboard.
+  multiline: { minHeight: 112, maxHeight: 200, paddingVertical: space.md, textAlignVertical: 'top' },
 }));

@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+/** Runs in the page, so it can use nothing from outside itself. */
+function findFaults() {
+  const THUMB = 44;
+  const LONGEST_WORD_THAT_MUST_FIT = 14;
+  const faults: string[] = [];
+  const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+  const shown = (selector: string) =>
+    [...root.querySelectorAll<HTMLElement>(selector)].filter(
+      (element) => element.checkVisibility({ visibilityProperty: true }) && element.offsetWidth > 1,
+    );
+  const nameOf = (element: HTMLElement) => `"${(element.ariaLabel ?? element.innerText).slice(0, 50)}"`;
+
+  for (const control of shown(
+    'button, a, textarea, input:not([role=switch], [aria-hidden]), [role=button], [role=link], [role=radio], [role=checkbox], [role=tab]',
+  )) {
+    // A field's outline counts towards its height, and a link within a sentence is as tall as its line.
+    const { width, height } = (
+      control.matches('input') ? control.parentElement! : control
+    ).getBoundingClientRect();
+    if (Math.min(width, height) < THUMB - 0.5 && getComputedStyle(control).display !== 'inline')
+      faults.push(`${nameOf(control)} is only ${Math.round(width)} by ${Math.round(height)}`);
+  }
+
+  function spills(text: HTMLElement) {
+    const box = text.getBoundingClientRect();
+    for (let frame = text.parentElement; frame; frame = frame.parentElement) {
+      const { overflowX, overflowY, backgroundColor } = getComputedStyle(frame);
+      if (overflowX === 'auto' || getComputedStyle(frame).position === 'absolute') return false;
+      if (overflowX === 'visible' && backgroundColor === 'rgba(0, 0, 0, 0)') continue;
+      const edge = frame.getBoundingClientRect();
+      if (box.left < edge.left - 1 || box.right > edge.right + 1) return true;
+      if (overflowY === 'auto') return false;
+      if (box.top < edge.top - 1 || box.bottom > edge.bottom + 1) return true;
+    }
+    return false;
+  }
+
+  function brokenWords(text: HTMLElement) {
+    return [...text.childNodes].flatMap((node) =>
+      [...(node.nodeValue ?? '').matchAll(/[₹\p{L}\p{M}\d](?:[\p{L}\p{M}\d]|[.,@](?=\w))+/gu)]
+        .filter(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+          return word.length <= LONGEST_WORD_THAT_MUST_FIT && lines.size > 1;
+        })
+        .map(([word]) => word),
+    );
+  }
+
+  for (const text of shown('[dir=auto]:not(input, textarea, [aria-hidden=true] *)')) {
+    if (spills(text)) faults.push(`${nameOf(text)} spills out of its box`);
+    faults.push(...brokenWords(text).map((word) => `"${word}" is broken across lines`));
+  }
+  return [...new Set(faults)];
+}
+
+/** What axe does not look for: controls too small for a thumb, and text that does not fit. */
+export const layoutFaults = (page: Page) => page.evaluate(findFaults);
