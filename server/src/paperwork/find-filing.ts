@@ -2,8 +2,10 @@ import { conflict, notFound } from '@mohar/domain/contract/refusal';
 import { describeCredential } from '@mohar/domain/experts/contract';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { type Intake, isIntake } from '@mohar/domain/intake/intake';
-import { type KnownOwner, ownerOf } from '@mohar/domain/intake/owner';
+import type { KnownOwner } from '@mohar/domain/intake/owner';
 import type { Filing } from '@mohar/domain/paperwork/filing';
+import { ownerOnRecord } from '@mohar/domain/renewals/purchases';
+import { sql } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 
@@ -43,11 +45,15 @@ export async function findFiling({ db }: Work, matterId: string, officeAddress: 
 export async function findLastOwner({ db }: Work, userId: string): Promise<KnownOwner | null> {
   const latest = await db
     .selectFrom('matters')
-    .select(['kind', 'intake'])
-    .where((where) => where.and({ userId, kind: 'application' }))
+    .select('intake')
+    .where('userId', '=', userId)
+    // A change of owner is left out, since it may name the buyer of a mark that was sold.
+    .where(
+      sql<boolean>`(kind = 'application' or (intake ->> 'change' = 'name_or_address' and status <> 'abandoned'))`,
+    )
     .where('orderId', 'is not', null)
     .orderBy('createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return latest ? ownerOf(intakeOf(latest)) : null;
+  return latest ? ownerOnRecord(latest.intake) : null;
 }

@@ -1,5 +1,6 @@
 import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
+import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { packageForChange } from '@mohar/domain/renewals/changes';
 import { SAMPLE_OWNER } from '@mohar/test/support/intakes';
 import { registeredMatter } from '@mohar/test/support/matters';
@@ -40,4 +41,22 @@ test("a patent's change is sold only by a package with the Patent Office's fee",
   const terms = { serviceType: 'renewal', covers: [], priceInr: 400_000, govFeeInr: 150_000, active: true };
   await admin.call(catalogueApi.add, { body: { ...packageForChange(change), ...words, ...terms } });
   expect((await buy(server, owner, packageForChange(change), change)).amountInr).toBe(400_000);
+});
+
+test("the next form starts from a new address, but not from a sold mark's buyer", async () => {
+  const moved = await registeredMatter(server);
+  const { owner } = moved;
+  const sold = await registeredMatter(server, { owner, applicationNo: '5123457' });
+  const changes = [
+    { ...SAMPLE_OWNER, address: '7, Mall Road', change: 'name_or_address', registrationId: moved.id },
+    { ...SALE, registrationId: sold.id },
+  ].map((change) => ({ ...change, type: 'trademark', applicantType: 'individual' }));
+  for (const change of changes) {
+    server.clock.advance(1000);
+    await buy(server, owner, packageForChange(change), change);
+  }
+  expect((await owner.call(paperworkApi.lastOwner)).owner).toMatchObject({
+    ownerName: SAMPLE_OWNER.ownerName,
+    address: '7, Mall Road',
+  });
 });
