@@ -17,10 +17,10 @@ export function isIntakeType(service: unknown): service is IntakeType {
   return service === 'trademark' || service === 'copyright' || service === 'patent';
 }
 
-/** Tells an application's stored intake from what renewals, oppositions and outside registrations store. */
+/** Tells an application's stored intake from what renewals, changes, oppositions and outside registrations store. */
 export function isIntake(stored: unknown): stored is Intake {
-  const { type, ownerName, pin } = (stored ?? {}) as Partial<Intake>;
-  return isIntakeType(type) && ownerName !== undefined && pin !== undefined;
+  const { type, ownerName, pin, change } = (stored ?? {}) as Partial<Intake> & { change?: string };
+  return isIntakeType(type) && ownerName !== undefined && pin !== undefined && change === undefined;
 }
 
 export function parseIntake(type: IntakeType, input: unknown, context: InputContext): Intake {

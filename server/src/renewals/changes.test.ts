@@ -1,5 +1,7 @@
 import { catalogueApi } from '@mohar/domain/catalogue/contract';
+import { isIntake } from '@mohar/domain/intake/intake';
 import { ordersApi } from '@mohar/domain/orders/contract';
+import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { packageForChange } from '@mohar/domain/renewals/changes';
 import { SAMPLE_OWNER } from '@mohar/test/support/intakes';
@@ -29,6 +31,8 @@ test("a copyright's change is priced by the kind of work that was registered", a
   const { matterId, govFeeInr } = await buy(server, owner, packageForChange(change), change);
   await completeWork(server, expert, matterId);
   expect([govFeeInr, (await read()).intake.ownerName]).toEqual([20_000, 'Ravi Menon']);
+  const recorded = await owner.call(overviewApi.matter, { params: { matterId } });
+  expect([isIntake(recorded.intake), isIntake((await read()).intake)]).toEqual([false, true]);
 });
 
 test("a patent's change is sold only by a package with the Patent Office's fee", async () => {
