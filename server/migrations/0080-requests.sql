@@ -10,6 +10,7 @@ create table document_requests (
   paper text,
   status request_status not null,
   document_id uuid references documents on delete set null,
+  further_page_ids uuid[] not null default '{}',
   -- Why the last answer was sent back.
   rejection text,
   raised_at timestamptz not null,

@@ -112,7 +112,7 @@ describe('requests', () => {
     expect(await statusOf(matter)).toBe('in_review');
   });
 
-  test("an answer's pages go into the filing together, or not at all", async () => {
+  test("an answer's pages go into the filing together or not at all, and leave it together", async () => {
     const matter = await assignedMatter(server);
     const request = await raise(matter, 'Affidavit');
     const page = await upload(matter.owner);
@@ -128,6 +128,15 @@ describe('requests', () => {
     await answerWith(page);
     expect((await matter.read(matter.expert)).requests.documentCount).toBe(2);
     expect((await matter.owner.refusal(documentsApi.remove, on(page))).code).toBe('document_in_use');
+
+    const reject = (asked) =>
+      matter.expert.call(requestsApi.reject, { params: at(matter, asked), body: { reason: 'Blurred' } });
+    const other = await raise(matter, 'Exhibit');
+    await matter.owner.call(requestsApi.answer, { params: at(matter, other), body: { documentId: page.id } });
+    await reject(other);
+    expect((await matter.owner.refusal(documentsApi.remove, on(page))).code).toBe('document_in_use');
+    await reject(request);
+    for (const freed of [first, page]) await matter.owner.call(documentsApi.remove, on(freed));
   });
 
   test('leave a filed matter alone, until the filing is taken back', async () => {

@@ -20,7 +20,7 @@ function tooLate({ status }: RequestRow): Refusal {
 async function change(
   { db }: Work,
   { id }: RequestRow,
-  changes: Partial<Pick<RequestRow, 'status' | 'documentId' | 'rejection' | 'answeredAt'>>,
+  changes: Partial<Pick<RequestRow, 'status' | 'documentId' | 'furtherPageIds' | 'rejection' | 'answeredAt'>>,
 ): Promise<void> {
   await db.updateTable('documentRequests').set(changes).where('id', '=', id).execute();
 }
@@ -39,7 +39,13 @@ export function answerRequest(
       await requireAttachableDocument(work, owner, matter.userId, pageId);
       await attachDocument(work, matter, pageId, { inFiling: true });
     }
-    await change(work, request, { status: 'fulfilled', documentId, rejection: null, answeredAt: work.now });
+    await change(work, request, {
+      status: 'fulfilled',
+      documentId,
+      furtherPageIds,
+      rejection: null,
+      answeredAt: work.now,
+    });
     await followRequests(work, matter, owner.id, { headline: 'Document received', detail: request.label });
   });
 }
@@ -54,8 +60,15 @@ export function rejectAnswer(
     if (request.status !== 'fulfilled') throw tooLate(request);
     if ((await findOpenRequests(work, matter.id)).some((open) => asksTheSame(open, request)))
       throw alreadyOpen(request);
-    await change(work, request, { status: 'open', documentId: null, rejection: reason, answeredAt: null });
-    if (request.documentId) await takeOutOfFiling(work, matter, request.documentId);
+    await change(work, request, {
+      status: 'open',
+      documentId: null,
+      furtherPageIds: [],
+      rejection: reason,
+      answeredAt: null,
+    });
+    for (const pageId of [request.documentId, ...request.furtherPageIds])
+      if (pageId) await takeOutOfFiling(work, matter, pageId);
     await followRequests(work, matter, expert.id, {
       headline: 'Document sent back',
       detail: `${request.label}. ${reason}`,

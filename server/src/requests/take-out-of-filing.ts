@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 
@@ -8,7 +9,8 @@ export async function takeOutOfFiling({ db }: Work, matter: Matter, documentId: 
   const otherAnswers = db
     .selectFrom('documentRequests')
     .select('id')
-    .where((where) => where.and(attachment));
+    .where('matterId', '=', matter.id)
+    .where(sql<boolean>`${documentId} = any (document_id || further_page_ids)`);
   await db
     .updateTable('matterDocuments')
     .set({ inFiling: false })
