@@ -253,3 +253,23 @@ test('corrigenda correct an entry in either order of import, and reach those who
     corrigenda: `Journal 2291: ${lines[2]}`,
   });
 });
+
+test('a correction is told beside the same issue’s new alert, and an older one does not undo it', async () => {
+  const owner = await server.applicant();
+  await watching(server, owner, 'Zentrova');
+  await imported(await madeUpJournal([{ applicationNo: '7800001', mark: 'ZENTROVA' }]));
+  const correction = (mark) => ({ lines: ['CORRIGENDA', `7800001 - The mark should be read as "${mark}".`] });
+  const told = (await noticesOf(owner)).length;
+
+  const pages = [{ applicationNo: '7800002', mark: 'XENTROVA' }, correction('ZENTROVA GOLD')];
+  await imported(await madeUpJournal(pages, { journalNo: 2293 }));
+  expect((await noticesOf(owner)).slice(told)).toEqual([
+    { title: expect.stringContaining('XENTROVA') },
+    { title: 'Correction in the Journal: ZENTROVA' },
+  ]);
+
+  await imported(await madeUpJournal([correction('ZENTROVA COLD')], { journalNo: 2292 }));
+  expect(await searchRegister(server.db, { text: 'Zentrova' })).toContainEqual(
+    expect.objectContaining({ applicationNo: '7800001', mark: 'ZENTROVA GOLD' }),
+  );
+});

@@ -25,7 +25,7 @@ export async function addCorrigenda(
     .execute();
 }
 
-/** Corrects the entries that an import's corrigenda name, and its own entries where a later issue came in first. */
+/** Applies every corrigendum, oldest first, to an import's own issue and to the applications that it corrects. */
 export async function applyCorrigenda(db: Database, importId: string): Promise<void> {
   const issue = db.selectFrom('registerImports').select('journalNo').where('id', '=', importId);
   const corrections = await db
@@ -35,7 +35,9 @@ export async function applyCorrigenda(db: Database, importId: string): Promise<v
     .select(['entry.applicationNo', 'entry.journalNo', 'publishedOn'])
     .whereRef('entry.journalNo', '<', 'corrigendum.journalNo')
     .where((where) => where('corrigendum.mark', 'is not', null).or('niceClass', 'is not', null))
-    .where((where) => where('corrigendum.importId', '=', importId).or('entry.journalNo', '=', issue))
+    .where(
+      sql<boolean>`(corrigendum.application_no = any (${correctedBy(importId)}) or entry.journal_no = ${issue})`,
+    )
     .orderBy('corrigendum.journalNo')
     .execute();
   for (const { importId: sourceId, mark, niceClass, ...entry } of corrections) {

@@ -6,7 +6,7 @@ import type { Mark } from '@mohar/domain/similarity/prepare-mark';
 import { earliestOpposable, isPastOpposition } from '@mohar/domain/watch/opposition';
 import { raisesAlert } from '@mohar/domain/watch/raises-alert';
 import { sql } from 'kysely';
-import { type Notice, notifyAll } from '../notifications/notify';
+import { notifyAll } from '../notifications/notify';
 import { reviseNotices } from '../notifications/revise-notices';
 import { enqueue, type Job } from '../platform/jobs';
 import { readPage } from '../platform/paging';
@@ -124,11 +124,17 @@ async function tellOwners(work: Work, runId: string): Promise<void> {
     .where('runId', '=', runId)
     .orderBy('similarity', 'desc')
     .execute();
-  const once = (notice: Notice): Notice & { onceKey: string } => ({ ...notice, onceKey: `alerts:${runId}` });
-  const notices = alertNotices(alerts, dayInIndia(work.now)).map(once);
+  const notices = alertNotices(alerts, dayInIndia(work.now)).map((notice) => ({
+    ...notice,
+    onceKey: `alerts:${runId}`,
+  }));
   await reviseNotices(work, notices);
   while (notices.length > 0) await notifyAll(work, notices.splice(0, ROWS_PER_WRITE));
-  await notifyAll(work, corrigendumNotices(await findCorrectedAlerts(work, runId)).map(once));
+  const corrections = corrigendumNotices(await findCorrectedAlerts(work, runId));
+  await notifyAll(
+    work,
+    corrections.map((notice) => ({ ...notice, onceKey: `corrigenda:${runId}` })),
+  );
 }
 
 /** Matches one page of entries and queues the next, so a crash repeats one page at most. Safe to run twice. */

@@ -26,13 +26,18 @@ const LABELLED_NUMBERS = new RegExp(
 );
 const RUNS_ON = /(\bwith\b[^.]{0,30}(\bnos?\.)?|\b(and|as|of)|,)$/i;
 
+// "The proprietor of the mark should be read as" corrects the proprietor.
+const IS_SUBJECT = String.raw`(?<!(?<!name |spelling )\b(?:of|for|in|under|against) (?:(?:the|this|said|above|trade|word|device|label) ?)*)`;
 // Unquoted, "read as" may be followed by "a device" or "a whole".
 const CORRECTED_MARK = new RegExp(
-  String.raw`mark (?:should|shall|may|is to|to) be read as\W*?["“]([^"“”]{1,${MAX_MARK_LENGTH}})["”]`,
+  String.raw`${IS_SUBJECT}\b(?:trade|word)?mark (?:should|shall|may|is to|to) be read as\W*?["“]([^"“”]{1,${MAX_MARK_LENGTH}})["”]`,
   'i',
 );
 const KIND_OF_MARK = /^(word|device|label|logo)( ?mark)?$/i;
-const CORRECTED_CLASS = /\bclass (?:should|shall|may|is to|to) be read as\W*(?:class\W*)?(\d{1,2})\b/i;
+const CORRECTED_CLASS = new RegExp(
+  String.raw`${IS_SUBJECT}\bclass (?:should|shall|may|is to|to) be read as\W*(?:class\W*)?(\d{1,2})\b`,
+  'i',
+);
 
 function linesUnderTitle(pages: Pages): Line[] {
   const lines = pages.flatMap((page) =>

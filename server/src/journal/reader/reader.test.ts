@@ -128,6 +128,9 @@ test('corrigenda are read up to the next section, and only plain words change a 
           '7100001 - The mark should be read as “LAXMI GOLD”, and is associated with',
           '6100009 of the same applicant.',
           '2. 7100002 - Class should be read as 35. The mark shall be read as a whole.',
+          '7100005 - The proprietor of the said trade mark should be read as "ASHA FOODS".',
+          '7100006 - The user date in this class should be read as 01/04/2010.',
+          '7100007 - The name of the trademark should be read as "ASHA".',
         ],
       },
       {
@@ -144,6 +147,9 @@ test('corrigenda are read up to the next section, and only plain words change a 
   expect(batches[0].corrigenda).toMatchObject([
     { applicationNo: '7100001', journalNo: 2290, mark: 'LAXMI GOLD', niceClass: null },
     { applicationNo: '7100002', mark: null, niceClass: 35 },
+    { applicationNo: '7100005', mark: null },
+    { applicationNo: '7100006', niceClass: null },
+    { applicationNo: '7100007', mark: 'ASHA' },
     { applicationNo: '7100003', words: expect.stringMatching(/^The advertisement .* cancelled\.$/) },
     { applicationNo: '7100004', mark: null, niceClass: null },
   ]);
