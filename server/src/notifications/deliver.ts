@@ -29,6 +29,7 @@ function findDelivery({ db }: Work, id: string): Promise<Delivery | undefined> {
     .select(['phone', 'email', 'choice.push as wantsPush', 'choice.mail as wantsMail'])
     .where('notifications.id', '=', id)
     .where('deletionRequestedAt', 'is', null)
+    .where('removedAt', 'is', null)
     .executeTakeFirst();
 }
 

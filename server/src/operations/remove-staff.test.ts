@@ -5,6 +5,7 @@ import { operationsApi } from '@mohar/domain/operations/contract';
 import { filedMatter } from '@mohar/test/support/matters';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { expect, test } from 'vitest';
+import { notify } from '../notifications/notify';
 
 const server = await serverForFile();
 const about = ({ id }) => ({ params: { userId: id } });
@@ -57,4 +58,22 @@ test('an expert is removed once their work is handed over, and can be given no m
   expect((await read()).timeline).toContainEqual(
     expect.objectContaining({ title: 'Filed', actorName: expert.user.name }),
   );
+});
+
+test('a notice still on its way does not reach a removed expert', async () => {
+  const [admin, expert] = [await server.admin(), await server.expert()];
+  await admin.call(operationsApi.removeStaff, about(expert));
+  await server.settle();
+  const sent = server.inbox.messages.length;
+  await notify(server.beginWork(), {
+    userId: expert.id,
+    topic: 'reminders',
+    title: 'Reply is due',
+    body: 'Chai Ghar',
+    link: '/console',
+    mail: true,
+    sms: { template: 'reminder', values: ['Reply', 'Chai Ghar', '5 May 2027'] },
+  });
+  await server.settle();
+  expect(server.inbox.messages).toHaveLength(sent);
 });
