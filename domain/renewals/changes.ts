@@ -14,6 +14,7 @@ import {
   ownerFields,
   PATENT_APPLICANTS,
   postalAddressOf,
+  TRADEMARK_APPLICANTS,
 } from '../intake/owner';
 import { REGISTRATION_TYPES } from './registration';
 import { type Renewable, renewalStanding } from './standing';
@@ -46,7 +47,10 @@ export const changeRequest = shape({
     'type',
     (type) => type !== 'copyright',
     labelledChoice(PATENT_APPLICANTS, 'Choose the applicant type'),
-  ),
+  ).when('type', {
+    is: 'trademark',
+    then: () => labelledChoice(TRADEMARK_APPLICANTS, 'Choose the applicant type'),
+  }),
   ...ownerFields,
   ...organisationFields,
   proofDocumentId: optional(id()),

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, addYears } from '../india/dates';
+import { changeRequest } from './changes';
 import { expiryDoubt } from './registration';
 import { remindersAround } from './reminders';
 import { extensionBy, monthsLate, nextToOrder, renewalStanding } from './standing';
@@ -146,4 +147,12 @@ test('an expiry is questioned unless it fits the filing date', () => {
   expect(doubt({ filedOn: '2017-03-05' }).likely).toBe('2027-03-05');
   expect(doubt({ expiresOn: '2029-02-01' }).message).toMatch(/ten years from registration/);
   expect(doubt({ expiresOn: '2072-08-31' }).message).toMatch(/this far ahead/);
+});
+
+test('only a patent’s new owner can be an educational institution', () => {
+  const fits = (type) =>
+    changeRequest
+      .pick(['type', 'applicantType'])
+      .isValidSync({ type, applicantType: 'educational_institution' });
+  expect([fits('patent'), fits('trademark')]).toEqual([true, false]);
 });
