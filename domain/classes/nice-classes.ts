@@ -294,10 +294,6 @@ export function classLabel(number: number): string {
   return `Class ${number} · ${niceClassOf(number).title}`;
 }
 
-export function classWithTitle(number: number): string {
-  return `Class ${number}: ${niceClassOf(number).title}`;
-}
-
 export function nameClasses(classes: readonly number[]): string | null {
   return classes.length === 0 ? null : `${classes.length > 1 ? 'Classes' : 'Class'} ${classes.join(', ')}`;
 }

@@ -25,7 +25,7 @@ test('check 12: an alert that the expert logs shows as new, and "Ask expert" ope
   await buyWatch(phone);
   await fillFields(phone, { Mark: 'Kaapi Katte' });
   await button(phone, 'Choose classes').click();
-  await phone.getByRole('checkbox', { name: /^Class 30:/ }).click();
+  await phone.getByRole('checkbox', { name: /^Class 30 ·/ }).click();
   await button(phone, 'Done').click();
   await button(phone, 'Start watching').click();
   await expect(phone.getByText('No register data has been loaded yet')).toBeVisible();

@@ -1,7 +1,7 @@
 import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import type { Device } from '@mohar/domain/profile/contract';
 import type { ReactNode } from 'react';
-import { AppText, Button, Card, confirm, IconSquare, Row, Stack, StatusChip } from '@/components/common';
+import { AppText, Button, Card, confirm, SideIcon, SplitRow, Stack, StatusChip } from '@/components/common';
 import { useSignOutDevice } from '@/hooks/useProfile';
 
 const COMPUTER = / on (Windows|Mac|Linux)$/;
@@ -23,20 +23,10 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
 
   return (
     <Card>
-      <Row>
-        <IconSquare
-          icon={COMPUTER.test(name) ? 'laptop-outline' : 'phone-portrait-outline'}
-          tone={device.isCurrent ? 'green' : 'navy'}
-        />
-        <Stack gap="xxs" grow>
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="caption">Signed in {formatDay(dayInIndia(device.signedInAt))}</AppText>
-          {!device.isCurrent && (
-            <AppText variant="caption">Last used {formatDay(dayInIndia(device.lastSeenAt))}</AppText>
-          )}
-        </Stack>
-        <Stack>
-          {device.isCurrent ? (
+      <SplitRow
+        minWidth={150}
+        end={
+          device.isCurrent ? (
             <StatusChip label="This device" tone="green" />
           ) : (
             <Button
@@ -47,9 +37,21 @@ export function DeviceCard({ device }: { device: Device }): ReactNode {
               loading={signOut.isPending}
               onPress={() => void askToSignOut()}
             />
+          )
+        }
+      >
+        <SideIcon
+          icon={COMPUTER.test(name) ? 'laptop-outline' : 'phone-portrait-outline'}
+          tone={device.isCurrent ? 'green' : 'navy'}
+        />
+        <Stack gap="xxs" grow>
+          <AppText variant="strong">{name}</AppText>
+          <AppText variant="caption">Signed in {formatDay(dayInIndia(device.signedInAt))}</AppText>
+          {!device.isCurrent && (
+            <AppText variant="caption">Last used {formatDay(dayInIndia(device.lastSeenAt))}</AppText>
           )}
         </Stack>
-      </Row>
+      </SplitRow>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '@mohar/domain/consultations/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Avatar, Card, Divider, Icon, Row, Stack, Touchable } from '@/components/common';
+import { AppText, Avatar, Card, Divider, Icon, Row, SplitRow, Stack, Touchable } from '@/components/common';
 import { space } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
 import { useUser } from '@/hooks/useSession';
@@ -26,12 +26,11 @@ export function CallCard({ call, now }: { call: Consultation; now: Date | null }
   return (
     <Card aria-label={`Call with ${other.name}`} style={styles.card}>
       <Touchable onPress={() => navigate('Call', { consultationId: call.id })} style={styles.summary}>
-        <Row gap="sm">
+        <SplitRow gap="sm" minWidth={160} end={<CallStatusChip status={call.status} />}>
           <AppText variant="subheading" grow>
             {formatCallHours(call)}
           </AppText>
-          <CallStatusChip status={call.status} />
-        </Row>
+        </SplitRow>
         <Row>
           <Avatar name={other.name} size={44} />
           <Stack gap="xxs" grow>
@@ -49,12 +48,11 @@ export function CallCard({ call, now }: { call: Consultation; now: Date | null }
       {isUpcoming(call.status) && (
         <>
           <Divider />
-          <Row>
+          <SplitRow end={<JoinButton call={call} now={now} onJoin={() => joinCall(call.id)} compact />}>
             <AppText variant="caption" color={call.otherIsInRoom ? 'success' : 'muted'} grow>
               {isOnline ? describeJoining(call, other.name, now) : OFFLINE_MESSAGE}
             </AppText>
-            <JoinButton call={call} now={now} onJoin={() => joinCall(call.id)} compact />
-          </Row>
+          </SplitRow>
         </>
       )}
     </Card>

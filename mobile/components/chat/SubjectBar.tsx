@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, IconSquare, Touchable } from '@/components/common';
 import { space } from '@/constants/layout';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { openPath } from '@/lib/navigation/navigate';
@@ -25,6 +26,7 @@ export function SubjectBar({
 }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const party = describeOtherParty(thread, useUser().id);
   const action = SUBJECT_ACTIONS[thread.kind];
   return (
@@ -51,9 +53,11 @@ export function SubjectBar({
           >{`${party.name} · ${party.standing}`}</AppText>
         )}
       </View>
-      <AppText variant="label" color="link">
-        {action}
-      </AppText>
+      {!isCramped && (
+        <AppText variant="label" color="link">
+          {action}
+        </AppText>
+      )}
       <Icon name="chevron-forward" size={16} color={colors.link} />
     </Touchable>
   );

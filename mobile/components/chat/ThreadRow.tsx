@@ -3,7 +3,7 @@ import { readMarksFor } from '@mohar/domain/chat/conversation';
 import { describeLastActive, describeOtherParty, previewOf } from '@mohar/domain/chat/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import type { ReactNode } from 'react';
-import { AppText, Badge, Row, Stack, Touchable } from '@/components/common';
+import { AppText, Badge, Row, SplitRow, Stack, Touchable } from '@/components/common';
 import { shadows } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
@@ -60,16 +60,20 @@ export function ThreadRow({ thread, unsent, selected, onSelect }: Props): ReactN
     >
       <PartyAvatar thread={thread} size={46} />
       <Stack gap="xxs" grow>
-        <Row gap="sm">
+        <SplitRow
+          gap="sm"
+          end={
+            when && (
+              <AppText variant="caption" color={unread > 0 ? 'accent' : 'muted'}>
+                {when}
+              </AppText>
+            )
+          }
+        >
           <AppText variant="strong" numberOfLines={1} grow>
             {title}
           </AppText>
-          {when && (
-            <AppText variant="caption" color={unread > 0 ? 'accent' : 'muted'}>
-              {when}
-            </AppText>
-          )}
-        </Row>
+        </SplitRow>
         <AppText variant="caption" color="body" numberOfLines={1}>
           {name}
         </AppText>

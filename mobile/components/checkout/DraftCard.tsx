@@ -7,8 +7,9 @@ import {
   Card,
   Divider,
   IconButton,
-  IconSquare,
   Row,
+  SideIcon,
+  SplitRow,
   Stack,
   StatusChip,
 } from '@/components/common';
@@ -23,30 +24,39 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const awaitsPayment = draft.orderId !== null && !changedSinceOrder(draft);
   return (
     <Card aria-label={`Draft: ${title}`}>
-      <Row>
-        <IconSquare {...SERVICE_LOOKS[draft.service]} size={44} />
+      <SplitRow
+        end={
+          <StatusChip label={awaitsPayment ? 'Not paid' : 'Draft'} tone={awaitsPayment ? 'amber' : 'grey'} />
+        }
+      >
+        <SideIcon {...SERVICE_LOOKS[draft.service]} size={44} />
         <Stack gap="xxs" grow>
           <AppText variant="subheading" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="caption">{draft.packageName}</AppText>
         </Stack>
-        <StatusChip label={awaitsPayment ? 'Not paid' : 'Draft'} tone={awaitsPayment ? 'amber' : 'grey'} />
-      </Row>
+      </SplitRow>
       <Divider />
-      <Row gap="sm">
+      <SplitRow
+        gap="sm"
+        end={
+          <Row gap="sm">
+            <IconButton icon="trash-outline" label={`Discard ${title}`} onPress={() => askToDiscard(draft)} />
+            <Button
+              label="Continue"
+              aria-label={`Continue ${title}`}
+              variant="outlined"
+              compact
+              onPress={() => (awaitsPayment ? navigate('Checkout', { draftId: draft.id }) : openDraft(draft))}
+            />
+          </Row>
+        }
+      >
         <AppText variant="caption" grow>
           Saved {formatInstant(draft.updatedAt, 'D MMM, h:mm a')}
         </AppText>
-        <IconButton icon="trash-outline" label={`Discard ${title}`} onPress={() => askToDiscard(draft)} />
-        <Button
-          label="Continue"
-          aria-label={`Continue ${title}`}
-          variant="outlined"
-          compact
-          onPress={() => (awaitsPayment ? navigate('Checkout', { draftId: draft.id }) : openDraft(draft))}
-        />
-      </Row>
+      </SplitRow>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { radius, space } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { IconSquare } from './IconSquare';
+import { SideIcon } from './IconSquare';
 import { Row, Stack } from './Stack';
 import { StatusChip } from './StatusChip';
 import { Touchable } from './Touchable';
@@ -43,7 +43,7 @@ export function ChoiceCard({
       style={[styles.card, selected && styles.selected]}
     >
       <Row align="flex-start">
-        <IconSquare icon={icon} tone={tone} size={44} />
+        <SideIcon icon={icon} tone={tone} size={44} />
         <Stack gap="xxs" grow style={styles.words}>
           <AppText variant="subheading" color={selected ? 'onHeader' : 'text'}>
             {title}

@@ -1,7 +1,9 @@
 import { formatRupees } from '@mohar/domain/india/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useResponsive } from '@/hooks/useResponsive';
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 import { Divider, Row, Stack } from './Stack';
 
 export interface Fact {
@@ -11,13 +13,17 @@ export interface Fact {
   wide?: boolean;
 }
 
+const NARROWEST_FACT = 110;
+
 export function Facts({ facts }: { facts: readonly Fact[] }): ReactNode {
+  const { fontScale } = useResponsive();
+  const half = [styles.fact, { minWidth: NARROWEST_FACT * fontScale }];
   return (
     <Row wrap align="flex-start">
       {facts
         .filter(({ value }) => value || value === 0)
         .map(({ label, value, wide }) => (
-          <View key={label} style={wide ? styles.wideFact : styles.fact}>
+          <View key={label} style={wide ? styles.wideFact : half}>
             <AppText variant="caption">{label}</AppText>
             <AppText weight="medium" selectable>
               {value}
@@ -37,24 +43,30 @@ export function PriceRows({ rows, total }: { rows: readonly Price[]; total?: Pri
   return (
     <Stack gap="sm">
       {rows.map(({ label, paise }) => (
-        <Row key={label} align="flex-start">
+        <SplitRow
+          key={label}
+          align="flex-start"
+          end={<AppText weight="medium">{formatRupees(paise)}</AppText>}
+        >
           <AppText color="body" grow>
             {label}
           </AppText>
-          <AppText weight="medium">{formatRupees(paise)}</AppText>
-        </Row>
+        </SplitRow>
       ))}
       {total && (
         <>
           <Divider />
-          <Row>
+          <SplitRow
+            end={
+              <AppText variant="heading" weight="bold" color="link">
+                {formatRupees(total.paise)}
+              </AppText>
+            }
+          >
             <AppText variant="subheading" grow>
               {total.label}
             </AppText>
-            <AppText variant="heading" weight="bold" color="link">
-              {formatRupees(total.paise)}
-            </AppText>
-          </Row>
+          </SplitRow>
         </>
       )}
     </Stack>

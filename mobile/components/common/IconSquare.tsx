@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -29,6 +30,11 @@ export function IconSquare({ icon, tone = 'navy', size = 40, round, solid }: Pro
       <Icon name={icon} size={Math.round(size * 0.52)} color={solid ? tint : ink} />
     </View>
   );
+}
+
+/** Stands beside words, and gives them its room when text is very large. */
+export function SideIcon(props: Props): ReactNode {
+  return useIsCramped() ? null : <IconSquare {...props} />;
 }
 
 const styles = StyleSheet.create({ square: { alignItems: 'center', justifyContent: 'center' } });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { type Action, Button } from './Button';
@@ -59,12 +60,15 @@ export function Notice({
 
 export function HelpBanner({ icon = 'help-buoy', title, message, action, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   return (
     <NavyCard style={styles.banner}>
       <Row style={styles.bannerWords}>
-        <View style={[styles.bannerIcon, { backgroundColor: colors.headerControl }]}>
-          <Icon name={icon} size={26} color={colors.accentBright} />
-        </View>
+        {!isCramped && (
+          <View style={[styles.bannerIcon, { backgroundColor: colors.headerControl }]}>
+            <Icon name={icon} size={26} color={colors.accentBright} />
+          </View>
+        )}
         <Stack gap="xxs" grow>
           {title ? (
             <AppText variant="subheading" color="onHeader">

@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { AppText } from './AppText';
-import { IconSquare } from './IconSquare';
+import { SideIcon } from './IconSquare';
+import { SplitRow } from './SplitRow';
 import { Row, Stack } from './Stack';
 import { StatusChip } from './StatusChip';
 
 interface Props {
-  look: ComponentProps<typeof IconSquare>;
+  look: ComponentProps<typeof SideIcon>;
   title: string;
   status: ComponentProps<typeof StatusChip>;
   caption: string;
@@ -14,14 +15,13 @@ interface Props {
 export function RecordHeading({ look, title, status, caption }: Props): ReactNode {
   return (
     <Row align="flex-start">
-      <IconSquare {...look} size={44} />
+      <SideIcon {...look} size={44} />
       <Stack gap="xxs" grow>
-        <Row align="flex-start" gap="sm">
+        <SplitRow align="flex-start" gap="sm" end={<StatusChip {...status} />}>
           <AppText variant="subheading" numberOfLines={3} grow>
             {title}
           </AppText>
-          <StatusChip {...status} />
-        </Row>
+        </SplitRow>
         <AppText variant="caption">{caption}</AppText>
       </Stack>
     </Row>

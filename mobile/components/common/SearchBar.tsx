@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { Input } from '../form/Input';
 import { IconButton } from './IconButton';
@@ -17,6 +18,7 @@ interface Props {
 
 export function SearchBar({ label, value = '', onSearch, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const [text, setText] = useState(value);
   const [seenValue, setSeenValue] = useState(value);
   const [reported, setReported] = useState(value);
@@ -44,7 +46,7 @@ export function SearchBar({ label, value = '', onSearch, children }: Props): Rea
     <Row gap="sm">
       <Input
         label={label}
-        placeholder={label}
+        placeholder={isCramped ? 'Search' : label}
         icon="search-outline"
         value={text}
         onChangeText={setText}

@@ -6,8 +6,8 @@ import { AppText } from './AppText';
 import { type Action, Button } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
-import { IconSquare } from './IconSquare';
-import { Row } from './Stack';
+import { SideIcon } from './IconSquare';
+import { SplitRow } from './SplitRow';
 
 interface HeadingProps {
   title: string;
@@ -22,14 +22,21 @@ interface CardProps extends HeadingProps {
   children?: ReactNode;
 }
 
+function HeadingAction(action: Action): ReactNode {
+  return (
+    <View style={styles.action}>
+      <Button {...action} variant="text" />
+    </View>
+  );
+}
+
 export function SectionHeading({ title, action }: HeadingProps): ReactNode {
   return (
-    <Row style={styles.heading}>
+    <SplitRow style={styles.heading} end={action && <HeadingAction {...action} />}>
       <AppText variant="heading" heading grow>
         {title}
       </AppText>
-      {action && <Button {...action} variant="text" style={styles.action} />}
-    </Row>
+    </SplitRow>
   );
 }
 
@@ -44,16 +51,15 @@ export function SectionCard({
 }: CardProps): ReactNode {
   return (
     <Card stripe={stripe ? tone : undefined} style={stripe && styles.striped}>
-      <Row>
-        {icon && <IconSquare icon={icon} tone={tone} size={hint ? 40 : 32} />}
+      <SplitRow end={action && <HeadingAction {...action} />}>
+        {icon && <SideIcon icon={icon} tone={tone} size={hint ? 40 : 32} />}
         <View style={styles.titles}>
           <AppText variant="subheading" heading>
             {title}
           </AppText>
           {hint ? <AppText variant="caption">{hint}</AppText> : null}
         </View>
-        {action && <Button {...action} variant="text" style={styles.action} />}
-      </Row>
+      </SplitRow>
       {children}
     </Card>
   );
@@ -64,5 +70,5 @@ const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_TARGET - 2 * space.sm },
   titles: { flex: 1 },
   striped: { paddingTop: space.lg + space.xs, gap: space.lg },
-  action: { marginVertical: -space.sm, marginRight: -space.sm, maxWidth: '50%' },
+  action: { margin: -space.sm },
 });

@@ -6,7 +6,7 @@ import { makeStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
-import { IconSquare } from './IconSquare';
+import { IconSquare, SideIcon } from './IconSquare';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -61,7 +61,7 @@ export function FigureTile({
         <AppText variant="label" color="body" grow>
           {label}
         </AppText>
-        <IconSquare icon={icon} tone={tone} size={32} />
+        <SideIcon icon={icon} tone={tone} size={32} />
       </Row>
       <View style={styles.value}>
         <AppText variant={String(value).length > LONGEST_LARGE_FIGURE ? 'heading' : 'figure'} weight="bold">

@@ -12,7 +12,7 @@ export { type Fact, Facts, type Price, PriceRows } from './Facts';
 export { Grid } from './Grid';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { IconSquare } from './IconSquare';
+export { IconSquare, SideIcon } from './IconSquare';
 export { ListScreen } from './ListScreen';
 export { HelpBanner, Notice } from './Notice';
 export { type Option, Pills } from './Pills';
@@ -23,6 +23,7 @@ export { Screen } from './Screen';
 export { SearchBar } from './SearchBar';
 export { SectionCard, SectionHeading } from './Section';
 export { Sheet } from './Sheet';
+export { SplitRow } from './SplitRow';
 export { Divider, Row, Stack } from './Stack';
 export {
   EmptyState,

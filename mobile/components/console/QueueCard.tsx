@@ -5,7 +5,17 @@ import { type Day, formatDay, formatInstant } from '@mohar/domain/india/dates';
 import { describeNature, trackOf } from '@mohar/domain/matters/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Divider, Icon, IconSquare, Row, Stack, StatusChip } from '@/components/common';
+import {
+  AppText,
+  Card,
+  Divider,
+  Icon,
+  Row,
+  SideIcon,
+  SplitRow,
+  Stack,
+  StatusChip,
+} from '@/components/common';
 import { URGENCY_TONES } from '@/components/docket/DateLeaf';
 import { MatterStatusChip } from '@/components/matters/MatterStatusChip';
 import { space } from '@/constants/layout';
@@ -29,14 +39,13 @@ export function QueueCard({ matter, today }: Props): ReactNode {
       style={[styles.card, isDesktop && styles.line]}
     >
       <Row style={isDesktop && styles.identity}>
-        <IconSquare {...TRACK_LOOKS[trackOf(matter)]} />
+        <SideIcon {...TRACK_LOOKS[trackOf(matter)]} />
         <View style={styles.words}>
-          <Row gap="sm">
+          <SplitRow gap="sm" end={!isDesktop && status}>
             <AppText variant="strong" numberOfLines={isDesktop ? 1 : 2} grow>
               {matter.title}
             </AppText>
-            {!isDesktop && status}
-          </Row>
+          </SplitRow>
           <AppText variant="caption" numberOfLines={2}>
             {[matter.clientName, describeNature(matter), number].filter(Boolean).join(' · ')}
           </AppText>

@@ -3,6 +3,7 @@ import { describeCover, readerOf, timeLeft, urgencyOf, whoActs } from '@mohar/do
 import type { Day } from '@mohar/domain/india/dates';
 import type { ReactNode } from 'react';
 import { AppText, Row, Stack, StatusChip } from '@/components/common';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useUser } from '@/hooks/useSession';
 import { DateLeaf, URGENCY_TONES } from './DateLeaf';
 
@@ -19,6 +20,7 @@ interface Props {
 /** What is due, by when, who acts, and whether it is paid for. */
 export function DeadlineSummary({ deadline, today, subject, lastDay, trailing }: Props): ReactNode {
   const reader = readerOf(useUser());
+  const isCramped = useIsCramped();
   const tone = URGENCY_TONES[urgencyOf(deadline, today)];
   const day = lastDay ?? deadline.dueOn;
   const cover = describeCover(deadline, reader);
@@ -53,7 +55,7 @@ export function DeadlineSummary({ deadline, today, subject, lastDay, trailing }:
           </Row>
         )}
       </Stack>
-      {trailing}
+      {!isCramped && trailing}
     </Row>
   );
 }

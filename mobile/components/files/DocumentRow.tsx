@@ -3,7 +3,7 @@ import { formatSize } from '@mohar/domain/files/sizes';
 import { formatInstant } from '@mohar/domain/india/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Row, Touchable } from '@/components/common';
+import { AppText, Icon, SplitRow, Touchable } from '@/components/common';
 import { space } from '@/constants/layout';
 import { navigate } from '@/lib/navigation/navigate';
 import { FileIcon } from './FileIcon';
@@ -23,7 +23,7 @@ function sizeAndDay({ sizeBytes, uploadedAt }: VaultDocument): string {
 
 export function DocumentRow({ document, hint, trailing, onPress }: Props): ReactNode {
   return (
-    <Row gap="xs">
+    <SplitRow gap="xs" end={trailing}>
       <Touchable
         onPress={onPress ?? (() => navigate('Document', { documentId: document.id }))}
         style={styles.main}
@@ -37,8 +37,7 @@ export function DocumentRow({ document, hint, trailing, onPress }: Props): React
         </View>
         {!trailing && <Icon name="chevron-forward" size={18} />}
       </Touchable>
-      {trailing ? <View>{trailing}</View> : null}
-    </Row>
+    </SplitRow>
   );
 }
 

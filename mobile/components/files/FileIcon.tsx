@@ -1,6 +1,6 @@
 import { type FileKind, kindOfMime } from '@mohar/domain/files/file-kinds';
 import type { ReactNode } from 'react';
-import { type IconName, IconSquare } from '@/components/common';
+import { type IconName, SideIcon } from '@/components/common';
 import type { Tone } from '@/constants/colors';
 
 const LOOKS: Record<FileKind | 'unknown', { icon: IconName; tone: Tone }> = {
@@ -14,5 +14,5 @@ const LOOKS: Record<FileKind | 'unknown', { icon: IconName; tone: Tone }> = {
 };
 
 export function FileIcon({ mime, size = 44 }: { mime: string; size?: number }): ReactNode {
-  return <IconSquare {...LOOKS[kindOfMime(mime) ?? 'unknown']} size={size} />;
+  return <SideIcon {...LOOKS[kindOfMime(mime) ?? 'unknown']} size={size} />;
 }

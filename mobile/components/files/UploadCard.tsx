@@ -4,7 +4,7 @@ import { type FileKind, isImage } from '@mohar/domain/files/file-kinds';
 import { formatSize } from '@mohar/domain/files/sizes';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { AppText, IconButton, IconSquare, Stack, toast, Touchable } from '@/components/common';
+import { AppText, IconButton, SideIcon, Stack, toast, Touchable } from '@/components/common';
 import { radius, space } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
 import { makeStyles } from '@/hooks/useTheme';
@@ -115,7 +115,7 @@ export function UploadCard({
           Boolean(error) && styles.wrong,
         ]}
       >
-        <IconSquare icon="cloud-upload-outline" tone="orange" size={compact ? 44 : 48} />
+        <SideIcon icon="cloud-upload-outline" tone="orange" size={compact ? 44 : 48} />
         <View style={compact && styles.words}>
           <AppText variant="strong" center={!compact}>
             {hint ?? 'Upload a file'}

@@ -6,7 +6,7 @@ import { stepsOf } from '@mohar/domain/matters/steps';
 import { describeNature, trackOf } from '@mohar/domain/matters/wording';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { AppText, Card, Icon, IconSquare, Row, Stack } from '@/components/common';
+import { AppText, Card, Icon, Row, SideIcon, SplitRow, Stack } from '@/components/common';
 import { MatterStatusChip } from '@/components/matters/MatterStatusChip';
 import { StepSegments } from '@/components/matters/StepSegments';
 import { space } from '@/constants/layout';
@@ -25,28 +25,30 @@ export function LeadingMatter({ matter }: { matter: MatterSummary }): ReactNode 
   return (
     <Card flush onPress={() => navigate('Matter', { matterId: matter.id })}>
       <LinearGradient colors={gradients.accent} start={[0, 0]} end={[1, 1]} style={styles.head}>
-        <IconSquare icon={TRACK_LOOKS[trackOf(matter)].icon} tone="orange" size={44} />
+        <SideIcon icon={TRACK_LOOKS[trackOf(matter)].icon} tone="orange" size={44} />
         <Stack gap="xxs" grow>
-          <Row align="flex-start" gap="sm">
+          <SplitRow align="flex-start" gap="sm" end={<MatterStatusChip matter={matter} />}>
             <AppText variant="subheading" color="onHeader" numberOfLines={2} grow>
               {matter.title}
             </AppText>
-            <MatterStatusChip matter={matter} />
-          </Row>
+          </SplitRow>
           <AppText variant="caption" color="onHeader">
             {describeNature(matter)}
           </AppText>
         </Stack>
       </LinearGradient>
       <Stack gap="sm" style={styles.body}>
-        <Row>
+        <SplitRow
+          end={
+            <AppText variant="label" color="accent">
+              Step {reached + 1} of {steps.length}
+            </AppText>
+          }
+        >
           <AppText variant="strong" grow>
             {steps[reached]?.name}
           </AppText>
-          <AppText variant="label" color="accent">
-            Step {reached + 1} of {steps.length}
-          </AppText>
-        </Row>
+        </SplitRow>
         <StepSegments steps={steps} />
         <Row gap="sm">
           <AppText variant="small" color="body" grow>

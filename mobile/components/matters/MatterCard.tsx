@@ -5,7 +5,7 @@ import { stepsOf } from '@mohar/domain/matters/steps';
 import { describeNature, trackOf } from '@mohar/domain/matters/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Divider, Icon, IconSquare, Row, Stack } from '@/components/common';
+import { AppText, Card, Divider, Icon, Row, SideIcon, SplitRow, Stack } from '@/components/common';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
 import { MatterStatusChip } from './MatterStatusChip';
@@ -23,28 +23,34 @@ export function MatterCard({ matter, footer }: Props): ReactNode {
   return (
     <Card onPress={() => navigate('Matter', { matterId: matter.id })} style={styles.card}>
       <Row align="flex-start" style={styles.card}>
-        <IconSquare {...TRACK_LOOKS[trackOf(matter)]} size={44} />
+        <SideIcon {...TRACK_LOOKS[trackOf(matter)]} size={44} />
         <Stack gap="xxs" grow>
-          <Row align="flex-start" gap="sm">
+          <SplitRow align="flex-start" gap="sm" end={<MatterStatusChip matter={matter} />}>
             <AppText variant="subheading" numberOfLines={2} grow>
               {matter.title}
             </AppText>
-            <MatterStatusChip matter={matter} />
-          </Row>
+          </SplitRow>
           <AppText variant="caption">{describeNature(matter)}</AppText>
         </Stack>
       </Row>
       {isUnderWay(matter) ? <StepSegments steps={stepsOf(matter)} /> : <Divider />}
       {footer ?? (
         <Row gap="sm">
-          <AppText variant="label" color="body" grow>
-            {number ? `No. ${number}` : unfiled}
-          </AppText>
-          <AppText variant="caption">
-            {matter.expiresOn
-              ? `Valid until ${formatDay(matter.expiresOn)}`
-              : `Updated ${formatInstant(matter.updatedAt, 'D MMM YYYY')}`}
-          </AppText>
+          <SplitRow
+            gap="sm"
+            grow
+            end={
+              <AppText variant="caption">
+                {matter.expiresOn
+                  ? `Valid until ${formatDay(matter.expiresOn)}`
+                  : `Updated ${formatInstant(matter.updatedAt, 'D MMM YYYY')}`}
+              </AppText>
+            }
+          >
+            <AppText variant="label" color="body" grow>
+              {number ? `No. ${number}` : unfiled}
+            </AppText>
+          </SplitRow>
           <Icon name="chevron-forward" size={16} />
         </Row>
       )}

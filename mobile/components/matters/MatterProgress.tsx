@@ -4,7 +4,7 @@ import { recordLabels } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, type IconName, Row } from '@/components/common';
+import { AppText, Icon, type IconName, SplitRow } from '@/components/common';
 import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
@@ -28,15 +28,14 @@ export function MatterProgress({ matter }: { matter: MatterDetail }): ReactNode 
   const field = matter.registrationNo ? 'registrationNo' : 'applicationNo';
   return (
     <>
-      <Row align="flex-start">
+      <SplitRow align="flex-start" minWidth={140} end={<MatterStatusChip matter={matter} />}>
         <View style={styles.reference}>
           <AppText variant="caption">{matter[field] ? recordLabels(matter)[field] : 'Started on'}</AppText>
           <AppText variant="heading" weight="bold" selectable>
             {matter[field] ?? formatInstant(matter.createdAt, 'D MMM YYYY')}
           </AppText>
         </View>
-        <MatterStatusChip matter={matter} />
-      </Row>
+      </SplitRow>
       {/* A registration obtained elsewhere took none of these steps here. */}
       {matter.orderId && <Stepper steps={stepsOf(matter)} />}
     </>
@@ -48,6 +47,7 @@ function Stepper({ steps }: { steps: Step[] }): ReactNode {
   const { colors } = useTheme();
   const { width, fontScale, isWide } = useResponsive();
   const namesFit = width / fontScale >= WIDTH_FOR_ALL_NAMES;
+  const reached = steps.findLastIndex(({ state }) => state !== 'ahead');
   const size = isWide ? 34 : 28;
   const inks = {
     done: colors.onPrimary,
@@ -98,7 +98,7 @@ function Stepper({ steps }: { steps: Step[] }): ReactNode {
       </View>
       {!namesFit && (
         <AppText variant="label" color="accent" center aria-hidden>
-          {steps.findLast(({ state }) => state !== 'ahead')?.name}
+          {`Step ${reached + 1} of ${steps.length}: ${steps[reached]?.name}`}
         </AppText>
       )}
     </>

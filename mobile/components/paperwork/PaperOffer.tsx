@@ -19,7 +19,7 @@ export function PaperOffer({ matterId, paper }: { matterId: string; paper: strin
           Filled in and ready to sign
         </AppText>
       </Stack>
-      <Row wrap gap="sm">
+      <Row wrap gap="sm" style={styles.buttons}>
         <Button
           label="View"
           aria-label={`View ${file.name}`}
@@ -42,5 +42,6 @@ export function PaperOffer({ matterId, paper }: { matterId: string; paper: strin
 
 const useStyles = makeStyles(({ colors }) => ({
   offer: { padding: space.md, borderRadius: radius.tile, backgroundColor: colors.sunken },
+  buttons: { flexShrink: 1 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 }));

@@ -11,7 +11,7 @@ import {
   unrequestedPapers,
 } from '@mohar/domain/paperwork/papers';
 import type { ReactNode } from 'react';
-import { AppText, Button, Grid, Row, SectionCard, Stack, StatusChip } from '@/components/common';
+import { AppText, Button, Grid, SectionCard, SplitRow, Stack, StatusChip } from '@/components/common';
 import type { Tone } from '@/constants/colors';
 import { useRequestPapers } from '@/hooks/usePaperwork';
 import { navigate } from '@/lib/navigation/navigate';
@@ -29,12 +29,14 @@ export function ExpertPapersCard({ matter: { id: matterId, status, paperwork }, 
   return (
     <SectionCard icon="documents-outline" tone="blue" title="Paperwork" hint="What this filing needs">
       {progressOfPapers(intake, paperwork.paperRequests).map(({ paper, progress }) => (
-        <Row key={paper}>
+        <SplitRow
+          key={paper}
+          end={<StatusChip label={PAPER_PROGRESS_LABELS[progress]} tone={TONES[progress]} />}
+        >
           <AppText weight="medium" grow>
             {PAPERS[paper].label}
           </AppText>
-          <StatusChip label={PAPER_PROGRESS_LABELS[progress]} tone={TONES[progress]} />
-        </Row>
+        </SplitRow>
       ))}
       {missing > 0 && (
         <Button

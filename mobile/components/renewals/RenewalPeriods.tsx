@@ -3,31 +3,33 @@ import type { RenewalStanding } from '@mohar/domain/renewals/standing';
 import { describePeriods } from '@mohar/domain/renewals/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Row, Stack } from '@/components/common';
+import { AppText, Grid, Stack } from '@/components/common';
 import { radius, space } from '@/constants/layout';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { toneOf } from '@/lib/renewals/looks';
 
 /** The three periods in which a term can be paid for, with today's lit. */
 export function RenewalPeriods({ standing, today }: { standing: RenewalStanding; today: Day }): ReactNode {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const tone = toneOf(standing, today);
   const lit = { backgroundColor: useTheme().tones[tone].ink };
   return (
-    <Row gap="xs" align="flex-start">
+    <Grid gap={isCramped ? 'md' : 'xs'} minWidth={0} maxColumns={isCramped ? 1 : 3}>
       {describePeriods(standing).map(({ period, name, until }) => {
         const isNow = period === standing.period;
         return (
-          <Stack key={period} gap="xxs" grow>
+          <Stack key={period} gap="xxs">
             <View style={[styles.bar, isNow && lit]} />
             <AppText variant="label" weight="semibold" tone={isNow ? tone : undefined}>
               {name}
             </AppText>
-            <AppText variant="caption">{`${isNow ? 'Now, until' : 'Until'}\n${until}`}</AppText>
+            <AppText variant="caption">{`${isNow ? 'Now, until' : 'Until'}${isCramped ? ' ' : '\n'}${until}`}</AppText>
           </Stack>
         );
       })}
-    </Row>
+    </Grid>
   );
 }
 

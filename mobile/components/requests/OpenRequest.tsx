@@ -2,7 +2,7 @@ import { formatInstant } from '@mohar/domain/india/dates';
 import type { DocumentRequest } from '@mohar/domain/requests/contract';
 import type { ReactNode } from 'react';
 import { ExplainWords } from '@/components/account/ExplainWords';
-import { AppText, Button, confirm, Notice, Row, Stack } from '@/components/common';
+import { AppText, Button, confirm, Notice, SplitRow, Stack } from '@/components/common';
 import { PaperOffer } from '@/components/paperwork/PaperOffer';
 import { useCancelRequest } from '@/hooks/useRequests';
 import { useUser } from '@/hooks/useSession';
@@ -33,7 +33,19 @@ export function OpenRequest({
 
   return (
     <Stack role="group" aria-label={label}>
-      <Row align="flex-start">
+      <SplitRow
+        align="flex-start"
+        end={
+          isExpert && (
+            <Button
+              label="Cancel"
+              aria-label={`Cancel the request for ${label}`}
+              variant="text"
+              onPress={askToCancel}
+            />
+          )
+        }
+      >
         <Stack gap="xxs" grow>
           <AppText variant="strong">{label}</AppText>
           {note ? (
@@ -43,15 +55,7 @@ export function OpenRequest({
           ) : null}
           <AppText variant="caption">Asked on {formatInstant(raisedAt, 'D MMM YYYY')}</AppText>
         </Stack>
-        {isExpert && (
-          <Button
-            label="Cancel"
-            aria-label={`Cancel the request for ${label}`}
-            variant="text"
-            onPress={askToCancel}
-          />
-        )}
-      </Row>
+      </SplitRow>
       {!isExpert && <ExplainWords texts={[label, note ?? '']} />}
       {rejection ? (
         <Notice tone="amber" title={isExpert ? 'Sent back' : 'Please send it again'} message={rejection} />

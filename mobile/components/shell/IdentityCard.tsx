@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { radius, space } from '@/constants/layout';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
-import { AppText, Avatar, Icon, type IconName, Row, Stack, StatusChip } from '../common';
+import { AppText, Avatar, Icon, type IconName, Row, SplitRow, Stack, StatusChip } from '../common';
 
 /** Fills the card that overlaps a banner, edge to edge. */
 export function IdentityCard(): ReactNode {
@@ -13,7 +13,10 @@ export function IdentityCard(): ReactNode {
   const { name, businessName, phone, email, state, role } = useUser();
   return (
     <LinearGradient colors={gradients.accent} start={[0, 0]} end={[1, 1]} style={styles.card}>
-      <Row>
+      <SplitRow
+        minWidth={160}
+        end={role === 'expert' && <StatusChip label="Expert" tone="orange" icon="ribbon" />}
+      >
         <Avatar name={name} size={60} />
         <Stack gap="xxs" grow>
           <AppText variant="heading" weight="bold" color="onHeader">
@@ -25,8 +28,7 @@ export function IdentityCard(): ReactNode {
             </AppText>
           ) : null}
         </Stack>
-        {role === 'expert' && <StatusChip label="Expert" tone="orange" icon="ribbon" />}
-      </Row>
+      </SplitRow>
       <Row wrap gap="sm">
         <Detail icon="call-outline" text={formatMobileNumber(phone)} />
         <Detail icon="location-outline" text={state} />

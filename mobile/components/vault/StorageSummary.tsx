@@ -1,8 +1,8 @@
 import { VAULT_QUOTA_BYTES } from '@mohar/domain/documents/limits';
 import { formatSize } from '@mohar/domain/files/sizes';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { AppText, Button, ProgressBar, Row, Stack } from '@/components/common';
+import { Platform } from 'react-native';
+import { AppText, Button, ProgressBar, SplitRow, Stack } from '@/components/common';
 import { useResponsive } from '@/hooks/useResponsive';
 
 const NEARLY_FULL = 0.9;
@@ -19,7 +19,12 @@ export function StorageSummary({
   const quota = formatSize(VAULT_QUOTA_BYTES);
   return (
     <Stack>
-      <Row>
+      <SplitRow
+        minWidth={140}
+        end={
+          <Button label="Upload" icon="cloud-upload-outline" variant="accent" compact onPress={onUpload} />
+        }
+      >
         <Stack gap="xxs" grow>
           <AppText variant="caption" color={share < NEARLY_FULL ? 'muted' : 'danger'}>
             {share < NEARLY_FULL ? 'Storage used' : 'Running out of room'}
@@ -27,10 +32,7 @@ export function StorageSummary({
           <AppText variant="heading">{`${usedBytes === undefined ? '…' : formatSize(usedBytes)} of ${quota}`}</AppText>
         </Stack>
         {takesDrops && <AppText variant="caption">Drop files on this page, or</AppText>}
-        <View>
-          <Button label="Upload" icon="cloud-upload-outline" variant="accent" compact onPress={onUpload} />
-        </View>
-      </Row>
+      </SplitRow>
       <ProgressBar label="Storage used" value={share} tone={share < NEARLY_FULL ? 'orange' : 'red'} />
     </Stack>
   );

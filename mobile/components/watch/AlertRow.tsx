@@ -3,7 +3,7 @@ import type { AlertSummary } from '@mohar/domain/watch/contract';
 import { ALERT_STATUS_LABELS, formatSimilarity, timeToOppose } from '@mohar/domain/watch/wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, Row, Stack, StatusChip, Touchable } from '@/components/common';
+import { AppText, Icon, Row, SplitRow, Stack, StatusChip, Touchable } from '@/components/common';
 import { radius, space } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { navigate } from '@/lib/navigation/navigate';
@@ -55,12 +55,15 @@ export function AlertRow({ alert, today }: Props): ReactNode {
         {alert.isUnread && <View style={styles.unread} />}
       </View>
       <Stack gap="xs" grow>
-        <Row gap="sm" align="flex-start">
+        <SplitRow
+          gap="sm"
+          align="flex-start"
+          end={<AppText variant="caption">{formatInstant(alert.foundAt, 'D MMM YYYY')}</AppText>}
+        >
           <AppText variant="strong" numberOfLines={2} grow>
             {alert.conflictingName}
           </AppText>
-          <AppText variant="caption">{formatInstant(alert.foundAt, 'D MMM YYYY')}</AppText>
-        </Row>
+        </SplitRow>
         <AppText variant="caption" numberOfLines={2}>
           {alert.source}
         </AppText>

@@ -1,4 +1,4 @@
-import { classWithTitle, NICE_CLASSES } from '@mohar/domain/classes/nice-classes';
+import { classLabel, NICE_CLASSES } from '@mohar/domain/classes/nice-classes';
 import { distinctClasses } from '@mohar/domain/watch/contract';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -17,7 +17,7 @@ function ClassBoxes({ listed, chosen, onChange }: ChoiceProps & { listed: number
       {listed.map((number) => (
         <Checkbox
           key={number}
-          label={classWithTitle(number)}
+          label={classLabel(number)}
           checked={chosen.includes(number)}
           onChange={(checked) =>
             onChange(
@@ -34,10 +34,7 @@ function ClassBoxes({ listed, chosen, onChange }: ChoiceProps & { listed: number
 function ClassSearch(choice: ChoiceProps): ReactNode {
   const [search, setSearch] = useState('');
   const listed = NICE_CLASSES.filter(({ number, summary, examples }) =>
-    [classWithTitle(number), summary, ...examples]
-      .join(' ')
-      .toLowerCase()
-      .includes(search.trim().toLowerCase()),
+    [classLabel(number), summary, ...examples].join(' ').toLowerCase().includes(search.trim().toLowerCase()),
   ).map(({ number }) => number);
   return (
     <>

@@ -2,7 +2,7 @@ import { nameClasses } from '@mohar/domain/classes/nice-classes';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { describeScope, formatSimilarity } from '@mohar/domain/watch/wording';
 import type { ReactNode } from 'react';
-import { AppText, ProgressBar, Row, Stack } from '@/components/common';
+import { AppText, Grid, ProgressBar, Row, Stack } from '@/components/common';
 import { DocumentImage } from '@/components/files';
 import { EntryPicture } from '@/components/register/EntryPicture';
 import { radius, space } from '@/constants/layout';
@@ -26,7 +26,7 @@ function Side({
   const styles = useStyles();
   const fitsLarge = words.split(' ').every((word) => word.length <= LONGEST_LARGE_WORD);
   return (
-    <Stack grow gap="sm" role="group" aria-label={label} style={styles.side}>
+    <Stack gap="sm" role="group" aria-label={label} style={styles.side}>
       <AppText variant="overline" color="body" center>
         {label}
       </AppText>
@@ -49,7 +49,7 @@ export function MarksSideBySide({ alert }: { alert: AlertDetail }): ReactNode {
   const tone = similarityTone(similarity);
   return (
     <>
-      <Row align="stretch" gap="sm">
+      <Grid gap="sm" minWidth={110}>
         <Side label="Watched" words={watch.subject} scope={describeScope(watch)}>
           {watch.logoDocumentId ? (
             <DocumentImage
@@ -62,7 +62,7 @@ export function MarksSideBySide({ alert }: { alert: AlertDetail }): ReactNode {
         <Side label="Found" words={alert.conflictingName} scope={nameClasses(alert.classes)}>
           {entry && <EntryPicture entry={entry} label="The advertised logo" style={styles.logo} />}
         </Side>
-      </Row>
+      </Grid>
       <Row wrap justify="space-between" gap="sm">
         <AppText variant="subheading" tone={tone}>
           {formatSimilarity(similarity)} similar
@@ -76,6 +76,7 @@ export function MarksSideBySide({ alert }: { alert: AlertDetail }): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   side: {
+    flexGrow: 1,
     paddingVertical: space.md,
     paddingHorizontal: space.sm,
     borderRadius: radius.tile,

@@ -1,4 +1,4 @@
-import { classWithTitle } from '@mohar/domain/classes/nice-classes';
+import { classLabel } from '@mohar/domain/classes/nice-classes';
 import type { KnownOwner } from '@mohar/domain/intake/owner';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
@@ -50,7 +50,7 @@ export function OppositionForm({
           form={form}
           name="niceClass"
           label="Class to oppose"
-          options={classes.map((value) => ({ value, label: classWithTitle(value) }))}
+          options={classes.map((value) => ({ value, label: classLabel(value) }))}
           hint={
             classes.length > 1
               ? 'The Registry charges for each class, so each is a separate order'
