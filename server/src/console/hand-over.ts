@@ -3,6 +3,7 @@ import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { describeCredential, type Expert } from '@mohar/domain/experts/contract';
 import { matterLink } from '@mohar/domain/matters/status';
+import { sql } from 'kysely';
 import { findExpert } from '../experts/find-experts';
 import { transferMatters } from '../matters/assign-matter';
 import { type Notice, notifyAll } from '../notifications/notify';
@@ -33,6 +34,11 @@ const moveMatters: Mover = async (work, { adminId, former, successor }, waits) =
     .selectFrom('matters')
     .select(['id', 'threadId', 'userId', 'expertId'])
     .where('expertId', '=', former.id)
+    // Parents go first, or a renewal would wait for its registration while holding the whole batch.
+    .where(
+      sql<boolean>`(parent_id is null
+        or (select expert_id from matters as parent where parent.id = matters.parent_id) is distinct from ${former.id})`,
+    )
     .orderBy('updatedAt', 'desc')
     .forNoKeyUpdate();
   const matters = await (waits ? held.limit(1) : held.limit(BATCH).skipLocked()).execute();

@@ -7,12 +7,13 @@ import { awaitsFiling, isActive } from '@mohar/domain/matters/status';
 import { goToDay, newsFor } from '@mohar/test/support/docket';
 import { interleave } from '@mohar/test/support/interleave';
 import { assignedMatter } from '@mohar/test/support/matters';
+import { buyRenewal, outsideRegistration } from '@mohar/test/support/renewals';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findExpert } from '../experts/find-experts';
 import { addRegistrations } from '../matters/add-registrations';
-import { transferMatters } from '../matters/assign-matter';
+import { assignMatter, transferMatters } from '../matters/assign-matter';
 import { lockMatter } from '../matters/find-matter';
 import { inTransaction } from '../platform/work';
 import { readQueue } from './read-queue';
@@ -152,4 +153,24 @@ test('a hand-over of several batches waits for a matter that is being changed, a
     ).toHaveLength(251);
   expect([await loadOf(former), await loadOf(successor)]).toEqual([0, 1]);
   expect((await newsFor(owner)()).filter((news) => news.startsWith('Your expert is now'))).toHaveLength(1);
+});
+
+test('a hand-over holds no batch while it waits for the registration behind a renewal', async () => {
+  const { expert: former, admin, id } = await assignedMatter(server);
+  const registration = await outsideRegistration(server);
+  await assignMatter(server.beginWork(), (await buyRenewal(server, registration)).matterId, former.id, null);
+  const successor = await server.expert();
+
+  await interleave(
+    server,
+    (work) => lockMatter(work, registration.id),
+    () =>
+      admin.call(consoleApi.handOver, {
+        params: { expertId: former.id },
+        body: { toExpertId: successor.id },
+      }),
+    (work) => lockMatter(work, id),
+  );
+
+  expect([await loadOf(former), await loadOf(successor)]).toEqual([0, 2]);
 });
