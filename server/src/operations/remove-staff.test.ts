@@ -2,10 +2,12 @@ import { accountsApi } from '@mohar/domain/accounts/contract';
 import { consoleApi } from '@mohar/domain/console/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
+import { interleave } from '@mohar/test/support/interleave';
 import { filedMatter } from '@mohar/test/support/matters';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { expect, test } from 'vitest';
 import { notify } from '../notifications/notify';
+import { removeStaff } from './remove-staff';
 
 const server = await serverForFile();
 const about = ({ id }) => ({ params: { userId: id } });
@@ -76,4 +78,16 @@ test('a notice still on its way does not reach a removed expert', async () => {
   });
   await server.settle();
   expect(server.inbox.messages).toHaveLength(sent);
+});
+
+test('a matter is not given to an expert who is being removed', async () => {
+  const { admin, params } = await filedMatter(server);
+  const leaver = await server.expert();
+  const refusal = await interleave(
+    server,
+    (work) => removeStaff(work, admin.id, leaver.id),
+    () => admin.refusal(mattersApi.assign, { params, body: { expertId: leaver.id } }),
+    async () => undefined,
+  );
+  expect(refusal.status).toBe(404);
 });

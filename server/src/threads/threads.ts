@@ -1,5 +1,6 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { findExpert } from '../experts/find-experts';
 import { announce, type Hook } from '../platform/hooks';
 import { markStale } from '../platform/realtime';
 import type { DB, Threads } from '../platform/tables';
@@ -17,16 +18,23 @@ export interface Assignment {
 
 export const threadAssigned: Hook<Assignment> = { name: 'thread.assigned' };
 
+/** Call this after the write that names them, which waits for a removal that is under way. */
+async function requireNotRemoved(work: Work, expertId: string | null): Promise<void> {
+  if (expertId) await findExpert(work, expertId);
+}
+
 export async function openThread(
   work: Work,
   thread: Pick<Thread, 'kind' | 'clientId' | 'expertId' | 'title' | 'link'>,
 ): Promise<Thread> {
   await markStale(work, [thread.clientId, thread.expertId], 'threads');
-  return work.db
+  const opened = await work.db
     .insertInto('threads')
     .values({ ...thread, activeAt: work.now })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await requireNotRemoved(work, thread.expertId);
+  return opened;
 }
 
 export function assignThread(work: Work, threadId: string, expertId: string): Promise<void> {
@@ -49,6 +57,7 @@ export async function assignThreads(work: Work, threadIds: string[], expertId: s
       .where('id', 'in', theirs)
       .returningAll()
       .execute();
+    await requireNotRemoved(work, expertId);
     await markStale(work, [...threads.map(({ clientId }) => clientId), expertId, formerExpertId], 'threads');
     await announce(work, threadAssigned, { threads, expertId, formerExpertId });
   }
