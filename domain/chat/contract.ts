@@ -96,7 +96,7 @@ export const chatApi = {
   threads: endpoint({
     method: 'GET',
     path: '/threads',
-    summary: 'Threads, most recently active first',
+    summary: "Threads, most recently active first. Only a search finds an added registration's unused thread",
     roles: APPLICANT_OR_EXPERT,
     query: shape({
       search: optional(line('Enter a name or title', 100)),

@@ -20,6 +20,10 @@ const lastMessage = sql<ThreadSummary['lastMessage']>`case when last_position > 
   'position', last_position, 'senderId', last_sender_id, 'preview', last_preview, 'sentAt', active_at
 ) end`;
 
+/** An imported portfolio has a thread for each registration, and these would bury the real chats. */
+const isInUse = sql<boolean>`(last_position > 0 or expert_id is not null
+  or (select order_id is null from matters where thread_id = threads.id) is not true)`;
+
 type ThreadsQuery = SelectQueryBuilder<DB, 'threads', ThreadSummary>;
 type ListQuery = InputOf<typeof chatApi.threads>['query'];
 
@@ -46,7 +50,7 @@ function selectListed(db: Database, query: ListQuery & Pick<Actor, 'role'>): Thr
     const words = query.search.split(' ').map(containing);
     threads = threads.where(sql<boolean>`concat_ws(' ', title, ${otherNames}) ilike all(${words}::text[])`);
   }
-  return threads;
+  return query.search ? threads : threads.where(isInUse);
 }
 
 const readThreadsPage = prepareList(chatApi.threads, ['role', 'unreadOnly'], selectListed, () => ({

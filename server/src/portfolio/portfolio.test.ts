@@ -3,9 +3,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { chatApi } from '@mohar/domain/chat/contract';
 import { addDays } from '@mohar/domain/india/dates';
 import { portfolioApi } from '@mohar/domain/portfolio/contract';
 import { renewalsApi } from '@mohar/domain/renewals/contract';
+import { say } from '@mohar/test/support/chat';
 import { outsideRegistration } from '@mohar/test/support/renewals';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { workbook } from '@mohar/test/support/workbook';
@@ -169,6 +171,15 @@ test("the preview names each bad row's cause and adds nothing, and importing aga
   expect(
     (await owner.call(renewalsApi.list)).items.map(({ title, niceClass }) => `${title} ${niceClass}`),
   ).toEqual(['Bare null', 'Nilgiri Mist 30', '=Twin 9', '=Twin 35', 'Round 9']);
+});
+
+test('an added registration is among the chats only once it is searched for or written in', async () => {
+  const { owner } = await outsideRegistration(server, { details: { title: 'Quiet' } });
+  const chats = async (query = {}) => (await owner.call(chatApi.threads, { query })).items;
+  expect(await chats()).toEqual([]);
+  const [thread] = await chats({ search: 'quiet' });
+  await say(owner, thread.id, 'Is this due?');
+  expect(await chats()).toMatchObject([{ id: thread.id }]);
 });
 
 test('thousands of due rows bring one SMS and one mail a day, and more than the limits are refused', async () => {
