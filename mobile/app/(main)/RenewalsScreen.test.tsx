@@ -2,6 +2,7 @@ import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
+import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { portfolioApi } from '@mohar/domain/portfolio/contract';
 import { renewalsApi } from '@mohar/domain/renewals/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -73,6 +74,26 @@ test("a patent's yearly fee is priced by who owns it", async () => {
 test('a change that no package covers leads to the expert', async () => {
   await renderApp({ path: `/matters/${patent.id}/maintain` });
   await expectText('Ask your expert');
+});
+
+test.each([
+  [{}, '12 GT Road'],
+  [{ ownerName: 'Gill Agro', address: '3 Mall Road' }, '3 Mall Road'],
+])('a change starts from the owner on record, or else from the last one given', async (intake, address) => {
+  const mark = sampleMatter({ status: 'registered', expiresOn: '2031-03-05', intake });
+  const offer = {
+    ...yearlyFee(null, 219_900),
+    id: 'change',
+    grants: 'maintenance',
+    variant: 'name_or_address',
+  };
+  fakeServer.on(overviewApi.matter, mark);
+  fakeServer.on(catalogueApi.list, { items: [offer], next: null });
+  fakeServer.on(paperworkApi.lastOwner, { owner: { ownerName: 'Gill Foods', address: '12 GT Road' } });
+  await renderApp({ path: `/matters/${mark.id}/maintain` });
+  await press('Review and pay');
+  await expectText('Choose what has changed');
+  expect(await screen.findByDisplayValue(address)).toBeOnTheScreen();
 });
 
 test('the form offers the expiry that fits, and keeps what was typed when the number is refused', async () => {

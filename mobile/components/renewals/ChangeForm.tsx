@@ -26,6 +26,7 @@ import {
   useField,
 } from '@/components/form';
 import { OwnerCard } from '@/components/intake/OwnerCard';
+import { useOwnerPrefill } from '@/hooks/useOwnerPrefill';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { type FileChoice, isKept } from '@/lib/files/pickedFile';
 import type { IntakeForm } from '@/lib/intake/intakeForm';
@@ -51,6 +52,8 @@ export function ChangeForm({ matter, catalogue }: { matter: MatterDetail; catalo
   });
   const { workKind, applicantType } = useWatch({ control: form.control }) as Partial<ChangeRequest>;
   const { value: chosen, onChange, error, anchor } = useField(form, 'change');
+  // Fills only a blank card, so a new address is typed once for all the registrations obtained elsewhere.
+  useOwnerPrefill(form as unknown as IntakeForm, type, {});
   useConfirmLeaving(form);
 
   return (
