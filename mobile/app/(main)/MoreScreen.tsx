@@ -20,13 +20,23 @@ export default function MoreScreen(): ReactNode {
         side={
           <>
             <MenuGroups groups={groups.filter(({ title }) => title === 'Support')} />
+            {canOpen('MyData', role) && (
+              <RowGroup>
+                <ListRow
+                  icon="download-outline"
+                  tone="blue"
+                  title="My data"
+                  hint="Download a copy of everything"
+                  onPress={() => navigate('MyData')}
+                />
+              </RowGroup>
+            )}
             <RowGroup>
               <ListRow icon="log-out-outline" title="Sign out" onPress={signOut} danger />
               {canOpen('MyData', role) && (
                 <ListRow
                   icon="trash-outline"
                   title="Delete my account"
-                  hint="Or download your data"
                   onPress={() => navigate('MyData')}
                   danger
                 />
