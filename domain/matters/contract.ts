@@ -47,7 +47,8 @@ export type TimelineEvent = InferType<typeof timelineEvent>;
 
 export const matterParams = shape({ matterId: id() });
 
-const search = optional(line('Enter a title or number', 100));
+export const MAX_SEARCH_LENGTH = 100;
+const search = optional(line('Enter a title or number', MAX_SEARCH_LENGTH));
 const filters = {
   type: optional(choice(MATTER_TYPES)),
   status: optional(choice([...MATTER_STATUSES, 'active'])),

@@ -51,6 +51,6 @@ export function factsOfMark({
     { label: 'Owner', value: proprietor },
     { label: 'Status', value: status ?? (journalNo ? `Advertised in Journal ${journalNo}` : 'Not known') },
     { label: 'Goods or services', value: goods, wide: true },
-    { label: 'Corrected since', value: corrigenda, wide: true },
+    { label: 'Later correction', value: corrigenda, wide: true },
   ];
 }

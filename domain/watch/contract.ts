@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { APPLICANT_OR_EXPERT } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
-import { choice, id, line, listOf, optional, shape } from '../contract/fields';
+import { choice, id, line, listOf, optional, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { expertCard } from '../experts/contract';
@@ -94,7 +94,7 @@ export const watchesApi = {
     path: '/watches',
     summary: 'Your own or assigned watches with their latest alerts, most recently alerted first',
     roles: APPLICANT_OR_EXPERT,
-    query: shape(listQuery),
+    query: shape({ unreadOnly: optional(yesOrNo()), ...listQuery }),
     response: reply.page(watch),
   }),
   unspent: endpoint({

@@ -14,8 +14,12 @@ import { useStartPurchase } from './useStartPurchase';
 
 const invalidates = ['alerts', 'overview'];
 
-export const useWatches = (search: string): PagedQuery<typeof watchesApi.list> =>
-  usePagedQuery(watchesService.list, { query: { search } }, { persist: !search });
+export const useWatches = (search: string, unreadOnly?: true): PagedQuery<typeof watchesApi.list> =>
+  usePagedQuery(
+    watchesService.list,
+    { query: { search, unreadOnly } },
+    { persist: !search, keepPrevious: search !== '' },
+  );
 
 export const useWatchDetail = (watchId: string | null | undefined): ApiQuery<typeof watchesApi.get> =>
   useApiQuery(watchesService.get, { params: { watchId: watchId ?? '' } }, { enabled: Boolean(watchId) });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Columns, hasUsableData, QueryState, Screen } from '@/components/common';
 import { MatterCard } from '@/components/matters/MatterCard';
 import { AlertActions } from '@/components/watch/AlertActions';
-import { AlertFacts, AlertReasons } from '@/components/watch/AlertFindings';
+import { AlertCorrection, AlertFacts, AlertReasons } from '@/components/watch/AlertFindings';
 import { MarksSideBySide } from '@/components/watch/MarksSideBySide';
 import { OppositionOffer } from '@/components/watch/OppositionOffer';
 import { useAlert } from '@/hooks/useAlerts';
@@ -29,6 +29,7 @@ export default function AlertScreen({ route: { params } }: ScreenProps<'Alert'>)
           <Columns
             main={
               <>
+                <AlertCorrection alert={alert} />
                 {alert.oppositions.map((matter) => (
                   <MatterCard key={matter.id} matter={matter} />
                 ))}

@@ -4,22 +4,18 @@ import type { ReactNode } from 'react';
 import { EmptyState, QueryState, Screen } from '@/components/common';
 import { OppositionForm } from '@/components/watch/OppositionForm';
 import { useAlert } from '@/hooks/useAlerts';
-import { useLastOwner } from '@/hooks/usePaperwork';
 import { replace } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function OpposeScreen({ route: { params } }: ScreenProps<'Oppose'>): ReactNode {
   const query = useAlert(params.alertId);
-  const lastOwner = useLastOwner();
   const opposeBy = query.data?.opposeBy;
   return (
     <Screen title="Oppose a mark" subtitle={opposeBy ? `Last day: ${formatDay(opposeBy)}` : undefined} narrow>
       <QueryState query={query}>
         {(alert) =>
           classesToOppose(alert).length > 0 ? (
-            <QueryState query={lastOwner}>
-              {({ owner }) => <OppositionForm alert={alert} lastOwner={owner} />}
-            </QueryState>
+            <OppositionForm alert={alert} />
           ) : (
             <EmptyState
               icon="hand-left-outline"

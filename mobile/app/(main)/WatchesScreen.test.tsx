@@ -1,11 +1,12 @@
 import { conflict } from '@mohar/domain/contract/refusal';
+import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { type AlertDetail, alertEvents, alertsApi } from '@mohar/domain/watch/alerts-contract';
 import { type AlertSummary, type Watch, watchesApi } from '@mohar/domain/watch/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeServer, renderApp } from '@mohar/test/screens/index';
-import { sampleMatter } from '@mohar/test/screens/matters';
+import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
 
 const today = '2027-01-07';
 const WATCHED = {
@@ -82,6 +83,45 @@ test('an alert arrives live, and opening it shows the logo and marks it read', a
   await screen.findByText('Last day to oppose: 4 May 2027');
   expect(fakeServer.requests(alertsApi.read)).toHaveLength(1);
 });
+
+test('Home leads to the watches with unread alerts, and from the last of them to all', async () => {
+  fakeServer.on(
+    overviewApi.home,
+    sampleHome({ hasPaid: true, watch: { unreadAlerts: 1, activeWatches: 9 } }),
+  );
+  fakeServer.on(watchesApi.list, ({ query }) => ({ items: query.unreadOnly ? [] : [WATCH], next: null }));
+  await renderApp({ path: '/', role: 'applicant' });
+  await press(/Unread alerts/);
+  await press('Show all watches');
+  expect(await screen.findByText('Ends soon')).toBeOnTheScreen();
+});
+
+test('a watch on a mark starts with every class that the mark is held in', async () => {
+  const held = (niceClass, rest = {}) => sampleMatter({ title: 'Lakshmi', niceClass, ...rest });
+  fakeServer.on(overviewApi.matter, held(30));
+  fakeServer.on(mattersApi.list, {
+    items: [
+      held(35, { title: 'LAKSHMI' }),
+      held(3, { status: 'refused' }),
+      held(9, { title: 'Lakshmi Gold' }),
+    ],
+    next: null,
+  });
+  await renderApp({ path: `/watch/add?matterId=${held(30).id}`, role: 'applicant' });
+  await screen.findByRole('checkbox', { name: /^Class 35/ });
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});
+
+test.each(['', '/oppose'])(
+  'a correction is shown before an opposition is bought, at alert%s',
+  async (end) => {
+    fakeServer.on(paperworkApi.lastOwner, { owner: null });
+    fakeServer.on(alertsApi.get, { ...ALERT, corrigenda: 'Journal 2295: Cancelled' });
+    await renderApp({ path: `/alerts/${ALERT.id}${end}`, role: 'applicant' });
+    await screen.findByText('A later Journal corrected this application');
+    expect(screen.getByText('Journal 2295: Cancelled')).toBeOnTheScreen();
+  },
+);
 
 test('a paid term can be spent on a new watch or on a renewal', async () => {
   fakeServer.on(watchesApi.add, WATCH);

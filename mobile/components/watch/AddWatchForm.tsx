@@ -15,7 +15,12 @@ import { replace } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { WatchFields } from './WatchFields';
 
-export function AddWatchForm({ matter }: { matter?: MatterDetail }): ReactNode {
+export interface WatchStart {
+  matter?: MatterDetail;
+  classes?: number[];
+}
+
+export function AddWatchForm({ matter, classes = [] }: WatchStart): ReactNode {
   const user = useUser();
   const add = useAddWatch();
   const form = useAppForm({
@@ -24,7 +29,7 @@ export function AddWatchForm({ matter }: { matter?: MatterDetail }): ReactNode {
       matterId: matter?.id,
       kind: matter ? watchKindOf(matter) : 'trademark',
       subject: matter?.title ?? '',
-      classes: matter?.niceClass ? [matter.niceClass] : [],
+      classes,
       ownerName: isIntake(matter?.intake) ? matter.intake.ownerName : (user.businessName ?? user.name),
     },
     onSubmit: async (body) => replace('Watch', { watchId: (await add.mutateAsync({ body })).id }),

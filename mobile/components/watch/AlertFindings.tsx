@@ -1,8 +1,16 @@
 import { formatDay, formatInstant } from '@mohar/domain/india/dates';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import type { ReactNode } from 'react';
-import { AppText, Facts, Icon, Row, SectionCard } from '@/components/common';
+import { AppText, Facts, Icon, Notice, Row, SectionCard } from '@/components/common';
 import { useTheme } from '@/hooks/useTheme';
+
+/** Goes above any offer to oppose, since a correction may cancel the advertisement. */
+export function AlertCorrection({ alert }: { alert: AlertDetail }): ReactNode {
+  if (!alert.corrigenda) return null;
+  return (
+    <Notice tone="amber" title="A later Journal corrected this application" message={alert.corrigenda} />
+  );
+}
 
 export function AlertReasons({ alert }: { alert: AlertDetail }): ReactNode {
   const { colors } = useTheme();
@@ -41,7 +49,6 @@ export function AlertFacts({ alert }: { alert: AlertDetail }): ReactNode {
       <Facts
         facts={[
           { label: 'Source', value: alert.source, wide: true },
-          { label: 'Corrected since', value: alert.corrigenda, wide: true },
           { label: 'Applied for by', value: entry?.proprietor, wide: true },
           { label: 'Application number', value: alert.applicationNo },
           { label: 'Status on the register', value: entry?.status },

@@ -1,5 +1,4 @@
 import { classLabel } from '@mohar/domain/classes/nice-classes';
-import type { KnownOwner } from '@mohar/domain/intake/owner';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
 import { classesToOppose, oppositionRequest } from '@mohar/domain/watch/opposition';
@@ -14,32 +13,30 @@ import {
   useConfirmLeaving,
 } from '@/components/form';
 import { OwnerCard } from '@/components/intake/OwnerCard';
+import { useOwnerPrefill } from '@/hooks/useOwnerPrefill';
 import { useUser } from '@/hooks/useSession';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import type { IntakeForm } from '@/lib/intake/intakeForm';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
+import { AlertCorrection } from './AlertFindings';
 
-export function OppositionForm({
-  alert,
-  lastOwner,
-}: {
-  alert: AlertDetail;
-  lastOwner: KnownOwner | null;
-}): ReactNode {
+export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
   const user = useUser();
   const startPurchase = useStartPurchase();
   const classes = classesToOppose(alert);
-  const { ownerName = user.name, state = user.state, address, city, pin } = lastOwner ?? {};
+  const opponent = { ownerName: user.name, state: user.state };
   const niceClass =
     classes.length === 1 ? classes[0] : classes.find((number) => alert.watch.classes.includes(number));
   const form = useAppForm({
     schema: oppositionRequest,
-    defaultValues: { alertId: alert.id, niceClass, ownerName, address, city, state, pin },
+    defaultValues: { alertId: alert.id, niceClass, ...opponent },
     onSubmit: (intake) => startPurchase({ offer: OPPOSITION_PACKAGE, intake, title: alert.conflictingName }),
   });
+  useOwnerPrefill(form as unknown as IntakeForm, 'copyright', opponent);
   useConfirmLeaving(form);
   return (
     <>
+      <AlertCorrection alert={alert} />
       <SectionCard
         stripe
         {...TRACK_LOOKS.opposition}

@@ -14,7 +14,7 @@ export function UnreadAlertsTile({ home }: { home: HomeOverview }): ReactNode {
       label="Unread alerts"
       value={unreadAlerts}
       hint={activeWatches > 0 ? watching : 'Nothing is watched'}
-      onPress={() => navigate('Watches')}
+      onPress={() => navigate('Watches', unreadAlerts > 0 ? { show: 'unread' } : undefined)}
     />
   );
 }

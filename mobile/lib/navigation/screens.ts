@@ -35,7 +35,7 @@ export type ScreenParams = {
   Maintain: { matterId: string };
   Deadlines: undefined;
 
-  Watches: undefined;
+  Watches: { show?: 'unread' } | undefined;
   Watch: { watchId: string };
   Oppose: { alertId: string };
   AddWatch: { matterId?: string } | undefined;

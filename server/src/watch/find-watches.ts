@@ -19,6 +19,7 @@ interface WatchFilters extends PageQuery {
   clientId?: string;
   expertId?: string | null;
   search?: string | null;
+  unreadOnly?: boolean | null;
 }
 
 const ALERTS_SHOWN = 3;
@@ -87,11 +88,13 @@ function selectShown(work: Work): SelectQueryBuilder<DB, 'watches' | 'threads' |
 
 export function listWatches(
   work: Work,
-  { clientId, expertId, search, ...page }: WatchFilters,
+  { clientId, expertId, search, unreadOnly, ...page }: WatchFilters,
 ): Promise<Page<Sendable<Watch>>> {
   let query = selectShown(work);
   if (clientId) query = query.where('watches.userId', '=', clientId);
   if (expertId) query = query.where(isWatchThreadOf(expertId));
+  if (unreadOnly)
+    query = query.where(sql<boolean>`exists (select from alerts where watch_id = watches.id and is_unread)`);
   if (search)
     query = query.where(
       clientId ? sql`subject` : sql`subject || ' ' || users.name`,

@@ -32,7 +32,7 @@ export const watchGrant: Grant = {
     const { terms } = await countUnspentTerms(work, userId);
     return {
       intake: { matterId },
-      title: matter?.title ?? 'One mark or work',
+      title: matter?.title ?? 'Watch on a mark or work',
       summary: [
         { label: 'Mark or work', value: matter?.title ?? 'You name it after paying' },
         { label: 'Term', value: `${TERM_MONTHS} months from the day you add it` },

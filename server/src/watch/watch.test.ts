@@ -189,6 +189,8 @@ describe('an alert', () => {
     expect(await socket.next(alertEvents.raised)).toMatchObject({ ...body, id: alert.id, status: 'new' });
     await socket.close();
     expect(await onHome(asha)).toEqual({ unreadAlerts: 1, activeWatches: 1 });
+    const withUnread = async () => (await asha.call(watchesApi.list, { query: { unreadOnly: true } })).items;
+    expect(await withUnread()).toMatchObject([{ id: watch.id }]);
 
     const stranger = await server.applicant();
     for (const endpoint of [
@@ -213,6 +215,7 @@ describe('an alert', () => {
       { card: { title: 'Watch alert: Copycat', link: `/alerts/${alert.id}` } },
     ]);
     expect((await onHome(asha)).unreadAlerts).toBe(0);
+    expect(await withUnread()).toEqual([]);
     await asha.call(alertsApi.dismiss, { ...about(alert), body: { isDismissed: true } });
     expect(await watch.read()).toMatchObject({ counts: { dismissed: 1 }, latestAlerts: [] });
     await asha.call(alertsApi.dismiss, { ...about(alert), body: { isDismissed: false } });
