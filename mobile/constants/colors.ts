@@ -106,6 +106,9 @@ export const THEMES: Record<'light' | 'dark', Theme> = {
   },
 };
 
+/** Laid over whatever a pointer rests on. It shows on white, navy and dark cards alike. */
+export const HOVER_WASH = 'rgba(125, 148, 198, 0.1)';
+
 export const shadows = {
   card: '0 2px 8px rgba(0, 0, 0, 0.06)',
   dialog: '0 8px 24px rgba(0, 0, 0, 0.2)',

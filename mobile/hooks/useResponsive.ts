@@ -8,7 +8,7 @@ export interface Responsive {
   gutter: number;
   /** A sidebar in place of tabs. */
   isWide: boolean;
-  /** Room for two columns. */
+  /** Room for two columns, at the reader's size of text. */
   isDesktop: boolean;
 }
 
@@ -16,11 +16,12 @@ export function useResponsive(): Responsive {
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= breakpoints.wide;
   const phoneGutter = width >= breakpoints.roomy ? space.lg : space.md;
+  const textScale = Math.min(fontScale * browserTextScale, MAX_TEXT_SCALE);
   return {
     width,
-    fontScale: Math.min(fontScale * browserTextScale, MAX_TEXT_SCALE),
+    fontScale: textScale,
     gutter: isWide ? space.xl : phoneGutter,
     isWide,
-    isDesktop: width >= breakpoints.desktop,
+    isDesktop: width >= breakpoints.desktop * Math.max(1, textScale),
   };
 }

@@ -44,14 +44,14 @@ export default function RenewalsScreen(): ReactNode {
         label="Add a registration"
         icon="add"
         onPress={() => navigate('AddRegistration')}
-        style={styles.way}
+        style={!isDesktop && styles.way}
       />
       <Button
         label="Import"
         icon="cloud-upload-outline"
         variant="outlined"
         onPress={() => navigate('ImportPortfolio')}
-        style={styles.way}
+        style={!isDesktop && styles.way}
       />
     </Row>
   );

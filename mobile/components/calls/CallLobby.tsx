@@ -28,6 +28,7 @@ import {
 } from '@/components/common';
 import { useCancelCall } from '@/hooks/useConsultations';
 import { useOnline } from '@/hooks/useOnline';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useSession';
 import { OFFLINE_MESSAGE } from '@/lib/api/errors';
@@ -47,6 +48,7 @@ interface Props {
 export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
   const user = useUser();
   const isOnline = useOnline();
+  const { isWide } = useResponsive();
   const now = useServerNow();
   const cancel = useCancelCall();
   const [moving, setMoving] = useState(false);
@@ -99,7 +101,11 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
           <>
             {offersJoin && (
               <>
-                <AppText variant="caption" color={call.otherIsInRoom ? 'success' : 'muted'} center>
+                <AppText
+                  variant="caption"
+                  color={call.otherIsInRoom ? 'success' : 'muted'}
+                  style={{ textAlign: isWide ? 'right' : 'center' }}
+                >
                   {isOnline ? describeJoining(call, other.name, now) : OFFLINE_MESSAGE}
                 </AppText>
                 <JoinButton call={call} now={now} onJoin={onJoin} />

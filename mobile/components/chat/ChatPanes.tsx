@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { AppText, IconSquare } from '@/components/common';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
 import { TitleRow } from '@/components/shell/TitleRow';
-import { space } from '@/constants/layout';
+import { HEADER_HEIGHT, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
+import { useThreads } from '@/hooks/useThreads';
 import { ThreadList } from './ThreadList';
 import { ThreadPane } from './ThreadPane';
 
@@ -17,6 +18,7 @@ interface Props {
 /** The list and the open thread, side by side. With no banner above them, the thread has the full height. */
 export function ChatPanes({ threadId, at, onSelect }: Props): ReactNode {
   const styles = useStyles();
+  const hasThreads = useThreads().items.length > 0;
   return (
     <ScreenFrame title="Chat">
       <View style={styles.panes}>
@@ -31,8 +33,8 @@ export function ChatPanes({ threadId, at, onSelect }: Props): ReactNode {
         ) : (
           <View style={styles.unchosen}>
             <IconSquare icon="chatbubbles-outline" tone="navy" size={64} round />
-            <AppText variant="subheading">Choose a conversation</AppText>
-            <AppText color="muted">Its messages and files appear here.</AppText>
+            {hasThreads && <AppText variant="subheading">Choose a conversation</AppText>}
+            <AppText color="muted">Messages and files appear here.</AppText>
           </View>
         )}
       </View>
@@ -44,7 +46,7 @@ const useStyles = makeStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   list: { width: 350, borderRightWidth: 1, borderRightColor: colors.divider },
   title: {
-    height: 68,
+    minHeight: HEADER_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     backgroundColor: colors.header,

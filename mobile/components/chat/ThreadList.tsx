@@ -4,6 +4,7 @@ import { EmptyState, LoadingState, Notice, Pills, QueryState, SearchBar } from '
 import { ArrowStop } from '@/components/shell/ScreenKeys';
 import { space } from '@/constants/layout';
 import { useRecords } from '@/hooks/useRecords';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles } from '@/hooks/useTheme';
 import { useThreads, useUnreadCounts } from '@/hooks/useThreads';
@@ -22,6 +23,8 @@ interface Props {
 
 export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
   const styles = useStyles();
+  const { gutter, isDesktop } = useResponsive();
+  const sides = { paddingHorizontal: isDesktop ? space.md : gutter };
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const threads = useThreads(search, filter === 'unread');
@@ -32,7 +35,7 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
 
   return (
     <>
-      <View style={styles.controls}>
+      <View style={[styles.controls, sides]}>
         <SearchBar label="Search chats" value={search} onSearch={setSearch} />
         <Pills<Filter>
           label="Show"
@@ -54,7 +57,7 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
       </View>
       <FlatList
         data={threads.items}
-        contentContainerStyle={styles.rows}
+        contentContainerStyle={[styles.rows, sides]}
         keyboardShouldPersistTaps="handled"
         onEndReached={threads.loadMore}
         renderItem={({ item }) => (
@@ -124,6 +127,6 @@ function NoThreads({ filter }: { filter: Filter }): ReactNode {
 }
 
 const useStyles = makeStyles(() => ({
-  controls: { padding: space.md, paddingBottom: space.xs, gap: space.sm },
-  rows: { padding: space.md, paddingTop: space.xs, gap: space.sm },
+  controls: { paddingTop: space.md, paddingBottom: space.xs, gap: space.sm },
+  rows: { paddingBottom: space.md, paddingTop: space.xs, gap: space.sm },
 }));

@@ -19,7 +19,7 @@ const LOOKS: Record<Variant, { ink: keyof Colors; fill?: keyof Colors; outline?:
   text: { ink: 'link' },
 };
 
-/** True where a full-width button would be too wide, as in a wide screen's footer. */
+/** True where a full-width button would be too wide, as in a wide screen's footer or form. */
 export const ButtonsAtEnd = createContext(false);
 
 export interface Action {
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.field,
   },
-  atEnd: { alignSelf: 'flex-end', minWidth: 260 },
+  atEnd: { alignSelf: 'flex-end', minWidth: 220 },
   text: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
   disabled: { opacity: 0.45 },
 });

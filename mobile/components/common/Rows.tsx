@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import type { Tone } from '@/constants/colors';
-import { space, TOUCH_TARGET } from '@/constants/layout';
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -65,7 +65,7 @@ export function ListRow({ onPress, trailing, ...words }: ListRowProps): ReactNod
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={[styles.row, styles.main]}>
+        <Touchable onPress={onPress} style={[styles.row, styles.main, styles.target]}>
           <RowWords {...words} />
           {!trailing && <Icon name="chevron-forward" size={18} />}
         </Touchable>
@@ -121,5 +121,6 @@ const styles = StyleSheet.create({
   group: { paddingHorizontal: space.lg, paddingVertical: space.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   main: { flex: 1, minHeight: TOUCH_TARGET, paddingVertical: 10 },
+  target: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, borderRadius: radius.control },
   words: { flex: 1 },
 });

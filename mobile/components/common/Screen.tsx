@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
+import { useResponsive } from '@/hooks/useResponsive';
 import { PageColumn } from '../shell/PageColumn';
 import { ScreenBanner } from '../shell/ScreenBanner';
 import { ScreenFrame, type ScreenFrameProps } from '../shell/ScreenFrame';
 import { ScrollArea } from '../shell/ScrollArea';
 import { useRefreshControl } from '../shell/useRefreshControl';
+import { ButtonsAtEnd } from './Button';
 
 interface Props extends ScreenFrameProps {
   onRefresh?: () => unknown;
@@ -15,13 +17,14 @@ interface Props extends ScreenFrameProps {
 
 export function Screen({ onRefresh, scroll = true, children, ...frame }: Props): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
+  const { isWide } = useResponsive();
   return (
     <ScreenFrame {...frame}>
       {scroll ? (
         <ScrollArea refreshControl={refreshControl}>
           <ScreenBanner {...frame} />
           <PageColumn narrow={frame.narrow} style={styles.content}>
-            {children}
+            <ButtonsAtEnd value={isWide && Boolean(frame.narrow)}>{children}</ButtonsAtEnd>
           </PageColumn>
         </ScrollArea>
       ) : (

@@ -12,6 +12,7 @@ import { Overlay } from '../shell/Overlay';
 import { Scrim } from '../shell/Scrim';
 import { ScrollArea } from '../shell/ScrollArea';
 import { AppText } from './AppText';
+import { ButtonsAtEnd } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
@@ -76,10 +77,12 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
               {header}
             </PullDown>
           )}
-          <ScrollArea style={styles.scroller} contentStyle={styles.body}>
-            {children}
-          </ScrollArea>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <ButtonsAtEnd value={false}>
+            <ScrollArea style={styles.scroller} contentStyle={styles.body}>
+              {children}
+            </ScrollArea>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </ButtonsAtEnd>
         </Animated.View>
       </AboveKeyboard>
     </Overlay>

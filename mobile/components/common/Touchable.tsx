@@ -7,6 +7,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { HOVER_WASH } from '@/constants/colors';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -38,9 +39,16 @@ export function Touchable({ style, role = 'button', onPress, current, ...rest }:
         ? ({ onKeyDown, 'aria-current': current } as object)
         : { 'aria-selected': current })}
       {...rest}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ hovered, pressed }) => [
+        style,
+        hovered && !current && styles.hovered,
+        pressed && styles.pressed,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });
+const styles = StyleSheet.create({
+  hovered: { backgroundImage: `linear-gradient(${HOVER_WASH}, ${HOVER_WASH})` },
+  pressed: { opacity: 0.7 },
+});

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Row } from '@/components/common';
 import { useDrafts } from '@/hooks/useDrafts';
 import { useLastOwner } from '@/hooks/usePaperwork';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { openDraft } from '@/lib/drafts/draftActions';
@@ -12,6 +13,7 @@ import { SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
 import { checkFile } from '@/lib/nameCheck/reportFiles';
 
 function FileButton({ name: { markText, niceClass, description } }: { name: NameToCheck }): ReactNode {
+  const { isWide } = useResponsive();
   const startPurchase = useStartPurchase();
   const feeTier = feeTierOf(useLastOwner().data?.owner?.applicantType ?? 'individual');
   const intake = { markText, niceClass, description: description ?? '' };
@@ -26,21 +28,22 @@ function FileButton({ name: { markText, niceClass, description } }: { name: Name
     await startPurchase({ offer: { grants: 'filing', variant: 'mark', feeTier }, intake, title: markText });
   }
 
-  return <Button label="File this name" variant="accent" onPress={file} style={styles.main} />;
+  return <Button label="File this name" variant="accent" onPress={file} style={!isWide && styles.main} />;
 }
 
 export function ReportActions({ name }: { name: NameToCheck }): ReactNode {
+  const { isWide } = useResponsive();
   const canFile = useUser().role === 'applicant';
   const shareLabel = `${SHARE_LABEL} PDF`;
   return (
-    <Row wrap>
+    <Row wrap justify="flex-end">
       <Button
         label={canFile ? 'PDF' : shareLabel}
         aria-label={shareLabel}
         icon={SHARE_ICON}
         variant="outlined"
         onPress={() => shareFile(checkFile(name))}
-        style={styles.lesser}
+        style={!isWide && styles.lesser}
       />
       {canFile && <FileButton name={name} />}
     </Row>

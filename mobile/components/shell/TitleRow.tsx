@@ -5,8 +5,10 @@ import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useSession } from '@/hooks/useSession';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
-import { isTab, menuEntryOf } from '@/lib/navigation/menu';
+import { isTab, menuEntryOf, sectionOf } from '@/lib/navigation/menu';
 import { goBack } from '@/lib/navigation/navigate';
+import { openScreens } from '@/lib/navigation/position';
+import { useStore } from '@/lib/store';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -25,14 +27,24 @@ export function useIsTab(): boolean {
   return isTab(useRoute().name, useSession()?.user.role);
 }
 
+/** A screen that the sidebar lists needs no way back, unless it was opened from deeper than a tab. */
+function useIsSidebarDestination(): boolean {
+  const { name } = useRoute();
+  const role = useSession()?.user.role;
+  const { isWide } = useResponsive();
+  const liesOnTab = useStore(openScreens).lastIndexOf(name) <= 1;
+  return isWide && liesOnTab && role !== undefined && sectionOf(name, role) === name;
+}
+
 /** What a phone's header and a wide screen's banner both hold. */
 export function TitleRow({ title, subtitle, actions, onBack }: TitleProps): ReactNode {
   const styles = useStyles();
   const { isWide } = useResponsive();
   const onTab = useIsTab();
+  const inSidebar = useIsSidebarDestination();
   return (
     <Row gap="sm">
-      {onTab && !onBack ? (
+      {(onTab || inSidebar) && !onBack ? (
         <Emblem />
       ) : (
         <IconButton icon="arrow-back" label="Back" variant="header" onPress={onBack ?? goBack} />

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, TOP_BAR_HEIGHT, TOUCH_TARGET } from '@/constants/layout';
+import { breakpoints, radius, space, TOP_BAR_HEIGHT, TOUCH_TARGET } from '@/constants/layout';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { useUnreadMessages } from '@/hooks/useUnreadMessages';
@@ -16,7 +17,9 @@ import { Seal } from '../icons/Seal';
 export function Sidebar(): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [collapsed, setCollapsed] = useState(false);
+  const { width, fontScale } = useResponsive();
+  const [choseCollapsed, setCollapsed] = useState<boolean>();
+  const collapsed = choseCollapsed ?? width < breakpoints.wide * fontScale;
   const unreadMessages = useUnreadMessages();
   const { role } = useUser();
   const groups = sidebarMenuFor(role);

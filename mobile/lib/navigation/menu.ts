@@ -113,6 +113,7 @@ export function sectionOf(screen: string, role: Role): string | undefined {
   const own = menuEntryOf(screen);
   if (own) return inSidebar(own) ? screen : 'More';
   if (WATCH_SCREENS.includes(screen)) return role === 'expert' ? 'AssignedWatches' : 'Watches';
+  if (screen === 'BookCall') return 'Calls';
   const routes = routesFor(role);
   const path = routes.find(({ name }) => name === screen)?.path;
   return routes.find((route) => path?.startsWith(`${route.path}/`) && menuEntryOf(route.name))?.name;
