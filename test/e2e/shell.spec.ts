@@ -91,6 +91,13 @@ test('a wide screen keeps the sidebar around every page, and works by keyboard',
   await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
   const sidebar = page.getByRole('navigation', { name: 'Main' });
 
+  const deadlines = sidebar.getByRole('link', { name: 'Deadlines' });
+  await deadlines.hover();
+  await expect(deadlines).toHaveCSS('background-image', /gradient/);
+  await deadlines.click();
+  await expect(page.getByRole('heading', { name: 'Deadlines', level: 1 })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Back', exact: true })).toBeHidden();
+
   await sidebar.getByRole('link', { name: 'More' }).press('Enter');
   await expect(page).toHaveURL('/more');
   await expect(page).toHaveTitle('More · Mohar');

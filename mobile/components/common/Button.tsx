@@ -52,7 +52,7 @@ export function Button({
   const { colors } = useTheme();
   const [working, setWorking] = useState(false);
   const { ink, fill, outline } = LOOKS[variant];
-  const atEnd = use(ButtonsAtEnd) && !compact && variant !== 'text';
+  const atEnd = use(ButtonsAtEnd) && !compact;
   const busy = loading || working;
 
   function press(): void {
@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
   },
   atEnd: { alignSelf: 'flex-end', minWidth: 220 },
-  text: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  text: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: space.sm },
   disabled: { opacity: 0.45 },
 });

@@ -9,16 +9,19 @@ import { Touchable } from './Touchable';
 
 export function CountedTabs<const Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  const { isWide } = useResponsive();
+  const { isWide, isDesktop } = useResponsive();
+  // An upright tablet has height to spare, and no scroll bar to tell of hidden tabs.
+  const wraps = isWide && !isDesktop;
   return (
     <ScrollView
-      horizontal
+      horizontal={!wraps}
+      scrollEnabled={!wraps}
       showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      <View role="tablist" aria-label={label} style={styles.row}>
+      <View role="tablist" aria-label={label} style={[styles.row, wraps && styles.wrap]}>
         {options.map((option) => {
           const chosen = option.value === value;
           return (
@@ -50,6 +53,7 @@ const useStyles = makeStyles(({ colors }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
   row: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs },
+  wrap: { flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     minHeight: 50,

@@ -10,7 +10,7 @@ import { ScreenFrame, type ScreenFrameProps } from '../shell/ScreenFrame';
 import { KEYBOARD_SCROLLABLE } from '../shell/ScrollArea';
 import { useRefreshControl } from '../shell/useRefreshControl';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, ButtonsAtEnd } from './Button';
 import { EmptyState, type EmptyStateProps, hasUsableData, type QueryLike, QueryState } from './States';
 
 interface Props<Item> extends Omit<ScreenFrameProps, 'children'> {
@@ -43,7 +43,8 @@ export function ListScreen<Item>({
   onRefresh,
   ...frame
 }: Props<Item>): ReactNode {
-  const across = useResponsive().isDesktop && !frame.narrow ? columns : 1;
+  const { isDesktop } = useResponsive();
+  const across = isDesktop && !frame.narrow ? columns : 1;
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const shown = hasUsableData(query) ? (items ?? query.items ?? []) : [];
   const loadMore = (): void => query.loadMore?.();
@@ -74,7 +75,7 @@ export function ListScreen<Item>({
             <ScreenBanner {...frame} />
             {header ? (
               <PageColumn narrow={frame.narrow} style={styles.header}>
-                {header}
+                <ButtonsAtEnd value={isDesktop}>{header}</ButtonsAtEnd>
               </PageColumn>
             ) : null}
           </View>
