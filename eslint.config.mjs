@@ -55,8 +55,9 @@ const importZones = [
 const NOT_IN_HERMES = 'Hermes, the engine on phones, lacks this.';
 const globalsNotInHermes = ['crypto', 'Buffer', 'Iterator', 'FinalizationRegistry'];
 const propertiesNotInHermes = [
-  ...['toSorted', 'toArray', 'toHex', 'toBase64', 'formatToParts'].map((property) => ({ property })),
+  ...['toSorted', 'toHex', 'toBase64', 'formatToParts'].map((property) => ({ property })),
   ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { property: 'toArray', allowObjects: ['Children'] },
   { object: 'Array', property: 'fromAsync' },
   { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
 ];
