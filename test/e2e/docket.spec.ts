@@ -3,7 +3,7 @@ import { say } from '../support/chat';
 import { docketedMatter, goToDay } from '../support/docket';
 import { assignedMatter } from '../support/matters';
 import { expectAccessible } from './accessibility';
-import { button } from './controls';
+import { button, field } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
@@ -27,6 +27,8 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
   await button(desk, 'Mark as objected').click();
   await desk.getByRole('textbox', { name: 'Date it was sent', exact: true }).fill(`31/3/${YEAR}`);
   await expect(desk.getByRole('dialog')).toContainText(`${REPLY}: 30 Apr ${YEAR}`);
+  await desk.keyboard.press('Escape');
+  await button(desk, 'Keep editing').click();
   await button(desk, 'Save and tell the client').click();
   const deadline = desk.getByRole('group', { name: REPLY });
   await expect(deadline).toContainText('Not paid for');
@@ -54,6 +56,13 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
   await button(desk, 'Save and tell the client').click();
   await expect(deadline).toBeHidden();
   await expect(phone.getByText('No deadline is running')).toBeVisible();
+
+  await button(desk, 'Record a step').click();
+  await button(desk, 'What happened: Choose').click();
+  await expect(field(desk, 'Search')).toBeFocused();
+  await desk.keyboard.type('journal');
+  await desk.keyboard.press('Enter');
+  await expect(button(desk, 'What happened: Advertised in the Journal')).toBeFocused();
 });
 
 test('the console orders, filters, searches and exports, and keeps a private note', async ({

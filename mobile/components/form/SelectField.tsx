@@ -10,6 +10,7 @@ import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
 import { FieldFrame } from './FieldFrame';
 import { Input, useFieldBox } from './Input';
+import { SheetKeys } from './SheetKeys';
 import { type FieldProps, useField } from './useField';
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -83,8 +84,10 @@ function OptionList({
   const matches = options.filter((option) =>
     words.every((word) => `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(word)),
   );
+  const [only, ...others] = matches;
   return (
     <>
+      {searchable && <SheetKeys onSubmit={() => only && others.length === 0 && onChange(only.value)} />}
       {searchable && (
         <Input
           label="Search"

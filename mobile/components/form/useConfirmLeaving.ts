@@ -14,6 +14,8 @@ export function confirmDiscarding(): Promise<boolean> {
 }
 
 export function useHasUnsavedChanges<Values extends FieldValues>({ control }: AppForm<Values>): boolean {
+  // `dirtyFields` changes in place, so React Compiler would keep its first, empty reading for good.
+  'use no memo';
   // `isDirty` is also true of a field that merely has no default.
   const { dirtyFields } = useFormState({ control });
   return Object.keys(dirtyFields).length > 0;
