@@ -11,6 +11,7 @@ const UNPRINTABLE =
   /[\u0000-\u0008\u000b-\u001f\u007f\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
+const SHORT_YEAR = /^\d\d?[ ./-]\w{1,9}[ ./-]\d\d$/;
 
 function typedText(message: string, tidy: (typed: string) => string): yup.StringSchema<string> {
   return yup
@@ -82,7 +83,8 @@ export function id(message: string = 'Not a valid id'): yup.StringSchema<string>
 export function day(message: string = 'Enter a date'): yup.StringSchema<Day> {
   return typedText(message, (typed) => parseDay(typed) ?? typed).test(
     'day',
-    'Enter a real date as DD/MM/YYYY',
+    ({ value }) =>
+      SHORT_YEAR.test(value) ? 'Write the year in full, as DD/MM/YYYY' : 'Enter a real date as DD/MM/YYYY',
     (value) => !value || (parseDay(value) === value && value >= '1850' && value < '2200'),
   );
 }

@@ -65,3 +65,9 @@ test('a list past its limit is refused without checking the rest of it', () => {
   const schema = shape({ names: listOf(line('Enter a name'), 2) });
   expect(faultsOf({ names: ['a', 'b', 'c', 4] }, schema)).toEqual({ names: 'Give at most 2' });
 });
+
+test.each(['3/3/25', '03-Mar-25'])('%s is refused for its year, whose century is unknown', (since) => {
+  expect(faultsOf({ ...clean, use: { since } })).toEqual({
+    'use.since': 'Write the year in full, as DD/MM/YYYY',
+  });
+});

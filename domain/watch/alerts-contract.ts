@@ -43,7 +43,12 @@ const alertDetail = shape({
 });
 export type AlertDetail = InferType<typeof alertDetail>;
 
-export const similarityField = decimal('Enter a score from 0 to 1, such as 0.85', 0, 1);
+const PERCENTAGE = /^\s*\d+(\.\d+)?\s*%\s*$/;
+
+/** Scores are shown as percentages, so one may be typed that way too. */
+export const similarityField = decimal('Enter a score from 0 to 1, such as 0.85', 0, 1).transform(
+  (score: unknown) => (typeof score === 'string' && PERCENTAGE.test(score) ? parseFloat(score) / 100 : score),
+);
 export const alertNoteField = optional(paragraph('Say what you noticed'));
 
 const isTrue = (answer: unknown): boolean => answer === true;

@@ -41,7 +41,9 @@ test('check 12: an alert that the expert logs shows as new, and "Ask expert" ope
   });
   await button(desk, 'Send alert').click();
   await expect(desk.getByText('Enter a score from 0 to 1')).toBeVisible();
-  await fillFields(desk, { Similarity: '0.86' });
+  await button(desk, 'Back').click();
+  await button(desk, 'Keep editing').click();
+  await fillFields(desk, { Similarity: '86%' });
   await button(desk, 'Send alert').click();
 
   await button(phone, /^Unread alerts 1/).click();
