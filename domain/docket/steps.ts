@@ -1,3 +1,4 @@
+import type { Day } from '../india/dates';
 import { expertMoves } from '../matters/moves';
 import { awaitsFiling, isActive, type MatterState, type MatterStatus } from '../matters/status';
 import { type Track, trackOf } from '../matters/wording';
@@ -254,6 +255,7 @@ export function stepsOpenTo(matter: Standing, recorded: { step: Step; isAssumed:
 }
 
 /** The expert's own filing is mostly recorded on its day. A notice's date must be read from the paper. */
-export function isOwnFiling(step: Step): boolean {
-  return STEPS[step].dateLabel === FILED;
+export function likelyDayOf(step: Step, today: Day, dueOn?: Day): Day | undefined {
+  if (step === 'hearing_held' && dueOn && dueOn <= today) return dueOn;
+  return STEPS[step].dateLabel === FILED ? today : undefined;
 }

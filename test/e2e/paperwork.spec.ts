@@ -34,6 +34,7 @@ test('an expert amends the particulars, collects the signed papers and copies th
   }
   const change = phone.getByRole('group', { name: 'Change to Goods or services' });
 
+  await expect(desk.getByText('Roasted coffee beans and ground coffee')).toBeInViewport();
   await amendGoods('Roasted coffee beans; chicory');
   await expect(change).toContainText(
     'WasRoasted coffee beans and ground coffeeNowRoasted coffee beans; chicory',

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState, QueryState, Screen } from '@/components/common';
 import { AmendForm } from '@/components/paperwork/AmendForm';
 import { useMatter } from '@/hooks/useMatters';
-import { resetTo } from '@/lib/navigation/navigate';
+import { returnTo } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function AmendParticularsScreen({ route }: ScreenProps<'AmendParticulars'>): ReactNode {
@@ -20,7 +20,7 @@ export default function AmendParticularsScreen({ route }: ScreenProps<'AmendPart
               icon="lock-closed-outline"
               title="These particulars are final"
               message="Only an application that has not been filed yet can be amended here."
-              action={{ label: 'Open the matter', onPress: () => resetTo('Matter', route.params) }}
+              action={{ label: 'Open the matter', onPress: () => returnTo('Matter', route.params) }}
             />
           )
         }

@@ -76,3 +76,24 @@ test('an expert shares the queue as CSV, and confirms an estimated date', async 
     ]),
   );
 });
+
+test('a hearing that is not marked done is pointed out on registering, and was held on its day', async () => {
+  const hearing = {
+    ...deadline,
+    rule: 'hearing',
+    title: 'Attend the hearing',
+    dueOn: '2099-02-09',
+    isEstimate: false,
+  };
+  fakeServer.on(overviewApi.matter, {
+    ...matter,
+    status: 'hearing',
+    docket: { ...matter.docket, running: [hearing] },
+  });
+  await renderApp({ path: `/matters/${matter.id}`, role: 'expert' });
+  await press('Mark as registered');
+  expect(await screen.findByText('Still running on this matter')).toBeOnTheScreen();
+  await press('Close');
+  await press('Mark done');
+  expect(await screen.findByLabelText('Date it was held')).toHaveDisplayValue('09/02/2099');
+});

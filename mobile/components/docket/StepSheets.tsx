@@ -1,6 +1,6 @@
 import { docketApi } from '@mohar/domain/docket/contract';
 import type { RecordedStep } from '@mohar/domain/docket/matter-part';
-import { isOwnFiling, type Step, STEPS, stepsOpenTo } from '@mohar/domain/docket/steps';
+import { likelyDayOf, type Step, STEPS, stepsOpenTo } from '@mohar/domain/docket/steps';
 import type { ReactNode } from 'react';
 import { FormSheet, SelectField, TextField } from '@/components/form';
 import { useCorrectStep, useRecordStep, useTakeBackStep } from '@/hooks/useDocket';
@@ -21,12 +21,13 @@ export function RecordStepSheet({
     value,
     label: STEPS[value].title,
   }));
+  const dueOn = matter.docket.running.find(({ id }) => id === deadlineId)?.dueOn;
   return (
     <FormSheet
       title={step ? STEPS[step].title : 'Record a step'}
       submitLabel="Save and tell the client"
       schema={docketApi.recordStep.body}
-      defaultValues={{ step, deadlineId, happenedOn: step && isOwnFiling(step) ? matter.today : undefined }}
+      defaultValues={{ step, deadlineId, happenedOn: step && likelyDayOf(step, matter.today, dueOn) }}
       onSubmit={(body) => record.mutateAsync({ params: { matterId: matter.id }, body })}
       onClose={onClose}
     >

@@ -1,3 +1,4 @@
+import { awaitsFiling } from '@mohar/domain/matters/status';
 import { symbolNotice } from '@mohar/domain/matters/symbols';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { type ReactNode, useState } from 'react';
@@ -31,6 +32,17 @@ export function MatterSections({ matter }: { matter: MatterDetail }): ReactNode 
   const symbol = !isExpert && symbolNotice(matter, matter.today);
   const controls = isExpert && <ExpertControls matter={matter} onStart={setTask} />;
   const contact = isExpert ? <ClientContact matter={matter} /> : <ExpertContact matter={matter} />;
+  // An expert opens an unfiled matter to check what will be filed, so only a deadline comes before that.
+  const isUnderReview = isExpert && awaitsFiling(matter.status) && matter.docket.running.length === 0;
+  const subject = (
+    <>
+      <MatterRenewal matter={matter} />
+      <MatterOpposition matter={matter} />
+      {isUnderReview && <MatterParticulars matter={matter} />}
+      <MatterPaperwork matter={matter} />
+      {!isUnderReview && <MatterParticulars matter={matter} />}
+    </>
+  );
 
   return (
     <>
@@ -42,13 +54,11 @@ export function MatterSections({ matter }: { matter: MatterDetail }): ReactNode 
             {!isDesktop && controls}
             {!isExpert && <NextCall matterId={matter.id} />}
             <MatterRequests matter={matter} />
+            {isUnderReview && subject}
             <MatterDeadlines matter={matter} />
             {isExpert && <PrivateNotes matterId={matter.id} />}
             {!isDesktop && contact}
-            <MatterRenewal matter={matter} />
-            <MatterOpposition matter={matter} />
-            <MatterPaperwork matter={matter} />
-            <MatterParticulars matter={matter} />
+            {!isUnderReview && subject}
             <MatterTimeline matter={matter} />
           </>
         }

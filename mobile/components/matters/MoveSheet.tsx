@@ -1,9 +1,11 @@
+import { describeDue } from '@mohar/domain/docket/wording';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { moveAdvice, moveLabel } from '@mohar/domain/matters/move-wording';
 import type { MatterStatus } from '@mohar/domain/matters/status';
 import { recordLabels } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import type { ReactNode } from 'react';
+import { Notice } from '@/components/common';
 import { DateField, FormSheet, TextField } from '@/components/form';
 import { useMoveMatter } from '@/hooks/useMatters';
 import { OfficeNumberField } from './OfficeNumberField';
@@ -23,6 +25,7 @@ export function MoveSheet({
   const hasCertificate = to === 'registered' && matter.kind === 'application';
   // A mark is registered under its application number.
   const registrationNo = hasCertificate && matter.type === 'trademark' ? matter.applicationNo : undefined;
+  const unmet = hasCertificate || isClosing ? matter.docket.running.map(describeDue) : [];
   return (
     <FormSheet
       title={moveLabel(matter, to)}
@@ -36,6 +39,9 @@ export function MoveSheet({
     >
       {(form) => (
         <>
+          {unmet.length > 0 && (
+            <Notice tone="amber" title="Still running on this matter" message={unmet.join('\n')} />
+          )}
           {to === 'filed' && <OfficeNumberField form={form} name="applicationNo" matter={matter} />}
           {hasCertificate && <OfficeNumberField form={form} name="registrationNo" matter={matter} />}
           {hasCertificate && (

@@ -11,7 +11,7 @@ import { confirmDiscarding, useHasUnsavedChanges } from '@/components/form/useCo
 import { IntakeCards } from '@/components/intake/IntakeCards';
 import { useAmend } from '@/hooks/usePaperwork';
 import type { FileChoice } from '@/lib/files/pickedFile';
-import { resetTo } from '@/lib/navigation/navigate';
+import { returnTo } from '@/lib/navigation/navigate';
 import { createStore } from '@/lib/store';
 import { ChangeList } from './ChangeList';
 
@@ -43,7 +43,7 @@ export function AmendForm({ matter, intake }: { matter: MatterDetail; intake: In
   useEffect(() => reset(intake, { keepDirtyValues: true }), [reset, intake]);
 
   useEffect(() => {
-    if (amend.isSuccess) resetTo('Matter', { matterId: matter.id });
+    if (amend.isSuccess) returnTo('Matter', { matterId: matter.id });
   }, [amend.isSuccess, matter.id]);
 
   return (

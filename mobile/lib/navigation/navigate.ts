@@ -17,7 +17,7 @@ type Params<Name extends ScreenName> = undefined extends ScreenParams[Name]
   : [params: ScreenParams[Name]];
 
 // Which screens are tabs depends on the role, so callers name the screen and this finds it.
-function open(how: 'push' | 'replace', name: string, params: object | undefined): void {
+function open(how: 'push' | 'replace' | 'popTo', name: string, params: object | undefined): void {
   if (!navigationRef.isReady()) return;
   if (isTab(name, currentSession.get()?.user.role)) {
     navigationRef.dispatch(CommonActions.navigate(TABS_ROUTE, { screen: name, params }, { pop: true }));
@@ -34,6 +34,11 @@ export function navigate<Name extends ScreenName>(name: Name, ...[params]: Param
 
 export function replace<Name extends ScreenName>(name: Name, ...[params]: Params<Name>): void {
   open('replace', name, params);
+}
+
+/** Goes back to a screen, or opens it in this one's place if a link skipped it. */
+export function returnTo<Name extends ScreenName>(name: Name, ...[params]: Params<Name>): void {
+  open('popTo', name, params);
 }
 
 function dropStack(): void {
