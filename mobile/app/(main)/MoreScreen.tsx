@@ -26,7 +26,7 @@ export default function MoreScreen(): ReactNode {
                   icon="download-outline"
                   tone="blue"
                   title="My data"
-                  hint="Download a copy of everything"
+                  hint="Download your documents and records"
                   onPress={() => navigate('MyData')}
                 />
               </RowGroup>

@@ -101,7 +101,8 @@ test('the export goes to the share sheet, and deleting needs a tick and then sig
   fakeServer.on(privacyApi.holdings, { activeMatters: 0, registrations: 2, documents: 0, upcomingCalls: 1 });
   fakeServer.on(privacyApi.exportLink, { url: '/api/exports/1' });
   fakeServer.on(privacyApi.requestDeletion, { purgeAt: '2027-01-21T05:00:00Z' });
-  await renderApp({ path: '/more/my-data' });
+  await renderApp({ path: '/more' });
+  await press(/My data/);
   await press('Download my data');
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
