@@ -60,7 +60,12 @@ const moveOtherThreads: Mover = async (work, { former, successor }, waits) => {
     threads.map(({ id }) => id),
     successor.id,
   );
-  await markStale(work, [...threads.map(({ userId }) => userId), former.id, successor.id], 'watches');
+  await markStale(
+    work,
+    [...threads.map(({ userId }) => userId), former.id, successor.id],
+    'watches',
+    'logos',
+  );
   return threads;
 };
 

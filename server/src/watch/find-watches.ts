@@ -138,5 +138,5 @@ export function markWatchStale(
   work: Work,
   { userId, expertId }: Pick<WatchRow, 'userId' | 'expertId'>,
 ): Promise<void> {
-  return markStale(work, [userId, expertId], 'watches', 'alerts', 'overview');
+  return markStale(work, [userId, expertId], 'watches', 'alerts', 'overview', 'logos');
 }

@@ -1,4 +1,5 @@
 import { chatApi } from '@mohar/domain/chat/contract';
+import { connectionEvents } from '@mohar/domain/contract/socket';
 import { documentsApi } from '@mohar/domain/documents/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
@@ -53,7 +54,9 @@ describe('a watch', () => {
     ]);
 
     const second = await server.expert();
+    const socket = await second.socket();
     await admin.call(watchesApi.assign, { params: watch.params, body: { expertId: second.id } });
+    await socket.next(connectionEvents.stale, ({ resources }) => resources.includes('logos'));
     expect((await admin.call(watchesApi.listAll, { query: { expertId: second.id } })).items).toHaveLength(1);
     expect(await told(second, 'alerts')).toEqual(['Watch assigned to you: Monsoon Letters']);
     expect(await first.refusal(alertsApi.log, { body: { ...FINDING, watchId: watch.id } })).toMatchObject({
