@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { nextCall } from '../consultations/home-part';
 import { endpoint } from '../contract/endpoint';
 import { shape } from '../contract/fields';
 import { reply } from '../contract/reply';
@@ -29,6 +30,7 @@ const homeOverview = shape({
     registered: reply.number,
   }),
   hasPaid: reply.flag,
+  nextCall,
   renewals: renewalsOnHome,
   docket: docketOnHome,
   watch: watchOnHome,
@@ -65,6 +67,10 @@ const matterDetail = shape({
   ),
   /** The latest events, newest first. */
   timeline: reply.list(timelineEvent),
+  /** Of those that lead the caller to this screen. */
+  hasUnreadNotifications: reply.flag,
+  /** Null for the expert. */
+  nextCall,
   requests: requestsOnMatter,
   paperwork: paperworkOnMatter,
   renewals: renewalsOnMatter,

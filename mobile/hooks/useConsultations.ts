@@ -13,6 +13,8 @@ import {
 /** Other people's bookings send no event, so the slots are asked for again while they are shown. */
 const WHILE_SHOWN = { persist: false, refetchInterval: MINUTE_MS };
 
+const invalidates = ['overview', 'matters'];
+
 export function useConsultations(period: Period): PagedQuery<typeof consultationsApi.list> {
   return usePagedQuery(consultationsService.list, { query: { period } }, { keepPrevious: false });
 }
@@ -30,7 +32,7 @@ export function useOpenings(matterId: string | undefined): ApiQuery<typeof consu
 }
 
 export function useBookCall(): ApiMutation<typeof consultationsApi.book> {
-  return useApiMutation(consultationsService.book, { invalidates: ['threads'] });
+  return useApiMutation(consultationsService.book, { invalidates: [...invalidates, 'threads'] });
 }
 
 export function useOtherSlots(consultationId: string): ApiQuery<typeof consultationsApi.otherSlots> {
@@ -38,9 +40,9 @@ export function useOtherSlots(consultationId: string): ApiQuery<typeof consultat
 }
 
 export function useMoveCall(): ApiMutation<typeof consultationsApi.move> {
-  return useApiMutation(consultationsService.move, { success: 'Call moved' });
+  return useApiMutation(consultationsService.move, { invalidates, success: 'Call moved' });
 }
 
 export function useCancelCall(): ApiMutation<typeof consultationsApi.cancel> {
-  return useApiMutation(consultationsService.cancel, { success: 'Call cancelled' });
+  return useApiMutation(consultationsService.cancel, { invalidates, success: 'Call cancelled' });
 }

@@ -19,6 +19,7 @@ create table notifications (
 );
 create index on notifications (user_id, position);
 create index on notifications (user_id, topic) where read_at is null;
+create index on notifications (user_id, link) where read_at is null;
 create index on notifications (created_at) where sms_owed;
 
 create table notification_settings (

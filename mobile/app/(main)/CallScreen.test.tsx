@@ -250,7 +250,8 @@ describe('choosing a time', () => {
       if (body.startsAt === three) throw conflict('slot_taken', SLOT_TAKEN);
       fakeServer.on(consultationsApi.get, { ...call, ...body });
     });
-    fakeServer.on(overviewApi.home, sampleHome({ hasPaid: true }));
+    const nextCall = { id: call.id, startsAt: call.startsAt, expertName: 'Meera', expertIsInRoom: false };
+    fakeServer.on(overviewApi.home, sampleHome({ nextCall }));
     await renderApp();
     await press(/Your call with Meera/);
     await press(/Change the time/);

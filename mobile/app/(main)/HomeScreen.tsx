@@ -36,7 +36,7 @@ export default function HomeScreen(): ReactNode {
       <Columns
         main={
           <>
-            {home?.hasPaid && <NextCall />}
+            {home && <NextCall call={home.nextCall} />}
             {home && <HomeDeadlines home={home} />}
             {/* The renewal tile already shows a single renewal. */}
             {home?.renewals.next && home.counts.registered > 1 && (

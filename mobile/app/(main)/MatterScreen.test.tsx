@@ -66,8 +66,7 @@ test('an expert saves an unusual number despite the warning, and loses a reassig
 });
 
 test('opening a matter reads its notifications, and its legal words are explained', async () => {
-  fakeServer.on(overviewApi.matter, { ...filed, status: 'objected' });
-  fakeServer.on(notificationsApi.unread, { total: 2, topics: [] });
+  fakeServer.on(overviewApi.matter, { ...filed, status: 'objected', hasUnreadNotifications: true });
   fakeServer.on(notificationsApi.markAllRead, {});
   const link = `/matters/${filed.id}`;
   await renderApp({ path: link });

@@ -1,17 +1,16 @@
-import { matterLink } from '@mohar/domain/matters/status';
 import { describeNature } from '@mohar/domain/matters/wording';
 import type { ReactNode } from 'react';
 import { hasUsableData, QueryState, Screen } from '@/components/common';
 import { MatterProgress } from '@/components/matters/MatterProgress';
 import { MatterSections } from '@/components/matters/MatterSections';
-import { useMarkSeen } from '@/hooks/useMarkSeen';
+import { useMarkMatterSeen } from '@/hooks/useMarkSeen';
 import { useMatter } from '@/hooks/useMatters';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function MatterScreen({ route }: ScreenProps<'Matter'>): ReactNode {
   const query = useMatter(route.params.matterId);
   const matter = hasUsableData(query) ? query.data : undefined;
-  useMarkSeen(matterLink(route.params.matterId), matter !== undefined);
+  useMarkMatterSeen(route.params.matterId, query);
   return (
     <Screen
       title={matter?.title ?? 'Matter'}

@@ -52,7 +52,7 @@ export function MatterSections({ matter }: { matter: MatterDetail }): ReactNode 
             {symbol && <HelpBanner icon={symbol.symbol} title={symbol.title} message={symbol.message} />}
             <NextStepCard matter={matter} />
             {!isDesktop && controls}
-            {!isExpert && <NextCall matterId={matter.id} />}
+            <NextCall call={matter.nextCall} />
             <MatterRequests matter={matter} />
             {isUnderReview && subject}
             <MatterDeadlines matter={matter} />

@@ -11,6 +11,7 @@ export async function publishConsultation(
 ): Promise<void> {
   await publish(work, [userId, expertId], consultationEvents.updated, { consultationId: id, status });
   await markStale(work, [userId, expertId], 'consultations', 'availability');
+  await markStale(work, [userId], 'overview', 'matters');
 }
 
 /** Changes a call that the transaction has locked, and refreshes both people's screens. */

@@ -3,6 +3,7 @@ import { availabilityApi, consultationEvents, consultationsApi } from '@mohar/do
 import { formatTime } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { overviewApi } from '@mohar/domain/overview/contract';
 import { bookedCall, buyCall, openAllHours } from '@mohar/test/support/calls';
 import type { Person } from '@mohar/test/support/client';
 import { interleave } from '@mohar/test/support/interleave';
@@ -353,6 +354,22 @@ describe('booking', () => {
     ]);
     expect(texts(expert)).toEqual([]);
   });
+});
+
+test('Home carries the soonest call, and a matter its own', async () => {
+  const { owner, expert, id } = await assignedMatter(server);
+  const onHome = async () => (await owner.call(overviewApi.home)).nextCall;
+  const onMatter = async (person: Person) =>
+    (await person.call(overviewApi.matter, { params: { matterId: id } })).nextCall;
+  const later = await book(owner, { matterId: id, startsAt: at('15:00') });
+  await buyCall(server, owner);
+  const sooner = await book(owner, { startsAt: at('11:00') });
+
+  expect(await onHome()).toMatchObject({ id: sooner.id, expertIsInRoom: false });
+  expect(await onMatter(owner)).toMatchObject({ id: later.id, expertName: expert.user.name });
+  expect(await onMatter(expert)).toBeNull();
+  await owner.call(consultationsApi.cancel, { params: { consultationId: sooner.id } });
+  expect(formatTime((await onHome())!.startsAt)).toBe('3:00 pm');
 });
 
 test('a call moves once, only to a free time, and only until 2 hours before it', async () => {

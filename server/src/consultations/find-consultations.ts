@@ -1,10 +1,12 @@
 import type { Consultation, Period } from '@mohar/domain/consultations/contract';
+import type { NextCall } from '@mohar/domain/consultations/home-part';
 import { CALL_MINUTES } from '@mohar/domain/consultations/timing';
 import type { Page, PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
-import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, expressionBuilder, type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { expertCardOf } from '../experts/find-experts';
 import { readPage } from '../platform/paging';
+import type { Sendable } from '../platform/sendable';
 import type { Consultations, DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
 
@@ -21,6 +23,10 @@ function visibleTo({ id, role }: Participant): RawBuilder<boolean> {
   return role === 'expert'
     ? sql`consultations.expert_id = ${id} and (select expert_id from threads where id = consultations.thread_id) = ${id}`
     : sql`consultations.user_id = ${id}`;
+}
+
+function otherIsInRoom(viewerId: string | Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from room_seats where consultation_id = consultations.id and user_id <> ${viewerId})`;
 }
 
 function selectViews({ db }: Work, viewer: Participant): SelectQueryBuilder<DB, 'consultations', CallView> {
@@ -44,11 +50,26 @@ function selectViews({ db }: Work, viewer: Participant): SelectQueryBuilder<DB, 
         select json_build_object('id', id, 'name', name) from users where id = consultations.user_id
       )`.as('client'),
       expertCardOf(ref('consultations.expertId')).$notNull().as('expert'),
-      sql<boolean>`exists (
-        select from room_seats where consultation_id = consultations.id and user_id <> ${viewer.id}
-      )`.as('otherIsInRoom'),
+      otherIsInRoom(viewer.id).as('otherIsInRoom'),
     ])
     .where(visibleTo(viewer));
+}
+
+export function selectNextCall(
+  clientId: Expression<string>,
+): SelectQueryBuilder<DB, 'consultations', Sendable<NonNullable<NextCall>>> {
+  return expressionBuilder<DB>()
+    .selectFrom('consultations')
+    .select([
+      'consultations.id',
+      'startsAt',
+      sql<string>`(select name from users where id = consultations.expert_id)`.as('expertName'),
+      otherIsInRoom(clientId).as('expertIsInRoom'),
+    ])
+    .where('consultations.userId', '=', clientId)
+    .where(callIsUpcoming)
+    .orderBy('startsAt')
+    .limit(1);
 }
 
 export function listConsultations(

@@ -2,6 +2,7 @@ import { notFound } from '@mohar/domain/contract/refusal';
 import { HOME_MATTERS, type HomeOverview } from '@mohar/domain/overview/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { selectCallOnHome } from '../consultations/home-part';
 import { selectDocketOnHome } from '../docket/home-part';
 import { CARD_COLUMNS, matterIsActive } from '../matters/find-matter';
 import { prepare, viewer } from '../platform/prepared';
@@ -35,6 +36,7 @@ const selectHome = prepare((db) =>
     ).as('matters'),
     counts.as('counts'),
     hasPaid.as('hasPaid'),
+    selectCallOnHome(home, viewer).as('nextCall'),
     selectRenewalsOnHome(home, viewer).as('renewals'),
     selectDocketOnHome(home, viewer).as('docket'),
     selectWatchOnHome(home, viewer).as('watch'),

@@ -1,8 +1,10 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { FeeBreakdown } from '@mohar/domain/invoices/gst';
+import { matterLink } from '@mohar/domain/matters/status';
 import { type MatterDetail, RECENT_EVENTS } from '@mohar/domain/overview/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { selectCallOnMatter } from '../consultations/matter-part';
 import { selectDocketOnMatter } from '../docket/matter-part';
 import { expertCardOf } from '../experts/find-experts';
 import { CARD_COLUMNS } from '../matters/find-matter';
@@ -45,6 +47,10 @@ const selectOrders: MatterPart<MatterDetail['orders']> = ({ selectFrom }) =>
       .orderBy('issuedAt'),
   );
 
+const hasUnreadNotifications = sql<boolean>`exists (
+  select from notifications where user_id = ${viewer.id} and link = ${given<string>('link')} and read_at is null
+)`;
+
 const selectDetail = prepare((db) =>
   db
     .selectFrom('matters')
@@ -65,6 +71,8 @@ const selectDetail = prepare((db) =>
       selectClient(matter, viewer).as('client'),
       selectRelated(matter, viewer).as('related'),
       selectOrders(matter, viewer).as('orders'),
+      hasUnreadNotifications.as('hasUnreadNotifications'),
+      selectCallOnMatter(matter, viewer).as('nextCall'),
       selectRequestsOnMatter(matter, viewer).as('requests'),
       selectPaperworkOnMatter(matter, viewer).as('paperwork'),
       selectRenewalsOnMatter(matter, viewer).as('renewals'),
@@ -81,7 +89,7 @@ export async function readMatterDetail(
   viewerId: string,
   matterId: string,
 ): Promise<Sendable<MatterDetail>> {
-  const [detail] = await selectDetail(work, { viewerId, matterId });
+  const [detail] = await selectDetail(work, { viewerId, matterId, link: matterLink(matterId) });
   if (!detail) throw notFound('matter');
   return detail;
 }
