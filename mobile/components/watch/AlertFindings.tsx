@@ -15,6 +15,7 @@ export function AlertCorrection({ alert }: { alert: AlertDetail }): ReactNode {
 export function AlertReasons({ alert }: { alert: AlertDetail }): ReactNode {
   const { colors } = useTheme();
   const { loggedBy, reasons, note, entry } = alert;
+  if (reasons.length === 0 && !note) return null;
   const origin = loggedBy
     ? `Found and scored by ${loggedBy}`
     : 'Compared automatically. A score is not a legal opinion.';
@@ -55,6 +56,7 @@ export function AlertFacts({ alert }: { alert: AlertDetail }): ReactNode {
           { label: 'Filed on', value: entry?.filedOn && formatDay(entry.filedOn) },
           { label: 'Advertised on', value: advertisedOn && formatDay(advertisedOn) },
           { label: 'Found on', value: formatInstant(alert.foundAt, 'D MMM YYYY') },
+          { label: 'Found by', value: alert.loggedBy },
           { label: 'Goods or services', value: entry?.goods, wide: true },
         ]}
       />
