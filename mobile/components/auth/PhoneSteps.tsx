@@ -25,7 +25,7 @@ interface Props {
   subtitle: string;
   /** Carries a confirmed e-mail address and password into the account. */
   emailTicket?: string;
-  /** Shown under the first step. */
+  /** Shown under the first step and, with an `emailTicket`, under the code, as a way out when it is spent. */
   children?: ReactNode;
 }
 
@@ -90,6 +90,7 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
         >
           <ResendCode onResend={() => sendCode(step)} />
           <EntryLink question="Wrong number?" label="Change it" onPress={startAgain} />
+          {emailTicket ? children : null}
         </CodeStep>
       );
     case 'email_code':
@@ -100,7 +101,7 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
           subtitle={`You have been away a while, so we also e-mailed a code to ${step.emailHint}.`}
           onCode={(code) => confirmReturn(step.ticket, code)}
         >
-          <EntryLink question="No e-mail?" label="Start again" onPress={startAgain} />
+          <EntryLink question="Need a new code?" label="Start again" onPress={startAgain} />
         </CodeStep>
       );
     case 'profile':

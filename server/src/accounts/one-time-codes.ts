@@ -68,7 +68,7 @@ export class OneTimeCodes {
       .where('expiresAt', '>', now)
       .returning('tries')
       .executeTakeFirst();
-    if (!live) throw invalidFields({ code: 'This code no longer works. Ask for a new one.' });
+    if (!live) throw invalidFields({ code: 'This code is used up or has expired. Ask for a new one.' });
 
     const { numDeletedRows } = await db
       .deleteFrom('oneTimeCodes')
