@@ -59,6 +59,7 @@ const matterDetail = shape({
     shape({
       id: reply.id,
       packageName: reply.text,
+      invoiceSerial: reply.text,
       /** As invoiced. */
       fees: feeBreakdown,
       isRefunded: reply.flag,

@@ -11,5 +11,7 @@ export const requestsOnMatter = shape({
   /** The last few attached. */
   documents: reply.list(matterDocument),
   documentCount: reply.number,
+  /** The document that the expert last added as a registered matter's certificate. */
+  certificateId: reply.id.nullable(),
 });
 export type RequestsOnMatter = InferType<typeof requestsOnMatter>;

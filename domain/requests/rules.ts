@@ -14,6 +14,11 @@ export const ISSUED: Record<IssuedPaper, { label: string; folder: Folder }> = {
   certificate: { label: 'Certificate', folder: 'certificates' },
 };
 
+/** The timeline entry under this title is the record that a paper was passed on. */
+export function deliveryTitle(issued: IssuedPaper): string {
+  return `${ISSUED[issued].label} added`;
+}
+
 /** Requests hold a matter up only before it is filed. */
 export function statusWithRequests(status: MatterStatus, anyOpen: boolean): MatterStatus {
   if (status !== 'in_review' && status !== 'info_needed') return status;

@@ -2,9 +2,13 @@ import { formatInstant } from '@mohar/domain/india/dates';
 import { feeRows } from '@mohar/domain/invoices/gst';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import type { ReactNode } from 'react';
-import { PriceRows, SectionCard } from '@/components/common';
+import { Button, PriceRows, SectionCard } from '@/components/common';
+import { useUser } from '@/hooks/useSession';
+import { openFile } from '@/lib/files/linkedFiles';
+import { invoiceFile } from '@/lib/payment/invoiceFile';
 
 export function MatterOrders({ matter }: { matter: MatterDetail }): ReactNode {
+  const isOwner = useUser().role === 'applicant';
   return matter.orders.map((order) => (
     <SectionCard
       key={order.id}
@@ -17,6 +21,15 @@ export function MatterOrders({ matter }: { matter: MatterDetail }): ReactNode {
         rows={feeRows(order.fees)}
         total={{ label: order.isRefunded ? 'Refunded' : 'Total paid', paise: order.fees.amountInr }}
       />
+      {isOwner && (
+        <Button
+          label="Open invoice"
+          aria-label={`Open invoice ${order.invoiceSerial}`}
+          icon="document-text-outline"
+          variant="outlined"
+          onPress={() => openFile(invoiceFile(order.id, 'invoice', order.invoiceSerial))}
+        />
+      )}
     </SectionCard>
   ));
 }

@@ -9,6 +9,7 @@ import { MatterDeadlines } from '@/components/docket/MatterDeadlines';
 import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
 import { MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
 import { MatterRenewal } from '@/components/renewals/MatterRenewal';
+import { MatterCertificate } from '@/components/requests/MatterCertificate';
 import { MatterDocuments } from '@/components/requests/MatterDocuments';
 import { MatterRequests } from '@/components/requests/MatterRequests';
 import { MatterOpposition } from '@/components/watch/MatterOpposition';
@@ -49,6 +50,7 @@ export function MatterSections({ matter }: { matter: MatterDetail }): ReactNode 
       <Columns
         main={
           <>
+            {!isExpert && <MatterCertificate matter={matter} />}
             {symbol && <HelpBanner icon={symbol.symbol} title={symbol.title} message={symbol.message} />}
             <NextStepCard matter={matter} />
             {!isDesktop && controls}

@@ -50,7 +50,10 @@ export async function readTicket<Step extends keyof Proofs>(
     .$castTo<{ proof: Proofs[Step] }>()
     .executeTakeFirstOrThrow(
       () =>
-        new Refusal(400, { code: 'ticket_expired', message: 'This sign-in was interrupted or took too long. Start again.' }),
+        new Refusal(400, {
+          code: 'ticket_expired',
+          message: 'This sign-in was interrupted or took too long. Start again.',
+        }),
     );
   return proof;
 }

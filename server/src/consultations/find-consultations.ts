@@ -3,7 +3,14 @@ import type { NextCall } from '@mohar/domain/consultations/home-part';
 import { CALL_MINUTES } from '@mohar/domain/consultations/timing';
 import type { Page, PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
-import { type Expression, expressionBuilder, type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+} from 'kysely';
 import { expertCardOf } from '../experts/find-experts';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';

@@ -277,6 +277,15 @@ describe('assignment', () => {
   });
 });
 
+test('a matter says whether the caller has unread notifications that lead to it', async () => {
+  const { id, owner, expert, read } = await filedMatter(server);
+  const other = await filedMatter(server, { owner });
+  expect((await read()).hasUnreadNotifications).toBe(true);
+  await owner.call(notificationsApi.markAllRead, { query: { link: `/matters/${id}` } });
+  const replies = [await read(), await read(expert), await other.read()];
+  expect(replies.map((reply) => reply.hasUnreadNotifications)).toEqual([false, true, true]);
+});
+
 test("the list and Home show only the owner's matters, filtered, searched and counted", async () => {
   const owner = await server.applicant();
   expect(await owner.call(overviewApi.home)).toMatchObject({

@@ -39,7 +39,7 @@ const selectOrders: MatterPart<MatterDetail['orders']> = ({ selectFrom }) =>
   jsonArrayFrom(
     selectFrom('orders')
       .innerJoin('invoices', 'invoices.orderId', 'orders.id')
-      .select(['orders.id', 'packageName', 'issuedAt as paidAt'])
+      .select(['orders.id', 'packageName', 'serial as invoiceSerial', 'issuedAt as paidAt'])
       .select(sql<FeeBreakdown>`invoices.particulars -> 'fees'`.as('fees'))
       .select(sql<boolean>`orders.status = 'refunded'`.as('isRefunded'))
       .whereRef('orders.matterId', '=', 'matters.id')

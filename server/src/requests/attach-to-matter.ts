@@ -3,7 +3,13 @@ import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusa
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { FOLDER_LABELS } from '@mohar/domain/documents/folders';
 import type { requestsApi } from '@mohar/domain/requests/contract';
-import { ISSUED, type IssuedPaper, mayDetach, takesIssuedPapers } from '@mohar/domain/requests/rules';
+import {
+  deliveryTitle,
+  ISSUED,
+  type IssuedPaper,
+  mayDetach,
+  takesIssuedPapers,
+} from '@mohar/domain/requests/rules';
 import { findUses } from '../documents/document-uses';
 import { type DocumentRow, requireAttachableDocument, toVaultDocument } from '../documents/find-documents';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
@@ -26,8 +32,8 @@ async function deliver(
   if (expert.role !== 'expert')
     throw invalidFields({ issued: 'Only the expert adds certificates and receipts' });
   if (!takesIssuedPapers(matter.status)) throw conflict('not_filed', 'Mark the matter as filed first');
-  const { label, folder } = ISSUED[issued];
-  const entry = { title: `${label} added`, documentId: document.id };
+  const { folder } = ISSUED[issued];
+  const entry = { title: deliveryTitle(issued), documentId: document.id };
   const delivered = await attachmentsOf(work, matter.id)
     .innerJoin('timelineEvents as event', 'event.documentId', 'matterDocuments.documentId')
     .select('event.id')

@@ -204,8 +204,11 @@ describe("a matter's documents", () => {
     expect(
       (await noticesOf(owner)).filter(({ title }) => title.startsWith('Certificate added')),
     ).toHaveLength(1);
+    await owner.call(requestsApi.attach, attaching(matter, filler));
+    expect((await matter.read()).requests.certificateId).toBe(certificate.id);
 
     await expert.call(requestsApi.detach, detaching(matter, certificate));
+    expect((await matter.read()).requests.certificateId).toBeNull();
     expect(await certificates()).toEqual([]);
     expect((await matter.read()).timeline[0].title).toBe('Document removed');
   });
