@@ -1,6 +1,6 @@
 import { useResponsive } from './useResponsive';
 
-const NARROWEST_ROOMY_WIDTH = 260;
+const NARROWEST_ROOMY_WIDTH = 290;
 
 /** Text is so large for the screen that words need all of its width. */
 export function useIsCramped(): boolean {

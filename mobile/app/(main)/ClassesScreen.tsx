@@ -1,7 +1,7 @@
 import { classLabel, isServiceClass, type NiceClass } from '@mohar/domain/classes/nice-classes';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Card, Grid, Icon, IconSquare, Row, Screen, SearchBar, Stack } from '@/components/common';
+import { AppText, Card, Grid, Icon, Row, Screen, SearchBar, SideIcon, Stack } from '@/components/common';
 import { NoClassFound } from '@/components/nameCheck/NoClassFound';
 import { useClassSearch } from '@/hooks/useClasses';
 import { looksOfClass } from '@/lib/nameCheck/looks';
@@ -11,7 +11,7 @@ function ClassCard({ number, summary, examples }: NiceClass): ReactNode {
   return (
     <Card onPress={() => navigate('NameCheck', { niceClass: String(number) })} style={styles.card}>
       <Row align="flex-start">
-        <IconSquare {...looksOfClass(number)} size={44} />
+        <SideIcon {...looksOfClass(number)} size={44} />
         <Stack gap="xxs" grow>
           <AppText variant="strong">{classLabel(number)}</AppText>
           <AppText variant="small" color="body">

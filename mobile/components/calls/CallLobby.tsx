@@ -21,9 +21,9 @@ import {
   Facts,
   ListRow,
   Notice,
-  Row,
   RowGroup,
   Screen,
+  SplitRow,
   Stack,
 } from '@/components/common';
 import { useCancelCall } from '@/hooks/useConsultations';
@@ -78,14 +78,13 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
       onRefresh={onRefresh}
       overlap={
         <>
-          <Row>
+          <SplitRow minWidth={160} end={<CallStatusChip status={call.status} />}>
             <Avatar name={other.name} size={52} />
             <Stack gap="xxs" grow>
               <AppText variant="heading">{other.name}</AppText>
               <AppText variant="caption">{other.standing}</AppText>
             </Stack>
-            <CallStatusChip status={call.status} />
-          </Row>
+          </SplitRow>
           <Divider />
           <Facts
             facts={[

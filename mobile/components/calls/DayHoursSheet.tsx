@@ -16,7 +16,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { InferType } from 'yup';
-import { AppText, Button, IconButton, Row, Stack } from '@/components/common';
+import { AppText, Button, Grid, IconButton, Row, Stack } from '@/components/common';
 import { type AppForm, CheckboxField, FormSheet, SelectField } from '@/components/form';
 import { useSetHours } from '@/hooks/useAvailability';
 
@@ -69,10 +69,15 @@ function SpanFields({ form }: { form: AppForm<InferType<typeof schema>> }): Reac
       {fields.map(({ id }, index) => (
         <Row key={id} gap="sm" align="flex-start">
           <Stack grow>
-            <SelectField form={form} name={`spans.${index}.from`} label="From" options={TIMES.slice(0, -1)} />
-          </Stack>
-          <Stack grow>
-            <SelectField form={form} name={`spans.${index}.to`} label="To" options={TIMES.slice(1)} />
+            <Grid gap="sm" minWidth={110}>
+              <SelectField
+                form={form}
+                name={`spans.${index}.from`}
+                label="From"
+                options={TIMES.slice(0, -1)}
+              />
+              <SelectField form={form} name={`spans.${index}.to`} label="To" options={TIMES.slice(1)} />
+            </Grid>
           </Stack>
           <View style={styles.remove}>
             <IconButton icon="trash-outline" label="Remove these hours" onPress={() => remove(index)} />

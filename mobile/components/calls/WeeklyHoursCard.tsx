@@ -2,12 +2,14 @@ import { type Schedule, spansOn, WEEKDAYS } from '@mohar/domain/consultations/ho
 import { formatSpan, WEEKDAY_NAMES } from '@mohar/domain/consultations/wording';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Divider, Icon, SectionCard, Stack, Touchable } from '@/components/common';
+import { AppText, Divider, Icon, SectionCard, SplitRow, Stack, Touchable } from '@/components/common';
 import { space } from '@/constants/layout';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { DayHoursSheet } from './DayHoursSheet';
 
 export function WeeklyHoursCard({ schedule }: { schedule: Schedule }): ReactNode {
   const [editing, setEditing] = useState<number | null>(null);
+  const isCramped = useIsCramped();
   return (
     <SectionCard title="Weekly hours" icon="time" tone="green" hint="Indian time, in 30-minute slots">
       <View>
@@ -17,21 +19,28 @@ export function WeeklyHoursCard({ schedule }: { schedule: Schedule }): ReactNode
             <Fragment key={weekday}>
               <Divider />
               <Touchable onPress={() => setEditing(weekday)} style={styles.day}>
-                <AppText variant="strong" grow>
-                  {WEEKDAY_NAMES[weekday]}
-                </AppText>
-                <Stack gap="xxs" align="flex-end" style={styles.hours}>
-                  {spans.map((span) => (
-                    <AppText key={span.from} variant="small" color="body">
-                      {formatSpan(span)}
-                    </AppText>
-                  ))}
-                  {spans.length === 0 && (
-                    <AppText variant="small" color="muted">
-                      No calls
-                    </AppText>
-                  )}
-                </Stack>
+                <SplitRow
+                  grow
+                  minWidth={95}
+                  end={
+                    <Stack gap="xxs" align={isCramped ? 'flex-start' : 'flex-end'}>
+                      {spans.map((span) => (
+                        <AppText key={span.from} variant="small" color="body">
+                          {formatSpan(span)}
+                        </AppText>
+                      ))}
+                      {spans.length === 0 && (
+                        <AppText variant="small" color="muted">
+                          No calls
+                        </AppText>
+                      )}
+                    </Stack>
+                  }
+                >
+                  <AppText variant="strong" grow>
+                    {WEEKDAY_NAMES[weekday]}
+                  </AppText>
+                </SplitRow>
                 <Icon name="chevron-forward" size={18} />
               </Touchable>
             </Fragment>
@@ -53,5 +62,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  hours: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { formatRupees } from '@mohar/domain/india/money';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useResponsive } from '@/hooks/useResponsive';
 import { AppText } from './AppText';
 import { SplitRow } from './SplitRow';
@@ -40,8 +41,9 @@ export interface Price {
 }
 
 export function PriceRows({ rows, total }: { rows: readonly Price[]; total?: Price }): ReactNode {
+  const isCramped = useIsCramped();
   return (
-    <Stack gap="sm">
+    <Stack gap={isCramped ? 'lg' : 'sm'}>
       {rows.map(({ label, paise }) => (
         <SplitRow
           key={label}

@@ -7,7 +7,8 @@ import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { IconSquare } from './IconSquare';
+import { SideIcon } from './IconSquare';
+import { SplitRow } from './SplitRow';
 import { Divider, Stack } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -44,7 +45,7 @@ interface WordsProps {
 function RowWords({ icon, tone, title, hint, danger }: WordsProps): ReactNode {
   return (
     <>
-      {icon && <IconSquare icon={icon} tone={danger ? 'red' : tone} size={TOUCH_TARGET} round />}
+      {icon && <SideIcon icon={icon} tone={danger ? 'red' : tone} size={TOUCH_TARGET} round />}
       <View style={styles.words}>
         <AppText variant="strong" color={danger ? 'danger' : 'text'}>
           {title}
@@ -63,7 +64,7 @@ interface ListRowProps extends WordsProps {
 
 export function ListRow({ onPress, trailing, ...words }: ListRowProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <SplitRow minWidth={130} end={trailing ? <View style={styles.trailing}>{trailing}</View> : null}>
       {onPress ? (
         <Touchable onPress={onPress} style={[styles.row, styles.main, styles.target]}>
           <RowWords {...words} />
@@ -74,8 +75,7 @@ export function ListRow({ onPress, trailing, ...words }: ListRowProps): ReactNod
           <RowWords {...words} />
         </View>
       )}
-      {trailing ? <View>{trailing}</View> : null}
-    </View>
+    </SplitRow>
   );
 }
 
@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   main: { flex: 1, minHeight: TOUCH_TARGET, paddingVertical: 10 },
   target: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, borderRadius: radius.control },
+  trailing: { paddingVertical: space.xs },
   words: { flex: 1 },
 });

@@ -46,7 +46,7 @@ export function QueueCard({ matter, today }: Props): ReactNode {
               {matter.title}
             </AppText>
           </SplitRow>
-          <AppText variant="caption" numberOfLines={2}>
+          <AppText variant="caption" numberOfLines={isDesktop ? 2 : undefined}>
             {[matter.clientName, describeNature(matter), number].filter(Boolean).join(' · ')}
           </AppText>
         </View>

@@ -18,7 +18,7 @@ export function FieldFrame({ label, hint, optional, error, anchor, children }: P
   return (
     <View ref={anchor} collapsable={false} style={styles.frame}>
       {label ? (
-        <Row gap="xs" align="flex-start">
+        <Row gap="xs" align="flex-start" wrap={optional}>
           <AppText variant={onEntry ? 'strong' : 'overline'} color="body">
             {label}
           </AppText>

@@ -2,10 +2,14 @@ import { createContext, type ReactNode, type Ref, use, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { FIELD_HEIGHT, radius, space } from '@/constants/layout';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { MAX_TEXT_SCALE, scaledForBrowser } from '@/lib/textScale';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+
+// Any taller, and it could not stay above a small phone's keyboard.
+const TALLEST_FIELD = 200;
 
 /** True on the sign-in screens, whose fields are white pills. */
 export const EntryLookContext = createContext(false);
@@ -42,6 +46,7 @@ export function Input({
   const styles = useStyles();
   const { colors } = useTheme();
   const box = useFieldBox(invalid);
+  const isCramped = useIsCramped();
   const [focused, setFocused] = useState(false);
   const ring = invalid ? colors.danger : colors.link;
   return (
@@ -73,7 +78,10 @@ export function Input({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={scaledForBrowser([styles.input, rest.multiline && styles.multiline, style], MAX_TEXT_SCALE)}
+        style={scaledForBrowser(
+          [styles.input, rest.multiline && [styles.multiline, isCramped && styles.tallest], style],
+          MAX_TEXT_SCALE,
+        )}
       />
       {trailing}
     </View>
@@ -110,6 +118,11 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // Any taller, and it could not stay above a small phone's keyboard.
-  multiline: { minHeight: 112, maxHeight: 200, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    maxHeight: TALLEST_FIELD,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
+  tallest: { minHeight: TALLEST_FIELD },
 }));

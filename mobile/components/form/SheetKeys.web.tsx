@@ -8,7 +8,8 @@ function focusFirstField(sheet: HTMLElement): void {
   const [close, ...rest] = sheet.querySelectorAll<HTMLElement>(CONTROLS);
   const [first] = rest.slice(0, -1);
   if (document.activeElement !== close && sheet.contains(document.activeElement)) return;
-  first?.focus();
+  // With large text, scrolling to the field would hide a warning above it.
+  first?.focus({ preventScroll: true });
   if (first instanceof HTMLInputElement) first.select();
 }
 

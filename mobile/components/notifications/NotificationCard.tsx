@@ -3,7 +3,8 @@ import type { Notification } from '@mohar/domain/notifications/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/layout';
-import { AppText, Card, Icon, IconSquare, Row, Stack, StatusChip } from '../common';
+import { AppText, Card, Icon, Row, SideIcon, SplitRow, Stack, StatusChip } from '../common';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { TOPIC_LOOKS } from './topicLooks';
 
 export function NotificationCard({
@@ -15,18 +16,18 @@ export function NotificationCard({
 }): ReactNode {
   const { topic, title, body, createdAt, readAt } = notification;
   const { icon, tone } = TOPIC_LOOKS[topic];
+  const isCramped = useIsCramped();
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row align="flex-start">
-        <IconSquare icon={icon} tone={tone} size={44} solid={!readAt} />
+        <SideIcon icon={icon} tone={tone} size={44} solid={!readAt} />
         <Stack gap="xxs" grow>
-          <Row gap="sm">
+          <SplitRow gap="sm" end={!readAt && <StatusChip label="New" tone="orange" />}>
             <AppText weight={readAt ? 'medium' : 'semibold'} grow>
               {title}
             </AppText>
-            {!readAt && <StatusChip label="New" tone="orange" />}
-          </Row>
-          <AppText variant="small" color="body" numberOfLines={3}>
+          </SplitRow>
+          <AppText variant="small" color="body" numberOfLines={isCramped ? 6 : 3}>
             {body}
           </AppText>
           <Row>

@@ -31,7 +31,9 @@ export function ChoosePortfolio({ onChoose }: { onChoose: (file: PickedFile) => 
       <DropZone prompt="Drop it here" onDrop={onChoose}>
         <Touchable onPress={() => pick().catch(toast.error)} style={styles.target}>
           <IconSquare icon="cloud-upload-outline" tone="orange" size={48} />
-          <AppText variant="strong">Choose a spreadsheet</AppText>
+          <AppText variant="strong" center>
+            Choose a spreadsheet
+          </AppText>
           <AppText variant="caption" center>
             {`${PORTFOLIO_LIMITS}\nNothing is added until you confirm.`}
           </AppText>

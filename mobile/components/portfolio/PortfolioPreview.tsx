@@ -16,6 +16,8 @@ import {
   ListScreen,
   Notice,
   Row,
+  SideIcon,
+  SplitRow,
   Stack,
   StatusChip,
   toast,
@@ -56,19 +58,23 @@ export function PortfolioPreview({ file, report, onChangeFile }: Props): ReactNo
       subtitle="Nothing has been added yet"
       overlap={
         <Stack>
-          <Row>
-            <IconSquare icon="grid-outline" tone="green" />
+          <SplitRow
+            minWidth={150}
+            end={
+              <Button
+                label="Change"
+                aria-label="Change file"
+                variant="text"
+                disabled={importPortfolio.isPending}
+                onPress={onChangeFile}
+              />
+            }
+          >
+            <SideIcon icon="grid-outline" tone="green" />
             <AppText variant="strong" numberOfLines={2} grow>
               {file.name}
             </AppText>
-            <Button
-              label="Change"
-              aria-label="Change file"
-              variant="text"
-              disabled={importPortfolio.isPending}
-              onPress={onChangeFile}
-            />
-          </Row>
+          </SplitRow>
           <Row gap="sm" wrap>
             {ROW_OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => (
               <StatusChip

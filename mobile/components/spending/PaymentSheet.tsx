@@ -3,7 +3,7 @@ import { feeRows } from '@mohar/domain/invoices/gst';
 import { INVOICE_LABELS, type InvoiceKind } from '@mohar/domain/invoices/invoice';
 import type { Payment } from '@mohar/domain/spending/contract';
 import type { ReactNode } from 'react';
-import { AppText, Button, Divider, Facts, PriceRows, Row, Sheet, Stack } from '@/components/common';
+import { AppText, Button, Divider, Facts, Grid, PriceRows, Sheet, Stack } from '@/components/common';
 import { openFile, SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
 import { openPath } from '@/lib/navigation/navigate';
 import { invoiceFile } from '@/lib/payment/invoiceFile';
@@ -66,25 +66,21 @@ function TaxPaper({
       <AppText variant="overline">
         {INVOICE_LABELS[kind]} {serial}
       </AppText>
-      <Row gap="sm">
-        <Stack grow>
-          <Button
-            label="Open"
-            aria-label={`Open ${noun}`}
-            icon="document-text-outline"
-            variant="outlined"
-            onPress={() => openFile(file)}
-          />
-        </Stack>
-        <Stack grow>
-          <Button
-            label={SHARE_LABEL}
-            aria-label={`${SHARE_LABEL} ${noun}`}
-            icon={SHARE_ICON}
-            onPress={() => shareFile(file)}
-          />
-        </Stack>
-      </Row>
+      <Grid gap="sm" minWidth={130}>
+        <Button
+          label="Open"
+          aria-label={`Open ${noun}`}
+          icon="document-text-outline"
+          variant="outlined"
+          onPress={() => openFile(file)}
+        />
+        <Button
+          label={SHARE_LABEL}
+          aria-label={`${SHARE_LABEL} ${noun}`}
+          icon={SHARE_ICON}
+          onPress={() => shareFile(file)}
+        />
+      </Grid>
     </Stack>
   );
 }

@@ -27,9 +27,11 @@ export function StorageSummary({
       >
         <Stack gap="xxs" grow>
           <AppText variant="caption" color={share < NEARLY_FULL ? 'muted' : 'danger'}>
-            {share < NEARLY_FULL ? 'Storage used' : 'Running out of room'}
+            {share < NEARLY_FULL ? 'Storage' : 'Running out of room'}
           </AppText>
-          <AppText variant="heading">{`${usedBytes === undefined ? '…' : formatSize(usedBytes)} of ${quota}`}</AppText>
+          <AppText variant="heading">
+            {usedBytes === undefined ? `Up to ${quota}` : `${formatSize(usedBytes)} of ${quota}`}
+          </AppText>
         </Stack>
         {takesDrops && <AppText variant="caption">Drop files on this page, or</AppText>}
       </SplitRow>

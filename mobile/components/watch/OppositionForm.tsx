@@ -58,7 +58,7 @@ export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
           form={form}
           name="grounds"
           label="Why you object"
-          placeholder={`Such as: since when and where you have used ${alert.watch.subject}`}
+          placeholder="Such as: since when and where you have used your mark"
           hint="Your expert drafts the legal grounds"
           multiline
           optional
