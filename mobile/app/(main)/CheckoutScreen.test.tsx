@@ -207,3 +207,31 @@ test('someone who loses the signal on the payment page is told not to pay again'
   closeBrowser();
   expect(await screen.findByText(/do not pay again/)).toBeOnTheScreen();
 });
+
+test('Checkout, opened again after paying, does not ask for the price of the paid draft', async () => {
+  const { id } = await createDraft(CALL);
+  await saveDraft(id, { orderId: 'order' });
+  fakeServer.on(ordersApi.get, PAID);
+  await renderApp({ path: `/checkout/${id}` });
+  await screen.findByRole('button', { name: /Kaveri/ });
+  expect(fakeServer.requests(ordersApi.quote)).toEqual([]);
+});
+
+test('the price is not asked again when news of the payment overtakes the reading of its order', async () => {
+  await renderApp({ path: '/packages/consult' });
+  await press(/30-minute consultation/, 'radio');
+  await press('Pay ₹1,299.00');
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+  await waitFor(() => expect(fakeServer.requests(ordersApi.get)).not.toEqual([]));
+  const quotes = fakeServer.requests(ordersApi.quote).length;
+  const answers: (() => void)[] = [];
+  fakeServer.on(ordersApi.get, () => new Promise((resolve) => answers.push(() => resolve(PAID))));
+  closeBrowser();
+  await waitFor(() => expect(answers).not.toEqual([]));
+  await fakeServer.emit(connectionEvents.stale, { resources: ['orders'] });
+  await waitFor(() => expect(screen.queryByText('Waiting for your payment')).toBeNull());
+  fakeServer.on(ordersApi.get, PAID);
+  for (const answer of answers) answer();
+  await screen.findByRole('button', { name: /Kaveri/ });
+  expect(fakeServer.requests(ordersApi.quote)).toHaveLength(quotes);
+});

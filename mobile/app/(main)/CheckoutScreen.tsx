@@ -13,7 +13,7 @@ export default function CheckoutScreen({
 }: ScreenProps<'Checkout'>): ReactNode {
   const draft = useDraft(params.draftId);
   const orderId = draft?.orderId ?? params.orderId;
-  const { data: order, isLoading } = useOrder(orderId, true);
+  const { data: order, isLoading, isFetching, isStale } = useOrder(orderId, true);
   const payment = usePayment(order);
 
   // The draft goes the moment that it is paid for, so the link remembers which order to follow.
@@ -22,7 +22,10 @@ export default function CheckoutScreen({
     if (latestOrderId !== params.orderId) navigation.setParams({ orderId: latestOrderId });
   }, [navigation, latestOrderId, params.orderId]);
 
-  if (draft) return <DraftCheckout draft={draft} order={order} payment={payment} />;
+  if (draft)
+    return (
+      <DraftCheckout draft={draft} order={order} isCheckingOrder={isFetching && isStale} payment={payment} />
+    );
   return (
     <Screen narrow title="Checkout">
       {draft === undefined || isLoading || order?.paidAt ? (

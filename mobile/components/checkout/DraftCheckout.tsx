@@ -13,12 +13,14 @@ import { QuoteRefusal } from './QuoteRefusal';
 interface Props {
   draft: Draft;
   order: Order | undefined;
+  /** The order may just have been paid, and a paid draft is refused a quote. */
+  isCheckingOrder: boolean;
   payment: PaymentControl;
 }
 
-export function DraftCheckout({ draft, order, payment }: Props): ReactNode {
+export function DraftCheckout({ draft, order, isCheckingOrder, payment }: Props): ReactNode {
   const navigation = useNavigation();
-  const quote = useQuote(draft, useIsFocused() && !payment.openWindow && !order?.paidAt);
+  const quote = useQuote(draft, useIsFocused() && !payment.openWindow && !isCheckingOrder && !order?.paidAt);
   const refusal = isRefusal(quote.error) ? quote.error : null;
   const paidOrderId = refusal?.body.code === 'draft_paid' ? String(refusal.body.details?.orderId) : null;
   const isFiling = draft.grants === 'filing';
