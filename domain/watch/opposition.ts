@@ -9,6 +9,8 @@ import type { AlertDetail } from './alerts-contract';
 
 const TIGHT_DAYS = 3;
 const ON_THE_REGISTER = /^\s*(?:registered|renewed|rectification)\b/i;
+const CANCELS =
+  /(?<!\bnot (?:be |been )?)\b(?:cancell?ed|cancellation of|withdrawn|withdrawal of|null and void)\b/i;
 
 export const OPPOSITION_REMINDER_DAYS = [30, 10, TIGHT_DAYS];
 
@@ -32,6 +34,11 @@ export function isPastOpposition(
   today: Day,
 ): boolean {
   return publishedOn ? lastDayToOppose(publishedOn) < today : ON_THE_REGISTER.test(status ?? '');
+}
+
+/** A machine's reading of free words, so it changes only the advice, never a deadline or a reminder. */
+export function mayBeCancelled({ corrigenda }: Pick<AlertDetail, 'corrigenda'>): boolean {
+  return CANCELS.test(corrigenda ?? '');
 }
 
 export const oppositionRequest = shape({

@@ -1,9 +1,20 @@
 import { expect, test } from 'vitest';
 import { addDays } from '../india/dates';
 import { describeCoverage } from '../register/describe-coverage';
-import { earliestOpposable, lastDayToOppose } from './opposition';
+import { earliestOpposable, lastDayToOppose, mayBeCancelled } from './opposition';
 import { raisesAlert } from './raises-alert';
 import { endOfTerms } from './term';
+
+test.each([
+  ['The advertisement is treated as CANCELLED.', true],
+  ['Cancellation of advertisement', true],
+  ['Advertised inadvertently, and stands withdrawn.', true],
+  ['The advertisement has not been cancelled.', false],
+  ['The goods should be read as noise cancelling headphones.', false],
+  [null, false],
+])('the corrigendum “%s” may cancel an advertisement: %s', (corrigenda, cancels) => {
+  expect(mayBeCancelled({ corrigenda })).toBe(cancels);
+});
 
 test('a new watch looks back exactly as far as anything can still be opposed', () => {
   expect(lastDayToOppose('2026-10-31')).toBe('2027-02-28');

@@ -1,8 +1,10 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
 import { pickPackage } from '@mohar/domain/catalogue/pick-package';
-import type { alertsApi } from '@mohar/domain/watch/alerts-contract';
+import type { AlertDetail, alertsApi } from '@mohar/domain/watch/alerts-contract';
 import { type AlertStatus, OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
 import { useEffect } from 'react';
+import type { Action } from '@/components/common/Button';
+import { navigate } from '@/lib/navigation/navigate';
 import { alertsService } from '@/services/watchApi';
 import {
   type ApiMutation,
@@ -40,8 +42,15 @@ export const useReadAllAlerts = (): ApiMutation<typeof alertsApi.readAll> =>
 export const useDismissAlert = (): ApiMutation<typeof alertsApi.dismiss> =>
   useApiMutation(alertsService.dismiss, { invalidates });
 
-export const useEscalateAlert = (): ApiMutation<typeof alertsApi.escalate> =>
-  useApiMutation(alertsService.escalate, { invalidates: [...invalidates, 'threads'] });
+/** Sends the alert to the watch's expert and opens their chat. */
+export function useAskExpert({ id: alertId, watch: { threadId } }: AlertDetail): Action {
+  const escalate = useApiMutation(alertsService.escalate, { invalidates: [...invalidates, 'threads'] });
+  return {
+    label: 'Ask expert',
+    icon: 'chatbubbles-outline',
+    onPress: () => escalate.mutateAsync({ params: { alertId } }).then(() => navigate('Thread', { threadId })),
+  };
+}
 
 export const useLogAlert = (): ApiMutation<typeof alertsApi.log> =>
   useApiMutation(alertsService.log, { invalidates, success: 'Alert sent to the client' });

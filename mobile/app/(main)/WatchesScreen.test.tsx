@@ -1,10 +1,11 @@
+import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { type AlertDetail, alertEvents, alertsApi } from '@mohar/domain/watch/alerts-contract';
-import { type AlertSummary, type Watch, watchesApi } from '@mohar/domain/watch/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { type AlertSummary, OPPOSITION_PACKAGE, type Watch, watchesApi } from '@mohar/domain/watch/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeServer, renderApp } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
 
@@ -116,12 +117,34 @@ test.each(['', '/oppose'])(
   'a correction is shown before an opposition is bought, at alert%s',
   async (end) => {
     fakeServer.on(paperworkApi.lastOwner, { owner: null });
-    fakeServer.on(alertsApi.get, { ...ALERT, corrigenda: 'Journal 2295: Cancelled' });
+    fakeServer.on(alertsApi.get, { ...ALERT, corrigenda: 'Journal 2295: Class 35' });
     await renderApp({ path: `/alerts/${ALERT.id}${end}`, role: 'applicant' });
     await screen.findByText('A later Journal corrected this application');
-    expect(screen.getByText('Journal 2295: Cancelled')).toBeOnTheScreen();
+    expect(screen.getByText('Journal 2295: Class 35')).toBeOnTheScreen();
+    expect(screen.queryByText('There may be nothing to oppose')).toBeNull();
   },
 );
+
+test('a cancelled advertisement leads with Ask expert, on the alert and on the form, and keeps its last day', async () => {
+  const offer = { ...OPPOSITION_PACKAGE, id: 'opposition', priceInr: 799900, active: true };
+  fakeServer.on(catalogueApi.list, { items: [offer], next: null });
+  fakeServer.on(paperworkApi.lastOwner, { owner: null });
+  fakeServer.on(alertsApi.get, { ...ALERT, corrigenda: 'Journal 2295: Treated as cancelled' });
+  fakeServer.on(alertsApi.escalate, { threadId: WATCHED.threadId });
+  await renderApp({ path: `/alerts/${ALERT.id}`, role: 'applicant' });
+  await screen.findByRole('button', { name: 'Oppose anyway' });
+  expect(screen.getByText('There may be nothing to oppose')).toBeOnTheScreen();
+  expect(screen.getByText(/last day to oppose is still 4 May 2027/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Oppose this mark|₹7,999/)).toBeNull();
+
+  await press('Oppose anyway');
+  await screen.findByRole('button', { name: /^Class to oppose/ });
+  expect(screen.getByText('There may be nothing to oppose')).toBeOnTheScreen();
+  await press('Ask expert');
+  await waitFor(() =>
+    expect(fakeServer.requests(alertsApi.escalate)).toMatchObject([{ params: { alertId: ALERT.id } }]),
+  );
+});
 
 test('a paid term can be spent on a new watch or on a renewal', async () => {
   fakeServer.on(watchesApi.add, WATCH);

@@ -1,7 +1,7 @@
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import type { ReactNode } from 'react';
 import { Button, Grid, Row, toast } from '@/components/common';
-import { useDismissAlert, useEscalateAlert } from '@/hooks/useAlerts';
+import { useAskExpert, useDismissAlert } from '@/hooks/useAlerts';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { goBack, navigate } from '@/lib/navigation/navigate';
@@ -10,7 +10,7 @@ export function AlertActions({ alert }: { alert: AlertDetail }): ReactNode {
   const isOwner = useUser().role === 'applicant';
   const { isWide } = useResponsive();
   const dismiss = useDismissAlert();
-  const escalate = useEscalateAlert();
+  const askExpert = useAskExpert(alert);
   const params = { alertId: alert.id };
   const isDismissed = alert.status === 'dismissed';
   const openChat = (): void => navigate('Thread', { threadId: alert.watch.threadId });
@@ -31,13 +31,7 @@ export function AlertActions({ alert }: { alert: AlertDetail }): ReactNode {
       compact={isWide}
       onPress={toggleDismissed}
     />,
-    <Button
-      key="ask"
-      label="Ask expert"
-      icon="chatbubbles-outline"
-      compact={isWide}
-      onPress={() => escalate.mutateAsync({ params }).then(openChat)}
-    />,
+    <Button key="ask" {...askExpert} compact={isWide} />,
   ];
   return isWide ? (
     <Row justify="flex-end">{buttons}</Row>

@@ -1,12 +1,13 @@
 import { formatDay } from '@mohar/domain/india/dates';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
-import { classesToOppose } from '@mohar/domain/watch/opposition';
+import { classesToOppose, mayBeCancelled } from '@mohar/domain/watch/opposition';
 import type { ReactNode } from 'react';
-import { HelpBanner, Notice } from '@/components/common';
+import { Button, HelpBanner, Notice } from '@/components/common';
 import { useOppositionPackage } from '@/hooks/useAlerts';
 import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
+import { CancelledAdvertisement } from './CancelledAdvertisement';
 
 export function OppositionOffer({ alert }: { alert: AlertDetail }): ReactNode {
   const offer = useOppositionPackage();
@@ -25,6 +26,15 @@ export function OppositionOffer({ alert }: { alert: AlertDetail }): ReactNode {
     );
   }
   const canBuy = isOwner && offer;
+  const oppose = (): void => navigate('Oppose', { alertId: alert.id });
+  if (mayBeCancelled(alert)) {
+    return (
+      <>
+        <CancelledAdvertisement alert={alert} />
+        {canBuy && <Button label="Oppose anyway" variant="text" onPress={oppose} />}
+      </>
+    );
+  }
   const price = canBuy ? ` We draft and file the notice for ${formatRupees(offer.priceInr)} a class.` : '';
   const label = alert.isOpposed ? 'Oppose another class' : 'Oppose this mark';
   return (
@@ -32,7 +42,7 @@ export function OppositionOffer({ alert }: { alert: AlertDetail }): ReactNode {
       icon="hand-left-outline"
       title={`Last day to oppose: ${lastDay}`}
       message={`The Registry cannot extend it.${price}`}
-      action={canBuy ? { label, onPress: () => navigate('Oppose', { alertId: alert.id }) } : undefined}
+      action={canBuy ? { label, onPress: oppose } : undefined}
     />
   );
 }
