@@ -43,6 +43,7 @@ export default function RenewalsScreen(): ReactNode {
       <Button
         label="Add a registration"
         icon="add"
+        compact={isDesktop}
         onPress={() => navigate('AddRegistration')}
         style={!isDesktop && styles.way}
       />
@@ -50,6 +51,7 @@ export default function RenewalsScreen(): ReactNode {
         label="Import"
         icon="cloud-upload-outline"
         variant="outlined"
+        compact={isDesktop}
         onPress={() => navigate('ImportPortfolio')}
         style={!isDesktop && styles.way}
       />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET } from '@/constants/layout';
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -30,7 +30,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
     paddingVertical: space.md,
+    borderRadius: radius.control,
   },
   details: { gap: space.sm, paddingBottom: space.md },
 });

@@ -41,8 +41,12 @@ export function UploadRow({
           )}
         </Stack>
       </Row>
-      {canRetry && <Button label="Retry" aria-label={`Retry ${file.name}`} variant="text" onPress={retry} />}
-      <IconButton icon="close" label={`Cancel ${file.name}`} onPress={cancel} />
+      <Row gap="xs">
+        {canRetry && (
+          <Button label="Retry" aria-label={`Retry ${file.name}`} variant="text" onPress={retry} />
+        )}
+        <IconButton icon="close" label={`Cancel ${file.name}`} onPress={cancel} />
+      </Row>
     </Row>
   );
 }

@@ -32,6 +32,7 @@ export function TopBar(): ReactNode {
         enterKeyHint="search"
         maxLength={100}
         frameStyle={styles.search}
+        style={styles.searchText}
       />
       <Bell />
       <Touchable aria-label="Your account" onPress={() => navigate('More')} style={styles.account}>
@@ -59,5 +60,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.sunken,
   },
+  // The bar's height is fixed, so large text takes the field's padding.
+  searchText: { paddingVertical: 0 },
   account: { borderRadius: radius.round },
 }));
