@@ -47,11 +47,13 @@ export function Pills<const Value>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.pill, chosen && styles.chosen]}>
-              <AppText variant="label" color={chosen ? 'onPrimary' : 'body'}>
-                {countedLabel(option)}
-              </AppText>
-            </View>
+            {({ hovered }) => (
+              <View style={[styles.pill, hovered && styles.hovered, chosen && styles.chosen]}>
+                <AppText variant="label" color={chosen ? 'onPrimary' : 'body'}>
+                  {countedLabel(option)}
+                </AppText>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -92,5 +94,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.fieldOutline,
     backgroundColor: colors.card,
   },
+  hovered: { backgroundColor: colors.sunken },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -97,5 +97,5 @@ export function QueryState<Data>({
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingVertical: space.xxl },
   words: { maxWidth: 400 },
-  action: { alignSelf: 'center', paddingHorizontal: space.xl, marginTop: space.xs },
+  action: { alignSelf: 'center', minWidth: 0, paddingHorizontal: space.xl, marginTop: space.xs },
 });

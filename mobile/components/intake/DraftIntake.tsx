@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText, Button, Stack } from '@/components/common';
 import { FormError, SubmitButton } from '@/components/form';
 import { useDraftIntake } from '@/hooks/useDraftIntake';
+import { useResponsive } from '@/hooks/useResponsive';
 import { askToDiscard } from '@/lib/drafts/draftActions';
 import type { Draft } from '@/lib/drafts/drafts';
 import { resetTo } from '@/lib/navigation/navigate';
@@ -17,6 +18,7 @@ const SAVE_WORDS = {
 
 export function DraftIntake({ draft, type }: { draft: Draft; type: IntakeType }): ReactNode {
   const { form, files, saveState } = useDraftIntake(draft, type);
+  const { isWide } = useResponsive();
 
   async function discard(): Promise<void> {
     if (await askToDiscard(draft)) resetTo('Home');
@@ -28,7 +30,11 @@ export function DraftIntake({ draft, type }: { draft: Draft; type: IntakeType })
       <IntakeCards type={type} form={form} files={files} />
       <FormError form={form} />
       <Stack gap="sm">
-        <AppText variant="caption" color={saveState === 'failed' ? 'danger' : 'muted'} center>
+        <AppText
+          variant="caption"
+          color={saveState === 'failed' ? 'danger' : 'muted'}
+          style={{ textAlign: isWide ? 'right' : 'center' }}
+        >
           {SAVE_WORDS[saveState]}
         </AppText>
         <SubmitButton form={form} label="Review and pay" />
