@@ -1,8 +1,7 @@
 import { formatDay } from '@mohar/domain/india/dates';
-import { classesToOppose, mayBeCancelled } from '@mohar/domain/watch/opposition';
+import { classesToOppose } from '@mohar/domain/watch/opposition';
 import type { ReactNode } from 'react';
 import { EmptyState, QueryState, Screen } from '@/components/common';
-import { CancelledAdvertisement } from '@/components/watch/CancelledAdvertisement';
 import { OppositionForm } from '@/components/watch/OppositionForm';
 import { useAlert } from '@/hooks/useAlerts';
 import { replace } from '@/lib/navigation/navigate';
@@ -16,10 +15,7 @@ export default function OpposeScreen({ route: { params } }: ScreenProps<'Oppose'
       <QueryState query={query}>
         {(alert) =>
           classesToOppose(alert).length > 0 ? (
-            <>
-              {mayBeCancelled(alert) && <CancelledAdvertisement alert={alert} />}
-              <OppositionForm alert={alert} />
-            </>
+            <OppositionForm alert={alert} />
           ) : (
             <EmptyState
               icon="hand-left-outline"

@@ -138,7 +138,7 @@ test('a cancelled advertisement leads with Ask expert, on the alert and on the f
   expect(screen.queryByText(/Oppose this mark|₹7,999/)).toBeNull();
 
   await press('Oppose anyway');
-  await screen.findByRole('button', { name: /^Class to oppose/ });
+  await screen.findByRole('button', { name: 'Review and pay anyway' });
   expect(screen.getByText('There may be nothing to oppose')).toBeOnTheScreen();
   await press('Ask expert');
   await waitFor(() =>

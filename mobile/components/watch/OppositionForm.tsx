@@ -1,7 +1,7 @@
 import { classLabel } from '@mohar/domain/classes/nice-classes';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
-import { classesToOppose, oppositionRequest } from '@mohar/domain/watch/opposition';
+import { classesToOppose, mayBeCancelled, oppositionRequest } from '@mohar/domain/watch/opposition';
 import type { ReactNode } from 'react';
 import { SectionCard } from '@/components/common';
 import {
@@ -19,11 +19,13 @@ import { useStartPurchase } from '@/hooks/useStartPurchase';
 import type { IntakeForm } from '@/lib/intake/intakeForm';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { AlertCorrection } from './AlertFindings';
+import { CancelledAdvertisement } from './CancelledAdvertisement';
 
 export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
   const user = useUser();
   const startPurchase = useStartPurchase();
   const classes = classesToOppose(alert);
+  const isInDoubt = mayBeCancelled(alert);
   const opponent = { ownerName: user.name, state: user.state };
   const niceClass =
     classes.length === 1 ? classes[0] : classes.find((number) => alert.watch.classes.includes(number));
@@ -37,6 +39,7 @@ export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
   return (
     <>
       <AlertCorrection alert={alert} />
+      {isInDoubt && <CancelledAdvertisement alert={alert} />}
       <SectionCard
         stripe
         {...TRACK_LOOKS.opposition}
@@ -72,7 +75,11 @@ export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
         hint="Usually the owner of your mark"
       />
       <FormError form={form} />
-      <SubmitButton form={form} label="Review and pay" />
+      <SubmitButton
+        form={form}
+        label={isInDoubt ? 'Review and pay anyway' : 'Review and pay'}
+        variant={isInDoubt ? 'outlined' : 'primary'}
+      />
     </>
   );
 }
