@@ -8,7 +8,7 @@ export const MAX_PORTFOLIO_BYTES = 5 * 2 ** 20;
 export const TEMPLATE_NAME = 'mohar-portfolio.csv';
 
 /** A `doubtful` row is added like a `ready` one. A `known` row is in the portfolio, or higher in the file. */
-export const ROW_OUTCOMES = ['faulty', 'doubtful', 'ready', 'known'] as const;
+export const ROW_OUTCOMES = ['faulty', 'doubtful', 'ready', 'known', 'unregistered'] as const;
 export type RowOutcome = (typeof ROW_OUTCOMES)[number];
 
 export const SAMPLE_ROWS = 50;
@@ -27,7 +27,13 @@ const reportedRow = shape({
 export type ReportedRow = InferType<typeof reportedRow>;
 
 const importReport = shape({
-  counts: shape({ faulty: reply.number, doubtful: reply.number, ready: reply.number, known: reply.number }),
+  counts: shape({
+    faulty: reply.number,
+    doubtful: reply.number,
+    ready: reply.number,
+    known: reply.number,
+    unregistered: reply.number,
+  }),
   rows: reply.list(reportedRow),
 });
 export type ImportReport = InferType<typeof importReport>;

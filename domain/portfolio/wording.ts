@@ -17,6 +17,7 @@ export const OUTCOME_LABELS: Record<RowOutcome, string> = {
   doubtful: 'to check',
   ready: 'ready',
   known: 'already added',
+  unregistered: 'not registered',
 };
 
 const OUTCOME_HEADINGS: Record<RowOutcome, string> = {
@@ -24,6 +25,7 @@ const OUTCOME_HEADINGS: Record<RowOutcome, string> = {
   doubtful: 'Will be added, but worth checking',
   ready: 'Ready to add',
   known: 'Already added',
+  unregistered: 'Not registered, so left out',
 };
 
 export function outcomeHeading(outcome: RowOutcome, count: number): string {

@@ -38,7 +38,10 @@ export function dateFault(dates: Dated): [DateField, string] | null {
   if (registeredOn && filedOn && filedOn > registeredOn)
     return ['filedOn', 'The filing date cannot be after the registration date'];
   if (registeredOn && expiresOn && expiresOn <= registeredOn)
-    return ['expiresOn', 'The expiry date must be after the registration date'];
+    return [
+      'expiresOn',
+      `The expiry date must be after the ${registeredOn === filedOn ? 'filing' : 'registration'} date`,
+    ];
   if (type === 'patent') return patentDateFault(dates);
   return type === 'trademark' && !expiresOn ? ['expiresOn', 'Enter the expiry date'] : null;
 }

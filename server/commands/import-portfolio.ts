@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { emailAddress, mobileNumber, shape } from '@mohar/domain/contract/fields';
 import { parseInput } from '@mohar/domain/contract/parse-input';
 import { invalidFields, notFound } from '@mohar/domain/contract/refusal';
-import { countToAdd, MAX_PORTFOLIO_BYTES } from '@mohar/domain/portfolio/contract';
+import { countToAdd, isSampled, MAX_PORTFOLIO_BYTES } from '@mohar/domain/portfolio/contract';
 import { counted } from '@mohar/domain/wording/counted';
 import { Command } from 'commander';
 import { systemClock } from '../adapters/system-clock';
@@ -18,14 +18,14 @@ function printRemarks(rows: Portfolio['faults']): void {
   for (const { line, message } of rows) console.error(`Line ${line}: ${message.replaceAll('\n', '; ')}`);
 }
 
-function printRows({ entries, faults }: Portfolio): void {
+function printRows({ entries, faults, unregistered }: Portfolio): void {
   for (const { registration } of entries) {
     const { title, type, registrationNo, niceClass, registeredOn, expiresOn } = registration;
     console.log(
       JSON.stringify({ title, type, number: registrationNo, class: niceClass, registeredOn, expiresOn }),
     );
   }
-  printRemarks(faults);
+  printRemarks([...faults, ...unregistered]);
   if (faults.length > 0) process.exitCode = 1;
 }
 
@@ -39,10 +39,10 @@ async function importFor(work: Work, typed: string, portfolio: Portfolio): Promi
   const owner = await findUserBy(work, isEmail ? 'email' : 'phone', client);
   if (owner?.role !== 'applicant') throw notFound('client');
   const report = await importPortfolio(work, owner.id, portfolio);
-  const { known, faulty } = report.counts;
-  printRemarks(report.rows.filter(({ outcome }) => outcome === 'faulty' || outcome === 'doubtful'));
+  const { known, faulty, unregistered } = report.counts;
+  printRemarks(report.rows.filter(({ outcome }) => !isSampled(outcome)));
   console.log(
-    `Added ${counted(countToAdd(report), 'registration')} for ${owner.name}. Already there: ${known}. Left out: ${faulty}.`,
+    `Added ${counted(countToAdd(report), 'registration')} for ${owner.name}. Already there: ${known}. Not registered: ${unregistered}. To fix: ${faulty}.`,
   );
   if (faulty > 0) process.exitCode = 1;
 }

@@ -116,7 +116,7 @@ test('the form offers the expiry that fits, and keeps what was typed when the nu
 
 test("a file from the phone's picker is previewed and then imported, unless it is too large", async () => {
   const report = {
-    counts: { faulty: 0, doubtful: 0, ready: 1, known: 0 },
+    counts: { faulty: 0, doubtful: 0, ready: 1, known: 0, unregistered: 0 },
     rows: [{ line: 2, outcome: 'ready', title: 'Chai Ghar', message: 'Trademark' }],
   };
   fakeServer.on(portfolioApi.preview, report);

@@ -32,6 +32,7 @@ const OUTCOME_LOOKS: Record<RowOutcome, { icon: IconName; tone: Tone }> = {
   doubtful: { icon: 'alert', tone: 'amber' },
   ready: { icon: 'checkmark', tone: 'green' },
   known: { icon: 'checkmark-done', tone: 'grey' },
+  unregistered: { icon: 'time-outline', tone: 'grey' },
 };
 
 interface Props {

@@ -25,14 +25,23 @@ function summarise({ type, registrationNo, expiresOn }: Registration): string {
 async function sortOut(
   work: Work,
   userId: string,
-  { entries, faults }: Portfolio,
+  { entries, faults, unregistered }: Portfolio,
 ): Promise<{ report: ImportReport; fresh: Registration[] }> {
   const today = dayInIndia(work.now);
   const wanted = entries.map(({ registration }) => registration);
   const owned = await findKnownNumbers(work, userId, wanted);
   const above = new KnownNumbers<Registration & { line: number }>();
-  const counts = { faulty: faults.length, doubtful: 0, ready: 0, known: 0 };
-  const rows = faults.map((fault): ReportedRow => ({ ...fault, outcome: 'faulty' }));
+  const counts = {
+    faulty: faults.length,
+    doubtful: 0,
+    ready: 0,
+    known: 0,
+    unregistered: unregistered.length,
+  };
+  const rows = [
+    ...faults.map((row): ReportedRow => ({ ...row, outcome: 'faulty' })),
+    ...unregistered.map((row): ReportedRow => ({ ...row, outcome: 'unregistered' })),
+  ];
   const fresh: Registration[] = [];
 
   function judge(registration: Registration): [RowOutcome, string?] {

@@ -113,7 +113,7 @@ test('what a spreadsheet has done to a cell is undone, named or questioned', asy
     sheet(
       'A,TM,#DIV/0!,9,05/03/2021,04/11/2029',
       'B,TM,4123456,9,44260,04/11/2029',
-      'C,TM,about 4123456,9,05/03/2021,04/11/2029',
+      'C,TM,4123,9,05/03/2021,04/11/2029',
       'D,TM,4.123.000,9,05/03/2021,04/11/2029',
     ),
   );
@@ -123,6 +123,54 @@ test('what a spreadsheet has done to a cell is undone, named or questioned', asy
     expect.stringMatching(/^doubtful .*usually seven digits/s),
     'ready Trademark 4123000 · Expiry 4 Nov 2029',
   ]);
+});
+
+test.each([
+  'about 5123456',
+  'approx. 5123456',
+  '5123456 (old)',
+  '5123456 or 5123457',
+  '~5123456',
+  '5123456?',
+])('the number “%s” is refused', async (number) => {
+  expect(await read(CLEAN.replace('4123456', number))).toMatchObject({
+    entries: [],
+    faults: [{ message: `Number “${number}”: Enter only the number, exactly as on the certificate` }],
+  });
+});
+
+test.each(['IRDI-1234567', 'SW-12345/2023', '12345/2023-CO/L', '12/DELNP/2015', 'IN412345B'])(
+  "the office's letters in “%s” are kept",
+  async (registrationNo) => {
+    const { entries } = await read(CLEAN.replace('4123456', registrationNo));
+    expect(entries).toMatchObject([{ registration: { registrationNo } }]);
+  },
+);
+
+test('a row names only its real cause, and one that is not registered is not counted as to fix', async () => {
+  const owner = await server.applicant();
+  const lines = [
+    'Trademark,Number,Status,Filing date,Registration date,Expiry date',
+    'A,5000001,Registered,31/02/2019,,04/11/2029',
+    'B,5000002,,04/11/2027,N/A,04/11/2037',
+    'C,5000003,,04/11/2019,,04/11/2018',
+    'D,5000004,,,,04/11/2029',
+    'E,5000005,Objected,31/02/2026,,',
+    'F,5000006,,04/11/2026,Pending,',
+  ];
+  const { counts, rows } = await owner.call(portfolioApi.import, {
+    file: new File([lines.join('\n')], 'marks.csv'),
+  });
+  expect(counts).toEqual({ faulty: 4, unregistered: 2, doubtful: 0, ready: 0, known: 0 });
+  expect(rows.map(({ message }) => message)).toEqual([
+    'Filing date “31/02/2019”: Enter a real date as DD/MM/YYYY',
+    'Filing date “04/11/2027”: This date cannot be in the future',
+    'Expiry date “04/11/2018”: The expiry date must be after the filing date',
+    'Registration date: Enter the registration date',
+    'The file says “Objected”. Only a registered right can be added.',
+    'The file says “Pending”. Only a registered right can be added.',
+  ]);
+  expect((await owner.call(renewalsApi.list)).items).toEqual([]);
 });
 
 test('the template, filled in, gives a patent its term', async () => {
@@ -156,7 +204,7 @@ test("the preview names each bad row's cause and adds nothing, and importing aga
     'Bare,trademark,1000006,9,05/03/2021,04/11/2029',
   );
   const preview = await owner.call(portfolioApi.preview, upload);
-  expect(preview.counts).toEqual({ ready: 2, doubtful: 1, known: 2, faulty: 5 });
+  expect(preview.counts).toEqual({ ready: 2, doubtful: 1, known: 2, faulty: 5, unregistered: 0 });
   expect(preview.rows.slice(0, 5).map(({ line, message }) => `${line} ${message}`)).toEqual([
     expect.stringMatching(/^5 .*Line 3 has the same number/s),
     '7 Class “46”: Class must be 1–45\nExpiry date “29/02/2029”: Enter a real date as DD/MM/YYYY',
