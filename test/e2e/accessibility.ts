@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { layoutFaults } from './layout-faults';
 
 export async function accessibilityFaults(page: Page) {
   // Describing every element that passes takes axe longer than checking it.
@@ -9,7 +10,8 @@ export async function accessibilityFaults(page: Page) {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`))
+    .concat(await layoutFaults(page));
 }
 
 export async function expectAccessible(page: Page) {

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { seedDemo } from '../support/demo';
-import type { TestServer } from '../support/server';
+import { demoRecords } from '../support/demo-records';
 import { accessibilityFaults } from './accessibility';
 import { DESKTOP, expect, test } from './fixtures';
+import { layoutFaults } from './layout-faults';
 
 // Sign in, Intake, Checkout and the call itself are checked by their own tests.
 const SHARED =
@@ -12,47 +13,13 @@ const OWNER =
 const EXPERT =
   '/console /console/hours /console/watches /console/log-alert /console/logos /calls /chat /deadlines';
 
-async function demoRecords({ db }: TestServer, userId: string) {
-  const matters = await db
-    .selectFrom('matters')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('createdAt')
-    .execute();
-  const mark = (status) =>
-    matters.find((matter) => matter.type === 'trademark' && matter.orderId && matter.status === status);
-  const watch = await db
-    .selectFrom('watches')
-    .select('id')
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return {
-    objected: mark('objected'),
-    unfiled: mark('info_needed'),
-    registered: mark('registered'),
-    watch,
-    alert: await db
-      .selectFrom('alerts')
-      .select('id')
-      .where('watchId', '=', watch.id)
-      .orderBy('foundAt', 'desc')
-      .executeTakeFirstOrThrow(),
-    picture: await db
-      .selectFrom('documents')
-      .select('id')
-      .where('userId', '=', userId)
-      .where('mime', '=', 'image/png')
-      .executeTakeFirstOrThrow(),
-  };
-}
-
 /** Opens each path as the browser's Forward button would, which spares a page load. */
-async function faultsOn(page: Page, paths: string[]) {
+async function faultsOn(page: Page, paths: string[], findFaults = accessibilityFaults) {
   const faults: string[] = [];
   let waiting = 0;
   page.on(
     'console',
-    (message) => message.type() === 'error' && faults.push(`${page.url()}: ${message.text()}`),
+    (message) => ['error', 'warning'].includes(message.type()) && faults.push(`${page.url()}: ${message.text()}`),
   );
   await page.getByRole('navigation', { name: 'Main' }).waitFor();
   await page.waitForLoadState('networkidle');
@@ -75,14 +42,21 @@ async function faultsOn(page: Page, paths: string[]) {
     if (path !== paths[0]) await expect(page).not.toHaveTitle(before);
     await expect(page.getByText('Loading', { exact: false }).filter({ visible: true })).toHaveCount(0);
     await expect.poll(() => waiting, { intervals: [50] }).toBe(0);
-    faults.push(...(await accessibilityFaults(page)).map((fault) => `${path}: ${fault}`));
+    faults.push(...(await findFaults(page)).map((fault) => `${path}: ${fault}`));
     if (await page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
       faults.push(`${path} is too wide`);
   }
   return faults;
 }
 
-test('with the demo data, every screen is accessible, fits and logs no error', async ({ server, openAs }) => {
+async function enlargeText(page: Page, scale: number) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Services' })).toHaveCSS('font-size', `${17 * scale}px`);
+}
+
+test('every screen is accessible, fits with large text too, and logs nothing', async ({ server, openAs }) => {
   test.slow();
   const { owner, expert } = await seedDemo(server, { oneIn: 100 });
   const { objected, unfiled, registered, watch, alert, picture } = await demoRecords(server, owner.id);
@@ -100,6 +74,8 @@ test('with the demo data, every screen is accessible, fits and logs no error', a
     `/alerts/${alert.id}/oppose`,
   ];
   expect.soft(await faultsOn(phone, ownersPaths)).toEqual([]);
+  await enlargeText(phone, 1.5);
+  expect.soft(await faultsOn(phone, ownersPaths, layoutFaults)).toEqual([]);
 
   const desk = await openAs(expert, '/console', { ...DESKTOP, colorScheme: 'dark' });
   const expertsPaths = [

@@ -43,3 +43,22 @@ test('an expert finds a matter, records a reply, answers a client and finds a me
   await expect(desk.getByRole('log')).toContainText('Is the Ludhiana bill enough?');
   await expectAccessible(desk);
 });
+
+test('Tab shows where it is, stays inside a dialog, and comes back to what opened it', async ({ server, openAs }) => {
+  const page = await openAs(await server.applicant(), '/more', DESKTOP);
+  const focused = page.locator(':focus');
+  await button(page, 'Sign out').press('Enter');
+  await page.getByRole('dialog').waitFor();
+
+  const visited = new Set();
+  for (let presses = 0; presses < 8; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
+    await expect(focused).not.toHaveCSS('outline-style', 'none');
+    visited.add(await focused.getAttribute('aria-label'));
+  }
+  expect([...visited]).toEqual(expect.arrayContaining(['Cancel', 'Sign out']));
+
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Sign out')).toBeFocused();
+});

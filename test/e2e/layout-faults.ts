@@ -21,6 +21,7 @@ function findFaults() {
     ).getBoundingClientRect();
     if (Math.min(width, height) < THUMB - 0.5 && getComputedStyle(control).display !== 'inline')
       faults.push(`${nameOf(control)} is only ${Math.round(width)} by ${Math.round(height)}`);
+    if (control.tabIndex < 0 && control.ariaDisabled !== 'true') faults.push(`Tab skips ${nameOf(control)}`);
   }
 
   function spills(text: HTMLElement) {
@@ -58,5 +59,5 @@ function findFaults() {
   return [...new Set(faults)];
 }
 
-/** What axe does not look for: controls too small for a thumb, and text that does not fit. */
+/** What axe does not look for: controls that a thumb or a keyboard cannot reach, and text that does not fit. */
 export const layoutFaults = (page: Page) => page.evaluate(findFaults);
