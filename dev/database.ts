@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { databaseUnreachable } from '@mohar/server/src/platform/database';
+import { databaseUnreachable } from '@mohar/server/src/platform/pool';
 import dotenv from 'dotenv';
 import pg from 'pg';
 

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { openDatabase, openPool } from '@mohar/server/src/platform/database';
+import { openDatabase } from '@mohar/server/src/platform/database';
+import { openPool } from '@mohar/server/src/platform/pool';
 import { migrate } from '@mohar/server/src/platform/migrate';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import { createThrowAwayDatabase } from './database';

@@ -1,6 +1,7 @@
 import { systemClock } from '../adapters/system-clock';
 import { databaseVariables, readVariables } from '../environment/variables';
-import { openDatabase, openPool } from '../src/platform/database';
+import { openDatabase } from '../src/platform/database';
+import { openPool } from '../src/platform/pool';
 import { Hooks } from '../src/platform/hooks';
 import { migrate } from '../src/platform/migrate';
 import type { Work } from '../src/platform/work';

@@ -1,7 +1,8 @@
 import { authenticate } from './accounts/sessions';
 import { registerFeatures } from './features';
 import { serveApiDocs } from './platform/api-docs';
-import { openDatabase, openPool } from './platform/database';
+import { openDatabase } from './platform/database';
+import { openPool } from './platform/pool';
 import type { FeatureHost } from './platform/feature-host';
 import { serveHealth } from './platform/health';
 import { Hooks } from './platform/hooks';

@@ -19,7 +19,8 @@ async function faultsOn(page: Page, paths: string[], findFaults = accessibilityF
   let waiting = 0;
   page.on(
     'console',
-    (message) => ['error', 'warning'].includes(message.type()) && faults.push(`${page.url()}: ${message.text()}`),
+    (message) =>
+      ['error', 'warning'].includes(message.type()) && faults.push(`${page.url()}: ${message.text()}`),
   );
   await page.getByRole('navigation', { name: 'Main' }).waitFor();
   await page.waitForLoadState('networkidle');

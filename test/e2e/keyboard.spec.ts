@@ -44,7 +44,10 @@ test('an expert finds a matter, records a reply, answers a client and finds a me
   await expectAccessible(desk);
 });
 
-test('Tab shows where it is, stays inside a dialog, and comes back to what opened it', async ({ server, openAs }) => {
+test('Tab shows where it is, stays inside a dialog, and comes back to what opened it', async ({
+  server,
+  openAs,
+}) => {
   const page = await openAs(await server.applicant(), '/more', DESKTOP);
   const focused = page.locator(':focus');
   await button(page, 'Sign out').press('Enter');

@@ -1,5 +1,5 @@
 import { createThrowAwayDatabase } from '@mohar/dev/database';
-import { openPool } from '@mohar/server/src/platform/database';
+import { openPool } from '@mohar/server/src/platform/pool';
 import { migrate } from '@mohar/server/src/platform/migrate';
 
 /** Migrates one database for the whole run, which each test server copies. Gives the function that drops it. */

@@ -3,7 +3,8 @@ import { Logger, runMigrations } from 'graphile-worker';
 import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 import { MIGRATIONS_FOLDER } from '../../migrations/folder';
-import { databaseUnreachable, openDatabase } from './database';
+import { openDatabase } from './database';
+import { databaseUnreachable } from './pool';
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const files = (await readdir(MIGRATIONS_FOLDER)).filter((file) => file.endsWith('.sql'));

@@ -1,6 +1,6 @@
 import { createThrowAwayDatabase } from '@mohar/dev/database';
 import { expect, onTestFinished, test } from 'vitest';
-import { openPool } from './database';
+import { openPool } from './pool';
 
 test("a connection released twice neither throws nor leaves its next holder's hands", async () => {
   const database = await createThrowAwayDatabase();
