@@ -51,3 +51,21 @@ async function storedTexts(texts: string[]) {
   const stored = await read(await navigator.storage.getDirectory());
   return texts.filter((text) => stored.includes(text));
 }
+
+test('an idle page keeps using its files, which a private window drops after ten minutes', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.applicant(), 'about:blank');
+  await page.clock.install();
+  await page.goto('/help');
+  await page.getByRole('heading', { level: 1, name: 'Help' }).waitFor();
+  const uses = await page.evaluateHandle(() => {
+    const times: number[] = [];
+    const open = navigator.storage.getDirectory.bind(navigator.storage);
+    navigator.storage.getDirectory = () => (times.push(Date.now()), open());
+    return times;
+  });
+  await page.clock.fastForward('09:00');
+  await expect.poll(() => uses.jsonValue()).not.toEqual([]);
+});

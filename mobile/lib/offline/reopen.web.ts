@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@mohar/domain/india/dates';
+
 const KEY = 'mohar.database-retries';
 const WAITS_MS = [500, 1500, 3000];
 /** A file that exists from just before the database is first made until it has opened. */
@@ -34,4 +36,6 @@ export async function finishOpening(): Promise<void> {
   const { root, names } = await readStorage();
   if (names.includes(UNFINISHED)) await root.removeEntry(UNFINISHED);
   sessionStorage.removeItem(KEY);
+  // In a private window, Chromium throws a site's files away after ten minutes without use.
+  setInterval(readStorage, 3 * MINUTE_MS);
 }
