@@ -46,6 +46,13 @@ const group = reply.oneOf(RENEWAL_GROUPS);
 const listedRegistration = shape({ ...registrationFields, group, isMuted: reply.flag });
 export type ListedRegistration = InferType<typeof listedRegistration>;
 
+export const dueRenewalList = shape({
+  today: reply.day,
+  count: reply.number,
+  items: reply.list(listedRegistration),
+});
+export type DueRenewalList = InferType<typeof dueRenewalList>;
+
 export const renewalsApi = {
   list: endpoint({
     method: 'GET',

@@ -31,9 +31,22 @@ beforeEach(() => {
 
 test('Home is one request', async () => {
   const counts = { all: 1, active: 1, infoNeeded: 0, registered: 0 };
-  fakeServer.on(overviewApi.home, sampleHome({ hasPaid: true, matters: [matter], counts, nextCall }));
+  const items = ['m1', 'm2'].map((id) => ({
+    id,
+    type: 'trademark',
+    title: id,
+    expiresOn: '2027-03-01',
+    underWay: [],
+    group: 'open',
+  }));
+  const renewals = { next: null, due: { today: '2027-01-07', count: 2, items } };
+  fakeServer.on(
+    overviewApi.home,
+    sampleHome({ hasPaid: true, matters: [matter], counts, nextCall, renewals }),
+  );
   await renderScreen(<HomeScreen />);
   await screen.findByText('Your call with Meera');
+  await screen.findByText('To renew (2)');
   expect(askedByScreen()).toEqual(['/overview']);
 });
 

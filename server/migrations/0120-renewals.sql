@@ -15,6 +15,7 @@ create table renewal_schedules (
   remind_on date
 );
 create index on renewal_schedules (user_id, is_ordered, due_on);
+create index on renewal_schedules (user_id, opens_on) where not is_ordered and not is_muted;
 create index on renewal_schedules (remind_on) where remind_on is not null;
 
 -- Reminders that have gone out. The key keeps each from going twice.

@@ -39,8 +39,8 @@ export default function HomeScreen(): ReactNode {
             {home && <NextCall call={home.nextCall} />}
             {home && <HomeDeadlines home={home} />}
             {/* The renewal tile already shows a single renewal. */}
-            {home?.renewals.next && home.counts.registered > 1 && (
-              <DueRenewals title="To renew" shown={3} from={2} />
+            {home && home.renewals.due.count > 1 && (
+              <DueRenewals title="To renew" shown={3} list={home.renewals.due} />
             )}
             {/* Drafts are on the device, so they show even when the server cannot be reached. */}
             <UnfinishedDrafts />

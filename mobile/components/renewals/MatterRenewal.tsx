@@ -27,9 +27,10 @@ export function MatterRenewal({ matter }: Props): ReactNode {
   if (matter.type !== 'renewal') return isRegistration(matter) ? <KeepInForce matter={matter} /> : null;
   // Paying leads here, so an owner with several to renew goes straight on to the next.
   const isNewRenewal = trackOf(matter) === 'renewal' && awaitsFiling(matter.status);
+  const { due } = matter.renewals;
   return (
     <>
-      {isOwner && isNewRenewal && <DueRenewals title="Still to renew" shown={1} />}
+      {isOwner && isNewRenewal && due && <DueRenewals title="Still to renew" shown={1} list={due} />}
       <OrderedWork matter={matter} />
     </>
   );

@@ -1,6 +1,7 @@
 import type { RenewalsOnHome } from '@mohar/domain/renewals/home-part';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { HomePart } from '../matters/screen-parts';
+import { selectDueRenewals } from './due-renewals';
 import { REGISTRATION_COLUMNS, underWay } from './find-registrations';
 
 export const selectRenewalsOnHome: HomePart<RenewalsOnHome> = (home, viewer) =>
@@ -18,4 +19,5 @@ export const selectRenewalsOnHome: HomePart<RenewalsOnHome> = (home, viewer) =>
         .orderBy('dueOn')
         .limit(1),
     ),
+    due: selectDueRenewals(viewer),
   });

@@ -231,8 +231,12 @@ describe('registrations obtained elsewhere', () => {
     ]);
     expect(first.counts).toContainEqual({ group: 'open', count: 2 });
     expect((await list({ group: 'open', search: 'in 4' })).items).toMatchObject([{ title: 'In 40' }]);
-    await buyRenewal(server, { id: first.items[0].id, owner });
+    const due = [...first.items, rest.items[0]];
+    expect((await owner.call(overviewApi.home)).renewals.due).toMatchObject({ count: 3, items: due });
+    const { matterId } = await buyRenewal(server, { id: first.items[0].id, owner });
     expect((await nextRenewal(owner)).title).toBe('In 20');
+    const { renewals } = await owner.call(overviewApi.matter, { params: { matterId } });
+    expect(renewals.due).toMatchObject({ count: 2, items: due.slice(1) });
   });
 });
 
