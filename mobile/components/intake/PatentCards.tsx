@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AppText, Notice, SectionCard, Stack } from '@/components/common';
 import { ChipsField, DateField, TextField } from '@/components/form';
+import { useNow } from '@/hooks/useNow';
 import type { IntakeForm, IntakeSectionProps } from '@/lib/intake/intakeForm';
 import { YES_OR_NO } from '@/lib/intake/options';
 import { DrawingsField } from './FileFields';
@@ -36,6 +37,7 @@ function AbstractField({ form }: { form: IntakeForm }): ReactNode {
 
 function DisclosureCard({ form }: { form: IntakeForm }): ReactNode {
   const disclosed = useWatch({ control: form.control, name: 'disclosed' });
+  const today = dayInIndia(useNow());
   return (
     <SectionCard
       stripe
@@ -53,7 +55,7 @@ function DisclosureCard({ form }: { form: IntakeForm }): ReactNode {
       {disclosed === true && (
         <>
           <Notice tone="amber" {...DISCLOSURE_WARNING} />
-          <DateField form={form} name="disclosedOn" label="First disclosed on" max={dayInIndia(new Date())} />
+          <DateField form={form} name="disclosedOn" label="First disclosed on" max={today} />
           <TextField
             form={form}
             name="disclosedHow"

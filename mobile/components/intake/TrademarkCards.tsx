@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { Notice, SectionCard } from '@/components/common';
 import { ChipsField, DateField, TextField } from '@/components/form';
 import { IntakeNameCheck } from '@/components/nameCheck/IntakeNameCheck';
+import { useNow } from '@/hooks/useNow';
 import type { IntakeForm, IntakeSectionProps } from '@/lib/intake/intakeForm';
 import { optionsOf } from '@/lib/intake/options';
 import { FileField } from './FileFields';
@@ -94,6 +95,7 @@ function GoodsCard({ form }: { form: IntakeForm }): ReactNode {
 
 function UseCard({ form }: { form: IntakeForm }): ReactNode {
   const isInUse = useWatch({ control: form.control, name: 'use' }) === 'in_use';
+  const today = dayInIndia(useNow());
   return (
     <SectionCard
       stripe
@@ -115,7 +117,7 @@ function UseCard({ form }: { form: IntakeForm }): ReactNode {
           name="firstUsedOn"
           label="First-use date"
           hint="It needs an affidavit, and proof such as an invoice of that date"
-          max={dayInIndia(new Date())}
+          max={today}
         />
       )}
     </SectionCard>

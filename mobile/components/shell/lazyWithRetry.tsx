@@ -41,7 +41,7 @@ export function lazyWithRetry<Props extends object>(
     };
 
     render(): ReactNode {
-      if (this.state.failed) return <Failure onRetry={this.fetchCode} />;
+      if (this.state.failed) return <Failure isOnline={online.get()} onRetry={this.fetchCode} />;
       if (Loaded) return <Loaded {...this.props} />;
       return (
         placeholder ?? (
@@ -54,10 +54,10 @@ export function lazyWithRetry<Props extends object>(
   };
 }
 
-function Failure({ onRetry }: { onRetry: () => Promise<void> }): ReactNode {
+function Failure({ isOnline, onRetry }: { isOnline: boolean; onRetry: () => Promise<void> }): ReactNode {
   return (
     <View style={styles.page}>
-      {online.get() ? (
+      {isOnline ? (
         <EmptyState
           icon="construct-outline"
           title="This screen could not open"
