@@ -58,6 +58,33 @@ describe('steps and moves', () => {
     });
   });
 
+  test('nothing is taken back from under a step that builds on it', async () => {
+    const mark = await filedMark();
+    async function takeBackStep(name: string) {
+      const stepId = (await mark.docket()).steps.find(({ step }) => step === name)?.id;
+      await mark.expert.call(docketApi.takeBackStep, {
+        params: { ...mark.params, stepId },
+        body: { reason },
+      });
+    }
+    await mark.record('formalities_notice', '2027-01-05');
+    await mark.record('formalities_cured', '2027-01-06');
+    await expect(takeBackStep('formalities_notice')).rejects.toThrow('“Formal defect put right”');
+    await mark.record('examination_report', '2027-01-10');
+    await mark.record('reply_filed', '2027-01-12');
+    await mark.record('hearing_fixed', '2027-01-15', { fixedFor: '2027-01-25' });
+    await mark.record('hearing_adjourned', '2027-01-20', { fixedFor: '2027-02-08' });
+    await mark.record('hearing_held', '2027-02-08');
+
+    await expect(mark.takeBack('hearing')).rejects.toThrow('“Hearing held” of 8 Feb 2027 builds on this');
+    await takeBackStep('hearing_held');
+    await expect(takeBackStep('hearing_fixed')).rejects.toThrow('“Hearing adjourned”');
+    await takeBackStep('hearing_adjourned');
+    await mark.takeBack('hearing');
+    await expect(mark.takeBack('objected')).rejects.toThrow('“Reply filed”');
+    expect(await mark.read()).toMatchObject({ status: 'objected', docket: { running: [] } });
+  });
+
   test('a correction counts again, drops an override, and keeps the notice and the history', async () => {
     const mark = await filedMark();
     const { expert } = mark;

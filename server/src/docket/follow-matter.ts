@@ -7,7 +7,7 @@ import type { matterMoved } from '../matters/move-matter';
 import type { Work } from '../platform/work';
 import { readSteps, type StepRow } from './read-facts';
 import { recountDocket } from './recount-docket';
-import { strikeStep } from './take-back-step';
+import { requireNoDependantStep, strikeStep } from './take-back-step';
 
 /** Whether a step can stand only while the move that is being taken back does. */
 function restsOn({ status }: Matter, { step, movedTo }: StepRow): boolean {
@@ -32,8 +32,10 @@ export async function followMatter(
   }
   if (how === 'take_back') {
     const reason = `The move to “${statusName(before)}” was taken back`;
-    for (const recorded of await readSteps(work, matter.id))
-      if (restsOn(before, recorded)) await strikeStep(work, recorded, actorId, reason);
+    const steps = await readSteps(work, matter.id);
+    const removed = steps.filter((recorded) => restsOn(before, recorded));
+    requireNoDependantStep(steps, removed);
+    for (const recorded of removed) await strikeStep(work, recorded, actorId, reason);
   }
   if (!isActive(matter.status))
     await work.db.deleteFrom('addOnOffers').where('matterId', '=', matter.id).execute();
