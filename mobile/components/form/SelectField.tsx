@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/layout';
@@ -8,6 +8,7 @@ import { Icon } from '../common/Icon';
 import type { ChoiceProps, Option } from '../common/Pills';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
+import { RevealContext } from '../shell/ScrollArea';
 import { FieldFrame } from './FieldFrame';
 import { Input, useFieldBox } from './Input';
 import { SheetKeys } from './SheetKeys';
@@ -85,6 +86,16 @@ function OptionList({
     words.every((word) => `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(word)),
   );
   const [only, ...others] = matches;
+
+  const reveal = use(RevealContext);
+  const chosenWords = useRef<View>(null);
+  // Only once, or editing the search would scroll its field away.
+  const mustReveal = useRef(options.findIndex((option) => option.value === value) >= MOST_WITHOUT_SEARCH);
+  function revealChosen(): void {
+    if (mustReveal.current && chosenWords.current) reveal(chosenWords.current);
+    mustReveal.current = false;
+  }
+
   return (
     <>
       {searchable && <SheetKeys onSubmit={() => only && others.length === 0 && onChange(only.value)} />}
@@ -109,7 +120,11 @@ function OptionList({
               onPress={() => onChange(option.value)}
               style={[styles.option, chosen && styles.chosen]}
             >
-              <View style={styles.words}>
+              <View
+                style={styles.words}
+                ref={chosen ? chosenWords : undefined}
+                onLayout={chosen ? revealChosen : undefined}
+              >
                 <AppText weight={chosen ? 'semibold' : 'regular'}>{option.label}</AppText>
                 {option.hint ? <AppText variant="caption">{option.hint}</AppText> : null}
               </View>
