@@ -6,15 +6,40 @@ import { type Track, trackOf } from './wording';
 
 export type NumberField = 'applicationNo' | 'registrationNo';
 
+const NUMBER_WORD =
+  /^((tm|trade ?mark|patent|app(l|lication)?|reg(n|istration)?|number|no)\b[\s.:#-]*|#[\s:]*)+(?=\d)/i;
+// As in IRDI-1234567, L-123456/2023, 12/CHE/2015 and IN412345B.
+const OFFICE_LETTERS =
+  /^(IRDI|[a-z]{1,2})(?=[\s–-]*\p{Nd})|[a-z]{1,5} ?(?=\/)|\/[a-z]{1,5}|(?<=\d ?)[a-z]\d?$/giu;
+const REMARK = /[\p{L}?~&]/u;
+
+/** Drops a leading "No." or "Regn. No.". */
+export function withoutNumberLabel(typed: string): string {
+  return typed.normalize('NFKC').replace(NUMBER_WORD, '');
+}
+
 export function tidyOfficeNumber(typed: string): string {
   return toLatinDigits(typed).replace(/\s/g, '').toUpperCase();
 }
 
 /** A number that a government office gave. Their styles change, so any text with a digit is taken. */
-export function officeNumber(message: string): StringSchema<string> {
+export function officeNumber(
+  message: string,
+  tidy: (typed: string) => string = tidyOfficeNumber,
+): StringSchema<string> {
   return line(message, 40)
-    .transform((value: unknown) => (typeof value === 'string' ? tidyOfficeNumber(value) : value))
+    .transform((value: unknown) => (typeof value === 'string' ? tidy(value) : value))
     .matches(/\d/, message);
+}
+
+/** As an owner types or imports it. Words left beside it would be stored as part of it. */
+export function certificateNumber(): StringSchema<string> {
+  const tidy = (typed: string): string => tidyOfficeNumber(withoutNumberLabel(typed));
+  return officeNumber('Enter the number on the certificate', tidy).test(
+    'number-alone',
+    'Enter only the number, exactly as on the certificate',
+    (number) => !number || !REMARK.test(number.replace(OFFICE_LETTERS, '')),
+  );
 }
 
 const MARK_NUMBER = { pattern: /^\d{5,8}$/, usually: 'seven digits, like 5123456' };

@@ -2,7 +2,7 @@ import { type InferType, type TestContext, type ValidationError } from 'yup';
 import { choice, day, line, optional, shape, wholeNumber } from '../contract/fields';
 import { addYears, type Day, formatDay } from '../india/dates';
 import { askedWhen, pastDay } from '../intake/fields';
-import { officeNumber } from '../matters/numbers';
+import { certificateNumber } from '../matters/numbers';
 import type { MatterState, MatterType } from '../matters/status';
 import { TRACK_NAMES } from '../matters/wording';
 import { endOfPatentYear, endsPatentYear, FREE_YEARS, PATENT_YEARS } from './patent-years';
@@ -56,7 +56,7 @@ function datesAgree(dates: Dated, { createError }: TestContext): true | Validati
 /** A registration obtained elsewhere, as the form and each row of an import give it. */
 export const registrationDetails = shape({
   type: choice(REGISTRATION_TYPES, 'The type must be trademark, patent or copyright'),
-  registrationNo: officeNumber('Enter the number on the certificate'),
+  registrationNo: certificateNumber(),
   title: optional(line('Enter the mark or title', 300)),
   niceClass: askedWhen(
     'type',

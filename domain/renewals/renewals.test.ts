@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, addYears } from '../india/dates';
 import { changeRequest } from './changes';
-import { expiryDoubt } from './registration';
+import { expiryDoubt, registrationDetails } from './registration';
 import { remindersAround } from './reminders';
 import { extensionBy, monthsLate, nextToOrder, renewalStanding } from './standing';
 import { checkoutWarning } from './wording';
@@ -155,4 +155,16 @@ test('only a patent’s new owner can be an educational institution', () => {
       .pick(['type', 'applicantType'])
       .isValidSync({ type, applicantType: 'educational_institution' });
   expect([fits('patent'), fits('trademark')]).toEqual([true, false]);
+});
+
+describe('a registration number typed by hand', () => {
+  const read = (registrationNo) => registrationDetails.validateSyncAt('registrationNo', { registrationNo });
+
+  test.each(['about 5123456', '5123456 (old)', '5123456 or 5123457'])('“%s” is refused', (typed) => {
+    expect(() => read(typed)).toThrow('Enter only the number');
+  });
+
+  test('loses its label and spaces, and keeps the office’s letters', () => {
+    expect(['Regn. No. 512 3456', 'sr-54321/2027'].map(read)).toEqual(['5123456', 'SR-54321/2027']);
+  });
 });

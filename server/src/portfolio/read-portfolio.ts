@@ -38,10 +38,6 @@ const MARK_TYPES =
 const NOT_REGISTERED =
   /new application|send (back )?to|formalit|exam|object|hearing|accepted|advertised|opposed|refus|abandon|withdraw|invalid|cancel|pending|applied|unregistered|not (yet )?(registered|granted)|^(filed|published)$/i;
 const AWAITED = /^(pending|applied|not (yet )?(registered|granted))$/i;
-// As in IRDI-1234567, L-123456/2023, 12/CHE/2015 and IN412345B.
-const OFFICE_LETTERS =
-  /^(IRDI|[a-z]{1,2})(?=[\s–-]*\p{Nd})|[a-z]{1,5} ?(?=\/)|\/[a-z]{1,5}|(?<=\d ?)[a-z]\d?$/giu;
-const REMARK = /[\p{L}?~&]/u;
 
 function typeOf({ type, patentNo, copyrightNo, ofMark, niceClass }: Cells): string {
   const named = headerKey(type.replace(/^©$/, 'copyright').replace(/^[™®]$/, 'trademark'));
@@ -59,14 +55,6 @@ function whyUnregistered({ status, registeredOn }: Cells): string | null {
   return isUnregistered
     ? `The file says “${(status || registeredOn).slice(0, 40)}”. Only a registered right can be added.`
     : null;
-}
-
-/** Words left beside a number would be stored as part of it. */
-function registrationNoIn(cell: string): string {
-  const number = numberIn(cell, 'registrationNo');
-  if (REMARK.test(number.replace(OFFICE_LETTERS, '')))
-    throw invalidFields({ registrationNo: 'Enter only the number, exactly as on the certificate' });
-  return number;
 }
 
 /** Trade Marks Act s.23(1): a mark is registered as of its application date. */
@@ -90,7 +78,7 @@ function registrationsIn(cells: Cells, now: Date): Registration[] {
     ...dates,
     type,
     title: cells.title,
-    registrationNo: registrationNoIn(cells.registrationNo),
+    registrationNo: numberIn(cells.registrationNo, 'registrationNo'),
   };
   const classes = type === 'trademark' ? classesIn(cells.niceClass, 'niceClass') : [];
   return (classes.length > 0 ? classes : ['']).map((niceClass) =>

@@ -1,4 +1,5 @@
 import { invalidFields, Refusal } from '@mohar/domain/contract/refusal';
+import { withoutNumberLabel } from '@mohar/domain/matters/numbers';
 import type { TableColumns } from './find-header';
 
 const NOTHING = /^([-–—]+|n\.?\/?a\.?|#n\/a|nil|none|null)$/i;
@@ -6,8 +7,6 @@ const SPREADSHEET_NUMBER = /^'?\d[\d,]*(\.0+)?$/;
 const WITH_EXPONENT = /^(\d)(?:[.,](\d+))?e\+?(\d+)$/i;
 const GROUPED_NUMBER = /^\d{1,3}([.\s]\d{3})+$/;
 const FORMULA_ERROR = /^#[A-Z\d/]+[!?]$/;
-const NUMBER_WORD =
-  /^((tm|trade ?mark|patent|app(l|lication)?|reg(n|istration)?|number|no)\b[\s.:#-]*|#[\s:]*)+(?=\d)/i;
 const CLASS_WORD = /\bcl(ass(es)?)?(?![a-z])(\s*nos?\b)?[\s.:–-]*/gi;
 // As in "30 (Tea, coffee)" and "30 - Tea".
 const GOODS_AFTER_CLASS = /(\d)\s*(\(\p{L}[^)\d]*\)|[:–-]\s*\p{L}\D*([,;\n]|$))/gu;
@@ -19,7 +18,7 @@ export function numberIn(cell: string, column: string): string {
   if (exponent)
     throw invalidFields({ [column]: 'The spreadsheet has rounded it. Format the column as text' });
   if (FORMULA_ERROR.test(cell)) throw invalidFields({ [column]: 'Its formula has failed. Type the number' });
-  const number = cell.normalize('NFKC').replace(NUMBER_WORD, '');
+  const number = withoutNumberLabel(cell);
   if (GROUPED_NUMBER.test(number)) return number.replace(/\D/g, '');
   return SPREADSHEET_NUMBER.test(number) ? number.replace(/\.0+$|\D/g, '') : number;
 }
