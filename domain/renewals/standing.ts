@@ -95,7 +95,10 @@ function periodOn(term: Term, today: Day): [Period, Day] {
 function variantFor({ year }: Term, period: Period): Variant<'renewal'> | null {
   if (period === 'not_open' || period === 'lapsed') return null;
   if (year === null) return period;
-  if (period === 'restoration') return 'patent_restoration';
+  return period === 'restoration' ? 'patent_restoration' : feeBandOf(year);
+}
+
+export function feeBandOf(year: number): Variant<'renewal'> {
   if (year <= 6) return 'years_3_to_6';
   if (year <= 10) return 'years_7_to_10';
   return year <= 15 ? 'years_11_to_15' : 'years_16_to_20';

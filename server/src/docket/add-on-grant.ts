@@ -8,6 +8,7 @@ import { describeNature } from '@mohar/domain/matters/wording';
 import { lockMatter, lockMatterFor, type Matter } from '../matters/find-matter';
 import type { Grant, OrderRow } from '../orders/grant';
 import type { Work } from '../platform/work';
+import { requireOwedBand } from '../renewals/unpaid-years';
 import { DEADLINE_COLUMNS, isRunning } from './find-deadlines';
 import { reportAddOn, requireActive } from './offers';
 import { recountDocket } from './recount-docket';
@@ -40,6 +41,7 @@ async function lockNeed(work: Work, wanted: Wanted): Promise<{ matter: Matter; d
       link: matterLink(matterId),
     });
   }
+  await requireOwedBand(work, matter, wanted.packageId);
   return { matter, deadline };
 }
 

@@ -12,6 +12,7 @@ import { matterNotice } from '../matters/move-matter';
 import { notify } from '../notifications/notify';
 import { inTransaction, type Work } from '../platform/work';
 import { findLateCharge } from '../renewals/renewal-grant';
+import { requireOwedBand } from '../renewals/unpaid-years';
 
 export function requireActive({ status }: Matter): void {
   if (!isActive(status))
@@ -47,6 +48,7 @@ export function offerAddOn(
     if (!offer?.active || !canBeOffered(offer, matter)) {
       throw invalidFields({ packageId: 'Choose an add-on that is on sale for this kind of matter' });
     }
+    await requireOwedBand(work, matter, offer.id);
     const isNew = await recordOffer(work, matter, offer, body.note);
     const note = [`${offer.name}, ${formatRupees(offer.priceInr)}`, body.note].filter(Boolean).join('\n');
     if (isNew) await reportAddOn(work, matter, expertId, 'Add-on offered', note);

@@ -3,7 +3,7 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { goToDay } from '@mohar/test/support/docket';
-import { buy, orderBody } from '@mohar/test/support/orders';
+import { buy, orderBody, pay } from '@mohar/test/support/orders';
 import { buyRenewal, completeWork, outsideRegistration } from '@mohar/test/support/renewals';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { expect, test } from 'vitest';
@@ -15,6 +15,19 @@ const addPatent = (dates = {}) =>
   outsideRegistration(server, { details: { type: 'patent', ...DATES, ...dates } });
 const offersOn = async (owner, { matterId }) =>
   (await owner.call(overviewApi.matter, { params: { matterId } })).docket.offers;
+
+/** Offers the unpaid year that costs this much, and gives the body of its order. */
+async function offerYear(expert, matterId, rupees) {
+  const { id: packageId } = await server
+    .beginWork()
+    .db.selectFrom('packages')
+    .select('id')
+    .where((where) => where.and({ variant: 'unpaid_year', feeTier: 'small', govFeeInr: rupees * 100 }))
+    .executeTakeFirstOrThrow();
+  await expert.call(docketApi.offerAddOn, { params: { matterId }, body: { packageId } });
+  return { draftId: crypto.randomUUID(), packageId, intake: { matterId } };
+}
+const buyYear = async (owner, body) => pay(server, owner, (await owner.call(ordersApi.place, { body })).id);
 
 test('a late yearly fee names the charge at checkout, and opens with it waiting to be paid', async () => {
   goToDay(server, '2027-04-20');
@@ -67,13 +80,35 @@ test('a restoration moves the paid-until date only by the unpaid years bought on
   const unpaidYear = { grants: 'add_on', variant: 'unpaid_year', feeTier: 'small' };
   for (const wrong of [{ feeTier: 'other' }, { variant: 'fee_difference' }, { variant: 'late_1' }])
     await expect(offer({ ...unpaidYear, ...wrong })).rejects.toThrow('this kind of matter');
-  for (let year = 8; year <= 9; year++) {
-    await offer(unpaidYear);
-    await buy(server, owner, unpaidYear, params);
-  }
+  for (let year = 8; year <= 9; year++) await buyYear(owner, await offerYear(expert, matterId, 2400));
 
   await expert.call(mattersApi.move, { params, body: { to: 'registered' } });
   expect(await patent.read()).toMatchObject({ ...DATES, paidUntil: '2029-03-05' });
   await expert.call(mattersApi.takeBack, { params, body: { status: 'registered', reason: 'Wrong file' } });
   expect(await patent.read()).toMatchObject(DATES);
+});
+
+test('an unpaid year is offered and sold only at the band of a year still owed', async () => {
+  goToDay(server, '2030-04-01');
+  const patent = await addPatent({ paidUntil: '2029-03-05' });
+  const { matterId } = await buyRenewal(server, patent);
+  const expert = await server.expert();
+  await expect(completeWork(server, expert, matterId)).rejects.toThrow('Offer each unpaid yearly fee');
+  const offer = (rupees) => offerYear(expert, matterId, rupees);
+
+  for (const rupees of [800, 8000]) await expect(offer(rupees)).rejects.toThrow('Year 10 is the next');
+  const tenth = await offer(2400);
+  expect(await buyYear(patent.owner, tenth)).toMatchObject({ status: 'paid' });
+  await expect(offer(2400)).rejects.toThrow('Year 11 is the next');
+
+  const { db, now } = server.beginWork();
+  await db
+    .insertInto('addOnOffers')
+    .values({ matterId, packageId: tenth.packageId, offeredAt: now })
+    .execute();
+  const again = { ...tenth, draftId: crypto.randomUUID() };
+  await expect(buyYear(patent.owner, again)).rejects.toThrow('fits no unpaid year');
+
+  expect(await buyYear(patent.owner, await offer(4800))).toMatchObject({ status: 'paid' });
+  await expect(offer(4800)).rejects.toThrow('Every year that is due is paid');
 });
