@@ -61,6 +61,8 @@ test('signing up by e-mail, signing in with the password, and resetting it', asy
   await press(page, 'Continue');
   await field(page, 'Mobile number').fill('98765 43210');
   await press(page, 'Send code');
+  await field(page, '6-digit code').waitFor();
+  expect(await page.evaluate(() => localStorage.getItem('mohar.code.sign_in'))).toBeNull();
   await enterCode(page, server, PHONE);
   await giveProfile(page);
   await signOut(page);

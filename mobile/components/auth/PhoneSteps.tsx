@@ -46,7 +46,9 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
 
   async function sendCode({ phone }: { phone: string }): Promise<void> {
     await accountsService.sendPhoneCode({ body: { phone } });
-    setSentTo(phone);
+    // A restart loses the ticket, and resuming without it would drop the e-mail address and password unseen.
+    if (emailTicket) setLaterStep({ at: 'sms_code', phone });
+    else setSentTo(phone);
   }
 
   async function verify(phone: string, code: string): Promise<void> {
