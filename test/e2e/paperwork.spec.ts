@@ -66,6 +66,9 @@ test('an expert amends the particulars, collects the signed papers and copies th
     samplePng({ name: 'Page 1.png' }),
     samplePng({ name: 'Page 2.png' }),
   );
+  await phone.getByText('Page 2 · Not sent yet').waitFor();
+  await press(phone, 'Back');
+  await press(phone, 'Keep editing');
   await press(phone, 'Send 2 pages');
   await expect(desk.getByText(/^Page \d\.png$/)).toHaveCount(2);
   await expect(desk.getByRole('main')).toContainText('Signed authorisationRequestedAffidavit of useReceived');

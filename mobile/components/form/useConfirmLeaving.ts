@@ -21,12 +21,15 @@ export function useHasUnsavedChanges<Values extends FieldValues>({ control }: Ap
   return Object.keys(dirtyFields).length > 0;
 }
 
-/** Asks before Back throws away what was typed. A screen that stays open after saving resets its form. */
-export function useConfirmLeaving<Values extends FieldValues>(form: AppForm<Values>): void {
+export function useConfirmLeavingWhile(unsaved: boolean): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const unsaved = useHasUnsavedChanges(form);
-  usePreventRemove(unsaved && isFocused && !form.submitting, async ({ data }) => {
+  usePreventRemove(unsaved && isFocused, async ({ data }) => {
     if (await confirmDiscarding()) navigation.dispatch(data.action);
   });
+}
+
+/** Asks before Back throws away what was typed. A screen that stays open after saving resets its form. */
+export function useConfirmLeaving<Values extends FieldValues>(form: AppForm<Values>): void {
+  useConfirmLeavingWhile(useHasUnsavedChanges(form) && !form.submitting);
 }

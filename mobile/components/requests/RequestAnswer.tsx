@@ -3,6 +3,7 @@ import { isImage } from '@mohar/domain/files/file-kinds';
 import { type ReactNode, useState } from 'react';
 import { Button, IconButton } from '@/components/common';
 import { DocumentRow, UploadCard } from '@/components/files';
+import { useConfirmLeavingWhile } from '@/components/form/useConfirmLeaving';
 import { useAnswerRequest } from '@/hooks/useRequests';
 import { type FileChoice, isKept } from '@/lib/files/pickedFile';
 import { createUploadQueue } from '@/lib/files/uploadQueue';
@@ -21,6 +22,7 @@ export function RequestAnswer({ label, params }: Props): ReactNode {
   const isUploading = useStore(queue).length > 0;
   const pages = useStore(gathered);
   const [first, ...further] = pages.map(({ id }) => id);
+  useConfirmLeavingWhile(pages.length > 0 && !answer.isSuccess);
 
   const send = (documentId: string, furtherPageIds?: string[]): Promise<unknown> =>
     answer.mutateAsync({ params, body: { documentId, furtherPageIds } });
