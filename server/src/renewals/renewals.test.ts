@@ -237,6 +237,8 @@ describe('registrations obtained elsewhere', () => {
     expect((await nextRenewal(owner)).title).toBe('In 20');
     const { renewals } = await owner.call(overviewApi.matter, { params: { matterId } });
     expect(renewals.due).toMatchObject({ count: 2, items: due.slice(1) });
+    await owner.call(renewalsApi.mute, { params: { matterId: due[1].id }, body: { isMuted: true } });
+    expect((await owner.call(overviewApi.home)).renewals.due).toMatchObject({ count: 1, items: due.slice(2) });
   });
 });
 
