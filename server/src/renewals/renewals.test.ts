@@ -238,7 +238,10 @@ describe('registrations obtained elsewhere', () => {
     const { renewals } = await owner.call(overviewApi.matter, { params: { matterId } });
     expect(renewals.due).toMatchObject({ count: 2, items: due.slice(1) });
     await owner.call(renewalsApi.mute, { params: { matterId: due[1].id }, body: { isMuted: true } });
-    expect((await owner.call(overviewApi.home)).renewals.due).toMatchObject({ count: 1, items: due.slice(2) });
+    expect((await owner.call(overviewApi.home)).renewals.due).toMatchObject({
+      count: 1,
+      items: due.slice(2),
+    });
   });
 });
 
