@@ -104,7 +104,7 @@ test('check 3: a half-filled draft and its 25 MB file survive going offline and 
   await expect(field(reopened, 'Goods or services')).toHaveValue('Masala tea and ');
   await expect(reopened.getByText('लोगो.png')).toBeVisible();
 
-  await chip(reopened, 'Use of the mark', 'Proposed to be used').click();
+  await chip(reopened, 'Use of the mark', 'Proposed to be used').press('Space');
   await fillOwner(reopened);
   await button(reopened, 'Review and pay').click();
   await expect(reopened.getByRole('alert').filter({ hasText: 'Connect to continue' })).toBeVisible();

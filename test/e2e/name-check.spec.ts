@@ -43,7 +43,7 @@ test('a plain description leads through a warning to a paid filing in the sugges
   await expect(shown(page, 'It is very close to “LAXMI” in class 29.')).toBeVisible();
   await field(page, 'Mark text').fill('Shree Lakshmi');
   await expect(shown(page, 'For “Shree Lakshmi” in class 29')).toBeVisible();
-  await chip(page, 'Use of the mark', 'Proposed to be used').click();
+  await chip(page, 'Use of the mark', 'Proposed to be used').press('Space');
   await fillOwner(page);
   await reviewAndPay(page);
   await payAtCheckout(page);
