@@ -27,7 +27,7 @@ export function signedInState({ url, token, user }: Person) {
 function signInOnFirstLoad(context: BrowserContext, person: Person) {
   return context.addInitScript(`{
     const [state] = ${JSON.stringify(signedInState(person).origins)};
-    if (origin === state.origin && !localStorage.getItem('test.signedIn')) {
+    if (window === top && origin === state.origin && !localStorage.getItem('test.signedIn')) {
       localStorage.setItem('test.signedIn', 'once');
       for (const { name, value } of state.localStorage) localStorage.setItem(name, value);
     }
