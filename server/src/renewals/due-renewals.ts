@@ -1,10 +1,10 @@
-import type { DueRenewalList, RenewalGroup } from '@mohar/domain/renewals/contract';
+import type { DueRenewalList } from '@mohar/domain/renewals/contract';
 import { type AliasableExpression, expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Viewer } from '../platform/prepared';
 import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
-import { REGISTRATION_COLUMNS, underWay } from './find-registrations';
+import { REGISTRATION_COLUMNS, renewalGroupOn, underWay } from './find-registrations';
 
 // More than a screen shows, because the app puts first those whose fee rises soonest.
 const EARLIEST_READ = 20;
@@ -18,7 +18,6 @@ export function selectDueRenewals({ id, today }: Viewer): AliasableExpression<Se
     .where(sql<boolean>`not is_ordered and not is_muted`)
     .where('opensOn', '<=', today)
     .where('restorableUntil', '>=', today);
-  const group = sql<RenewalGroup>`case when due_on < ${today} then 'overdue' else 'open' end`;
   return jsonBuildObject({
     today,
     count: due.select(column.fn.countAll<number>().as('count')).$asScalar().$notNull(),
@@ -27,7 +26,7 @@ export function selectDueRenewals({ id, today }: Viewer): AliasableExpression<Se
         .selectFrom(due.selectAll().orderBy('dueOn').orderBy('matterId').limit(EARLIEST_READ).as('due'))
         .innerJoin('matters', 'matters.id', 'due.matterId')
         .select(REGISTRATION_COLUMNS)
-        .select(['isMuted', group.as('group'), underWay.as('underWay')])
+        .select(['isMuted', renewalGroupOn(today).as('group'), underWay.as('underWay')])
         .orderBy('dueOn')
         .orderBy('niceClass'),
     ),

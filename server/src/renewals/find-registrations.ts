@@ -1,8 +1,10 @@
 import { notFound } from '@mohar/domain/contract/refusal';
+import type { Day } from '@mohar/domain/india/dates';
+import type { RenewalGroup } from '@mohar/domain/renewals/contract';
 import type { RenewalsOnMatter } from '@mohar/domain/renewals/matter-part';
 import { isRegistration } from '@mohar/domain/renewals/registration';
 import type { Period } from '@mohar/domain/renewals/standing';
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 
@@ -24,6 +26,17 @@ export const underWay = sql<RenewalsOnMatter['underWay']>`(
   from matters as renewal
   where renewal.parent_id = matters.id and renewal.kind = 'renewal' and renewal.status between 'submitted' and 'hearing'
 )`;
+
+/** A column for a query on `renewal_schedules`. */
+export function renewalGroupOn(today: Day | Expression<Day>): RawBuilder<RenewalGroup> {
+  return sql<RenewalGroup>`case
+    when is_ordered then 'ordered'
+    when due_on is null or restorable_until < ${today} then 'none'
+    when due_on < ${today} then 'overdue'
+    when opens_on <= ${today} then 'open'
+    else 'later'
+  end`;
+}
 
 /** For its owner or its present expert. */
 export async function lockRegistrationFor(work: Work, userId: string, matterId: string): Promise<Matter> {

@@ -1,11 +1,11 @@
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import { dayInIndia } from '@mohar/domain/india/dates';
-import { RENEWAL_GROUPS, type RenewalGroup, type renewalsApi } from '@mohar/domain/renewals/contract';
+import { RENEWAL_GROUPS, type renewalsApi } from '@mohar/domain/renewals/contract';
 import { sql } from 'kysely';
 import { matterMatches } from '../matters/list-matters';
 import { readPage } from '../platform/paging';
 import type { Work } from '../platform/work';
-import { REGISTRATION_COLUMNS, underWay } from './find-registrations';
+import { REGISTRATION_COLUMNS, renewalGroupOn, underWay } from './find-registrations';
 
 export async function listRegistrations(
   { db, now }: Work,
@@ -13,13 +13,7 @@ export async function listRegistrations(
   query: InputOf<typeof renewalsApi.list>['query'],
 ): Promise<ReplyOf<typeof renewalsApi.list>> {
   const today = dayInIndia(now);
-  const group = sql<RenewalGroup>`case
-    when is_ordered then 'ordered'
-    when due_on is null or restorable_until < ${today} then 'none'
-    when due_on < ${today} then 'overdue'
-    when opens_on <= ${today} then 'open'
-    else 'later'
-  end`;
+  const group = renewalGroupOn(today);
   let own = db
     .selectFrom('renewalSchedules')
     .innerJoin('matters', 'matters.id', 'matterId')
