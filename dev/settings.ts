@@ -23,6 +23,12 @@ export function localSettings(databaseUrl: string, publicUrl: string): Settings 
       gstin: '27AAAAA0000A1Z2',
       chargesGst: true,
     },
+    bank: {
+      name: 'Example IP Services Private Limited',
+      number: '000011112222',
+      ifsc: 'EXMP0000001',
+      upiId: 'exampleip@example',
+    },
     grievance: { name: 'Grievance Officer', email: 'grievance@mohar.example', phone: null },
     relay: null,
   };

@@ -4,17 +4,9 @@ import { parseArgs } from 'node:util';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { formatMobileNumber } from '@mohar/domain/india/phone';
 import { runProgram } from '@mohar/server/environment/run-program';
-import { readFileKeys, readRelay } from '@mohar/server/environment/settings';
-import { startServing } from '@mohar/server/environment/start-serving';
-import { buildServer } from '@mohar/server/src/build-server';
-import { completeEnvFile } from './complete-env-file';
-import { createDatabaseIfMissing, DATABASE_URL } from './database';
-import { addBusyPracticeOnce, addDemoDataOnce } from './demo';
 import { DEMO_PASSWORD, DEMO_PEOPLE, type DemoLogin, LOGIN_PURPOSES } from './demo/logins';
 import { runExpo } from './expo';
-import { developmentPorts } from './ports';
-import { localSettings } from './settings';
-import { createStandIns } from './stand-ins';
+import { keepServing } from './keep-serving';
 import { INBOX_PATH } from './stand-ins/inbox';
 
 const API_PORT = Number(process.env.PORT || 4000);
@@ -54,21 +46,7 @@ await runProgram(async () => {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const host = lan ? lanAddress() : 'localhost';
   const [publicUrl, webUrl] = [`http://${host}:${API_PORT}`, `http://${host}:${APP_PORT}`];
-
-  await createDatabaseIfMissing();
-  await completeEnvFile();
-  const standIns = createStandIns();
-  const settings = {
-    ...localSettings(DATABASE_URL, publicUrl),
-    webUrl,
-    autoAssignSeconds: 8,
-    fileKeys: readFileKeys(process.env),
-    relay: readRelay(process.env),
-  };
-  const server = await buildServer(settings, await developmentPorts(process.env, standIns));
-  standIns.servePages(server.http);
-  await addDemoDataOnce(server);
-  await startServing(server, lan ? '0.0.0.0' : 'localhost', API_PORT);
+  const stopServing = await keepServing({ host: lan ? '0.0.0.0' : host, port: API_PORT, publicUrl, webUrl });
 
   const expo = runExpo(
     ['start', lan ? '--lan' : '--localhost', '--port', APP_PORT],
@@ -77,15 +55,8 @@ await runProgram(async () => {
   );
   console.log(welcome(webUrl, publicUrl, lan ? `exp://${host}:${APP_PORT}` : null));
 
-  // Nobody needs this in the first minute, so it is added while the app is being bundled.
-  const stopping = new AbortController();
-  addBusyPracticeOnce(server, { signal: stopping.signal }).catch((error: unknown) => {
-    if (!stopping.signal.aborted) console.error('The busy expert’s matters were not added.', error);
-  });
-
   process.on('SIGINT', () => expo.kill()).on('SIGTERM', () => expo.kill());
   await once(expo, 'exit');
-  stopping.abort();
-  await server.close();
+  await stopServing();
   process.exit(expo.killed ? 0 : 1);
 });

@@ -1,12 +1,27 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+const fingerprintContract = require('./fingerprintContract.js');
 const withAndroidAccent = require('./plugins/withAndroidAccent.js');
 const withCallService = require('./plugins/withCallService.js');
 const withoutIphoneBackup = require('./plugins/withoutIphoneBackup.js');
 const withWebLinks = require('./plugins/withWebLinks.js');
 
-const cameraPermission =
-  'Mohar uses the camera to photograph documents and for video calls with your expert.';
-const microphonePermission = 'Mohar uses the microphone for calls with your expert.';
-const photosPermission = 'Mohar opens your photos so that you can choose a logo, a drawing or evidence.';
+/** Each catalogue's folder bears its language's code. */
+const supportedLocales = readdirSync(join(__dirname, '../domain/wording')).filter((name) =>
+  /^[a-z]{2}$/.test(name),
+);
+
+/** An iPhone shows these reasons when it asks for a permission. Android words its own prompts. */
+const { ios: reasons } = require('../domain/wording/en/permissions.json');
+// As paths, since the web build carries a copy of this config.
+const locales = Object.fromEntries(
+  supportedLocales.map((code) => [code, `../domain/wording/${code}/permissions.json`]),
+);
+const {
+  NSCameraUsageDescription: cameraPermission,
+  NSMicrophoneUsageDescription: microphonePermission,
+  NSPhotoLibraryUsageDescription: photosPermission,
+} = reasons;
 
 const ANDROID_PERMISSIONS = {
   INTERNET: 'Reaching the server',
@@ -31,8 +46,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
 
 const inFull = (permission) => `android.permission.${permission}`;
 
+/** The stores refuse a number that is not above the last, even for the same version, so it counts minutes. */
+const buildNumber = () => Math.floor((Date.now() - Date.UTC(2025, 0)) / 60_000);
+
 /** The Expo config. `images` is the path from the Expo project to assets/images. */
-module.exports = (images) => ({
+module.exports = (images, build = buildNumber()) => ({
   name: 'Mohar',
   slug: 'mohar',
   description: 'File and look after trademarks, copyrights and patents in India.',
@@ -42,21 +60,21 @@ module.exports = (images) => ({
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${images}/icon.png`,
+  locales,
   ios: {
     bundleIdentifier: 'app.mohar',
+    buildNumber: String(build),
     supportsTablet: true,
     infoPlist: {
       // A call goes on while the user looks something up in another app.
       UIBackgroundModes: ['audio'],
-      // The share sheet's Save Image needs this one.
-      NSPhotoLibraryAddUsageDescription: 'Mohar adds a picture to your photos when you choose to save it.',
-      NSLocalNetworkUsageDescription:
-        'Mohar connects a call directly when the other person is on the same network.',
+      ...reasons,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   android: {
     package: 'app.mohar',
+    versionCode: build,
     adaptiveIcon: { foregroundImage: `${images}/adaptive-icon.png`, backgroundColor: '#151D4F' },
     predictiveBackGestureEnabled: false,
     // Drafts can describe inventions that are not public yet.
@@ -75,14 +93,18 @@ module.exports = (images) => ({
         dark: { backgroundColor: '#111827' },
       },
     ],
+    // Without scenes, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
     ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales }],
     [withAndroidAccent, { light: '#BF5105', dark: '#FB923C' }],
     withCallService,
     withoutIphoneBackup,
     withWebLinks,
   ],
+  extra: { contractFingerprint: fingerprintContract() },
   experiments: { reactCompiler: true },
 });

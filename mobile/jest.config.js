@@ -9,10 +9,19 @@ function projectFor(platform) {
     rootDir: __dirname,
     transform: {
       ...preset.transform,
-      [SCRIPTS]: [transformer, { ...babelOptions, configFile: require.resolve('./babel.config.js') }],
+      [SCRIPTS]: [
+        transformer,
+        {
+          caller: { ...babelOptions.caller, supportsReactCompiler: true },
+          configFile: require.resolve('./babel.config.js'),
+        },
+      ],
     },
-    // uuid ships only ES modules.
-    transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(uuid|'), ...neverTransformed],
+    // These ship only ES modules.
+    transformIgnorePatterns: [
+      untransformed.replace('(?!(', '(?!(uuid|intl-messageformat|@formatjs|'),
+      ...neverTransformed,
+    ],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     setupFilesAfterEnv: ['@mohar/test/screens/setup'],
   };

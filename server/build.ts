@@ -2,8 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join, sep } from 'node:path';
-import { build } from 'esbuild';
-import manifest from './package.json' with { type: 'json' };
+import { compile } from './compile';
 import { precompress } from './precompress';
 
 const dist = join(import.meta.dirname, 'dist');
@@ -21,20 +20,7 @@ async function preloadEntryFonts(): Promise<void> {
 }
 
 await rm(dist, { recursive: true, force: true });
-
-await build({
-  absWorkingDir: import.meta.dirname,
-  entryPoints: ['main.ts', 'src/journal/reader/journal-reader.ts'],
-  entryNames: '[name]',
-  outdir: dist,
-  bundle: true,
-  splitting: true,
-  sourcemap: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@mohar/')),
-});
+await compile('main.ts', dist);
 
 execFileSync(
   process.execPath,

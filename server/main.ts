@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { systemClock } from './adapters/system-clock';
+import { refuseMadeUpLogins } from './environment/made-up-logins';
 import { connectMail, connectSms, connectStorage, loadPayments, loadPush } from './environment/providers';
 import { runProgram } from './environment/run-program';
 import { readProductionSettings } from './environment/settings';
@@ -8,6 +10,7 @@ import { buildServer } from './src/build-server';
 
 // Relative to server/dist, where this file runs once compiled.
 const webRoot = fileURLToPath(new URL('./web', import.meta.url));
+const fingerprints = JSON.parse(await readFile(new URL('./fingerprints.json', import.meta.url), 'utf8'));
 
 await runProgram(async () => {
   const { host, port, ...settings } = readProductionSettings(process.env);
@@ -22,7 +25,8 @@ await runProgram(async () => {
       push: await loadPush(process.env),
     },
   );
-  await startServing(server, host, port);
+  await refuseMadeUpLogins(server.beginWork());
+  await startServing(server, { host, port }, fingerprints);
 
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await server.close();

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { beforeAll, expect, test } from 'vitest';
-import { routesFor } from '../mobile/app/routes/index';
+import { routesFor } from '../mobile/lib/navigation/routes';
 
 const require = createRequire(import.meta.url);
 const declared = require('../mobile/app.config.js');
@@ -52,4 +52,12 @@ test('a web link to any screen opens the app, and one to the API does not', () =
     new Set(['/', '*', '/api/files']),
   );
   expect(native.entitlements['com.apple.developer.associated-domains']).toEqual(['applinks:mohar.example']);
+});
+
+test('an iPhone has each reason for a permission in Hindi too, and the web’s copy of the config has none', () => {
+  expect(JSON.stringify(declared)).not.toMatch(/\p{Script=Devanagari}/u);
+  const reasons = Object.keys(native.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(require(`../mobile/${declared.locales.hi}`).ios).toEqual(
+    Object.fromEntries(reasons.map((key) => [key, expect.stringContaining('मोहर')])),
+  );
 });

@@ -8,12 +8,17 @@ import { addPeople, findPeople } from './people';
 import { daysAgo, play } from './stage';
 import { busyPractice } from './stories/busy-practice';
 import { consultations } from './stories/consultations';
-import { copyright, patent } from './stories/copyright-and-patent';
+import { copyright, halfDescribedInvention, patent } from './stories/copyright-and-patent';
+import { design } from './stories/design';
+import { movingIn } from './stories/moving-in';
 import { news } from './stories/news';
+import { post } from './stories/post';
 import { clientNumber } from './stories/practice-clients';
 import { register } from './stories/register';
 import { fortyMarks, outsideRegistrations } from './stories/registrations';
+import { teams } from './stories/teams';
 import { TRADEMARKS } from './stories/trademarks';
+import { transfers } from './stories/transfers';
 
 const DAYS_OF_HISTORY = 600;
 
@@ -33,9 +38,15 @@ export function addDemoDataOnce(server: Server): Promise<void> {
       ...TRADEMARKS,
       copyright,
       patent,
+      design,
+      halfDescribedInvention,
       consultations,
       outsideRegistrations,
       fortyMarks,
+      movingIn,
+      teams,
+      transfers,
+      post,
     ];
     const stage = { ...rewind(work), server, people: await addPeople(rewind(work)) };
     await play(

@@ -19,7 +19,14 @@ export const OWNER_PARTICULARS = {
 } as const;
 
 export function actorOf({ id, role }: UserRow): Actor {
-  return { id, role, sessionId: crypto.randomUUID() };
+  return {
+    id,
+    role,
+    sessionId: crypto.randomUUID(),
+    accountId: id,
+    deskIds: role === 'expert' ? [id] : [],
+    accessVersion: 0,
+  };
 }
 
 export async function findPeople(work: Work): Promise<People | undefined> {
@@ -38,6 +45,9 @@ export async function addPeople(work: Work): Promise<People> {
     actorOf(await changeUser(work, (await added).id, { passwordHash }));
   const advocate = { credential: 'advocate' as const, services: [...SERVICE_TYPES] };
   const { owner, expert, admin, largeOwner, busyExpert } = DEMO_PEOPLE;
+
+  const add = (login: DemoLogin): Promise<Actor> =>
+    withPassword(addUser(work, { ...DEMO_PEOPLE[login], state: 'Karnataka' }));
 
   const people = {
     admin: await withPassword(addUser(work, { ...admin, state: 'Maharashtra' })),
@@ -65,6 +75,10 @@ export async function addPeople(work: Work): Promise<People> {
         takesNewWork: false,
       }),
     ),
+    paralegal: await add('paralegal'),
+    accounts: await add('accounts'),
+    partner: await add('partner'),
+    accountant: await add('accountant'),
   };
   // Any hour and no notice, so that a call can be tried at once.
   const hours = withSpans([], WEEKDAYS, [{ from: 0, to: DAY_MINUTES }]);

@@ -21,7 +21,8 @@ export class Inbox {
   readonly messages: InboxMessage[] = [];
 
   readonly sms: Sms = {
-    send: async (message) => this.keep({ channel: 'sms', to: message.to, text: smsText(message) }),
+    send: async (message) =>
+      this.keep({ channel: 'sms', to: message.to, text: smsText(message, message.language ?? 'en') }),
   };
 
   readonly mail: Mail = { send: async (message) => this.keep({ channel: 'mail', ...message }) };
@@ -36,7 +37,7 @@ export class Inbox {
   /** The newest one-time code sent to a number (in E.164 form) or an address. */
   codeFor(address: string): string | undefined {
     return this.messages
-      .findLast(({ to, subject, text }) => to === address && /Mohar code/.test(subject ?? text))
+      .findLast(({ to, subject, text }) => to === address && /Mohar code|मोहर कोड/.test(subject ?? text))
       ?.text.match(/\b\d{6}\b/)?.[0];
   }
 

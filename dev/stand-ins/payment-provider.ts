@@ -21,6 +21,7 @@ export class PaymentProvider {
 
   private readonly attempts = new Map<string, Attempt>();
   private readonly resultsByOrder = new Map<string, PaymentResult[]>();
+  private readonly refundIds = new Set<string>();
   private readonly key = randomBytes(32);
 
   readonly port: Payments = {
@@ -31,8 +32,14 @@ export class PaymentProvider {
     },
     readConfirmation: async ({ headers, body }) =>
       headers[SIGNATURE_HEADER] === this.sign(body) ? [JSON.parse(body.toString())] : null,
-    lookUp: async (orderId) => this.resultsByOrder.get(orderId) ?? [],
-    refund: async ({ reference, amountPaise }) => void this.refunds.set(reference, amountPaise),
+    lookUp: async ({ orderId }) => this.resultsByOrder.get(orderId) ?? [],
+    refund: async ({ refundId, reference, amountPaise }) => {
+      if (!this.refundIds.has(refundId))
+        this.refunds.set(reference, (this.refunds.get(reference) ?? 0) + amountPaise);
+      this.refundIds.add(refundId);
+      return { state: 'done' };
+    },
+    lookUpRefund: async ({ refundId }) => (this.refundIds.has(refundId) ? { state: 'done' } : null),
   };
 
   /** By its reference, or by its page's address. */
@@ -44,8 +51,14 @@ export class PaymentProvider {
   finish(page: string, { outcome = 'paid', amountPaise }: Ending = {}): PaymentResult {
     const attempt = this.requireAttempt(page);
     if (attempt.result) return attempt.result;
-    const { orderId, reference } = attempt;
-    const result = { orderId, reference, outcome, amountPaise: amountPaise ?? attempt.amountPaise };
+    const { orderId, attemptId, reference } = attempt;
+    const result = {
+      orderId,
+      attemptId,
+      reference,
+      outcome,
+      amountPaise: amountPaise ?? attempt.amountPaise,
+    };
     attempt.result = result;
     this.resultsByOrder.set(orderId, [...(this.resultsByOrder.get(orderId) ?? []), result]);
     if (outcome === 'paid') this.charges.push(result);

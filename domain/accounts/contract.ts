@@ -1,15 +1,16 @@
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { emailAddress, line, mobileNumber, optional, shape, verbatim, yesOrNo } from '../contract/fields';
 import { reply } from '../contract/reply';
 import { newPassword, oneTimeCode, profileFields, session, user } from './fields';
-import { ROLES } from './roles';
+import { phrase } from '../wording/phrase';
 
-const ACCEPT_TERMS = 'Accept the terms and the privacy notice to continue';
+const ACCEPT_TERMS = phrase('signIn.ask.terms');
 
 /** Proof of an earlier step of signing in. */
-const ticket = verbatim('Start signing in again');
+const ticket = verbatim(phrase('signIn.ask.ticket'));
 /** Names the session in the list of signed-in devices. */
-const device = optional(line('Name the device', 100));
+const device = optional(line(phrase('signIn.ask.device'), 100));
 
 export const accountsApi = {
   sendPhoneCode: endpoint({
@@ -76,7 +77,7 @@ export const accountsApi = {
     path: '/auth/password',
     summary: 'Sign in with e-mail address and password',
     roles: 'public',
-    body: shape({ email: emailAddress(), password: verbatim('Enter your password'), device }),
+    body: shape({ email: emailAddress(), password: verbatim(phrase('signIn.ask.password')), device }),
     response: session,
   }),
   sendResetCode: endpoint({
@@ -99,8 +100,14 @@ export const accountsApi = {
     method: 'POST',
     path: '/auth/sign-out',
     summary: 'End this session',
-    roles: ROLES,
+    roles: WHO_MAY.signIn,
     response: reply.nothing,
   }),
-  me: endpoint({ method: 'GET', path: '/me', summary: 'The signed-in user', roles: ROLES, response: user }),
+  me: endpoint({
+    method: 'GET',
+    path: '/me',
+    summary: 'The signed-in user',
+    roles: WHO_MAY.signIn,
+    response: user,
+  }),
 };

@@ -1,7 +1,7 @@
+import { RIGHT_NAMES } from '../rights/names';
+import { say } from '../wording/phrase';
 import type { Package } from './contract';
-import { isAmong, LATE_CHARGES, rightKeptBy, type ServiceType, SOLD_DIRECTLY } from './kinds';
-
-const RIGHT_TITLES = { trademark: 'Trademarks', patent: 'Patents', copyright: 'Copyright' };
+import { isAmong, LATE_CHARGES, rightOf, type ServiceType, SOLD_DIRECTLY } from './kinds';
 
 /** Government charges that are only passed on, and depend on how late a patent's fee is. */
 const UNLISTED = [...LATE_CHARGES, 'unpaid_year'] as const;
@@ -17,10 +17,23 @@ export function priceLists(
   );
   const lists =
     service === 'renewal'
-      ? Object.entries(RIGHT_TITLES).map(([right, title]) => ({
-          title,
-          offers: later.filter(({ variant }) => rightKeptBy(variant) === right),
+      ? RIGHT_NAMES.map((right) => ({
+          title: say(`${right}.heading`),
+          offers: later.filter(({ variant }) => (rightOf(variant) ?? 'trademark') === right),
         }))
-      : [{ title: 'Only if you need it later', offers: later }];
+      : [{ title: say('checkout.packages.later'), offers: later }];
   return lists.filter(({ offers }) => offers.length > 0);
+}
+
+/** Every package of a service, for someone who is still deciding. */
+export function everyPrice(
+  service: ServiceType,
+  catalogue: Package[],
+): { title: string; offers: Package[] }[] {
+  const offers = catalogue.filter(({ serviceType }) => serviceType === service);
+  const direct = offers.filter(({ grants }) => SOLD_DIRECTLY.includes(grants));
+  return [
+    { title: say('door.prices.toStart'), offers: direct },
+    { title: say('door.prices.later'), offers: offers.filter((offer) => !direct.includes(offer)) },
+  ].filter((list) => list.offers.length > 0);
 }

@@ -1,24 +1,29 @@
-import { formatRupees } from '../india/money';
-import type { ServiceType } from './kinds';
+import { translatedText } from '../contract/translations';
+import { type Phrase, say, word } from '../wording/phrase';
+import type { Package } from './contract';
 
-export const SERVICE_LABELS: Record<ServiceType, string> = {
-  trademark: 'Trademark',
-  copyright: 'Copyright',
-  patent: 'Patent',
-  watch: 'Watch',
-  renewal: 'Renewal',
-  consult: 'Consult',
-};
+export function governmentFeeNote(govFee: number): string {
+  return govFee > 0 ? say('checkout.packages.govFee', { govFee }) : say('checkout.packages.noGovFee');
+}
 
-export const SERVICE_PURPOSES: Record<ServiceType, string> = {
-  trademark: 'Protect a brand name or logo, in one class',
-  copyright: 'Register one creative work',
-  patent: 'Apply to protect one invention',
-  watch: 'Hear when someone comes close to what you own',
-  renewal: 'Keep a registration in force',
-  consult: 'Talk it through with a lawyer or agent',
-};
+/** A package's name in every language, fit to store. */
+export function packageLabel({ name, translations }: Pick<Package, 'name' | 'translations'>): Phrase {
+  return translatedText(name, translations, (texts) => texts.name);
+}
 
-export function governmentFeeNote(govFeeInr: number): string {
-  return govFeeInr > 0 ? `${formatRupees(govFeeInr)} government fees included` : 'No government fee';
+export function packageTerms(offer: Package, list: 'inclusions' | 'exclusions'): Phrase[] {
+  return offer[list].map((term, at) =>
+    translatedText(term, offer.translations, (texts) => texts[list]?.[at]),
+  );
+}
+
+/** The package as it is shown now, in the reader's language. */
+export function wordPackage(offer: Package): Package {
+  return {
+    ...offer,
+    name: word(packageLabel(offer)),
+    audience: word(translatedText(offer.audience, offer.translations, (texts) => texts.audience)),
+    inclusions: packageTerms(offer, 'inclusions').map(word),
+    exclusions: packageTerms(offer, 'exclusions').map(word),
+  };
 }

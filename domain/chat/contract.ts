@@ -1,11 +1,12 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { id, line, optional, paragraph, shape, wholeNumber, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { clientEvent, serverEvent } from '../contract/socket';
 import { expertCard } from '../experts/contract';
+import { phrase, type Words } from '../wording/phrase';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MESSAGES_PER_PAGE = 30;
@@ -16,6 +17,12 @@ export interface MessageCard {
   lines: { label: string; value: string }[];
   /** The app path that it opens. */
   link: string;
+}
+
+/** A card as it is kept, to be worded for each reader. */
+export interface StoredCard extends Pick<MessageCard, 'link'> {
+  title: Words;
+  lines: { label: Words; value: Words }[];
 }
 
 const message = shape({
@@ -70,6 +77,7 @@ const thread = shape({
   lastMessage: shape({
     position: reply.number,
     senderId: reply.id,
+    senderName: reply.text,
     preview: reply.text,
     sentAt: reply.instant,
   }).nullable(),
@@ -80,7 +88,7 @@ const conversation = shape({ thread, messages: reply.list(message) });
 /** A thread and an unbroken run of its messages, newest first. */
 export type Conversation = InferType<typeof conversation>;
 
-export const messageText = optional(paragraph('Write a message', MAX_MESSAGE_LENGTH));
+export const messageText = optional(paragraph(phrase('chat.write'), MAX_MESSAGE_LENGTH));
 
 const outgoingFields = {
   /** Made by the sender's device. A message sent again with the same one is stored once. */
@@ -90,16 +98,16 @@ const outgoingFields = {
 };
 
 const threadParams = shape({ threadId: id() });
-const position = wholeNumber("Give a message's position", 1, 2 ** 31 - 1);
+const position = wholeNumber(phrase('chat.input.position'), 1, 2 ** 31 - 1);
 
 export const chatApi = {
   threads: endpoint({
     method: 'GET',
     path: '/threads',
     summary: "Threads, most recently active first. Only a search finds an added registration's unused thread",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     query: shape({
-      search: optional(line('Enter a name or title', 100)),
+      search: optional(line(phrase('chat.input.nameOrTitle'), 100)),
       unreadOnly: optional(yesOrNo()),
       ...pageQuery,
     }),
@@ -109,7 +117,7 @@ export const chatApi = {
     method: 'GET',
     path: '/threads/unread',
     summary: 'How many messages are unread, and in how many threads',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     response: shape({ messages: reply.number, threads: reply.number }),
   }),
   search: endpoint({
@@ -117,15 +125,15 @@ export const chatApi = {
     path: '/threads/messages',
     summary:
       "The messages in all of the caller's threads whose text or file name holds every word, newest first",
-    roles: APPLICANT_OR_EXPERT,
-    query: shape({ search: line('Enter a word to look for', 100), ...pageQuery }),
+    roles: WHO_MAY.talk,
+    query: shape({ search: line(phrase('chat.input.word'), 100), ...pageQuery }),
     response: reply.page(foundMessage),
   }),
   conversation: endpoint({
     method: 'GET',
     path: '/threads/:threadId',
     summary: 'A thread with its newest messages',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     params: threadParams,
     response: conversation,
   }),
@@ -133,7 +141,7 @@ export const chatApi = {
     method: 'GET',
     path: '/threads/:threadId/messages',
     summary: 'A page of the messages before a position, newest first',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     params: threadParams,
     query: shape({ before: optional(position), limit: pageQuery.limit }),
     response: shape({ items: reply.list(message) }),
@@ -142,7 +150,7 @@ export const chatApi = {
     method: 'POST',
     path: '/threads/:threadId/messages',
     summary: 'Send a message when the socket does not answer',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     params: threadParams,
     body: shape(outgoingFields),
     response: message,
@@ -151,7 +159,7 @@ export const chatApi = {
     method: 'POST',
     path: '/threads/:threadId/read',
     summary: 'Mark a thread as read up to a position',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     params: threadParams,
     body: shape({ position }),
     response: reply.nothing,
@@ -161,7 +169,7 @@ export const chatApi = {
 export const chatEvents = {
   send: clientEvent({
     name: 'message.send',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     data: shape({ threadId: id(), ...outgoingFields }),
   }),
   /** To the socket that sent it, each time that it is sent. */

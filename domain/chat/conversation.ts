@@ -1,3 +1,5 @@
+import { sideOf } from '../access/permissions';
+import type { User } from '../accounts/fields';
 import type { Conversation, Message, ThreadSummary } from './contract';
 
 type ReadMarks = Pick<ThreadSummary, 'clientReadTo' | 'expertReadTo'>;
@@ -39,17 +41,14 @@ export function caughtUp(held: Conversation | undefined, fresh: Conversation): C
 }
 
 /** How far this user has read, and how far the other side has. */
-export function readMarksFor(thread: ThreadSummary, userId: string): { mine: number; theirs: number } {
-  return thread.client.id === userId
+export function readMarksFor(thread: ThreadSummary, user: User): { mine: number; theirs: number } {
+  return sideOf(user) === 'client'
     ? { mine: thread.clientReadTo, theirs: thread.expertReadTo }
     : { mine: thread.expertReadTo, theirs: thread.clientReadTo };
 }
 
-/** The other side's messages that this user has not read, newest first. */
-export function unreadIn({ thread, messages }: Conversation, userId: string): Message[] {
-  const { mine } = readMarksFor(thread, userId);
-  const isClient = (id: string): boolean => id === thread.client.id;
-  return messages.filter(
-    ({ position, senderId }) => position > mine && isClient(senderId) !== isClient(userId),
-  );
+/** Other people's messages that this user has not read, newest first. */
+export function unreadIn({ thread, messages }: Conversation, user: User): Message[] {
+  const { mine } = readMarksFor(thread, user);
+  return messages.filter(({ position, senderId }) => position > mine && senderId !== user.id);
 }

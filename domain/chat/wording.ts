@@ -1,6 +1,9 @@
+import { isStaff } from '../access/permissions';
+import type { User } from '../accounts/fields';
 import { describeCredential } from '../experts/contract';
 import { type Day, dayInIndia, daysBetween, formatDay, formatTime, type Instant } from '../india/dates';
-import { MAX_MESSAGE_LENGTH, type MessageCard, type ThreadSummary } from './contract';
+import { phrase, say, type Words } from '../wording/phrase';
+import { MAX_MESSAGE_LENGTH, type StoredCard, type ThreadSummary } from './contract';
 
 const PREVIEW_LENGTH = 120;
 const WORDS_BEFORE_MATCH = 4;
@@ -8,11 +11,10 @@ const COUNT_SHOWN_FROM = MAX_MESSAGE_LENGTH - 300;
 // Punctuation at the end belongs to the sentence.
 const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[\w/=#-])/;
 
-export const SUBJECT_ACTIONS: Record<ThreadSummary['kind'], string> = {
-  matter: 'View matter',
-  watch: 'View watch',
-  consultation: 'View call',
-};
+function asOneLine(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
+}
 
 /** One line that stands for a message in the thread list and in a notification. */
 export function previewOf({
@@ -22,11 +24,10 @@ export function previewOf({
 }: {
   body: string;
   attachment?: { name: string } | null;
-  card?: MessageCard | null;
-}): string {
-  const text = body || (attachment ? `File: ${attachment.name}` : (card?.title ?? ''));
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
+  card?: StoredCard | null;
+}): Words {
+  if (body) return asOneLine(body);
+  return attachment ? phrase('notices.message.file', { name: attachment.name }) : (card?.title ?? '');
 }
 
 /** A text's words, with those that hold a searched word marked. */
@@ -42,16 +43,16 @@ export function excerptAround(text: string, search: string): string {
   const words = markMatches(text, search);
   const start = Math.max(0, words.findIndex(({ matches }) => matches) - WORDS_BEFORE_MATCH);
   const kept = words.slice(start).map(({ word }) => word);
-  return previewOf({ body: (start > 0 ? '…' : '') + kept.join(' ') });
+  return asOneLine((start > 0 ? '…' : '') + kept.join(' '));
 }
 
 /** Whom this user is talking to. */
 export function describeOtherParty(
   { client, expert }: ThreadSummary,
-  userId: string,
+  user: User,
 ): { name: string; standing: string } {
-  if (client.id !== userId) return { name: client.name, standing: 'Your client' };
-  if (!expert) return { name: 'Your expert', standing: 'Not assigned yet' };
+  if (isStaff(user)) return { name: client.name, standing: say('chat.yourClient') };
+  if (!expert) return { name: say('chat.yourExpert'), standing: say('chat.notAssigned') };
   return { name: expert.name, standing: describeCredential(expert) };
 }
 
@@ -62,8 +63,8 @@ export function splitAtLinks(body: string): { text: string; isLink: boolean }[] 
 
 export function describeChatDay(day: Day, today: Day): string {
   const age = daysBetween(day, today);
-  if (age === 0) return 'Today';
-  if (age === 1) return 'Yesterday';
+  if (age === 0) return say('chat.today');
+  if (age === 1) return say('chat.yesterday');
   return age > 1 && age < 7 ? formatDay(day, 'dddd') : formatDay(day);
 }
 
@@ -75,9 +76,8 @@ export function describeLastActive(instant: Instant, today: Day): string {
 /** What to tell a writer who is near the limit or past it. */
 export function describeLength(length: number): string | null {
   if (length < COUNT_SHOWN_FROM) return null;
-  const limit = MAX_MESSAGE_LENGTH.toLocaleString('en-IN');
-  const excess = length - MAX_MESSAGE_LENGTH;
-  return excess > 0
-    ? `A message holds up to ${limit} characters. Remove ${excess.toLocaleString('en-IN')}, or send it in parts.`
-    : `${length.toLocaleString('en-IN')} of ${limit} characters`;
+  const limit = MAX_MESSAGE_LENGTH;
+  return length > limit
+    ? say('chat.tooLong', { limit, excess: length - limit })
+    : say('chat.length', { length, limit });
 }

@@ -2,12 +2,14 @@ import { expect, test } from 'vitest';
 import { hasWording, toggleWording } from './filing-wording';
 import { filterClasses } from './filter-classes';
 import { forgottenClasses } from './forgotten-classes';
-import { NICE_CLASSES, niceClassOf } from './nice-classes';
+import { classTitle, NICE_CLASSES } from './nice-classes';
+import { word } from '../wording/phrase';
+import { inLanguage, loadLanguage } from '../wording/current-language';
 
 test('all 45 classes are described, in order', () => {
-  expect(NICE_CLASSES.map(({ number }) => number)).toEqual(Array.from({ length: 45 }, (_, i) => i + 1));
-  expect(niceClassOf(25).title).toBe('Clothing and footwear');
-  expect(() => niceClassOf(46)).toThrow('There is no class 46');
+  expect(NICE_CLASSES).toEqual(Array.from({ length: 45 }, (_, i) => i + 1));
+  expect(word(classTitle(25))).toBe('Clothing and footwear');
+  expect(() => classTitle(46)).toThrow('There is no class 46');
 });
 
 test.each([
@@ -16,6 +18,8 @@ test.each([
   [[42], 'billing software', [9]],
   [[37], 'builder of flats', [36]],
   [[37], 'bike garage', []],
+  [[25], 'साड़ी की दुकान', [35, 24]],
+  [[42], 'बिलिंग सॉफ़्टवेयर', [9]],
   [[], 'shop', []],
 ])('classes %j for "%s" bring a reminder of %j', (classes, description, expected) => {
   expect(forgottenClasses(classes, description).map(({ niceClass }) => niceClass)).toEqual(expected);
@@ -39,5 +43,18 @@ test.each([
   ['hair oil', [3]],
   ['46', []],
 ])('searching the classes for "%s" finds %j', (search, numbers) => {
-  expect(filterClasses(search).map(({ number }) => number)).toEqual(numbers);
+  expect(filterClasses(search)).toEqual(numbers);
+});
+
+test.each([
+  ['क्लास ९', [9]],
+  ['साबुन', [3]],
+  ['soap', [3]],
+  ['जूता', [25]],
+  ['साडी', [25]],
+  ['फर्नीचर', [20]],
+  ['मिठाइयां', [30]],
+])('in Hindi, searching the classes for "%s" finds %j', async (search, numbers) => {
+  await loadLanguage('hi');
+  expect(inLanguage('hi', () => filterClasses(search))).toEqual(numbers);
 });

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
-import { choice, id, line, optional, paragraph, shape } from '../contract/fields';
+import { choice, id, line, optional, paragraph, shape, verbatim } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { deadline } from '../docket/contract';
@@ -41,7 +42,7 @@ export const consoleApi = {
     path: '/console/matters',
     summary:
       "One view of the expert's matters, ordered by what is due. A search of the queue finds closed ones too",
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     query: shape({ view: optional(view), search, ...pageQuery }),
     response: reply.page(queueItem, { today: reply.day }),
   }),
@@ -49,16 +50,16 @@ export const consoleApi = {
     method: 'GET',
     path: '/console/counts',
     summary: 'How many matters each view holds',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     query: shape({ search }),
     response: shape(countFields as Record<View, typeof reply.number>),
   }),
   exportLink: endpoint({
     method: 'POST',
     path: '/console/exports',
-    summary: 'A link to one whole view as CSV',
-    roles: ['expert'],
-    body: shape({ view }),
+    summary: 'A link to one whole view, or a search of it, as CSV',
+    roles: WHO_MAY.prepare,
+    body: shape({ view, search }),
     response: reply.signedLink,
   }),
   export: endpoint({
@@ -69,11 +70,19 @@ export const consoleApi = {
     params: shape({ expertId: id(), view }),
     response: 'text/csv; charset=utf-8',
   }),
+  exportSearch: endpoint({
+    method: 'GET',
+    path: '/console/exports/:expertId/:view/:search',
+    summary: 'A search of one view as CSV. The search is in base64url',
+    roles: 'signed_link',
+    params: shape({ expertId: id(), view, search: verbatim('Not a search', 600) }),
+    response: 'text/csv; charset=utf-8',
+  }),
   notes: endpoint({
     method: 'GET',
     path: '/console/matters/:matterId/notes',
     summary: "A matter's private notes, newest first",
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: matterParams,
     query: shape(pageQuery),
     response: reply.page(note),
@@ -82,7 +91,7 @@ export const consoleApi = {
     method: 'POST',
     path: '/console/matters/:matterId/notes',
     summary: 'Add a note that the client never sees',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: matterParams,
     body: noteBody,
     response: reply.nothing,
@@ -91,7 +100,7 @@ export const consoleApi = {
     method: 'PUT',
     path: '/console/matters/:matterId/notes/:noteId',
     summary: "Rewrite one of the caller's own notes",
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: noteParams,
     body: noteBody,
     response: reply.nothing,
@@ -100,7 +109,7 @@ export const consoleApi = {
     method: 'DELETE',
     path: '/console/matters/:matterId/notes/:noteId',
     summary: "Delete one of the caller's own notes",
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: noteParams,
     response: reply.nothing,
   }),
@@ -108,10 +117,10 @@ export const consoleApi = {
     method: 'POST',
     path: '/admin/experts/:expertId/handover',
     summary:
-      "Move all of an expert's matters, watches and consultations to another, and stop giving them new work",
-    roles: ['admin'],
+      "Move all of an expert's matters, watches and consultations to another, and stop giving them new work. What the other may not hold is left, and counted",
+    roles: WHO_MAY.operate,
     params: shape({ expertId: id() }),
     body: shape({ toExpertId: id() }),
-    response: shape({ matters: reply.number, otherThreads: reply.number }),
+    response: shape({ matters: reply.number, otherThreads: reply.number, left: reply.number }),
   }),
 };

@@ -1,8 +1,9 @@
 import type { DocketEntry } from '../docket/contract';
 import { timeLeft } from '../docket/wording';
-import { addDays, type Day, formatDay } from '../india/dates';
+import { addDays, type Day } from '../india/dates';
 import { matterLink } from '../matters/status';
 import { registrationName } from '../renewals/wording';
+import { say } from '../wording/phrase';
 import { type View, VIEWS } from './views';
 
 const DAYS_AHEAD = 14;
@@ -30,11 +31,11 @@ export function writeDigest(
   function describe({ matter, dueOn, title, isCovered, isEstimate }: DocketEntry): string {
     const flags = [
       timeLeft(dueOn, today).toLowerCase(),
-      isCovered === false && 'not paid for',
-      isEstimate && 'date not confirmed',
+      isCovered === false && say('reminders.digest.unpaid'),
+      isEstimate && say('reminders.digest.estimate'),
     ];
     return [
-      `${formatDay(dueOn)}: ${title} (${flags.filter(Boolean).join(', ')})`,
+      say('reminders.digest.entry', { day: dueOn, title, remarks: flags.filter(Boolean).join(', ') }),
       [registrationName(matter), matter.number, matter.clientName].filter(Boolean).join(' · '),
       webUrl + matterLink(matter.id),
     ].join('\n  ');
@@ -43,10 +44,15 @@ export function writeDigest(
     listed.length > 0 ? [heading, ...listed.map(describe)] : [];
 
   return {
-    subject: `Your docket for ${formatDay(today)}: ${overdue.length} overdue, ${coming.length} due in ${DAYS_AHEAD} days`,
+    subject: say('reminders.digest.subject', {
+      day: today,
+      overdue: overdue.length,
+      coming: coming.length,
+      days: DAYS_AHEAD,
+    }),
     text: [
-      ...section('OVERDUE', overdue),
-      ...section(`NEXT ${DAYS_AHEAD} DAYS`, coming),
+      ...section(say('reminders.digest.overdue'), overdue),
+      ...section(say('reminders.digest.coming', { days: DAYS_AHEAD }), coming),
       TALLIED.map((view) => `${VIEWS[view].label}: ${counts[view]}`).join('\n'),
       `${webUrl}/console`,
     ].join('\n\n'),

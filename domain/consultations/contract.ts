@@ -1,12 +1,13 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
-import { choice, id, instant, line, optional, shape, yesOrNo } from '../contract/fields';
+import { choice, id, instant, line, listOf, optional, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { serverEvent } from '../contract/socket';
 import { expertCard } from '../experts/contract';
-import { leaveFields, scheduleFields } from './hours';
+import { phrase } from '../wording/phrase';
+import { leaveFields, scheduleFields, weekdayField } from './hours';
 import { CONSULTATION_STATUSES, OBSTACLES, SETBACKS } from './status';
 
 const status = reply.oneOf(CONSULTATION_STATUSES);
@@ -24,9 +25,13 @@ const consultation = shape({
   minutes: reply.number,
   status,
   setback: reply.oneOf(SETBACKS).nullable(),
+  /** The two have had their talk, so the call can no longer be cancelled or given back. */
+  isHeld: reply.flag,
   roomName: reply.text,
   roomClosesAt: reply.instant,
   otherIsInRoom: reply.flag,
+  /** Who booked, moved or cancelled it last, unless the reader did. */
+  changedBy: reply.text.nullable(),
 });
 export type Consultation = InferType<typeof consultation>;
 
@@ -58,7 +63,7 @@ export const consultationsApi = {
     method: 'GET',
     path: '/consultations',
     summary: 'Upcoming calls, soonest first, or past calls, latest first',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     query: shape({ period: choice(PERIODS), ...pageQuery }),
     response: reply.page(consultation),
   }),
@@ -66,21 +71,21 @@ export const consultationsApi = {
     method: 'GET',
     path: '/clock',
     summary: "The server's time, by which calls open and close",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     response: shape({ now: reply.instant }),
   }),
   allowance: endpoint({
     method: 'GET',
     path: '/consultations/allowance',
     summary: 'Unused calls, and the latest matters on which a call can be booked',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     response: allowance,
   }),
   slots: endpoint({
     method: 'GET',
     path: '/consultations/slots',
     summary: "Free slots for 14 days, with a matter's expert or with any consulting expert",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     query: shape({ matterId: optional(id()) }),
     response: openings,
   }),
@@ -88,11 +93,11 @@ export const consultationsApi = {
     method: 'POST',
     path: '/consultations',
     summary: 'Book a call on a matter, or with a bought call',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     body: shape({
       matterId: optional(id()),
-      startsAt: instant('Choose a time'),
-      topic: optional(line('Say what the call is about', 120)),
+      startsAt: instant(phrase('calls.slots.chooseTime')),
+      topic: optional(line(phrase('calls.input.topic'), 120)),
     }),
     response: consultation,
   }),
@@ -100,7 +105,7 @@ export const consultationsApi = {
     method: 'GET',
     path: '/consultations/:consultationId',
     summary: 'One call',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.talk,
     params: consultationParams,
     response: consultation,
   }),
@@ -108,7 +113,7 @@ export const consultationsApi = {
     method: 'GET',
     path: '/consultations/:consultationId/slots',
     summary: 'The free slots that a call can move to, with the same expert',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: consultationParams,
     response: openings.pick(['days']),
   }),
@@ -116,16 +121,16 @@ export const consultationsApi = {
     method: 'PUT',
     path: '/consultations/:consultationId/time',
     summary: 'Move a call to another time, while it could still be cancelled',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: consultationParams,
-    body: shape({ startsAt: instant('Choose a time') }),
+    body: shape({ startsAt: instant(phrase('calls.slots.chooseTime')) }),
     response: consultation,
   }),
   cancel: endpoint({
     method: 'POST',
     path: '/consultations/:consultationId/cancel',
     summary: 'Cancel a call',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.attendCalls,
     params: consultationParams,
     response: consultation,
   }),
@@ -133,7 +138,7 @@ export const consultationsApi = {
     method: 'GET',
     path: '/admin/consultations',
     summary: 'List every call, or those of one expert',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape({ period: choice(PERIODS), expertId: optional(id()), ...pageQuery }),
     response: reply.page(consultation),
   }),
@@ -141,7 +146,7 @@ export const consultationsApi = {
     method: 'PUT',
     path: '/admin/consultations/:consultationId/expert',
     summary: 'Give a call that has no matter, and its chat, to an expert who is free then',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params: consultationParams,
     body: shape({ expertId: id() }),
     response: consultation,
@@ -166,22 +171,23 @@ export const availabilityApi = {
     method: 'GET',
     path: '/availability',
     summary: "The expert's weekly hours and coming days off",
-    roles: ['expert'],
+    roles: WHO_MAY.takeCalls,
     response: availability,
   }),
   setHours: endpoint({
     method: 'PUT',
     path: '/availability/hours',
-    summary: 'Set weekly hours, in minutes after midnight in India',
-    roles: ['expert'],
-    body: shape(scheduleFields),
+    summary:
+      'Set weekly hours, in minutes after midnight in India, for the weekdays named or else all. A field left out stays as it is',
+    roles: WHO_MAY.takeCalls,
+    body: shape({ ...scheduleFields, weekdays: listOf(weekdayField) }).partial(),
     response: availability,
   }),
   addDaysOff: endpoint({
     method: 'POST',
     path: '/availability/days-off',
     summary: 'Take days off. Refused when calls are booked on them, unless `cancelCalls` is set',
-    roles: ['expert'],
+    roles: WHO_MAY.takeCalls,
     body: shape({ ...leaveFields, cancelCalls: optional(yesOrNo()) }),
     response: availability,
   }),
@@ -189,7 +195,7 @@ export const availabilityApi = {
     method: 'DELETE',
     path: '/availability/days-off/:leaveId',
     summary: 'Open days off for booking again',
-    roles: ['expert'],
+    roles: WHO_MAY.takeCalls,
     params: shape({ leaveId: id() }),
     response: availability,
   }),

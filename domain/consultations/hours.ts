@@ -25,11 +25,10 @@ const spanFields = {
 export const daySpans = listOf(shape(spanFields), MAX_SPANS_A_DAY);
 export type Span = InferType<typeof daySpans>[number];
 
+export const weekdayField = wholeNumber('Give a weekday from 0 (Sunday) to 6', 0, 6);
+
 export const scheduleFields = {
-  hours: listOf(
-    shape({ weekday: wholeNumber('Give a weekday from 0 (Sunday) to 6', 0, 6), ...spanFields }),
-    WEEKDAYS.length * MAX_SPANS_A_DAY,
-  ),
+  hours: listOf(shape({ weekday: weekdayField, ...spanFields }), WEEKDAYS.length * MAX_SPANS_A_DAY),
   /** How long before a call it must be booked. */
   noticeMinutes: wholeNumber('Give a notice of up to 7 days, in minutes', 0, 7 * DAY_MINUTES),
 };

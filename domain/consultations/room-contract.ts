@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, shape, verbatim, wholeNumber, yesOrNo } from '../contract/fields';
 import { reply } from '../contract/reply';
@@ -21,7 +21,7 @@ export const roomApi = {
     method: 'POST',
     path: '/consultations/:consultationId/room-token',
     summary: "A short-lived token for the call's room, with the relay's credentials",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.attendCalls,
     params: consultationParams,
     response: roomPass,
   }),
@@ -49,7 +49,7 @@ export type Signal = InferType<typeof signal>;
 const seat = shape({ userId: reply.id, seatId: reply.id, offers: reply.flag });
 export type Seat = InferType<typeof seat>;
 
-const roles = APPLICANT_OR_EXPERT;
+const roles = WHO_MAY.attendCalls;
 
 export const roomEvents = {
   join: clientEvent({

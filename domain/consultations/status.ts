@@ -8,7 +8,14 @@ const CANCELLATIONS = [
   'matter_closed',
   'refunded',
 ] as const;
-const ABSENCES = ['client_absent', 'expert_absent', 'nobody_came', 'never_connected'] as const;
+const ABSENCES = [
+  'client_absent',
+  'expert_absent',
+  'nobody_came',
+  'never_connected',
+  'nobody_waited',
+  'cut_short',
+] as const;
 
 /** Why a call was cancelled or missed. */
 export const SETBACKS = [...CANCELLATIONS, ...ABSENCES] as const;

@@ -1,5 +1,5 @@
 import { addMilliseconds, HOUR_MS, type Instant, MINUTE_MS } from '../india/dates';
-import type { Absence, ConsultationStatus, Setback } from './status';
+import { type ConsultationStatus, isUpcoming, type Setback } from './status';
 
 export const CALL_MINUTES = 30;
 export const CALL_MS = CALL_MINUTES * MINUTE_MS;
@@ -7,7 +7,7 @@ export const REMINDER_LEAD_MS = 15 * MINUTE_MS;
 
 const JOIN_EARLY_MS = 5 * MINUTE_MS;
 const CANCEL_NOTICE_MS = 2 * HOUR_MS;
-const LATENESS_MS = 10 * MINUTE_MS;
+export const LATENESS_MS = 10 * MINUTE_MS;
 const OVERRUN_MS = 30 * MINUTE_MS;
 const RETURN_GRACE_MS = 2 * MINUTE_MS;
 
@@ -49,13 +49,14 @@ export function roomAccess(
   return now < joinOpensAt(call) ? 'early' : 'open';
 }
 
-/** An expert who cannot come may say so at any time, which serves the client better than an empty room. */
+/** An expert who cannot come may say so until the call is held, which serves the client better than an empty room. */
 export function canCancel(
-  call: Scheduled & { status: ConsultationStatus },
+  call: Scheduled & { status: ConsultationStatus; isHeld: boolean },
   isExpert: boolean,
   now: Date,
 ): boolean {
-  return call.status === 'booked' && (isExpert || now <= cancelBy(call));
+  if (isExpert) return isUpcoming(call.status) && !call.isHeld;
+  return call.status === 'booked' && now <= cancelBy(call);
 }
 
 export function occupiedRoomClosesAt(call: Attended): Date {
@@ -67,14 +68,4 @@ export function emptiedRoomClosesAt(call: Attended, now: Date): Date {
   const due = call.connectedAt ? endOf(call) : lateAt(call);
   const withGrace = Math.max(due.getTime(), now.getTime() + RETURN_GRACE_MS);
   return new Date(Math.min(withGrace, occupiedRoomClosesAt(call).getTime()));
-}
-
-/** Why a call in which the two never spoke was missed. */
-export function absenceIn(
-  call: Scheduled & { clientJoinedAt: Date | null; expertJoinedAt: Date | null },
-): Absence {
-  const cameInTime = (joinedAt: Date | null): boolean => joinedAt !== null && joinedAt < lateAt(call);
-  const clientCame = cameInTime(call.clientJoinedAt);
-  if (cameInTime(call.expertJoinedAt)) return clientCame ? 'never_connected' : 'client_absent';
-  return clientCame ? 'expert_absent' : 'nobody_came';
 }

@@ -1,11 +1,12 @@
 import type { InferType, Schema } from 'yup';
 import type { Role } from '../accounts/roles';
+import type { Resource } from './resources';
 
 /** One declaration gives the server's route, the app's call, the OpenAPI page and the access test. */
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Below `API_PREFIX`, with `:name` for each key of `params`. */
-  path: string;
+  path: `/${Resource}` | `/${Resource}/${string}`;
   summary: string;
   /** `signed_link` admits whoever holds an unexpired link that the server made. */
   roles: readonly Role[] | 'public' | 'signed_link';

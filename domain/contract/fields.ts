@@ -2,6 +2,7 @@ import * as yup from 'yup';
 import { type Day, parseDay } from '../india/dates';
 import { toLatinDigits } from '../india/digits';
 import { parseMobileNumber } from '../india/phone';
+import { phrase, type Words } from '../wording/phrase';
 
 // Fields for what people type. One schema serves the form and the server, so each field replaces yup's
 // loose casting (it reads "2 9" as 29) with tidying that cannot change the meaning.
@@ -13,7 +14,7 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DECIMAL = /^-?(\d+\.?\d*|\.\d+)$/;
 const SHORT_YEAR = /^\d\d?[ ./-]\w{1,9}[ ./-]\d\d$/;
 
-function typedText(message: string, tidy: (typed: string) => string): yup.StringSchema<string> {
+function typedText(message: Words, tidy: (typed: string) => string): yup.StringSchema<string> {
   return yup
     .string()
     .transform((_cast, typed: unknown) =>
@@ -23,32 +24,33 @@ function typedText(message: string, tidy: (typed: string) => string): yup.String
     .required(message);
 }
 
-// Worded only on refusal, because the first use of a locale is slow and would hold up Sign in.
-function tooLong({ max }: { max: number }): string {
-  return `Use at most ${max.toLocaleString('en-IN')} characters`;
+function tooLong({ max }: { max: number }): Words {
+  return phrase('input.tooLong', { max });
 }
 
 /** One line of text. `message` says what to enter. */
-export function line(message: string, max: number = 200): yup.StringSchema<string> {
+export function line(message: Words, max: number = 200): yup.StringSchema<string> {
   return typedText(message, (typed) => typed.replace(/\s+/g, ' ')).max(max, tooLong);
 }
 
 /** Text that keeps its line breaks. */
-export function paragraph(message: string, max: number = 2000): yup.StringSchema<string> {
+export function paragraph(message: Words, max: number = 2000): yup.StringSchema<string> {
   return typedText(message, (typed) => typed).max(max, tooLong);
 }
 
 /** A code or number that people space out as they copy it. */
-export function digits(message: string, pattern: RegExp = /^\d{1,20}$/): yup.StringSchema<string> {
-  return typedText(message, (typed) => toLatinDigits(typed).replace(/[\s-]/g, '')).matches(pattern, message);
+export function digits(message: Words, pattern: RegExp = /^\d{1,20}$/): yup.StringSchema<string> {
+  return typedText(message, (typed) => toLatinDigits(typed).replace(/[\s-]/g, '')).matches(pattern, {
+    message,
+  });
 }
 
 /** Taken exactly as sent: passwords and tokens. */
-export function verbatim(message: string, max: number = 200): yup.StringSchema<string> {
+export function verbatim(message: Words, max: number = 200): yup.StringSchema<string> {
   return yup.string().strict().typeError(message).required(message).max(max, tooLong);
 }
 
-export function decimal(message: string, min: number, max: number): yup.NumberSchema<number> {
+export function decimal(message: Words, min: number, max: number): yup.NumberSchema<number> {
   return yup
     .number()
     .transform((_cast, typed: unknown) => {
@@ -61,37 +63,47 @@ export function decimal(message: string, min: number, max: number): yup.NumberSc
     .max(max, message);
 }
 
-export function wholeNumber(message: string, min: number, max: number): yup.NumberSchema<number> {
+/** Takes `₹1,25,000.50` and `Rs. 500/-`. A comma before the last two digits could be a decimal point, and is refused. */
+export function rupees(message: Words): yup.NumberSchema<number> {
+  const plain = decimal(message, 0, 1e7);
+  return plain.transform((value: unknown) =>
+    typeof value === 'string'
+      ? plain.cast(toLatinDigits(value).replace(/^\s*(₹|rs\.?|inr|रु\.?)|,(?=(\d\d,)*\d{3})|\/-\s*$/gi, ''), {
+          assert: false,
+        })
+      : value,
+  );
+}
+
+export function wholeNumber(message: Words, min: number, max: number): yup.NumberSchema<number> {
   return decimal(message, min, max).integer(message);
 }
 
-export function yesOrNo(message: string = 'Choose yes or no'): yup.BooleanSchema<boolean> {
+export function yesOrNo(message: Words = phrase('input.yesOrNo')): yup.BooleanSchema<boolean> {
   return yup.boolean().typeError(message).required(message);
 }
 
 export function choice<const Option extends string>(
   options: readonly Option[],
-  message: string = `Choose one of: ${options.join(', ')}`,
+  message: Words = phrase('input.oneOf', { options: options.join(', ') }),
 ): yup.StringSchema<Option> {
   return typedText(message, (typed) => typed).oneOf(options, message) as yup.StringSchema<Option>;
 }
 
-export function id(message: string = 'Not a valid id'): yup.StringSchema<string> {
-  return typedText(message, (typed) => typed.toLowerCase()).matches(UUID, message);
+export function id(message: Words = phrase('input.id')): yup.StringSchema<string> {
+  return typedText(message, (typed) => typed.toLowerCase()).matches(UUID, { message });
 }
 
-export function day(message: string = 'Enter a date'): yup.StringSchema<Day> {
+export function day(message: Words = phrase('input.day')): yup.StringSchema<Day> {
   return typedText(message, (typed) => parseDay(typed) ?? typed).test(
     'day',
     ({ value }) =>
-      SHORT_YEAR.test(value) ? 'Write the year in full, as DD/MM/YYYY' : 'Enter a real date as DD/MM/YYYY',
+      phrase(SHORT_YEAR.test(toLatinDigits(String(value))) ? 'input.day.shortYear' : 'input.day.unreal'),
     (value) => !value || (parseDay(value) === value && value >= '1850' && value < '2200'),
   );
 }
 
-export function instant(
-  message: string = 'Give a time such as 2027-03-05T10:30:00+05:30',
-): yup.StringSchema<string> {
+export function instant(message: Words = phrase('input.instant')): yup.StringSchema<string> {
   return typedText(message, (typed) => typed)
     .datetime({ allowOffset: true, message })
     .test(
@@ -102,19 +114,18 @@ export function instant(
 }
 
 export function mobileNumber(): yup.StringSchema<string> {
-  const message = 'Enter a 10-digit Indian mobile number';
-  return typedText(message, (typed) => parseMobileNumber(typed) ?? typed).matches(
-    /^\+91[6-9]\d{9}$/,
+  const message = phrase('input.mobileNumber');
+  return typedText(message, (typed) => parseMobileNumber(typed) ?? typed).matches(/^\+91[6-9]\d{9}$/, {
     message,
-  );
+  });
 }
 
 export function emailAddress(): yup.StringSchema<string> {
-  const message = 'Enter an e-mail address like name@example.com';
+  const message = phrase('input.emailAddress');
   return typedText(message, (typed) => typed.toLowerCase())
     .max(254, message)
     .email(message)
-    .matches(/\.[a-z]{2,}$/, message);
+    .matches(/\.[a-z]{2,}$/, { message });
 }
 
 /** Lets a field be left out or blank. A blank becomes null. */
@@ -135,9 +146,9 @@ export function listOf<Item>(
       .transform((items: unknown) =>
         Array.isArray(items) && items.length > max ? items.slice(0, max + 1) : items,
       )
-      .typeError('Must be a list')
-      .required('Must be a list')
-      .max(max, `Give at most ${max}`)
+      .typeError(phrase('input.notList'))
+      .required(phrase('input.notList'))
+      .max(max, phrase('input.tooMany', { max }))
   );
 }
 
@@ -151,7 +162,7 @@ export function shape<Fields extends yup.ObjectShape>(fields: Fields): Shape<Fie
   return (
     yup
       .object(fields)
-      .typeError('Must be an object')
+      .typeError(phrase('input.notObject'))
       // yup would take a key such as "constructor" for one of its own fields and throw.
       .transform((value: unknown) =>
         isRecord(value) ? Object.fromEntries(Object.entries(value).filter(([key]) => isKnown(key))) : value,
@@ -162,7 +173,7 @@ export function shape<Fields extends yup.ObjectShape>(fields: Fields): Shape<Fie
           : undefined;
         return (
           stray === undefined ||
-          createError({ path: path ? `${path}.${stray}` : stray, message: 'Unknown field' })
+          createError({ path: path ? `${path}.${stray}` : stray, message: phrase('input.unknownField') })
         );
       })
   );

@@ -1,11 +1,12 @@
 import { line, optional, wholeNumber } from './fields';
+import { phrase } from '../wording/phrase';
 
 export const DEFAULT_PAGE_SIZE = 20;
 
 /** Spread into the query of every list endpoint. */
 export const pageQuery = {
-  cursor: optional(line('Not a valid cursor', 600)),
-  limit: optional(wholeNumber('Ask for 1 to 100 rows', 1, 100)),
+  cursor: optional(line(phrase('input.cursor'), 600)),
+  limit: optional(wholeNumber(phrase('input.pageSize'), 1, 100)),
 };
 
 export interface PageQuery {

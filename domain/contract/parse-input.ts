@@ -1,5 +1,6 @@
 import { type InferType, type Schema, ValidationError } from 'yup';
 import { invalidFields } from './refusal';
+import { phrase, type Words } from '../wording/phrase';
 
 /** What a schema's tests find in `options.context`. */
 export interface InputContext {
@@ -11,9 +12,9 @@ const MAX_DEPTH = 12;
 /** yup turns a value of the wrong type into text, which throws if it is nested deeply or has its own `toString`. */
 function requirePrintable(value: unknown, path: string[]): void {
   if (typeof value !== 'object' || value === null) return;
-  if (path.length > MAX_DEPTH) throw invalidFields({ [String(path[0])]: 'Nested too deeply' });
+  if (path.length > MAX_DEPTH) throw invalidFields({ [String(path[0])]: phrase('input.tooDeep') });
   if (Object.hasOwn(value, 'toString'))
-    throw invalidFields({ [[...path, 'toString'].join('.')]: 'Unknown field' });
+    throw invalidFields({ [[...path, 'toString'].join('.')]: phrase('input.unknownField') });
   for (const [key, inner] of Object.entries(value)) requirePrintable(inner, [...path, key]);
 }
 
@@ -29,7 +30,7 @@ export function parseInput<S extends Schema>(schema: S, input: unknown, context:
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const faults = error.inner.length > 0 ? error.inner : [error];
-    const firstByField = new Map<string, string>();
+    const firstByField = new Map<string, Words>();
     for (const { path, message } of faults) {
       const field = path || 'body';
       if (!firstByField.has(field)) firstByField.set(field, message);

@@ -3,6 +3,7 @@ import type { Role } from '../accounts/roles';
 import { shape } from './fields';
 import type { RefusalBody } from './refusal';
 import { reply } from './reply';
+import type { Resource } from './resources';
 
 export const SOCKET_PATH = '/api/socket';
 /** The handshake offers two subprotocols: this name, then the session token. */
@@ -51,5 +52,8 @@ export const connectionEvents = {
     }),
   }),
   /** Something changed under these first path segments, such as `matters`. The app refetches them. */
-  stale: serverEvent({ name: 'data.stale', data: shape({ resources: reply.list(reply.text) }) }),
+  stale: serverEvent({
+    name: 'data.stale',
+    data: shape({ resources: reply.list(reply.text as Schema<Resource>) }),
+  }),
 };

@@ -1,13 +1,16 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, day, id, line, optional, paragraph, shape, verbatim } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { askedWhen, pastDay } from '../intake/fields';
 import { matterCardFields, matterParams } from '../matters/contract';
+import { phrase } from '../wording/phrase';
+import { docketFilterFields } from './filters';
 import { PARTIES } from './rule';
 import { RULE_NAMES } from './rules';
+import { type StepDetails, stepDetails } from './step-details';
 import { STEP_NAMES, STEPS } from './steps';
 
 const deadlineFields = {
@@ -37,6 +40,7 @@ const docketEntryFields = {
     threadId: reply.id,
     title: reply.text,
     type: matterCardFields.type,
+    right: matterCardFields.right,
     kind: matterCardFields.kind,
     niceClass: matterCardFields.niceClass,
     number: reply.text.nullable(),
@@ -50,7 +54,7 @@ export const docketEntry = shape(docketEntryFields);
 export type DocketEntry = InferType<typeof docketEntry>;
 
 const reason = paragraph('Give the reason', 1000);
-const stepFields = {
+export const stepFields = {
   step: choice(STEP_NAMES, 'Choose what happened'),
   happenedOn: pastDay('Enter the date on the paper'),
   fixedFor: askedWhen(
@@ -59,21 +63,33 @@ const stepFields = {
     day('Enter the day that the notice sets'),
   ),
   documentId: optional(id()),
+  note: optional(paragraph('Write a note', 1000)),
+  details: stepDetails.notRequired().default(undefined),
 };
 const stepParams = shape({ matterId: id(), stepId: id() });
 const deadlineParams = shape({ matterId: id(), deadlineId: id() });
-const byExpert = { roles: ['expert'], response: reply.nothing } as const;
+const byExpert = { roles: WHO_MAY.prepare, response: reply.nothing } as const;
 
-export const addOnIntake = shape({ matterId: id('Open the add-on from its matter') });
+export const addOnIntake = shape({ matterId: id(phrase('docket.addOn.noMatter')) });
 
 export const docketApi = {
   list: endpoint({
     method: 'GET',
     path: '/matters/deadlines',
     summary: "Every running deadline and renewal on the caller's matters, nearest first",
-    roles: APPLICANT_OR_EXPERT,
-    query: shape(pageQuery),
+    roles: WHO_MAY.followWork,
+    query: shape({ ...docketFilterFields, ...pageQuery }),
     response: reply.page(docketEntry, { today: reply.day }),
+  }),
+  hearings: endpoint({
+    method: 'GET',
+    path: '/matters/hearings',
+    summary: "Every hearing on the caller's matters that has no outcome yet, by day",
+    roles: WHO_MAY.followWork,
+    query: shape(pageQuery),
+    response: reply.page(shape({ ...docketEntryFields, details: reply.json<StepDetails>() }), {
+      today: reply.day,
+    }),
   }),
   recordStep: endpoint({
     ...byExpert,
@@ -84,7 +100,8 @@ export const docketApi = {
     params: matterParams,
     body: shape({
       ...stepFields,
-      note: optional(paragraph('Write a note', 1000)),
+      /** The `opposed` step that it follows from. Needed only while several oppositions stand. */
+      oppositionId: optional(id()),
       /** Which deadline it meets, when it could meet several. Otherwise the oldest. */
       deadlineId: optional(id()),
     }),
@@ -93,7 +110,7 @@ export const docketApi = {
     ...byExpert,
     method: 'PUT',
     path: '/matters/:matterId/steps/:stepId',
-    summary: "Correct a step's dates, and count its deadlines again",
+    summary: "Correct a step's dates, note or details, and count its deadlines again",
     params: stepParams,
     body: shape({ ...stepFields, reason }),
   }),
@@ -143,17 +160,24 @@ export const docketApi = {
   }),
   offerAddOn: endpoint({
     ...byExpert,
+    roles: WHO_MAY.file,
     method: 'POST',
     path: '/matters/:matterId/offers',
     summary: 'Offer the client an add-on package',
     params: matterParams,
-    body: shape({ packageId: id('Choose a package'), note: optional(paragraph('Write a note', 500)) }),
+    body: shape({
+      packageId: id('Choose a package'),
+      note: optional(paragraph('Write a note', 500)),
+      /** The fee for opposing a patent needs both. */
+      rivalNo: optional(line('Enter the number', 40)),
+      rivalName: optional(line('Enter the name')),
+    }),
   }),
   dropOffer: endpoint({
     method: 'DELETE',
     path: '/matters/:matterId/offers/:offerId',
     summary: 'Withdraw or decline the offer of an add-on',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: shape({ matterId: id(), offerId: id() }),
     response: reply.nothing,
   }),
@@ -161,7 +185,7 @@ export const docketApi = {
     method: 'GET',
     path: '/admin/deadlines/overdue',
     summary: 'Overdue deadlines on all matters, oldest first',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape({ expertId: optional(id()), ...pageQuery }),
     response: reply.page(
       shape({ ...docketEntryFields, expertId: reply.id.nullable(), expertName: reply.text.nullable() }),
@@ -174,21 +198,21 @@ export const calendarApi = {
     method: 'GET',
     path: '/calendar',
     summary: "When the caller's calendar link was made, if there is one",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     response: shape({ createdAt: reply.instant.nullable() }),
   }),
   create: endpoint({
     method: 'POST',
     path: '/calendar',
     summary: 'Make a private calendar link. It is shown once, and any earlier one stops working',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     response: shape({ url: reply.text }),
   }),
   revoke: endpoint({
     method: 'DELETE',
     path: '/calendar',
     summary: 'Turn the calendar link off',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     response: reply.nothing,
   }),
   feed: endpoint({

@@ -6,21 +6,21 @@ import { countDeadlines, type DocketFacts } from './count-deadlines';
 import { allotCover } from './cover';
 import { overrideWarning } from './override';
 import { nextReminderDay } from './reminders';
-import { RULE_NAMES, RULES } from './rules';
+import { isOption, RULE_NAMES, RULES } from './rules';
 import { type Step, STEP_NAMES, stepBehind, STEPS, stepsOpenTo } from './steps';
 
 const SEEDED = { seed: 1999, numRuns: 200 };
-const MARK = { type: 'trademark', kind: 'application' } as const;
-const PATENT = { type: 'patent', kind: 'application' } as const;
-const COPYRIGHT = { type: 'copyright', kind: 'application' } as const;
-const OPPOSITION = { type: 'trademark', kind: 'opposition' } as const;
+const MARK = { right: 'trademark', kind: 'application' } as const;
+const PATENT = { right: 'patent', kind: 'application' } as const;
+const COPYRIGHT = { right: 'copyright', kind: 'application' } as const;
+const OPPOSITION = { right: 'trademark', kind: 'opposition' } as const;
 const NATURES: MatterNature[] = [
   MARK,
   PATENT,
   COPYRIGHT,
   OPPOSITION,
-  { type: 'renewal', kind: 'renewal' },
-  { type: 'renewal', kind: 'maintenance' },
+  { right: 'trademark', kind: 'renewal' },
+  { right: 'trademark', kind: 'maintenance' },
 ];
 const anyDay = fc.integer({ min: 0, max: 15_000 }).map((days) => addDays('2010-01-01', days));
 
@@ -42,7 +42,7 @@ function factsOf(told: Told[], changes: Partial<DocketFacts> = {}, isAssumed = f
     isProvisional: false,
     filedOn: null,
     provisionalFiledOn: null,
-    isContinued: false,
+    isCompletionOrdered: false,
     renewalPeriodEndsOn: null,
     closedByHand: {},
     steps,
@@ -52,7 +52,7 @@ function factsOf(told: Told[], changes: Partial<DocketFacts> = {}, isAssumed = f
 
 const running = (...given: Parameters<typeof factsOf>) =>
   countDeadlines(factsOf(...given))
-    .filter(({ outcome }) => !outcome)
+    .filter(({ outcome, rule }) => !outcome && !isOption({ rule }))
     .map(({ rule, countedOn }) => `${rule} ${countedOn}`);
 
 afterEach(() => vi.unstubAllEnvs());
@@ -87,6 +87,7 @@ test.each(['Asia/Kolkata', 'America/Los_Angeles', 'Pacific/Kiritimati'])(
     ]);
     expect(running([], { ...PATENT, filedOn: '2024-03-15' })).toEqual(['examination_request 2026-10-15']);
     expect(running([['priority_claimed', '2023-07-31']], { ...PATENT, filedOn: '2024-03-15' })).toEqual([
+      'foreign_details 2024-09-15',
       'examination_request 2026-02-28',
     ]);
   },
@@ -157,8 +158,16 @@ test('the deadlines of an opposition end when the last opponent has gone, and no
 
 test('written grounds cannot restart the time to appeal a lost opposition', () => {
   const refused = { ...MARK, status: 'refused', isProvisional: false } as const;
-  expect(stepsOpenTo(refused, [])).toEqual(['grounds_requested', 'grounds_received', 'appeal_filed']);
-  expect(stepsOpenTo(refused, [{ step: 'opposed', isAssumed: false }])).toEqual(['appeal_filed']);
+  expect(stepsOpenTo(refused, [])).toEqual([
+    'grounds_requested',
+    'grounds_received',
+    'review_filed',
+    'appeal_filed',
+  ]);
+  expect(stepsOpenTo(refused, [{ step: 'opposed', isAssumed: false }])).toEqual([
+    'review_filed',
+    'appeal_filed',
+  ]);
 });
 
 test.each([
@@ -203,12 +212,14 @@ test('a hearing credit survives an adjournment, is spent once, and is not spent 
 
 describe('for any day', () => {
   test('a period in months ends on the same day number, or the last of a shorter month', () => {
-    const inMonths = RULE_NAMES.filter((name) => /^\d+ months? from$/.test(RULES[name].period.words));
+    const inMonths = RULE_NAMES.filter(
+      (name) => RULES[name].period.describe?.('').id === 'deadlines.period.months',
+    );
     fc.assert(
       fc.property(fc.constantFrom(...inMonths), anyDay, (name, day) => {
-        const { words, end } = RULES[name].period;
+        const { describe, end } = RULES[name].period;
         const [year = 0, month = 0, date = 0] = day.split('-').map(Number);
-        const endMonth = month - 1 + parseInt(words, 10);
+        const endMonth = month - 1 + describe(day).values.count;
         const expected = Math.min(Date.UTC(year, endMonth, date), Date.UTC(year, endMonth + 1, 0));
         expect(end(day)).toBe(new Date(expected).toISOString().slice(0, 10));
       }),
@@ -235,7 +246,7 @@ describe('for any day', () => {
       fc.property(fc.constantFrom(...NATURES), history, (nature, dated) => {
         const told = dated.map(([step, day]): Told => [step, day, STEPS[step].fixes && addDays(day, 20)]);
         expect(running([...told].reverse(), nature)).toEqual(running(told, nature));
-        expect(running(told, { ...nature, status: 'abandoned' })).toEqual([]);
+        expect(running(told, { ...nature, status: 'abandoned', isClosed: true })).toEqual([]);
       }),
       SEEDED,
     );

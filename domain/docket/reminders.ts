@@ -10,6 +10,7 @@ interface Remindable {
 }
 
 const DAYS_BEFORE = [90, 30, 14, 7, 3, 1, 0];
+const DAYS_BEFORE_OPTION_ENDS = [60, 21];
 const DAYS_OVERDUE = [1, 3, 7];
 
 export const OUTSIDE_PARTIES: readonly Party[] = ['other_side', 'public'];
@@ -23,6 +24,7 @@ export function isWait({ party }: { party: Party }): boolean {
 export function nextReminderDay(deadline: Remindable, today: Day): Day | null {
   const rule = deadline.rule && RULES[deadline.rule];
   if (rule?.isSilent) return null;
+  if (rule?.isOption) return reminderAfter(today, deadline.dueOn, DAYS_BEFORE_OPTION_ENDS);
   if (isWait(deadline)) return reminderAfter(today, deadline.dueOn, [-1]);
   const overdue = rule?.lapses ? [] : DAYS_OVERDUE.map((days) => -days);
   return reminderAfter(today, deadline.dueOn, [...DAYS_BEFORE, ...overdue]);

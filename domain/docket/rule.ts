@@ -2,8 +2,9 @@ import type { CoveredStep } from '../catalogue/kinds';
 import { addDays, addMonths, type Day } from '../india/dates';
 import type { MatterStatus } from '../matters/status';
 import type { Track } from '../matters/wording';
-import { counted } from '../wording/counted';
+import { phrase, type Phrase } from '../wording/phrase';
 import type { Step } from './steps';
+import type { Right } from '../rights/names';
 
 export const PARTIES = ['expert', 'owner', 'other_side', 'public'] as const;
 export type Party = (typeof PARTIES)[number];
@@ -13,32 +14,44 @@ export type Anchor =
   | 'filed'
   | 'provisional_filed'
   | 'parent_filed'
+  | 'filed_abroad'
+  | 'filed_with_priority'
   | 'first_filed'
   | 'first_filed_under_old_rules'
+  | 'earliest_filed'
+  | 'registered'
+  | 'working_period_ends'
   | 'renewal_period_ends';
 
 interface Period {
-  /** Read before the starting day, as in "1 month from". Empty when that day is itself the deadline. */
-  words: string;
+  /** Left out when the starting day is itself the deadline. */
+  describe?: (start: Day) => Phrase;
   end: (start: Day) => Day;
 }
 
 export interface DeadlineRule {
-  title: string;
   tracks: readonly Track[];
+  /** For a proceeding whose periods differ from right to right. */
+  forRight?: (right: Right) => boolean;
   from: readonly (Step | Anchor)[];
   period: Period;
-  provision: string;
-  ifMissed: string;
+  /** A citation, or what else sets the day. */
+  provision: Phrase;
   party: Party;
   /** Only within an opposition, or only outside one. */
   opposed?: boolean;
+  /** Only on a matter that has one of these steps. */
+  onlyWith?: readonly Step[];
+  /** It joins the docket only this long before its day. */
+  leadMonths?: number;
   /** The step that meets it. One such step meets one deadline. */
   metBy?: Step;
   /** The step that replaces it with a new day, also one for one. */
   putOffBy?: Step;
   /** Later steps that leave it with no purpose. */
   endedBy?: readonly Step[];
+  /** Steps that undo an ending, if they come before its day. */
+  revivedBy?: readonly Step[];
   /** An earlier rule with the same start, whose end is this one's too. */
   endsWith?: 'opposition_hearing';
   /** The statuses in which it runs. Left out, those of an active matter. */
@@ -47,6 +60,8 @@ export interface DeadlineRule {
   cover?: CoveredStep | boolean;
   /** A choice or a wait: it runs out, and is never overdue. */
   lapses?: true;
+  /** The owner may use it or not. Nothing waits for it, and it stays out of the expert's queue. It also `lapses`. */
+  isOption?: true;
   /** The expert's housekeeping. The owner can see it, but is not reminded of it. */
   isMinor?: true;
   /** Renewals send their own reminders. */
@@ -56,14 +71,18 @@ export interface DeadlineRule {
 }
 
 export function months(count: number): Period {
-  return { words: `${counted(count, 'month')} from`, end: (start) => addMonths(start, count) };
+  return {
+    describe: (start) => phrase('deadlines.period.months', { count, start }),
+    end: (start) => addMonths(start, count),
+  };
 }
 
 export function days(count: number): Period {
   return {
-    words: `${counted(Math.abs(count), 'day')} ${count < 0 ? 'before' : 'from'}`,
+    describe: (start) =>
+      phrase(`deadlines.period.${count < 0 ? 'daysBefore' : 'days'}`, { count: Math.abs(count), start }),
     end: (start) => addDays(start, count),
   };
 }
 
-export const ON_THE_DAY: Period = { words: '', end: (start) => start };
+export const ON_THE_DAY: Period = { end: (start) => start };

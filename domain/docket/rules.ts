@@ -1,20 +1,22 @@
 import { addDays, addMonths, daysBetween } from '../india/dates';
-import { awaitsFiling } from '../matters/status';
+import { PRIORITY_MONTHS } from '../intake/priority';
+import { awaitsFiling, isLost, isRegistered } from '../matters/status';
+import { phrase } from '../wording/phrase';
+import { ABROAD_RULES } from './abroad-rules';
+import { DESIGN_RULES } from './design-rules';
+import { EXTENSIONS } from './extensions';
+import { PATENT_RULES } from './patent-rules';
+import { cite } from './provisions';
 import { days, type DeadlineRule, months, ON_THE_DAY } from './rule';
 import { DISPUTE, EVERY_TRACK, MARK, type Step } from './steps';
+import { NOTICE_RULES } from './notice-rules';
 
 export const OPPOSITION_MONTHS = 4;
 
 const HEARING_SET = ['hearing_fixed', 'hearing_adjourned'] as const;
 const PAST_EXAMINATION = ['accepted', 'advertised', 'opposed'] as const;
-const FIXED_BY_ACT = {
-  words: 'The Registrar cannot extend this period (Trade Marks Act s.131).',
-  mostMonths: 0,
-};
-const ONE_MORE_MONTH = {
-  words: 'The Registrar may allow one more month on Form TM-M (Trade Marks Rules r.109).',
-  mostMonths: 1,
-};
+const LOST = ['adverse_order', 'abandonment_order'] as const;
+const REOPENED = ['review_allowed', 'appeal_allowed'] as const;
 
 const HEARING = {
   from: HEARING_SET,
@@ -25,193 +27,182 @@ const HEARING = {
   cover: 'hearing',
 } satisfies Partial<DeadlineRule>;
 
-const AFTER_REFUSAL = {
-  from: ['adverse_order'],
-  runsWhile: (status) => status === 'refused',
+const AFTER_LOSS = {
+  from: LOST,
+  runsWhile: isLost,
+  endedBy: REOPENED,
   party: 'owner',
   lapses: true,
 } satisfies Partial<DeadlineRule>;
 
 const APPEAL = {
-  ...AFTER_REFUSAL,
-  title: 'Appeal to the High Court',
+  ...AFTER_LOSS,
   period: months(3),
-  ifMissed: 'The decision stands, unless the court excuses the delay.',
   metBy: 'appeal_filed',
   cover: false,
 } satisfies Partial<DeadlineRule>;
 
 const COMPLETE_SPECIFICATION = {
-  title: 'File the complete specification',
   tracks: ['patent'],
   period: months(12),
-  provision: 'Patents Act s.9(1)',
-  ifMissed: 'The provisional application is treated as abandoned, and its date is lost.',
+  provision: cite('patent', 's.9(1)'),
 } satisfies Partial<DeadlineRule>;
 
 const EXAMINATION_REQUEST = {
-  title: 'Request examination',
   tracks: ['patent'],
-  provision: 'Patents Act s.11B, Rules r.24B(1)',
-  ifMissed: 'The application is treated as withdrawn.',
+  provision: cite('patent', 's.11B, r.24B(1)'),
   party: 'expert',
   metBy: 'examination_requested',
   endedBy: ['first_examination_report'],
   cover: true,
+  extension: EXTENSIONS.byController,
 } satisfies Partial<DeadlineRule>;
 
 /** Renewals and yearly fees are counted in `renewals`, and join these in the docket. */
 const TABLE = {
+  priority_filing: {
+    tracks: MARK,
+    from: ['filed_abroad'],
+    period: months(PRIORITY_MONTHS),
+    provision: cite('trademark', 's.154(2)'),
+    party: 'expert',
+    runsWhile: awaitsFiling,
+    cover: true,
+    extension: EXTENSIONS.fixedByAct,
+  },
+  priority_certificate: {
+    tracks: MARK,
+    from: ['filed_with_priority'],
+    period: months(2),
+    provision: cite('trademark', 'r.24'),
+    party: 'expert',
+    endedBy: PAST_EXAMINATION,
+    cover: true,
+  },
   formalities: {
-    title: 'Put the formal defect right',
     tracks: MARK,
     from: ['formalities_notice'],
     period: months(1),
-    provision: 'Trade Marks Rules r.31',
-    ifMissed: 'The application is treated as abandoned.',
+    provision: cite('trademark', 'r.31'),
     party: 'expert',
     metBy: 'formalities_cured',
     endedBy: ['examination_report', ...PAST_EXAMINATION],
     cover: true,
-    extension: ONE_MORE_MONTH,
+    extension: EXTENSIONS.formTmM,
   },
   examination_reply: {
-    title: 'Reply to examination report',
     tracks: MARK,
     from: ['examination_report'],
     period: months(1),
-    provision: 'Trade Marks Rules r.33(4)',
-    ifMissed: 'The Registry may treat the application as abandoned.',
+    provision: cite('trademark', 'r.33(4)'),
     party: 'expert',
     metBy: 'reply_filed',
     endedBy: ['hearing_fixed', ...PAST_EXAMINATION],
     cover: 'examination_reply',
-    extension: ONE_MORE_MONTH,
+    extension: EXTENSIONS.formTmM,
   },
   hearing: {
     ...HEARING,
-    title: 'Attend the hearing',
     tracks: EVERY_TRACK,
     opposed: false,
-    provision: 'Set by the hearing notice',
-    ifMissed: 'The office may decide without hearing you, or treat the case as abandoned.',
-    endedBy: ['hearing_fixed', ...PAST_EXAMINATION],
+    provision: phrase('deadlines.setBy.hearingNotice'),
+    endedBy: ['hearing_fixed', ...PAST_EXAMINATION, ...REOPENED],
   },
   opposition_window: {
-    title: 'Opposition period ends',
     tracks: MARK,
     from: ['advertised'],
     period: months(OPPOSITION_MONTHS),
-    provision: 'Trade Marks Act s.21(1)',
-    ifMissed: 'After this day, no new opposition can be filed.',
+    provision: cite('trademark', 's.21(1)'),
     party: 'public',
     endedBy: ['advertised'],
     lapses: true,
-    extension: FIXED_BY_ACT,
+    extension: EXTENSIONS.fixedByAct,
   },
   counter_statement: {
-    title: 'File the counter-statement',
     tracks: MARK,
     from: ['opposed'],
     period: months(2),
-    provision: 'Trade Marks Act s.21(2)',
-    ifMissed: 'The application is treated as abandoned. This date cannot be extended.',
+    provision: cite('trademark', 's.21(2)'),
     party: 'expert',
     metBy: 'counter_statement_filed',
     endedBy: ['opposition_ended'],
     cover: 'counter_statement',
-    extension: FIXED_BY_ACT,
+    extension: EXTENSIONS.fixedByAct,
   },
   their_opposing_evidence: {
-    title: 'Opponent’s evidence is due',
     tracks: MARK,
     from: ['counter_statement_served'],
     period: months(2),
-    provision: 'Trade Marks Rules r.45',
-    ifMissed: 'If the opponent has filed nothing, the opposition can be treated as abandoned.',
+    provision: cite('trademark', 'r.45'),
     party: 'other_side',
     metBy: 'opponent_evidence',
     endedBy: ['opposition_ended'],
     lapses: true,
   },
   supporting_evidence: {
-    title: 'File evidence for the mark',
     tracks: MARK,
     from: ['opponent_evidence'],
     period: months(2),
-    provision: 'Trade Marks Rules r.46',
-    ifMissed: 'The application is treated as abandoned.',
+    provision: cite('trademark', 'r.46'),
     party: 'expert',
     metBy: 'applicant_evidence',
     endedBy: ['opposition_ended'],
     cover: 'evidence',
   },
   their_reply_evidence: {
-    title: 'Opponent’s reply is due',
     tracks: MARK,
     from: ['applicant_evidence'],
     period: months(1),
-    provision: 'Trade Marks Rules r.47',
-    ifMissed: 'The case goes to a hearing on the evidence already filed.',
+    provision: cite('trademark', 'r.47'),
     party: 'other_side',
     metBy: 'reply_evidence',
     endedBy: ['hearing_fixed', 'opposition_ended'],
     lapses: true,
   },
   notice_of_opposition: {
-    title: 'File the notice of opposition',
     tracks: ['opposition'],
     from: ['rival_advertised'],
     period: months(OPPOSITION_MONTHS),
-    provision: 'Trade Marks Act s.21(1)',
-    ifMissed: 'The chance to oppose the mark is lost. This date cannot be extended.',
+    provision: cite('trademark', 's.21(1)'),
     party: 'expert',
     endedBy: ['rival_advertised'],
     runsWhile: awaitsFiling,
     cover: true,
-    extension: FIXED_BY_ACT,
+    extension: EXTENSIONS.fixedByAct,
   },
   their_counter_statement: {
-    title: 'Applicant’s answer is due',
     tracks: ['opposition'],
     from: ['opposition_served'],
     period: months(2),
-    provision: 'Trade Marks Act s.21(2)',
-    ifMissed: 'If the applicant has not answered, its application is treated as abandoned.',
+    provision: cite('trademark', 's.21(2)'),
     party: 'other_side',
     metBy: 'counter_statement_served',
     lapses: true,
-    extension: FIXED_BY_ACT,
+    extension: EXTENSIONS.fixedByAct,
   },
   opposing_evidence: {
-    title: 'File evidence against the mark',
     tracks: ['opposition'],
     from: ['counter_statement_served'],
     period: months(2),
-    provision: 'Trade Marks Rules r.45',
-    ifMissed: 'The opposition is treated as abandoned.',
+    provision: cite('trademark', 'r.45'),
     party: 'expert',
     metBy: 'opponent_evidence',
     cover: 'evidence',
   },
   their_supporting_evidence: {
-    title: 'Applicant’s evidence is due',
     tracks: ['opposition'],
     from: ['opponent_evidence'],
     period: months(2),
-    provision: 'Trade Marks Rules r.46',
-    ifMissed: 'If the applicant has filed nothing, its application can be treated as abandoned.',
+    provision: cite('trademark', 'r.46'),
     party: 'other_side',
     metBy: 'applicant_evidence',
     lapses: true,
   },
   reply_evidence: {
-    title: 'File any evidence in reply',
     tracks: ['opposition'],
     from: ['applicant_evidence'],
     period: months(1),
-    provision: 'Trade Marks Rules r.47',
-    ifMissed: 'The case goes to a hearing on the evidence already filed.',
+    provision: cite('trademark', 'r.47'),
     party: 'expert',
     metBy: 'reply_evidence',
     cover: 'evidence',
@@ -220,59 +211,63 @@ const TABLE = {
   // Each opponent gets a hearing, so a new notice does not end an earlier one.
   opposition_hearing: {
     ...HEARING,
-    title: 'Attend the opposition hearing',
     tracks: DISPUTE,
     opposed: true,
-    provision: 'Trade Marks Rules r.50',
-    ifMissed: 'The side that stays away can lose the case.',
-    endedBy: ['opposition_ended'],
+    provision: cite('trademark', 'r.50'),
+    endedBy: ['opposition_ended', ...REOPENED],
   },
   adjournment: {
-    title: 'Ask for any adjournment',
     tracks: DISPUTE,
     from: HEARING_SET,
     opposed: true,
     period: days(-3),
-    provision: 'Trade Marks Rules r.50',
-    ifMissed: 'The hearing goes ahead. A side gets two adjournments at most, of up to 30 days each.',
+    provision: cite('trademark', 'r.50'),
     party: 'expert',
     endsWith: 'opposition_hearing',
     lapses: true,
     isMinor: true,
   },
   written_grounds: {
-    ...AFTER_REFUSAL,
-    title: 'Ask for written grounds',
+    ...AFTER_LOSS,
     tracks: MARK,
+    from: ['adverse_order'],
     opposed: false,
     period: days(30),
-    provision: 'Trade Marks Rules r.36',
-    ifMissed: 'The time to appeal keeps counting from the decision.',
+    provision: cite('trademark', 'r.36'),
     metBy: 'grounds_requested',
-    endedBy: ['grounds_received', 'appeal_filed'],
+    endedBy: ['grounds_received', 'appeal_filed', ...REOPENED],
     cover: false,
   },
   review: {
-    ...AFTER_REFUSAL,
-    title: 'Ask the Registrar to review',
+    ...AFTER_LOSS,
     tracks: DISPUTE,
     // Sources differ between one month and 30 days, so the earlier is shown.
     period: {
-      words: 'The earlier of 1 month and 30 days from',
+      describe: (start) => phrase('deadlines.period.review', { start }),
       end: (start) => addDays(start, Math.min(30, daysBetween(start, addMonths(start, 1)))),
     },
-    provision: 'Trade Marks Act s.127(c), Rules r.119',
-    ifMissed: 'Only an appeal to the High Court is left.',
-    endedBy: ['appeal_filed'],
+    provision: cite('trademark', 's.127(c), r.119'),
+    metBy: 'review_filed',
+    endedBy: ['appeal_filed', ...REOPENED],
     cover: false,
-    extension: ONE_MORE_MONTH,
+    extension: EXTENSIONS.formTmM,
   },
   appeal: {
     ...APPEAL,
     tracks: [...DISPUTE, 'renewal', 'maintenance'],
-    from: ['adverse_order', 'grounds_received'],
-    provision: 'Trade Marks Act s.91',
-    endedBy: ['grounds_received'],
+    from: [...LOST, 'grounds_received'],
+    provision: cite('trademark', 's.91'),
+    endedBy: ['grounds_received', ...REOPENED],
+  },
+  non_use: {
+    tracks: MARK,
+    from: ['registered'],
+    period: months(63),
+    provision: cite('trademark', 's.47(1)(b)'),
+    party: 'owner',
+    runsWhile: isRegistered,
+    lapses: true,
+    leadMonths: 9,
   },
 
   order_complete_specification: {
@@ -295,63 +290,68 @@ const TABLE = {
     period: months(48),
   },
   patent_examination_reply: {
-    title: 'Reply to examination report',
     tracks: ['patent'],
     from: ['first_examination_report'],
     period: months(6),
-    provision: 'Patents Rules r.24B(5)',
-    ifMissed: 'The application is treated as abandoned.',
+    provision: cite('patent', 'r.24B(5)'),
     party: 'expert',
     metBy: 'reply_filed',
     endedBy: ['hearing_fixed'],
     cover: 'examination_reply',
-    extension: { words: 'Form 4 buys up to three more months (Patents Rules r.24B(6)).', mostMonths: 3 },
+    extension: EXTENSIONS.form4ForReply,
   },
-  patent_appeal: { ...APPEAL, tracks: ['patent'], provision: 'Patents Act s.117A' },
+  ...PATENT_RULES,
+  ...ABROAD_RULES,
+  patent_appeal: { ...APPEAL, tracks: ['patent'], provision: cite('patent', 's.117A') },
 
   objection_wait: {
-    title: 'Wait for objections ends',
     tracks: ['copyright'],
     from: ['filed'],
     period: days(30),
-    provision: 'Copyright Rules r.70',
-    ifMissed: 'If nobody has objected, the Copyright Office examines the application.',
+    provision: cite('copyright', 'r.70'),
     party: 'public',
     lapses: true,
   },
-  copyright_appeal: { ...APPEAL, tracks: ['copyright'], provision: 'Copyright Act s.72' },
+  discrepancy_reply: {
+    tracks: ['copyright'],
+    from: ['discrepancy_letter'],
+    period: days(30),
+    provision: phrase('deadlines.setBy.copyrightPractice'),
+    party: 'expert',
+    metBy: 'reply_filed',
+    endedBy: ['hearing_fixed'],
+  },
+  copyright_appeal: { ...APPEAL, tracks: ['copyright'], provision: cite('copyright', 's.72') },
+
+  ...NOTICE_RULES,
+  ...DESIGN_RULES,
+  design_appeal: { ...APPEAL, tracks: ['design'], provision: cite('design', 's.5(4), s.36') },
 
   paid_renewal: {
-    title: 'Pay the office’s renewal fee',
     tracks: ['renewal'],
     from: ['renewal_period_ends'],
     period: ON_THE_DAY,
-    provision: 'The last day of the renewal period that was paid for',
-    ifMissed: 'A higher government fee falls due, or the right is lost.',
+    provision: phrase('deadlines.setBy.paidPeriod'),
     party: 'expert',
     runsWhile: awaitsFiling,
     cover: true,
     isSilent: true,
   },
   query_reply: {
-    title: 'Answer the office’s query',
     tracks: EVERY_TRACK,
     from: ['office_query'],
     period: ON_THE_DAY,
-    provision: 'Set by the office’s letter',
-    ifMissed: 'The office may refuse the request or treat it as abandoned.',
+    provision: phrase('deadlines.setBy.letter'),
     party: 'expert',
     metBy: 'reply_filed',
     endedBy: ['hearing_fixed'],
   },
   // Stands in when a status was moved without the day that the notice sets.
   missing_date: {
-    title: 'Record the date on the notice',
     tracks: EVERY_TRACK,
     from: [],
     period: days(2),
-    provision: 'Mohar’s own check',
-    ifMissed: 'Nobody is reminded of the day that the office has set.',
+    provision: phrase('deadlines.setBy.mohar'),
     party: 'expert',
     endedBy: ['reply_filed', 'hearing_held', ...HEARING_SET, ...PAST_EXAMINATION],
     isMinor: true,
@@ -361,6 +361,10 @@ const TABLE = {
 export type RuleName = keyof typeof TABLE;
 export const RULES: Record<RuleName, DeadlineRule> = TABLE;
 export const RULE_NAMES = Object.keys(TABLE) as RuleName[];
+
+export function isOption({ rule }: { rule?: RuleName | null }): boolean {
+  return Boolean(rule && RULES[rule].isOption);
+}
 
 /** Whether one such step disposes of one deadline of this rule. */
 export function answers(step: Step, rule: RuleName): boolean {

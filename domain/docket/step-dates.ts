@@ -1,5 +1,5 @@
-import { invalidFields } from '../contract/refusal';
-import { type Day, dayInIndia, formatDay, type Instant } from '../india/dates';
+import type { Day } from '../india/dates';
+import { phrase, type Phrase } from '../wording/phrase';
 import { type Step, STEPS } from './steps';
 
 export interface StepDates {
@@ -8,24 +8,15 @@ export interface StepDates {
   fixedFor?: Day | null;
 }
 
-export function requirePossibleDates(
-  { step, happenedOn, fixedFor }: StepDates,
-  filedAt: Instant | null,
-): void {
-  const { when = 'after_filing' } = STEPS[step];
-  const filedOn = filedAt && dayInIndia(filedAt);
-  if (filedOn && when.startsWith('after_') && happenedOn < filedOn) {
-    throw invalidFields({ happenedOn: `This cannot be before the filing date, ${formatDay(filedOn)}` });
-  }
-  if (fixedFor && fixedFor < happenedOn)
-    throw invalidFields({ fixedFor: 'This cannot be before the notice was sent' });
-}
-
 /** Such as "Hearing date: 5 Mar 2027". */
-export function describeFixedDay({ step, fixedFor }: StepDates): string | null {
-  return fixedFor ? `${STEPS[step].fixes}: ${formatDay(fixedFor)}` : null;
+export function describeFixedDay({ step, fixedFor }: StepDates): Phrase | null {
+  const { fixes } = STEPS[step];
+  return fixes && fixedFor
+    ? phrase('docket.fixedDay', { label: phrase(`steps.fixes.${fixes}`), day: fixedFor })
+    : null;
 }
 
-export function describeDates(dates: StepDates): string {
-  return [formatDay(dates.happenedOn), describeFixedDay(dates)].filter(Boolean).join(' · ');
+export function describeDates(dates: StepDates): Phrase {
+  const [day, fixed] = [dates.happenedOn, describeFixedDay(dates)];
+  return fixed ? phrase('docket.dayAndFixedDay', { day, fixed }) : phrase('common.day', { day });
 }

@@ -1,10 +1,11 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, line, optional, shape } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { FILE_KINDS } from '../files/file-kinds';
+import { phrase } from '../wording/phrase';
 import { FOLDERS } from './folders';
 import { MAX_NAME_LENGTH } from './names';
 
@@ -34,24 +35,26 @@ const documentDetail = shape({
 export type DocumentDetail = InferType<typeof documentDetail>;
 
 const params = shape({ documentId: id() });
-const folder = choice(FOLDERS, 'Choose a folder');
-const NOT_KINDS = `Give some of ${FILE_KINDS.join(',')}`;
-const NOT_A_HASH = 'Give 64 hexadecimal digits';
+const folder = choice(FOLDERS, phrase('vault.input.folder'));
+const NOT_KINDS = phrase('vault.input.kinds', { kinds: FILE_KINDS.join(',') });
+const NOT_A_HASH = phrase('vault.input.hash');
 
 export const documentsApi = {
   list: endpoint({
     method: 'GET',
     path: '/documents',
     summary: 'The vault, newest first. Ask by sha256 to find a copy before uploading',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     query: shape({
       folder: optional(folder),
-      search: optional(line('Enter a name')),
-      kinds: optional(line(NOT_KINDS).matches(new RegExp(`^((${FILE_KINDS.join('|')})(,|$))+$`), NOT_KINDS)),
+      search: optional(line(phrase('vault.input.name'))),
+      kinds: optional(
+        line(NOT_KINDS).matches(new RegExp(`^((${FILE_KINDS.join('|')})(,|$))+$`), { message: NOT_KINDS }),
+      ),
       sha256: optional(
         line(NOT_A_HASH)
           .lowercase()
-          .matches(/^[\da-f]{64}$/, NOT_A_HASH),
+          .matches(/^[\da-f]{64}$/, { message: NOT_A_HASH }),
       ),
       ...pageQuery,
     }),
@@ -61,7 +64,7 @@ export const documentsApi = {
     method: 'GET',
     path: '/documents/usage',
     summary: 'Storage used, and how many documents each folder holds',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     response: shape({
       usedBytes: reply.number,
       folders: reply.list(shape({ folder: reply.oneOf(FOLDERS), count: reply.number })),
@@ -70,22 +73,23 @@ export const documentsApi = {
   upload: endpoint({
     method: 'POST',
     path: '/documents',
-    summary: "Upload a document. An expert names a thread, and the file goes to that client's vault",
-    roles: APPLICANT_OR_EXPERT,
+    summary:
+      "Upload a document. An expert names a thread, and the file enters that client's vault once it is sent or attached",
+    roles: WHO_MAY.followWork,
     upload: true,
     query: shape({
-      name: optional(line('Enter a name', 1000)),
+      name: optional(line(phrase('vault.input.name'), 1000)),
       folder: optional(folder),
       threadId: optional(id()),
     }),
-    /** `existing` means that the vault had this file already, and nothing was stored. */
+    /** `existing` means that the vault had this file already, and nothing was stored. A lost copy is repaired. */
     response: shape({ document: vaultDocument, existing: reply.flag }),
   }),
   get: endpoint({
     method: 'GET',
     path: '/documents/:documentId',
     summary: 'A document, and where it is used',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params,
     response: documentDetail,
   }),
@@ -93,7 +97,7 @@ export const documentsApi = {
     method: 'GET',
     path: '/documents/:documentId/link',
     summary: "A link to a document's content, good for 15 minutes",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params,
     response: reply.signedLink,
   }),
@@ -109,16 +113,16 @@ export const documentsApi = {
     method: 'PUT',
     path: '/documents/:documentId/name',
     summary: 'Rename a document. It keeps its extension',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params,
-    body: shape({ name: line('Enter a name', MAX_NAME_LENGTH) }),
+    body: shape({ name: line(phrase('vault.input.name'), MAX_NAME_LENGTH) }),
     response: vaultDocument,
   }),
   move: endpoint({
     method: 'PUT',
     path: '/documents/:documentId/folder',
     summary: 'Move a document to another folder',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params,
     body: shape({ folder }),
     response: vaultDocument,
@@ -127,7 +131,7 @@ export const documentsApi = {
     method: 'DELETE',
     path: '/documents/:documentId',
     summary: 'Delete a document, unless an active filing needs it',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params,
     response: reply.nothing,
   }),

@@ -9,6 +9,7 @@ import {
 } from '../files/file-kinds';
 import { emptyFile, fileTooLarge, wrongFileKind } from '../files/refusals';
 import { formatSize, GB, MB } from '../files/sizes';
+import { phrase, say } from '../wording/phrase';
 
 export const MAX_DOCUMENT_BYTES = 25 * MB;
 export const VAULT_QUOTA_BYTES = 2 * GB;
@@ -17,7 +18,7 @@ export function checkRoom(usedBytes: number, sizeBytes: number): void {
   if (usedBytes + sizeBytes <= VAULT_QUOTA_BYTES) return;
   throw new Refusal(413, {
     code: 'vault_full',
-    message: `This file does not fit in your ${formatSize(VAULT_QUOTA_BYTES)} vault. Delete something to make room.`,
+    message: phrase('vault.full', { size: formatSize(VAULT_QUOTA_BYTES) }),
   });
 }
 
@@ -40,6 +41,6 @@ export function requireFit(...[file, kinds]: Parameters<typeof faultInPickedFile
 
 /** "JPG or PNG, up to 25 MB". */
 export function describeLimits(kinds: readonly FileKind[] = FILE_KINDS): string {
-  const unbroken = `up to ${formatSize(MAX_DOCUMENT_BYTES)}`.replaceAll(' ', '\u00a0');
-  return `${listKinds(kinds)}, ${unbroken}`;
+  const size = formatSize(MAX_DOCUMENT_BYTES).replace(' ', '\u00a0');
+  return say('files.limits', { kinds: listKinds(kinds), size });
 }

@@ -1,18 +1,23 @@
 import type { InferType } from 'yup';
+import { WHO_MAY } from '../access/permissions';
 import { profileFields } from '../accounts/fields';
 import { SERVICE_TYPES } from '../catalogue/kinds';
 import { endpoint } from '../contract/endpoint';
-import { choice, emailAddress, id, line, listOf, mobileNumber, shape, yesOrNo } from '../contract/fields';
+import {
+  choice,
+  emailAddress,
+  id,
+  line,
+  listOf,
+  mobileNumber,
+  optional,
+  shape,
+  yesOrNo,
+} from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
-
-const CREDENTIALS = ['advocate', 'trademark_agent', 'patent_agent'] as const;
-
-const CREDENTIAL_LABELS: Record<(typeof CREDENTIALS)[number], string> = {
-  advocate: 'Advocate',
-  trademark_agent: 'Trade marks agent',
-  patent_agent: 'Patent agent',
-};
+import { phrase, type Phrase, word } from '../wording/phrase';
+import { CREDENTIALS } from './credentials';
 
 const cardFields = {
   id: reply.id,
@@ -25,15 +30,19 @@ const cardFields = {
 export const expertCard = shape(cardFields);
 export type ExpertCard = InferType<typeof expertCard>;
 
-export function describeCredential({ credential, credentialNo }: ExpertCard): string {
-  return `${CREDENTIAL_LABELS[credential]} ${credentialNo}`;
+export function credentialPhrase({ credential, credentialNo }: ExpertCard): Phrase {
+  return phrase(`matters.credential.${credential}`, { credentialNo });
+}
+
+export function describeCredential(expert: ExpertCard): string {
+  return word(credentialPhrase(expert));
 }
 
 const practiceFields = {
   credential: choice(CREDENTIALS),
   credentialNo: line('Enter the enrolment or agent number', 40),
   services: listOf(choice(SERVICE_TYPES)).min(1, 'Choose at least one service'),
-  takesNewWork: yesOrNo().default(true),
+  takesNewWork: yesOrNo(),
 };
 
 const expert = shape({
@@ -51,25 +60,36 @@ export const expertsApi = {
     method: 'GET',
     path: '/admin/experts',
     summary: 'List experts with their load',
-    roles: ['admin'],
-    query: shape(pageQuery),
+    roles: WHO_MAY.operate,
+    query: shape({
+      search: optional(line('Enter a name')),
+      /** Keeps those who may hold the work that has this thread. */
+      threadId: optional(id()),
+      ...pageQuery,
+    }),
     response: reply.page(expert),
   }),
   add: endpoint({
     method: 'POST',
     path: '/admin/experts',
     summary: 'Add an expert',
-    roles: ['admin'],
-    body: shape({ ...profileFields, phone: mobileNumber(), email: emailAddress(), ...practiceFields }),
+    roles: WHO_MAY.operate,
+    body: shape({
+      ...profileFields,
+      phone: mobileNumber(),
+      email: emailAddress(),
+      ...practiceFields,
+      takesNewWork: yesOrNo().default(true),
+    }),
     response: expert,
   }),
   change: endpoint({
     method: 'PUT',
     path: '/admin/experts/:expertId',
-    summary: "Change an expert's practice",
-    roles: ['admin'],
+    summary: "Change an expert's practice. A field left out stays as it is",
+    roles: WHO_MAY.operate,
     params: shape({ expertId: id() }),
-    body: shape(practiceFields),
+    body: shape(practiceFields).partial(),
     response: expert,
   }),
 };

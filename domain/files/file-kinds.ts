@@ -1,3 +1,6 @@
+import { listed } from '../wording/compose';
+import type { Phrase } from '../wording/phrase';
+
 export const FILE_KINDS = ['pdf', 'jpg', 'png', 'mp3', 'docx', 'zip'] as const;
 export type FileKind = (typeof FILE_KINDS)[number];
 
@@ -33,11 +36,11 @@ export function isImage(mime: string): boolean {
 }
 
 /** "PDF, JPG or PNG". */
-export function listKinds(kinds: readonly FileKind[]): string {
-  return kinds
-    .join(', ')
-    .toUpperCase()
-    .replace(/, (\w+)$/, ' or $1');
+export function listKinds(kinds: readonly FileKind[]): Phrase {
+  return listed(
+    kinds.map((kind) => kind.toUpperCase()),
+    'or',
+  );
 }
 
 /** Whether a browser can show it in a tab, rather than only save it. */

@@ -19,13 +19,57 @@ export const DAY_MS = 24 * HOUR_MS;
 // India has one zone and no daylight saving, so a fixed offset is exact.
 const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 const DAY_FORMAT = 'YYYY-MM-DD';
+const TIME_FORMAT = 'h:mm a';
+
+type CalendarWords = 'months' | 'monthsShort' | 'weekdays' | 'weekdaysShort' | 'dayParts' | 'time';
+
+let locale = 'en';
+
+/** Sets the language of every date that is written from here on. */
+export function writeDatesIn(language: string): void {
+  locale = language;
+}
+
+export function learnCalendarWords(language: string, wordsFor: (name: CalendarWords) => string): void {
+  const listOf = (name: CalendarWords): string[] => wordsFor(name).split(',');
+  const dayParts = listOf('dayParts');
+  const names = {
+    months: listOf('months'),
+    monthsShort: listOf('monthsShort'),
+    weekdays: listOf('weekdays'),
+    weekdaysShort: listOf('weekdaysShort'),
+    meridiem: (hour: number) => dayParts[Math.floor(hour / 4)],
+    formats: { LT: wordsFor('time') },
+  };
+  dayjs.locale(language, names, true);
+}
+
+function write(date: Dayjs, format: string): string {
+  return date
+    .locale(locale)
+    .format(format.replace(TIME_FORMAT, dayjs.Ls[locale]?.formats?.LT ?? TIME_FORMAT));
+}
+
+/** A month named in another script, as its number. */
+function numberMonth(name: string): string {
+  const withoutNukta = (text: string): string => text.normalize('NFD').replace(/\u093c/g, '');
+  const index = Object.values(dayjs.Ls)
+    .flatMap(({ months = [] }) => months.map(withoutNukta))
+    .indexOf(withoutNukta(name));
+  return index < 0 ? name : String((index % 12) + 1);
+}
 
 function indianWallClock(instant: Instant): Dayjs {
   return dayjs.utc(instant).add(INDIA_OFFSET_MS, 'millisecond');
 }
 
+// An import counts hundreds of thousands of days, for which dayjs is several times slower than Date.
+function dayAt(utcMs: number): Day {
+  return String(new Date(utcMs).toJSON()).slice(0, 10);
+}
+
 export function dayInIndia(instant: Instant): Day {
-  return indianWallClock(instant).format(DAY_FORMAT);
+  return dayAt(new Date(instant).getTime() + INDIA_OFFSET_MS);
 }
 
 export function startOfDayInIndia(day: Day): Date {
@@ -37,12 +81,14 @@ export function addMilliseconds(instant: Instant, milliseconds: number): Date {
 }
 
 export function addDays(day: Day, days: number): Day {
-  return dayjs.utc(day).add(days, 'day').format(DAY_FORMAT);
+  return dayAt(Date.parse(day) + days * DAY_MS);
 }
 
 /** Calendar months: the same day number, or the month's last day when it has none. */
 export function addMonths(day: Day, months: number): Day {
-  return dayjs.utc(day).add(months, 'month').format(DAY_FORMAT);
+  const start = new Date(day);
+  const [year, month] = [start.getUTCFullYear(), start.getUTCMonth() + months];
+  return dayAt(Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)));
 }
 
 export function addYears(day: Day, years: number): Day {
@@ -68,6 +114,7 @@ export function financialYearOf(day: Day): number {
 export function parseDay(typed: string): Day | null {
   const words = toLatinDigits(typed)
     .toLowerCase()
+    .replace(/[^\s -~]+/, numberMonth)
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/\bsept\b/, 'sep')
     .replace(/[\s,./-]+/g, ' ')
@@ -86,14 +133,14 @@ export function parseDay(typed: string): Day | null {
 }
 
 export function formatDay(day: Day, format: string = 'D MMM YYYY'): string {
-  return dayjs.utc(day).format(format);
+  return write(dayjs.utc(day), format);
 }
 
 /** Always in Indian time, whatever the device's zone. */
 export function formatInstant(instant: Instant, format: string = 'D MMM YYYY, h:mm a'): string {
-  return indianWallClock(instant).format(format);
+  return write(indianWallClock(instant), format);
 }
 
 export function formatTime(instant: Instant): string {
-  return formatInstant(instant, 'h:mm a');
+  return formatInstant(instant, TIME_FORMAT);
 }

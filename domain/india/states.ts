@@ -1,3 +1,6 @@
+import { typed } from '../wording/compose';
+import { phrase, type Phrase, word } from '../wording/phrase';
+
 /** States and union territories, each with its GST state code. */
 export const GST_STATE_CODES = {
   'Andaman and Nicobar Islands': '35',
@@ -42,4 +45,14 @@ export type IndianState = keyof typeof GST_STATE_CODES;
 
 export const INDIAN_STATES = Object.keys(GST_STATE_CODES) as IndianState[];
 
-export const STATE_OPTIONS = INDIAN_STATES.map((state) => ({ value: state, label: state }));
+/** A state is stored and filed under its English name, and shown under this one. */
+export function stateName(state: string): Phrase {
+  const known = INDIAN_STATES.find((one) => one === state);
+  return known ? phrase(`states.${GST_STATE_CODES[known]}`) : typed(state);
+}
+
+export function stateOptions(): { value: IndianState; label: string; alsoFoundBy: string }[] {
+  return INDIAN_STATES.map((value) => ({ value, label: word(stateName(value)), alsoFoundBy: value })).sort(
+    (one, other) => (one.label < other.label ? -1 : 1),
+  );
+}

@@ -1,51 +1,61 @@
 import type { InferType } from 'yup';
 import { choice, id, line, optional, shape, wholeNumber, yesOrNo } from '../contract/fields';
+import { isSamePerson } from '../india/names';
+import { phrase } from '../wording/phrase';
 import { askedWhen, labelledChoice, todayOf } from './fields';
 import { ownerFields } from './owner';
 
 export const WORK_CATEGORIES = {
-  literary: { label: 'Literary', hint: 'Books, scripts, lyrics, articles and course material' },
-  musical: { label: 'Musical', hint: 'The tune and its notation. For a recorded song, choose Other' },
-  artistic: { label: 'Artistic', hint: 'Paintings, drawings, photographs, logos and labels' },
-  software: { label: 'Software', hint: 'Programs, apps and databases' },
-  other: { label: 'Other', hint: 'Sound recordings, films and plays' },
+  literary: { label: phrase('intake.category.literary'), hint: phrase('intake.category.literary.hint') },
+  musical: { label: phrase('intake.category.musical'), hint: phrase('intake.category.musical.hint') },
+  artistic: { label: phrase('intake.category.artistic'), hint: phrase('intake.category.artistic.hint') },
+  software: { label: phrase('intake.category.software'), hint: phrase('intake.category.software.hint') },
+  other: { label: phrase('intake.category.other'), hint: phrase('intake.category.other.hint') },
 } as const;
 
 export const OTHER_WORKS = {
-  sound_recording: 'Sound recording',
-  film: 'Film or video',
-  dramatic: 'Play or choreography',
+  sound_recording: phrase('intake.otherWork.sound_recording'),
+  film: phrase('intake.otherWork.film'),
+  dramatic: phrase('intake.otherWork.dramatic'),
 } as const;
 
 const isYes = (answer: unknown): boolean => answer === true;
 
-const pastYear = wholeNumber('Enter the year in four digits', 1850, 9999).test(
+const pastYear = wholeNumber(phrase('intake.publishedYear.wrong'), 1850, 9999).test(
   'past',
-  'This year cannot be in the future',
+  phrase('intake.publishedYear.future'),
   (year, { options }) => !year || year <= parseInt(todayOf(options.context), 10),
 );
 
+// A wrong Yes would leave out the author's no-objection letter.
+const authorIsApplicant = yesOrNo().test('same-person', (answer, { parent, createError }) => {
+  const { author, ownerName: owner } = parent;
+  const areNamed = [author, owner].every((name) => name && typeof name === 'string');
+  if (!isYes(answer) || !areNamed || isSamePerson(author, owner)) return true;
+  return createError({ message: phrase('checkout.authorDiffers', { author, owner }) });
+});
+
 export const copyrightIntake = shape({
   type: choice(['copyright']).default('copyright'),
-  title: line('Enter the title of the work'),
-  category: labelledChoice(WORK_CATEGORIES, 'Choose a category'),
+  title: line(phrase('intake.workTitle.missing')),
+  category: labelledChoice(WORK_CATEGORIES, phrase('intake.category.missing')),
   otherWork: askedWhen(
     'category',
     (category) => category === 'other',
-    labelledChoice(OTHER_WORKS, 'Choose the kind of work'),
+    labelledChoice(OTHER_WORKS, phrase('intake.otherWork.missing')),
   ),
   usedOnGoods: askedWhen('category', (category) => category === 'artistic', yesOrNo()),
-  language: optional(line('Enter the language', 50)),
-  workDocumentId: id('Add a copy of the work'),
+  language: optional(line(phrase('intake.language.missing'), 50)),
+  workDocumentId: id(phrase('intake.workFile.add')),
   published: yesOrNo(),
   publishedYear: askedWhen('published', isYes, pastYear),
-  publishedCountry: askedWhen('published', isYes, line('Enter the country', 80)),
-  author: line("Enter the author's name"),
-  authorIsApplicant: yesOrNo(),
+  publishedCountry: askedWhen('published', isYes, line(phrase('intake.country.missing'), 80)),
+  author: line(phrase('intake.author.missing')),
+  authorIsApplicant,
   authorAddress: askedWhen(
     'authorIsApplicant',
     (answer) => answer === false,
-    line("Enter the author's postal address", 400),
+    line(phrase('intake.authorAddress.missing'), 400),
   ),
   ...ownerFields,
 });

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { sampleCopyright, samplePatent, sampleTrademark } from '@mohar/test/support/intakes';
-import { documentIdsOf, isIntake, parseIntake } from './intake';
-import { packageNeededBy } from './needed-package';
+import { intakeOf } from '../matters/intake-of';
+import { documentIdsOf, packageNeededBy, parseIntake } from './intake';
+import { worded } from '../wording/worded';
 import { particularsOf } from './particulars';
 import { countWords } from './patent';
 
@@ -111,13 +112,15 @@ test.each([
   const parsed = parse(intake);
   expect(packageNeededBy(parsed)).toMatchObject({ variant, feeTier });
   expect(parse(parsed)).toEqual(parsed);
-  expect(isIntake(parsed)).toBe(true);
+  expect(intakeOf({ kind: 'application', intake: parsed }, 'application')).toBe(parsed);
 });
 
 test('sums an intake up in plain words', () => {
   const intake = parse(sampleTrademark({ use: 'in_use', firstUsedOn: '2021-03-05', logoDocumentId: FILE }));
   expect(documentIdsOf(intake)).toEqual([FILE]);
-  expect(Object.fromEntries(particularsOf(intake).map(({ label, value }) => [label, value]))).toMatchObject({
+  expect(
+    Object.fromEntries(worded(particularsOf(intake)).map(({ label, value }) => [label, value])),
+  ).toMatchObject({
     Mark: 'Kaapi Katte',
     Use: 'Used since 5 Mar 2021',
     'Applicant type': 'Individual',

@@ -1,58 +1,48 @@
 import { type InputContext, parseInput } from '../contract/parse-input';
-import { copyrightIntake, type CopyrightIntake } from './copyright';
-import { patentIntake, type PatentIntake } from './patent';
-import { trademarkIntake, type TrademarkIntake } from './trademark';
+import type { Right } from '../rights/names';
+import { type AnswersByRight, RIGHTS } from '../rights/rights';
+import { say } from '../wording/phrase';
+import type { NeededPackage } from './needed-package';
 
-/** What the applicant tells us for one application. */
-export type Intake = TrademarkIntake | CopyrightIntake | PatentIntake;
-export type IntakeType = Intake['type'];
+/** What the applicant tells us for one application. Its `type` names the right. */
+export type Intake = AnswersByRight[Right];
 
-export const INTAKE_SCHEMAS = {
-  trademark: trademarkIntake,
-  copyright: copyrightIntake,
-  patent: patentIntake,
-} as const;
-
-export function isIntakeType(service: unknown): service is IntakeType {
-  return service === 'trademark' || service === 'copyright' || service === 'patent';
-}
-
-/** Tells an application's stored intake from what renewals, changes, oppositions and outside registrations store. */
-export function isIntake(stored: unknown): stored is Intake {
-  const { type, ownerName, pin, change } = (stored ?? {}) as Partial<Intake> & { change?: string };
-  return isIntakeType(type) && ownerName !== undefined && pin !== undefined && change === undefined;
-}
-
-export function parseIntake(type: IntakeType, input: unknown, context: InputContext): Intake {
-  return parseInput(INTAKE_SCHEMAS[type], input, context);
+export function parseIntake(right: Right, input: unknown, context: InputContext): Intake {
+  return parseInput(RIGHTS[right].application.schema, input, context);
 }
 
 export function titleOf(intake: Intake): string {
-  return intake.type === 'trademark' ? intake.markText : intake.title;
+  return RIGHTS[intake.type].application.titleOf(intake);
 }
 
 export function classOf(intake: Intake): number | null {
-  return intake.type === 'trademark' ? intake.niceClass : null;
+  return RIGHTS[intake.type].application.classOf(intake);
+}
+
+/** The package whose government fee fits what is filed, and by whom. */
+export function packageNeededBy(intake: Intake): NeededPackage {
+  return RIGHTS[intake.type].application.packageFor(intake);
 }
 
 export function provisionalOf(intake: Intake): string | null {
-  return (intake.type === 'patent' && intake.provisionalMatterId) || null;
+  return ('provisionalMatterId' in intake && intake.provisionalMatterId) || null;
+}
+
+/** Each document that the answers name, and the answer that names it. */
+export function filesOf(intake: Intake): { field: string; documentId: string }[] {
+  const answers: Record<string, unknown> = intake;
+  return RIGHTS[intake.type].application.files.fields.flatMap((field) =>
+    [answers[field]]
+      .flat()
+      .flatMap((documentId) => (typeof documentId === 'string' ? { field, documentId } : [])),
+  );
 }
 
 export function documentIdsOf(intake: Intake): string[] {
-  switch (intake.type) {
-    case 'trademark':
-      return intake.logoDocumentId ? [intake.logoDocumentId] : [];
-    case 'copyright':
-      return [intake.workDocumentId];
-    case 'patent':
-      return [...new Set(intake.drawingDocumentIds)];
-  }
+  return [...new Set(filesOf(intake).map(({ documentId }) => documentId))];
 }
 
-export const FILE_LABELS = { trademark: 'Logo', copyright: 'Copy of the work', patent: 'Drawings' } as const;
-
-/** What a matter's particulars use this document as, if they name it. */
-export function roleInParticulars(stored: unknown, documentId: string): string | null {
-  return isIntake(stored) && documentIdsOf(stored).includes(documentId) ? FILE_LABELS[stored.type] : null;
+/** What an application's particulars use this document as, if they name it. */
+export function roleInParticulars(intake: Intake | undefined, documentId: string): string | null {
+  return intake && documentIdsOf(intake).includes(documentId) ? say(`${intake.type}.files`) : null;
 }

@@ -1,6 +1,5 @@
 import type { FeeTier, Variant } from '../catalogue/kinds';
-import type { CopyrightIntake } from './copyright';
-import type { Intake } from './intake';
+import { phrase, type Phrase } from '../wording/phrase';
 import type { ApplicantType } from './owner';
 
 export interface NeededPackage {
@@ -8,43 +7,26 @@ export interface NeededPackage {
   /** Null when the fee is the same for everyone. */
   feeTier: FeeTier | null;
   /** Why, in words for the applicant. */
-  reason: string;
+  reason: Phrase;
 }
 
-export const FEE_REASONS: Record<ApplicantType, string> = {
-  individual: 'An individual pays the lower government fee.',
-  startup: 'A recognised startup pays the lower government fee.',
-  small_enterprise: 'A small enterprise pays the lower government fee.',
-  educational_institution: 'An educational institution pays the lower government fee.',
-  other: 'An organisation with no startup or Udyam certificate pays the full government fee.',
+export const FEE_REASONS: Record<ApplicantType, Phrase> = {
+  individual: phrase('intake.fee.individual'),
+  startup: phrase('intake.fee.startup'),
+  small_enterprise: phrase('intake.fee.small_enterprise'),
+  educational_institution: phrase('intake.fee.educational_institution'),
+  other: phrase('intake.fee.other'),
 };
 
 export function feeTierOf(applicantType: ApplicantType): FeeTier {
   return applicantType === 'other' ? 'other' : 'small';
 }
 
-function copyrightPackage({ otherWork, usedOnGoods }: CopyrightIntake): Omit<NeededPackage, 'feeTier'> {
-  if (otherWork === 'sound_recording') {
-    return { variant: otherWork, reason: 'A sound recording has its own government fee.' };
-  }
-  if (otherWork === 'film') {
-    return { variant: otherWork, reason: 'A film or video has its own government fee.' };
-  }
-  if (usedOnGoods) {
-    return {
-      variant: 'goods_artwork',
-      reason: 'Artwork used on goods first needs a search certificate from the Trade Marks Registry.',
-    };
-  }
-  return { variant: 'work', reason: 'This kind of work carries the lowest government fee.' };
-}
-
-/** The package whose government fee fits what is filed, and by whom. */
-export function packageNeededBy(intake: Intake): NeededPackage {
-  if (intake.type === 'copyright') return { ...copyrightPackage(intake), feeTier: null };
-  const feeTier = feeTierOf(intake.applicantType);
-  const reason = FEE_REASONS[intake.applicantType];
-  if (intake.type === 'trademark') return { variant: 'mark', feeTier, reason };
-  const variant = intake.specification;
-  return { variant, feeTier, reason: `You are filing a ${variant} specification. ${reason}` };
+/** The Schedule's lower fee is for one individual, startup or small enterprise, so joint owners pay in full. */
+export function feeBasisOf(
+  applicantType: ApplicantType,
+  isJoint: boolean = false,
+): Omit<NeededPackage, 'variant'> {
+  if (isJoint) return { feeTier: 'other', reason: phrase('owners.jointFee') };
+  return { feeTier: feeTierOf(applicantType), reason: FEE_REASONS[applicantType] };
 }

@@ -3,7 +3,9 @@ import { shape } from '../contract/fields';
 import { reply } from '../contract/reply';
 import { rupeesToPaise } from '../india/money';
 import type { IndianState } from '../india/states';
+import { say } from '../wording/phrase';
 import { stateOfGstin } from './gstin';
+import { UTGST_TERRITORIES } from './union-territories';
 
 export const TAX_HEADS = ['CGST', 'SGST', 'UTGST', 'IGST'] as const;
 export type TaxHead = (typeof TAX_HEADS)[number];
@@ -12,15 +14,6 @@ const GST_PERCENT = 18;
 
 /** From this taxable value an invoice must carry the buyer's address (CGST Rules, rule 46(e)). */
 export const ADDRESS_NEEDED_FROM = rupeesToPaise(50_000);
-
-// Delhi, Puducherry and Jammu and Kashmir have legislatures, so they levy SGST.
-const UTGST_TERRITORIES: readonly IndianState[] = [
-  'Andaman and Nicobar Islands',
-  'Chandigarh',
-  'Dadra and Nagar Haveli and Daman and Diu',
-  'Ladakh',
-  'Lakshadweep',
-];
 
 export interface Seller {
   name: string;
@@ -38,6 +31,7 @@ export const feeBreakdown = shape({
   amountInr: reply.paise,
 });
 export type FeeBreakdown = InferType<typeof feeBreakdown>;
+export type Price = Pick<FeeBreakdown, 'amountInr' | 'govFeeInr'>;
 
 /** A registered buyer's state, or else the state on record (IGST Act, section 12(2)). */
 export function placeOfSupply(stateOnRecord: IndianState, gstin?: string | null): IndianState {
@@ -52,7 +46,7 @@ function taxHeads(seller: Seller, place: IndianState): TaxHead[] {
 
 /** Splits a tax-inclusive price. The service fee takes the rounding, so the parts add up to the paisa. */
 export function splitPrice(
-  { amountInr, govFeeInr }: { amountInr: number; govFeeInr: number },
+  { amountInr, govFeeInr }: Price,
   seller: Seller,
   place: IndianState,
 ): FeeBreakdown {
@@ -66,18 +60,36 @@ export function splitPrice(
   return { govFeeInr, serviceFeeInr, taxes, amountInr };
 }
 
+/** Takes its tax from what earlier credit notes have left, so that together they reverse the invoice exactly. */
+export function splitRefund(
+  { amountInr, govFeeInr }: Price,
+  invoiced: FeeBreakdown,
+  credited: FeeBreakdown[],
+): FeeBreakdown {
+  const left = (paiseOf: (fees: FeeBreakdown) => number): number =>
+    credited.reduce((rest, note) => rest - paiseOf(note), paiseOf(invoiced));
+  const withTax = amountInr - govFeeInr;
+  const share = withTax && withTax / left((fees) => fees.amountInr - fees.govFeeInr);
+  const taxes = invoiced.taxes.map((tax, at) => ({
+    ...tax,
+    amountInr: Math.round(share * left((fees) => fees.taxes[at]?.amountInr ?? 0)),
+  }));
+  return {
+    govFeeInr,
+    serviceFeeInr: taxes.reduce((rest, tax) => rest - tax.amountInr, withTax),
+    taxes,
+    amountInr,
+  };
+}
+
 export function taxLabel({ head, percent }: FeeBreakdown['taxes'][number]): string {
-  return `${head} at ${percent}%`;
+  return say('checkout.fees.tax', { head, percent });
 }
 
 export function feeRows(fees: FeeBreakdown): { label: string; paise: number }[] {
   return [
-    { label: 'Government fee', paise: fees.govFeeInr },
-    { label: 'Service fee', paise: fees.serviceFeeInr },
+    { label: say('checkout.fees.government'), paise: fees.govFeeInr },
+    { label: say('checkout.fees.service'), paise: fees.serviceFeeInr },
     ...fees.taxes.map((tax) => ({ label: taxLabel(tax), paise: tax.amountInr })),
   ].filter(({ paise }) => paise > 0);
 }
-
-/** The fee stays untaxed only if the client authorised its payment (CGST Rules, rule 33). */
-export const PURE_AGENT_AUTHORITY =
-  'By paying, you authorise us to pay the government fee on your behalf. We pass it on at cost, with no GST.';

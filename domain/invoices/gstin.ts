@@ -1,6 +1,7 @@
 import type { StringSchema } from 'yup';
 import { digits } from '../contract/fields';
 import { GST_STATE_CODES, INDIAN_STATES, type IndianState } from '../india/states';
+import { phrase } from '../wording/phrase';
 
 const RADIX = 36;
 const GSTIN = /^\d{2}[A-Z]{5}\d{4}[A-Z][1-9A-Z][0-9A-Z]{2}$/;
@@ -18,15 +19,15 @@ export function stateOfGstin(gstin: string): IndianState | undefined {
 }
 
 export function gstinField(): StringSchema<string> {
-  return digits('Enter the 15-character GSTIN, like 27AAAAA0000A1Z2', GSTIN)
+  return digits(phrase('checkout.gstin.invalid'), GSTIN)
     .transform((value: unknown) => (typeof value === 'string' ? value.toUpperCase() : value))
     .test('gstin', (value, { createError }) => {
       if (!value || !GSTIN.test(value)) return true;
       if (!stateOfGstin(value))
-        return createError({ message: `No state has the code ${value.slice(0, 2)}. Check the GSTIN.` });
+        return createError({ message: phrase('checkout.gstin.noState', { code: value.slice(0, 2) }) });
       return (
         value.endsWith(checkCharacter(value.slice(0, -1))) ||
-        createError({ message: 'This GSTIN has a typing mistake. Check it against your GST certificate.' })
+        createError({ message: phrase('checkout.gstin.mistyped') })
       );
     });
 }

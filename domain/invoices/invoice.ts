@@ -15,9 +15,13 @@ export interface Particulars {
   packageName: string;
   /** The mark, work or invention. */
   subject: string;
+  /** What the accounts staff's copy says in place of those two. */
+  discreetName?: string;
   sac: string;
   fees: FeeBreakdown;
   pspReference: string | null;
+  /** Tax deducted at source: the part of this paper's total that passes through no bank. */
+  tdsInr?: number;
   /** On a credit note: the invoice that it reverses. */
   reverses?: { serial: string; issuedAt: string; reason: string | null };
 }
@@ -45,6 +49,7 @@ export const SERVICE_ACCOUNTING_CODES: Record<GrantKind, string> = {
   maintenance: IP_DOCUMENTATION,
   watch: IP_DOCUMENTATION,
   add_on: ADVICE_AND_REPRESENTATION,
+  notice: ADVICE_AND_REPRESENTATION,
   opposition: ADVICE_AND_REPRESENTATION,
   call: ADVICE_AND_REPRESENTATION,
 };

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, optional, shape } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
@@ -34,6 +35,8 @@ const importFields = {
   entries: reply.number,
   /** Those that were not known already. */
   entriesAdded: reply.number,
+  /** Pages or lines that gave nothing, and need a person. */
+  unread: reply.number,
   /** New entries that are only a picture. Their words are read once all pages are. */
   logos: reply.number,
   logosTried: reply.number,
@@ -54,7 +57,7 @@ export const journalApi = {
     method: 'POST',
     path: '/admin/journal-imports',
     summary: 'Start importing a Journal PDF, or a CSV or XLSX file of register entries',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     upload: true,
     response: journalReport,
   }),
@@ -62,7 +65,7 @@ export const journalApi = {
     method: 'GET',
     path: '/admin/journal-imports',
     summary: 'List imports with their progress, the newest first',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape(pageQuery),
     response: reply.page(journalImport),
   }),
@@ -70,7 +73,7 @@ export const journalApi = {
     method: 'GET',
     path: '/admin/journal-imports/:importId',
     summary: "An import's progress, and what became of every page",
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params,
     response: journalReport,
   }),
@@ -78,7 +81,7 @@ export const journalApi = {
     method: 'GET',
     path: '/admin/journal-imports/:importId/remarks',
     summary: 'Why each page or line gave no entry, or a doubtful one',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params,
     query: shape({ kind: optional(choice(REMARK_KINDS)), ...pageQuery }),
     response: reply.page(remark),

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, line, listOf, optional, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
@@ -17,6 +18,11 @@ const logo = shape({
   /** Empty until its words have been read or typed. */
   mark: reply.text,
   readFromPicture: reply.flag,
+  /** Its words are missing, or may be misread. */
+  isUnsure: reply.flag,
+  /** It comes near a client's mark, in picture or in spelling. */
+  isWorrying: reply.flag,
+  problem: reply.oneOf(['damaged', 'lost'] as const).nullable(),
   classes: reply.list(reply.number),
   proprietor: reply.text,
   goods: reply.text,
@@ -51,8 +57,9 @@ export const logosApi = {
   list: endpoint({
     method: 'GET',
     path: '/logos',
-    summary: 'Advertised logos in the classes that your clients watch, the nearest last day to oppose first',
-    roles: ['expert'],
+    summary:
+      'Advertised logos in the classes that your clients watch: the most worrying first, then by last day to oppose',
+    roles: WHO_MAY.prepare,
     query: shape({ pile, niceClass: optional(niceClassField), ...pageQuery }),
     response: reply.page(logo),
   }),
@@ -60,7 +67,7 @@ export const logosApi = {
     method: 'GET',
     path: '/logos/counts',
     summary: 'How many logos lie in each pile, and in each class of one pile',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     query: shape({ pile }),
     response: logoCounts,
   }),
@@ -68,7 +75,7 @@ export const logosApi = {
     method: 'PUT',
     path: '/logos/reviewed',
     summary: 'Mark logos as reviewed by you, or put them back',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     body: shape({
       entryIds: listOf(id(), MAX_REVIEWED_AT_ONCE).min(1, 'Choose a logo'),
       isReviewed: yesOrNo(),
@@ -79,7 +86,7 @@ export const logosApi = {
     method: 'PUT',
     path: '/logos/:entryId/words',
     summary: 'Give the words in a logo, which are then matched against every watch',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params,
     body: shape({ words: line('Type the words in the logo') }),
     response: reply.nothing,
@@ -88,7 +95,7 @@ export const logosApi = {
     method: 'GET',
     path: '/logos/:entryId/watches',
     summary: "Your clients' watches in a logo's classes",
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params,
     query: shape(pageQuery),
     response: reply.page(concernedWatch),
@@ -97,7 +104,7 @@ export const logosApi = {
     method: 'POST',
     path: '/logos/:entryId/alerts',
     summary: "Alert a watch's owner to a logo",
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params,
     body: shape({ watchId: id('Choose the watch'), similarity: similarityField, note: alertNoteField }),
     response: shape({ id: reply.id }),

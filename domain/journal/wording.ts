@@ -1,17 +1,17 @@
 import { formatDay } from '../india/dates';
-import { counted } from '../wording/counted';
 import { lastDayToOppose } from '../watch/opposition';
+import { say } from '../wording/phrase';
 import type { Logo, LogoPile } from './logos-contract';
 
 export const PILE_LABELS: Record<LogoPile, string> = {
-  wordless: 'No words',
+  wordless: 'To check',
   worded: 'Words read',
   reviewed: 'Reviewed',
 };
 
 export const PILE_HINTS: Record<LogoPile, string> = {
-  wordless: 'No words could be read in these logos, so no watch has been checked against them.',
-  worded: 'These were checked by their words only. Correct any that were misread.',
+  wordless: 'We found no words in these logos, or may have misread them. The most worrying come first.',
+  worded: 'These were checked by their words and pictures. Correct any that were misread.',
   reviewed: 'They stay here until the last day to oppose.',
 };
 
@@ -41,13 +41,7 @@ export const LOGO_LIKENESSES = [
 
 export const LOGO_REVIEW_LINK = '/console/logos';
 
-export function logosNotice(count: number): { title: string; body: string } {
-  return {
-    title: `${counted(count, 'new logo')} to review`,
-    body: 'The Journal has advertised logos with no readable words in classes that your clients watch.',
-  };
-}
-
-export function issueHeading({ journalNo, publishedOn }: Logo): string {
+export function issueHeading({ journalNo, publishedOn, isWorrying }: Logo): string {
+  if (isWorrying) return say('logos.review.worrying');
   return `Journal ${journalNo} · oppose by ${formatDay(lastDayToOppose(publishedOn))}`;
 }

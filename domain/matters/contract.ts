@@ -1,23 +1,36 @@
 import type { InferType, Schema } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, day, id, line, optional, paragraph, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { serverEvent } from '../contract/socket';
 import { pastDay } from '../intake/fields';
+import { RIGHT_NAMES } from '../rights/names';
+import { phrase } from '../wording/phrase';
 import { officeNumber } from './numbers';
+import { DOCKET_STAGES } from './stage';
 import { MATTER_KINDS, MATTER_STATUSES, MATTER_TYPES } from './status';
 
 export const matterCardFields = {
   id: reply.id,
   type: reply.oneOf(MATTER_TYPES),
+  right: reply.oneOf(RIGHT_NAMES),
   kind: reply.oneOf(MATTER_KINDS),
   isProvisional: reply.flag,
   isContinued: reply.flag,
+  /** Followed from what its owner entered, and not handled by the firm. */
+  isTracked: reply.flag,
   title: reply.text,
   niceClass: reply.number.nullable(),
+  /** The same for all of one owner's marks with the same words. Null for anything but a mark. */
+  brandKey: reply.text.nullable(),
+  /** The brand that its owner has moved it to. */
+  brandName: reply.text.nullable(),
+  isLogo: reply.flag,
   status: reply.oneOf(MATTER_STATUSES),
+  /** Where the recorded steps have taken it, when the status does not say. */
+  docketStage: reply.oneOf(DOCKET_STAGES).nullable(),
   applicationNo: reply.text.nullable(),
   registrationNo: reply.text.nullable(),
   expiresOn: reply.day.nullable(),
@@ -48,7 +61,7 @@ export type TimelineEvent = InferType<typeof timelineEvent>;
 export const matterParams = shape({ matterId: id() });
 
 export const MAX_SEARCH_LENGTH = 100;
-const search = optional(line('Enter a title or number', MAX_SEARCH_LENGTH));
+const search = optional(line(phrase('matters.enter.search'), MAX_SEARCH_LENGTH));
 const filters = {
   type: optional(choice(MATTER_TYPES)),
   status: optional(choice([...MATTER_STATUSES, 'active'])),
@@ -56,10 +69,10 @@ const filters = {
 };
 export type MatterFilters = { [Key in keyof typeof filters]?: InferType<(typeof filters)[Key]> };
 
-const reason = paragraph('Give the reason', 1000);
-const applicationNo = officeNumber('Enter the number on the filing receipt');
-const registrationNo = officeNumber('Enter the number on the certificate');
-const registeredOn = pastDay('Enter the date on the certificate');
+const reason = paragraph(phrase('matters.enter.reason'), 1000);
+const applicationNo = officeNumber(phrase('matters.enter.applicationNo'));
+const registrationNo = officeNumber(phrase('matters.enter.registrationNo'));
+const registeredOn = pastDay(phrase('matters.enter.registeredOn'));
 
 function neededFor(status: string, field: Schema<string>): Schema<string | null | undefined> {
   return optional(field).when('to', { is: status, then: () => field });
@@ -73,7 +86,7 @@ export const mattersApi = {
     method: 'GET',
     path: '/matters',
     summary: "The caller's matters, last changed first",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     query: shape({ ...filters, ...pageQuery }),
     response: reply.page(matterCard),
   }),
@@ -81,7 +94,7 @@ export const mattersApi = {
     method: 'GET',
     path: '/matters/counts',
     summary: "How many of the caller's matters have each type and status",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     query: shape({ search }),
     response: shape({
       counts: reply.list(
@@ -98,7 +111,7 @@ export const mattersApi = {
     method: 'GET',
     path: '/matters/:matterId/timeline',
     summary: "A matter's whole timeline, newest first",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: matterParams,
     query: shape(pageQuery),
     response: reply.page(timelineEvent),
@@ -107,7 +120,7 @@ export const mattersApi = {
     method: 'POST',
     path: '/matters/:matterId/status',
     summary: 'Move a matter to its next status',
-    roles: ['expert'],
+    roles: WHO_MAY.file,
     params: matterParams,
     body: shape({
       to: choice(MATTER_STATUSES),
@@ -117,6 +130,8 @@ export const mattersApi = {
       registeredOn: optional(registeredOn),
       /** For a copyright only. Other terms are counted from the filing date. */
       expiresOn: optional(day()),
+      /** Needed to file after the client asked for a change to an amendment. */
+      isObjectionSettled: optional(yesOrNo()),
     }),
     response: matterCard,
   }),
@@ -124,7 +139,7 @@ export const mattersApi = {
     method: 'POST',
     path: '/matters/:matterId/take-back',
     summary: "Take back the expert's last move. Naming its status keeps a repeat from undoing two",
-    roles: ['expert'],
+    roles: WHO_MAY.file,
     params: matterParams,
     body: shape({ status: choice(MATTER_STATUSES), reason }),
     response: matterCard,
@@ -133,11 +148,11 @@ export const mattersApi = {
     method: 'POST',
     path: '/matters/:matterId/corrections',
     summary: "Correct a matter's numbers or dates",
-    roles: ['expert'],
+    roles: WHO_MAY.file,
     params: matterParams,
     body: shape({
       applicationNo: optional(applicationNo),
-      filedOn: optional(pastDay('Enter the date on the filing receipt')),
+      filedOn: optional(pastDay(phrase('matters.enter.filedOn'))),
       registrationNo: optional(registrationNo),
       registeredOn: optional(registeredOn),
       reason,
@@ -148,7 +163,7 @@ export const mattersApi = {
     method: 'POST',
     path: '/matters/:matterId/withdrawal',
     summary: 'End the engagement on a matter',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: matterParams,
     body: shape({ reason: optional(reason) }),
     response: matterCard,
@@ -157,7 +172,7 @@ export const mattersApi = {
     method: 'POST',
     path: '/matters/:matterId/expert',
     summary: 'Get an expert for a registration obtained elsewhere',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: matterParams,
     response: matterCard,
   }),
@@ -165,19 +180,26 @@ export const mattersApi = {
     method: 'GET',
     path: '/admin/matters',
     summary: 'List all matters, newest first',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape({ ...filters, unassigned: optional(yesOrNo()), expertId: optional(id()), ...pageQuery }),
     response: reply.page(
-      shape({ ...matterCardFields, userId: reply.id, clientName: reply.text, expertId: reply.id.nullable() }),
+      shape({
+        ...matterCardFields,
+        userId: reply.id,
+        clientName: reply.text,
+        expertId: reply.id.nullable(),
+        expertName: reply.text.nullable(),
+        threadId: reply.id,
+      }),
     ),
   }),
   assign: endpoint({
     method: 'PUT',
     path: '/admin/matters/:matterId/expert',
     summary: 'Assign or reassign a matter',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params: matterParams,
-    body: shape({ expertId: id() }),
+    body: shape({ expertId: id(), ifUnassigned: optional(yesOrNo()) }),
     response: matterCard,
   }),
 };

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { word } from '../wording/phrase';
+import { worded } from '../wording/worded';
 import { movesFrom } from './moves';
-import { nextStep } from './next-step';
+import { statusMeaning } from './status-meaning';
 import { numberWarning } from './numbers';
 import { MATTER_STATUSES } from './status';
 import { stepsOf } from './steps';
@@ -9,7 +11,7 @@ import { followFilingDate } from './term';
 
 const today = '2027-01-07';
 const mark = {
-  type: 'trademark',
+  right: 'trademark',
   kind: 'application',
   expiresOn: null,
   applicationNo: null,
@@ -40,20 +42,27 @@ test("™ lasts from filing to the decision, and ® until expiry, on the client'
   expect(symbolNotice({ ...mark, status: 'filed' }, today).title).toBe('You may now use ™ with this mark');
   expect(showing({ ...mark, expiresOn: today }, 'registered')).toEqual(['registered']);
   expect(showing({ ...mark, expiresOn: '2027-01-06' }, 'registered')).toEqual([]);
-  for (const other of [{ kind: 'opposition' }, { type: 'patent' }, { type: 'renewal', kind: 'renewal' }]) {
+  for (const other of [
+    { kind: 'opposition' },
+    { right: 'patent' },
+    { right: 'trademark', kind: 'renewal' },
+  ]) {
     expect(showing({ ...mark, ...other }, undefined)).toEqual(MATTER_STATUSES);
   }
 });
 
 test.each([
-  [{ status: 'in_review' }, 'Payment:done Review:current Filing:ahead Examination:ahead Decision:ahead'],
-  [{ status: 'abandoned' }, 'Payment:done Review:ahead Filing:ahead Examination:ahead Abandoned:stopped'],
+  [{ status: 'in_review' }, 'Filing:current Examination:ahead Journal:ahead Opposition:ahead Decision:ahead'],
   [
-    { status: 'abandoned', applicationNo: '1' },
-    'Payment:done Review:done Filing:done Examination:ahead Abandoned:stopped',
+    { status: 'abandoned' },
+    'Filing:ahead Examination:ahead Journal:ahead Opposition:ahead Abandoned:stopped',
   ],
   [
-    { status: 'registered', type: 'patent' },
+    { status: 'abandoned', applicationNo: '1' },
+    'Filing:done Examination:ahead Journal:ahead Opposition:ahead Abandoned:stopped',
+  ],
+  [
+    { status: 'registered', right: 'patent' },
     'Payment:done Drafting:done Filing:done Examination:done Granted:done',
   ],
   [
@@ -69,10 +78,10 @@ test.each([
 });
 
 test('the next step warns of a provisional that will lapse and a term that has ended', () => {
-  expect(nextStep({ ...mark, type: 'patent', isProvisional: true, status: 'filed' }, today)).toContain(
-    '12 months',
-  );
-  expect(nextStep({ ...mark, status: 'registered', expiresOn: '2026-12-01' }, today)).toContain(
+  expect(
+    word(statusMeaning({ ...mark, right: 'patent', isProvisional: true, status: 'filed' }, today)),
+  ).toContain('12 months');
+  expect(word(statusMeaning({ ...mark, status: 'registered', expiresOn: '2026-12-01' }, today))).toContain(
     'ended on 1 Dec 2026',
   );
 });
@@ -82,9 +91,9 @@ test.each([
   ['copyright', 'applicationNo', '12345 / 2023-co/l', '12345'],
   ['copyright', 'registrationNo', 'SW-12345/2023', '12345/2023'],
   ['patent', 'applicationNo', '1234/del/2014', '20274101234'],
-])('a %s %s such as %s is usual, and %s is doubted', (type, field, usual, odd) => {
-  expect(numberWarning({ ...mark, type }, field, usual)).toBeNull();
-  expect(numberWarning({ ...mark, type }, field, odd)).toContain('You can still save it');
+])('a %s %s such as %s is usual, and %s is doubted', (right, field, usual, odd) => {
+  expect(worded(numberWarning({ ...mark, right }, field, usual))).toBeNull();
+  expect(worded(numberWarning({ ...mark, right }, field, odd))).toContain('You can still save it');
 });
 
 test('a corrected filing date keeps renewals, and leaves an expiry that was set by hand', () => {

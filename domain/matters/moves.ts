@@ -1,8 +1,19 @@
 import { conflict } from '../contract/refusal';
-import { MATTER_STATUSES, type MatterState, type MatterStatus } from './status';
-import { statusName } from './wording';
+import { phrase } from '../wording/phrase';
+import {
+  isLost,
+  isNotice,
+  isWithOffice,
+  MATTER_STATUSES,
+  type MatterState,
+  type MatterStatus,
+} from './status';
+import { statusPhrase } from './wording';
 
-export type MoveCause = 'payment' | 'assignment' | 'requests' | 'expert' | 'withdrawal' | 'refund';
+export type MoveCause = 'payment' | 'assignment' | 'requests' | 'expert' | 'appeal' | 'withdrawal' | 'refund';
+
+/** The expert recorded these, and can take them back. */
+export const EXPERT_CAUSES: MoveCause[] = ['expert', 'appeal'];
 
 interface MoveRule {
   from: readonly MatterStatus[];
@@ -25,6 +36,8 @@ const MOVES: MoveRule[] = [
     to: ['abandoned'],
     by: ['expert', 'withdrawal', 'refund'],
   },
+  { from: ['abandoned'], to: ['abandoned'], by: ['withdrawal'] },
+  { from: MATTER_STATUSES.filter(isLost), to: ['filed'], by: ['appeal'] },
 ];
 
 export function movesFrom(status: MatterStatus, cause: MoveCause): MatterStatus[] {
@@ -34,17 +47,35 @@ export function movesFrom(status: MatterStatus, cause: MoveCause): MatterStatus[
 type Movable = MatterState & { isProvisional: boolean };
 
 /** A provisional is never examined. Objections and the grant are recorded on its complete specification. */
-export function expertMoves({ status, isProvisional, isContinued }: Movable): MatterStatus[] {
+export function expertMoves({ status, kind, isProvisional, isContinued }: Movable): MatterStatus[] {
   if (isContinued) return [];
+  // Nobody hears or refuses a notice. One that fails is closed.
+  if (isNotice(kind)) return movesFrom(status, 'expert').filter((to) => to !== 'hearing' && to !== 'refused');
   return isProvisional && status === 'filed' ? ['abandoned'] : movesFrom(status, 'expert');
 }
 
+/** An expert who marks a pending case abandoned is reporting the office's order, which can be contested. */
+export function closesFile(matter: Movable, to: MatterStatus, cause: MoveCause): boolean {
+  const { status, kind, isProvisional } = matter;
+  const isPendingCase =
+    isWithOffice(status) && !isProvisional && (kind === 'application' || kind === 'opposition');
+  return to === 'abandoned' && !(cause === 'expert' && isPendingCase);
+}
+
+export function requireOpenFile({ isClosed }: Pick<MatterState, 'isClosed'>): void {
+  if (isClosed) throw conflict('matter_closed', phrase('matters.closed'));
+}
+
 export function requireMove(matter: Movable, to: MatterStatus, cause: MoveCause): void {
-  if ((cause === 'expert' ? expertMoves(matter) : movesFrom(matter.status, cause)).includes(to)) return;
+  const allowed = cause === 'expert' ? expertMoves(matter) : movesFrom(matter.status, cause);
+  if (allowed.includes(to) && !matter.isClosed) return;
   throw conflict(
     'move_not_allowed',
     matter.status === 'info_needed' && to === 'filed'
-      ? 'A document request is still open. Wait for the answer or cancel it, then file.'
-      : `A matter cannot move from “${statusName(matter)}” to “${statusName({ ...matter, status: to })}”`,
+      ? phrase('matters.requestStillOpen')
+      : phrase('matters.cannotMove', {
+          from: statusPhrase(matter),
+          to: statusPhrase({ ...matter, status: to }),
+        }),
   );
 }

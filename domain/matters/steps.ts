@@ -1,61 +1,73 @@
-import type { MatterState, MatterStatus } from './status';
-import { statusName, type Track, trackOf } from './wording';
+import { say } from '../wording/phrase';
+import { type Stage, type StagedMatter, stageOf } from './stage';
+import { awaitsFiling, isLost, isNotice } from './status';
+import { statusName, trackOf } from './wording';
 
-const STAGES = ['paid', 'review', 'filing', 'office', 'outcome'] as const;
-export type Stage = (typeof STAGES)[number];
+const USUAL_PATH = ['paid', 'review', 'filing', 'office', 'outcome'] as const;
+const MARK_PATH = ['filing', 'office', 'journal', 'opposition', 'outcome'] as const;
+export type Milestone = (typeof USUAL_PATH | typeof MARK_PATH)[number];
 
 export interface Step {
-  stage: Stage;
+  milestone: Milestone;
   name: string;
   state: 'done' | 'current' | 'ahead' | 'stopped';
 }
 
-export interface SteppedMatter extends MatterState {
+export interface SteppedMatter extends StagedMatter {
   applicationNo: string | null;
   isProvisional: boolean;
+  docket?: { steps: { movedTo: string | null }[] };
 }
 
-const MIDDLE_STEPS: Record<Track, { review: string; filing: string; office: string }> = {
-  trademark: { review: 'Review', filing: 'Filing', office: 'Examination' },
-  copyright: { review: 'Review', filing: 'Filing', office: 'Scrutiny' },
-  patent: { review: 'Drafting', filing: 'Filing', office: 'Examination' },
-  opposition: { review: 'Drafting', filing: 'Notice', office: 'Evidence' },
-  renewal: { review: 'Review', filing: 'Fee', office: 'Processing' },
-  maintenance: { review: 'Review', filing: 'Request', office: 'Processing' },
+const MARK_MILESTONES: Partial<Record<Stage, Milestone>> = {
+  accepted: 'journal',
+  advertised: 'journal',
+  opposed: 'opposition',
+  cleared: 'outcome',
 };
 
-const STAGE_OF: Record<Exclude<MatterStatus, 'abandoned'>, Stage> = {
-  draft: 'paid',
-  submitted: 'review',
-  in_review: 'review',
-  info_needed: 'review',
-  filed: 'office',
-  objected: 'office',
-  hearing: 'office',
-  registered: 'outcome',
-  refused: 'outcome',
-};
+function milestoneOf(matter: SteppedMatter, isMark: boolean): Milestone {
+  const { status, applicationNo } = matter;
+  const hasGoneOut = applicationNo || matter.docket?.steps.some(({ movedTo }) => movedTo === 'filed');
+  const isUnfiled = status === 'draft' || awaitsFiling(status) || (status === 'abandoned' && !hasGoneOut);
+  if (isMark) return isUnfiled ? 'filing' : (MARK_MILESTONES[stageOf(matter)] ?? 'office');
+  if (isUnfiled) return status === 'draft' ? 'paid' : 'review';
+  return status === 'refused' ? 'outcome' : 'office';
+}
 
-/** The matter's path from payment to outcome, and how far along it is. */
+/** The matter's path to its outcome, and how far along it is. */
 export function stepsOf(matter: SteppedMatter): Step[] {
-  const { status } = matter;
-  const hasStopped = status === 'refused' || status === 'abandoned';
-  const isFinished = status === 'registered' || (matter.isContinued && !hasStopped);
-  const names = {
-    paid: 'Payment',
-    ...MIDDLE_STEPS[trackOf(matter)],
-    ...(matter.isProvisional && { filing: 'Provisional', office: 'Complete' }),
-    outcome: hasStopped || isFinished ? statusName(matter) : 'Decision',
-  };
-  const reached = STAGES.indexOf(
-    status === 'abandoned' ? STAGE_OF[matter.applicationNo ? 'filed' : 'in_review'] : STAGE_OF[status],
-  );
+  const hasStopped = isLost(matter.status);
+  const isFinished = matter.status === 'registered' || (matter.isContinued && !hasStopped);
+  const track = trackOf(matter);
+  const path: readonly Milestone[] = track === 'trademark' ? MARK_PATH : USUAL_PATH;
+  const reached = path.indexOf(milestoneOf(matter, track === 'trademark'));
 
-  function stateOf(stage: Stage, index: number): Step['state'] {
+  function nameOf(milestone: Milestone): string {
+    if (milestone === 'outcome' && (hasStopped || isFinished)) return statusName(matter);
+    if (milestone === 'outcome' && isNotice(track)) return say('notice.step.outcome');
+    if (milestone !== 'review' && milestone !== 'filing' && milestone !== 'office')
+      return say(`story.step.${milestone}`);
+    return matter.isProvisional && milestone !== 'review'
+      ? say(`story.step.provisional.${milestone}`)
+      : say(`${track}.step.${milestone}`);
+  }
+
+  function stateOf(milestone: Milestone, index: number): Step['state'] {
     if (index < reached || isFinished) return 'done';
-    if (hasStopped) return stage === 'outcome' ? 'stopped' : 'ahead';
+    if (hasStopped) return milestone === 'outcome' ? 'stopped' : 'ahead';
     return index === reached ? 'current' : 'ahead';
   }
 
-  return STAGES.map((stage, index) => ({ stage, name: names[stage], state: stateOf(stage, index) }));
+  return path.map((milestone, index) => ({
+    milestone,
+    name: nameOf(milestone),
+    state: stateOf(milestone, index),
+  }));
+}
+
+/** For a matter that began elsewhere, which was neither paid for nor reviewed here. A registration has none left. */
+export function stepsSinceFiling(matter: SteppedMatter): Step[] {
+  if (matter.status === 'registered') return [];
+  return stepsOf(matter).filter(({ milestone }) => milestone !== 'paid' && milestone !== 'review');
 }

@@ -1,7 +1,8 @@
 import type { Day } from '../india/dates';
-import { awaitsFiling, isActive, type MatterState } from './status';
+import { RIGHTS } from '../rights/rights';
+import { say } from '../wording/phrase';
+import { isWithOffice, type MatterState } from './status';
 import { hasExpired } from './term';
-import { trackOf } from './wording';
 
 export interface SymbolNotice {
   symbol: 'trademark' | 'registered';
@@ -9,25 +10,16 @@ export interface SymbolNotice {
   message: string;
 }
 
-const WHILE_PENDING: SymbolNotice = {
-  symbol: 'trademark',
-  title: 'You may now use ™ with this mark',
-  message: 'It tells others that you claim the mark. Do not use ® unless the mark is registered.',
-};
-
-// Trade Marks Act s.107 penalises ® on goods or services outside the registration.
-const ONCE_REGISTERED: SymbolNotice = {
-  symbol: 'registered',
-  title: 'You may now use ® with this mark',
-  message: 'Use it only for the goods and services that this registration covers.',
-};
+function noticeOf(symbol: SymbolNotice['symbol']): SymbolNotice {
+  return { symbol, title: say(`matters.symbol.${symbol}`), message: say(`matters.symbol.${symbol}.use`) };
+}
 
 /** The symbol that the owner may put beside their own mark today. */
 export function symbolNotice(
   matter: MatterState & { expiresOn: Day | null },
   today: Day,
 ): SymbolNotice | null {
-  if (trackOf(matter) !== 'trademark') return null;
-  if (matter.status === 'registered') return hasExpired(matter, today) ? null : ONCE_REGISTERED;
-  return isActive(matter.status) && !awaitsFiling(matter.status) ? WHILE_PENDING : null;
+  if (matter.kind !== 'application' || !RIGHTS[matter.right].hasSymbols) return null;
+  if (matter.status === 'registered') return hasExpired(matter, today) ? null : noticeOf('registered');
+  return isWithOffice(matter.status) ? noticeOf('trademark') : null;
 }

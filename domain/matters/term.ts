@@ -1,13 +1,10 @@
 import { addYears, type Day } from '../india/dates';
+import { RIGHTS } from '../rights/rights';
 import type { MatterNature, MatterStatus } from './status';
-import { type Track, trackOf } from './wording';
-
-// Trade Marks Act s.25(1) and Patents Act s.53. Both run from the filing date, not from the certificate.
-const TERM_YEARS: Partial<Record<Track, number>> = { trademark: 10, patent: 20 };
 
 /** Null where the filing date does not decide it. */
-export function firstExpiry(matter: MatterNature, filedOn: Day): Day | null {
-  const years = TERM_YEARS[trackOf(matter)];
+export function firstExpiry({ right, kind }: MatterNature, filedOn: Day): Day | null {
+  const years = kind === 'application' && RIGHTS[right].term?.years;
   return years ? addYears(filedOn, years) : null;
 }
 

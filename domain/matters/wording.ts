@@ -1,73 +1,60 @@
-import { SERVICE_LABELS } from '../catalogue/wording';
-import type { MatterNature, MatterState, MatterStatus } from './status';
+import type { ServiceType } from '../catalogue/kinds';
+import type { Right } from '../rights/names';
+import { phrase, type Phrase, say, word } from '../wording/phrase';
+import { worded } from '../wording/worded';
+import { isNotice, type MatterKind, type MatterNature, type MatterState } from './status';
 
-/** Each track has its own steps and words. */
-export type Track = 'trademark' | 'copyright' | 'patent' | 'opposition' | 'renewal' | 'maintenance';
+/** An application has its right's steps and words. Each other proceeding has its own, whatever the right. */
+export type Track = Right | Exclude<MatterKind, 'application'>;
 
-export function trackOf({ type, kind }: MatterNature): Track {
-  return kind === 'application' ? type : kind;
+export function trackOf({ right, kind }: MatterNature): Track {
+  return kind === 'application' ? right : kind;
 }
 
-export const TRACK_NAMES: Record<Track, string> = {
-  ...SERVICE_LABELS,
-  opposition: 'Opposition',
-  maintenance: 'Change of record',
-};
+export function trackName(track: Track | ServiceType): string {
+  return say(`${track}.name`);
+}
 
-/** For a list of mixed matters. One matter's status is named by `statusName`. */
-export const STATUS_NAMES: Record<MatterStatus, string> = {
-  draft: 'Draft',
-  submitted: 'Submitted',
-  in_review: 'In review',
-  info_needed: 'Info needed',
-  filed: 'Filed',
-  objected: 'Objected',
-  hearing: 'Hearing',
-  registered: 'Registered',
-  refused: 'Refused',
-  abandoned: 'Abandoned',
-};
-
-const OWN_STATUS_NAMES: Partial<Record<Track, Partial<Record<MatterStatus, string>>>> = {
-  patent: { registered: 'Granted' },
-  opposition: { objected: 'Contested', registered: 'Upheld', refused: 'Dismissed' },
-  renewal: { objected: 'Queried', registered: 'Renewed' },
-  maintenance: { objected: 'Queried', registered: 'Recorded' },
-};
+export function statusPhrase(matter: MatterState): Phrase {
+  const { status } = matter;
+  if (matter.isContinued && status === 'filed') return phrase('track.status.continued');
+  if (isNotice(matter.kind) && (status === 'filed' || status === 'abandoned'))
+    return phrase(`notice.status.${status}`);
+  return status === 'objected' || status === 'registered' || status === 'refused'
+    ? phrase(`${trackOf(matter)}.status.${status}`)
+    : phrase(`track.status.${status}`);
+}
 
 export function statusName(matter: MatterState): string {
-  if (matter.isContinued && matter.status === 'filed') return 'Continued';
-  return OWN_STATUS_NAMES[trackOf(matter)]?.[matter.status] ?? STATUS_NAMES[matter.status];
+  return word(statusPhrase(matter));
 }
+
+type ClassedNature = MatterNature & { isLogo?: boolean; niceClass: number | null; isProvisional?: boolean };
 
 /** Such as "Trademark · Class 30". */
-export function describeNature(
-  matter: MatterNature & { niceClass: number | null; isProvisional?: boolean },
-): string {
-  const name = TRACK_NAMES[trackOf(matter)];
-  if (matter.isProvisional) return `${name} · Provisional`;
-  return matter.niceClass ? `${name} · Class ${matter.niceClass}` : name;
+export function naturePhrase(matter: ClassedNature): Phrase {
+  const name = matter.isLogo ? phrase('brands.logoMark') : phrase(`${trackOf(matter)}.name`);
+  if (matter.isProvisional) return phrase('matters.provisional', { name });
+  return matter.niceClass ? phrase('matters.inClass', { name, niceClass: matter.niceClass }) : name;
 }
 
-const FILING_NUMBER_LABELS: Record<Track, string> = {
-  trademark: 'Application number',
-  copyright: 'Diary number',
-  patent: 'Application number',
-  opposition: 'Opposition number',
-  renewal: 'Receipt number',
-  maintenance: 'Receipt number',
-};
+export function describeNature(matter: ClassedNature): string {
+  return word(naturePhrase(matter));
+}
 
 export type RecordField = 'applicationNo' | 'filedOn' | 'registrationNo' | 'registeredOn' | 'expiresOn';
 
 /** What the office calls each of a matter's numbers and dates. */
-export function recordLabels(matter: MatterNature): Record<RecordField, string> {
-  const isPatent = matter.type === 'patent';
+export function recordPhrases(matter: MatterNature): Record<RecordField, Phrase> {
   return {
-    applicationNo: FILING_NUMBER_LABELS[trackOf(matter)],
-    filedOn: 'Filing date',
-    registrationNo: isPatent ? 'Patent number' : 'Registration number',
-    registeredOn: isPatent ? 'Date of grant' : 'Registration date',
-    expiresOn: 'Valid until',
+    applicationNo: phrase(`${trackOf(matter)}.applicationNo`),
+    filedOn: phrase('matters.field.filedOn'),
+    registrationNo: phrase(`${matter.right}.registrationNo`),
+    registeredOn: phrase(`${matter.right}.registeredOn`),
+    expiresOn: phrase('matters.field.expiresOn'),
   };
+}
+
+export function recordLabels(matter: MatterNature): Record<RecordField, string> {
+  return worded(recordPhrases(matter));
 }

@@ -1,15 +1,16 @@
-import type { ClassSuggestion } from '../classes/contract';
-import { nameClasses } from '../classes/nice-classes';
-import type { GroundWarning } from '../grounds/warning';
-import { counted } from '../wording/counted';
-import type { Closeness, Risk, SimilarMark } from './report';
+import type { PhrasedAdvice } from '../classes/contract';
+import type { Ground } from '../grounds/warning';
+import { isTooFewToJudge } from '../register/describe-coverage';
+import { phrase, type Phrase } from '../wording/phrase';
+import type { Risk, SimilarMark } from './report';
 import { whyNotSearched } from './wording';
+import type { Phrased } from '../wording/worded';
 
 export interface Findings {
   niceClass: number;
   /** For the description of the goods. */
-  suggestions: readonly ClassSuggestion[];
-  warnings: readonly GroundWarning[];
+  advice: Pick<PhrasedAdvice, 'suggestions' | 'split'>;
+  warnings: readonly Ground[];
   /** Null when no search could be made. */
   similarMarks: readonly SimilarMark[] | null;
   recordsLoaded: number;
@@ -17,59 +18,81 @@ export interface Findings {
 
 interface Concern {
   level: 'high' | 'medium';
-  reason: string;
+  reason: Phrase;
 }
 
-const CONFLICTS: readonly (Concern & { closeness: Closeness })[] = [
-  { closeness: 'very_close', level: 'high', reason: 'It is very close to' },
-  { closeness: 'close', level: 'medium', reason: 'It could be confused with' },
-  { closeness: 'ended', level: 'medium', reason: 'A mark that is not in force may still be in use:' },
-];
+/** Evidence of use can cure these, but without it the objection is all but certain. */
+const SURE_OBJECTIONS: readonly Ground['ground'][] = ['descriptive', 'laudatory', 'place_name'];
 
-const TITLES: Record<Risk['level'], string> = {
-  high: 'High risk',
-  medium: 'Some risk',
-  lower: 'Lower risk in what was searched',
-  unknown: 'Risk unknown',
-};
+function concernOf({ ground, severity, title }: Ground): Concern {
+  return {
+    level: SURE_OBJECTIONS.includes(ground) ? 'high' : severity,
+    reason: phrase('names.sentence', { clause: title }),
+  };
+}
 
 function conflicts(similarMarks: readonly SimilarMark[]): Concern[] {
-  return CONFLICTS.flatMap(({ closeness, level, reason }) => {
+  return (['very_close', 'close', 'ended'] as const).flatMap((closeness) => {
     const [first, ...others] = similarMarks.filter((mark) => mark.closeness === closeness);
     if (!first) return [];
-    const classes = nameClasses(first.classes);
-    const where = classes ? ` in ${classes.toLowerCase()}` : '';
-    const more = others.length > 0 ? ` and ${counted(others.length, 'other mark')}` : '';
-    return { level, reason: `${reason} “${first.mark}”${where}${more}.` };
+    const { mark, classes } = first;
+    const values = {
+      closeness,
+      mark,
+      count: classes.length,
+      classes: classes.join(', '),
+      others: others.length,
+    };
+    return {
+      level: closeness === 'very_close' ? 'high' : 'medium',
+      reason: phrase('names.risk.conflict', values),
+    };
   });
 }
 
-function wrongClass({ niceClass, suggestions }: Findings): Concern[] {
+function wrongClass({ niceClass, advice: { suggestions, split } }: Findings): Concern[] {
+  const fits = (wanted: number): boolean =>
+    suggestions.some((each) => each.niceClass === wanted && each.fit !== 'remote');
+  if (split.filter((part) => fits(part.niceClass)).length > 1) {
+    const classes = split.map((part) => part.niceClass).join(', ');
+    return [{ level: 'medium', reason: phrase('names.risk.severalClasses', { classes }) }];
+  }
   const [best] = suggestions;
-  if (!best || suggestions.some((each) => each.niceClass === niceClass && each.fit !== 'remote')) return [];
-  const reason = `The description reads like class ${best.niceClass} (${best.title}) rather than class ${niceClass}.`;
-  return [{ level: 'medium', reason }];
+  if (!best || fits(niceClass)) return [];
+  return [
+    {
+      level: 'medium',
+      reason: phrase('names.risk.wrongClass', { likely: best.niceClass, title: best.title, niceClass }),
+    },
+  ];
 }
 
-/** The best that a name can be is of lower risk, and only after a search. */
-export function assessRisk(findings: Findings): Risk {
-  const { warnings, similarMarks, recordsLoaded } = findings;
+/** The best that a name can be is of lower risk, and only after a search of a fair part of the register. */
+export function assessRisk(findings: Findings): Phrased<Risk> {
+  const { warnings, similarMarks, recordsLoaded: records } = findings;
   const concerns = [
-    ...warnings.map(({ title }): Concern => ({ level: 'high', reason: `${title}.` })),
+    ...new Map(warnings.map((warning) => [warning.ground, concernOf(warning)])).values(),
     ...conflicts(similarMarks ?? []),
     ...wrongClass(findings),
-  ];
-  const reasons = [...new Set(concerns.map(({ reason }) => reason))];
-  const level = concerns[0]?.level ?? (similarMarks ? 'lower' : 'unknown');
-  if (!similarMarks) {
-    const title = `${TITLES[level]}${level === 'unknown' ? ':' : ', and'} conflicts were not searched`;
-    return { level, title, reasons: [...reasons, whyNotSearched(recordsLoaded)] };
-  }
-  if (level === 'lower') {
-    reasons.push(
-      `No one else’s close mark was found among ${counted(recordsLoaded, 'record')}.`,
-      'A mark outside those records, or a name used without registration, can still stand in the way.',
-    );
-  }
-  return { level, title: TITLES[level], reasons };
+  ].sort((a, b) => Number(b.level === 'high') - Number(a.level === 'high'));
+  const reasons = concerns.map(({ reason }) => reason);
+  const level = concerns[0]?.level ?? 'unknown';
+  if (!similarMarks)
+    return {
+      level,
+      title: phrase('names.risk.unsearched', { level }),
+      reasons: [...reasons, whyNotSearched(records)],
+    };
+  if (isTooFewToJudge(records) && level !== 'high')
+    return {
+      level,
+      title: phrase('names.risk.barelySearched', { level }),
+      reasons: [...reasons, phrase('names.risk.tooFew', { records })],
+    };
+  if (level !== 'unknown') return { level, title: phrase(`names.risk.${level}`), reasons };
+  return {
+    level: 'lower',
+    title: phrase('names.risk.lowerInSearched'),
+    reasons: [phrase('names.risk.noneFound', { records }), phrase('names.risk.stillPossible')],
+  };
 }

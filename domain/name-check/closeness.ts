@@ -2,8 +2,8 @@ import { ALERT_THRESHOLD } from '../similarity/score-marks';
 import { raisesAlert } from '../watch/raises-alert';
 import { type Closeness, CLOSENESSES, type SimilarMark } from './report';
 
-// Low enough for the same name with Shree or Foods added, in a related class.
-const VERY_CLOSE_SCORE = 0.8;
+// Low enough for the same name with Shree or Foods added, for allied goods.
+const VERY_CLOSE_SCORE = 0.77;
 
 /** How far a similar mark stands in the way. It is close when a watch would alert on it. */
 export function closenessOf(

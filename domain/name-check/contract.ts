@@ -1,15 +1,17 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
-import { id, line, optional, paragraph, shape } from '../contract/fields';
+import { choice, id, line, optional, paragraph, shape } from '../contract/fields';
 import { reply } from '../contract/reply';
 import { niceClassField } from '../intake/trademark';
 import { matterParams } from '../matters/contract';
 import { nameReport } from './report';
+import { phrase } from '../wording/phrase';
+import { LANGUAGE_CODES } from '../wording/languages';
 
 const typedFields = {
-  markText: line('Enter the name that you want to check', 100),
-  description: optional(paragraph('Say what you sell or do')),
+  markText: line(phrase('names.enterName'), 100),
+  description: optional(paragraph(phrase('classes.sayWhat'))),
 };
 
 export const nameForm = shape(typedFields);
@@ -22,20 +24,30 @@ export const nameToCheck = shape({
 });
 export type NameToCheck = InferType<typeof nameToCheck>;
 
+export const VISITOR_CHECKS_PER_HOUR = 30;
+
 export const nameCheckApi = {
   check: endpoint({
     method: 'POST',
     path: '/name-checks',
     summary: 'Check a name for grounds of refusal and similar marks. Nothing is stored',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.useApp,
     body: nameToCheck,
+    response: nameReport,
+  }),
+  checkAsVisitor: endpoint({
+    method: 'POST',
+    path: '/name-checks/public',
+    summary: `Check a name against public records, without signing in. ${VISITOR_CHECKS_PER_HOUR} an hour for each address`,
+    roles: 'public',
+    body: shape({ ...typedFields, niceClass: niceClassField }),
     response: nameReport,
   }),
   checkLink: endpoint({
     method: 'POST',
     path: '/name-checks/link',
     summary: 'Check a name, and get a link to the report as a PDF',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.useApp,
     body: nameToCheck,
     response: reply.signedLink,
   }),
@@ -43,7 +55,7 @@ export const nameCheckApi = {
     method: 'GET',
     path: '/matters/:matterId/name-report',
     summary: "The report that was saved with a trademark's order",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.useApp,
     params: matterParams,
     response: nameReport,
   }),
@@ -51,7 +63,7 @@ export const nameCheckApi = {
     method: 'GET',
     path: '/matters/:matterId/name-report/link',
     summary: "A link to the PDF of the report that was saved with a trademark's order",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.useApp,
     params: matterParams,
     response: reply.signedLink,
   }),
@@ -61,6 +73,7 @@ export const nameCheckApi = {
     summary: 'A name report as a PDF',
     roles: 'signed_link',
     params: shape({ reportId: id() }),
+    query: shape({ language: optional(choice(LANGUAGE_CODES)) }),
     response: 'application/pdf',
   }),
 };

@@ -4,6 +4,7 @@ import { shape } from '../contract/fields';
 import { reply } from '../contract/reply';
 import { groundWarning } from '../grounds/warning';
 import { coverage } from '../register/contract';
+import type { PhrasedIn } from '../wording/worded';
 
 const risk = shape({
   /** `unknown` when nothing was found and no other marks could be searched. */
@@ -38,7 +39,7 @@ const similarMark = shape({
   pictureUrl: reply.text.nullable(),
 });
 export type PicturedMark = InferType<typeof similarMark>;
-export type SimilarMark = Omit<PicturedMark, 'pictureUrl'>;
+export type SimilarMark = PhrasedIn<Omit<PicturedMark, 'pictureUrl'>, 'reasons'>;
 
 export const reportSummaryFields = {
   markText: reply.text,

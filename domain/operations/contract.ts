@@ -1,5 +1,6 @@
+import { WHO_MAY } from '../access/permissions';
 import { profileFields, user } from '../accounts/fields';
-import { ROLES } from '../accounts/roles';
+import { USER_ROLES } from '../accounts/roles';
 import { endpoint } from '../contract/endpoint';
 import { choice, digits, emailAddress, id, line, mobileNumber, optional, shape } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
@@ -10,10 +11,10 @@ export const operationsApi = {
     method: 'GET',
     path: '/admin/users',
     summary: 'Find users by role, name, mobile number or e-mail address',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape({
       search: optional(line('Enter what to look for')),
-      role: optional(choice(ROLES)),
+      role: optional(choice(USER_ROLES)),
       ...pageQuery,
     }),
     response: reply.page(user),
@@ -22,7 +23,7 @@ export const operationsApi = {
     method: 'PUT',
     path: '/admin/users/:userId/phone',
     summary: 'Replace a lost mobile number and sign the account out everywhere',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params: shape({ userId: id() }),
     body: shape({ phone: mobileNumber() }),
     response: user,
@@ -31,15 +32,15 @@ export const operationsApi = {
     method: 'POST',
     path: '/admin/admins',
     summary: 'Add an admin',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     body: shape({ ...profileFields, phone: mobileNumber(), email: emailAddress() }),
     response: user,
   }),
   removeStaff: endpoint({
     method: 'DELETE',
     path: '/admin/staff/:userId',
-    summary: 'Remove another admin, or an expert whose work has been handed over',
-    roles: ['admin'],
+    summary: 'Remove another member of staff. An expert’s work must have been handed over',
+    roles: WHO_MAY.operate,
     params: shape({ userId: id() }),
     response: reply.nothing,
   }),
@@ -47,7 +48,7 @@ export const operationsApi = {
     method: 'GET',
     path: '/admin/actions',
     summary: 'What admins have changed, newest first',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape(pageQuery),
     response: reply.page(
       shape({
@@ -55,7 +56,12 @@ export const operationsApi = {
         adminName: reply.text,
         action: reply.text,
         path: reply.text,
+        /** The fields that changed. Null where there was no record, and once its client is purged. */
+        before: reply.json<object>().nullable(),
+        after: reply.json<object>().nullable(),
         at: reply.instant,
+        /** What each id above is called now. */
+        names: reply.json<Record<string, string>>(),
       }),
     ),
   }),
@@ -63,7 +69,7 @@ export const operationsApi = {
     method: 'GET',
     path: '/admin/failed-jobs',
     summary: 'Jobs whose last try failed',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     query: shape(pageQuery),
     response: reply.page(
       shape({
@@ -79,7 +85,7 @@ export const operationsApi = {
     method: 'POST',
     path: '/admin/failed-jobs/:jobId/retry',
     summary: 'Run a failed job again now',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params: shape({ jobId: digits('Not a valid job id', /^\d{1,15}$/) }),
     response: reply.nothing,
   }),

@@ -18,27 +18,10 @@ export function acceptsPayment({ status, setback }: { status: string; setback: S
   return status === 'pending' || setback === 'timed_out';
 }
 
-/** A superseded or cancelled order is the user's own doing, and needs no message. */
-export const SETBACK_WORDING: Partial<Record<Setback, { title: string; message: string }>> = {
-  declined: {
-    title: 'Payment declined',
-    message: 'Your bank did not approve it. Your details are saved, so you can retry by card or UPI.',
-  },
-  wrong_amount: {
-    title: 'The wrong amount was charged',
-    message: 'We are refunding it in full. Your details are saved, so you can retry.',
-  },
-  timed_out: {
-    title: 'The payment timed out',
-    message: `No payment arrived within ${MINUTES_TO_PAY} minutes. If money has left your account, we will complete this order when it reaches us. A second charge is always refunded.`,
-  },
-  unfulfillable: {
-    title: 'We could not complete this order',
-    message: 'Something changed while you were paying, so we are refunding you in full.',
-  },
-};
+/** Money that went back without Mohar asking. */
+export const OUTSIDE_CAUSES = ['dashboard', 'chargeback'] as const;
 
-/** Why a charge goes back. All but the last are stray charges, which bought nothing. */
+/** Why money goes back. The first five are stray charges, which bought nothing. */
 export const REFUND_CAUSES = [
   'paid_twice',
   'order_closed',
@@ -46,14 +29,17 @@ export const REFUND_CAUSES = [
   'unfulfillable',
   'unknown_order',
   'order_refunded',
+  ...OUTSIDE_CAUSES,
 ] as const;
 export type RefundCause = (typeof REFUND_CAUSES)[number];
 
-export const REFUND_EXPLANATIONS: Record<RefundCause, string> = {
-  paid_twice: 'This had already been paid for.',
-  order_closed: 'The order had been changed or cancelled before this payment arrived.',
-  wrong_amount: 'The amount charged was not the price of the order.',
-  unfulfillable: 'The order could no longer be completed when this payment arrived.',
-  unknown_order: 'The payment names no order that we hold.',
-  order_refunded: 'The order was refunded.',
-};
+export function isOutside(cause: RefundCause): boolean {
+  return OUTSIDE_CAUSES.some((outside) => outside === cause);
+}
+
+/** `failed` and `by_hand` wait for the accounts staff, whose answer is a new refund that leaves them `replaced`. */
+export const REFUND_STATES = ['owed', 'pending', 'done', 'failed', 'by_hand', 'replaced'] as const;
+
+/** What the admin can make of a charge for an unknown order. A kept one can still be applied or refunded. */
+export const SETTLEMENTS = ['kept', 'applied', 'refunded'] as const;
+export const HOLDS = ['held', ...SETTLEMENTS] as const;

@@ -1,44 +1,45 @@
 import { conflict, invalidFields } from '../contract/refusal';
-import { documentIdsOf, FILE_LABELS, type Intake, provisionalOf } from '../intake/intake';
-import { packageNeededBy } from '../intake/needed-package';
-import { particularsOf } from '../intake/particulars';
+import { documentIdsOf, type Intake, packageNeededBy } from '../intake/intake';
+import { type Particular, particularsOf } from '../intake/particulars';
+import { RIGHTS } from '../rights/rights';
+import { phrase, type Phrase, say, type Words } from '../wording/phrase';
 
 export const AMENDMENT_STATUSES = ['pending', 'approved', 'change_asked'] as const;
 export type AmendmentStatus = (typeof AMENDMENT_STATUSES)[number];
 
-export const AMENDMENT_LABELS: Record<AmendmentStatus, string> = {
-  pending: 'Awaiting approval',
-  approved: 'Approved',
-  change_asked: 'Change asked for',
-};
-
 /** `from` is null for a particular that was added, and `to` for one that was removed. */
 export interface Change {
-  label: string;
-  from: string | null;
-  to: string | null;
+  label: Phrase;
+  from: Words | null;
+  to: Words | null;
 }
 
-function valuesByLabel(intake: Intake): Map<string, string> {
-  return new Map(particularsOf(intake).map(({ label, value }) => [label, value]));
+const keyOf = (words: Words | null): string => JSON.stringify(words);
+
+function valueOf(label: Phrase, particulars: Particular[]): Words | null {
+  return particulars.find((each) => keyOf(each.label) === keyOf(label))?.value ?? null;
 }
 
 export function changesBetween(former: Intake, amended: Intake): Change[] {
-  const [before, after] = [valuesByLabel(former), valuesByLabel(amended)];
-  const files = FILE_LABELS[amended.type];
+  const [before, after] = [particularsOf(former), particularsOf(amended)];
+  const files = phrase(`${amended.type}.files`);
   const filesDiffer = documentIdsOf(former).join() !== documentIdsOf(amended).join();
-  if (filesDiffer && before.get(files) === after.get(files)) {
-    before.set(files, before.get(files) ?? 'Attached');
-    after.set(files, 'Replaced. See Documents');
-  }
-  return [...new Set([...after.keys(), ...before.keys()])]
-    .map((label) => ({ label, from: before.get(label) ?? null, to: after.get(label) ?? null }))
-    .filter(({ from, to }) => from !== to);
+  const labels = [...after, { label: files }, ...before].map(({ label }) => [keyOf(label), label] as const);
+  return [...new Map(labels)].flatMap(([key, label]): Change[] => {
+    const [from, to] = [valueOf(label, before), valueOf(label, after)];
+    if (keyOf(from) !== keyOf(to)) return [{ label, from, to }];
+    return filesDiffer && key === keyOf(files)
+      ? [{ label, from: from ?? phrase('intake.attached'), to: phrase('paperwork.change.replaced') }]
+      : [];
+  });
 }
 
 /** One line of the timeline's record. */
-export function describeChange({ label, from, to }: Change): string {
-  return `${label}: ${to ?? 'removed'}${from === null ? '' : ` (was ${from})`}`;
+export function describeChange({ label, from, to }: Change): Phrase {
+  if (to === null) return phrase('paperwork.removed', { label, from: from ?? '' });
+  return from === null
+    ? phrase('paperwork.added', { label, to })
+    : phrase('matters.changed', { label, to, from });
 }
 
 /** A warning for the expert when the amended particulars carry another government fee. */
@@ -46,18 +47,16 @@ export function feeChangeBetween(former: Intake, amended: Intake): string | null
   const [before, after] = [packageNeededBy(former), packageNeededBy(amended)];
   return before.variant === after.variant && before.feeTier === after.feeTier
     ? null
-    : `${after.reason} Settle the difference with your client before you file.`;
+    : say('paperwork.amend.fee', { reason: after.reason });
 }
 
 export function checkAmendment(former: Intake, amended: Intake): void {
-  if (
-    former.type === 'patent' &&
-    amended.type === 'patent' &&
-    (former.specification !== amended.specification || provisionalOf(former) !== provisionalOf(amended))
-  ) {
-    throw invalidFields({ specification: 'The package that was paid for decides this' });
-  }
+  const { fixedAnswers } = RIGHTS[former.type].application;
+  const fixedIn = (answers: Record<string, unknown>): string =>
+    fixedAnswers.map((name) => answers[name]).join();
+  if (fixedIn(former) !== fixedIn(amended))
+    throw invalidFields({ [String(fixedAnswers[0])]: phrase('paperwork.amend.fixed') });
   if (changesBetween(former, amended).length === 0) {
-    throw conflict('nothing_changed', 'Change at least one particular first');
+    throw conflict('nothing_changed', phrase('paperwork.amend.unchanged'));
   }
 }

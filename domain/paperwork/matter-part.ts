@@ -18,7 +18,13 @@ export type Amendment = InferType<typeof amendment>;
 
 /** What this feature adds to the reply for Matter detail. */
 export const paperworkOnMatter = shape({
-  paperRequests: reply.list(shape({ paper: reply.text, isAnswered: reply.flag })),
+  paperRequests: reply.list(
+    shape({ paper: reply.text, isAnswered: reply.flag, namesFormerExpert: reply.flag }),
+  ),
+  /** Another application by the same owners, on which a paper that serves this one too is awaited. */
+  awaitedOn: reply.id.nullable(),
+  /** What the firm has attached to the open request for its authorisation. */
+  eStampId: reply.id.nullable(),
   /** The latest one. */
   amendment: amendment.nullable(),
   checklist: shape({ findings: reply.json<PatentFindings>(), checkedAt: reply.instant }).nullable(),

@@ -1,43 +1,63 @@
-import { counted } from '../wording/counted';
 import type { InferType } from 'yup';
 import { line, shape } from '../contract/fields';
 import { askedWhen, labelledChoice } from '../intake/fields';
+import { phrase, type Phrase } from '../wording/phrase';
 
 /** What an expert checks before filing a patent, each with its section of the Patents Act, 1970. */
 export const PATENT_CHECKS = {
-  novelty: { title: 'It is new', hint: 'Nothing published or in use shows it', section: '2(1)(j)' },
+  novelty: {
+    title: phrase('paperwork.check.novelty'),
+    hint: phrase('paperwork.check.novelty.hint'),
+    section: '2(1)(j)',
+  },
   inventiveStep: {
-    title: 'It is not obvious',
-    hint: 'It is a real advance in its field',
+    title: phrase('paperwork.check.inventiveStep'),
+    hint: phrase('paperwork.check.inventiveStep.hint'),
     section: '2(1)(ja)',
   },
-  industrialUse: { title: 'It can be made or used', hint: 'It works in an industry', section: '2(1)(ac)' },
+  industrialUse: {
+    title: phrase('paperwork.check.industrialUse'),
+    hint: phrase('paperwork.check.industrialUse.hint'),
+    section: '2(1)(ac)',
+  },
   subjectMatter: {
-    title: 'It is not excluded',
-    hint: 'Not a business method, algorithm or software as such',
+    title: phrase('paperwork.check.subjectMatter'),
+    hint: phrase('paperwork.check.subjectMatter.hint'),
     section: '3',
   },
   disclosure: {
-    title: 'No harmful disclosure',
-    hint: 'It was kept private, or an exception applies',
+    title: phrase('paperwork.check.disclosure'),
+    hint: phrase('paperwork.check.disclosure.hint'),
     section: '31',
   },
-  description: { title: 'It is fully described', hint: 'A skilled reader could carry it out', section: '10' },
+  description: {
+    title: phrase('paperwork.check.description'),
+    hint: phrase('paperwork.check.description.hint'),
+    section: '10',
+  },
   rightToApply: {
-    title: 'The owner may apply',
-    hint: "As inventor or the inventors' assignee",
+    title: phrase('paperwork.check.rightToApply'),
+    hint: phrase('paperwork.check.rightToApply.hint'),
     section: '6',
   },
 } as const;
 export type PatentCheck = keyof typeof PATENT_CHECKS;
 export const PATENT_CHECK_KEYS = Object.keys(PATENT_CHECKS) as PatentCheck[];
 
-export const VERDICTS = { met: 'Met', concern: 'Concern', unchecked: 'Not checked' } as const;
+export const VERDICTS = {
+  met: phrase('paperwork.verdict.met'),
+  concern: phrase('paperwork.verdict.concern'),
+  unchecked: phrase('paperwork.verdict.unchecked'),
+} as const;
 export type Verdict = keyof typeof VERDICTS;
 
 const finding = shape({
-  verdict: labelledChoice(VERDICTS, 'Choose a finding').default('unchecked'),
-  note: askedWhen('verdict', (verdict) => verdict === 'concern', line('Say what the concern is', 500)),
+  verdict: labelledChoice(VERDICTS, phrase('paperwork.verdict.missing')).default('unchecked'),
+  note: askedWhen(
+    'verdict',
+    (verdict) => verdict === 'concern',
+    line(phrase('paperwork.verdict.note.missing'), 500),
+  ),
 });
 
 export const patentFindings = shape(
@@ -48,10 +68,12 @@ export const patentFindings = shape(
 );
 export type PatentFindings = InferType<typeof patentFindings>;
 
-export function summariseFindings(findings: PatentFindings): string {
+export function summariseFindings(findings: PatentFindings): Phrase {
   const count = (verdict: Verdict): number =>
     PATENT_CHECK_KEYS.filter((check) => findings[check].verdict === verdict).length;
-  const concerns = count('concern');
-  const met = `${count('met')} of ${PATENT_CHECK_KEYS.length} requirements met`;
-  return concerns === 0 ? met : `${met}, ${counted(concerns, 'concern')}`;
+  return phrase('paperwork.findings', {
+    met: count('met'),
+    all: PATENT_CHECK_KEYS.length,
+    concerns: count('concern'),
+  });
 }

@@ -1,34 +1,33 @@
-import { formatSize } from '../files/sizes';
-import { counted } from '../wording/counted';
-import { isSampled, MAX_PORTFOLIO_BYTES, MAX_PORTFOLIO_ROWS, type RowOutcome, SAMPLE_ROWS } from './contract';
-
-export const PORTFOLIO_LIMITS = `CSV or XLSX, up to ${counted(MAX_PORTFOLIO_ROWS, 'row')} and ${formatSize(MAX_PORTFOLIO_BYTES)}`;
-
-export const PORTFOLIO_GUIDE = [
-  { label: 'Title, Type and Number', value: 'The type is trademark, patent or copyright' },
-  { label: 'Class', value: 'For a trademark. List several as 9, 35' },
-  { label: 'Filing date, Registration date and Expiry date', value: 'Day first, such as 05/03/2021' },
-  { label: 'Patent fees paid until', value: 'For a patent only' },
-];
-
-/** Each follows a count. */
-export const OUTCOME_LABELS: Record<RowOutcome, string> = {
-  faulty: 'to fix',
-  doubtful: 'to check',
-  ready: 'ready',
-  known: 'already added',
-  unregistered: 'not registered',
-};
-
-const OUTCOME_HEADINGS: Record<RowOutcome, string> = {
-  faulty: 'Left out until fixed',
-  doubtful: 'Will be added, but worth checking',
-  ready: 'Ready to add',
-  known: 'Already added',
-  unregistered: 'Not registered, so left out',
-};
+import { dayInIndia } from '../india/dates';
+import { phrase, type Phrase, say } from '../wording/phrase';
+import {
+  isSampled,
+  type PastImport,
+  type ReportFormat,
+  type RowOutcome,
+  type RowPlace,
+  SAMPLE_ROWS,
+} from './contract';
 
 export function outcomeHeading(outcome: RowOutcome, count: number): string {
-  const heading = OUTCOME_HEADINGS[outcome];
-  return isSampled(outcome) && count > SAMPLE_ROWS ? `${heading}: the first ${SAMPLE_ROWS}` : heading;
+  return isSampled(outcome) && count > SAMPLE_ROWS
+    ? say('portfolio.sampledHeading', {
+        heading: phrase('portfolio.heading', { outcome }),
+        count: SAMPLE_ROWS,
+      })
+    : say('portfolio.heading', { outcome });
+}
+
+export function describePlace({ line, sheet }: RowPlace): Phrase {
+  return sheet ? phrase('portfolio.lineOfSheet', { line, sheet }) : phrase('portfolio.line', { line });
+}
+
+export function reportFileName(format: ReportFormat): string {
+  return `${say('portfolio.report')}.${format}`;
+}
+
+export function describeImport({ total, added, updated, waiting, importedAt }: PastImport): string {
+  const summary = say('portfolio.imports.summary', { added, updated, day: dayInIndia(importedAt) });
+  const count = total - added - updated - waiting;
+  return count > 0 ? `${summary}\n${say('portfolio.imports.leftOut', { count })}` : summary;
 }

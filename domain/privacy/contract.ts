@@ -1,10 +1,12 @@
 import type { InferType } from 'yup';
+import { WHO_MAY } from '../access/permissions';
 import { user } from '../accounts/fields';
 import { endpoint } from '../contract/endpoint';
 import { id, shape, yesOrNo } from '../contract/fields';
 import { reply } from '../contract/reply';
+import { phrase } from '../wording/phrase';
 
-const CONFIRM_DELETION = 'Tick the box to confirm';
+const CONFIRM_DELETION = phrase('myData.confirm.tick');
 
 const operator = shape({
   name: reply.text,
@@ -33,14 +35,14 @@ export const privacyApi = {
     method: 'GET',
     path: '/overview/holdings',
     summary: 'What deleting the account would end',
-    roles: ['applicant'],
+    roles: WHO_MAY.exportAccount,
     response: holdings,
   }),
   exportLink: endpoint({
     method: 'POST',
     path: '/exports',
     summary: 'A link to a ZIP of everything held about the caller',
-    roles: ['applicant'],
+    roles: WHO_MAY.exportAccount,
     response: reply.signedLink,
   }),
   export: endpoint({
@@ -55,7 +57,7 @@ export const privacyApi = {
     method: 'POST',
     path: '/me/deletion',
     summary: 'Sign every device out and delete the account after 14 days. Refused while a matter is active',
-    roles: ['applicant'],
+    roles: WHO_MAY.deleteAccount,
     body: shape({ understands: yesOrNo(CONFIRM_DELETION).oneOf([true], CONFIRM_DELETION) }),
     response: shape({ purgeAt: reply.instant }),
   }),
@@ -63,7 +65,7 @@ export const privacyApi = {
     method: 'DELETE',
     path: '/me/deletion',
     summary: 'Keep the account after all',
-    roles: ['applicant'],
+    roles: WHO_MAY.deleteAccount,
     response: user,
   }),
 };

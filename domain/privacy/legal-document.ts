@@ -1,17 +1,20 @@
 import type { Operator } from './contract';
+import { phrase, type Phrase } from '../wording/phrase';
 
 export interface LegalSection {
-  heading: string;
-  text?: string;
-  points?: string[];
+  heading: Phrase;
+  text?: Phrase;
+  points?: Phrase[];
 }
 
 export interface LegalDocument {
-  title: string;
-  inBrief: string;
+  title: Phrase;
+  inBrief: Phrase;
   sections: (operator: Operator) => LegalSection[];
 }
 
-export function howToComplain({ grievance: { name, email, phone } }: Operator): string {
-  return `Our grievance contact is ${name}. Write to ${email}${phone ? ` or call ${phone}` : ''}.`;
+export function howToComplain({ grievance: { name, email, phone } }: Operator): Phrase {
+  return phone
+    ? phrase('terms.grievance.withPhone', { name, email, phone })
+    : phrase('terms.grievance', { name, email });
 }

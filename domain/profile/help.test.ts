@@ -1,10 +1,57 @@
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
+import { inLanguage, loadLanguage } from '../wording/current-language';
+import { termsIn } from './glossary';
 import { findHelp } from './help';
 
+beforeAll(() => loadLanguage('hi'));
+
+const found = (language, search) =>
+  inLanguage(language, () =>
+    findHelp('applicant', search).flatMap(({ answers }) => answers.map(([question]) => question)),
+  );
+
 test.each([
-  ['What does “objected” mean?', 'Objected'],
-  ['tm-48 kya hai', 'Authorisation'],
-  ['how do i get my invoice??', 'Where is my invoice?'],
-])('asking “%s” finds %s', (search, question) => {
-  expect(findHelp('applicant', search).flatMap(({ answers }) => answers.flat())).toContain(question);
+  ['en', 'What does “objected” mean?', 'Objected'],
+  ['en', 'tm-48 kya hai', 'Authorisation'],
+  ['en', 'how do i get my invoice??', 'Where is my invoice?'],
+  ['en', 'forgot password', 'How do I set, change or reset my password?'],
+  ['en', 'email', 'How do I add or change my e-mail address?'],
+  ['en', 'delete account', 'How do I delete my account?'],
+  ['en', 'cancel', 'Can I cancel an order or a call, and get a refund?'],
+  ['hi', 'आपत्ति का मतलब क्या है?', 'आपत्ति'],
+  ['hi', 'हलफनामा', 'हलफ़नामा'],
+  ['hi', 'जांच रिपोर्ट', 'जाँच रिपोर्ट'],
+  ['hi', 'ईमेल बदलना है', 'ई-मेल पता कैसे जोड़ें या बदलें?'],
+  ['hi', 'delete my account', 'अपना खाता (अकाउंट) कैसे मिटाएँ या डिलीट करें?'],
+])('in %s, asking “%s” finds %s', (language, search, question) => {
+  expect(found(language, search)).toContain(question);
+});
+
+test('an answer with every word hides those with only some, and unknown words find nothing', () => {
+  expect(found('en', 'lost phone')).toEqual(['I lost my phone']);
+  expect(found('hi', 'zebra')).toEqual([]);
+});
+
+test.each([
+  ['en', 'Abandoned', 'Well-known mark'],
+  ['hi', 'DPIIT और उद्यम', 'हलफ़नामा'],
+])('in %s the glossary runs from %s to %s', (language, first, last) => {
+  const terms = inLanguage(language, () => findHelp('applicant', '').at(-1).answers).map(([term]) => term);
+  expect([terms[0], terms.at(-1)]).toEqual([first, last]);
+});
+
+test('each of the Acts’ Hindi words is in the glossary', () => {
+  const official =
+    'व्यापार चिह्न,प्रतिलिप्यधिकार,डिजाइन,भौगोलिक उपदर्शन,पेटेंट,रजिस्ट्रीकरण,आवेदन,परीक्षण,विरोध,प्रतिकथन,साक्ष्य,सुनवाई,नवीकरण,प्रत्यावर्तन,समनुदेशन,अतिलंघन,स्वत्वधारी,अभिकर्ता,शपथपत्र,तामील के लिए पता,सुविख्यात,पूर्विकता';
+  const glossary = inLanguage('hi', () => findHelp('applicant', '').at(-1).answers.join(' '));
+  expect(official.split(',').filter((term) => !glossary.includes(`“${term}`))).toEqual([]);
+});
+
+test.each([
+  ['en', 'The Registry’s examiner objected to your mark.', ['examination', 'mark', 'objected', 'registry']],
+  ['en', 'A no-objection letter for marketing', []],
+  ['hi', 'हलफ़नामे के साथ विरोध का जवाब दें।', ['affidavit', 'counterStatement', 'opposition']],
+  ['hi', 'ट्रेडमार्क की मार्केटिंग', []],
+])('in %s, “%s” has the terms %j', (language, text, terms) => {
+  expect(inLanguage(language, () => termsIn([text]))).toEqual(terms);
 });

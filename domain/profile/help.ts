@@ -1,107 +1,97 @@
+import { isStaff } from '../access/permissions';
 import type { Role } from '../accounts/roles';
-import { GLOSSARY } from './glossary';
+import { DAYS_TO_CANCEL } from '../privacy/deletion';
+import { inLanguage } from '../wording/current-language';
+import { phrase, type Phrase, word } from '../wording/phrase';
+import { foldSpelling, wordsOf } from '../wording/search';
+import { glossary } from './glossary';
 
-interface HelpTopic {
-  title: string;
-  isForApplicants?: true;
-  answers: [question: string, answer: string][];
+interface HelpTopic<Text> {
+  title: Text;
+  answers: [question: Text, answer: Text][];
 }
 
-const TOPICS: HelpTopic[] = [
-  {
-    title: 'Filing',
-    isForApplicants: true,
-    answers: [
-      [
-        'Do I need a trademark, a copyright or a patent?',
-        'A trademark protects the name or logo that you trade under. Copyright protects writing, music, art, films and software. A patent protects a new invention. If you are unsure, choose Consult on Home to talk to an expert.',
-      ],
-      [
-        'What happens after I pay?',
-        'Your matter opens at once and is given to an expert. They check your details, ask for any papers that are needed and then file. You are told of each step, and can chat with them throughout.',
-      ],
-      [
-        'When can I use ™ and ®?',
-        'Your matter shows ™ once the application is filed. Use ® only after the mark is registered, and only while the registration is in force.',
-      ],
-      [
-        'My application was objected to. Is it over?',
-        'No. An objection is the examiner’s first view, and you can reply. The time to reply is short, so open the matter to see the date and talk to your expert.',
-      ],
-      [
-        'Can I track a registration that I got elsewhere?',
-        'Yes. Add it under Renewals and we will remind you before it is due.',
-      ],
-    ],
-  },
-  {
-    title: 'Deadlines and Watch',
-    isForApplicants: true,
-    answers: [
-      [
-        'A deadline says “Not in your package”',
-        'That step is not paid for yet, and its date keeps running. Add it from the deadline, or ask your expert there.',
-      ],
-      [
-        'I got a watch alert. What should I do?',
-        'Open it and compare the two marks. Dismiss it if they would not be confused, or choose Ask expert. An advertised mark can be opposed for four months, and the alert shows the last day.',
-      ],
-    ],
-  },
-  {
-    title: 'Payments',
-    isForApplicants: true,
-    answers: [
-      [
-        'Are government fees included?',
-        'Yes. Each price includes the government fee shown and any GST. The package also lists what it does not cover.',
-      ],
-      [
-        'Money left my account, but the order is not paid',
-        'Do not pay again. We keep checking with the payment provider and complete the order when it confirms. If you are charged twice, the second charge is refunded automatically.',
-      ],
-      [
-        'Where is my invoice?',
-        'Under Spending. It is also e-mailed to you if your profile has an address. To have your GSTIN on it, enter that at checkout, because an invoice cannot be changed once it is issued.',
-      ],
-    ],
-  },
-  {
-    title: 'Your account',
-    answers: [
-      [
-        'I have a new mobile number',
-        'Change it under Profile; we send a code to the new one. If you have lost the old number and cannot sign in, write to us and we will replace it.',
-      ],
-      [
-        'I lost my phone',
-        'Sign in on another device, open Devices under More, and sign the lost one out. It can then no longer reach your account.',
-      ],
-      [
-        'What works without a connection?',
-        'You can read the matters, document list and news headlines that were last loaded. Drafts and chat messages wait on your device. Payments, uploads and calls need a connection.',
-      ],
-    ],
-  },
-  {
-    title: 'Words explained',
-    isForApplicants: true,
-    answers: GLOSSARY.map(({ name, meaning }) => [name, meaning]),
-  },
-];
+const QUESTIONS = {
+  filing: [
+    'help.whichRight',
+    'help.nameOrLogo',
+    'help.brand',
+    'help.design',
+    'help.jointOwners',
+    'help.highRisk',
+    'help.afterPaying',
+    'help.approving',
+    'help.symbols',
+    'help.letter',
+    'help.objected',
+    'help.tracking',
+    'help.takeOver',
+    'help.abroad',
+  ],
+  watching: ['help.notInPackage', 'help.watchLogo', 'help.alert', 'help.copied'],
+  payments: [
+    'help.governmentFees',
+    'help.unpaid',
+    'transfers.help',
+    'quotes.help',
+    'help.invoice',
+    'help.cancelling',
+  ],
+  account: [
+    'help.language',
+    'help.partners',
+    'help.password',
+    'help.email',
+    'help.newNumber',
+    'help.lostPhone',
+    'help.offline',
+  ],
+  data: ['help.download', 'help.deleting'],
+} as const;
 
-const FILLER =
-  /^(what|whats|how|why|when|where|is|are|do|does|can|get|i|my|an?|the|to|of|means?|meaning|kya|hai)$/;
+function topic(name: keyof typeof QUESTIONS): HelpTopic<Phrase> {
+  return {
+    title: phrase(`help.topic.${name}`),
+    answers: QUESTIONS[name].map((id) => [
+      phrase(`${id}.question`),
+      id === 'help.deleting' ? phrase(`${id}.answer`, { days: DAYS_TO_CANCEL }) : phrase(`${id}.answer`),
+    ]),
+  };
+}
 
-/** The answers for this role that hold every word searched for. */
-export function findHelp(role: Role, search: string): HelpTopic[] {
-  const words = (search.toLowerCase().match(/[^\s?!.,'"‘’“”]+/g) ?? []).filter((word) => !FILLER.test(word));
-  return TOPICS.filter(({ isForApplicants }) => !isForApplicants || role === 'applicant')
-    .map((topic) => ({
-      ...topic,
-      answers: topic.answers.filter((pair) =>
-        words.every((word) => pair.join(' ').toLowerCase().includes(word)),
-      ),
+function topicsFor(role: Role): HelpTopic<Phrase>[] {
+  if (isStaff({ role })) return [topic('account')];
+  return [
+    ...(Object.keys(QUESTIONS) as (keyof typeof QUESTIONS)[]).map(topic),
+    {
+      title: phrase('glossary.title'),
+      answers: glossary().map((term) => [phrase(`glossary.${term}`), phrase(`glossary.${term}.meaning`)]),
+    },
+  ];
+}
+
+/** Many who read another language type in English. */
+function withEnglish(text: Phrase): string {
+  return `${word(text)} ${inLanguage('en', () => word(text))}`;
+}
+
+/** The answers for this role that hold the most of the words searched for, and at least half of them. */
+export function findHelp(role: Role, search: string): HelpTopic<string>[] {
+  const fillers = wordsOf(withEnglish(phrase('help.search.fillers')));
+  const wanted = wordsOf(search).filter((one) => !fillers.includes(one));
+  function wordsHeld(answer: Phrase[]): number {
+    const text = foldSpelling(answer.map(withEnglish).join(' '));
+    return wanted.filter((one) => text.includes(one)).length;
+  }
+
+  const topics = topicsFor(role);
+  const needed = Math.max(wanted.length / 2, ...topics.flatMap(({ answers }) => answers.map(wordsHeld)));
+  return topics
+    .map(({ title, answers }): HelpTopic<string> => ({
+      title: word(title),
+      answers: answers
+        .filter((pair) => wordsHeld(pair) >= needed)
+        .map(([question, answer]) => [word(question), word(answer)]),
     }))
     .filter(({ answers }) => answers.length > 0);
 }

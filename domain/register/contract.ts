@@ -1,10 +1,11 @@
 import type { InferType } from 'yup';
-import { ROLES } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { id, shape } from '../contract/fields';
 import { reply } from '../contract/reply';
 
 const journalIssue = shape({ journalNo: reply.number, publishedOn: reply.day.nullable() });
+const runs = reply.list(shape({ from: reply.number, to: reply.number }));
 
 export const coverage = shape({
   /** 0 when nothing has been imported. */
@@ -13,7 +14,9 @@ export const coverage = shape({
   firstJournal: journalIssue.nullable(),
   latestJournal: journalIssue.nullable(),
   /** Runs of issues between the first and the latest that have no finished import. */
-  missingJournals: reply.list(shape({ from: reply.number, to: reply.number })),
+  missingJournals: runs,
+  /** Issues that lack some of their parts. Name checks saved by 0.1.0 have no such list. */
+  partJournals: reply.list(shape({ journalNo: reply.number, missingClasses: runs })).optional(),
   lastImportedAt: reply.instant.nullable(),
 });
 export type Coverage = InferType<typeof coverage>;
@@ -23,7 +26,7 @@ export const registerApi = {
     method: 'GET',
     path: '/register/coverage',
     summary: 'What has been imported, how recent it is and which issues of the Journal are missing',
-    roles: ROLES,
+    roles: WHO_MAY.signIn,
     response: coverage,
   }),
   picture: endpoint({

@@ -1,56 +1,63 @@
 import type { InferType } from 'yup';
 import type { Package } from '../catalogue/contract';
-import type { WorkKind } from '../catalogue/kinds';
+import { GRANT_VARIANTS, isAmong, type WorkKind } from '../catalogue/kinds';
 import { pickPackage, type WantedPackage } from '../catalogue/pick-package';
 import { choice, id, optional, shape } from '../contract/fields';
 import { invalidFields } from '../contract/refusal';
 import type { Day } from '../india/dates';
+import { isSameName } from '../india/names';
 import { askedWhen, labelledChoice } from '../intake/fields';
-import { isIntake } from '../intake/intake';
-import { feeTierOf, packageNeededBy } from '../intake/needed-package';
+import { packageNeededBy } from '../intake/intake';
+import { feeTierOf } from '../intake/needed-package';
 import {
   type KnownOwner,
   organisationFields,
   ownerFields,
   PATENT_APPLICANTS,
   postalAddressOf,
-  TRADEMARK_APPLICANTS,
 } from '../intake/owner';
-import { REGISTRATION_TYPES } from './registration';
+import { intakeOf, type MatterWithIntake } from '../matters/intake-of';
+import { isRight, RIGHT_NAMES } from '../rights/names';
+import { RIGHTS } from '../rights/rights';
+import { phrase, type Phrase } from '../wording/phrase';
 import { type Renewable, renewalStanding } from './standing';
 
 export const CHANGES = {
-  name_or_address: 'Change of name or address',
-  owner: 'Change of owner',
+  name_or_address: phrase('renewals.change.name_or_address'),
+  name: phrase('renewals.change.name'),
+  owner: phrase('renewals.change.owner'),
 } as const;
 type Change = keyof typeof CHANGES;
 
-export const WORK_KINDS: Record<WorkKind, string> = {
-  work: 'Writing, music, art or software',
-  goods_artwork: 'Logo or label used on goods',
-  sound_recording: 'Sound recording',
-  film: 'Film or video',
+export const WORK_KINDS: Record<WorkKind, Phrase> = {
+  work: phrase('renewals.work.work'),
+  goods_artwork: phrase('renewals.work.goods_artwork'),
+  sound_recording: phrase('renewals.work.sound_recording'),
+  film: phrase('renewals.work.film'),
 };
 
-export const PROOF_HINT = 'A deed, a new certificate or an address proof. You can also send it later.';
+const CHOOSE_APPLICANT = phrase('renewals.choose.applicantType');
+const applicantsFor = (type: unknown): object | null =>
+  isRight(type) ? RIGHTS[type].application.applicants : null;
+
+export function asksKindOfWork(type: unknown): boolean {
+  return type === 'copyright';
+}
 
 export const changeRequest = shape({
   registrationId: id(),
-  type: choice(REGISTRATION_TYPES).default('trademark'),
-  change: labelledChoice(CHANGES, 'Choose what has changed'),
-  workKind: askedWhen(
-    'type',
-    (type) => type === 'copyright',
-    labelledChoice(WORK_KINDS, 'Choose the kind of work'),
-  ),
+  type: choice(RIGHT_NAMES).default('trademark'),
+  change: labelledChoice(CHANGES, phrase('renewals.choose.change')),
+  workKind: askedWhen('type', asksKindOfWork, labelledChoice(WORK_KINDS, phrase('renewals.choose.workKind'))),
   applicantType: askedWhen(
     'type',
-    (type) => type !== 'copyright',
-    labelledChoice(PATENT_APPLICANTS, 'Choose the applicant type'),
-  ).when('type', {
-    is: 'trademark',
-    then: () => labelledChoice(TRADEMARK_APPLICANTS, 'Choose the applicant type'),
-  }),
+    (type) => applicantsFor(type) !== null,
+    labelledChoice(PATENT_APPLICANTS, CHOOSE_APPLICANT).test(
+      'fits-right',
+      CHOOSE_APPLICANT,
+      (chosen, { parent }) => !chosen || chosen in { ...applicantsFor(parent.type) },
+    ),
+  ),
   ...ownerFields,
   ...organisationFields,
   proofDocumentId: optional(id()),
@@ -64,10 +71,9 @@ export interface ChangeIntake extends ChangeRequest {
 }
 
 /** Known only for a copyright that was filed through Mohar. */
-export function workKindOnRecord(intake: unknown): WorkKind | undefined {
-  return isIntake(intake) && intake.type === 'copyright'
-    ? (packageNeededBy(intake).variant as WorkKind)
-    : undefined;
+export function workKindOnRecord(matter: MatterWithIntake): WorkKind | undefined {
+  const intake = intakeOf(matter, 'application');
+  return intake?.type === 'copyright' ? (packageNeededBy(intake).variant as WorkKind) : undefined;
 }
 
 /** Each office has its own fees. Until the kind of work or the applicant is chosen, this gives the lowest. */
@@ -76,8 +82,8 @@ export function packageForChange({
   change,
   workKind,
   applicantType,
-}: Pick<Renewable, 'type'> & Pick<ChangeRequest, 'change' | 'workKind' | 'applicantType'>): WantedPackage {
-  const subject = type === 'copyright' ? (workKind ?? 'work') : type;
+}: Pick<ChangeRequest, 'type' | 'change' | 'workKind' | 'applicantType'>): WantedPackage {
+  const subject = asksKindOfWork(type) ? (workKind ?? 'work') : type;
   return {
     grants: 'maintenance',
     variant: subject === 'trademark' ? change : `${subject}_${change}`,
@@ -96,12 +102,22 @@ export function changesOnSale(
   });
 }
 
-/** Refuses details that do not amount to the change being bought. */
-export function checkChange(request: ChangeRequest, former: KnownOwner | null): void {
-  if (former?.ownerName !== request.ownerName) return;
-  if (request.change === 'owner') throw invalidFields({ ownerName: 'Enter the new owner’s name' });
-  if (postalAddressOf(former) === postalAddressOf(request))
-    throw invalidFields({ ownerName: 'Change the name or the address' });
+/**
+ * The change that these details amount to. Where a new name has its own fee, the name on record decides which is
+ * due, whatever was chosen. Refuses details that change nothing.
+ */
+export function changeMadeBy(request: ChangeRequest, former: KnownOwner | null): Change {
+  const isNewName = former
+    ? !isSameName(former.ownerName, request.ownerName)
+    : request.change !== 'name_or_address';
+  if (request.change === 'owner') {
+    if (!isNewName) throw invalidFields({ ownerName: phrase('renewals.enter.newOwner') });
+    return 'owner';
+  }
+  if (former && !isNewName && postalAddressOf(former) === postalAddressOf(request))
+    throw invalidFields({ ownerName: phrase('renewals.enter.change') });
+  const { variant } = packageForChange({ ...request, change: 'name' });
+  return isNewName && isAmong(GRANT_VARIANTS.maintenance, variant) ? 'name' : 'name_or_address';
 }
 
 /** Only a right that is in force, or can still be brought back. */

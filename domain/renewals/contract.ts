@@ -1,10 +1,12 @@
 import type { InferType } from 'yup';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, day, line, optional, paragraph, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { matterCard, matterCardFields, matterParams } from '../matters/contract';
 import { matterLink } from '../matters/status';
+import { phrase } from '../wording/phrase';
 import { registrationDetails } from './registration';
 import { PERIODS } from './standing';
 
@@ -18,14 +20,6 @@ export function renewLink(registrationId: string): string {
 export const RENEWAL_GROUPS = ['overdue', 'open', 'ordered', 'later', 'none'] as const;
 export type RenewalGroup = (typeof RENEWAL_GROUPS)[number];
 
-export const GROUP_LABELS: Record<RenewalGroup, string> = {
-  overdue: 'Overdue',
-  open: 'Due within a year',
-  ordered: 'Being renewed',
-  later: 'Later',
-  none: 'Nothing to renew',
-};
-
 export const renewalsUnderWay = reply.list(
   shape({ id: reply.id, runsFrom: reply.day, period: reply.oneOf(PERIODS) }),
 );
@@ -33,6 +27,7 @@ export const renewalsUnderWay = reply.list(
 export const registrationFields = {
   id: reply.id,
   type: matterCardFields.type,
+  right: matterCardFields.right,
   title: reply.text,
   niceClass: reply.number.nullable(),
   registrationNo: reply.text.nullable(),
@@ -58,10 +53,10 @@ export const renewalsApi = {
     method: 'GET',
     path: '/renewals',
     summary: "The caller's registrations, the next to expire first",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     query: shape({
       group: optional(choice(RENEWAL_GROUPS)),
-      search: optional(line('Enter a title or number', 100)),
+      search: optional(line(phrase('matters.enter.search'), 100)),
       ...pageQuery,
     }),
     response: reply.page(listedRegistration, {
@@ -72,16 +67,16 @@ export const renewalsApi = {
   add: endpoint({
     method: 'POST',
     path: '/renewals',
-    summary: 'Add a registration obtained elsewhere',
-    roles: ['applicant'],
+    summary: 'Add a registration obtained elsewhere or, with a status, an application at any stage',
+    roles: WHO_MAY.instruct,
     body: registrationDetails,
     response: matterCard,
   }),
   correct: endpoint({
     method: 'PUT',
     path: '/renewals/:matterId',
-    summary: 'Correct a registration that the caller added',
-    roles: ['applicant'],
+    summary: 'Correct or update what was entered for a matter that began elsewhere',
+    roles: WHO_MAY.followWork,
     params: matterParams,
     body: registrationDetails,
     response: matterCard,
@@ -90,7 +85,7 @@ export const renewalsApi = {
     method: 'DELETE',
     path: '/renewals/:matterId',
     summary: 'Remove a registration that the caller added',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: matterParams,
     response: reply.nothing,
   }),
@@ -98,7 +93,7 @@ export const renewalsApi = {
     method: 'PUT',
     path: '/renewals/:matterId/reminders',
     summary: "Stop or resume a registration's reminders",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: matterParams,
     body: shape({ isMuted: yesOrNo() }),
     response: reply.nothing,
@@ -107,12 +102,12 @@ export const renewalsApi = {
     method: 'PUT',
     path: '/renewals/:matterId/expiry',
     summary: "Set a registration's expiry, and the date to which a patent's fees are paid",
-    roles: ['expert'],
+    roles: WHO_MAY.file,
     params: matterParams,
     body: shape({
       expiresOn: optional(day()),
       paidUntil: optional(day()),
-      reason: paragraph('Give the reason', 1000),
+      reason: paragraph(phrase('matters.enter.reason'), 1000),
     }),
     response: matterCard,
   }),

@@ -1,76 +1,130 @@
-import { formatDay } from '../india/dates';
-import { type KnownOwner, PATENT_APPLICANTS, postalAddressOf } from '../intake/owner';
-import { recordOf } from '../matters/record';
-import { recordLabels, TRACK_NAMES } from '../matters/wording';
-import { counted } from '../wording/counted';
+import { describeAddress, type KnownOwner, PATENT_APPLICANTS, postalAddressOf } from '../intake/owner';
+import { recordOf, showValue } from '../matters/record';
+import { recordPhrases } from '../matters/wording';
+import { meaningOf } from '../portfolio/register-status';
+import type { Right } from '../rights/names';
+import { phrase, type Phrase, type Words } from '../wording/phrase';
 import { type ChangeIntake, CHANGES, WORK_KINDS } from './changes';
 import type { RenewalIntake } from './purchases';
-import { DATE_FIELDS, type Registration } from './registration';
+import { DATE_FIELDS, type Progress, PROGRESS_DATES, type Registration } from './registration';
 import { restoresPatent } from './standing';
-import { PAID_UNTIL_LABEL, renewalName } from './wording';
+import { renewalPhrase } from './wording';
 
 interface Particular {
-  label: string;
-  value: string;
+  label: Phrase;
+  value: Words;
 }
 
-function present(values: Record<string, string | null | undefined>): Particular[] {
-  return Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+function present(...facts: [label: Phrase, value: Words | null | undefined][]): Particular[] {
+  return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 
-export function renewalParticulars(intake: RenewalIntake): Particular[] {
-  const { year, applicantType, monthsLate } = intake;
-  const verb = year ? 'Pays' : 'Renews';
-  const term = restoresPatent(intake)
-    ? { [PAID_UNTIL_LABEL]: formatDay(intake.runsFrom), 'First unpaid year': String(year) }
-    : { [`${verb} from`]: formatDay(intake.runsFrom), [`${verb} until`]: formatDay(intake.runsTo) };
-  return present({
-    Request: renewalName(intake),
-    [year ? 'Patent number' : 'Registration number']: intake.registrationNo,
+export function renewalParticulars(right: Right, intake: RenewalIntake): Particular[] {
+  const { year, applicantType, monthsLate: months } = intake;
+  const on = (day: string): Phrase => phrase('common.day', { day });
+  const verb = year ? 'pays' : 'renews';
+  const term: Parameters<typeof present> = restoresPatent(intake)
+    ? [
+        [phrase('matters.field.paidUntil'), on(intake.runsFrom)],
+        [phrase('renewals.fact.firstUnpaidYear'), String(year)],
+      ]
+    : [
+        [phrase(`renewals.fact.${verb}From`), on(intake.runsFrom)],
+        [phrase(`renewals.fact.${verb}Until`), on(intake.runsTo)],
+      ];
+  return present(
+    [phrase('renewals.fact.request'), renewalPhrase(intake)],
+    [phrase(`${right}.registrationNo`), intake.registrationNo],
     ...term,
-    'Late charge for': monthsLate ? counted(monthsLate, 'month') : null,
-    'To be filed by': formatDay(intake.lastDay),
-    Owner: applicantType && PATENT_APPLICANTS[applicantType].label,
-  });
+    [phrase('renewals.fact.lateCharge'), months ? phrase('renewals.fact.months', { months }) : null],
+    [phrase('renewals.fact.fileBy'), on(intake.lastDay)],
+    [phrase('renewals.owner'), applicantType && PATENT_APPLICANTS[applicantType].label],
+  );
 }
 
 export function changeParticulars(intake: ChangeIntake): Particular[] {
   const { formerOwner, applicantType, workKind } = intake;
-  return present({
-    Request: CHANGES[intake.change],
-    [intake.type === 'patent' ? 'Patent number' : 'Registration number']: intake.registrationNo,
-    'Kind of work': workKind && WORK_KINDS[workKind],
-    'Name to record': intake.ownerName,
-    'Applicant type': applicantType && PATENT_APPLICANTS[applicantType].label,
-    'Address to record': postalAddressOf(intake),
-    'In place of': formerOwner && describeOwner(formerOwner),
-  });
+  return present(
+    [phrase('renewals.fact.request'), CHANGES[intake.change]],
+    [phrase(`${intake.type}.registrationNo`), intake.registrationNo],
+    [phrase('renewals.fact.workKind'), workKind && WORK_KINDS[workKind]],
+    [phrase('renewals.fact.name'), intake.ownerName],
+    [phrase('renewals.fact.applicantType'), applicantType && PATENT_APPLICANTS[applicantType].label],
+    [phrase('renewals.fact.address'), describeAddress(intake)],
+    [phrase('renewals.fact.formerOwner'), formerOwner && describeOwner(formerOwner)],
+  );
 }
 
 export function describeOwner(owner: KnownOwner): string {
   return `${owner.ownerName}, ${postalAddressOf(owner)}`;
 }
 
-type Stored = Omit<Registration, 'filedOn'> & Parameters<typeof recordOf>[0];
+type Stored = Omit<Registration, 'filedOn' | 'progress'> &
+  Parameters<typeof recordOf>[0] & { status: string; entered: Progress | null };
 
-/** One line for each value that differs, for the timeline. */
-export function describeEdits(former: Stored, edited: Stored): string[] {
-  const before = { ...former, ...recordOf(former) };
-  const after = { ...edited, ...recordOf(edited) };
-  const labels = {
-    ...recordLabels(edited),
-    type: 'Type',
-    title: 'Title',
-    niceClass: 'Class',
-    paidUntil: PAID_UNTIL_LABEL,
+const REGISTERED: Progress = {
+  status: 'registered',
+  noticeOn: null,
+  hearingOn: null,
+  dueOn: null,
+  nextAction: null,
+};
+
+/** A matter that began elsewhere, as it would be entered. */
+export function registrationOf(matter: Stored): Registration {
+  const { right, title, niceClass, locarno, paidUntil, reference, entered } = matter;
+  const { applicationNo, registrationNo, ...dates } = recordOf(matter);
+  const hasRegisteredSince =
+    matter.status === 'registered' && meaningOf(entered?.status).status !== 'registered';
+  const progress = entered && !hasRegisteredSince ? entered : REGISTERED;
+  return {
+    ...dates,
+    right,
+    title,
+    niceClass,
+    locarno,
+    paidUntil,
+    reference,
+    progress,
+    registrationNo: registrationNo ?? applicationNo,
   };
-  const show = (registration: Registration, field: keyof Registration): string => {
-    const value = registration[field];
-    if (value === null) return 'not set';
-    if (field === 'type') return TRACK_NAMES[registration.type];
-    return DATE_FIELDS.some((date) => date === field) ? formatDay(String(value)) : String(value);
+}
+
+const EDITABLE = [
+  'right',
+  'title',
+  'registrationNo',
+  'niceClass',
+  'locarno',
+  'status',
+  ...DATE_FIELDS,
+  ...PROGRESS_DATES,
+  'nextAction',
+  'reference',
+] as const;
+
+/** One line for each value that differs. */
+export function describeEdits(former: Registration, edited: Registration): Phrase[] {
+  const [before, after] = [
+    { locarno: null, ...former, ...former.progress },
+    { locarno: null, ...edited, ...edited.progress },
+  ];
+  const labelOf = (field: (typeof EDITABLE)[number]): Phrase => {
+    if (field === 'locarno') return phrase('design.locarno');
+    if (field === 'right' || field === 'title' || field === 'niceClass' || field === 'paidUntil')
+      return phrase(`matters.field.${field}`);
+    return field === 'registrationNo' ||
+      field === 'filedOn' ||
+      field === 'registeredOn' ||
+      field === 'expiresOn'
+      ? recordPhrases({ right: edited.right, kind: 'application' })[field]
+      : phrase(`tracking.field.${field}`);
   };
-  return (['type', 'title', 'registrationNo', 'niceClass', ...DATE_FIELDS] as const)
-    .filter((field) => before[field] !== after[field])
-    .map((field) => `${labels[field]}: ${show(after, field)} (was ${show(before, field)})`);
+  const show = (values: typeof before, field: (typeof EDITABLE)[number]): Phrase => {
+    if (field === 'status') return phrase(`tracking.status.${values.status}`);
+    return field === 'right' ? phrase(`${values.right}.name`) : showValue(field, values[field]);
+  };
+  return EDITABLE.filter((field) => before[field] !== after[field]).map((field) =>
+    phrase('matters.changed', { label: labelOf(field), to: show(after, field), from: show(before, field) }),
+  );
 }

@@ -2,6 +2,7 @@ import { addYears, type Day } from '../india/dates';
 
 // Years are counted back from the expiry, because a complete specification keeps its provisional's date.
 
+/** Patents Act s.53. */
 export const PATENT_YEARS = 20;
 /** Patents Rules r.80: yearly fees start with the third year. */
 export const FREE_YEARS = 2;

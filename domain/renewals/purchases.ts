@@ -2,15 +2,16 @@ import type { InferType } from 'yup';
 import { day, id, optional, shape } from '../contract/fields';
 import type { Day } from '../india/dates';
 import { labelledChoice } from '../intake/fields';
-import { type KnownOwner, ownerOf, PATENT_APPLICANTS } from '../intake/owner';
+import { PATENT_APPLICANTS } from '../intake/owner';
+import { phrase } from '../wording/phrase';
 import type { Period } from './standing';
 
 export const renewalRequest = shape({
   registrationId: id(),
   /** Names the term, so that an old draft cannot buy a different one. */
   runsFrom: day(),
-  /** Decides a patent's fee. */
-  applicantType: optional(labelledChoice(PATENT_APPLICANTS, 'Choose who owns the patent')),
+  /** Only where it decides the fee. */
+  applicantType: optional(labelledChoice(PATENT_APPLICANTS, phrase('renewals.choose.applicantType'))),
 });
 
 /** What a renewal's order and matter keep. */
@@ -23,10 +24,4 @@ export interface RenewalIntake extends InferType<typeof renewalRequest> {
   lastDay: Day;
   /** The months of a patent's late charge that go with this fee. */
   monthsLate: number;
-}
-
-/** A registration obtained elsewhere has none until a change is recorded on it. */
-export function ownerOnRecord(intake: unknown): KnownOwner | null {
-  const stored = intake as KnownOwner;
-  return stored.ownerName ? ownerOf(stored) : null;
 }

@@ -1,123 +1,155 @@
 import { type InferType, type TestContext, type ValidationError } from 'yup';
 import { choice, day, line, optional, shape, wholeNumber } from '../contract/fields';
-import { addYears, type Day, formatDay } from '../india/dates';
+import { enteredLocarnoField } from '../designs/locarno';
+import { addYears, type Day } from '../india/dates';
 import { askedWhen, pastDay } from '../intake/fields';
 import { certificateNumber } from '../matters/numbers';
-import type { MatterState, MatterType } from '../matters/status';
-import { TRACK_NAMES } from '../matters/wording';
-import { endOfPatentYear, endsPatentYear, FREE_YEARS, PATENT_YEARS } from './patent-years';
-import { MARK_TERM_YEARS } from './standing';
-
-export const REGISTRATION_TYPES = ['trademark', 'patent', 'copyright'] as const;
-export type RegistrationType = (typeof REGISTRATION_TYPES)[number];
+import { isWithOffice, type MatterState } from '../matters/status';
+import { trackName } from '../matters/wording';
+import { meaningOf, REGISTER_STATUS_NAMES, type RegisterStatus } from '../portfolio/register-status';
+import { isRight, type Right, RIGHT_NAMES } from '../rights/names';
+import { RIGHTS } from '../rights/rights';
+import { phrase, type Words } from '../wording/phrase';
 
 export function isRegistration({ kind, status }: MatterState): boolean {
   return kind === 'application' && status === 'registered';
 }
 
-export const DATE_FIELDS = ['filedOn', 'registeredOn', 'expiresOn', 'paidUntil'] as const;
-export type DateField = (typeof DATE_FIELDS)[number];
-type Dated = { type: MatterType } & Partial<Record<DateField, Day | null>>;
-
-function patentDateFault({ filedOn, registeredOn, expiresOn, paidUntil }: Dated): [DateField, string] | null {
-  const termEnd = filedOn ? addYears(filedOn, PATENT_YEARS) : expiresOn;
-  if (!termEnd) return ['filedOn', 'Enter the filing date or the expiry date'];
-  if (expiresOn && expiresOn !== termEnd)
-    return ['expiresOn', `A patent lasts 20 years from filing, so this one expires on ${formatDay(termEnd)}`];
-  if (registeredOn && (registeredOn < endOfPatentYear(termEnd, 0) || registeredOn >= termEnd))
-    return [expiresOn ? 'expiresOn' : 'filedOn', 'The grant must fall within the patent’s 20 years'];
-  if (!paidUntil) return ['paidUntil', 'Enter the date to which the yearly fees are paid'];
-  if (endsPatentYear(termEnd, paidUntil)) return null;
-  const first = formatDay(endOfPatentYear(termEnd, FREE_YEARS));
-  return ['paidUntil', `Fees run to an anniversary of filing, from ${first} to ${formatDay(termEnd)}`];
+export function hasYearlyFees(right: Right): boolean {
+  return RIGHTS[right].term?.hasYearlyFees ?? false;
 }
 
+export const DATE_FIELDS = ['filedOn', 'registeredOn', 'expiresOn', 'paidUntil'] as const;
+export type DateField = (typeof DATE_FIELDS)[number];
+export type RegisterDates = Partial<Record<DateField, Day | null>>;
+export type DateFault = [DateField | ProgressDate, Words];
+
+export const PROGRESS_DATES = ['noticeOn', 'hearingOn', 'dueOn'] as const;
+type ProgressDate = (typeof PROGRESS_DATES)[number];
+
+/** Where an application stands, as someone entered it. */
+export interface Progress extends Record<ProgressDate, Day | null> {
+  status: RegisterStatus;
+  /** What is due on `dueOn`. */
+  nextAction: string | null;
+}
+
+type Dated = RegisterDates &
+  Partial<Record<ProgressDate, Day | null>> & { type: Right; status?: RegisterStatus | null };
+
 /** The first date that cannot be true beside the others, and why. */
-export function dateFault(dates: Dated): [DateField, string] | null {
+export function dateFault(dates: Dated): DateFault | null {
   const { type, filedOn, registeredOn, expiresOn } = dates;
+  const tooEarly = PROGRESS_DATES.find((field) => filedOn && (dates[field] ?? filedOn) < filedOn);
+  if (tooEarly) return [tooEarly, phrase('tracking.beforeFiling')];
   if (registeredOn && filedOn && filedOn > registeredOn)
-    return ['filedOn', 'The filing date cannot be after the registration date'];
+    return ['filedOn', phrase('renewals.filedAfterRegistration')];
   if (registeredOn && expiresOn && expiresOn <= registeredOn)
     return [
       'expiresOn',
-      `The expiry date must be after the ${registeredOn === filedOn ? 'filing' : 'registration'} date`,
+      phrase('renewals.expiry.tooEarly', { start: registeredOn === filedOn ? 'filing' : 'registration' }),
     ];
-  if (type === 'patent') return patentDateFault(dates);
-  return type === 'trademark' && !expiresOn ? ['expiresOn', 'Enter the expiry date'] : null;
+  if (meaningOf(dates.status).status !== 'registered') return null;
+  // What is said to be registered is taken without its expiry, which is then asked for.
+  const awaitsExpiry = dates.status && !expiresOn && !hasYearlyFees(type);
+  const fault = RIGHTS[type].term?.dateFault(dates) ?? null;
+  return awaitsExpiry && fault?.[0] === 'expiresOn' ? null : fault;
 }
 
 function datesAgree(dates: Dated, { createError }: TestContext): true | ValidationError {
   // A date that could not be read is still as typed, and has its own message.
-  const areRead = DATE_FIELDS.every((field) => /^(\d{4}-\d\d-\d\d)?$/.test(dates[field] ?? ''));
-  const fault = areRead && dateFault(dates);
+  const areRead = [...DATE_FIELDS, ...PROGRESS_DATES].every((field) =>
+    /^(\d{4}-\d\d-\d\d)?$/.test(dates[field] ?? ''),
+  );
+  const fault = areRead && isRight(dates.type) && dateFault(dates);
   return fault ? createError({ path: fault[0], message: fault[1] }) : true;
 }
 
-/** A registration obtained elsewhere, as the form and each row of an import give it. */
+export function awaitsHearing(status: unknown): boolean {
+  return status === 'show_cause_hearing' || status === 'counter_statement_filed';
+}
+
+const isPending = (status: unknown): boolean => isWithOffice(meaningOf(status).status);
+const isDecided = (status: unknown): boolean => !isPending(status);
+const registrationDay = pastDay(phrase('renewals.enter.registeredOn'));
+
+/** An application or registration that began elsewhere, as the form and each row of an import give it. */
 export const registrationDetails = shape({
-  type: choice(REGISTRATION_TYPES, 'The type must be trademark, patent or copyright'),
+  type: choice(RIGHT_NAMES),
+  /** Left out for a registration. */
+  status: optional(choice(REGISTER_STATUS_NAMES)),
+  /** The application number, until it is registered. */
   registrationNo: certificateNumber(),
-  title: optional(line('Enter the mark or title', 300)),
+  reference: optional(line(phrase('renewals.enter.reference'), 60)),
+  title: optional(line(phrase('renewals.enter.title'), 300)),
   niceClass: askedWhen(
     'type',
-    (type) => type === 'trademark',
-    optional(wholeNumber('Class must be 1–45', 1, 45)),
+    (type) => isRight(type) && RIGHTS[type].hasNiceClass,
+    optional(wholeNumber(phrase('renewals.enter.niceClass'), 1, 45)),
   ),
-  filedOn: optional(pastDay('Enter the filing date')),
-  registeredOn: pastDay('Enter the registration date'),
-  expiresOn: optional(day()),
-  paidUntil: askedWhen('type', (type) => type === 'patent', optional(day())),
+  locarno: askedWhen('type', (type) => type === 'design', optional(enteredLocarnoField())),
+  filedOn: optional(pastDay(phrase('renewals.enter.filedOn'))),
+  registeredOn: askedWhen('status', isDecided, optional(registrationDay)).when('status', ([status], field) =>
+    status ? field : registrationDay,
+  ),
+  expiresOn: askedWhen('status', isDecided, optional(day())),
+  /** The date of the paper that the status speaks of. */
+  noticeOn: askedWhen(
+    'status',
+    (status) => 'paper' in meaningOf(status),
+    optional(pastDay(phrase('renewals.enter.noticeOn'))),
+  ),
+  hearingOn: askedWhen('status', awaitsHearing, optional(day())),
+  dueOn: askedWhen('status', (status) => !meaningOf(status).isFinal, optional(day())),
+  nextAction: optional(line(phrase('renewals.enter.nextAction'), 200)),
+  paidUntil: askedWhen('type', (type) => isRight(type) && hasYearlyFees(type), optional(day())),
 }).test('dates-agree', datesAgree);
 export type RegistrationDetails = InferType<typeof registrationDetails>;
 
 export interface Registration extends Record<DateField, Day | null> {
-  type: MatterType;
+  right: Right;
   title: string;
   registrationNo: string | null;
   niceClass: number | null;
+  locarno?: string | null;
+  reference: string | null;
+  progress: Progress;
+}
+
+/** What a registration that was added with no title is called. */
+export function standInTitle({
+  right,
+  registrationNo,
+}: Pick<Registration, 'right' | 'registrationNo'>): string {
+  return `${trackName(right)} ${registrationNo}`;
 }
 
 /** Fills in what follows from the rest. */
 export function completeRegistration(details: RegistrationDetails): Registration {
-  const { type, registrationNo, registeredOn, filedOn, expiresOn } = details;
-  const isPatent = type === 'patent';
+  const { type, registrationNo, registeredOn = null, filedOn, expiresOn } = details;
+  const { noticeOn = null, hearingOn = null, dueOn = null, nextAction = null, reference = null } = details;
+  const status = details.status ?? 'registered';
+  const { term } = RIGHTS[type];
+  const isRegistered = meaningOf(status).status === 'registered';
+  // Yearly fees never move the expiry, so it and the filing date follow from each other.
+  const years = isRegistered && term?.hasYearlyFees && term.years;
   return {
-    type,
+    right: type,
     registrationNo,
-    registeredOn,
-    title: details.title ?? `${TRACK_NAMES[type]} ${registrationNo}`,
+    registeredOn: registeredOn ?? ((isRegistered && term?.isRegisteredAsOfFiling && filedOn) || null),
+    title: details.title ?? standInTitle({ right: type, registrationNo }),
     niceClass: details.niceClass ?? null,
-    filedOn: filedOn ?? (isPatent && expiresOn ? endOfPatentYear(expiresOn, 0) : null),
-    expiresOn: expiresOn ?? (isPatent && filedOn ? addYears(filedOn, PATENT_YEARS) : null),
-    paidUntil: details.paidUntil ?? null,
+    locarno: details.locarno ?? null,
+    filedOn: filedOn ?? (years && expiresOn ? addYears(expiresOn, -years) : null),
+    expiresOn: expiresOn ?? (years && filedOn ? addYears(filedOn, years) : null),
+    paidUntil: (years && details.paidUntil) || null,
+    reference,
+    progress: { status, noticeOn, hearingOn, dueOn, nextAction: dueOn && nextAction },
   };
 }
 
+/** Questions an expiry that does not fit the other dates. It never stops a save. */
 export interface ExpiryDoubt {
-  message: string;
+  message: Words;
   likely?: Day;
-}
-
-/** Questions a trademark's expiry that does not fit its other dates. It never stops a save. */
-export function expiryDoubt(
-  { type, filedOn, registeredOn, expiresOn }: Dated,
-  today: Day,
-): ExpiryDoubt | null {
-  if (type !== 'trademark' || !expiresOn) return null;
-  if (filedOn) {
-    const terms = Math.round((parseInt(expiresOn, 10) - parseInt(filedOn, 10)) / MARK_TERM_YEARS);
-    const likely = addYears(filedOn, Math.max(1, terms) * MARK_TERM_YEARS);
-    if (likely !== expiresOn)
-      return {
-        likely,
-        message: `A mark filed on ${formatDay(filedOn)} would expire on ${formatDay(likely)}.`,
-      };
-  } else if (registeredOn && addYears(registeredOn, MARK_TERM_YEARS) === expiresOn) {
-    return {
-      message: 'This is ten years from registration. If the mark was filed earlier, it expires earlier too.',
-    };
-  }
-  return expiresOn > addYears(today, MARK_TERM_YEARS + 1)
-    ? { message: 'A mark cannot be renewed this far ahead.' }
-    : null;
 }

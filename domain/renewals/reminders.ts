@@ -16,6 +16,7 @@ function remindersBefore(dueOn: Day, offsets: number[]): Reminder[] {
 }
 
 function graceReminders(missedOn: Day, lastDay: Day): Reminder[] {
+  if (lastDay === missedOn) return [];
   const onFirstDay = daysBetween(missedOn, lastDay) - 1;
   return remindersBefore(lastDay, [onFirstDay, ...DAYS_BEFORE_GRACE_ENDS]);
 }

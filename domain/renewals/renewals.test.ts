@@ -1,15 +1,24 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, addYears } from '../india/dates';
+import { RIGHTS } from '../rights/rights';
+import { worded } from '../wording/worded';
 import { changeRequest } from './changes';
-import { expiryDoubt, registrationDetails } from './registration';
+import { registrationDetails } from './registration';
 import { remindersAround } from './reminders';
 import { extensionBy, monthsLate, nextToOrder, renewalStanding } from './standing';
 import { checkoutWarning } from './wording';
 
-const mark = { type: 'trademark', registeredOn: '2019-02-01', expiresOn: '2027-08-31', paidUntil: null };
+const mark = {
+  type: 'trademark',
+  right: 'trademark',
+  registeredOn: '2019-02-01',
+  expiresOn: '2027-08-31',
+  paidUntil: null,
+};
 const patent = {
   type: 'patent',
+  right: 'patent',
   registeredOn: '2021-01-10',
   expiresOn: '2040-03-05',
   paidUntil: '2027-03-05',
@@ -69,7 +78,7 @@ describe('periods', () => {
   });
 
   test('a copyright, and a patent paid to its end, have nothing to renew', () => {
-    expect(renewalStanding({ ...mark, type: 'copyright' }, '2027-01-01')).toBeNull();
+    expect(renewalStanding({ ...mark, right: 'copyright' }, '2027-01-01')).toBeNull();
     expect(renewalStanding({ ...patent, paidUntil: patent.expiresOn }, '2039-06-01')).toBeNull();
   });
 
@@ -132,17 +141,17 @@ test('day by day, each reminder comes on its own day and warns of the period the
 });
 
 test('checkout warns within three days of a boundary', () => {
-  const warningOn = (today) => checkoutWarning(renewalStanding(mark, today), today);
+  const warningOn = (today) => worded(checkoutWarning(renewalStanding(mark, today), today));
   expect(warningOn('2027-08-27')).toBeUndefined();
   expect(warningOn('2027-08-28')).toMatch(/last day is 31 Aug 2027.*higher government fee/);
   expect(warningOn('2028-08-31')).toMatch(/can no longer be restored/);
-  const lateOn = (today) => checkoutWarning(renewalStanding(patent, today), today);
+  const lateOn = (today) => worded(checkoutWarning(renewalStanding(patent, today), today));
   expect(lateOn('2027-04-02')).toMatch(/last day is 5 Apr 2027.*higher government fee/);
   expect(lateOn('2027-09-02')).toMatch(/last day is 5 Sep 2027.*patent ceases/);
 });
 
 test('an expiry is questioned unless it fits the filing date', () => {
-  const doubt = (dates) => expiryDoubt({ ...mark, ...dates }, '2027-01-07');
+  const doubt = (dates) => worded(RIGHTS.trademark.term.expiryDoubt({ ...mark, ...dates }, '2027-01-07'));
   expect(doubt({ filedOn: '1997-08-31' })).toBeNull();
   expect(doubt({ filedOn: '2017-03-05' }).likely).toBe('2027-03-05');
   expect(doubt({ expiresOn: '2029-02-01' }).message).toMatch(/ten years from registration/);
@@ -161,7 +170,9 @@ describe('a registration number typed by hand', () => {
   const read = (registrationNo) => registrationDetails.validateSyncAt('registrationNo', { registrationNo });
 
   test.each(['about 5123456', '5123456 (old)', '5123456 or 5123457'])('“%s” is refused', (typed) => {
-    expect(() => read(typed)).toThrow('Enter only the number');
+    expect(() => read(typed)).toThrow(
+      expect.objectContaining({ errors: [{ id: 'matters.enter.numberAlone' }] }),
+    );
   });
 
   test('loses its label and spaces, and keeps the office’s letters', () => {

@@ -1,11 +1,12 @@
 import { array, type InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, line, optional, paragraph, shape } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { documentFields, vaultDocument } from '../documents/contract';
 import { matterParams } from '../matters/contract';
+import { phrase } from '../wording/phrase';
 import { ISSUED_PAPERS } from './rules';
 
 export const documentRequest = shape({
@@ -24,6 +25,8 @@ export const matterDocument = shape({
   ...documentFields,
   inFiling: reply.flag,
   fromExpert: reply.flag,
+  /** Its place in an answer of several pages. */
+  pageOf: shape({ label: reply.text, page: reply.number, pages: reply.number }).nullable(),
   /** The requests that it fulfilled. */
   answers: reply.list(shape({ id: reply.id, label: reply.text })),
 });
@@ -38,20 +41,26 @@ export const requestsApi = {
     method: 'POST',
     path: '/matters/:matterId/requests',
     summary: 'Ask the client for a document. Asking again while it is open changes nothing',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: matterParams,
-    body: shape({ label: line('Name the document', 120), note: optional(paragraph('Enter a note', 1000)) }),
+    body: shape({
+      label: line(phrase('requests.input.label'), 120),
+      note: optional(paragraph(phrase('requests.input.note'), 1000)),
+    }),
     response: documentRequest,
   }),
   answer: endpoint({
     method: 'POST',
     path: '/matters/:matterId/requests/:requestId/answer',
     summary: 'Fulfil a request with a document from the vault, and any further pages of it',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: requestParams,
     body: shape({
       documentId: id(),
-      furtherPageIds: array(id()).max(MAX_PAGES - 1, `Send up to ${MAX_PAGES} pages, or one PDF of them all`),
+      furtherPageIds: array(id()).max(
+        MAX_PAGES - 1,
+        phrase('requests.input.tooManyPages', { most: MAX_PAGES }),
+      ),
     }),
     response: reply.nothing,
   }),
@@ -59,16 +68,16 @@ export const requestsApi = {
     method: 'POST',
     path: '/matters/:matterId/requests/:requestId/reject',
     summary: 'Send an answer back, which opens the request again',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: requestParams,
-    body: shape({ reason: paragraph('Say what is wrong with it', 500) }),
+    body: shape({ reason: paragraph(phrase('requests.input.reason'), 500) }),
     response: reply.nothing,
   }),
   cancel: endpoint({
     method: 'POST',
     path: '/matters/:matterId/requests/:requestId/cancel',
     summary: 'Cancel an open request',
-    roles: ['expert'],
+    roles: WHO_MAY.prepare,
     params: requestParams,
     response: reply.nothing,
   }),
@@ -76,7 +85,7 @@ export const requestsApi = {
     method: 'GET',
     path: '/matters/:matterId/documents',
     summary: "A matter's documents, the last attached first",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: matterParams,
     query: shape(pageQuery),
     response: reply.page(matterDocument),
@@ -86,7 +95,7 @@ export const requestsApi = {
     path: '/matters/:matterId/documents',
     summary:
       "Attach a document from the client's vault. The expert may mark it as the certificate or filing receipt",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: matterParams,
     body: shape({ documentId: id(), issued: optional(choice(ISSUED_PAPERS)) }),
     response: vaultDocument,
@@ -95,7 +104,7 @@ export const requestsApi = {
     method: 'DELETE',
     path: '/matters/:matterId/documents/:documentId',
     summary: "Take back a document attached by mistake. An expert's upload also leaves the vault",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: shape({ matterId: id(), documentId: id() }),
     response: reply.nothing,
   }),

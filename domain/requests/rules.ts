@@ -1,7 +1,10 @@
+import { isStaff } from '../access/permissions';
 import type { Role } from '../accounts/roles';
 import type { Folder } from '../documents/folders';
 import { roleInParticulars } from '../intake/intake';
-import { awaitsFiling, type MatterStatus } from '../matters/status';
+import { intakeOf, type MatterWithIntake } from '../matters/intake-of';
+import { awaitsFiling, type MatterState, type MatterStatus } from '../matters/status';
+import { phrase, type Phrase } from '../wording/phrase';
 
 export const MAX_OPEN_REQUESTS = 20;
 
@@ -9,15 +12,10 @@ export const MAX_OPEN_REQUESTS = 20;
 export const ISSUED_PAPERS = ['receipt', 'certificate'] as const;
 export type IssuedPaper = (typeof ISSUED_PAPERS)[number];
 
-export const ISSUED: Record<IssuedPaper, { label: string; folder: Folder }> = {
-  receipt: { label: 'Filing receipt', folder: 'applications' },
-  certificate: { label: 'Certificate', folder: 'certificates' },
+export const ISSUED: Record<IssuedPaper, { label: Phrase; folder: Folder }> = {
+  receipt: { label: phrase('requests.issued.receipt'), folder: 'applications' },
+  certificate: { label: phrase('requests.issued.certificate'), folder: 'certificates' },
 };
-
-/** The timeline entry under this title is the record that a paper was passed on. */
-export function deliveryTitle(issued: IssuedPaper): string {
-  return `${ISSUED[issued].label} added`;
-}
 
 /** Requests hold a matter up only before it is filed. */
 export function statusWithRequests(status: MatterStatus, anyOpen: boolean): MatterStatus {
@@ -25,20 +23,17 @@ export function statusWithRequests(status: MatterStatus, anyOpen: boolean): Matt
   return anyOpen ? 'info_needed' : 'in_review';
 }
 
-export function takesDocuments(status: MatterStatus): boolean {
-  return status !== 'abandoned';
-}
-
-export function takesIssuedPapers(status: MatterStatus): boolean {
-  return takesDocuments(status) && !awaitsFiling(status);
+export function takesIssuedPapers({ status, isClosed }: MatterState): boolean {
+  return !isClosed && !awaitsFiling(status);
 }
 
 /** Each side takes back only its own. The client's stay once in the filing, the expert's while it relies on them. */
 export function mayDetach(
   role: Role,
-  { intake }: { intake: unknown },
+  matter: MatterWithIntake,
   document: { id: string; fromExpert: boolean; inFiling: boolean; answers: unknown[] },
 ): boolean {
-  if (roleInParticulars(intake, document.id) || document.answers.length > 0) return false;
-  return role === 'expert' ? document.fromExpert : !document.fromExpert && !document.inFiling;
+  if (roleInParticulars(intakeOf(matter, 'application'), document.id) || document.answers.length > 0)
+    return false;
+  return isStaff({ role }) ? document.fromExpert : !document.fromExpert && !document.inFiling;
 }

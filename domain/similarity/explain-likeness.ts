@@ -1,9 +1,11 @@
 import { distance } from 'fastest-levenshtein';
+import { phrase, type Phrase } from '../wording/phrase';
+import { compareGoods } from './compare-goods';
 import { spellingLikeness } from './likeness';
 import type { PreparedMark } from './prepare-mark';
 import type { Word } from './read-words';
-import { classRelation, relatedClassesOf } from './related-classes';
-import { findSharedParts, scoreSharedParts, type SharedPart } from './shared-parts';
+import { isFamous, sharedBadge } from './reputation';
+import { findSharedParts, hingeOf, scoreSharedParts, type SharedPart } from './shared-parts';
 import { commonEnd, commonStart } from './sound-distance';
 import { WEIGHT } from './vocabulary';
 import { likenessOfWholes } from './whole-likeness';
@@ -15,48 +17,51 @@ function quote(text: string): string {
   return `“${text.toUpperCase()}”`;
 }
 
-function nameClasses(classes: readonly number[]): string {
-  return `${classes.length > 1 ? 'classes' : 'class'} ${classes.join(', ')}`;
+function scriptOf({ script }: PreparedMark): Phrase {
+  return script ? phrase('names.why.script', { script }) : phrase('names.why.english');
 }
 
-function explainWholes(ours: PreparedMark, theirs: PreparedMark, alike: number): string[] {
+function explainWholes(ours: PreparedMark, theirs: PreparedMark, alike: number): Phrase[] {
   if (alike < FAINTLY_ALIKE) return [];
-  const sounds =
-    alike < CLEARLY_ALIKE ? 'a little alike' : ours.whole.sound === theirs.whole.sound ? 'the same' : 'alike';
-  if (ours.script !== theirs.script) {
-    return [
-      `They sound ${sounds}, written in ${ours.script ?? 'English'} and ${theirs.script ?? 'English'} letters`,
-    ];
-  }
+  const how = alike < CLEARLY_ALIKE ? 'little' : ours.whole.sound === theirs.whole.sound ? 'same' : 'alike';
+  if (ours.script !== theirs.script)
+    return [phrase('names.why.soundAcrossScripts', { how, ours: scriptOf(ours), theirs: scriptOf(theirs) })];
+
   const edits = distance(ours.whole.spelling, theirs.whole.spelling);
-  if (edits === 0) {
-    return [
-      ours.words.length === theirs.words.length ? 'The words are identical' : 'Only the spacing differs',
-    ];
-  }
+  if (edits === 0)
+    return [phrase(ours.words.length === theirs.words.length ? 'names.why.identical' : 'names.why.spacing')];
   const speltAlike = edits <= 2 && spellingLikeness(ours.whole, theirs.whole) > FAINTLY_ALIKE;
-  const spelling = edits === 1 ? 'Only one letter differs' : 'Only two letters differ';
-  return [`They sound ${sounds}`, ...(speltAlike ? [spelling] : [])];
+  return [
+    phrase('names.why.sound', { how }),
+    ...(speltAlike ? [phrase('names.why.letters', { edits })] : []),
+  ];
 }
 
-function explainPart({ kind, ours, theirs, ofOurs, ofTheirs }: SharedPart): string {
-  const both = `${quote(ours.written)} and ${quote(theirs.written)}`;
-  if (kind === 'meaning') return `${both} both mean “${ours.meaning}”`;
+function explainPart({ kind, ours, theirs, ofOurs, ofTheirs }: SharedPart): Phrase {
+  const both = { ours: quote(ours.written), theirs: quote(theirs.written) };
+  if (kind === 'meaning') return phrase('names.why.meaning', { ...both, meaning: ours.meaning ?? '' });
   if (kind === 'word')
-    return ours.written === theirs.written ? `Both contain ${quote(ours.written)}` : `${both} sound alike`;
-  if (kind === 'stem') return `${both} are both built on ${quote(ours.stem.spelling)}`;
-  const verb = kind === 'start' ? 'begin' : 'end';
+    return ours.written === theirs.written
+      ? phrase('names.why.sameWord', { shared: both.ours })
+      : phrase('names.why.likeWords', both);
+  if (kind === 'stem') return phrase('names.why.stem', { ...both, stem: quote(ours.stem.spelling) });
+  if (kind === 'moved')
+    return phrase('names.why.moved', {
+      piece: (hingeOf(ours, theirs) || hingeOf(theirs, ours)).toUpperCase(),
+    });
+
   if (ofOurs === 1 || ofTheirs === 1) {
-    const [inner, outer] = ofOurs === 1 ? [ours, theirs] : [theirs, ours];
-    const how = outer.written.includes(inner.written) ? 'with' : 'like';
-    return `${quote(outer.written)} ${verb}s ${how} ${quote(inner.written)}`;
+    const [inner, outer] = ofOurs === 1 ? [ours.written, theirs.written] : [theirs.written, ours.written];
+    const values = { edge: kind, outer: quote(outer), inner: quote(inner) };
+    return phrase(outer.includes(inner) ? 'names.why.holds' : 'names.why.holdsLike', values);
   }
   const letters = (kind === 'start' ? commonStart : commonEnd)(ours.written, theirs.written);
-  if (letters < 4) return `${both} ${verb} alike`;
-  return `${both} ${verb} with ${quote(kind === 'start' ? ours.written.slice(0, letters) : ours.written.slice(-letters))}`;
+  if (letters < 4) return phrase('names.why.likeEdges', { ...both, edge: kind });
+  const shared = quote(kind === 'start' ? ours.written.slice(0, letters) : ours.written.slice(-letters));
+  return phrase('names.why.sameEdge', { ...both, edge: kind, shared });
 }
 
-function explainParts(parts: readonly SharedPart[], ours: PreparedMark, theirs: PreparedMark): string[] {
+function explainParts(parts: readonly SharedPart[], ours: PreparedMark, theirs: PreparedMark): Phrase[] {
   const paired = new Set(parts.flatMap((part) => [part.ours, part.theirs]));
   const unpaired = [...ours.words, ...theirs.words].filter(
     (word) => !paired.has(word) && word.weight > WEIGHT.filler,
@@ -65,13 +70,13 @@ function explainParts(parts: readonly SharedPart[], ours: PreparedMark, theirs: 
     (part) => ours.leading.includes(part.ours) || theirs.leading.includes(part.theirs),
   );
   const reasons = leading.slice(0, 3).map(explainPart);
-  if (leading.length === 0) return ['They share only common words, which count for little'];
+  if (leading.length === 0) return [phrase('names.why.onlyCommon')];
   if (unpaired.length === 0 && isReordered(parts, ours.words, theirs.words)) {
-    return ['The same words come in another order', ...reasons];
+    return [phrase('names.why.reordered'), ...reasons];
   }
   if (unpaired.length > 0 && unpaired.every((word) => word.weight <= WEIGHT.praise)) {
     const weak = [...new Set(unpaired.map((word) => quote(word.written)))].slice(0, 4);
-    return [...reasons, `The rest is common or descriptive and counts for little: ${weak.join(', ')}`];
+    return [...reasons, phrase('names.why.weakRest', { words: weak.join(', ') })];
   }
   return reasons;
 }
@@ -85,23 +90,23 @@ function isReordered(parts: readonly SharedPart[], ours: readonly Word[], theirs
   );
 }
 
-function explainClasses(ours: readonly number[], theirs: readonly number[]): string[] {
-  switch (classRelation(ours, theirs)) {
-    case 'same':
-      return [`Both are in ${nameClasses(theirs.filter((other) => ours.includes(other)))}`];
-    case 'related': {
-      const related = relatedClassesOf(ours).filter((other) => theirs.includes(other));
-      return [`It covers related goods or services, in ${nameClasses(related)}`];
-    }
-    case 'unrelated':
-      return [`It is in unrelated ${nameClasses(theirs)}, which lowers the risk`];
-    case 'unknown':
-      return [];
-  }
+function explainReputation(parts: readonly SharedPart[], ours: PreparedMark, theirs: PreparedMark): Phrase[] {
+  const [our, their] = [sharedBadge(parts, ours, 'ours'), sharedBadge(parts, theirs, 'theirs')];
+  if (their) return [phrase('names.why.theirFamily', { badge: their.toUpperCase() })];
+  if (our) return [phrase('names.why.ourFamily', { badge: our.toUpperCase() })];
+  return isFamous(theirs) ? [phrase('names.why.famous')] : [];
+}
+
+function explainGoods(ours: PreparedMark, theirs: PreparedMark): Phrase[] {
+  const nearness = compareGoods(ours, theirs);
+  if (nearness === 'unknown') return [];
+  const shared = theirs.classes.filter((each) => ours.classes.includes(each));
+  const named = shared.length > 0 ? shared : theirs.classes;
+  return [phrase(`names.goods.${nearness}`, { count: named.length, classes: named.join(', ') })];
 }
 
 /** Why two marks scored as they did, in words for the owner of `ours`. Empty when they have nothing in common. */
-export function explainLikeness(ours: PreparedMark, theirs: PreparedMark): string[] {
+export function explainLikeness(ours: PreparedMark, theirs: PreparedMark): Phrase[] {
   if (ours.words.length === 0 || theirs.words.length === 0) return [];
   const asWholes = likenessOfWholes(ours, theirs);
   const parts = findSharedParts(ours, theirs);
@@ -112,5 +117,7 @@ export function explainLikeness(ours: PreparedMark, theirs: PreparedMark): strin
     ? byParts > asWholes && parts[0]?.kind !== 'word'
     : byParts > Math.max(0, asWholes - 0.15) && ours.whole.sound !== theirs.whole.sound && asWholes < 1;
   const reasons = partsSayMore ? explainParts(parts, ours, theirs) : explainWholes(ours, theirs, asWholes);
-  return reasons.length > 0 ? [...reasons, ...explainClasses(ours.classes, theirs.classes)] : [];
+  return reasons.length > 0
+    ? [...reasons, ...explainReputation(parts, ours, theirs), ...explainGoods(ours, theirs)]
+    : [];
 }

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { PreparedMark } from './prepare-mark';
-import { meaningsOf, searchTermsOf, unspacedSoundOf } from './search-terms';
+import { searchTermsOf } from './search-terms';
+import { signsOf } from './signs';
 import { blur, skeletonOf } from './sound';
 import { ACROSS_SCRIPTS, massOf, soundDistance, type WeightedSound, WITHIN_A_SCRIPT } from './sound-distance';
 
@@ -9,13 +10,23 @@ const LEAST_SHARED_PAIRS = 0.33;
 const MOST_LETTERS_CHANGED = 0.45;
 const MOST_SOUND_CHANGED = 0.45;
 
+const LONGEST_RUNNING_ON = 7;
+const LETTERS_RUN_ON = 2;
+
 interface IndexTerm extends WeightedSound {
   blurred: string;
   romanised: boolean;
 }
 
+/** A short name runs on into the weak word after it: KARAN FARMS is heard in CORANGAR. */
+function runOnSoundOf({ words, leading, whole }: PreparedMark): string[] {
+  const [name, next] = words;
+  const runsOn = name && next && leading.at(-1) === name && name.sound.length <= LONGEST_RUNNING_ON;
+  return runsOn ? [whole.sound.slice(0, name.sound.length + LETTERS_RUN_ON)] : [];
+}
+
 function termsOf(mark: PreparedMark): IndexTerm[] {
-  return searchTermsOf(mark).map(({ sound }) => {
+  return [...searchTermsOf(mark).map(({ sound }) => sound), ...runOnSoundOf(mark)].map((sound) => {
     const letterWeights = sound.split('').map(() => 1);
     return {
       sound,
@@ -40,25 +51,6 @@ function looksClose({ blurred: a }: IndexTerm, { blurred: b }: IndexTerm): boole
 function soundsClose(a: IndexTerm, b: IndexTerm): boolean {
   const costs = a.romanised || b.romanised ? ACROSS_SCRIPTS : WITHIN_A_SCRIPT;
   return 2 * soundDistance(a, b, costs) <= MOST_SOUND_CHANGED * (a.mass + b.mass);
-}
-
-/** Sharing any one of these is enough. Three letters count only where they open both marks or are a word of one. */
-function signsOf(mark: PreparedMark, side: 'indexed' | 'sought'): string[] {
-  const [asWhole, asPart] = side === 'indexed' ? ['whole', 'part'] : ['part', 'whole'];
-  return [
-    ...mark.leading.flatMap(({ sound }) => [
-      `start ${sound.slice(0, 4)}`,
-      `end ${sound.slice(-4)}`,
-      `${asWhole} ${sound}`,
-      `${asPart} ${sound.slice(0, 3)}`,
-      `${asPart} ${sound.slice(-3)}`,
-    ]),
-    ...mark.leading.slice(0, 1).map(({ sound }) => `opening ${sound.slice(0, 3)}`),
-    ...mark.words.map(({ sound }) => `${asPart} ${sound}`),
-    ...meaningsOf(mark).map(({ meaning }) => `meaning ${meaning}`),
-    ...unspacedSoundOf(mark).map((sound) => `${asWhole} unspaced ${skeletonOf(sound)}`),
-    `${asPart} unspaced ${skeletonOf(mark.whole.sound)}`,
-  ];
 }
 
 function file(lists: Map<string, number[]>, key: string, value: number): void {

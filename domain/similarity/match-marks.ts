@@ -3,6 +3,7 @@ import { explainLikeness } from './explain-likeness';
 import { MarkIndex } from './mark-index';
 import { prepareMark, type Mark, type PreparedMark } from './prepare-mark';
 import { ALERT_THRESHOLD, scoreMarks } from './score-marks';
+import type { Usage } from './usage';
 
 export interface MarkMatch<Watch, Entry> extends Similarity {
   watch: Watch;
@@ -10,7 +11,7 @@ export interface MarkMatch<Watch, Entry> extends Similarity {
 }
 
 /** Marks read or scored between two pauses: a few milliseconds of work. */
-const STEPS_PER_SLICE = 500;
+const STEPS_PER_SLICE = 100;
 
 /**
  * Every pair that reaches the alert threshold, without scoring every pair. Each step of the generator does one short
@@ -19,12 +20,13 @@ const STEPS_PER_SLICE = 500;
 export function* matchMarks<Watch extends Mark, Entry extends Mark>(
   watches: readonly Watch[],
   entries: Iterable<Entry>,
+  usage?: Usage,
 ): Generator<MarkMatch<Watch, Entry>[]> {
   const index = new MarkIndex();
   const indexed: { watch: Watch; ours: PreparedMark }[] = [];
   let steps = 0;
   for (const watch of watches) {
-    const ours = prepareMark(watch);
+    const ours = prepareMark(watch, usage);
     index.add(ours);
     indexed.push({ watch, ours });
     if (++steps % STEPS_PER_SLICE === 0) yield [];
@@ -32,7 +34,7 @@ export function* matchMarks<Watch extends Mark, Entry extends Mark>(
 
   const matches: MarkMatch<Watch, Entry>[] = [];
   for (const entry of entries) {
-    const theirs = prepareMark(entry);
+    const theirs = prepareMark(entry, usage);
     for (const position of index.near(theirs)) {
       const near = indexed[position];
       if (!near) continue;

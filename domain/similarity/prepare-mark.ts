@@ -1,16 +1,20 @@
 import { readWords, type Term, type Word } from './read-words';
 import { indianScriptOf } from './romanise';
 import { massOf } from './sound-distance';
+import { Field, NO_USAGE, type Usage } from './usage';
 
 export interface Mark {
   text: string;
   /** Nice classes; empty when they are not known. */
   classes: readonly number[];
+  /** As an application or its owner describes them. */
+  goods?: string | null;
+  owner?: string | null;
 }
 
 /** A mark read once, so that it can be compared many times. */
-export interface PreparedMark {
-  classes: readonly number[];
+export interface PreparedMark extends Omit<Mark, 'text'> {
+  field: Field;
   script: string | null;
   words: Word[];
   /** All the words run together, each letter weighing what its word does beside the strongest one. */
@@ -24,8 +28,12 @@ const LEADING_SHARE = 0.55;
 /** A weak word gains nothing by being longer than this. */
 const WEAK_WORD_LETTERS = 5;
 
-export function prepareMark({ text, classes }: Mark): PreparedMark {
-  const words = readWords(text);
+export function prepareMark({ text, classes, goods, owner }: Mark, usage: Usage = NO_USAGE): PreparedMark {
+  const field = new Field(usage, classes);
+  const words = readWords(text).map((word) => {
+    const rarity = field.rarityOfWord(word.spelling);
+    return rarity < word.weight ? { ...word, weight: rarity } : word;
+  });
   const strongest = Math.max(...words.map((word) => word.weight));
   const letterWeights: number[] = [];
   let [sound, spelling, totalWeight] = ['', '', 0];
@@ -40,6 +48,9 @@ export function prepareMark({ text, classes }: Mark): PreparedMark {
   const coreSpelling = words.length > 1 ? leading.map((word) => word.spelling).join('') : undefined;
   return {
     classes,
+    goods,
+    owner,
+    field,
     script: indianScriptOf(text),
     words,
     whole: { sound, letterWeights, mass: massOf(sound, letterWeights), spelling, coreSpelling },

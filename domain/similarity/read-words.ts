@@ -1,3 +1,4 @@
+import { remembering } from './remembering';
 import { indianScriptOf, romanise } from './romanise';
 import { soundOf } from './sound';
 import { massOf, type WeightedSound } from './sound-distance';
@@ -51,9 +52,13 @@ function unglue(spelling: string, sound: string): Pick<Word, 'stem' | 'letterWei
   return { stem, letterWeights };
 }
 
+function spellingOf(written: string): string {
+  return indianScriptOf(written) ? romanise(written).replace(/([aiu])\1/g, '$1') : written;
+}
+
 function readWord(written: string): Word {
-  const romanised = indianScriptOf(written) !== null;
-  const spelling = romanised ? romanise(written).replace(/([aiu])\1/g, '$1') : written;
+  const spelling = spellingOf(written);
+  const romanised = spelling !== written;
   const sound = soundOf(spelling);
   const listed = romanised ? listedWeightBySound(sound) : listedWeightOf(spelling);
   const unlisted = /^\d/.test(spelling)
@@ -78,21 +83,10 @@ function splitCompound(written: string): string[] {
   return [written];
 }
 
-// Marks repeat the same words endlessly, and reading one takes some thirty regular expressions.
-const MAX_REMEMBERED = 50_000;
-const remembered = new Map<string, Word[]>();
-
-function recallWords(written: string): Word[] {
-  const known = remembered.get(written);
-  if (known) return known;
-  if (remembered.size >= MAX_REMEMBERED) remembered.clear();
-  const words = splitCompound(written).map(readWord);
-  remembered.set(written, words);
-  return words;
-}
+const recallWords = remembering((written) => splitCompound(written).map(readWord));
 
 /** A mark's words, whatever its case, accents and punctuation. Initials such as "G. K." become one word. */
-export function readWords(text: string): Word[] {
+function writtenWords(text: string): string[] {
   const plain = text
     .slice(0, MAX_CHARACTERS)
     .replace(/[™℠®©]/g, ' ')
@@ -103,9 +97,16 @@ export function readWords(text: string): Word[] {
     .replace(/&/g, ' and ')
     .replace(/\+/g, ' plus ')
     .normalize('NFC');
-  const written = plain.match(/\p{Nd}+|[\p{L}\p{M}]+/gu) ?? [];
-  return written
-    .slice(0, MAX_WORDS)
+  return (plain.match(/\p{Nd}+|[\p{L}\p{M}]+/gu) ?? []).slice(0, MAX_WORDS);
+}
+
+export function readWords(text: string): Word[] {
+  return writtenWords(text)
     .flatMap(recallWords)
     .filter((word) => word.sound !== '');
+}
+
+/** Far quicker than `readWords`, where sounds are not needed. */
+export function spellingsIn(text: string): string[] {
+  return writtenWords(text).map(spellingOf);
 }

@@ -47,7 +47,7 @@ const TRADES: Record<string, readonly number[]> = {
   'online business': [35, 42],
 };
 
-const RETAIL_CLASS = 35;
+export const RETAIL_CLASS = 35;
 const SOLD_IN_OWN_SHOPS = [3, 5, 9, 14, 18, 20, 24, 25, 29, 30];
 const GROUPS = [...Object.values(TRADES), ...SOLD_IN_OWN_SHOPS.map((goods) => [goods, RETAIL_CLASS])];
 

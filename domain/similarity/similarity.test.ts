@@ -1,12 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { builtInTerms } from '../classes/vocabulary/built-in-terms';
 import { compareMarks } from './compare-marks';
+import { countUsage } from './count-usage';
 import { matchMarks } from './match-marks';
 import { RELATED_CLASSES } from './related-classes';
 import { ALERT_THRESHOLD } from './score-marks';
+import { Usage } from './usage';
+import { ALLIED_GOODS, FORMER_CLASSES } from './words/allied-goods';
+import { worded } from '../wording/worded';
 
 const compare = (a, b, ours = [], theirs = []) =>
-  compareMarks({ text: a, classes: ours }, { text: b, classes: theirs });
+  worded(compareMarks({ text: a, classes: ours }, { text: b, classes: theirs }));
 
 const SIMILAR = [
   ['Laxmi', 'LAKSHMEE', 'They sound the same'],
@@ -141,6 +146,56 @@ describe('the scorer', () => {
   });
 });
 
+describe('judging as an examiner does', () => {
+  const rivals = Array.from({ length: 60 }, (_, at) => ({ spelling: 'dsr', owner: `rival${at}` }));
+  const family = ['telmi', 'nuro', 'moxi', 'cefa'].map((start) => ({
+    spelling: `${start}vorn`,
+    owner: 'vornlabs',
+  }));
+  const usage = new Usage().learn(5, [...countUsage([...rivals, ...family])].flat());
+  const medicine = (text, owner) => ({ text, classes: [5], owner });
+
+  test('a word that many owners use counts for little, in their class', () => {
+    const marks = [medicine('PANKICK-DSR'), medicine('RABESTAT DSR')];
+    expect(compareMarks(...marks).score).toBeGreaterThanOrEqual(ALERT_THRESHOLD);
+    expect(compareMarks(...marks, usage).score).toBeLessThan(0.6);
+    expect(compareMarks(marks[0], medicine('PANKIK'), usage).score).toBeGreaterThan(0.8);
+  });
+
+  test('one owner’s family of marks counts for much', () => {
+    const [own, other] = ['Vorn Labs Pvt. Ltd.', 'Someone'].map((owner) =>
+      compareMarks(medicine('GABAVORN'), medicine('TELMIVORN', owner), usage),
+    );
+    expect(own.score).toBeGreaterThan(other.score + 0.05);
+    expect(worded(own.reasons)).toContain('Its owner has a family of marks built on “VORN”');
+  });
+
+  test.each([
+    [[30, 'chai patti'], [30, 'Tea; green tea'], /the same goods/, true],
+    [[25, 'kurtis'], [25, 'Clothing'], /often sold with/, true],
+    [[9, 'mobile app'], [9, 'Helmets'], /different goods/, false],
+    [[10, 'chashma'], [9, 'Spectacles, sunglasses'], /the same goods/, true],
+    [[10, 'chashma'], [9, 'Batteries'], /unrelated/, false],
+    [[9, ''], [10, 'Contact lenses'], /related goods/, true],
+    [[30, 'tea'], [35, 'Retail sale of tea'], /often sold with/, true],
+    [[30, 'tea'], [35, 'Advertising'], /neighbouring/, false],
+    [[30, ''], [35, ''], /neighbouring/, false],
+  ])('%j against %j', ([ourClass, ourGoods], [theirClass, theirGoods], reason, alerts) => {
+    const { score, reasons } = compareMarks(
+      { text: 'Ombrel Zorvath', classes: [ourClass], goods: ourGoods },
+      { text: 'PINDA ZORVATH', classes: [theirClass], goods: theirGoods },
+    );
+    expect(worded(reasons).at(-1)).toMatch(reason);
+    expect(score >= ALERT_THRESHOLD).toBe(alerts);
+  });
+
+  test('allied and moved goods name lines of the vocabulary', () => {
+    const wordings = builtInTerms().map(({ wording }) => wording);
+    const named = [...ALLIED_GOODS.flatMap((line) => line.split('|')), ...Object.keys(FORMER_CLASSES)];
+    expect(named.filter((start) => !wordings.some((wording) => wording.startsWith(start)))).toEqual([]);
+  });
+});
+
 describe('the matcher', () => {
   const watches = SIMILAR.map(([text]) => ({ text, classes: [30] }));
   const entries = SIMILAR.map(([, text]) => ({ text, classes: [29] }));
@@ -152,6 +207,20 @@ describe('the matcher', () => {
     const matches = [...matchMarks(watches, entries)].flat();
     expect(matches).toEqual(expect.arrayContaining(everyPair));
     expect(matches).toHaveLength(everyPair.length);
+  });
+
+  test.each([
+    ['a long piece that ends one and begins the other', 'DHANLAXMI FINCAP', 'LAXMITA HEALTHCARE'],
+    ['the same, in single words', 'Losartar', 'Bilosar'],
+    ['a name that runs on into a weak word', 'KARAN FARMS', 'CORANGAR'],
+    ['the same, with letters changed round', 'FERNIS OVERSEAS', 'FENISORA'],
+    ['openings that are only heard alike', 'HINDTRADECON', 'HIMDHARA BUILDCON'],
+    ['a weak word glued on', 'MIGYA INTERNATIONAL', 'MUSTINTERNATIONAL'],
+    ['weak words that are most of a mark', 'SJ REAL ESTATE DEVELOPERS', 'ZORVATHI REAL ESTATE DEVELOPERS'],
+  ])('loses no alert for %s, whichever is watched', (_kind, one, other) => {
+    const marks = [one, other].map((text) => ({ text, classes: [] }));
+    expect(compareMarks(...marks).score).toBeGreaterThanOrEqual(ALERT_THRESHOLD);
+    expect([...matchMarks(marks, marks)].flat()).toHaveLength(4);
   });
 
   test('pauses even inside one entry that matches every watch', () => {

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { likeness } from './likeness';
+import { likeness, settingOf } from './likeness';
 import type { PreparedMark } from './prepare-mark';
 import type { Word } from './read-words';
 
@@ -37,13 +37,13 @@ function nameAmongWeakWords({ words, leading }: PreparedMark): Word | undefined 
 
 /** From 0 to 1. A trade word in common does not make RAM TRADERS and RAJ TRADERS more alike than RAM and RAJ. */
 export function likenessOfWholes(ours: PreparedMark, theirs: PreparedMark): number {
-  const acrossScripts = ours.script !== theirs.script;
-  const asWholes = likeness(ours.whole, theirs.whole, acrossScripts);
+  const setting = settingOf(ours, theirs);
+  const asWholes = likeness(ours.whole, theirs.whole, setting);
   const [our, their] = [nameAmongWeakWords(ours), nameAmongWeakWords(theirs)];
   if (asWholes === 0 || !our || !their || ours.whole.sound === theirs.whole.sound) return asWholes;
   const namesDecide =
     ours.words.indexOf(our) === theirs.words.indexOf(their) &&
     Math.abs(our.spelling.length - their.spelling.length) <= MOST_LETTERS_APART &&
     !alterationOf(ours, theirs);
-  return namesDecide ? Math.min(asWholes, likeness(our, their, acrossScripts)) : asWholes;
+  return namesDecide ? Math.min(asWholes, likeness(our, their, setting)) : asWholes;
 }

@@ -1,11 +1,13 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
-import { endpoint } from '../contract/endpoint';
+import { WHO_MAY } from '../access/permissions';
+import { endpoint, type InputOf } from '../contract/endpoint';
 import { choice, decimal, id, line, optional, paragraph, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { serverEvent } from '../contract/socket';
+import { toLatinDigits } from '../india/digits';
 import { askedWhen, pastDay } from '../intake/fields';
+import { logoMatch } from '../logos/match';
 import { matterCard } from '../matters/contract';
 import { officeNumber } from '../matters/numbers';
 import {
@@ -23,6 +25,8 @@ const alertDetail = shape({
   note: reply.text.nullable(),
   /** The name of the expert who logged it. */
   loggedBy: reply.text.nullable(),
+  /** Who last dismissed it, restored it or asked the expert about it. */
+  answeredBy: reply.text.nullable(),
   applicationNo: reply.text.nullable(),
   classes: reply.list(reply.number),
   advertisedOn: reply.day.nullable(),
@@ -37,7 +41,14 @@ const alertDetail = shape({
     readFromPicture: reply.flag,
     pictureUrl: reply.text.nullable(),
   }).nullable(),
-  watch: shape({ ...watchFields, expertId: reply.id.nullable(), logoDocumentId: reply.id.nullable() }),
+  watch: shape({
+    ...watchFields,
+    ownerName: reply.text.nullable(),
+    expertId: reply.id.nullable(),
+    logoDocumentId: reply.id.nullable(),
+  }),
+  /** Where the two logos look alike, if they do. */
+  logoMatch: logoMatch.nullable(),
   oppositions: reply.list(matterCard),
   today: reply.day,
 });
@@ -47,19 +58,32 @@ const PERCENTAGE = /^\s*\d+(\.\d+)?\s*%\s*$/;
 
 /** Scores are shown as percentages, so one may be typed that way too. */
 export const similarityField = decimal('Enter a score from 0 to 1, such as 0.85', 0, 1).transform(
-  (score: unknown) => (typeof score === 'string' && PERCENTAGE.test(score) ? parseFloat(score) / 100 : score),
+  (score: unknown) => {
+    const typed = typeof score === 'string' ? toLatinDigits(score) : '';
+    return PERCENTAGE.test(typed) ? parseFloat(typed) / 100 : score;
+  },
 );
 export const alertNoteField = optional(paragraph('Say what you noticed'));
 
 const isTrue = (answer: unknown): boolean => answer === true;
 const params = shape({ alertId: id() });
+const finding = {
+  conflictingName: line('Enter the conflicting name or title'),
+  source: line('Say where you found it', 300),
+  similarity: similarityField,
+  note: alertNoteField,
+  isAdvertised: yesOrNo().default(false),
+  applicationNo: askedWhen('isAdvertised', isTrue, officeNumber('Enter the application number')),
+  advertisedOn: askedWhen('isAdvertised', isTrue, pastDay('Enter the date of the Journal')),
+  classes: askedWhen('isAdvertised', isTrue, classesField.min(1, 'Choose at least one class')),
+};
 
 export const alertsApi = {
   list: endpoint({
     method: 'GET',
     path: '/watches/:watchId/alerts',
     summary: "A watch's alerts, the newest and then the closest first",
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: watchParams,
     query: shape({ status: optional(choice(ALERT_STATUSES)), ...pageQuery }),
     response: reply.page(alertSummary),
@@ -68,7 +92,7 @@ export const alertsApi = {
     method: 'POST',
     path: '/watches/:watchId/alerts/read',
     summary: "Mark all of a watch's alerts as read",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: watchParams,
     response: reply.nothing,
   }),
@@ -76,25 +100,32 @@ export const alertsApi = {
     method: 'POST',
     path: '/alerts',
     summary: "Log an alert against a client's watch",
-    roles: ['expert'],
-    body: shape({
-      watchId: id('Choose the watch'),
-      conflictingName: line('Enter the conflicting name or title'),
-      source: line('Say where you found it', 300),
-      similarity: similarityField,
-      note: alertNoteField,
-      isAdvertised: yesOrNo().default(false),
-      applicationNo: askedWhen('isAdvertised', isTrue, officeNumber('Enter the application number')),
-      advertisedOn: askedWhen('isAdvertised', isTrue, pastDay('Enter the date of the Journal')),
-      classes: askedWhen('isAdvertised', isTrue, classesField.min(1, 'Choose at least one class')),
-    }),
+    roles: WHO_MAY.prepare,
+    body: shape({ watchId: id('Choose the watch'), ...finding }),
     response: shape({ id: reply.id }),
+  }),
+  correct: endpoint({
+    method: 'PUT',
+    path: '/alerts/:alertId',
+    summary: "Correct a logged alert. An imported Journal's own date, page and classes prevail",
+    roles: WHO_MAY.prepare,
+    params,
+    body: shape(finding),
+    response: reply.nothing,
+  }),
+  withdraw: endpoint({
+    method: 'POST',
+    path: '/alerts/:alertId/withdraw',
+    summary: 'Withdraw a logged alert',
+    roles: WHO_MAY.prepare,
+    params,
+    response: reply.nothing,
   }),
   get: endpoint({
     method: 'GET',
     path: '/alerts/:alertId',
     summary: 'An alert with both marks, its reasons and the last day to oppose',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params,
     response: alertDetail,
   }),
@@ -102,7 +133,7 @@ export const alertsApi = {
     method: 'POST',
     path: '/alerts/:alertId/read',
     summary: 'Mark an alert as read',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params,
     response: reply.nothing,
   }),
@@ -110,7 +141,7 @@ export const alertsApi = {
     method: 'PUT',
     path: '/alerts/:alertId/dismissed',
     summary: 'Dismiss an alert, or bring it back',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params,
     body: shape({ isDismissed: yesOrNo() }),
     response: reply.nothing,
@@ -119,11 +150,13 @@ export const alertsApi = {
     method: 'POST',
     path: '/alerts/:alertId/escalate',
     summary: "Send an alert to the watch's expert, as a card in its thread",
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params,
     response: shape({ threadId: reply.id }),
   }),
 };
+
+export type Finding = InputOf<typeof alertsApi.correct>['body'];
 
 export const alertEvents = {
   /** To the watch's owner and its expert. */

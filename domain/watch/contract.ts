@@ -1,11 +1,12 @@
 import type { InferType } from 'yup';
-import { APPLICANT_OR_EXPERT } from '../accounts/roles';
+import { WHO_MAY } from '../access/permissions';
 import { endpoint } from '../contract/endpoint';
 import { choice, id, line, listOf, optional, shape, yesOrNo } from '../contract/fields';
 import { pageQuery } from '../contract/paging';
 import { reply } from '../contract/reply';
 import { expertCard } from '../experts/contract';
 import { niceClassField } from '../intake/trademark';
+import { phrase } from '../wording/phrase';
 
 export const WATCH_KINDS = ['trademark', 'copyright'] as const;
 export type WatchKind = (typeof WATCH_KINDS)[number];
@@ -34,6 +35,8 @@ export const alertFields = {
   opposeBy: reply.day.nullable(),
   /** The owner has an opposition to it that was not abandoned. */
   isOpposed: reply.flag,
+  /** Taken back by an expert. It stays dismissed. */
+  isWithdrawn: reply.flag,
 };
 export const alertSummary = shape(alertFields);
 export type AlertSummary = InferType<typeof alertSummary>;
@@ -49,6 +52,8 @@ export const watchFields = {
 const watch = shape({
   ...watchFields,
   ownerName: reply.text.nullable(),
+  /** The logo given to the watch itself. Without one, its matter's logo is watched. */
+  logoDocumentId: reply.id.nullable(),
   active: reply.flag,
   endsOn: reply.day,
   createdAt: reply.instant,
@@ -73,12 +78,13 @@ export function distinctClasses(classes: readonly number[]): number[] {
 }
 
 const particulars = {
-  subject: line('Enter the mark, or the title of the work').matches(/[\p{L}\p{N}]/u, {
-    message: 'Use at least one letter or digit',
+  subject: line(phrase('watch.subject.missing')).matches(/[\p{L}\p{N}]/u, {
+    message: phrase('watch.subject.noLetters'),
     excludeEmptyString: true,
   }),
   classes: classesField.default([]),
-  ownerName: optional(line("Enter the owner's legal name", 150)),
+  ownerName: optional(line(phrase('watch.owner.missing'), 150)),
+  logoDocumentId: optional(id()),
 };
 
 /** A watch order renews `watchId`. Otherwise it buys a term to spend later, perhaps on `matterId`. */
@@ -86,14 +92,14 @@ export const watchPurchase = shape({ watchId: optional(id()), matterId: optional
 export type WatchPurchase = InferType<typeof watchPurchase>;
 
 export const watchParams = shape({ watchId: id() });
-const listQuery = { search: optional(line('Enter a mark or a name', 100)), ...pageQuery };
+const listQuery = { search: optional(line(phrase('watch.search.missing'), 100)), ...pageQuery };
 
 export const watchesApi = {
   list: endpoint({
     method: 'GET',
     path: '/watches',
     summary: 'Your own or assigned watches with their latest alerts, most recently alerted first',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     query: shape({ unreadOnly: optional(yesOrNo()), ...listQuery }),
     response: reply.page(watch),
   }),
@@ -101,16 +107,16 @@ export const watchesApi = {
     method: 'GET',
     path: '/watches/unspent',
     summary: 'How many paid terms are waiting for a mark or work',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     response: shape({ terms: reply.number }),
   }),
   add: endpoint({
     method: 'POST',
     path: '/watches',
     summary: 'Spend a paid term on a new watch',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     body: shape({
-      kind: choice(WATCH_KINDS, 'Choose what to watch'),
+      kind: choice(WATCH_KINDS, phrase('watch.kind.missing')),
       ...particulars,
       matterId: optional(id()),
     }),
@@ -120,24 +126,25 @@ export const watchesApi = {
     method: 'GET',
     path: '/watches/:watchId',
     summary: 'One watch',
-    roles: APPLICANT_OR_EXPERT,
+    roles: WHO_MAY.followWork,
     params: watchParams,
     response: watch,
   }),
   change: endpoint({
     method: 'PUT',
     path: '/watches/:watchId',
-    summary: "Change a watch's classes or owner, or in its first week its words",
-    roles: ['applicant'],
+    summary:
+      "Change a watch's classes, owner or logo, or in its first week its words. A field left out stays as it is",
+    roles: WHO_MAY.instruct,
     params: watchParams,
-    body: shape(particulars),
+    body: shape({ ...particulars, classes: classesField }).partial(),
     response: watch,
   }),
   renew: endpoint({
     method: 'POST',
     path: '/watches/:watchId/renew',
     summary: 'Spend a paid term on renewing a watch',
-    roles: ['applicant'],
+    roles: WHO_MAY.instruct,
     params: watchParams,
     response: watch,
   }),
@@ -145,17 +152,17 @@ export const watchesApi = {
     method: 'GET',
     path: '/admin/watches',
     summary: 'List every watch, or those of one expert',
-    roles: ['admin'],
-    query: shape({ expertId: optional(id()), ...listQuery }),
+    roles: WHO_MAY.operate,
+    query: shape({ expertId: optional(id()), unassigned: optional(yesOrNo()), ...listQuery }),
     response: reply.page(watch),
   }),
   assign: endpoint({
     method: 'POST',
     path: '/admin/watches/:watchId/assign',
     summary: 'Give a watch to an expert',
-    roles: ['admin'],
+    roles: WHO_MAY.operate,
     params: watchParams,
-    body: shape({ expertId: id() }),
+    body: shape({ expertId: id(), ifUnassigned: optional(yesOrNo()) }),
     response: reply.nothing,
   }),
 };

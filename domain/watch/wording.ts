@@ -1,44 +1,23 @@
-import type { MessageCard } from '../chat/contract';
+import type { StoredCard } from '../chat/contract';
 import { nameClasses } from '../classes/nice-classes';
-import { type Day, dayInIndia, daysBetween, formatDay, type Instant } from '../india/dates';
-import { counted } from '../wording/counted';
-import { alertLink, type AlertStatus, type AlertSummary, type Watch, type WatchKind } from './contract';
-import type { WatchStanding } from './term';
+import { type Day, dayInIndia, daysBetween, type Instant } from '../india/dates';
+import { alertLink, type AlertSummary, type Watch } from './contract';
+import { phrase, type Phrase, say, type Words } from '../wording/phrase';
+import { messageFor } from '../wording/current-language';
 
-export const WORDLESS_LOGO = 'Logo with no words';
+/** Stored in English in place of a name, because a notice of opposition quotes it. */
+export const WORDLESS_LOGO = messageFor('alerts.wordlessLogo', 'en');
 
-export const WATCH_KIND_LABELS: Record<WatchKind, string> = {
-  trademark: 'Trademark',
-  copyright: 'Creative work',
-};
-export const SUBJECT_LABELS: Record<WatchKind, string> = {
-  trademark: 'Mark',
-  copyright: 'Title of the work',
-};
-export const STANDING_LABELS: Record<WatchStanding, string> = {
-  active: 'Watching',
-  ending: 'Ends soon',
-  ended: 'Ended',
-};
-export const ALERT_STATUS_LABELS: Record<AlertStatus, string> = {
-  new: 'New',
-  escalated: 'With expert',
-  dismissed: 'Dismissed',
-};
-
-export const HOW_WATCHED: Record<WatchKind, string> = {
-  trademark:
-    'We compare it with each Trade Marks Journal that we load, and your expert adds what they find elsewhere.',
-  copyright:
-    'Your expert alerts you to copies that they find. Websites and shops are not scanned automatically.',
-};
+export function nameFound(conflictingName: string): Words {
+  return conflictingName === WORDLESS_LOGO ? phrase('alerts.wordlessLogo') : conflictingName;
+}
 
 export function describeScope({ kind, classes }: Pick<Watch, 'kind' | 'classes'>): string {
-  return kind === 'trademark' ? (nameClasses(classes) ?? 'All classes') : WATCH_KIND_LABELS[kind];
+  return kind === 'trademark' ? (nameClasses(classes) ?? say('watch.allClasses')) : say(`watch.kind.${kind}`);
 }
 
 export function describeTerm({ endsOn }: { endsOn: Day }, today: Day): string {
-  return `${endsOn < today ? 'Ended on' : 'Watched until'} ${formatDay(endsOn)}`;
+  return say(endsOn < today ? 'watch.endedOn' : 'watch.until', { endsOn });
 }
 
 export function formatSimilarity(similarity: number): string {
@@ -51,31 +30,35 @@ export function sourceOfEntry({
 }: {
   journalNo: number | null;
   journalPage: number | null;
-}): string {
-  if (!journalNo) return 'Register of Trade Marks';
-  return `Trade Marks Journal ${journalNo}${journalPage ? `, page ${journalPage}` : ''}`;
+}): Phrase {
+  if (!journalNo) return phrase('alerts.source.register');
+  return journalPage
+    ? phrase('alerts.source.page', { journalNo, journalPage })
+    : phrase('alerts.source.journal', { journalNo });
 }
 
 export function timeToOppose(opposeBy: Day, today: Day): string {
   const days = daysBetween(today, opposeBy);
-  if (days < 0) return 'Too late to oppose';
-  return days === 0 ? 'Oppose today' : `${counted(days, 'day')} to oppose`;
+  return days < 0 ? say('alerts.tooLate') : say('alerts.daysLeft', { days });
 }
 
-type Carded = Pick<AlertSummary, 'id' | 'conflictingName' | 'source' | 'similarity' | 'opposeBy'> & {
+type Carded = Pick<AlertSummary, 'id' | 'conflictingName' | 'similarity' | 'opposeBy'> & {
+  source: Phrase;
   foundAt: Instant;
   subject: string;
 };
 
-export function alertCard(alert: Carded): MessageCard {
+export function alertCard(alert: Carded): StoredCard {
   return {
-    title: `Watch alert: ${alert.conflictingName}`,
+    title: phrase('alerts.card.title', { name: nameFound(alert.conflictingName) }),
     lines: [
-      { label: 'Watching', value: alert.subject },
-      { label: 'Source', value: alert.source },
-      { label: 'Similarity', value: formatSimilarity(alert.similarity) },
-      { label: 'Found on', value: formatDay(dayInIndia(alert.foundAt)) },
-      ...(alert.opposeBy ? [{ label: 'Last day to oppose', value: formatDay(alert.opposeBy) }] : []),
+      { label: phrase('alerts.card.watching'), value: alert.subject },
+      { label: phrase('alerts.source'), value: alert.source },
+      { label: phrase('alerts.similarity'), value: formatSimilarity(alert.similarity) },
+      { label: phrase('alerts.foundOn'), value: phrase('common.day', { day: dayInIndia(alert.foundAt) }) },
+      ...(alert.opposeBy
+        ? [{ label: phrase('opposing.lastDay'), value: phrase('common.day', { day: alert.opposeBy }) }]
+        : []),
     ],
     link: alertLink(alert.id),
   };

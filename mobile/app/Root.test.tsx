@@ -119,9 +119,9 @@ describe('signing in', () => {
     });
   }
 
-  test('an admin is pointed to the API page', async () => {
+  test('an admin on a phone is told where the desk is', async () => {
     await renderApp({ role: 'admin' });
-    await shows('Open the API page');
+    await shows(/in a browser, at .*\/desk/);
   });
 });
 

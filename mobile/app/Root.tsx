@@ -2,20 +2,24 @@ import { clearInitialURL } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { GestureRoot } from '@/components/shell/Gestures';
+import { GestureRoot } from '@/components/common/overlay/Gestures';
 import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
 import { Splash } from '@/components/shell/Splash';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { SessionContext } from '@/hooks/useSession';
 import { keepRevoking } from '@/lib/api/revocations';
-import { currentSession, restoreSession } from '@/lib/api/session';
+import { accessKey, currentSession, restoreSession } from '@/lib/api/session';
+import { keepLanguageInStep, restoreLanguage } from '@/lib/language/choice';
 import { loadEntryFonts } from '@/lib/loadFonts';
 import { nextStartPath } from '@/lib/navigation/position';
 import { letTabletTurn } from '@/lib/orientation';
+import '@/lib/pluralRules';
 import type { PushGateway } from '@/lib/pushGateway';
 import { useStore } from '@/lib/store';
 import { ThemeProvider } from './providers/ThemeProvider';
+import { UpdateGate } from './providers/UpdateGate';
 import { SignedOutApp } from './SignedOutApp';
+import { InShownLanguage } from '@/components/shell/InShownLanguage';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -33,12 +37,17 @@ export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode 
 
   useEffect(() => {
     // A stored session that cannot be read leaves the user signed out.
-    void Promise.allSettled([restoreSession(), loadEntryFonts(), letTabletTurn()]).then(() => {
+    void Promise.allSettled([
+      restoreSession().finally(restoreLanguage),
+      loadEntryFonts(),
+      letTabletTurn(),
+    ]).then(() => {
       setStarted(true);
       SplashScreen.hide();
     });
   }, []);
   useEffect(() => keepRevoking(), []);
+  useEffect(() => (started ? keepLanguageInStep() : undefined), [started]);
   useEffect(() => forgetLaunchLink, []);
 
   if (!started) return null;
@@ -46,14 +55,18 @@ export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode 
     <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <SessionContext value={session}>
-            {session ? (
-              <SignedInApp key={session.user.id} session={session} pushGateway={pushGateway} />
-            ) : (
-              <SignedOutApp />
-            )}
-          </SessionContext>
-          <ToastHost />
+          <UpdateGate>
+            <SessionContext value={session}>
+              {session ? (
+                <SignedInApp key={accessKey(session.user)} session={session} pushGateway={pushGateway} />
+              ) : (
+                <SignedOutApp />
+              )}
+            </SessionContext>
+          </UpdateGate>
+          <InShownLanguage>
+            <ToastHost />
+          </InShownLanguage>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -1,8 +1,11 @@
+import { may } from '@mohar/domain/access/permissions';
 import type { Session } from '@mohar/domain/accounts/fields';
 import type { ReactNode } from 'react';
+import { NewTermsPrompt } from '@/components/account/NewTerms';
 import { PurchaseSync } from '@/components/checkout/PurchaseSync';
 import { ChatSync } from '@/components/chat/ChatSync';
 import { PhotoRecovery } from '@/components/files/PhotoRecovery';
+import { ResumeFiling } from '@/components/nameCheck/ResumeFiling';
 import { NewsSync } from '@/components/news/NewsSync';
 import { OfflineCopies } from '@/components/offline/OfflineCopies';
 import { Overlays } from '@/components/shell/Overlays';
@@ -16,6 +19,7 @@ import { AccountDataProvider } from './providers/AccountDataProvider';
 import { DatabaseGate } from './providers/DatabaseGate';
 import { PaperTheme } from './providers/PaperTheme';
 import { PushProvider } from './providers/PushProvider';
+import { InShownLanguage } from '@/components/shell/InShownLanguage';
 
 export default function SignedInApp({
   session,
@@ -27,35 +31,41 @@ export default function SignedInApp({
   const { role, deletionRequestedAt } = session.user;
   return (
     <PaperTheme>
-      <DatabaseGate>
-        {role === 'admin' ? (
-          <Overlays>
-            <AdminScreen />
-          </Overlays>
-        ) : (
+      {!may({ role }, 'openApp') ? (
+        <AdminScreen session={session} />
+      ) : (
+        <DatabaseGate>
           <AccountDataProvider session={session}>
             {deletionRequestedAt ? (
               <Overlays>
-                <DeletionPendingScreen requestedAt={deletionRequestedAt} />
+                <InShownLanguage>
+                  <DeletionPendingScreen requestedAt={deletionRequestedAt} />
+                </InShownLanguage>
               </Overlays>
             ) : (
               <NavigationRoot role={role}>
                 <PushProvider gateway={pushGateway}>
                   <Overlays>
                     <MainNavigator role={role} />
-                    {role === 'applicant' && <PurchaseSync />}
-                    <ChatSync />
-                    <AlertSync />
-                    <NewsSync />
-                    <OfflineCopies />
-                    <PhotoRecovery />
+                    {may({ role }, 'buy') && <PurchaseSync />}
+                    {may({ role }, 'followWork') && (
+                      <>
+                        <ChatSync />
+                        <AlertSync />
+                        <NewsSync />
+                        <OfflineCopies />
+                        <PhotoRecovery />
+                      </>
+                    )}
+                    <ResumeFiling />
+                    <NewTermsPrompt />
                   </Overlays>
                 </PushProvider>
               </NavigationRoot>
             )}
           </AccountDataProvider>
-        )}
-      </DatabaseGate>
+        </DatabaseGate>
+      )}
     </PaperTheme>
   );
 }

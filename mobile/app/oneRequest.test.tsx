@@ -1,16 +1,18 @@
 import { API_PREFIX } from '@mohar/domain/contract/endpoint';
 import { connectionEvents } from '@mohar/domain/contract/socket';
+import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { screen } from '@testing-library/react-native';
 import { http } from '@/lib/api/client';
 import { fakeServer, renderScreen } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
+import { listedBy } from '@mohar/test/screens/replies';
 import HomeScreen from './(main)/HomeScreen';
 import MatterScreen from './(main)/MatterScreen';
 
 /** The app asks for these whichever screen it shows. */
-const SHELL = ['/me', '/notifications/unread'];
+const SHELL = ['/me', '/me/accounts', '/notifications/unread'];
 
 const nextCall = { id: 'c1', startsAt: '2027-01-08T05:30:00Z', expertName: 'Meera', expertIsInRoom: false };
 const matter = sampleMatter({ nextCall });
@@ -34,6 +36,7 @@ test('Home is one request', async () => {
   const items = ['m1', 'm2'].map((id) => ({
     id,
     type: 'trademark',
+    right: 'trademark',
     title: id,
     expiresOn: '2027-03-01',
     underWay: [],
@@ -42,7 +45,7 @@ test('Home is one request', async () => {
   const renewals = { next: null, due: { today: '2027-01-07', count: 2, items } };
   fakeServer.on(
     overviewApi.home,
-    sampleHome({ hasPaid: true, matters: [matter], counts, nextCall, renewals }),
+    sampleHome({ hasPaid: true, matters: [listedBy(mattersApi.list, matter)], counts, nextCall, renewals }),
   );
   await renderScreen(<HomeScreen />);
   await screen.findByText('Your call with Meera');

@@ -5,7 +5,6 @@ export const fonts = {
   bold: 'Poppins_700Bold',
 } as const;
 
-// Lines are about 1.5 tall, which Devanagari's marks above and below need.
 export const typeScale = {
   figure: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 34 },
   title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 32 },
@@ -23,4 +22,21 @@ export const typeScale = {
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
+} as const;
+
+/**
+ * What changes for Devanagari. Its marks need lines 1.6 tall, or phones clip them. It has no capitals to make
+ * an overline larger, and spacing would break the line that joins its letters.
+ */
+export const indicScale = {
+  figure: { lineHeight: 38 },
+  title: { lineHeight: 35 },
+  heading: { lineHeight: 27 },
+  subheading: { lineHeight: 24 },
+  strong: { lineHeight: 22 },
+  body: { lineHeight: 22 },
+  small: { lineHeight: 21 },
+  label: { lineHeight: 21 },
+  caption: { lineHeight: 19 },
+  overline: { fontSize: 13, lineHeight: 21, letterSpacing: 0, textTransform: 'none' },
 } as const;

@@ -2,10 +2,12 @@ import type { Package } from '@mohar/domain/catalogue/contract';
 import { pickPackage } from '@mohar/domain/catalogue/pick-package';
 import type { AlertDetail, alertsApi } from '@mohar/domain/watch/alerts-contract';
 import { type AlertStatus, OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { useEffect } from 'react';
-import type { Action } from '@/components/common/Button';
+import type { Action } from '@/lib/controls';
 import { navigate } from '@/lib/navigation/navigate';
 import { alertsService } from '@/services/watchApi';
+import { useMay } from './useAccess';
 import {
   type ApiMutation,
   type ApiQuery,
@@ -16,9 +18,8 @@ import {
 } from './useApi';
 import { useCatalogue } from './useCatalogue';
 import { useOnline } from './useOnline';
-import { useUser } from './useSession';
 
-const invalidates = ['watches', 'alerts', 'overview'];
+const invalidates = ['watches', 'alerts', 'overview'] as const;
 
 export const useAlerts = (watchId: string, status: AlertStatus): PagedQuery<typeof alertsApi.list> =>
   usePagedQuery(alertsService.list, { params: { watchId }, query: { status } }, { keepPrevious: false });
@@ -27,7 +28,7 @@ export const useAlerts = (watchId: string, status: AlertStatus): PagedQuery<type
 export function useAlert(alertId: string): ApiQuery<typeof alertsApi.get> {
   const alert = useApiQuery(alertsService.get, { params: { alertId } });
   const { mutateAsync: markRead } = useApiMutation(alertsService.read, { invalidates });
-  const isOwner = useUser().role === 'applicant';
+  const isOwner = useMay('instruct');
   const isToBeMarked = useOnline() && isOwner && alert.data?.isUnread;
   useEffect(() => {
     // If this fails the alert stays unread, which needs no message.
@@ -46,14 +47,20 @@ export const useDismissAlert = (): ApiMutation<typeof alertsApi.dismiss> =>
 export function useAskExpert({ id: alertId, watch: { threadId } }: AlertDetail): Action {
   const escalate = useApiMutation(alertsService.escalate, { invalidates: [...invalidates, 'threads'] });
   return {
-    label: 'Ask expert',
+    label: say('alerts.askExpert'),
     icon: 'chatbubbles-outline',
     onPress: () => escalate.mutateAsync({ params: { alertId } }).then(() => navigate('Thread', { threadId })),
   };
 }
 
 export const useLogAlert = (): ApiMutation<typeof alertsApi.log> =>
-  useApiMutation(alertsService.log, { invalidates, success: 'Alert sent to the client' });
+  useApiMutation(alertsService.log, { invalidates, success: say('alerts.log.done') });
+
+export const useCorrectAlert = (): ApiMutation<typeof alertsApi.correct> =>
+  useApiMutation(alertsService.correct, { invalidates, success: say('alerts.correct.done') });
+
+export const useWithdrawAlert = (): ApiMutation<typeof alertsApi.withdraw> =>
+  useApiMutation(alertsService.withdraw, { invalidates, success: say('alerts.withdraw.done') });
 
 export const useOppositionPackage = (): Package | undefined =>
   pickPackage(useCatalogue().data ?? [], OPPOSITION_PACKAGE);

@@ -1,3 +1,4 @@
+import type { Resource } from '@mohar/domain/contract/resources';
 import type { Endpoint, InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import {
@@ -10,7 +11,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { toast } from '@/components/common/toast';
+import { toast } from '@/lib/toast';
 import { pagedKeyOf, queryKeyOf, refreshResources, resourceOf } from '@/lib/api/queries';
 import type { Operation } from '@/lib/api/service';
 
@@ -68,7 +69,7 @@ export type PagedQuery<E extends Endpoint> = Paged<ItemOf<E>, ReplyOf<E>>;
 export function usePagedQuery<E extends Endpoint>(
   operation: Operation<E>,
   input: InputOf<E>,
-  { keepPrevious = true, persist = true, ...rest }: QueryOptions = {},
+  { keepPrevious = true, persist = true, ...rest }: QueryOptions & { refetchInterval?: number } = {},
 ): PagedQuery<E> {
   const send = operation as unknown as Send<Page<ItemOf<E>>>;
   const { query } = input as { query?: object };
@@ -105,7 +106,7 @@ export function usePagedQuery<E extends Endpoint>(
 
 interface MutationOptions {
   /** First path segments to refetch, besides the endpoint's own. */
-  invalidates?: readonly string[];
+  invalidates?: readonly Resource[];
   /** A toast for when it has worked. */
   success?: string;
 }

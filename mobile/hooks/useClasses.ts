@@ -1,6 +1,5 @@
 import type { ClassAdvice } from '@mohar/domain/classes/contract';
-import { filterClasses } from '@mohar/domain/classes/filter-classes';
-import { type NiceClass, niceClassOf } from '@mohar/domain/classes/nice-classes';
+import { filterClasses, namesClassNumber } from '@mohar/domain/classes/filter-classes';
 import { classesService } from '@/services/classesApi';
 import { useApiQuery } from './useApi';
 import { useSettled } from './useSettled';
@@ -25,11 +24,10 @@ export function useClassAdvice(typed: string): LiveAdvice {
 }
 
 /** Searches the 45 classes on the device, and adds what the class finder knows when it can be reached. */
-export function useClassSearch(search: string): { classes: NiceClass[]; isLooking: boolean } {
-  const isNumber = /^(class)?\s*\p{N}+$/iu.test(search);
-  const { data, isLooking } = useClassAdvice(isNumber ? '' : search);
+export function useClassSearch(search: string): { classes: number[]; isLooking: boolean } {
+  const { data, isLooking } = useClassAdvice(namesClassNumber(search) ? '' : search);
   const suggested = (isLooking ? [] : (data?.suggestions ?? []))
     .filter(({ fit }) => fit !== 'remote')
-    .map(({ niceClass }) => niceClassOf(niceClass));
+    .map(({ niceClass }) => niceClass);
   return { classes: [...new Set([...filterClasses(search), ...suggested])], isLooking };
 }

@@ -1,14 +1,15 @@
 import { CODE_LIFE_MINUTES } from '@mohar/domain/accounts/fields';
 import { MINUTE_MS } from '@mohar/domain/india/dates';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { readSecret, writeSecret } from '@/lib/api/secrets';
+import { useLastingState } from './useLastingState';
 
 export type CodePurpose = 'sign_in' | 'sign_up' | 'reset';
 
 /** Where a code has just gone. It outlives a restart, since a small phone ends the app while the code is being read. */
 export function useCodeSentTo(purpose: CodePurpose): [string | null, (address: string | null) => void] {
   const key = `mohar.code.${purpose}`;
-  const [sentTo, setSentTo] = useState<string | null>(null);
+  const [sentTo, setSentTo] = useLastingState<string | null>(key, null);
 
   useEffect(() => {
     void readSecret(key).then((stored) => {
@@ -16,7 +17,7 @@ export function useCodeSentTo(purpose: CodePurpose): [string | null, (address: s
       const { address, expiresAt } = JSON.parse(stored);
       return expiresAt > Date.now() ? setSentTo(address) : writeSecret(key, null);
     });
-  }, [key]);
+  }, [key, setSentTo]);
 
   function remember(address: string | null): void {
     setSentTo(address);

@@ -1,11 +1,15 @@
 import { MAX_MESSAGE_LENGTH, messageText } from '@mohar/domain/chat/contract';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
-import { useEffect, useState } from 'react';
-import { toast } from '@/components/common/toast';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { toast } from '@/lib/toast';
 import { queueMessage } from '@/lib/chat/outbox';
-import type { PickedFile } from '@/lib/files/pickedFile';
+import { stagingFor } from '@/lib/chat/staging';
+import type { FileFacts, PickedFile } from '@/lib/files/pickedFile';
 import type { Upload } from '@/lib/files/uploadQueue';
 import { recordStore } from '@/lib/offline/records';
+import { type Store, useStore } from '@/lib/store';
+import { useIsDocumentGone } from './useDocuments';
 import { useUploads } from './useUploads';
 
 export interface ComposerState {
@@ -13,7 +17,9 @@ export interface ComposerState {
   setText: (text: string) => void;
   /** Of the text as the server will count it. */
   length: number;
-  attachment: VaultDocument | null;
+  file: FileFacts | null;
+  /** Why the file cannot go. */
+  fileProblem: 'fileGone' | 'uploadCutOff' | null;
   upload: Upload | undefined;
   attachFile: (file: PickedFile) => void;
   /** Null removes the attachment. */
@@ -25,36 +31,51 @@ export interface ComposerState {
 const kept = recordStore<unknown>('composer');
 
 /** State that is also saved on the device, so that it survives leaving the screen and restarting the app. */
-function useKeptState<Value>(id: string): [Value | null, (value: Value | null) => void] {
-  const [value, setValue] = useState<Value | null>(null);
+function useKeptState<Value>(
+  id: string,
+  store: Store<Value | null>,
+): [Value | null, (value: Value | null) => void] {
+  const value = useStore(store);
   useEffect(() => {
-    void kept.get(id).then((saved) => setValue((typed) => typed ?? (saved as Value | null)));
-  }, [id]);
+    void kept.get(id).then((saved) => store.set(store.get() ?? (saved as Value | null)));
+  }, [id, store]);
   const keep = (next: Value | null): void => {
-    setValue(next);
+    store.set(next);
     (next ? kept.put(id, next) : kept.remove(id)).catch(toast.error);
   };
   return [value, keep];
 }
 
 export function useComposer(threadId: string): ComposerState {
-  const [text, setText] = useKeptState<string>(`${threadId}:text`);
-  const [attachment, setAttachment] = useKeptState<VaultDocument>(`${threadId}:attachment`);
+  const staging = stagingFor(useQueryClient(), threadId);
+  const [text, setText] = useKeptState(`${threadId}:text`, staging.text);
+  const [attachment, setAttachment] = useKeptState(`${threadId}:attachment`, staging.attachment);
+  const [awaited, setAwaited] = useKeptState(`${threadId}:awaited`, staging.awaited);
+  const isAttachmentGone = useIsDocumentGone(attachment?.id);
   const {
     uploads: [upload],
     upload: startUpload,
-  } = useUploads();
+  } = useUploads(staging.uploads);
+  const isCutOff = awaited !== null && !upload && !attachment;
+  const fileProblem = isCutOff ? 'uploadCutOff' : isAttachmentGone ? 'fileGone' : null;
   const body = messageText.cast(text) ?? '';
-  const canSend = !upload && body.length <= MAX_MESSAGE_LENGTH && (body !== '' || attachment !== null);
+  const canSend =
+    !upload && !fileProblem && body.length <= MAX_MESSAGE_LENGTH && (body !== '' || attachment !== null);
+
+  function stage(document: VaultDocument | null): void {
+    setAttachment(document);
+    setAwaited(null);
+  }
 
   function attachDocument(document: VaultDocument | null): void {
     upload?.cancel();
-    setAttachment(document);
+    stage(document);
   }
 
   function attachFile(file: PickedFile): void {
     attachDocument(null);
-    startUpload(file, { threadId, onUploaded: ({ document }) => setAttachment(document) });
+    setAwaited({ name: file.name, mime: file.mime, sizeBytes: file.sizeBytes });
+    startUpload(file, { threadId, onUploaded: ({ document }) => stage(document) });
   }
 
   async function send(): Promise<void> {
@@ -62,7 +83,7 @@ export function useComposer(threadId: string): ComposerState {
     // Device writes run in order, so the message is in the outbox before its saved text goes.
     const queued = queueMessage({ threadId, body, attachment });
     setText('');
-    setAttachment(null);
+    stage(null);
     try {
       await queued;
     } catch (error) {
@@ -76,8 +97,9 @@ export function useComposer(threadId: string): ComposerState {
     text: text ?? '',
     setText,
     length: body.length,
-    attachment,
-    upload,
+    file: attachment ?? awaited,
+    fileProblem,
+    upload: upload && { ...upload, cancel: () => attachDocument(null) },
     attachFile,
     attachDocument,
     canSend,

@@ -19,11 +19,11 @@ export const useQueue = (view: View, search: string | undefined): PagedQuery<typ
 export const useViewCounts = (search: string | undefined): ApiQuery<typeof consoleApi.counts> =>
   useApiQuery(consoleService.counts, { query: { search } }, { keepPrevious: true, persist: !search });
 
-export const useExportView = (): Mutation<void, View> =>
-  useApiMutation((view: View) =>
+export const useExportView = (): Mutation<void, { view: View; search?: string }> =>
+  useApiMutation(({ view, search }) =>
     shareFile({
       name: exportName(view, new Date()),
       mime: 'text/csv',
-      getLink: () => consoleService.exportLink({ body: { view } }),
+      getLink: () => consoleService.exportLink({ body: { view, search } }),
     }),
   );

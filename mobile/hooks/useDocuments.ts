@@ -1,48 +1,18 @@
 import type { documentsApi } from '@mohar/domain/documents/contract';
-import type { Folder } from '@mohar/domain/documents/folders';
+import { type DocumentFilters, documentFits } from '@mohar/domain/documents/filters';
+import { say } from '@mohar/domain/wording/phrase';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import { absoluteUrl } from '@/lib/api/address';
+import { isWithdrawn } from '@/lib/api/errors';
 import { documentsService } from '@/services/documentsApi';
-import {
-  type ApiMutation,
-  type ApiQuery,
-  type PagedQuery,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-} from './useApi';
-import { useOnline } from './useOnline';
+import { type ApiMutation, type ApiQuery, type PagedQuery, useApiMutation, useApiQuery } from './useApi';
+import { useListOrCopy } from './useWholeList';
 
 type Api = typeof documentsApi;
 
-export function useDocuments(query: {
-  folder?: Folder;
-  search: string;
-  kinds?: string;
-}): PagedQuery<Api['list']> {
-  return usePagedQuery(
-    documentsService.list,
-    { query },
-    { persist: !query.search, keepPrevious: Boolean(query.search) },
-  );
-}
-
-/** Offline, a folder or a search is picked out of the device's list of the whole vault. */
-export function useVaultDocuments(folder: Folder | undefined, search: string): PagedQuery<Api['list']> {
-  const isOnline = useOnline();
-  const asked = useDocuments({ folder, search });
-  const all = useDocuments({ search: '' });
-  if (isOnline || !all.data || (!folder && !search)) return asked;
-  const words = search.toLowerCase().split(/\s+/);
-  const items = all.items.filter(
-    (document) =>
-      (!folder || document.folder === folder) &&
-      words.every((word) => document.name.toLowerCase().includes(word)),
-  );
-  // Part of a long list cannot tell that there is no match, and the folder's own list may reach further.
-  if (all.hasMore && (items.length === 0 || (!search && asked.data))) return asked;
-  return { ...all, items, hasMore: false };
+export function useDocuments(filters: DocumentFilters): PagedQuery<Api['list']> {
+  return useListOrCopy(documentsService.list, filters, documentFits, Boolean(filters.search));
 }
 
 export function useVaultUsage(): ApiQuery<Api['usage']> {
@@ -51,6 +21,12 @@ export function useVaultUsage(): ApiQuery<Api['usage']> {
 
 export function useDocument(documentId: string): ApiQuery<Api['get']> {
   return useApiQuery(documentsService.get, { params: { documentId } });
+}
+
+/** For a document that was chosen earlier, and may have been deleted since. */
+export function useIsDocumentGone(documentId: string = ''): boolean {
+  const options = { enabled: documentId !== '' };
+  return isWithdrawn(useApiQuery(documentsService.get, { params: { documentId } }, options).error);
 }
 
 export async function fetchDocumentUrl(documentId: string): Promise<string> {
@@ -69,13 +45,19 @@ export function useDocumentUrl(documentId: string): UseQueryResult<string> {
 }
 
 export function useRenameDocument(): ApiMutation<Api['rename']> {
-  return useApiMutation(documentsService.rename, { invalidates: ['matters'], success: 'Renamed' });
+  return useApiMutation(documentsService.rename, {
+    invalidates: ['matters'],
+    success: say('vault.rename.done'),
+  });
 }
 
 export function useMoveDocument(): ApiMutation<Api['move']> {
-  return useApiMutation(documentsService.move, { success: 'Moved' });
+  return useApiMutation(documentsService.move, { success: say('vault.move.done') });
 }
 
 export function useRemoveDocument(): ApiMutation<Api['remove']> {
-  return useApiMutation(documentsService.remove, { invalidates: ['matters'], success: 'Deleted' });
+  return useApiMutation(documentsService.remove, {
+    invalidates: ['matters'],
+    success: say('vault.delete.done'),
+  });
 }

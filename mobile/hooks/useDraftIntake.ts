@@ -1,32 +1,44 @@
-import { INTAKE_SCHEMAS, type Intake, type IntakeType, titleOf } from '@mohar/domain/intake/intake';
+import { type BrandForm, brandForm } from '@mohar/domain/brands/brand-form';
+import { filesOf, type Intake, titleOf } from '@mohar/domain/intake/intake';
 import { answersFor, startingValues } from '@mohar/domain/intake/starting-values';
+import type { Right } from '@mohar/domain/rights/names';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { say } from '@mohar/domain/wording/phrase';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { toast } from '@/components/common';
-import { useAppForm } from '@/components/form';
+import type { AnyObjectSchema } from 'yup';
+import { discardParts } from '@/lib/drafts/brandDrafts';
+import { toast } from '@/lib/toast';
+import { useAppForm } from './useAppForm';
 import { requireOnline } from '@/lib/api/connectivity';
 import { type Draft, saveDraft } from '@/lib/drafts/drafts';
+import { splitByClass } from '@/lib/drafts/splitByClass';
 import { isKept } from '@/lib/files/pickedFile';
-import { FILE_FIELDS, type IntakeSectionProps } from '@/lib/intake/intakeForm';
+import { type IntakeSectionProps } from '@/lib/intake/intakeForm';
 import { navigate } from '@/lib/navigation/navigate';
 import { createStore } from '@/lib/store';
+import { reviewBrand } from './useBrands';
 import { useOwnerPrefill } from './useOwnerPrefill';
 import { useUser } from './useSession';
 
-type SaveState = 'saving' | 'saved' | 'failed';
+export type SaveState = 'saving' | 'saved' | 'failed';
 
 /** A draft's form. Every change is saved on the device, and submitting leads to Checkout. */
-export function useDraftIntake(
-  draft: Draft,
-  type: IntakeType,
-): IntakeSectionProps & { saveState: SaveState } {
+export function useDraftIntake(draft: Draft, type: Right): IntakeSectionProps & { saveState: SaveState } {
   const user = useUser();
   const [starting] = useState(() => startingValues(type, draft.feeTier, user));
-  const [defaultValues] = useState(() => ({ ...starting, ...answersFor(type, draft.intake) }));
+  const [defaultValues] = useState(() => ({
+    ...starting,
+    ...(draft.isBrand ? draft.intake : answersFor(type, draft.intake)),
+  }));
   const [files] = useState(() => ({ chosen: createStore(draft.files) }));
   const [saveState, setSaveState] = useState<SaveState>('saved');
   const latestSave = useRef<Promise<void>>(null);
   const awaitedFiles = useRef<number | null>(null);
-  const form = useAppForm<Intake>({ schema: INTAKE_SCHEMAS[type], defaultValues, onSubmit: goToCheckout });
+  const form = useAppForm<Intake>({
+    schema: draft.isBrand ? (brandForm as AnyObjectSchema) : RIGHTS[type].application.schema,
+    defaultValues,
+    onSubmit: goToCheckout,
+  });
 
   function save(): Promise<void> {
     const intake = structuredClone(form.getValues());
@@ -39,20 +51,33 @@ export function useDraftIntake(
     return saving;
   }
 
-  async function goToCheckout(): Promise<void> {
+  async function goToCheckout(intake: Intake): Promise<void> {
     const chosen = files.chosen.get();
-    if (chosen.some(isKept)) {
+    const unsent = chosen.find(isKept);
+    if (unsent) {
       requireOnline();
       awaitedFiles.current = chosen.length;
-      form.fieldsShown.get(FILE_FIELDS[type])?.();
-      return toast.info('Waiting for your upload', 'Checkout opens as soon as it is done.');
+      const waiting = filesOf({ ...intake, type } as Intake).find(
+        ({ documentId }) => documentId === unsent.keptId,
+      );
+      if (waiting) form.fieldsShown.get(waiting.field)?.();
+      return toast.info(say('intake.uploading'), say('intake.uploading.message'));
     }
     await save();
+    if (draft.isBrand) return reviewBrand(draft, intake as unknown as BrandForm);
+    const kept = intake.type === 'trademark' && (await splitByClass(draft.id, intake));
+    if (kept) {
+      form.setValue('niceClass', kept.niceClass);
+      form.setValue('description', kept.goods);
+      await save();
+      if (!(await form.trigger('description'))) return form.fieldsShown.get('description')?.();
+    }
     navigate('Checkout', { draftId: draft.id });
   }
 
   const onChange = useEffectEvent((wasTyped: boolean) => {
     void save();
+    if (draft.isBrand && wasTyped) discardParts(draft.id).catch(toast.error);
     const chosen = files.chosen.get();
     // Someone who edits on, or drops a file, is no longer waiting for Checkout.
     if (wasTyped || chosen.length !== awaitedFiles.current) awaitedFiles.current = null;
@@ -66,7 +91,10 @@ export function useDraftIntake(
     [subscribe],
   );
 
-  useOwnerPrefill(form, type, starting);
+  useOwnerPrefill(form, type, starting, {
+    feeTier: draft.isBrand ? null : draft.feeTier,
+    mayBeJointOrAbroad: type === 'trademark',
+  });
 
   useEffect(() => {
     if (type === 'patent' && getValues('specification') !== draft.variant)

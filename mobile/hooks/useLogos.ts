@@ -1,4 +1,7 @@
+import type { documentsApi } from '@mohar/domain/documents/contract';
 import type { LogoPile, logosApi } from '@mohar/domain/journal/logos-contract';
+import type { logoCheckApi } from '@mohar/domain/logos/contract';
+import { documentsService } from '@/services/documentsApi';
 import { logosService } from '@/services/logosApi';
 import {
   type ApiMutation,
@@ -32,3 +35,9 @@ export const useTypeLogoWords = (): ApiMutation<typeof logosApi.typeWords> =>
 
 export const useAlertToLogo = (): ApiMutation<typeof logosApi.alert> =>
   useApiMutation(logosService.alert, { invalidates: ['watches'], success: 'Alert sent' });
+
+export const useLogoCheck = (documentId: string, classes: number[]): ApiQuery<typeof logoCheckApi.check> =>
+  useApiQuery(logosService.check, { body: { documentId, classes } }, { persist: false });
+
+export const useLogoDocument = (documentId: string): ApiQuery<typeof documentsApi.get> =>
+  useApiQuery(documentsService.get, { params: { documentId } }, { enabled: documentId !== '' });

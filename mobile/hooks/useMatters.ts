@@ -1,5 +1,7 @@
 import type { MatterFilters, mattersApi } from '@mohar/domain/matters/contract';
+import { matterFits } from '@mohar/domain/matters/filters';
 import type { overviewApi } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import {
   type ApiMutation,
   type ApiQuery,
@@ -8,10 +10,11 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '@/hooks/useApi';
+import { useListOrCopy, useOfflineMatches } from '@/hooks/useWholeList';
 import { mattersService } from '@/services/mattersApi';
 import { overviewService } from '@/services/overviewApi';
 
-const invalidates = ['overview', 'console'];
+const invalidates = ['overview', 'console'] as const;
 
 export const useHome = (): ApiQuery<typeof overviewApi.home> => useApiQuery(overviewService.home);
 
@@ -19,10 +22,19 @@ export const useMatter = (matterId: string): ApiQuery<typeof overviewApi.matter>
   useApiQuery(overviewService.matter, { params: { matterId } });
 
 export const useMatters = (query: MatterFilters): PagedQuery<typeof mattersApi.list> =>
-  usePagedQuery(mattersService.list, { query }, { persist: !query.search });
+  useListOrCopy(mattersService.list, query, matterFits);
 
-export const useMatterCounts = (search: string | undefined): ApiQuery<typeof mattersApi.counts> =>
-  useApiQuery(mattersService.counts, { query: { search } }, { keepPrevious: true, persist: !search });
+export function useMatterCounts(
+  search: string | undefined,
+): Pick<ApiQuery<typeof mattersApi.counts>, 'data'> {
+  const asked = useApiQuery(
+    mattersService.counts,
+    { query: { search } },
+    { keepPrevious: true, persist: !search },
+  );
+  const matches = useOfflineMatches(mattersService.list, { search }, matterFits);
+  return matches ? { data: { counts: matches.map((matter) => ({ ...matter, count: 1 })) } } : asked;
+}
 
 export const useWholeTimeline = (
   matterId: string,
@@ -31,13 +43,13 @@ export const useWholeTimeline = (
   usePagedQuery(mattersService.timeline, { params: { matterId }, query: { limit: 100 } }, { enabled });
 
 export const useMoveMatter = (): ApiMutation<typeof mattersApi.move> =>
-  useApiMutation(mattersService.move, { invalidates, success: 'Status updated' });
+  useApiMutation(mattersService.move, { invalidates, success: say('docket.done.moved') });
 
 export const useTakeBackMove = (): ApiMutation<typeof mattersApi.takeBack> =>
-  useApiMutation(mattersService.takeBack, { invalidates, success: 'Move taken back' });
+  useApiMutation(mattersService.takeBack, { invalidates, success: say('docket.done.moveTakenBack') });
 
 export const useCorrectMatter = (): ApiMutation<typeof mattersApi.correct> =>
-  useApiMutation(mattersService.correct, { invalidates, success: 'Correction saved' });
+  useApiMutation(mattersService.correct, { invalidates, success: say('docket.done.corrected') });
 
 export const useWithdrawMatter = (): ApiMutation<typeof mattersApi.withdraw> =>
   useApiMutation(mattersService.withdraw, { invalidates });

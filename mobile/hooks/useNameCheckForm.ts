@@ -1,11 +1,12 @@
 import { nameForm, nameToCheck, type NameToCheck } from '@mohar/domain/name-check/contract';
 import { hashKey } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { InferType } from 'yup';
-import { type AppForm, useAppForm } from '@/components/form';
+import type { AppForm } from '@/lib/form/appForm';
+import { useAppForm } from './useAppForm';
 import { type LiveAdvice, useClassAdvice } from './useClasses';
+import { useLastingState } from './useLastingState';
 
 interface NameCheckForm {
   form: AppForm<InferType<typeof nameForm>>;
@@ -22,8 +23,8 @@ interface NameCheckForm {
 }
 
 export function useNameCheckForm(startingClass: number | null): NameCheckForm {
-  const [chosenClass, chooseClass] = useState(startingClass);
-  const [asked, setAsked] = useState<object | null>(null);
+  const [chosenClass, chooseClass] = useLastingState('nameCheck.class', startingClass);
+  const [asked, setAsked] = useLastingState<object | null>('nameCheck.asked', null);
   const form = useAppForm({
     schema: nameForm,
     defaultValues: { markText: '', description: '' },

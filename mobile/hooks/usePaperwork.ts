@@ -1,4 +1,5 @@
 import type { paperworkApi } from '@mohar/domain/paperwork/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { paperworkService } from '@/services/paperworkApi';
 import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './useApi';
 
@@ -10,13 +11,16 @@ export const useFilingSheet = (matterId: string): ApiQuery<typeof paperworkApi.f
   useApiQuery(paperworkService.filingSheet, { params: { matterId } }, { persist: false });
 
 export const useRequestPapers = (): ApiMutation<typeof paperworkApi.requestPapers> =>
-  useApiMutation(paperworkService.requestPapers, { success: 'Papers requested' });
+  useApiMutation(paperworkService.requestPapers, { success: say('paperwork.requested') });
+
+export const useAttachStamp = (): ApiMutation<typeof paperworkApi.attachStamp> =>
+  useApiMutation(paperworkService.attachStamp);
 
 export const useAmend = (): ApiMutation<typeof paperworkApi.amend> =>
-  useApiMutation(paperworkService.amend, { success: 'Sent for approval' });
+  useApiMutation(paperworkService.amend, { success: say('drafting.sent') });
 
 export const useAnswerAmendment = (): ApiMutation<typeof paperworkApi.answerAmendment> =>
-  useApiMutation(paperworkService.answerAmendment, { success: 'Your expert has your answer' });
+  useApiMutation(paperworkService.answerAmendment, { success: say('drafting.answered') });
 
 export const useSaveChecklist = (): ApiMutation<typeof paperworkApi.saveChecklist> =>
-  useApiMutation(paperworkService.saveChecklist, { success: 'Checklist saved' });
+  useApiMutation(paperworkService.saveChecklist, { success: say('paperwork.checks.saved') });

@@ -18,7 +18,7 @@ export function useReadReceipts(conversation: Conversation): void {
   const isInFront = useIsInFront();
   const isSeen = useIsFocused() && isInFront;
   const threadId = conversation.thread.id;
-  const position = unreadIn(conversation, useUser().id)[0]?.position;
+  const position = unreadIn(conversation, useUser())[0]?.position;
 
   useEffect(() => {
     if (!isSeen) return;

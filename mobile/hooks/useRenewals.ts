@@ -1,8 +1,9 @@
 import type { RenewalGroup, renewalsApi } from '@mohar/domain/renewals/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ApiMutation, type PagedQuery, useApiMutation, usePagedQuery } from '@/hooks/useApi';
 import { renewalsService } from '@/services/renewalsApi';
 
-const invalidates = ['matters', 'overview'];
+const invalidates = ['matters', 'overview'] as const;
 
 export const useRegistrations = (query: {
   group?: RenewalGroup;
@@ -11,16 +12,16 @@ export const useRegistrations = (query: {
   usePagedQuery(renewalsService.list, { query }, { persist: !query.search });
 
 export const useAddRegistration = (): ApiMutation<typeof renewalsApi.add> =>
-  useApiMutation(renewalsService.add, { invalidates, success: 'Registration added' });
+  useApiMutation(renewalsService.add, { invalidates, success: say('matters.added') });
 
 export const useCorrectRegistration = (): ApiMutation<typeof renewalsApi.correct> =>
-  useApiMutation(renewalsService.correct, { invalidates, success: 'Details saved' });
+  useApiMutation(renewalsService.correct, { invalidates, success: say('renewals.saved') });
 
 export const useRemoveRegistration = (): ApiMutation<typeof renewalsApi.remove> =>
-  useApiMutation(renewalsService.remove, { invalidates, success: 'Registration removed' });
+  useApiMutation(renewalsService.remove, { invalidates, success: say('tracking.removed') });
 
 export const useMuteReminders = (): ApiMutation<typeof renewalsApi.mute> =>
   useApiMutation(renewalsService.mute, { invalidates });
 
 export const useSetExpiry = (): ApiMutation<typeof renewalsApi.setExpiry> =>
-  useApiMutation(renewalsService.setExpiry, { invalidates, success: 'Dates saved' });
+  useApiMutation(renewalsService.setExpiry, { invalidates, success: say('docket.done.datesSaved') });

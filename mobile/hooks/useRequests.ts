@@ -1,25 +1,26 @@
 import type { requestsApi } from '@mohar/domain/requests/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { requestsService } from '@/services/requestsApi';
 import { type ApiMutation, type PagedQuery, useApiMutation, usePagedQuery } from './useApi';
 
 type Api = typeof requestsApi;
 
-const invalidates = ['overview', 'console', 'documents'];
+const invalidates = ['overview', 'console', 'documents'] as const;
 
 export function useRaiseRequest(): ApiMutation<Api['raise']> {
-  return useApiMutation(requestsService.raise, { invalidates, success: 'Request sent' });
+  return useApiMutation(requestsService.raise, { invalidates, success: say('requests.raise.done') });
 }
 
 export function useAnswerRequest(): ApiMutation<Api['answer']> {
-  return useApiMutation(requestsService.answer, { invalidates, success: 'Sent to your expert' });
+  return useApiMutation(requestsService.answer, { invalidates, success: say('requests.answer.done') });
 }
 
 export function useRejectAnswer(): ApiMutation<Api['reject']> {
-  return useApiMutation(requestsService.reject, { invalidates, success: 'Sent back to the client' });
+  return useApiMutation(requestsService.reject, { invalidates, success: say('requests.sendBack.done') });
 }
 
 export function useCancelRequest(): ApiMutation<Api['cancel']> {
-  return useApiMutation(requestsService.cancel, { invalidates, success: 'Request cancelled' });
+  return useApiMutation(requestsService.cancel, { invalidates, success: say('requests.cancelled') });
 }
 
 export function useMatterDocuments(matterId: string): PagedQuery<Api['documents']> {
@@ -27,9 +28,9 @@ export function useMatterDocuments(matterId: string): PagedQuery<Api['documents'
 }
 
 export function useAttachDocument(): ApiMutation<Api['attach']> {
-  return useApiMutation(requestsService.attach, { invalidates, success: 'Added to the matter' });
+  return useApiMutation(requestsService.attach, { invalidates, success: say('requests.attach.done') });
 }
 
 export function useDetachDocument(): ApiMutation<Api['detach']> {
-  return useApiMutation(requestsService.detach, { invalidates, success: 'Removed from the matter' });
+  return useApiMutation(requestsService.detach, { invalidates, success: say('requests.detach.done') });
 }

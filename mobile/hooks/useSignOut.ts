@@ -1,33 +1,28 @@
-import { counted } from '@mohar/domain/wording/counted';
-import { confirm } from '@/components/common/confirm';
+import { listed } from '@mohar/domain/wording/compose';
+import { type Phrase, phrase, say } from '@mohar/domain/wording/phrase';
+import { confirm } from '@/lib/confirm';
 import { revokeSession } from '@/lib/api/revocations';
 import { forgetAccount } from '@/lib/offline/forgetAccount';
 import { recordStore } from '@/lib/offline/records';
 import { useSession } from './useSession';
 
-async function describeUnsent(table: 'drafts' | 'outbox', noun: string): Promise<string[]> {
+async function describeUnsent(table: 'drafts' | 'outbox'): Promise<Phrase[]> {
   const { length } = await recordStore(table).list();
-  return length === 0 ? [] : [counted(length, noun)];
+  return length === 0 ? [] : [phrase(`devices.signOut.${table}`, { count: length })];
 }
 
 /** Asks first, naming any work that exists only on this device. */
 export function useSignOut(): () => Promise<void> {
   const session = useSession();
   return async () => {
-    const unsent = [
-      ...(await describeUnsent('drafts', 'draft')),
-      ...(await describeUnsent('outbox', 'unsent message')),
-    ];
+    const unsent = [...(await describeUnsent('drafts')), ...(await describeUnsent('outbox'))];
     const whatRemains = session?.user.deletionRequestedAt
-      ? 'Your account will be deleted as you asked.'
-      : 'Everything stays in your account for when you return.';
+      ? say('devices.signOut.deleting')
+      : say('devices.signOut.safe');
     const agreed = await confirm({
-      title: 'Sign out?',
-      message:
-        unsent.length > 0
-          ? `Signing out deletes ${unsent.join(' and ')} from this device. This cannot be undone.`
-          : whatRemains,
-      confirmLabel: 'Sign out',
+      title: say('devices.signOut.title'),
+      message: unsent.length > 0 ? say('devices.signOut.loses', { unsent: listed(unsent) }) : whatRemains,
+      confirmLabel: say('devices.signOut'),
       icon: 'log-out-outline',
       destructive: true,
     });

@@ -1,6 +1,6 @@
-import { type Intake, isIntake } from '@mohar/domain/intake/intake';
-import { packageNeededBy } from '@mohar/domain/intake/needed-package';
-import { awaitsCompletion } from '@mohar/domain/matters/next-step';
+import { type Intake, packageNeededBy } from '@mohar/domain/intake/intake';
+import { intakeOf } from '@mohar/domain/matters/intake-of';
+import { awaitsCompletion } from '@mohar/domain/matters/status-meaning';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { useStartPurchase } from './useStartPurchase';
 
@@ -13,7 +13,7 @@ interface FollowOnFilings {
 /** Drafts that start as a copy of a matter's intake. */
 export function useStartFiling(matter: MatterDetail): FollowOnFilings {
   const startPurchase = useStartPurchase();
-  const intake = isIntake(matter.intake) ? matter.intake : undefined;
+  const intake = intakeOf(matter, 'application');
 
   function start(copy: Intake, blanks?: Record<string, string>): Promise<void> {
     const { variant, feeTier } = packageNeededBy(copy);
@@ -29,6 +29,6 @@ export function useStartFiling(matter: MatterDetail): FollowOnFilings {
   if (intake?.type !== 'patent' || !awaitsCompletion(matter)) return {};
   return {
     completeSpecification: () =>
-      start({ ...intake, specification: 'complete', provisionalMatterId: matter.id }),
+      start({ ...intake, specification: 'complete' as const, provisionalMatterId: matter.id }),
   };
 }

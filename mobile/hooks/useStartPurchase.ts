@@ -1,16 +1,10 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
 import { pickPackage, type WantedPackage } from '@mohar/domain/catalogue/pick-package';
 import { conflict } from '@mohar/domain/contract/refusal';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { hashKey, type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { openDraft } from '@/lib/drafts/draftActions';
-import {
-  choiceOf,
-  createDraft,
-  type Draft,
-  type DraftContent,
-  draftStore,
-  saveDraft,
-} from '@/lib/drafts/drafts';
+import { choosePackage, openDraft } from '@/lib/drafts/draftActions';
+import { createDraft, type Draft, type DraftContent, draftStore } from '@/lib/drafts/drafts';
 import { catalogueQuery } from './useCatalogue';
 
 export interface PurchaseStart extends DraftContent {
@@ -23,7 +17,7 @@ async function findOffer(queryClient: QueryClient, wanted: WantedPackage): Promi
   const offer =
     pickPackage(queryClient.getQueryData(catalogueQuery.queryKey) ?? [], wanted) ??
     pickPackage(await queryClient.fetchQuery({ ...catalogueQuery, staleTime: 0 }), wanted);
-  if (!offer) throw conflict('no_package', 'No package on sale covers this. Ask your expert.');
+  if (!offer) throw conflict('no_package', phrase('checkout.packages.none'));
   return offer;
 }
 
@@ -36,8 +30,10 @@ function carriesOn(draft: Draft, offer: Package, intake: object | undefined): bo
 
 async function start(queryClient: QueryClient, { offer: wanted, ...content }: PurchaseStart): Promise<void> {
   const offer = 'id' in wanted ? wanted : await findOffer(queryClient, wanted);
-  const begun = (await draftStore.list()).find((draft) => carriesOn(draft, offer, content.intake));
-  if (begun) await saveDraft(begun.id, choiceOf(offer));
+  const begun = (await draftStore.list()).find(
+    (draft) => !draft.partOf && draft.isBrand === content.isBrand && carriesOn(draft, offer, content.intake),
+  );
+  if (begun) await choosePackage(begun, offer);
   openDraft(begun ?? (await createDraft(offer, content)));
 }
 

@@ -1,5 +1,6 @@
 import type { chatApi } from '@mohar/domain/chat/contract';
 import { chatService } from '@/services/chatApi';
+import { useMay } from './useAccess';
 import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './useApi';
 
 export function useThreads(
@@ -14,7 +15,7 @@ export function useThreads(
 }
 
 export function useUnreadCounts(): ApiQuery<typeof chatApi.unread> {
-  return useApiQuery(chatService.unread);
+  return useApiQuery(chatService.unread, undefined, { enabled: useMay('talk') });
 }
 
 export function useFoundMessages(search: string): PagedQuery<typeof chatApi.search> {

@@ -1,6 +1,6 @@
 // Android cannot leave a path out, and /api must stay with the browser, so each screen's first segment is named.
 const SCREEN_PATHS =
-  'alerts book-call calls chat check-name checkout classes console deadlines documents help intake legal matters more news notifications packages renewals spending vault watch';
+  'alerts book-call brand-checkout calls chat check-name checkout classes clients console contact copies deadlines documents help inbox intake legal matters more news notifications packages renewals spending tasks team vault watch what-to-protect';
 
 /** Lets a link in an e-mail or a calendar open the app, once the server's address vouches for it. */
 module.exports = function withWebLinks(config) {

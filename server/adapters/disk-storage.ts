@@ -1,6 +1,6 @@
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { Storage } from '../src/ports/storage';
+import { LostFile, type Storage } from '../src/ports/storage';
 
 export function createDiskStorage(folder: string): Storage {
   const pathOf = (key: string): string => join(folder, key.slice(0, 2), key);
@@ -19,7 +19,10 @@ export function createDiskStorage(folder: string): Storage {
     },
 
     async get(key) {
-      return (await open(pathOf(key))).createReadStream();
+      const file = await open(pathOf(key)).catch((error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT' ? new LostFile(`Object ${key} is missing from storage`) : error;
+      });
+      return file.createReadStream();
     },
 
     async delete(key) {

@@ -1,4 +1,17 @@
-import { slotValues, type Sms, type SmsTemplate, smsText } from '../src/ports/sms';
+import { once } from 'node:events';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { text } from 'node:stream/consumers';
+import type { Language } from '@mohar/domain/wording/languages';
+import {
+  registeredText,
+  slotValues,
+  type Sms,
+  SMS_TEMPLATES,
+  type SmsTemplate,
+  smsText,
+} from '../src/ports/sms';
+import { Unconfirmed } from '../src/ports/unconfirmed';
 
 /** Describes one gateway's request. `url` and `body` hold placeholders such as `{to}`. */
 export interface SmsGateway {
@@ -6,13 +19,17 @@ export interface SmsGateway {
   /** With a body the request is a POST; without, a GET. */
   body?: string | null;
   headers: Record<string, string>;
-  templateIds: Record<SmsTemplate, string>;
+  /** English goes for a template that another language has no id for. With no English id either, it waits among the undelivered. */
+  templateIds: Partial<Record<Language, Partial<Record<SmsTemplate, string | null>>>>;
+  /** What `{encoding}` becomes for a text in Latin letters, and for any other. */
+  encodings: { plain: string; unicode: string };
   /** For gateways that answer 200 to a failure: text that only an accepted message's reply contains. */
   successText?: string | null;
   timeoutMs: number;
 }
 
-const PLACEHOLDER = /\{(to|to91|to10|templateId|text|value[1-9])\}/g;
+const GATEWAY_TIMEOUT = 504;
+const PLACEHOLDER = /\{(to|to91|to10|templateId|text|encoding|value[1-9])\}/g;
 
 function looksLikeJson(body: string | null | undefined): body is string {
   return /^\s*[[{]/.test(body ?? '');
@@ -29,7 +46,6 @@ export function faultInRequest({ url, body }: Pick<SmsGateway, 'url' | 'body'>):
   if (unknown) return `${unknown[0]}, here or in SMS_BODY, is not a placeholder`;
   if (!/\{to(91|10)?\}/.test(request)) return '{to}, {to91} or {to10}, here or in SMS_BODY';
   if (!/\{(text|value1)\}/.test(request)) return '{text} or {value1}, here or in SMS_BODY';
-  // fetch refuses such an address with an error that quotes it, code and all.
   const { username, password } = new URL(url);
   if (username || password) return 'no user or password before the host; put them in SMS_HEADERS';
   try {
@@ -40,11 +56,40 @@ export function faultInRequest({ url, body }: Pick<SmsGateway, 'url' | 'body'>):
   }
 }
 
+/** Such as SMS_TEMPLATE_CODE, or SMS_TEMPLATE_CODE_HI. */
+export function templateSetting(template: SmsTemplate, language: Language): string {
+  return `SMS_TEMPLATE_${template}${language === 'en' ? '' : `_${language}`}`.toUpperCase();
+}
+
+function askToRegister(template: SmsTemplate): string {
+  return `${templateSetting(template, 'en')} is not set, so these messages cannot go. Register this template and set its id: ${registeredText(template, 'en')}`;
+}
+
+/** Unlike fetch, this can tell a gateway that was never reached from one that took the message and fell silent. */
+async function ask(
+  url: string,
+  options: http.RequestOptions,
+  body?: string,
+): Promise<{ status: number; answer: string }> {
+  const request = (new URL(url).protocol === 'https:' ? https : http).request(url, options);
+  let isHandedOver = false;
+  request.end(body, () => (isHandedOver = true));
+  try {
+    const [response] = (await once(request, 'response')) as [IncomingMessage];
+    request.on('error', (error) => response.destroy(error));
+    return { status: response.statusCode ?? 0, answer: await text(response) };
+  } catch (error) {
+    const reason = options.signal?.aborted ? options.signal.reason : error;
+    throw isHandedOver ? new Unconfirmed(String(reason)) : reason;
+  }
+}
+
 export function createGatewaySms({
   url,
   body,
   headers,
   templateIds,
+  encodings,
   successText,
   timeoutMs,
 }: SmsGateway): Sms {
@@ -57,25 +102,39 @@ export function createGatewaySms({
     requestHeaders.set('content-type', isJson ? 'application/json' : 'application/x-www-form-urlencoded');
 
   return {
+    setupFaults: SMS_TEMPLATES.filter((template) => !templateIds.en?.[template]).map(askToRegister),
     async send(message) {
+      const wanted = message.language ?? 'en';
+      const language = templateIds[wanted]?.[message.template] ? wanted : 'en';
+      const templateId = templateIds[language]?.[message.template];
+      if (!templateId) throw new Error(askToRegister(message.template));
+      const whole = smsText(message, language);
       const values = {
         to: message.to,
         to91: message.to.slice(1),
         to10: message.to.slice(3),
-        templateId: templateIds[message.template],
-        text: smsText(message),
-        ...Object.fromEntries(slotValues(message).map((value, index) => [`value${index + 1}`, value])),
+        templateId,
+        text: whole,
+        encoding: /^\p{ASCII}*$/u.test(whole) ? encodings.plain : encodings.unicode,
+        ...Object.fromEntries(
+          slotValues(message, language).map((value, index) => [`value${index + 1}`, value]),
+        ),
       };
-      const response = await fetch(fill(url, values, encodeURIComponent), {
-        method: body ? 'POST' : 'GET',
-        headers: requestHeaders,
-        body: body ? fill(body, values, encodeInBody) : null,
-        signal: AbortSignal.timeout(timeoutMs),
-      });
+      const { status, answer } = await ask(
+        fill(url, values, encodeURIComponent),
+        {
+          method: body ? 'POST' : 'GET',
+          headers: { accept: '*/*', 'user-agent': 'Mohar', ...Object.fromEntries(requestHeaders) },
+          signal: AbortSignal.timeout(timeoutMs),
+          // A kept connection that has died would look like a gateway falling silent.
+          agent: false,
+        },
+        body ? fill(body, values, encodeInBody) : undefined,
+      );
+      if (status === GATEWAY_TIMEOUT) throw new Unconfirmed(`The SMS gateway timed out (HTTP ${status})`);
       // The reply is left out of the error because gateways echo the message, code and all.
-      const answer = await response.text();
-      if (!response.ok || !answer.includes(successText ?? '')) {
-        throw new Error(`The SMS gateway did not accept the message (HTTP ${response.status})`);
+      if (status >= 300 || !answer.includes(successText ?? '')) {
+        throw new Error(`The SMS gateway did not accept the message (HTTP ${status})`);
       }
     },
   };

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import type { ReadableStream } from 'node:stream/web';
 import { AwsV4Signer } from 'aws4fetch';
-import type { Storage } from '../src/ports/storage';
+import { LostFile, type Storage } from '../src/ports/storage';
 
 export interface S3Settings {
   /** The service's address, without the bucket. */
@@ -30,6 +30,7 @@ export function createS3Storage({ endpoint, bucket, ...credentials }: S3Settings
     if (response.ok) return response;
     const code = /<Code>(\w+)/.exec(await response.text())?.[1];
     if (method === 'DELETE' && code === 'NoSuchKey') return response;
+    if (code === 'NoSuchKey') throw new LostFile(`Object ${key} is missing from storage`);
     throw new Error(`Storage answered ${method} with ${response.status} ${code ?? response.statusText}`);
   }
 

@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { Mail } from '../src/ports/mail';
+import { Unconfirmed } from '../src/ports/unconfirmed';
 
 export function createSmtpMail({
   url,
@@ -10,15 +11,17 @@ export function createSmtpMail({
   from: string;
   timeoutMs: number;
 }): Mail {
-  const transport = createTransport({
-    url,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
-  });
+  const timeouts = { connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs };
   return {
     async send({ to, ...message }) {
-      await transport.sendMail({ ...message, from, to: { name: '', address: to } });
+      let isHandedOver = false;
+      const transport = createTransport({ url, ...timeouts }).use('stream', (mail, done) => {
+        mail.message.processFunc((source) => source.once('end', () => (isHandedOver = true)));
+        done();
+      });
+      await transport.sendMail({ ...message, from, to: { name: '', address: to } }).catch((error: Error) => {
+        throw isHandedOver && !('responseCode' in error) ? new Unconfirmed(error.message) : error;
+      });
     },
   };
 }

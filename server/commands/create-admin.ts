@@ -13,6 +13,6 @@ export const createAdminCommand = new Command('create-admin')
   .action((options: object) =>
     withDatabase(async (work) => {
       const { name } = await addAdmin(work, parseInput(operationsApi.addAdmin.body, options, work));
-      console.log(`${name} is now an admin, and can sign in at /api/docs with a code sent by SMS.`);
+      console.log(`${name} is now an admin, and can sign in from a browser with a code sent by SMS.`);
     }),
   );

@@ -1,18 +1,33 @@
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import type { Server } from '../src/build-server';
 import { keyIdOf } from '../src/files/encryption';
+import { probeStorage } from '../src/platform/health';
+import type { Work } from '../src/platform/work';
+import { LostFile, type Storage } from '../src/ports/storage';
+
+const SAMPLE = 25;
+
+/** An old copy of storage lacks the newest files. Ids are random, so the first few stand for all the rest. */
+async function countMissingInSample({ db }: Work, storage: Storage): Promise<number> {
+  const held = db.selectFrom('files').where('holders', '>', 0);
+  const newest = db.selectFrom('documents').select('fileId as id').orderBy('position', 'desc').limit(SAMPLE);
+  const sample = await Promise.all([
+    held.select('storageKey').where('id', 'in', newest).execute(),
+    held.select('storageKey').where('id', 'not in', newest).orderBy('id').limit(SAMPLE).execute(),
+  ]);
+  const openings = await Promise.allSettled(
+    sample.flat().map(async ({ storageKey }) => (await storage.get(storageKey)).destroy()),
+  );
+  return openings.filter((opening) => opening.status === 'rejected' && opening.reason instanceof LostFile)
+    .length;
+}
 
 /** Logs what would otherwise show at a client's upload or download. The server runs on, for reminders' sake. */
 export async function checkStorage({ ports: { storage }, settings, http, beginWork }: Server): Promise<void> {
-  const key = crypto.randomUUID();
-  try {
-    await storage.put(key, Readable.from(Buffer.from(key)), key.length);
-    await buffer(await storage.get(key));
-    await storage.delete(key);
-  } catch (err) {
-    http.log.error({ err }, 'storage failed its check: see STORAGE_DIR or the S3 settings');
-  }
+  await probeStorage(storage, http.log);
+
+  const missing = await countMissingInSample(beginWork(), storage);
+  if (missing > 0)
+    http.log.error({ atLeast: missing }, 'stored files are missing: run `npm run ops -- check-storage`');
 
   const locked = await beginWork()
     .db.selectFrom('files')

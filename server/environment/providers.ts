@@ -1,13 +1,14 @@
 import { pathToFileURL } from 'node:url';
 import { invalidFields } from '@mohar/domain/contract/refusal';
+import { type Language, LANGUAGE_CODES } from '@mohar/domain/wording/languages';
 import { createDiskStorage } from '../adapters/disk-storage';
-import { createGatewaySms } from '../adapters/gateway-sms';
+import { createGatewaySms, templateSetting } from '../adapters/gateway-sms';
 import { createS3Storage } from '../adapters/s3-storage';
 import { createSmtpMail } from '../adapters/smtp-mail';
 import type { Mail } from '../src/ports/mail';
 import type { Payments } from '../src/ports/payments';
 import type { Push } from '../src/ports/push';
-import type { Sms } from '../src/ports/sms';
+import { type Sms, SMS_TEMPLATES } from '../src/ports/sms';
 import type { Storage } from '../src/ports/storage';
 import { type Environment, mailVariables, readVariables, smsVariables, storageVariables } from './variables';
 
@@ -34,16 +35,15 @@ export function connectMail(environment: Environment): Mail {
 
 export function connectSms(environment: Environment): Sms {
   const given = readVariables(smsVariables, environment);
+  const settings: Record<string, unknown> = given;
+  const idsIn = (language: Language): object =>
+    Object.fromEntries(SMS_TEMPLATES.map((name) => [name, settings[templateSetting(name, language)]]));
   return createGatewaySms({
     url: given.SMS_URL,
     body: given.SMS_BODY,
     headers: JSON.parse(given.SMS_HEADERS) as Record<string, string>,
-    templateIds: {
-      code: given.SMS_TEMPLATE_CODE,
-      reminder: given.SMS_TEMPLATE_REMINDER,
-      call: given.SMS_TEMPLATE_CALL,
-      moved: given.SMS_TEMPLATE_MOVED,
-    },
+    templateIds: Object.fromEntries(LANGUAGE_CODES.map((language) => [language, idsIn(language)])),
+    encodings: { plain: given.SMS_ENCODING_PLAIN, unicode: given.SMS_ENCODING_UNICODE },
     successText: given.SMS_SUCCESS_TEXT,
     timeoutMs: given.SMS_TIMEOUT_SECONDS * 1000,
   });
@@ -63,7 +63,10 @@ async function loadOperatorModule<Port>(
     const port = (await create(environment)) as Port | undefined;
     // A missing `refund` would otherwise show only once money is owed.
     const missing = methods.filter((method) => typeof port?.[method] !== 'function');
-    if (missing.length > 0) throw new Error(`what it returns lacks ${missing.join(', ')}`);
+    if (missing.length > 0)
+      throw new Error(
+        `what it returns lacks ${missing.join(', ')}. If it was written for an earlier release, follow the upgrade steps in CHANGELOG.md`,
+      );
     return port;
   } catch (error) {
     throw invalidFields({ [variable]: `${path} cannot be used. ${String(error)}` });
@@ -76,6 +79,8 @@ export function loadPayments(environment: Environment): Promise<Payments | undef
     'readConfirmation',
     'lookUp',
     'refund',
+    // A module for 0.1.0 lacks this one. Its `refund` returns the whole charge, whatever is asked.
+    'lookUpRefund',
   ]);
 }
 

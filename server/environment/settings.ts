@@ -55,6 +55,14 @@ export function readProductionSettings(
       gstin: given.SELLER_GSTIN ?? null,
       chargesGst: given.SELLER_CHARGES_GST,
     },
+    bank: given.BANK_ACCOUNT_NUMBER
+      ? {
+          name: given.BANK_ACCOUNT_NAME,
+          number: given.BANK_ACCOUNT_NUMBER,
+          ifsc: given.BANK_IFSC,
+          upiId: given.BANK_UPI_ID ?? null,
+        }
+      : null,
     grievance: {
       name: given.GRIEVANCE_NAME,
       email: given.GRIEVANCE_EMAIL,

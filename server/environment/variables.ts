@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import {
   choice,
+  digits,
   emailAddress,
   line,
   optional,
@@ -11,8 +12,10 @@ import {
 import { parseInput } from '@mohar/domain/contract/parse-input';
 import { INDIAN_STATES } from '@mohar/domain/india/states';
 import { gstinField, stateOfGstin } from '@mohar/domain/invoices/gstin';
+import { OTHER_LANGUAGES } from '@mohar/domain/wording/languages';
 import { type AnyObjectSchema, type InferType, object, type Schema, type StringSchema } from 'yup';
-import { faultInRequest } from '../adapters/gateway-sms';
+import { faultInRequest, templateSetting } from '../adapters/gateway-sms';
+import { SMS_TEMPLATES } from '../src/ports/sms';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -39,6 +42,7 @@ const modulePath = optional(line(MODULE_PATH, 2000)).test(
   MODULE_PATH,
   (path) => !path || existsSync(path),
 );
+const PIN_CODE = /(?<!\p{Nd})\p{Nd}{3} ?\p{Nd}{3}(?!\p{Nd})/u;
 const FILE_KEYS = 'one or more keys from `openssl rand -base64 32`, separated by commas';
 
 export const databaseVariables = object({
@@ -72,7 +76,10 @@ export const serverVariables = databaseVariables
     LOG_LEVEL: choice(['debug', 'info', 'warn', 'error']).default('info'),
     AUTO_ASSIGN_SECONDS: wholeNumber('a number of seconds', 0, 1e7).default(600),
     SELLER_NAME: line('the legal name on invoices'),
-    SELLER_ADDRESS: line('the address on invoices', 400),
+    SELLER_ADDRESS: line('the address on invoices', 400).matches(PIN_CODE, {
+      message: 'an address with its PIN code, on one line, and in single quotes if it has a #',
+      excludeEmptyString: true,
+    }),
     SELLER_STATE: choice(INDIAN_STATES, 'a state or union territory, such as Maharashtra'),
     SELLER_CHARGES_GST: yesOrNo('true or false'),
     // An issued invoice never changes, so a slip here must be caught first.
@@ -81,6 +88,13 @@ export const serverVariables = databaseVariables
       'a GSTIN of the state in SELLER_STATE',
       (gstin, { parent }) => !gstinField().isValidSync(gstin) || stateOfGstin(gstin) === parent.SELLER_STATE,
     ),
+    BANK_ACCOUNT_NUMBER: optional(digits('an account number of 9 to 18 digits', /^\d{9,18}$/)),
+    BANK_ACCOUNT_NAME: neededWith('BANK_ACCOUNT_NUMBER', line('the name on the account')),
+    BANK_IFSC: neededWith(
+      'BANK_ACCOUNT_NUMBER',
+      digits('an IFSC such as SBIN0001234', /^[A-Z]{4}0[A-Z\d]{6}$/).uppercase(),
+    ),
+    BANK_UPI_ID: optional(line('a UPI ID').matches(/^[\w.-]+@\w+$/, 'a UPI ID such as firm@bank')),
     GRIEVANCE_NAME: line("the grievance officer's name"),
     GRIEVANCE_EMAIL: emailAddress(),
     GRIEVANCE_PHONE: optional(line('a phone number')),
@@ -113,6 +127,20 @@ export const smsVariables = object({
   SMS_TEMPLATE_REMINDER: line('the DLT id of the reminder template'),
   SMS_TEMPLATE_CALL: line('the DLT id of the call template'),
   SMS_TEMPLATE_MOVED: line('the DLT id of the changed-number template'),
+  SMS_TEMPLATE_DEADLINES: optional(line('the DLT id of the template for several deadlines')),
+  SMS_TEMPLATE_MISSED: optional(line('the DLT id of the missed-deadline template')),
+  SMS_TEMPLATE_ATTENTION: optional(line('the DLT id of the attention template')),
+  SMS_TEMPLATE_PORTFOLIO: optional(line('the DLT id of the template that invites a client')),
+  ...Object.fromEntries(
+    OTHER_LANGUAGES.flatMap((language) =>
+      SMS_TEMPLATES.map((template) => [
+        templateSetting(template, language),
+        optional(line("the template's DLT id")),
+      ]),
+    ),
+  ),
+  SMS_ENCODING_PLAIN: line("the gateway's flag for plain text").default('0'),
+  SMS_ENCODING_UNICODE: line("the gateway's flag for Unicode text").default('1'),
   SMS_TIMEOUT_SECONDS: timeoutSeconds,
 });
 

@@ -1,7 +1,10 @@
+import { loadLanguage } from '@mohar/domain/wording/current-language';
+import { LANGUAGE_CODES } from '@mohar/domain/wording/languages';
 import { authenticate } from './accounts/sessions';
 import { registerFeatures } from './features';
 import { serveApiDocs } from './platform/api-docs';
 import { openDatabase } from './platform/database';
+import { CHANNELS } from './platform/message-jobs';
 import { openPool } from './platform/pool';
 import type { FeatureHost } from './platform/feature-host';
 import { serveHealth } from './platform/health';
@@ -20,7 +23,6 @@ import type { Work } from './platform/work';
 import type { Ports } from './ports';
 
 export interface Server extends FeatureHost {
-  beginWork(): Work;
   /** Lets requests and jobs under way finish. */
   close(): Promise<void>;
 }
@@ -39,7 +41,8 @@ export async function buildServer(
   const http = await createHttp(settings);
   const pool = openPool(
     settings.databaseUrl,
-    settings.databasePoolSize,
+    // Each channel's worker keeps one connection to listen on.
+    settings.databasePoolSize + CHANNELS.length,
     (err) => http.log.warn({ err }, 'database connection lost'),
     PLANNER_SETTINGS,
   );
@@ -47,23 +50,23 @@ export async function buildServer(
 
   const db = openDatabase(pool);
   const hooks = new Hooks();
+  await Promise.all(LANGUAGE_CODES.map(loadLanguage));
   const beginWork = (): Work => ({ db, hooks, now: ports.clock.now() });
   const links = new SignedLinks(settings.secret);
   const routes = new Routes(http, beginWork, authenticate, links);
   const sockets = new Sockets(beginWork, http.log);
   const jobs = new JobRunner(pool, beginWork, http.log);
-  const host: FeatureHost = { routes, sockets, jobs, hooks, links, ports, settings, http };
+  const host: FeatureHost = { routes, sockets, jobs, hooks, links, ports, settings, http, beginWork };
 
   features(host);
   jobs.sweep('platform.drop-lapsed-limits', dropLapsedLimits);
-  serveHealth(http, pool);
+  serveHealth(http, pool, ports);
   await serveSockets(http, sockets, settings.databaseUrl, (token) => authenticate(beginWork(), token));
   await serveApiDocs(http, routes.endpoints);
   await serveWebApp(http, settings.webRoot);
 
   return {
     ...host,
-    beginWork,
     async close() {
       const deadline = setTimeout(() => http.server.closeAllConnections(), CLOSING_GRACE_MS);
       await Promise.all([http.close(), jobs.stop()]);

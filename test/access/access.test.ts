@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { ROLES } from '@mohar/domain/accounts/roles';
 import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
 import { pathOf } from '@mohar/domain/contract/endpoint';
 import { SOCKET_SIGNED_OUT } from '@mohar/domain/contract/socket';
@@ -17,6 +16,7 @@ import { buildWorld } from './world';
 
 const world = await buildWorld();
 const { server, common, owners, neighbours, former, stranger, revoked, secrets, rewind } = world;
+const ROLES = ['applicant', 'expert', 'admin'];
 const outsiders = [neighbours.applicant, neighbours.expert, former];
 const listeners = await Promise.all(outsiders.map(({ client }) => client.socket()));
 const unknownRecords = Object.fromEntries(
@@ -46,7 +46,14 @@ async function expectServed(rule, caller) {
   const { status, text } = await caller.try(rule.target, inputOf(rule));
   if (rule.stoppedBy) expect(JSON.parse(text).code).toBe(rule.stoppedBy);
   else expect(status, `${caller.name} got ${text.slice(0, 300)}`).toBe(200);
+  const logged = await server.db
+    .selectFrom('adminActions')
+    .selectAll()
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
   const changes = await rewind();
+  if (caller.role === 'admin' && changes.some((row) => !/^(admin_actions|rate_limits|sessions) /.test(row)))
+    expect(logged.before ?? logged.after, 'what the log says was changed').not.toBeNull();
   if (!isEndpoint(rule.target)) expect(changes).not.toEqual([]);
   return text;
 }
@@ -187,7 +194,7 @@ test.each(casesOf(({ allowed }) => allowed === 'signed_link'))(
   '%s needs a link that is whole and fresh',
   async (_name, rule) => {
     const input = inputOf(rule);
-    const { url } = server.links.make(rule.target, input, server.clock.now());
+    const { url } = server.links.make(rule.target, input, server.beginWork());
     const [path, proof] = url.split('?');
     const statusOf = async (link) => (await stranger.request('GET', link)).status;
     const altered = [
@@ -208,7 +215,7 @@ test.each(casesOf(({ allowed }) => allowed === 'signed_link'))(
     expect(await statusOf(url)).toBe(403);
     await expectNothingChanged();
 
-    expect(await statusOf(url)).toBe(200);
+    expect(await statusOf(url)).toBe(rule.refusedWith ?? 200);
     await rewind();
   },
 );

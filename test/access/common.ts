@@ -4,12 +4,14 @@ import { profileApi } from '@mohar/domain/profile/contract';
 import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
 import type { WantedPackage } from '@mohar/domain/catalogue/pick-package';
 import { FileStore } from '@mohar/server/src/files/file-store';
+import { settlePayments } from '@mohar/server/src/orders/settle-payment';
 import { sql } from 'kysely';
 import type { Person } from '../support/client';
 import { bytesOf, samplePng } from '../support/documents';
 import { writePost } from '../support/news';
 import { orderBody } from '../support/orders';
 import { newEmail, newPhone, type TestServer } from '../support/server';
+import { coverFor, paralegalOf } from '../support/teams';
 import { advertise } from '../support/watch';
 import { rowOf } from './records';
 
@@ -37,6 +39,10 @@ async function unusedProofs(server: TestServer, owner: Person) {
     .execute();
   await stranger.call(accountsApi.sendSignUpEmailCode, { body: { email: signUp } });
   await stranger.call(accountsApi.sendResetCode, { body: { email } });
+  const { proof } = await owner.call(profileApi.proveByPassword, {
+    body: { currentPassword: 'a long secret' },
+  });
+  await owner.call(profileApi.sendProofCode, { body: { via: 'phone' } });
   await owner.call(profileApi.sendEmailCode, { body: { address: nextEmail } });
   await owner.call(profileApi.sendPhoneCode, { body: { address: nextPhone } });
   return {
@@ -45,8 +51,9 @@ async function unusedProofs(server: TestServer, owner: Person) {
     idleAccount: { ticket: await ticketFor(idle.user.phone), code: inbox.codeFor(idleEmail) },
     signUp: { email: signUp, code: inbox.codeFor(signUp) },
     reset: { code: inbox.codeFor(email) },
-    nextEmail: { address: nextEmail, code: inbox.codeFor(nextEmail) },
-    nextPhone: { address: nextPhone, code: inbox.codeFor(nextPhone) },
+    nextEmail: { address: nextEmail, code: inbox.codeFor(nextEmail), proof },
+    nextPhone: { address: nextPhone, code: inbox.codeFor(nextPhone), proof },
+    presentPhone: { via: 'phone', code: inbox.codeFor(owner.user.phone) },
   };
 }
 
@@ -62,11 +69,21 @@ export async function commonFacts(server: TestServer, admin: Person, owner: Pers
     .execute();
   const { rows: jobs } = await sql<{ id: string }>`select id::text from graphile_worker.add_job(
     'notifications.mail', json_build_object('id', gen_random_uuid()), run_at => '2199-01-01')`.execute(db);
+  const heldReference = 'pay_held';
+  await settlePayments(server.beginWork(), {}, [
+    { orderId: 'lost', reference: heldReference, outcome: 'paid', amountPaise: 129_900 },
+  ]);
 
   const today = dayInIndia(server.clock.now());
+  const teamLeader = await server.expert({ takesNewWork: false });
+  const paralegal = await paralegalOf(server, teamLeader);
   return {
+    assigneeId: (await rowOf(server, 'consultations', { userId: owner.id, status: 'live' })).expertId,
+    spareTeam: { expertId: teamLeader.id, personId: paralegal.id },
+    spareCoverId: (await coverFor(server, teamLeader, paralegal, today, addDays(today, 7))).id,
     today,
     inDays: (days: number) => addDays(today, days),
+    heldReference,
     importId,
     entryId: (await rowOf(server, 'registerEntries', { pictureId })).id,
     postId: (await writePost(admin, { isQuiet: true })).id,
@@ -79,6 +96,7 @@ export async function commonFacts(server: TestServer, admin: Person, owner: Pers
       patent: await packageOf({ grants: 'filing', variant: 'complete', feeTier: 'small' }),
       reply: await packageOf({ grants: 'add_on', variant: 'examination_reply' }),
       opposition: await packageOf({ grants: 'opposition', variant: 'opposition' }),
+      notice: await packageOf({ grants: 'notice', variant: 'legal_notice' }),
       renewal: await packageOf({ grants: 'renewal', variant: 'on_time' }),
       change: await packageOf({ grants: 'maintenance', variant: 'owner' }),
       watch: await packageOf(WATCH_PACKAGE),

@@ -2,20 +2,30 @@ import { consoleApi } from '@mohar/domain/console/contract';
 import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
 import { roomApi } from '@mohar/domain/consultations/room-contract';
 import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { PROOF_OF_USE } from '@mohar/domain/drafting/evidence';
 import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { requestsApi } from '@mohar/domain/requests/contract';
+import { alertsApi } from '@mohar/domain/watch/alerts-contract';
 import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
+import { transfersApi } from '@mohar/domain/transfers/contract';
+import { portfolioApi } from '@mohar/domain/portfolio/contract';
+import { typed } from '@mohar/domain/wording/compose';
+import { abroadApi } from '@mohar/domain/abroad/contract';
+import { quotesApi } from '@mohar/domain/docket/quotes';
 import { hashToken } from '@mohar/server/src/accounts/tokens';
 import type { DB } from '@mohar/server/src/platform/tables';
 import { type Selectable, sql } from 'kysely';
+import { MADRID } from '../support/abroad';
 import { enterRoom } from '../support/calls';
 import type { Person } from '../support/client';
 import { samplePng, upload } from '../support/documents';
 import { filedMatter } from '../support/matters';
 import { buy, placeOrder } from '../support/orders';
+import { dropIn, registryPaper } from '../support/papers';
 import { outsideRegistration } from '../support/renewals';
 import type { TestServer } from '../support/server';
+import { teamRecordsOf } from './team-records';
 
 export const DAYS_TO_EXPIRY = 200;
 
@@ -52,24 +62,33 @@ export async function householdOf(server: TestServer, applicant: Person, expert:
     params: { matterId, requestId: answered.id },
     body: { documentId: (await upload(applicant)).id },
   });
+  await server.db
+    .updateTable('documentRequests')
+    .set({ paper: `${PROOF_OF_USE}2020` })
+    .where('id', '=', answered.id)
+    .execute();
   await expert.call(consoleApi.addNote, { params, body: { body: `Ring ${word}` } });
 
   const objected = { matterId: await idOf('matters', { userId, status: 'objected' }) };
+  const { id: stepId, happenedOn } = await rowOf(server, 'docketSteps', objected);
   await expert.call(docketApi.recordStep, {
     params: objected,
-    body: { step: 'examination_report', happenedOn: today },
+    body: { step: 'examination_report', happenedOn },
   });
-  const { id: stepId } = await rowOf(server, 'docketSteps', { ...objected, step: 'examination_report' });
   const title = `Send ${word}'s samples`;
   await expert.call(docketApi.addDeadline, {
     params: objected,
     body: { title, dueOn: addDays(today, 9), party: 'owner' },
   });
-  const closedDeadlineId = await idOf('deadlines', { title });
+  const closedDeadlineId = await idOf('deadlines', { title: typed(title) });
   await expert.call(docketApi.closeDeadline, {
     params: { ...objected, deadlineId: closedDeadlineId },
     body: { reason: 'Sent' },
   });
+
+  const number = String((await rowOf(server, 'matters', { id: objected.matterId })).applicationNo);
+  const letter = await registryPaper('receipt', { applicationNo: number, datedOn: today });
+  await dropIn(expert, letter);
 
   const provisional = await filedMatter(server, {
     owner: applicant,
@@ -112,7 +131,28 @@ export async function householdOf(server: TestServer, applicant: Person, expert:
   const otherDeviceOf = async ({ id }: Person) =>
     idOf('sessions', { tokenHash: hashToken((await server.signIn(id)).token as string) });
 
+  const { id: alertId, applicationNo } = await rowOf(server, 'alerts', { watchId });
+  await server.db
+    .insertInto('conflictReviews')
+    .values({
+      userId,
+      alertId,
+      applicationNo: String(applicationNo),
+      askedAt: server.clock.now(),
+      decision: 'accepted',
+    })
+    .execute();
+
+  for (const person of [applicant, expert]) {
+    const sheet = `Client,Trademark,Number,Status\n${word} Works,${word} Sheet,${person.user.phone.slice(-7)},Accepted`;
+    await person.call(portfolioApi.import, { file: new File([sheet], `${word}.csv`) });
+  }
+
   const records = {
+    portfolioImportId: await idOf('portfolioImports', { holderId: userId }),
+    firmImportId: await idOf('portfolioImports', { holderId: expert.id }),
+    clientId: await idOf('users', { name: `${word} Works` }),
+    ...(await teamRecordsOf(server, applicant, expert, matterId)),
     userId,
     email: applicant.user.email as string,
     expertId: expert.id,
@@ -131,6 +171,7 @@ export async function householdOf(server: TestServer, applicant: Person, expert:
     documentId,
     looseDocumentId: (await upload(applicant)).id,
     logoId: (await upload(expert, samplePng({ name: `${word}.png` }), { threadId })).id,
+    ownLogoId: (await upload(applicant, samplePng())).id,
     requestId,
     answeredRequestId: answered.id,
     amendmentId: await idOf('amendments', params),
@@ -139,11 +180,35 @@ export async function householdOf(server: TestServer, applicant: Person, expert:
     stepId,
     deadlineId: await idOf('deadlines', { stepId }),
     closedDeadlineId,
+    versionId: await idOf('manuscriptVersions', { ...objected, number: 1 }),
+    unsentVersionId: await idOf('manuscriptVersions', { ...objected, number: 2 }),
+    proposalId: await idOf('inboxProposals', objected),
+    letterId: (await upload(applicant, letter)).id,
+    quoteRequestId: await applicant
+      .call(quotesApi.ask, {
+        params: objected,
+        body: { subject: 'Filing in Nepal', particulars: 'One class' },
+      })
+      .then(() => idOf('quoteRequests', objected)),
+    foreignFilingId: await applicant
+      .call(abroadApi.addFiling, { params: objected, body: MADRID })
+      .then(() => idOf('foreignFilings', objected)),
     offerId: await idOf('addOnOffers', objected),
     orderId: (await buy(server, applicant, WATCH_PACKAGE)).id,
-    unpaidOrderId: (await placeOrder(server, applicant, WATCH_PACKAGE)).id,
+    unpaidOrderId: (
+      await applicant.call(transfersApi.open, {
+        params: { orderId: (await placeOrder(server, applicant, WATCH_PACKAGE)).id },
+      })
+    ).orderId,
     watchId,
-    alertId: await idOf('alerts', { watchId }),
+    alertId,
+    copyId: await idOf('copyReports', { userId }),
+    reviewId: await idOf('conflictReviews', { alertId }),
+    loggedAlertId: (
+      await expert.call(alertsApi.log, {
+        body: { watchId, conflictingName: word, source: 'A shop', similarity: 0.8 },
+      })
+    ).id,
     leaveId: await idOf('daysOff', { expertId: expert.id }),
     consultationId,
     laterCallId: laterCall.id,

@@ -4,6 +4,8 @@ import { isEndpoint, type Target } from './caller';
 import type { Common } from './common';
 import type { Records } from './records';
 
+/** Rules are written for these. */
+export type BasicRole = Extract<Role, 'applicant' | 'expert' | 'admin'>;
 export type Facts = Records & Common;
 export type Sample = Input | ((facts: Facts) => Input);
 
@@ -24,7 +26,7 @@ interface Exceptions {
  */
 export interface Rule extends Exceptions {
   target: Target;
-  allowed: readonly Role[] | 'public' | 'signed_link';
+  allowed: readonly BasicRole[] | 'public' | 'signed_link';
   sample: Sample;
 }
 

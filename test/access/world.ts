@@ -17,6 +17,8 @@ import { takeSnapshot } from './snapshot';
 const OWNERS_WORD = 'Zarbuka';
 const NEIGHBOURS_WORD = 'Velmitra';
 
+type AddMore = (server: TestServer, people: Record<'owner' | 'expert' | 'admin', Person>) => Promise<void>;
+
 function seated({ seats, records, ...people }: Household, applicant: string, expert: string) {
   return {
     records,
@@ -26,15 +28,15 @@ function seated({ seats, records, ...people }: Household, applicant: string, exp
 }
 
 /** Two clients who have used everything, each with an expert. The owner's work began with a third expert. */
-export async function buildWorld() {
+export async function buildWorld(addMore?: AddMore) {
   const server = await startTestServer();
-  return populate(server).catch(async (error: unknown) => {
+  return populate(server, addMore).catch(async (error: unknown) => {
     await server.close();
     throw error;
   });
 }
 
-async function populate(server: TestServer) {
+async function populate(server: TestServer, addMore?: AddMore) {
   goToDay(server, '2027-03-01');
   const admin = await server.admin();
   const stopNewWork = ({ id }: Person) =>
@@ -99,6 +101,7 @@ async function populate(server: TestServer) {
     },
     giveBothClientsOneExpert: () => handOver(unassigned, expert),
   };
+  await addMore?.(server, { owner, expert, admin });
   const { rewind } = await takeSnapshot(server);
   return { ...world, rewind };
 }

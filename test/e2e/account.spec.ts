@@ -7,6 +7,15 @@ import { expectAccessible } from './accessibility';
 import { enterCode, field, press } from './controls';
 import { expect, test } from './fixtures';
 
+test('a news notification opens its article', async ({ server, openAs }) => {
+  const page = await openAs(await server.applicant(), '/notifications');
+  await writePost(await server.admin());
+  const opened = page.context().waitForEvent('page');
+  await page.getByText(SAMPLE_POST.title).first().click();
+  await expect((await opened).getByRole('heading', { name: SAMPLE_POST.title })).toBeVisible();
+  await expect(page).toHaveURL(/\/news$/);
+});
+
 test('news is fetched ahead for use offline, and an article opens as a page', async ({ server, openAs }) => {
   await writePost(await server.admin(), { isQuiet: true });
   const page = await openAs(await server.applicant(), 'about:blank');
@@ -37,7 +46,13 @@ test('a client adds an address from Home, edits the profile, signs a device out 
   const { owner } = await paidMatter(server);
   const tablet = await server.signIn(owner.id);
   const page = await openAs(owner);
+  async function proveByPhone() {
+    await page.getByRole('button', { name: /^Send a code to \+91/ }).click();
+    await enterCode(page, server, owner.user.phone);
+    await press(page, 'Continue');
+  }
   await press(page, 'Add e-mail address');
+  await proveByPhone();
   await field(page, 'E-mail address').fill('Asha@Example.com');
   await press(page, 'Send code');
   await enterCode(page, server, 'asha@example.com');
@@ -49,6 +64,7 @@ test('a client adds an address from Home, edits the profile, signs a device out 
   await field(page, 'Your name').fill('Asha Menon');
   await press(page, 'Save');
   await press(page, 'Change mobile number');
+  await proveByPhone();
   await field(page, 'New mobile number').fill('70123 45678');
   await press(page, 'Send code');
   await enterCode(page, server, '+917012345678');

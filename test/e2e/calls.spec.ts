@@ -109,7 +109,14 @@ test('two people on different servers see and hear each other, through a restart
   await button(asha, 'Open chat').click();
   await expect(meera.getByText('Their camera is off')).toBeVisible();
   await expectToHear(asha);
-  await button(asha, 'Back').click();
+  await expect(asha.getByText('Your mic is on')).toBeVisible();
+  await expectAccessible(asha);
+  await button(asha, 'Mute').click();
+  await expectSilence(meera);
+  await asha.getByText('View matter').click();
+  await button(asha, 'Unmute').click();
+  await expectToHear(meera);
+  await button(asha, /^Return to your call with Meera Iyer/).click();
   await expect(button(asha, 'Turn on camera')).toBeVisible();
 
   await asha.goto(`/calls/${call.id}`);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { chatEvents } from '@mohar/domain/chat/contract';
+import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
 import { SOCKET_PATH } from '@mohar/domain/contract/socket';
+import { documentsApi } from '@mohar/domain/documents/contract';
 import { postMessage } from '@mohar/server/src/chat/post-message';
 import type { Page, WebSocketRoute } from '@playwright/test';
 import { handThreadTo, saidIn, say, startThread, twoInThread } from '../support/chat';
@@ -171,4 +172,109 @@ test('a client and an expert trade files live, until the thread is reassigned', 
 
   await phone.getByRole('link', { name: card.title }).click();
   await expect(phone).toHaveURL(card.link);
+});
+
+test('a file that was on its way when the app closed is named, until it is removed or cancelled', async ({
+  server,
+  openAs,
+}) => {
+  const { client } = await twoInThread(server);
+  const page = await openAs(client, '/chat');
+  await page.route('**/api/documents?name=*', () => {});
+  await page.getByRole('button', { name: /^KAVERI/ }).click();
+  async function startUpload() {
+    const sending = page.waitForRequest('**/api/documents?name=*');
+    await chooseFile(
+      page,
+      page.getByRole('button', { name: 'Attach a file' }),
+      samplePdf({ name: 'Bill.pdf' }),
+    );
+    await sending;
+  }
+  await field(page).fill('Here it is');
+  await startUpload();
+  await page.getByRole('button', { name: 'Cancel Bill.pdf' }).click();
+  await expect(sendButton(page)).toBeEnabled();
+  await startUpload();
+  // Nothing on the screen shows when the device's store has been written.
+  await page.waitForTimeout(1000);
+  await page.reload();
+  await expect(page.getByText('“Bill.pdf” had not finished uploading')).toBeVisible();
+  await expect(sendButton(page)).toBeDisabled();
+  await page.getByRole('button', { name: 'Remove Bill.pdf' }).click();
+  await sendButton(page).click();
+  await expect(bubble(page, 'Here it is')).toContainText('Sent');
+});
+
+test('an upload on a slow link carries on while the chat is left, and goes with the message', async ({
+  server,
+  openAs,
+}) => {
+  const { client } = await twoInThread(server);
+  const page = await openAs(client, '/chat');
+  let letThrough;
+  const slowLink = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/api/documents?name=*', (route) => slowLink.then(() => route.continue()));
+  const openThread = () => page.getByRole('button', { name: /^KAVERI/ }).click();
+  await openThread();
+  await field(page).fill('Here it is');
+  await chooseFile(
+    page,
+    page.getByRole('button', { name: 'Attach a file' }),
+    samplePdf({ name: 'Bill.pdf' }),
+  );
+  const progress = page.getByRole('progressbar', { name: 'Uploading Bill.pdf' });
+  await expect(progress).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openThread();
+  await expect(progress).toBeVisible();
+  await expect(sendButton(page)).toBeDisabled();
+  letThrough();
+  await sendButton(page).click();
+  await expect(bubble(page, 'Here it is')).toContainText(/Bill\.pdf.*Sent/);
+});
+
+test('a staged file that is deleted from the vault is named, and the words can still go', async ({
+  server,
+  openAs,
+}) => {
+  const { client, expert, threadId } = await twoInThread(server);
+  const page = await openAs(client, 'about:blank');
+  const connection = await tapConnection(page);
+  await page.goto(`/chat/${threadId}`);
+  async function stage(name: string) {
+    await chooseFile(page, page.getByRole('button', { name: 'Attach a file' }), samplePdf({ name }));
+    await expect(page.getByText('Ready to send')).toBeVisible();
+    const [{ id }] = (await client.call(documentsApi.list, { query: {} })).items;
+    return () => client.call(documentsApi.remove, { params: { documentId: id } });
+  }
+
+  const deleteBill = await stage('Bill.pdf');
+  await deleteBill();
+  await expect(page.getByText('“Bill.pdf” has been deleted')).toBeVisible();
+  await expect(sendButton(page)).toBeDisabled();
+
+  const deleteLease = await stage('Lease.pdf');
+  await connection.cut();
+  await write(page, 'Please read');
+  await deleteLease();
+  connection.mend();
+  await expect(page.getByText('“Lease.pdf” was deleted before this message could be sent.')).toBeVisible();
+  await page.getByRole('button', { name: 'Send without the file' }).click();
+  await expect.poll(() => saidIn(expert, threadId)).toEqual(['Please read']);
+});
+
+test('a thread opens at its first unread message, even beyond the newest page', async ({
+  server,
+  openAs,
+}) => {
+  const { client, expert, threadId, params } = await twoInThread(server);
+  for (let count = 1; count <= 60; count++) await say(expert, threadId, `Point ${count}`);
+  await client.call(chatApi.markRead, { params, body: { position: 15 } });
+  const page = await openAs(client, '/chat');
+  await page.getByRole('button', { name: /^KAVERI/ }).click();
+  await expect(page.getByText('New messages', { exact: true })).toBeInViewport();
+  await expect(bubble(page, 'Point 16')).toBeInViewport();
+  await page.getByRole('button', { name: 'Go to the newest message' }).click();
+  await expect(bubble(page, 'Point 60')).toBeInViewport();
 });

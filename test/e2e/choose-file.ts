@@ -16,13 +16,12 @@ async function onDisk(file: File) {
 /** Taps an upload control, takes "Files" in the sheet that opens, and picks these files. */
 export async function chooseFile(page: Page, control: Locator, ...files: File[]) {
   await control.click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page
-      .getByRole('dialog')
-      .getByRole('button', { name: /^Files/ })
-      .click(),
-  ]);
+  await pickFiles(page, page.getByRole('dialog').getByRole('button', { name: /^Files/ }), ...files);
+}
+
+/** Taps what opens the browser's own picker, and picks these files. */
+export async function pickFiles(page: Page, opener: Locator, ...files: File[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
   // Playwright takes many seconds to hand a large buffer to the browser.
   const anyLarge = files.some(({ size }) => size > MB);
   await chooser.setFiles(

@@ -24,7 +24,7 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
   ]);
 
   await desk.clock.setFixedTime(server.clock.now());
-  await button(desk, 'Mark as objected').click();
+  await button(desk, 'Record “Examination report issued”').click();
   await desk.getByRole('textbox', { name: 'Date it was sent', exact: true }).fill(`31/3/${YEAR}`);
   await expect(desk.getByRole('dialog')).toContainText(`${REPLY}: 30 Apr ${YEAR}`);
   await desk.keyboard.press('Escape');
@@ -33,9 +33,7 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
   const deadline = desk.getByRole('group', { name: REPLY });
   await expect(deadline).toContainText('Not paid for');
 
-  await expect(button(phone, new RegExp(`^30 April ${YEAR} ${REPLY}`))).toContainText(
-    '20 days left · Your expert acts',
-  );
+  await button(phone, new RegExp(`${REPLY}.*By 30 Apr ${YEAR} · 20 days left`)).click();
   await button(phone, 'Add for ₹2,499.00').click();
   await payAtCheckout(phone);
   await expect(phone.getByRole('group', { name: REPLY })).toContainText('Covered by your package');
@@ -43,6 +41,7 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
   await expect(phone.getByRole('dialog')).toContainText(REPLY);
 
   await phone.goto('/deadlines');
+  await expect(button(phone, new RegExp(REPLY))).toBeVisible();
   await button(phone, /See these in your calendar/).click();
   await button(phone, 'Make my link').click();
   const link = await phone.getByText(/mohar\.ics$/).innerText();
@@ -51,11 +50,11 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
 
   await expect(deadline).toContainText('Paid for');
   await expectAccessible(desk);
-  await button(deadline, 'Mark done').click();
+  await button(deadline, 'Record “Reply filed”').click();
   await desk.getByRole('textbox', { name: 'Date it was filed', exact: true }).fill(`10 Apr ${YEAR}`);
   await button(desk, 'Save and tell the client').click();
   await expect(deadline).toBeHidden();
-  await expect(phone.getByText('No deadline is running')).toBeVisible();
+  await expect(button(phone, new RegExp(REPLY))).toBeHidden();
 
   await button(desk, 'Record a step').click();
   await button(desk, 'What happened: Choose').click();

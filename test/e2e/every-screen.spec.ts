@@ -7,13 +7,13 @@ import { layoutFaults } from './layout-faults';
 
 // Sign in, Intake, Checkout and the call itself are checked by their own tests.
 const SHARED =
-  '/calls /chat /deadlines /check-name /classes /news /notifications /more /more/profile /more/password /more/devices /more/notifications /help /legal/privacy /nowhere';
+  '/calls /chat /deadlines /check-name /classes /news /notifications /more /more/profile /more/password /more/devices /more/notifications /help /packages /what-to-protect /contact /legal/privacy /nowhere';
 const OWNER =
-  '/ /matters /vault /packages/trademark /book-call /renewals /renewals/add /renewals/import /watch /watch/add /spending /more/my-data';
+  '/ /matters /matters/track /vault /packages/trademark /book-call /renewals /renewals/add /renewals/import /watch /watch/add /watch/oppose /copies /copies/report /spending /more/my-data /more/people /more/accounts';
 const EXPERT =
-  '/console /console/hours /console/watches /console/log-alert /console/logos /calls /chat /deadlines';
+  '/console /clients /clients/import /console/hours /tasks /team /console/watches /console/log-alert /console/logos /calls /chat /deadlines';
 
-/** Opens each path as the browser's Forward button would, which spares a page load. */
+/** Opens each path as the browser's Forward button would, which spares a page load. Neighbours need different titles. */
 async function faultsOn(page: Page, paths: string[], findFaults = accessibilityFaults) {
   const faults: string[] = [];
   let waiting = 0;
@@ -22,7 +22,7 @@ async function faultsOn(page: Page, paths: string[], findFaults = accessibilityF
     (message) =>
       ['error', 'warning'].includes(message.type()) && faults.push(`${page.url()}: ${message.text()}`),
   );
-  await page.getByRole('navigation', { name: 'Main' }).waitFor();
+  await page.getByRole('navigation').waitFor();
   await page.waitForLoadState('networkidle');
   page.on(
     'request',
@@ -41,13 +41,19 @@ async function faultsOn(page: Page, paths: string[], findFaults = accessibilityF
       dispatchEvent(new PopStateEvent('popstate'));
     }, path);
     if (path !== paths[0]) await expect(page).not.toHaveTitle(before);
-    await expect(page.getByText('Loading', { exact: false }).filter({ visible: true })).toHaveCount(0);
+    await expect(page.getByText(/loading|^लोड हो/i).filter({ visible: true })).toHaveCount(0);
     await expect.poll(() => waiting, { intervals: [50] }).toBe(0);
     faults.push(...(await findFaults(page)).map((fault) => `${path}: ${fault}`));
     if (await page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
       faults.push(`${path} is too wide`);
   }
   return faults;
+}
+
+async function hindiFaults(page: Page) {
+  // A phrase that was never worded, or a danda that reads as one more digit or letter.
+  const garbled = page.getByText(/\[object |\w।/).filter({ visible: true });
+  return [...(await layoutFaults(page)), ...(await garbled.allInnerTexts())];
 }
 
 async function enlargeText(page: Page, scale: number) {
@@ -57,31 +63,48 @@ async function enlargeText(page: Page, scale: number) {
   await expect(page.getByRole('heading', { name: 'Services' })).toHaveCSS('font-size', `${17 * scale}px`);
 }
 
-test('every screen is accessible, fits with large text too, and logs nothing', async ({ server, openAs }) => {
+test('every screen is accessible, fits with large text in English and Hindi, and logs nothing', async ({
+  server,
+  openAs,
+}) => {
   test.slow();
   const { owner, expert } = await seedDemo(server, { oneIn: 100 });
-  const { objected, unfiled, registered, watch, alert, picture } = await demoRecords(server, owner.id);
+  const { objected, unfiled, registered, drafted, watch, alert, copy, picture } = await demoRecords(
+    server,
+    owner.id,
+  );
 
   const phone = await openAs(owner, '/', { viewport: { width: 360, height: 780 } });
   const ownersPaths = [
     ...`${OWNER} ${SHARED}`.split(' '),
     `/matters/${objected.id}`,
+    `/matters/${registered.id}/brand`,
+    `/matters/${objected.id}/abroad`,
     `/matters/${registered.id}/renew`,
     `/matters/${registered.id}/maintain`,
+    `/matters/${drafted.id}/versions/${drafted.versionId}`,
+    `/book-call?matterId=${unfiled.id}`,
     `/chat/${objected.threadId}`,
     `/documents/${picture.id}`,
     `/watches/${watch.id}`,
     `/alerts/${alert.id}`,
     `/alerts/${alert.id}/oppose`,
+    `/copies/${copy.id}`,
+    `/copies/${copy.id}/notice`,
   ];
   expect.soft(await faultsOn(phone, ownersPaths)).toEqual([]);
   await enlargeText(phone, 1.5);
   expect.soft(await faultsOn(phone, ownersPaths, layoutFaults)).toEqual([]);
+  await phone.goto('/more');
+  await phone.getByRole('radio', { name: 'हिन्दी' }).click();
+  await phone.getByRole('link', { name: 'होम' }).click();
+  expect.soft(await faultsOn(phone, ownersPaths, hindiFaults)).toEqual([]);
 
   const desk = await openAs(expert, '/console', { ...DESKTOP, colorScheme: 'dark' });
   const expertsPaths = [
     ...EXPERT.split(' '),
     `/matters/${objected.id}`,
+    `/matters/${drafted.id}/drafting`,
     `/matters/${unfiled.id}/amend`,
     `/matters/${unfiled.id}/filing-sheet`,
   ];

@@ -62,7 +62,8 @@ test('check 2: class 46 shows "Class must be 1–45" and blocks checkout', async
   await expect(page.getByRole('radio', { name: '₹5,799.00' })).toBeChecked();
   await choosePackage(page, '₹9,999.00');
   await expect(field(page, 'Mark text')).toHaveValue('Kaapi Katte');
-  await reviewAndPay(page);
+  await button(page, 'Review and pay').click();
+  await button(page, 'Keep as typed').click();
   await expect(payButton(page)).toContainText('₹9,999.00');
 });
 
@@ -161,13 +162,15 @@ test('a copyright goes from intake to certificate', async ({ server, openAs }) =
 
   const desk = await openAs(expert, path, DESKTOP);
   await expect(desk.getByText('raga.mp3')).toBeVisible();
-  await expect(desk.getByText("Author's no-objection letter")).toBeVisible();
+  await expect(desk.getByText('Author’s no-objection letter')).toBeVisible();
   await moveOn(desk, 'Mark as filed', { 'Diary number': '12345/2027-CO/L' });
+  await button(desk, 'More actions').click();
   await moveOn(desk, 'Mark as registered', {
     'Registration number': 'SR-54321/2027',
     'Registration date': dayInIndia(new Date()),
   });
   await chooseFile(desk, button(desk, 'Upload certificate'), samplePdf({ name: 'Extract.pdf' }));
+  await button(desk, 'Send to client').click();
 
   await expect(page.getByRole('main')).toContainText('SR-54321/2027');
   await expect(page.getByRole('main')).toContainText('Extract.pdf');
@@ -211,11 +214,13 @@ test('a patent goes from intake to certificate', async ({ server, openAs }) => {
   await expect(page.getByText('Did the grower promise secrecy?')).toBeVisible();
 
   await moveOn(desk, 'Mark as filed', { 'Application number': '202741012345' });
+  await button(desk, 'More actions').click();
   await moveOn(desk, 'Mark as granted', {
     'Patent number': '412345',
     'Date of grant': dayInIndia(new Date()),
   });
   await chooseFile(desk, button(desk, 'Upload certificate'), samplePdf({ name: 'Letters patent.pdf' }));
+  await button(desk, 'Send to client').click();
   await expect(page.getByRole('main')).toContainText('Granted');
   await expect(page.getByRole('main')).toContainText('Letters patent.pdf');
   expect(await namesInVault(provisional.owner, 'certificates')).toEqual(['Letters patent.pdf']);

@@ -23,15 +23,15 @@ test('an expert finds a matter, records a reply, answers a client and finds a me
   await expect(button(desk, /to be filed/)).toBeHidden();
   await keyboard.press('ArrowDown');
   await keyboard.press('Enter');
-  await button(desk, 'Mark done').press('Enter');
+  await button(desk, 'Record “Reply filed”').press('Enter');
   await expect(field(desk, 'Date it was filed')).toBeFocused();
   await keyboard.press('Enter');
-  await expect(desk.getByText('No deadline is running')).toBeVisible();
+  await expect(desk.getByRole('heading', { name: 'Reply filed' })).toBeVisible();
   await desk.goBack();
   await expect(row).toBeFocused();
 
   await desk.getByRole('link', { name: /^Chat/ }).press('Enter');
-  await button(desk, /Ludhiana/).waitFor();
+  await button(desk, /unread, Is the Ludhiana/).waitFor();
   await keyboard.press('Alt+ArrowDown');
   await expect(field(desk, 'Message')).toBeFocused();
   await keyboard.type('Yes, and/or a label\n');

@@ -4,6 +4,9 @@ import type { Page } from '@playwright/test';
 function findFaults() {
   const THUMB = 44;
   const LONGEST_WORD_THAT_MUST_FIT = 14;
+  // Measured this large, since a browser rounds a letter's height to whole pixels.
+  const EM = 1000;
+  const ruler = new OffscreenCanvas(1, 1).getContext('2d')!;
   const faults: string[] = [];
   const root = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const shown = (selector: string) =>
@@ -39,6 +42,7 @@ function findFaults() {
   }
 
   function brokenWords(text: HTMLElement) {
+    if (text.innerText.startsWith('https://')) return [];
     return [...text.childNodes].flatMap((node) =>
       [...(node.nodeValue ?? '').matchAll(/[₹\p{L}\p{M}\d](?:[\p{L}\p{M}\d]|[.,@](?=\w))+/gu)]
         .filter(({ 0: word, index }) => {
@@ -52,8 +56,21 @@ function findFaults() {
     );
   }
 
+  /** A browser lets marks overflow their line, but a phone cuts them off. */
+  function outgrowsLine(text: HTMLElement) {
+    const { fontSize, fontFamily, lineHeight } = getComputedStyle(text);
+    ruler.font = `${EM}px ${fontFamily}`;
+    const ink = ruler.measureText(text.innerText);
+    const line = (EM * parseFloat(lineHeight)) / parseFloat(fontSize);
+    const spare = (line - ink.fontBoundingBoxAscent - ink.fontBoundingBoxDescent) / 2;
+    const above = ink.actualBoundingBoxAscent - ink.fontBoundingBoxAscent;
+    const below = ink.actualBoundingBoxDescent - ink.fontBoundingBoxDescent;
+    return Math.max(above, below) > spare + EM / 100;
+  }
+
   for (const text of shown('[dir=auto]:not(input, textarea, [aria-hidden=true] *)')) {
     if (spills(text)) faults.push(`${nameOf(text)} spills out of its box`);
+    if (outgrowsLine(text)) faults.push(`${nameOf(text)} is taller than its line`);
     faults.push(...brokenWords(text).map((word) => `"${word}" is broken across lines`));
   }
   return [...new Set(faults)];

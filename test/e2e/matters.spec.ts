@@ -67,6 +67,7 @@ test('check 6: filing brings a push, the timeline and the ™ banner to the open
     expect.objectContaining({ channel: 'push', subject: 'Filed: Kaapi Katte' }),
   );
 
+  await button(desk, 'More actions').click();
   await button(desk, 'Take back “Filed”').click();
   await desk.getByLabel('Reason').fill('That receipt was for another mark');
   await button(desk, 'Take it back').click();
@@ -79,7 +80,7 @@ test('an owner finds a mark, withdraws it, and starts it again in another class'
   server,
   openAs,
 }) => {
-  const { owner } = await filedMatter(server);
+  const { owner, read } = await filedMatter(server);
   await registeredMatter(server, { owner, type: 'patent' });
   const page = await openAs(owner, '/matters');
   const cards = button(page, /No\. \d/);
@@ -88,7 +89,9 @@ test('an owner finds a mark, withdraws it, and starts it again in another class'
   await page.getByRole('radio', { name: 'Trademark (0)' }).click();
   await button(page, 'Clear filters').click();
   await expect(cards).toHaveCount(2);
-  await page.getByLabel('Search by title or number').fill('512 3456');
+  await page
+    .getByLabel('Search by title or number')
+    .fill((await read()).applicationNo.replace(/^.../, '$& '));
   await expect(cards).toHaveText([/Kaapi Katte/]);
 
   await cards.click();

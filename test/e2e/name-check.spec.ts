@@ -83,3 +83,55 @@ test('with nothing imported the risk says so, and the classes can be browsed off
   await expect(page.getByRole('region', { name: 'Report' })).toContainText('Connect to continue');
   await expect(button(page, 'File this name')).toBeEnabled();
 });
+
+test('journey 14: AMUL is warned of in the form and at Checkout, and gives way to a compared name', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.applicant(), '/check-name');
+  const warning = shown(page, 'It is too close to the famous brand Amul.');
+  await field(page, 'Brand name').fill('AMUL');
+  await field(page, 'What you sell or do').fill('milk and curd');
+  await button(page, 'Check this name').click();
+  await expect(warning).toBeVisible();
+  await button(page, 'File this name').click();
+  await expect(field(page, 'Mark text')).toHaveValue('AMUL');
+  await expect(warning).toBeVisible();
+  await chip(page, 'Use of the mark', 'Proposed to be used').press('Space');
+  await fillOwner(page);
+  await reviewAndPay(page);
+  await expect(page).toHaveURL(/checkout/);
+  await expect(warning).toBeInViewport();
+
+  await button(page, 'Edit details').click();
+  await button(page, 'Try other names').click();
+  const card = (name) => page.getByRole('dialog').getByRole('group', { name, exact: true });
+  for (const name of ['अमूल', 'Sharma Milk', 'Shudh Doodh', 'Zorvia']) {
+    await field(page, 'Another name').fill(name);
+    await button(page, 'Check and compare').click();
+    await expect(card(name)).toBeVisible();
+  }
+  await expect(field(page, 'Another name')).toBeHidden();
+  await expect(card('अमूल')).toContainText(/High risk.*Amul/);
+  await expect(card('Sharma Milk')).toContainText(/Some risk.*surname/);
+  await expect(card('Zorvia')).toContainText('Not really searched');
+  await expectAccessible(page);
+  await button(page, 'Remove Shudh Doodh').click();
+  await field(page, 'Another name').fill('zorvia');
+  await button(page, 'Check and compare').click();
+  await expect(shown(page, 'You have already tried this name')).toBeVisible();
+  await button(page, 'Choose Zorvia').click();
+  await expect(field(page, 'Mark text')).toHaveValue('Zorvia');
+  await expect(warning).toBeHidden();
+
+  await field(page, 'Goods or services').fill('milk and curd, online store and a cafe');
+  await button(page, 'Review and pay').click();
+  await expect(
+    shown(page, /Class 29: milk and curd\s+Class 35: online store\s+Class 43: a cafe/),
+  ).toBeVisible();
+  await button(page, 'Split').click();
+  await expect(page).toHaveURL(/checkout/);
+  await expect(shown(page, /^milk and curd$/)).toBeVisible();
+  await page.goto(new URL('/', page.url()).href);
+  await expect(shown(page, /^Zorvia$/)).toHaveCount(3);
+});

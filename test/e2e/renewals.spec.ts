@@ -77,7 +77,7 @@ test('a renewal and a change of address are bought and fulfilled', async ({ serv
   await expect(shown(page, new RegExp(`^The mark is valid until ${formatDay(inDays(3800))}`))).toBeVisible();
 
   await button(page, /^Change name, address or owner/).click();
-  await page.getByRole('radio', { name: /^Change of name or address/ }).click();
+  await page.getByRole('radio', { name: /^Change of address/ }).click();
   await button(page, /^Applicant type/).click();
   await page.getByRole('radio', { name: /^Individual/ }).click();
   await field(page, 'Legal name').fill('Asha Rao');
@@ -121,8 +121,10 @@ test('a portfolio is imported, and its renewals are found', async ({ server, ope
   );
   await expect(shown(page, 'Class “46”: Class must be 1–45')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Add 3 registrations').click();
+  await button(page, 'Add 3 matters').click();
+  await expect(button(page, 'Chai Ghar 2 marks in 2 classes')).toBeVisible();
 
+  await page.getByRole('link', { name: 'Renewals' }).click();
   const cards = button(page, /No\. \d/);
   await expect(cards).toHaveText([/Bindi.*Overdue/, /Chai Ghar.*Class 30/, /Chai Ghar.*Class 43/]);
   await expectAccessible(page);

@@ -1,10 +1,10 @@
 import { SERVICE_TYPES, type ServiceType } from '@mohar/domain/catalogue/kinds';
-import { SERVICE_LABELS } from '@mohar/domain/catalogue/wording';
 import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { addYears } from '@mohar/domain/india/dates';
 import { formatRupees } from '@mohar/domain/india/money';
-import type { IntakeType } from '@mohar/domain/intake/intake';
+import { trackName } from '@mohar/domain/matters/wording';
 import { ordersApi } from '@mohar/domain/orders/contract';
+import type { Right } from '@mohar/domain/rights/names';
 import { buyCall } from '../support/calls';
 import { registeredMatter } from '../support/matters';
 import { buyRenewal, completeWork, outsideRegistration } from '../support/renewals';
@@ -16,6 +16,7 @@ const WAYS_TO_BUY: Record<ServiceType, string[]> = {
   trademark: [],
   copyright: [],
   patent: [],
+  design: [],
   watch: ['Watch a mark or work'],
   renewal: ['Renew Nilgiri Mist (class 30)'],
   consult: ['Book a call'],
@@ -26,7 +27,7 @@ test('every tile on Home leads to something that can be bought and fulfilled', a
   const mark = await outsideRegistration(server);
   const { owner } = mark;
 
-  async function register(type: IntakeType) {
+  async function register(type: Right) {
     const matter = await registeredMatter(server, { owner, expert, type });
     expect((await matter.read()).status).toBe('registered');
     return matter.orderId;
@@ -35,6 +36,7 @@ test('every tile on Home leads to something that can be bought and fulfilled', a
     trademark: () => register('trademark'),
     copyright: () => register('copyright'),
     patent: () => register('patent'),
+    design: () => register('design'),
     async watch() {
       const watch = await watching(server, owner, 'Chai Ghar');
       await advertise(server, [{ mark: 'CHAI GHAR' }]);
@@ -58,7 +60,8 @@ test('every tile on Home leads to something that can be bought and fulfilled', a
 
   const page = await openAs(owner);
   for (const service of SERVICE_TYPES) {
-    const taps = [new RegExp(`^${SERVICE_LABELS[service]} `), ...WAYS_TO_BUY[service]];
+    const tile = service === 'design' ? 'Register a design' : trackName(service);
+    const taps = [new RegExp(`^${tile} `), ...WAYS_TO_BUY[service]];
     for (const name of taps) await page.getByRole('button', { name, exact: true }).click();
     const offers = page.getByRole('radio').or(page.getByRole('button')).filter({ hasText: '₹' });
     await expect(offers.first()).toBeEnabled();

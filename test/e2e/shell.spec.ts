@@ -1,4 +1,5 @@
 import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { typed } from '@mohar/domain/wording/compose';
 import { type Notice, notify } from '@mohar/server/src/notifications/notify';
 import type { TestServer } from '../support/server';
 import { expectAccessible } from './accessibility';
@@ -7,9 +8,9 @@ import { DESKTOP, expect, test } from './fixtures';
 function tell(server: TestServer, userId: string, title: string, details: Partial<Notice> = {}) {
   return notify(server.beginWork(), {
     userId,
-    title,
+    title: typed(title),
     topic: 'matters',
-    body: 'Open it to see more.',
+    body: typed('Open it to see more.'),
     link: '/more/notifications',
     ...details,
   });

@@ -35,6 +35,7 @@ test('check 7: a request makes the matter info_needed, and a 2 MB PDF returns it
 
   const deed = samplePdf({ name: 'SCAN.PDF', sizeBytes: 2 * MB });
   await chooseFile(owner, uploadDeed, deed);
+  await button(owner, 'Send this document').click();
   await expect(owner.getByText('Sent for: Partnership deed')).toBeVisible();
   await expect(uploadDeed).toBeHidden();
   expect(await status()).toBe('in_review');
@@ -52,6 +53,7 @@ test('check 7: a request makes the matter info_needed, and a 2 MB PDF returns it
     await uploadDeed.click();
     await button(owner, /^Your vault/).click();
     await button(owner, /^Signed deed.pdf/).click();
+    await button(owner, 'Send this document').click();
     await expect(button(expert, /^Signed deed.pdf/)).toBeVisible();
     expect(await status()).toBe('in_review');
   });
@@ -67,6 +69,7 @@ test('check 7: a request makes the matter info_needed, and a 2 MB PDF returns it
       button(expert, 'Upload certificate'),
       samplePdf({ name: 'Certificate 5123456.pdf' }),
     );
+    await button(expert, 'Send to client').click();
     await button(owner, /^Certificate 5123456.pdf/).click();
     await expect(owner.getByText('Meera Iyer')).toBeVisible();
     await expect(button(owner, 'Kaapi Katte')).toBeVisible();

@@ -1,7 +1,10 @@
 import { addMonths, dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
 import type { Page } from '@playwright/test';
 import { filedMatter } from '../support/matters';
-import { advertise } from '../support/watch';
+import { buy } from '../support/orders';
+import { outsideRegistration } from '../support/renewals';
+import { advertise, watching } from '../support/watch';
 import { expectAccessible } from './accessibility';
 import { field, fillFields } from './fill-intake';
 import { DESKTOP, expect, test } from './fixtures';
@@ -94,4 +97,38 @@ test('a watch started from a matter finds advertised marks, and one of them is o
     await expect(page.getByRole('main')).toContainText(words);
   await button(page, 'View alert').click();
   await expect(page.getByText('Opposition ordered')).toBeVisible();
+});
+
+test('an alert on a song offers no Journal, and can be corrected and withdrawn', async ({
+  server,
+  openAs,
+}) => {
+  const meera = await server.expert();
+  const watch = await watching(server, await server.applicant(), 'Monsoon Song', { kind: 'copyright' });
+  const desk = await openAs(meera, `/console/log-alert?watchId=${watch.id}`, DESKTOP);
+  await fillFields(desk, {
+    'Conflicting name or title': 'Rain Sng',
+    Source: 'A video site',
+    Similarity: '0.9',
+  });
+  await expect(desk.getByText('Advertised in the Trade Marks Journal')).toBeHidden();
+  await button(desk, 'Send alert').click();
+
+  await button(desk, 'Correct this alert').click();
+  await fillFields(desk, { 'Conflicting name or title': 'Rain Song' });
+  await button(desk, 'Send alert').click();
+  await button(desk, 'Withdraw this alert').click();
+  await button(desk, /^Withdraw$/).click();
+  await expect(desk.getByText('This alert was withdrawn')).toBeVisible();
+  expect(await watch.alerts()).toMatchObject([
+    { conflictingName: 'Rain Song', similarity: 0.9, isWithdrawn: true },
+  ]);
+});
+
+test('a watch on a registration with no title starts with an empty mark', async ({ server, openAs }) => {
+  const { id, owner } = await outsideRegistration(server, { details: { title: undefined } });
+  await buy(server, owner, WATCH_PACKAGE);
+  const page = await openAs(owner, `/matters/${id}`);
+  await button(page, 'Watch this mark').click();
+  await expect(field(page, 'Mark')).toHaveValue('');
 });

@@ -4,9 +4,9 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-/** The real server with the demo data, and an axios adapter that reaches it. */
-export async function startDemoServer() {
-  const child = fork(require.resolve('./serveDemo.ts'), { execArgv: ['--import', 'tsx'] });
+/** The real server by default with the demo data, and an axios adapter that reaches it. */
+export async function startDemoServer(script = './serveDemo.ts') {
+  const child = fork(require.resolve(script), { execArgv: ['--import', 'tsx'] });
   const exited = once(child, 'exit');
   const [demo] = await Promise.race([once(child, 'message'), exited]);
   if (!demo?.url) throw new Error('The demo server did not start');

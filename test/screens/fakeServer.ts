@@ -10,6 +10,7 @@ import {
 import { act } from '@testing-library/react-native';
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { currentSession } from '@/lib/api/session';
+import { checkedReply } from './replies';
 
 interface Request {
   params: Record<string, string>;
@@ -22,6 +23,19 @@ const sockets = new Set<FakeWebSocket>();
 let requests: [Endpoint, Request][] = [];
 let frames: SocketFrame[] = [];
 let reachable = true;
+const breaches: string[] = [];
+
+// The app would swallow an error thrown here, so it fails the test at its end.
+function byContract(name: string, schema: Endpoint['response'], stub: unknown) {
+  try {
+    return typeof schema === 'string' ? stub : checkedReply(schema, stub);
+  } catch (error) {
+    breaches.push(`${name}, at ${error.path}: ${error.message}`);
+    return stub;
+  }
+}
+
+afterEach(() => expect([...new Set(breaches.splice(0))]).toEqual([]));
 
 export class FakeWebSocket extends EventTarget {
   readyState = 0;
@@ -76,7 +90,11 @@ export async function fakeAdapter(config: InternalAxiosRequestConfig) {
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     const request = { params, query: Object.fromEntries(new URLSearchParams(search)), body };
     requests.push([endpoint, request]);
-    return { ...response, status: 200, data: JSON.stringify((await reply(request)) ?? {}) };
+    return {
+      ...response,
+      status: 200,
+      data: JSON.stringify(byContract(endpoint.path, endpoint.response, await reply(request))),
+    };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     throw new AxiosError(error.message, undefined, config, null, {
@@ -94,7 +112,11 @@ export const fakeServer = {
   requests: (endpoint: Endpoint) =>
     requests.filter(([called]) => called === endpoint).map(([, request]) => request),
   emit: <E extends ServerEvent>(event: E, data: DataOf<E>) =>
-    void act(() => sockets.forEach((socket) => socket.receive({ event: event.name, data }))),
+    void act(() =>
+      sockets.forEach((socket) =>
+        socket.receive({ event: event.name, data: byContract(event.name, event.data, data) }),
+      ),
+    ),
   sent: (event: ServerEvent) => frames.filter((frame) => frame.event === event.name).map(({ data }) => data),
   closeSockets: (code: number) => void act(() => sockets.forEach((socket) => socket.close(code))),
   setReachable(isReachable: boolean) {

@@ -1,23 +1,15 @@
 import { type HomeOverview, type MatterDetail, overviewApi } from '@mohar/domain/overview/contract';
-
-const BLANKS: Record<string, unknown> = { array: [], number: 0, boolean: false, string: '', mixed: {} };
-
-/** Built from the contract, so that it gains each part that a feature adds. */
-function blank({ type, nullable, fields }: any): any {
-  if (nullable) return null;
-  return fields
-    ? Object.fromEntries(Object.entries(fields).map(([key, field]) => [key, blank(field)]))
-    : BLANKS[type];
-}
+import { completeReply } from './replies';
 
 /** A trademark in review. */
 export function sampleMatter(changes: Partial<MatterDetail> = {}): MatterDetail {
   return {
-    ...blank(overviewApi.matter.response.describe()),
+    ...completeReply(overviewApi.matter.response, {}),
     id: '00000000-0000-4000-8000-0000000000a1',
     threadId: '00000000-0000-4000-8000-0000000000a2',
     orderId: '00000000-0000-4000-8000-0000000000a3',
     type: 'trademark',
+    right: 'trademark',
     kind: 'application',
     title: 'Kaapi Katte',
     niceClass: 30,
@@ -25,7 +17,12 @@ export function sampleMatter(changes: Partial<MatterDetail> = {}): MatterDetail 
     today: '2027-01-07',
     createdAt: '2027-01-04T05:00:00Z',
     updatedAt: '2027-01-05T05:00:00Z',
-    client: { id: '00000000-0000-4000-8000-000000000001', name: 'Asha Rao', businessName: null },
+    client: {
+      id: '00000000-0000-4000-8000-000000000001',
+      name: 'Asha Rao',
+      businessName: null,
+      phone: '+919876543210',
+    },
     expert: {
       id: '00000000-0000-4000-8000-000000000002',
       name: 'Meera Iyer',
@@ -38,5 +35,5 @@ export function sampleMatter(changes: Partial<MatterDetail> = {}): MatterDetail 
 
 /** A new account's Home. */
 export function sampleHome(changes: Partial<HomeOverview> = {}): HomeOverview {
-  return { ...blank(overviewApi.home.response.describe()), ...changes };
+  return completeReply(overviewApi.home.response, changes);
 }

@@ -18,6 +18,7 @@ export function sessionOf(role: Role, details: Partial<Session['user']> = {}): S
       state: 'Maharashtra',
       businessName: null,
       hasPassword: false,
+      termsToAccept: null,
       createdAt: '2026-04-01T04:30:00.000Z',
       deletionRequestedAt: null,
       ...details,

@@ -48,7 +48,7 @@ http.defaults.adapter = fakeAdapter;
 // Node has a MessageEvent, and phones do not.
 Object.assign(globalThis, { WebSocket: FakeWebSocket, MessageEvent: undefined });
 // A screen's code is compiled when it first opens.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // The whole app runs here, so its cache and socket also update between a test's steps.
 const logError = console.error;

@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
 /** Real SQLite behind the part of expo-sqlite's API that the app uses. */
-const database = new Database(':memory:');
+let database = new Database(':memory:');
 
 function bind(values: unknown[] = []) {
   return values.map((value) => (ArrayBuffer.isView(value) ? Buffer.from(value as Uint8Array) : value));
@@ -27,6 +29,11 @@ export async function openDatabaseAsync() {
     getFirstAsync: async (sql: string, values?: unknown[]) => (await getAllAsync(sql, values))[0] ?? null,
     getAllAsync,
   };
+}
+
+/** Swaps the device's database for a copy of this file, whose path starts from this folder. */
+export function loadDatabaseFile(path: string) {
+  database = new Database(readFileSync(join(__dirname, path)));
 }
 
 export function emptyEveryTable() {

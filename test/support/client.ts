@@ -24,10 +24,12 @@ export class Client {
   constructor(
     readonly url: string,
     readonly token?: string,
+    readonly language?: string,
   ) {}
 
   fetch(endpoint: Endpoint, input: Input = {}) {
     const headers = new Headers(this.token ? { authorization: `Bearer ${this.token}` } : {});
+    if (this.language) headers.set('accept-language', this.language);
     let body;
     if (input.file) {
       body = new FormData();
@@ -74,12 +76,18 @@ export class Person extends Client {
     url: string,
     token: string,
     readonly user: User,
+    language?: string,
   ) {
-    super(url, token);
+    super(url, token, language);
   }
 
   get id() {
     return this.user.id;
+  }
+
+  /** The same session, in an app set to this language. */
+  speaking(language: string) {
+    return new Person(this.url, this.token as string, this.user, language);
   }
 
   /** The same session, through another server. */

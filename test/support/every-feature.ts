@@ -1,23 +1,34 @@
+import { abroadApi } from '@mohar/domain/abroad/contract';
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { consoleApi } from '@mohar/domain/console/contract';
 import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { draftingApi } from '@mohar/domain/drafting/contract';
 import { addMilliseconds, HOUR_MS } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
+import { ordersApi } from '@mohar/domain/orders/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
+import { peopleApi } from '@mohar/domain/people/contract';
 import { profileApi } from '@mohar/domain/profile/contract';
 import { requestsApi } from '@mohar/domain/requests/contract';
+import { transfersApi } from '@mohar/domain/transfers/contract';
+import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
+import { MADRID } from './abroad';
 import { bookedCall, buyCall } from './calls';
 import { say } from './chat';
 import type { Person } from './client';
 import { samplePdf, upload } from './documents';
+import { addVersion, wordFile } from './drafting';
 import { assignedMatter, filedMatter } from './matters';
-import { orderBody } from './orders';
+import { orderBody, pay, placeOrder } from './orders';
+import { askForQuote, quoteOn } from './quotes';
 import { buyRenewal, completeWork, outsideRegistration } from './renewals';
 import { newPhone, type TestServer } from './server';
+import { guestOf } from './teams';
 import { advertise, watching } from './watch';
+import { reportedCopy } from './copies';
 
 /** A client with rows in every table that can hold a client's. All that they type contains `word`. */
 export async function clientOfEveryFeature(server: TestServer, expert: Person, word: string) {
@@ -57,6 +68,7 @@ export async function clientOfEveryFeature(server: TestServer, expert: Person, w
   await expert.call(paperworkApi.amend, { params, body: { intake } });
 
   const patent = await assignedMatter(server, { owner, expert, type: 'patent' });
+  await owner.call(draftingApi.sendDisclosure, { params: patent.params, body: { problem: `${word} leaks` } });
   await expert.call(paperworkApi.saveChecklist, {
     params: patent.params,
     body: { novelty: { verdict: 'met' } },
@@ -75,12 +87,29 @@ export async function clientOfEveryFeature(server: TestServer, expert: Person, w
   await filed.move('objected');
   const { packageId } = await orderBody(server, { grants: 'add_on', variant: 'examination_reply' });
   await expert.call(docketApi.offerAddOn, { params: filed.params, body: { packageId } });
+  await pay(server, owner, (await (await quoteOn(filed, `${word} in Nepal`)).order()).id);
+  await quoteOn(filed, `${word} in Kenya`);
+  await askForQuote(filed, `${word} in Bhutan`);
+  await owner.call(abroadApi.askForQuote, { params: filed.params, body: { countries: ['Oman'] } });
+  await owner.call(abroadApi.addFiling, { params: filed.params, body: MADRID });
+  await (await addVersion(filed, await wordFile(`A reply for ${word}`))).send();
+  await addVersion(filed, await wordFile(`A better reply for ${word}`));
   await owner.call(calendarApi.create);
+  await admin.call(ordersApi.refund, {
+    params: { orderId: filed.orderId },
+    body: { reason: 'Agreed', amountInr: 10_000 },
+  });
+  await owner.call(transfersApi.open, {
+    params: { orderId: (await placeOrder(server, owner, WATCH_PACKAGE)).id },
+  });
 
+  await reportedCopy(owner, { subject: word });
   await watching(server, owner, word);
   await advertise(server, [{ mark: `${word.slice(0, -1)}o` }]);
 
   await server.sweep();
+  await guestOf(server, owner, 'accountant');
+  await owner.call(peopleApi.invite, { body: { name: 'Kiran', phone: newPhone(), role: 'partner' } });
   return owner;
 }
 

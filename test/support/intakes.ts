@@ -1,5 +1,5 @@
 import type { CopyrightIntake } from '@mohar/domain/intake/copyright';
-import type { Owner } from '@mohar/domain/intake/owner';
+import type { MarkOwner, Owner } from '@mohar/domain/intake/owner';
 import type { PatentIntake } from '@mohar/domain/intake/patent';
 import type { TrademarkIntake } from '@mohar/domain/intake/trademark';
 
@@ -9,6 +9,25 @@ export const SAMPLE_OWNER: Owner = {
   city: 'Bengaluru',
   state: 'Karnataka',
   pin: '560038',
+};
+
+export const CO_FOUNDER: MarkOwner = {
+  applicantType: 'individual',
+  ownerName: 'Vikram Shah',
+  address: '7 Hill Road, Bandra',
+  city: 'Mumbai',
+  state: 'Maharashtra',
+  pin: '400050',
+};
+
+export const OWNER_ABROAD: MarkOwner = {
+  applicantType: 'individual',
+  ownerName: 'Nisha Menon',
+  address: '12 Old Street',
+  city: 'London',
+  pin: 'EC1V 9HQ',
+  isAbroad: true,
+  country: 'United Kingdom',
 };
 
 /** Fits the `mark` package at the `small` fee. */

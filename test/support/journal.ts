@@ -1,13 +1,31 @@
+import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import { fontFileOf, runsOf } from '@mohar/server/src/pdf/fonts';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
+/** A bird over the word KOYAL. Neither sharp nor pdfkit knows the format, so it is a file that embeds itself. */
+export class Jpeg2000Logo {
+  readonly label = 'Jpeg2000';
+  readonly width = 420;
+  readonly height = 260;
+  obj?: PDFKit.PDFKitReference;
+
+  embed(pdf: Pdf) {
+    const size = { Width: this.width, Height: this.height };
+    this.obj = pdf.ref({ Type: 'XObject', Subtype: 'Image', Filter: 'JPXDecode', ...size });
+    this.obj.end(readFileSync(new URL('made-up-logo.jp2', import.meta.url)));
+  }
+}
+
 export interface MadeUpEntry {
   applicationNo: string;
   mark?: string;
-  logo?: Buffer;
+  logo?: Buffer | Jpeg2000Logo;
+  /** An SVG path printed in place of the mark, in the plain layout. */
+  outline?: string;
+  note?: string;
   /** By class. */
   goods?: Record<number, string>;
   proprietor?: string;
@@ -40,9 +58,17 @@ const TABLE = { labelX: 50, valueX: 217, valueWidth: 330, leading: 11, padding: 
 
 const slashed = (day: string) => formatDay(day, 'DD/MM/YYYY');
 
+const DRAWINGS = {
+  hill: '<circle cx="210" cy="90" r="70"/><path d="M110 160 210 110 310 160Z" fill="#14532d"/>',
+  bird: '<path d="M130 95Q175 85 190 20Q225 55 222 88Q245 50 268 68L296 76 270 86Q262 140 205 138L150 168 168 128Q140 120 130 95Z"/>',
+  smallBird:
+    '<path transform="translate(-90 30) scale(.8 .75)" d="M132 96Q178 82 188 22Q228 52 222 86Q246 52 266 66L296 78 270 88Q258 142 205 137L152 168 168 126Q142 122 132 96Z"/>',
+  disc: '<circle cx="210" cy="90" r="70"/>',
+};
+
 /** A drawing, with these words under it. */
-export async function madeUpLogo(words = '', colour = '#b45309') {
-  const drawing = `<svg width="420" height="260"><circle cx="210" cy="90" r="70" fill="${colour}"/><path d="M110 160 210 110 310 160Z" fill="#14532d"/></svg>`;
+export async function madeUpLogo(words = '', colour = '#b45309', shape: keyof typeof DRAWINGS = 'hill') {
+  const drawing = `<svg width="420" height="260" fill="${colour}">${DRAWINGS[shape]}</svg>`;
   const script = runsOf(words).find((run) => run.script)?.script;
   const lettering = {
     text: words,
@@ -79,7 +105,9 @@ function printPlain(pdf: Pdf, issue: MadeUpIssue, entry: Entry) {
     paragraphs.forEach((text) => pdf.font(font, size).text(text, { paragraphGap: 3 }));
   const declared = declaredClassOf(entry);
   printTitle(pdf, issue, `Class ${declared}`);
-  if (entry.logo) pdf.image(entry.logo, { height: 190 }).moveDown();
+  if (entry.note) print('Times-Roman', 10.5, entry.note);
+  if (entry.logo) pdf.image(entry.logo as Buffer, { height: 190 }).moveDown();
+  else if (entry.outline) pdf.path(entry.outline).fill().moveDown(14);
   else print('Helvetica-Bold', 24, entry.mark ?? '');
   if (entry.claimsPriority)
     print('Times-Roman', 10.5, 'Priority claimed from 02/01/2025; Application No. : 90123456 ;Japan');
@@ -152,7 +180,7 @@ function printTable(pdf: Pdf, issue: MadeUpIssue, entry: Entry, emblem: string) 
   printRow(pdf, ['Associated Marks Details'], 'Application No. : 1234567; Class : 7');
   pdf.moveDown().text('/Advertised Trade Mark', 50, pdf.y).moveDown(3);
   if (entry.logo && pdf.y + 190 > TABLE.bottom) pdf.addPage();
-  if (entry.logo) pdf.image(entry.logo, 150, pdf.y, { height: 190 });
+  if (entry.logo) pdf.image(entry.logo as Buffer, 150, pdf.y, { height: 190 });
   else pdf.font('Helvetica-Bold', 36).text(entry.mark ?? '', { align: 'center' });
 }
 

@@ -1,9 +1,10 @@
 import { dayInIndia } from '@mohar/domain/india/dates';
-import { type Intake, type IntakeType } from '@mohar/domain/intake/intake';
-import { packageNeededBy } from '@mohar/domain/intake/needed-package';
+import { type Intake, packageNeededBy } from '@mohar/domain/intake/intake';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
+import type { Right } from '@mohar/domain/rights/names';
 import type { Person } from './client';
+import { sampleDesign, uploadViews } from './designs';
 import { upload } from './documents';
 import { sampleCopyright, samplePatent, sampleTrademark } from './intakes';
 import { buy } from './orders';
@@ -13,20 +14,40 @@ export interface MatterOptions {
   owner?: Person;
   expert?: Person;
   /** A patent has a complete specification unless `intake` says otherwise. */
-  type?: IntakeType;
+  type?: Right;
   /** Changes to the sample intake. */
   intake?: object;
   applicationNo?: string;
 }
 
 const NUMBERS = {
-  trademark: { applicationNo: '5123456', registrationNo: undefined },
-  copyright: { applicationNo: '12345/2027-CO/L', registrationNo: 'L-123456/2027' },
-  patent: { applicationNo: '202741012345', registrationNo: '412345' },
+  trademark: (nth: number) => ({ applicationNo: `${5123456 + nth}`, registrationNo: undefined }),
+  copyright: (nth: number) => ({
+    applicationNo: `${12345 + nth}/2027-CO/L`,
+    registrationNo: `L-${123456 + nth}/2027`,
+  }),
+  patent: (nth: number) => ({ applicationNo: `${202741012345 + nth}`, registrationNo: `${412345 + nth}` }),
+  design: (nth: number) => ({ applicationNo: `${412345 + nth}-001`, registrationNo: undefined }),
 };
 
-async function sampleIntake(owner: Person, type: IntakeType, changes?: object): Promise<Intake> {
+// Starts well past the numbers that tests type for themselves.
+let filings = 2000;
+
+const TITLES = { trademark: 'markText', copyright: 'title', patent: 'title', design: 'article' };
+
+const samplesMade = new Map<string, number>();
+
+/** An owner cannot pay for one thing twice, so each sample after their first has a title of its own. */
+function freshTitle(owner: Person, type: Right) {
+  const earlier = samplesMade.get(owner.id + type) ?? 0;
+  samplesMade.set(owner.id + type, earlier + 1);
+  return earlier > 0 && { [TITLES[type]]: `Sample ${earlier + 1}` };
+}
+
+async function sampleIntake(owner: Person, type: Right, given: object = {}): Promise<Intake> {
+  const changes: object = TITLES[type] in given ? given : { ...freshTitle(owner, type), ...given };
   if (type === 'copyright') return sampleCopyright((await upload(owner)).id, changes);
+  if (type === 'design') return sampleDesign({ ...(await uploadViews(owner)), ...changes });
   return type === 'patent'
     ? samplePatent({ specification: 'complete', ...changes })
     : sampleTrademark(changes);
@@ -60,16 +81,17 @@ export async function assignedMatter(server: TestServer, options: MatterOptions 
 /** Filed at the clock's time. */
 export async function filedMatter(server: TestServer, options: MatterOptions = {}) {
   const matter = await assignedMatter(server, options);
-  const applicationNo = options.applicationNo ?? NUMBERS[options.type ?? 'trademark'].applicationNo;
+  const numbers = NUMBERS[options.type ?? 'trademark'](filings++);
+  const applicationNo = options.applicationNo ?? numbers.applicationNo;
   await matter.move('filed', { applicationNo });
-  return { ...matter, applicationNo };
+  return { ...matter, applicationNo, registrationNo: numbers.registrationNo ?? applicationNo };
 }
 
 /** Filed and registered at the clock's time. */
 export async function registeredMatter(server: TestServer, options: MatterOptions = {}) {
   const matter = await filedMatter(server, options);
   await matter.move('registered', {
-    registrationNo: NUMBERS[options.type ?? 'trademark'].registrationNo ?? matter.applicationNo,
+    registrationNo: matter.registrationNo,
     registeredOn: dayInIndia(server.clock.now()),
   });
   return matter;

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { Storage } from '@mohar/server/src/ports/storage';
+import { LostFile, type Storage } from '@mohar/server/src/ports/storage';
 
 export class MemoryStorage implements Storage {
   readonly objects = new Map<string, Buffer>();
@@ -11,7 +11,7 @@ export class MemoryStorage implements Storage {
 
   async get(key: string) {
     const content = this.objects.get(key);
-    if (!content) throw new Error(`No object ${key}`);
+    if (!content) throw new LostFile(`No object ${key}`);
     return Readable.from(content, { objectMode: false });
   }
 

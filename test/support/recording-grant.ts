@@ -2,6 +2,7 @@ import type { FeeBasis } from '@mohar/domain/catalogue/pick-package';
 import { line, shape } from '@mohar/domain/contract/fields';
 import { parseInput } from '@mohar/domain/contract/parse-input';
 import { conflict } from '@mohar/domain/contract/refusal';
+import { lines } from '@mohar/domain/wording/compose';
 import { registerCatalogue } from '@mohar/server/src/catalogue/index';
 import { requireFittingPackage } from '@mohar/server/src/catalogue/require-fitting-package';
 import { registerInvoices } from '@mohar/server/src/invoices/index';
@@ -15,7 +16,13 @@ import { registerSpending } from '@mohar/server/src/spending/index';
 
 // Written in the order's transaction, so a test sees only what was committed.
 function record(work: Work, title: string, order: OrderRow) {
-  return notify(work, { userId: order.userId, topic: 'matters', title, body: order.title, link: '/' });
+  return notify(work, {
+    userId: order.userId,
+    topic: 'matters',
+    title: lines(title),
+    body: lines(order.title),
+    link: '/',
+  });
 }
 
 /** A grant that does as its intake says: `{ title, claim?, due?, refuse? }`. */

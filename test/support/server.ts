@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
-import { createThrowAwayDatabase } from '@mohar/dev/database';
+import { createThrowAwayDatabase, type ThrowAwayDatabase } from '@mohar/dev/database';
 import { localSettings } from '@mohar/dev/settings';
 import { createStandIns } from '@mohar/dev/stand-ins/index';
 import { MovableClock } from '@mohar/dev/stand-ins/movable-clock';
@@ -38,15 +38,19 @@ export interface TestServerOptions {
   settings?: Partial<Settings>;
   ports?: Partial<Ports>;
   features?: Parameters<typeof buildServer>[2];
+  /** Data that is there already, and its time. Its jobs wait for `server.jobs.start`. */
+  existing?: { database: ThrowAwayDatabase; now: string };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real server on a throw-away database, with stand-ins. Jobs run by themselves; sweeps only when asked. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const database = await createThrowAwayDatabase(process.env.TEMPLATE_DATABASE);
+  const { existing } = options;
+  const database = existing?.database ?? (await createThrowAwayDatabase(process.env.TEMPLATE_DATABASE));
   const standIns = createStandIns();
   const clock = new MovableClock();
+  if (existing) clock.set(existing.now);
   const storage = new MemoryStorage();
   const ports = { ...standIns.ports, clock, storage, ...options.ports };
   const running = new Set<Server>();
@@ -69,7 +73,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     );
     running.add(server);
     standIns.servePages(server.http);
-    await server.jobs.start({ scheduleSweeps: false });
+    if (!existing) await server.jobs.start({ scheduleSweeps: false });
     await server.http.listen({ host: '127.0.0.1', port });
     return { ...server, url, port, close: () => stop(server) };
   }

@@ -20,16 +20,23 @@ function cellXml(cell: Cell, address: string): string {
   return `<c r="${address}" s="1"><v>${cell.getTime() / 86_400_000 + DAYS_FROM_1900_TO_1970}</v></c>`;
 }
 
-function sheetXml(rows: Cell[][]): string {
+/** As Excel writes them. */
+function hiddenRowsAfter(lastShown: number): string {
+  const hidden = (_: unknown, at: number): string =>
+    `<row r="${lastShown + at + 1}" hidden="1" x14ac:dyDescent="0.25"/>`;
+  return Array.from({ length: 2 ** 20 - lastShown }, hidden).join('');
+}
+
+function sheetXml(rows: Cell[][], hideTheRest: boolean): string {
   const body = rows.map((cells, index) => {
     const row = index + 1;
     return `<row r="${row}">${cells.map((cell, at) => cellXml(cell, columnName(at) + row)).join('')}</row>`;
   });
-  return `<worksheet><sheetData>${body.join('')}</sheetData></worksheet>`;
+  return `<worksheet><sheetData>${body.join('')}${hideTheRest ? hiddenRowsAfter(rows.length) : ''}</sheetData></worksheet>`;
 }
 
 /** An XLSX file with these sheets. A Date, taken in UTC, becomes a date cell. */
-export function workbook(sheets: Record<string, Cell[][]>): Promise<Buffer> {
+export function workbook(sheets: Record<string, Cell[][]>, { hideTheRest = false } = {}): Promise<Buffer> {
   const names = Object.keys(sheets);
   const zip = new ZipFile();
   const add = (path: string, xml: string): void => zip.addBuffer(Buffer.from(xml), `xl/${path}`);
@@ -42,7 +49,7 @@ export function workbook(sheets: Record<string, Cell[][]>): Promise<Buffer> {
   add('workbook.xml', `<workbook xmlns:r="${RELATION}"><sheets>${tabs.join('')}</sheets></workbook>`);
   add('_rels/workbook.xml.rels', `<Relationships>${links.join('')}</Relationships>`);
   add('styles.xml', '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>');
-  Object.values(sheets).forEach((rows, at) => add(`s${at}.xml`, sheetXml(rows)));
+  Object.values(sheets).forEach((rows, at) => add(`s${at}.xml`, sheetXml(rows, hideTheRest)));
   zip.end();
   return buffer(zip.outputStream);
 }

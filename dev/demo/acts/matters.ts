@@ -1,7 +1,7 @@
+import type { StepDetails } from '@mohar/domain/docket/step-details';
 import type { Step } from '@mohar/domain/docket/steps';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
-import type { Intake } from '@mohar/domain/intake/intake';
-import { packageNeededBy } from '@mohar/domain/intake/needed-package';
+import { type Intake, packageNeededBy } from '@mohar/domain/intake/intake';
 import { recordStep } from '@mohar/server/src/docket/record-step';
 import { advanceMatter } from '@mohar/server/src/matters/advance-matter';
 import { assignMatter } from '@mohar/server/src/matters/assign-matter';
@@ -67,7 +67,7 @@ export function record(
   stage: Stage,
   { id, expert }: DemoMatter,
   step: Step,
-  details: { note?: string; documentId?: string; fixedFor?: Day } = {},
+  details: { note?: string; documentId?: string; fixedFor?: Day; details?: StepDetails } = {},
 ): Promise<void> {
   return recordStep(stage, expert.id, id, { step, happenedOn: dayInIndia(stage.now), ...details });
 }

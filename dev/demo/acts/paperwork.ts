@@ -1,5 +1,6 @@
 import { addMilliseconds, formatInstant, HOUR_MS } from '@mohar/domain/india/dates';
 import { ISSUED, type IssuedPaper } from '@mohar/domain/requests/rules';
+import { word } from '@mohar/domain/wording/phrase';
 import { requestPapers } from '@mohar/server/src/paperwork/request-papers';
 import { attachToMatter } from '@mohar/server/src/requests/attach-to-matter';
 import { findOpenRequests } from '@mohar/server/src/requests/find-requests';
@@ -14,7 +15,8 @@ async function deliver(
   issued: IssuedPaper,
   number: string,
 ): Promise<void> {
-  const { label, folder } = ISSUED[issued];
+  const { folder } = ISSUED[issued];
+  const label = word(ISSUED[issued].label);
   const facts = { For: title, Number: number, Date: formatInstant(stage.now, 'D MMMM YYYY') };
   const documentId = await uploadPaper(stage, { name: `${label}, ${title}`, folder, by: expert }, facts);
   await attachToMatter(stage, expert, id, { documentId, issued });
@@ -23,13 +25,13 @@ async function deliver(
 /** The expert asks for the papers, gets them within hours, and files the next day. */
 export async function* signAndFile(stage: Stage, matter: DemoMatter, applicationNo: string): Story {
   const { id: matterId, title, owner, expert } = matter;
-  await requestPapers(stage, expert, matterId);
+  await requestPapers(stage, expert, matterId, stage.server.settings.seller);
 
   yield addMilliseconds(stage.now, 4 * HOUR_MS);
   for (const { id: requestId, label } of await findOpenRequests(stage, matterId)) {
     const documentId = await uploadPaper(
       stage,
-      { name: `${label}, ${title}`, folder: 'applications' },
+      { name: `${word(label)}, ${title}`, folder: 'applications' },
       { For: title },
     );
     await answerRequest(stage, owner, { matterId, requestId }, documentId);

@@ -45,7 +45,7 @@ const QUESTIONS = [
 function happen(stage: Stage, matter: DemoMatter, event: Event, number: string): Promise<void> {
   switch (event) {
     case 'papers_requested':
-      return requestPapers(stage, matter.expert, matter.id);
+      return requestPapers(stage, matter.expert, matter.id, stage.server.settings.seller);
     case 'filed':
       return file(stage, matter, number);
     case 'registered':

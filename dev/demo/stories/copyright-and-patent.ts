@@ -1,4 +1,6 @@
 import { formatInstant } from '@mohar/domain/india/dates';
+import type { PatentIntake } from '@mohar/domain/intake/patent';
+import { sendDisclosure } from '@mohar/server/src/drafting/disclosures';
 import { saveChecklist } from '@mohar/server/src/paperwork/save-checklist';
 import { upload, uploadPaper } from '../acts/documents';
 import { apply } from '../acts/matters';
@@ -7,8 +9,17 @@ import { talk } from '../acts/talk';
 import { OWNER_PARTICULARS } from '../people';
 import { draw } from '../pictures';
 import { daysAgo, type Stage, type Story } from '../stage';
+import { piratedBook } from './copies';
 
 const { ownerName } = OWNER_PARTICULARS;
+const PROVISIONAL = {
+  type: 'patent',
+  specification: 'provisional',
+  inventors: [{ name: ownerName, nationality: 'Indian' }],
+  disclosed: false,
+  applicantType: 'individual',
+  ...OWNER_PARTICULARS,
+} satisfies Partial<PatentIntake>;
 
 export async function* copyright(stage: Stage): Story {
   yield daysAgo(stage, 175, '12:15');
@@ -31,24 +42,19 @@ export async function* copyright(stage: Stage): Story {
   yield* signAndFile(stage, matter, `90412/${formatInstant(stage.now, 'YYYY')}-CO/L`);
   yield daysAgo(stage, 61, '15:45');
   await registerWithCertificate(stage, matter, `L-990217/${formatInstant(stage.now, 'YYYY')}`);
+  yield* piratedBook(stage, matter);
 }
 
 export async function* patent(stage: Stage): Story {
   yield daysAgo(stage, 45, '10:50');
   const drawing = await draw({ device: 'roaster', colour: '#111827' }, 'png');
+  const documentId = await upload(stage, { name: 'Roaster, figure 1.png', folder: 'applications' }, drawing);
   const matter = await apply(stage, {
-    type: 'patent',
-    specification: 'provisional',
+    ...PROVISIONAL,
     title: 'Solar roaster for whole spices',
     abstract:
       'A perforated drum turns slowly in air heated by a folding solar collector. A bimetal flap lets in cool air above a set temperature, so that spices roast evenly with no power and no attendant.',
-    drawingDocumentIds: [
-      await upload(stage, { name: 'Roaster, figure 1.png', folder: 'applications' }, drawing),
-    ],
-    inventors: [{ name: ownerName, nationality: 'Indian' }],
-    disclosed: false,
-    applicantType: 'individual',
-    ...OWNER_PARTICULARS,
+    drawingDocumentIds: [documentId],
   });
   const agreementId = await uploadPaper(
     stage,
@@ -74,4 +80,21 @@ export async function* patent(stage: Stage): Story {
     rightToApply: met,
   });
   yield* signAndFile(stage, matter, `${formatInstant(stage.now, 'YYYY')}41990381`);
+}
+
+export async function* halfDescribedInvention(stage: Stage): Story {
+  yield daysAgo(stage, 5, '16:20');
+  const matter = await apply(stage, {
+    ...PROVISIONAL,
+    title: 'Jar lid that measures ground spice',
+    abstract:
+      'A lid holds a turning disc with a pocket of one teaspoon. A half turn fills the pocket from the jar and empties it outside, while a silicone wiper keeps steam away from the spice.',
+    drawingDocumentIds: [],
+  });
+  await sendDisclosure(stage, matter.owner, matter.id, {
+    problem:
+      'Cooks open a jar of podi over a steaming pan, and the powder cakes within a week. Shaker lids clog, and they measure nothing.',
+    solution:
+      'A disc turns between two fixed plates whose openings lie opposite each other, so the jar is never open to the air.\nA pocket in the disc carries one teaspoon from the inner opening to the outer.',
+  });
 }

@@ -11,6 +11,16 @@ const POSTS = [
       <h2>Wait for the certificate</h2>
       <p>® says that the mark is registered. Claiming that falsely is penalised by section 107 of the Trade Marks Act, and a pending application is not a registration.</p>
       <p>A registration covers only the goods and services that it lists. If yours is for spices, keep ® off your café’s signboard.</p>`,
+    translations: {
+      hi: {
+        title: '™ या ®: आप कौन-सा छाप सकते हैं?',
+        summary: 'एक सिर्फ़ नाम पर आपका दावा बताता है। दूसरे के लिए रजिस्ट्रेशन चाहिए।',
+        bodyHtml: `<p>™ बताता है कि आप किसी नाम या लोगो को अपना ट्रेडमार्क मानते हैं। इसके लिए किसी की इजाज़त नहीं चाहिए।</p>
+          <h2>सर्टिफ़िकेट का इंतज़ार करें</h2>
+          <p>® का मतलब है कि मार्क रजिस्टर्ड है। ऐसा झूठा दावा करने पर ट्रेडमार्क अधिनियम की धारा 107 में जुर्माना है, और सिर्फ़ आवेदन करना रजिस्ट्रेशन नहीं है।</p>
+          <p>रजिस्ट्रेशन उसी सामान और उन्हीं सेवाओं के लिए होता है जो उसमें लिखी हैं। आपका रजिस्ट्रेशन मसालों का है, तो अपने कैफ़े के बोर्ड पर ® न लगाएँ।</p>`,
+      },
+    },
   },
   {
     age: 58,
@@ -20,6 +30,16 @@ const POSTS = [
       <h2>If you are not ready</h2>
       <p>File a provisional specification. It holds your date for what it describes, and gives you 12 months to file the complete one. Miss that day and the application is treated as abandoned.</p>
       <p>Until you file, have anyone who must see the invention sign a confidentiality agreement.</p>`,
+    translations: {
+      hi: {
+        title: 'आविष्कार दिखाने से पहले फ़ाइल करें',
+        summary: 'एक लॉन्च वीडियो या बिक्री से पेटेंट हाथ से जा सकता है।',
+        bodyHtml: `<p>आवेदन के दिन आविष्कार नया होना चाहिए। आपकी अपनी बिक्री, पोस्ट या सबके सामने दी गई जानकारी भी आपके ख़िलाफ़ जाती है, क्योंकि भारत में इसके लिए आम तौर पर कोई छूट नहीं है।</p>
+          <h2>अगर आप तैयार नहीं हैं</h2>
+          <p>प्रोविज़नल स्पेसिफ़िकेशन फ़ाइल करें। उसमें जो लिखा है, उसके लिए आपकी तारीख़ पक्की हो जाती है, और कम्प्लीट स्पेसिफ़िकेशन के लिए 12 महीने मिलते हैं। वह तारीख़ निकल गई, तो आवेदन छोड़ा गया माना जाता है।</p>
+          <p>फ़ाइल करने तक जिसे भी आविष्कार दिखाना पड़े, उससे गोपनीयता का एग्रीमेंट साइन कराएँ।</p>`,
+      },
+    },
   },
   {
     age: 27,
@@ -30,6 +50,17 @@ const POSTS = [
       <li>For six months afterwards you can still renew, with a surcharge.</li>
       <li>Up to a year after expiry you can ask for the mark to be restored, which costs more and can be refused.</li></ul>
       <p>Add your older registrations under Renewals, and Mohar will remind you of each.</p>`,
+    translations: {
+      hi: {
+        title: 'मार्क के दस साल फ़ाइलिंग के दिन से गिने जाते हैं',
+        summary: 'सर्टिफ़िकेट पर लिखी तारीख़ से न गिनें।',
+        bodyHtml: `<p>ट्रेडमार्क आवेदन के दिन से दस साल के लिए रजिस्टर होता है, सर्टिफ़िकेट आने में चाहे जितना समय लगा हो।</p>
+          <ul><li>अवधि ख़त्म होने से पहले के एक साल में आप रिन्यू कर सकते हैं।</li>
+          <li>उसके बाद छह महीने तक लेट फ़ीस देकर रिन्यू कर सकते हैं।</li>
+          <li>अवधि ख़त्म होने के एक साल बाद तक बहाली माँग सकते हैं। इसमें ख़र्च ज़्यादा है, और यह नामंज़ूर भी हो सकती है।</li></ul>
+          <p>अपने पुराने रजिस्ट्रेशन “रिन्यूअल” में जोड़ें। हम हर एक की याद दिलाएँगे।</p>`,
+      },
+    },
   },
   {
     age: 2,
@@ -40,6 +71,17 @@ const POSTS = [
       <p>Without a reply in that time the Registry may treat the application as abandoned. A report sent by e-mail counts as served when it is sent, so do not count from the day that you read it.</p>
       <h2>What helps</h2>
       <p>Send your expert your earliest dated invoices, labels and advertisements. If the reply does not settle it, you can be heard before the Registry decides.</p>`,
+    translations: {
+      hi: {
+        title: 'आपत्ति का मतलब नामंज़ूरी नहीं',
+        summary: 'जाँच रिपोर्ट क्या होती है, और उसमें कौन-सी एक तारीख़ सबसे ज़रूरी है।',
+        bodyHtml: `<p>जाँच अधिकारी आम तौर पर दो में से किसी एक वजह से आपत्ति करते हैं: मार्क सिर्फ़ सामान के बारे में बताता है (धारा 9), या वह पहले के किसी मार्क से मिलता-जुलता है (धारा 11)।</p>
+          <h2>आपके पास एक महीना है</h2>
+          <p>इतने समय में जवाब न जाए, तो रजिस्ट्री आवेदन को छोड़ा गया मान सकती है। ई-मेल से आई रिपोर्ट उसी दिन मिली मानी जाती है जिस दिन वह भेजी गई, इसलिए पढ़ने के दिन से न गिनें।</p>
+          <h2>किससे मदद मिलती है</h2>
+          <p>अपने एक्सपर्ट को तारीख़ वाले सबसे पुराने इनवॉइस, लेबल और विज्ञापन भेजें। जवाब से बात न बने, तो रजिस्ट्री के फ़ैसले से पहले आपकी सुनवाई हो सकती है।</p>`,
+      },
+    },
   },
 ];
 

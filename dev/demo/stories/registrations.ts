@@ -81,5 +81,8 @@ export async function* fortyMarks(stage: Stage): Story {
         9_020_000 + index * 731,
       ),
   );
-  await addToPortfolio(stage, stage.people.largeOwner.id, marks.map(completeRegistration));
+  await addToPortfolio(
+    stage,
+    marks.map((mark) => ({ ...completeRegistration(mark), userId: stage.people.largeOwner.id })),
+  );
 }

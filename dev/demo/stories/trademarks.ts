@@ -1,15 +1,18 @@
 import { addDays, addYears } from '@mohar/domain/india/dates';
 import type { TrademarkIntake } from '@mohar/domain/intake/trademark';
+import { addForeignFiling } from '@mohar/server/src/abroad/save-filing';
 import { addNote } from '@mohar/server/src/console/private-notes';
 import { bookConsultation } from '@mohar/server/src/consultations/book-consultation';
 import { offerAddOn } from '@mohar/server/src/docket/offers';
+import { askForQuote } from '@mohar/server/src/docket/quotes';
 import { withdrawMatter } from '@mohar/server/src/matters/withdraw-matter';
 import { saveOrderReport } from '@mohar/server/src/name-check/order-reports';
 import { amendParticulars } from '@mohar/server/src/paperwork/amend-particulars';
 import { requestPapers } from '@mohar/server/src/paperwork/request-papers';
 import { buy, packageIdOf } from '../acts/buy';
 import { upload, uploadPaper } from '../acts/documents';
-import { apply, type DemoMatter, FULL_COVER, record } from '../acts/matters';
+import { sendReplyForApproval } from '../acts/drafting';
+import { apply, type DemoMatter, file, FULL_COVER, record } from '../acts/matters';
 import { registerWithCertificate, signAndFile } from '../acts/paperwork';
 import { talk } from '../acts/talk';
 import { OWNER_PARTICULARS } from '../people';
@@ -51,6 +54,15 @@ async function* registeredLogo(stage: Stage): Story {
   await record(stage, matter, 'advertised');
   yield daysAgo(stage, 150, '15:20');
   await registerWithCertificate(stage, matter, '9104417');
+  const filedOn = addDays(stage.today, -330);
+  for (const filing of [
+    { route: 'madrid' as const, countries: ['US', 'GB', 'AE', 'SG'], number: '9900417' },
+    { route: 'national' as const, countries: ['LK'], number: '990262', renewsOn: addYears(filedOn, 10) },
+  ])
+    await addForeignFiling(stage, matter.expert.id, {
+      params: { matterId: matter.id },
+      body: { ...filing, status: 'registered', filedOn },
+    });
   yield* talk(stage, matter, [
     ['expert', 'Nobody opposed, and Kaveri Kitchen is registered. The certificate is in your vault.'],
     ['owner', 'Wonderful! Can I print ® on the next batch of pouches?'],
@@ -74,10 +86,20 @@ async function* awaitingHearing(stage: Stage): Story {
   yield daysAgo(stage, 190);
   await record(stage, matter, 'reply_filed');
   yield daysAgo(stage, 9, '16:10');
-  await record(stage, matter, 'hearing_fixed', { fixedFor: addDays(stage.today, 26) });
+  await record(stage, matter, 'hearing_fixed', {
+    fixedFor: addDays(stage.today, 26),
+    details: { hearingTime: '10:30 am', hearingPlace: 'Chennai, by video' },
+  });
   const packageId = await packageIdOf(stage, { grants: 'add_on', variant: 'hearing' });
   const note = 'The hearing is by video. I can appear for you, and you need not attend.';
   await offerAddOn(stage, expert.id, { params: { matterId }, body: { packageId, note } });
+  await askForQuote(stage, owner.id, {
+    params: { matterId },
+    body: {
+      subject: 'Franchise agreement',
+      particulars: 'A partner in Mysuru wants to open under our name.',
+    },
+  });
 }
 
 async function* withdrawn(stage: Stage): Story {
@@ -114,6 +136,18 @@ async function* objected(stage: Stage): Story {
   const { id: matterId, owner, expert } = matter;
   yield* signAndFile(stage, matter, '9218760');
 
+  yield daysAgo(stage, 60);
+  await addForeignFiling(stage, owner.id, {
+    params: { matterId },
+    body: {
+      route: 'madrid',
+      countries: ['AU', 'New Zealand'],
+      number: '9900876',
+      status: 'pending',
+      filedOn: addDays(stage.today, -62),
+    },
+  });
+
   yield daysAgo(stage, 24);
   const note = 'Section 11: the examiner cites MALNAD MORN, for tea.';
   const documentId = await uploadPaper(
@@ -121,7 +155,23 @@ async function* objected(stage: Stage): Story {
     { name: 'Examination report, Malnad Mornings', folder: 'applications', by: expert },
     { Objection: note },
   );
-  await record(stage, matter, 'examination_report', { note, documentId });
+  await record(stage, matter, 'examination_report', {
+    note,
+    documentId,
+    details: {
+      grounds: ['similar_mark'],
+      citedMarks: [
+        {
+          number: '9104417',
+          mark: 'MALNAD MORN',
+          niceClass: 30,
+          proprietor: 'Morn Tea Estates',
+          status: 'Registered',
+          goods: 'Tea',
+        },
+      ],
+    },
+  });
   await addNote(
     stage,
     expert.id,
@@ -141,6 +191,11 @@ async function* objected(stage: Stage): Story {
   const labelId = await upload(stage, { name: 'Malnad Mornings label.png', folder: 'evidence' }, label);
   const startsAt = daysAgo(stage, -2, '11:30').toISOString();
   await bookConsultation(stage, owner.id, { matterId, startsAt, topic: 'Go through the reply' });
+  await sendReplyForApproval(
+    stage,
+    matter,
+    'We tell the examiner that your mark looks and sounds different from MALNAD MORN. Please check your name and your goods.',
+  );
   yield* talk(
     stage,
     matter,
@@ -159,11 +214,15 @@ async function* awaitingPapers(stage: Stage): Story {
   yield daysAgo(stage, 4, '18:45');
   const { id, expert } = await applyAndCheck(
     stage,
-    mark('Ragi Rani', 30, 'Millet biscuits; ragi malt; breakfast cereals'),
+    {
+      ...mark('Ragi Rani', 30, 'Millet biscuits; ragi malt; breakfast cereals'),
+      use: 'in_use',
+      firstUsedOn: addYears(stage.today, -1),
+    },
     FULL_COVER,
   );
   yield daysAgo(stage, 1, '10:05');
-  await requestPapers(stage, expert, id);
+  await requestPapers(stage, expert, id, stage.server.settings.seller);
 }
 
 async function* amended(stage: Stage): Story {
@@ -180,7 +239,22 @@ async function* amended(stage: Stage): Story {
   });
 }
 
+async function* wholeBrand(stage: Stage): Story {
+  yield daysAgo(stage, 40, '20:15');
+  const inClass = (niceClass: number, goods: string): Promise<DemoMatter> =>
+    apply(stage, {
+      ...mark('Baba Budan Brew', niceClass, goods),
+      jointOwners: [{ ...OWNER_PARTICULARS, applicantType: 'individual', ownerName: 'Kiran Rao' }],
+    });
+  const first = await inClass(30, 'Roasted coffee; tea');
+  const others = [await inClass(35, 'Online retail of coffee and tea'), await inClass(43, 'Café services')];
+  yield daysAgo(stage, 39, '10:20');
+  yield* signAndFile(stage, first, '6890101');
+  for (const [index, matter] of others.entries()) await file(stage, matter, `${6890102 + index}`);
+}
+
 export const TRADEMARKS = [
+  wholeBrand,
   registeredLogo,
   awaitingHearing,
   withdrawn,

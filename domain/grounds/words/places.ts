@@ -20,6 +20,9 @@ const NAMES = wordSet(`
   shillong shimla siliguri simla sivakasi solapur srinagar surat thane thanjavur thiruvananthapuram thrissur tirunelveli
   tirupati tirupur tiruppur trichy trivandrum udaipur udupi ujjain vadodara varanasi vellore vijayawada visakhapatnam
   vizag warangal wayanad
+`);
+
+const ABROAD = wordSet(`
   africa african america american arabia arabian asia asian europe european afghanistan argentina australia australian
   bangladesh belgian belgium bhutan brazil brazilian britain british canada canadian ceylon china chinese colombia
   colombian denmark danish dutch egypt egyptian england france french german germany greece greek holland indonesia iran
@@ -30,7 +33,15 @@ const NAMES = wordSet(`
   los-angeles manchester milano moscow new-york paris rome seoul shanghai sydney texas tokyo toronto venice zurich
 `);
 
+export const FOREIGN_PLACES: readonly string[] = [...ABROAD].map((name) => name.replaceAll('-', ' '));
+
+/** Buyers pay more for goods from these, so the word misleads even beside a distinctive one. */
+export const PRIZED_ORIGINS = wordSet(
+  'swiss switzerland german germany italian italy japanese japan korean korea france belgian belgium scottish usa paris london milano',
+);
+
 export const PLACES: readonly string[] = [
   ...[...NAMES].map((name) => name.replaceAll('-', ' ')),
+  ...FOREIGN_PLACES,
   ...INDIAN_STATES.map((state) => state.toLowerCase()),
 ];

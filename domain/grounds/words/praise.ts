@@ -20,7 +20,7 @@ export const EMPTY_WORDS = wordSet(`
   complete one number ka ki ke wala wale pvt private ltd limited llp co company corporation group brand com
   enterprise enterprises industry industries product products service services solution solutions trader traders trading
   export exports agency works mill mills factory house centre center hub point corner zone mart shop store stores
-  collection collections bhandar udyog
+  collection collections bhandar udyog son sons brothers bros associates ji wali dukan dukaan का की के वाला वाले भंडार
 `);
 
 /** Misspelling a word does not make it distinctive. */

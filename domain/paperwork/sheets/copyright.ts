@@ -1,7 +1,7 @@
 import type { CopyrightIntake } from '../../intake/copyright';
 import { postalAddressOf } from '../../intake/owner';
 import type { FilingSheet } from '../contract';
-import type { Filing } from '../filing';
+import type { AgentAuthority, Filing } from '../filing';
 import { agentSection, applicantEntries, feeEntry, section } from './sections';
 
 const CLASSES_OF_WORK = {
@@ -53,5 +53,13 @@ export function copyrightSheet(filing: Filing<CopyrightIntake>): FilingSheet {
       ]),
       agentSection(filing),
     ],
+  };
+}
+
+export function copyrightAuthority({ title }: CopyrightIntake): AgentAuthority {
+  return {
+    law: 'Copyright Act, 1957. Power of attorney, to accompany Form XIV',
+    addressee: 'The Registrar of Copyrights, New Delhi',
+    purpose: `Registration of copyright in “${title}”`,
   };
 }

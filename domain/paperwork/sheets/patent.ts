@@ -1,8 +1,9 @@
 import { type ApplicantType, postalAddressOf } from '../../intake/owner';
-import { type PatentIntake, SPECIFICATIONS } from '../../intake/patent';
+import type { PatentIntake } from '../../intake/patent';
 import type { FilingSheet } from '../contract';
-import type { Filing } from '../filing';
+import type { AgentAuthority, Filing } from '../filing';
 import { patentOfficeFor } from '../offices';
+import { say } from '../../wording/phrase';
 import { agentSection, applicantEntries, feeEntry, portalDay, section } from './sections';
 
 const CATEGORIES: Record<ApplicantType, string> = {
@@ -34,7 +35,7 @@ export function patentSheet(filing: Filing<PatentIntake>): FilingSheet {
       section('Invention', [['Title', intake.title]]),
       agentSection(filing),
       section('Specification', [
-        ['Kind', SPECIFICATIONS[intake.specification].label],
+        ['Kind', say(`intake.specification.${intake.specification}`)],
         ['Provisional application number', provisional?.applicationNo],
         ['Provisional filing date', portalDay(provisional?.filedOn)],
         ['Abstract', intake.abstract],
@@ -43,5 +44,13 @@ export function patentSheet(filing: Filing<PatentIntake>): FilingSheet {
         ['How it was disclosed', intake.disclosedHow],
       ]),
     ],
+  };
+}
+
+export function patentAuthority({ state, title }: PatentIntake): AgentAuthority {
+  return {
+    law: 'Form 26. Patents Act, 1970, sections 127 and 132; Rules, 2003, rule 135',
+    addressee: `The Controller of Patents, ${patentOfficeFor(state)}`,
+    purpose: `Grant of a patent for “${title}”`,
   };
 }

@@ -1,5 +1,6 @@
 import { type Day, formatDay } from '../../india/dates';
 import { formatRupees } from '../../india/money';
+import type { KnownOwner } from '../../intake/owner';
 import type { SheetSection } from '../contract';
 import type { Filing } from '../filing';
 
@@ -25,18 +26,21 @@ export function feeEntry({ govFeePaise }: Filing): Entry {
   return ['Government fee collected', formatRupees(govFeePaise)];
 }
 
-export function applicantEntries({ intake, client }: Filing): Entry[] {
+export function ownerEntries({ ownerName, address, city, state, pin, country }: KnownOwner): Entry[] {
   return [
-    ['Name', intake.ownerName],
-    ['Address', `${intake.address}, ${intake.city}`],
-    ['State', intake.state],
-    ['PIN code', intake.pin],
-    ['Country', 'India'],
-    ...contactEntries(client),
+    ['Name', ownerName],
+    ['Address', `${address}, ${city}`],
+    ['State', state],
+    [country ? 'Postal code' : 'PIN code', pin],
+    ['Country', country ?? 'India'],
   ];
 }
 
-export function agentSection({ agent }: Filing): SheetSection {
+export function applicantEntries({ intake, client }: Filing): Entry[] {
+  return [...ownerEntries(intake), ...contactEntries(client)];
+}
+
+export function agentSection({ agent }: Pick<Filing, 'agent'>): SheetSection {
   return section('Agent and address for service', [
     ['Name', agent.name],
     ['Capacity and number', agent.credential],

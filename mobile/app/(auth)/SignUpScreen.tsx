@@ -1,26 +1,28 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { EmailSteps } from '@/components/auth/EmailSteps';
 import { EntryLink } from '@/components/auth/EntryButtons';
 import { PhoneSteps } from '@/components/auth/PhoneSteps';
 import { accountsService } from '@/services/accountsApi';
+import { useLastingState } from '@/hooks/useLastingState';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function SignUpScreen(): ReactNode {
-  const [emailTicket, setEmailTicket] = useState<string>();
+  const [emailTicket, setEmailTicket] = useLastingState<string | undefined>('signUp.ticket', undefined);
   return emailTicket ? (
     <PhoneSteps
-      title="Add your mobile number"
-      subtitle="Deadlines cannot wait, so we also remind you by SMS."
+      title={say('signIn.new.phone.title')}
+      subtitle={say('signIn.new.phone.subtitle')}
       emailTicket={emailTicket}
     >
-      <EntryLink label="Start again" onPress={() => setEmailTicket(undefined)} />
+      <EntryLink label={say('signIn.startAgain')} onPress={() => setEmailTicket(undefined)} />
     </PhoneSteps>
   ) : (
     <EmailSteps
       purpose="sign_up"
-      title="Create your account"
-      subtitle="We confirm your e-mail address, then your mobile number."
-      describeSent={(email) => `We sent a code to ${email}. Enter it and choose a password.`}
-      submitLabel="Continue"
+      title={say('signIn.new.title')}
+      subtitle={say('signIn.new.subtitle')}
+      describeSent={(email) => say('signIn.new.sent', { email })}
+      submitLabel={say('common.continue')}
       sendCode={accountsService.sendSignUpEmailCode}
       onConfirm={async (body) =>
         setEmailTicket((await accountsService.verifySignUpEmail({ body })).emailTicket)

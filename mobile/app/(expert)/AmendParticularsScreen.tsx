@@ -1,4 +1,4 @@
-import { isIntake } from '@mohar/domain/intake/intake';
+import { intakeOf, requireIntake } from '@mohar/domain/matters/intake-of';
 import { awaitsFiling } from '@mohar/domain/matters/status';
 import type { ReactNode } from 'react';
 import { EmptyState, QueryState, Screen } from '@/components/common';
@@ -13,8 +13,8 @@ export default function AmendParticularsScreen({ route }: ScreenProps<'AmendPart
     <Screen narrow title="Amend particulars" subtitle={query.data?.title}>
       <QueryState query={query}>
         {(matter) =>
-          matter.kind === 'application' && isIntake(matter.intake) && awaitsFiling(matter.status) ? (
-            <AmendForm matter={matter} intake={matter.intake} />
+          intakeOf(matter, 'application') && awaitsFiling(matter.status) ? (
+            <AmendForm matter={matter} intake={requireIntake(matter, 'application')} />
           ) : (
             <EmptyState
               icon="lock-closed-outline"

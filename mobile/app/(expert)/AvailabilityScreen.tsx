@@ -1,5 +1,5 @@
 import type { Availability } from '@mohar/domain/consultations/contract';
-import { NOTICE_CHOICES } from '@mohar/domain/consultations/wording';
+import { NOTICE_CHOICES } from '@mohar/domain/consultations/hours-wording';
 import { counted } from '@mohar/domain/wording/counted';
 import type { ReactNode } from 'react';
 import { DaysOffCard } from '@/components/calls/DaysOffCard';
@@ -51,7 +51,7 @@ function AvailabilityCards({
                 label="Notice"
                 options={NOTICE_CHOICES}
                 value={noticeMinutes}
-                onChange={(chosen) => save.mutate({ body: { hours, noticeMinutes: chosen } })}
+                onChange={(chosen) => save.mutate({ body: { noticeMinutes: chosen } })}
                 wrap
               />
             </SectionCard>

@@ -1,8 +1,9 @@
 import { BANDS, VIEW_NAMES, VIEWS } from '@mohar/domain/console/views';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { CountedTabs, type EmptyStateProps, IconButton, ListScreen, SearchBar } from '@/components/common';
 import { QueueCard } from '@/components/console/QueueCard';
-import { ArrowStop } from '@/components/shell/ScreenKeys';
+import { ArrowStop } from '@/components/common/frame/ScreenKeys';
 import { useExportView, useQueue, useViewCounts } from '@/hooks/useConsole';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import type { ScreenProps } from '@/lib/navigation/screens';
@@ -50,15 +51,13 @@ export default function ConsoleScreen({ route, navigation }: ScreenProps<'Consol
           value={search}
           onSearch={(text) => navigation.setParams({ search: text || undefined })}
         >
-          {!search && (
-            <IconButton
-              icon="download-outline"
-              label="Export this view as CSV"
-              variant="outlined"
-              disabled={exportView.isPending || queue.items.length === 0}
-              onPress={() => exportView.mutate(view)}
-            />
-          )}
+          <IconButton
+            icon="download-outline"
+            label={say('story.export', { isSearch: String(Boolean(search)) })}
+            variant="outlined"
+            disabled={exportView.isPending || queue.items.length === 0}
+            onPress={() => exportView.mutate({ view, search })}
+          />
         </SearchBar>
       }
       groupOf={view === 'queue' ? ({ band }) => BANDS[band] : undefined}

@@ -13,7 +13,7 @@ import {
 import { CopyRow } from '@/components/paperwork/CopyRow';
 import { useMatter } from '@/hooks/useMatters';
 import { useFilingSheet } from '@/hooks/usePaperwork';
-import { SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
+import { SHARE_ICON, shareFile, shareLabel } from '@/lib/files/linkedFiles';
 import type { ScreenProps } from '@/lib/navigation/screens';
 import { printoutFile } from '@/lib/paperwork/printouts';
 
@@ -26,7 +26,7 @@ function SheetSummary({ matterId, form }: { matterId: string; form: string }): R
       </Stack>
       <Button
         label="PDF"
-        aria-label={`${SHARE_LABEL} as PDF`}
+        aria-label={`${shareLabel()} as PDF`}
         icon={SHARE_ICON}
         variant="outlined"
         compact

@@ -1,8 +1,10 @@
 import type { Day } from '@mohar/domain/india/dates';
 import type { Watch } from '@mohar/domain/watch/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { EmptyState, QueryState, Screen } from '@/components/common';
 import { LogAlertForm } from '@/components/watch/LogAlertForm';
+import { useAlert } from '@/hooks/useAlerts';
 import { useMatter } from '@/hooks/useMatters';
 import { useWatchDetail } from '@/hooks/useWatches';
 import { replace } from '@/lib/navigation/navigate';
@@ -46,8 +48,20 @@ function FromMatter({ matterId }: { matterId: string }): ReactNode {
   );
 }
 
+function Correction({ alertId }: { alertId: string }): ReactNode {
+  const query = useAlert(alertId);
+  return (
+    <Screen title={say('alerts.correct')} narrow>
+      <QueryState query={query}>
+        {(alert) => <LogAlertForm watches={[alert.watch]} correcting={alert} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
 export default function LogAlertScreen({ route }: ScreenProps<'LogAlert'>): ReactNode {
-  const { watchId, matterId } = route.params ?? {};
+  const { watchId, matterId, alertId } = route.params ?? {};
+  if (alertId) return <Correction alertId={alertId} />;
   const withoutWatch = matterId ? <FromMatter matterId={matterId} /> : <NoWatchChosen />;
   return (
     <Screen title="Log an alert" subtitle="Tell a client about a conflict" narrow>

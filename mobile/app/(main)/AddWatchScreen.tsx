@@ -8,6 +8,7 @@ import { WatchOffer } from '@/components/watch/WatchOffer';
 import { useMatter, useMatters } from '@/hooks/useMatters';
 import { useUnspentTerms } from '@/hooks/useWatches';
 import type { ScreenProps } from '@/lib/navigation/screens';
+import { say } from '@mohar/domain/wording/phrase';
 
 function FormOrOffer({ matter, classes }: WatchStart): ReactNode {
   return (
@@ -35,7 +36,7 @@ function FromMatter({ matterId }: { matterId: string }): ReactNode {
 
 export default function AddWatchScreen({ route: { params } }: ScreenProps<'AddWatch'>): ReactNode {
   return (
-    <Screen title="Add a watch" subtitle="One mark or work" narrow>
+    <Screen title={say('screens.AddWatch')} subtitle={say('watch.add.subtitle')} narrow>
       {params?.matterId ? <FromMatter matterId={params.matterId} /> : <FormOrOffer />}
     </Screen>
   );

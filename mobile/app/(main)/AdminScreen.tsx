@@ -1,18 +1,26 @@
+import type { Session } from '@mohar/domain/accounts/fields';
 import type { ReactNode } from 'react';
 import { EntryLayout } from '@/components/auth/EntryLayout';
 import { Button } from '@/components/common';
+import { Overlays } from '@/components/shell/Overlays';
 import { useSignOut } from '@/hooks/useSignOut';
+import { absoluteUrl } from '@/lib/api/address';
 import { openLink } from '@/lib/openLink';
+import { DatabaseGate } from '../providers/DatabaseGate';
+import { say } from '@mohar/domain/wording/phrase';
 
-export function AdminScreen(): ReactNode {
+/** Phones carry none of the operations desk. The web twin loads it. */
+export function AdminScreen(_props: { session: Session }): ReactNode {
   const signOut = useSignOut();
+  const address = absoluteUrl('/desk');
   return (
-    <EntryLayout
-      title="Operations"
-      subtitle="Packages, experts, assignments and news are managed on the server's API page."
-    >
-      <Button label="Open the API page" icon="open-outline" onPress={() => openLink('/api/docs')} />
-      <Button label="Sign out" variant="dangerOutlined" onPress={() => void signOut()} />
-    </EntryLayout>
+    <DatabaseGate>
+      <Overlays>
+        <EntryLayout title={say('shell.desk.title')} subtitle={say('shell.desk.where', { address })}>
+          <Button label={say('shell.desk.open')} icon="open-outline" onPress={() => openLink(address)} />
+          <Button label={say('devices.signOut')} variant="dangerOutlined" onPress={() => void signOut()} />
+        </EntryLayout>
+      </Overlays>
+    </DatabaseGate>
   );
 }

@@ -1,5 +1,6 @@
 import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { describeCredential, type ExpertCard } from '@mohar/domain/experts/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -53,12 +54,12 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
 
   return (
     <Screen
-      title="Book a call"
-      subtitle={openings.data?.matterTitle ?? '30 minutes, by video'}
+      title={say('screens.BookCall')}
+      subtitle={openings.data?.matterTitle ?? say('calls.book.subtitle')}
       narrow
       onRefresh={openings.refetch}
       overlap={canBook && <Host expert={openings.data?.expert} />}
-      footer={canBook && <TakeSlot form={form} verb="Book" wanted={wanted} free={slots} />}
+      footer={canBook && <TakeSlot form={form} purpose="book" wanted={wanted} free={slots} />}
     >
       {!matterId && <IncludedCalls />}
       <QueryState query={openings}>
@@ -74,8 +75,8 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
                 <TextField
                   form={form}
                   name="topic"
-                  label="What is it about?"
-                  hint="A line helps your expert to prepare"
+                  label={say('calls.book.topic')}
+                  hint={say('calls.book.topic.hint')}
                   optional
                 />
               </Card>
@@ -98,12 +99,12 @@ function Host({ expert }: { expert?: ExpertCard | null }): ReactNode {
         <IconSquare icon="videocam" tone="pink" size={48} round />
       )}
       <Stack gap="xxs" grow>
-        <AppText variant="subheading">{expert?.name ?? 'Your consultation'}</AppText>
+        <AppText variant="subheading">{expert?.name ?? say('calls.book.yours')}</AppText>
         <AppText variant="caption">
-          {expert ? describeCredential(expert) : 'With an expert who is free at your time'}
+          {expert ? describeCredential(expert) : say('calls.book.anyExpert')}
         </AppText>
       </Stack>
-      <StatusChip label={expert ? 'Included' : 'Paid'} tone="green" />
+      <StatusChip label={expert ? say('calls.book.included') : say('calls.book.paid')} tone="green" />
     </Row>
   );
 }

@@ -1,9 +1,9 @@
 import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
 import { USUAL_SCHEDULE } from '@mohar/domain/consultations/hours';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
-import { SLOT_TAKEN } from '@mohar/domain/consultations/wording';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { overviewApi } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { setAudioModeAsync } from 'expo-audio';
@@ -33,7 +33,7 @@ const call = {
   matterTitle: 'KAVERI',
   threadId: 'thread-1',
   topic: null,
-  client: asha,
+  client: { id: asha.id, name: asha.name },
   expert,
   startsAt: '2041-03-05T05:30:00.000Z',
   minutes: 30,
@@ -247,7 +247,7 @@ describe('choosing a time', () => {
     fakeServer.on(consultationsApi.otherSlots, offering(three, four));
     fakeServer.on(consultationsApi.move, ({ body }) => {
       fakeServer.on(consultationsApi.otherSlots, offering(four));
-      if (body.startsAt === three) throw conflict('slot_taken', SLOT_TAKEN);
+      if (body.startsAt === three) throw conflict('slot_taken', say('calls.slotTaken'));
       fakeServer.on(consultationsApi.get, { ...call, ...body });
     });
     const nextCall = { id: call.id, startsAt: call.startsAt, expertName: 'Meera', expertIsInRoom: false };
@@ -257,9 +257,9 @@ describe('choosing a time', () => {
     await press(/Change the time/);
     await press('3:00 pm', 'radio');
     await press(/^Move to Wed 6 Mar, 3:00 pm/);
-    expect(await screen.findByText(SLOT_TAKEN)).toBeOnTheScreen();
+    expect(await screen.findByText(say('calls.slotTaken'))).toBeOnTheScreen();
     await press('4:00 pm', 'radio');
-    await waitFor(() => expect(screen.queryByText(SLOT_TAKEN)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(say('calls.slotTaken'))).toBeNull());
     await press(/^Move to Wed 6 Mar, 4:00 pm/);
     expect(await screen.findByText('4:00 pm – 4:30 pm')).toBeOnTheScreen();
   });

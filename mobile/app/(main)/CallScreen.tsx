@@ -1,4 +1,5 @@
 import { callLink } from '@mohar/domain/consultations/status';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useEffect, useState } from 'react';
 import { CallLobby } from '@/components/calls/CallLobby';
 import { QueryState, Screen } from '@/components/common';
@@ -23,7 +24,7 @@ export default function CallScreen({ route }: ScreenProps<'Call'>): ReactNode {
 
   if (!hasUsableData(consultation)) {
     return (
-      <Screen title="Video call" narrow>
+      <Screen title={say('screens.Call')} narrow>
         <QueryState query={consultation}>{() => null}</QueryState>
       </Screen>
     );

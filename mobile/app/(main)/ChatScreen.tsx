@@ -1,15 +1,16 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ChatPanes } from '@/components/chat/ChatPanes';
 import { ThreadList } from '@/components/chat/ThreadList';
 import { Screen } from '@/components/common';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useResponsive } from '@/hooks/useResponsive';
-import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactNode {
   const { isDesktop } = useResponsive();
-  const { role } = useUser();
+  const isStaff = useIsStaff();
   if (isDesktop)
     return (
       <ChatPanes
@@ -20,8 +21,8 @@ export default function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): 
     );
   return (
     <Screen
-      title="Chat"
-      subtitle={role === 'expert' ? 'With your clients' : 'With your experts'}
+      title={say('screens.Chat')}
+      subtitle={isStaff ? say('chat.withClients') : say('chat.withExperts')}
       scroll={false}
     >
       <ThreadList onSelect={(threadId, at) => navigate('Thread', { threadId, at })} />

@@ -13,6 +13,7 @@ import { createDraft, discardDraft, draftStore, readDraft, saveDraft } from '@/l
 import { fileStore } from '@/lib/offline/files';
 import { recordStore } from '@/lib/offline/records';
 import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { listedBy } from '@mohar/test/screens/replies';
 import { sessionOf } from '@mohar/test/screens/people';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(), dismissAuthSession: jest.fn() }));
@@ -24,6 +25,7 @@ const CALL: Package = {
   grants: 'call',
   variant: 'half_hour',
   feeTier: null,
+  feeBand: null,
   covers: [],
   name: '30-minute consultation',
   audience: 'For anyone',
@@ -46,6 +48,7 @@ const quoteOf = ({ name, priceInr }: Package) => ({
   title: 'Kaveri',
   packageName: name,
   summary: [],
+  exclusions: [],
   fees: feesOf(priceInr),
 });
 const PENDING = { id: 'order', title: 'Kaveri', amountInr: 129900, status: 'pending', setback: null };
@@ -72,7 +75,14 @@ beforeEach(async () => {
   fakeServer.on(ordersApi.startPayment, { pageUrl: 'https://pay.test/1' });
   fakeServer.on(invoicesApi.link, { url: '/invoice' });
   fakeServer.on(spendingApi.list, {
-    items: [{ ...PAID, serviceType: 'consult', fees: feesOf(129900), invoiceSerial: 'INV/26-27/000001' }],
+    items: [
+      {
+        ...listedBy(spendingApi.list, PAID),
+        serviceType: 'consult',
+        fees: feesOf(129900),
+        invoiceSerial: 'INV/26-27/000001',
+      },
+    ],
     next: null,
     summary: {
       year: 2026,

@@ -1,10 +1,11 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useEffect } from 'react';
 import { DraftCheckout } from '@/components/checkout/DraftCheckout';
 import { EmptyState, LoadingState, Screen } from '@/components/common';
 import { useDraft } from '@/hooks/useDrafts';
 import { useOrder } from '@/hooks/useOrders';
 import { usePayment } from '@/hooks/usePayment';
-import { resetTo } from '@/lib/navigation/navigate';
+import { replace, resetTo } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function CheckoutScreen({
@@ -22,20 +23,27 @@ export default function CheckoutScreen({
     if (latestOrderId !== params.orderId) navigation.setParams({ orderId: latestOrderId });
   }, [navigation, latestOrderId, params.orderId]);
 
-  if (draft)
+  // The way back from the payment page names a basket's first draft, which a brand must not pay for alone.
+  const whole = useDraft(draft?.partOf);
+  const brandId = whole?.isBrand ? whole.id : undefined;
+  useEffect(() => {
+    if (brandId) replace('BrandCheckout', { draftId: brandId });
+  }, [brandId]);
+
+  if (draft && !brandId)
     return (
       <DraftCheckout draft={draft} order={order} isCheckingOrder={isFetching && isStale} payment={payment} />
     );
   return (
-    <Screen narrow title="Checkout">
-      {draft === undefined || isLoading || order?.paidAt ? (
+    <Screen narrow title={say('screens.Checkout')}>
+      {draft !== null || isLoading || order?.paidAt ? (
         <LoadingState />
       ) : (
         <EmptyState
           icon="receipt-outline"
-          title="Nothing to pay here"
-          message="This draft was paid for or discarded, or it was started on another device."
-          action={{ label: 'See your payments', onPress: () => resetTo('Spending') }}
+          title={say('checkout.gone')}
+          message={say('checkout.gone.message')}
+          action={{ label: say('checkout.gone.action'), onPress: () => resetTo('Spending') }}
         />
       )}
     </Screen>

@@ -1,4 +1,4 @@
-import { classLabel, isServiceClass, type NiceClass } from '@mohar/domain/classes/nice-classes';
+import { classExamples, classLabel, classSummary, isServiceClass } from '@mohar/domain/classes/nice-classes';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Grid, Icon, Row, Screen, SearchBar, SideIcon, Stack } from '@/components/common';
@@ -6,8 +6,9 @@ import { NoClassFound } from '@/components/nameCheck/NoClassFound';
 import { useClassSearch } from '@/hooks/useClasses';
 import { looksOfClass } from '@/lib/nameCheck/looks';
 import { navigate } from '@/lib/navigation/navigate';
+import { say, word } from '@mohar/domain/wording/phrase';
 
-function ClassCard({ number, summary, examples }: NiceClass): ReactNode {
+function ClassCard({ number }: { number: number }): ReactNode {
   return (
     <Card onPress={() => navigate('NameCheck', { niceClass: String(number) })} style={styles.card}>
       <Row align="flex-start">
@@ -15,9 +16,9 @@ function ClassCard({ number, summary, examples }: NiceClass): ReactNode {
         <Stack gap="xxs" grow>
           <AppText variant="strong">{classLabel(number)}</AppText>
           <AppText variant="small" color="body">
-            {summary}
+            {word(classSummary(number))}
           </AppText>
-          <AppText variant="caption">{`Such as ${examples.join(', ')}`}</AppText>
+          <AppText variant="caption">{say('classes.suchAs', { examples: classExamples(number) })}</AppText>
         </Stack>
         <Icon name="chevron-forward" size={18} />
       </Row>
@@ -29,20 +30,18 @@ export default function ClassesScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const { classes, isLooking } = useClassSearch(search);
   const groups = [
-    { title: 'Goods', members: classes.filter(({ number }) => !isServiceClass(number)) },
-    { title: 'Services', members: classes.filter(({ number }) => isServiceClass(number)) },
+    { title: say('classes.goods'), members: classes.filter((number) => !isServiceClass(number)) },
+    { title: say('classes.services'), members: classes.filter(isServiceClass) },
   ].filter(({ members }) => members.length > 0);
 
   return (
     <Screen
-      title="Find a class"
-      subtitle="Goods and services"
+      title={say('screens.Classes')}
+      subtitle={say('classes.subtitle')}
       overlap={
         <Stack gap="sm">
-          <SearchBar label="Search classes" value={search} onSearch={setSearch} />
-          <AppText variant="caption">
-            Every trademark is filed in one of 45 classes. Choose one to check a name in it.
-          </AppText>
+          <SearchBar label={say('classes.search')} value={search} onSearch={setSearch} />
+          <AppText variant="caption">{say('classes.explained')}</AppText>
         </Stack>
       }
     >
@@ -53,7 +52,7 @@ export default function ClassesScreen(): ReactNode {
           </AppText>
           <Grid minWidth={340} maxColumns={2}>
             {members.map((each) => (
-              <ClassCard key={each.number} {...each} />
+              <ClassCard key={each} number={each} />
             ))}
           </Grid>
         </Fragment>

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { shareFile } from '@/lib/files/linkedFiles';
 import { fakeServer, renderApp } from '@mohar/test/screens/index';
 import { sampleMatter } from '@mohar/test/screens/matters';
+import { listedBy } from '@mohar/test/screens/replies';
 
 jest.mock('@/lib/files/linkedFiles', () => ({ shareFile: jest.fn() }));
 
@@ -41,7 +42,17 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 
 test('an owner sees what is due, and hands the feed to the phone’s calendar', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  fakeServer.on(docketApi.list, { items: [{ ...deadline, matter, renewBy: null }], next: null, today });
+  fakeServer.on(docketApi.list, {
+    items: [
+      {
+        ...deadline,
+        matter: { id: matter.id, threadId: matter.threadId, title: matter.title },
+        renewBy: null,
+      },
+    ],
+    next: null,
+    today,
+  });
   fakeServer.on(calendarApi.status, { createdAt: null });
   fakeServer.on(calendarApi.create, { url: 'https://mohar.test/api/calendar/key/mohar.ics' });
   await renderApp({ path: '/deadlines' });
@@ -55,7 +66,7 @@ test('an owner sees what is due, and hands the feed to the phone’s calendar', 
 
 test('an expert shares the queue as CSV, and confirms an estimated date', async () => {
   fakeServer.on(consoleApi.queue, {
-    items: [{ ...matter, band: 'later', deadline, hoursUnfiled: null }],
+    items: [{ ...listedBy(consoleApi.queue, matter), band: 'later', deadline, hoursUnfiled: null }],
     next: null,
     today,
   });
@@ -91,9 +102,10 @@ test('a hearing that is not marked done is pointed out on registering, and was h
     docket: { ...matter.docket, running: [hearing] },
   });
   await renderApp({ path: `/matters/${matter.id}`, role: 'expert' });
+  await press('More actions');
   await press('Mark as registered');
   expect(await screen.findByText('Still running on this matter')).toBeOnTheScreen();
   await press('Close');
-  await press('Mark done');
+  await press('Record “Hearing held”');
   expect(await screen.findByLabelText('Date it was held')).toHaveDisplayValue('09/02/2099');
 });

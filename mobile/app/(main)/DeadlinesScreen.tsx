@@ -1,38 +1,52 @@
+import type { DocketFilters } from '@mohar/domain/docket/filters';
 import { periodHeading } from '@mohar/domain/docket/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { ListRow, ListScreen } from '@/components/common';
 import { CalendarSheet } from '@/components/docket/CalendarSheet';
 import { DocketCard } from '@/components/docket/DocketCard';
+import { DocketFilterBar } from '@/components/team/DocketFilterBar';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useDocket } from '@/hooks/useDocket';
 import { useDocketDay } from '@/hooks/useDocketDay';
 
 export default function DeadlinesScreen(): ReactNode {
-  const docket = useDocket();
+  const isStaff = useIsStaff();
+  const [filters, setFilters] = useState<DocketFilters>({});
+  const docket = useDocket(filters);
   const today = useDocketDay(docket.data?.today);
   const [subscribing, setSubscribing] = useState(false);
   return (
     <>
       <ListScreen
-        title="Deadlines"
-        subtitle="Every date that matters, nearest first"
-        narrow
+        title={say('screens.Deadlines')}
+        subtitle={say('docket.subtitle')}
         columns={1}
         overlap={
           <ListRow
             icon="calendar-outline"
             tone="blue"
-            title="See these in your calendar"
-            hint="A private link that keeps itself up to date"
+            title={say('docket.feed.prompt')}
+            hint={say('docket.feed.prompt.hint')}
             onPress={() => setSubscribing(true)}
           />
         }
+        header={isStaff && <DocketFilterBar filters={filters} onChange={setFilters} />}
         query={docket}
-        groupOf={({ dueOn }) => periodHeading(dueOn, today)}
-        empty={{
-          icon: 'calendar-clear-outline',
-          title: 'No deadline is running',
-          message: 'When a notice or a registration starts one, it shows here and we remind you as it nears.',
-        }}
+        groupOf={(entry) => periodHeading(entry, today)}
+        empty={
+          Object.values(filters).some(Boolean)
+            ? {
+                icon: 'options-outline',
+                title: say('teams.docket.noMatch'),
+                action: { label: say('teams.docket.clear'), onPress: () => setFilters({}) },
+              }
+            : {
+                icon: 'calendar-clear-outline',
+                title: say('docket.none'),
+                message: say('docket.none.hint'),
+              }
+        }
         renderItem={(entry) => <DocketCard entry={entry} today={today} />}
       />
       {subscribing && <CalendarSheet onClose={() => setSubscribing(false)} />}

@@ -6,6 +6,7 @@ import { Button } from '@/components/common';
 import { useCancelDeletion } from '@/hooks/usePrivacy';
 import { useSignOut } from '@/hooks/useSignOut';
 import { downloadMyData } from '@/lib/privacy/downloadMyData';
+import { say } from '@mohar/domain/wording/phrase';
 
 /** Takes the place of the whole app for someone who signs in after asking to be deleted. */
 export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }): ReactNode {
@@ -13,16 +14,19 @@ export function DeletionPendingScreen({ requestedAt }: { requestedAt: string }):
   const signOut = useSignOut();
   return (
     <EntryLayout
-      title="Keep your account?"
-      subtitle={`As you asked, it will be erased on ${formatInstant(purgeTimeOf(requestedAt), 'D MMMM YYYY')}. Until then your matters and documents are still here.`}
+      title={say('myData.pending.title')}
+      subtitle={say('myData.pending.subtitle', {
+        day: formatInstant(purgeTimeOf(requestedAt), 'D MMMM YYYY'),
+      })}
     >
-      <Button label="Keep my account" onPress={() => cancel.mutateAsync()} />
-      <Button label="Download my data" variant="outlined" icon="download-outline" onPress={downloadMyData} />
+      <Button label={say('myData.pending.keep')} onPress={() => cancel.mutateAsync()} />
       <Button
-        label="Sign out and let it be deleted"
-        variant="dangerOutlined"
-        onPress={() => void signOut()}
+        label={say('myData.download')}
+        variant="outlined"
+        icon="download-outline"
+        onPress={downloadMyData}
       />
+      <Button label={say('myData.pending.signOut')} variant="dangerOutlined" onPress={() => void signOut()} />
     </EntryLayout>
   );
 }

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { DeviceCard } from '@/components/account/DeviceCard';
 import { confirm, ListScreen, Notice } from '@/components/common';
@@ -9,9 +10,9 @@ export default function DevicesScreen(): ReactNode {
 
   async function askToSignOutOthers(): Promise<void> {
     const agreed = await confirm({
-      title: 'Sign out all other devices?',
-      message: 'Only this device will stay signed in.',
-      confirmLabel: 'Sign them out',
+      title: say('devices.others.title'),
+      message: say('account.signOutOthers'),
+      confirmLabel: say('devices.others.confirm'),
       destructive: true,
     });
     if (agreed) signOutOthers.mutate();
@@ -19,8 +20,8 @@ export default function DevicesScreen(): ReactNode {
 
   return (
     <ListScreen
-      title="Devices"
-      subtitle="Where you are signed in"
+      title={say('screens.Devices')}
+      subtitle={say('menu.hint.Devices')}
       narrow
       columns={1}
       query={devices}
@@ -28,9 +29,9 @@ export default function DevicesScreen(): ReactNode {
         devices.items.length > 1 && (
           <Notice
             icon="shield-checkmark"
-            message="Sign out any device that you have lost or do not recognise."
+            message={say('devices.advice')}
             action={{
-              label: 'Sign out all others',
+              label: say('devices.others.label'),
               loading: signOutOthers.isPending,
               onPress: () => void askToSignOutOthers(),
             }}
@@ -40,8 +41,8 @@ export default function DevicesScreen(): ReactNode {
       renderItem={(device) => <DeviceCard device={device} />}
       empty={{
         icon: 'phone-portrait-outline',
-        title: 'No devices',
-        message: 'Each device that you sign in on appears here.',
+        title: say('devices.none.title'),
+        message: say('devices.none.message'),
       }}
     />
   );

@@ -1,7 +1,7 @@
 import type { DocumentDetail } from '@mohar/domain/documents/contract';
-import { FOLDER_LABELS } from '@mohar/domain/documents/folders';
 import { formatSize } from '@mohar/domain/files/sizes';
 import { formatInstant } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import {
   Button,
@@ -15,36 +15,39 @@ import {
 } from '@/components/common';
 import { DocumentActions } from '@/components/vault/DocumentActions';
 import { DocumentPreview } from '@/components/vault/DocumentPreview';
+import { useMay } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
-import { useUser } from '@/hooks/useSession';
-import { SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
+import { SHARE_ICON, shareFile, shareLabel } from '@/lib/files/linkedFiles';
 import { goBack, openPath } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 import { linkedDocument } from '@/services/documentsApi';
 
 function About({ document }: { document: DocumentDetail }): ReactNode {
-  const isOwner = useUser().role === 'applicant';
+  const isOwner = useMay('instruct');
   return (
     <>
       <Button
-        label={SHARE_LABEL}
+        label={shareLabel()}
         icon={SHARE_ICON}
         variant="outlined"
         onPress={() => shareFile(linkedDocument(document))}
       />
-      <SectionCard title="Details" icon="information-circle-outline">
+      <SectionCard title={say('common.details')} icon="information-circle-outline">
         <Facts
           facts={[
-            { label: 'Name', value: document.name, wide: true },
-            { label: 'Folder', value: isOwner && FOLDER_LABELS[document.folder] },
-            { label: 'Size', value: formatSize(document.sizeBytes) },
-            { label: 'Added', value: formatInstant(document.uploadedAt) },
-            { label: 'Added by', value: document.addedBy ?? (isOwner ? 'You' : 'The client') },
+            { label: say('vault.name'), value: document.name, wide: true },
+            { label: say('vault.folder'), value: isOwner && say(`vault.folder.${document.folder}`) },
+            { label: say('vault.size'), value: formatSize(document.sizeBytes) },
+            { label: say('vault.added'), value: formatInstant(document.uploadedAt) },
+            {
+              label: say('vault.addedBy'),
+              value: document.addedBy ?? (isOwner ? say('vault.addedBy.you') : say('vault.addedBy.client')),
+            },
           ]}
         />
       </SectionCard>
       {document.uses.length > 0 && (
-        <RowGroup title="Used in">
+        <RowGroup title={say('vault.usedIn')}>
           {document.uses.map(({ title, link }) => (
             <ListRow key={link} icon="link-outline" title={title} onPress={() => openPath(link)} />
           ))}
@@ -58,7 +61,7 @@ function About({ document }: { document: DocumentDetail }): ReactNode {
 export default function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const query = useDocument(route.params.documentId);
   return (
-    <Screen title={query.data?.name ?? 'Document'} onRefresh={query.refetch}>
+    <Screen title={query.data?.name ?? say('screens.Document')} onRefresh={query.refetch}>
       <QueryState query={query}>
         {(document) => (
           <Columns main={<DocumentPreview document={document} />} side={<About document={document} />} />

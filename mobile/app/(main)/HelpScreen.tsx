@@ -1,3 +1,4 @@
+import { may } from '@mohar/domain/access/permissions';
 import { findHelp } from '@mohar/domain/profile/help';
 import { type ReactNode, useState } from 'react';
 import { SupportContacts } from '@/components/account/SupportContacts';
@@ -15,6 +16,7 @@ import {
 import { useOperator } from '@/hooks/usePrivacy';
 import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
 export default function HelpScreen(): ReactNode {
   const { role } = useUser();
@@ -22,19 +24,19 @@ export default function HelpScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const topics = findHelp(role, search);
   return (
-    <Screen title="Help" subtitle="Answers, and how to reach us">
-      {role === 'applicant' && (
+    <Screen title={say('screens.Help')} subtitle={say('menu.hint.Help')}>
+      {may({ role }, 'instruct') && (
         <HelpBanner
           icon="chatbubbles"
-          title="A question about your matter?"
-          message="Your expert knows it best."
-          action={{ label: 'Open Chat', onPress: () => navigate('Chat') }}
+          title={say('help.expert.title')}
+          message={say('help.expert.message')}
+          action={{ label: say('help.expert.chat'), onPress: () => navigate('Chat') }}
         />
       )}
       <Columns
         main={
           <>
-            <SearchBar label="Search help" value={search} onSearch={setSearch} />
+            <SearchBar label={say('help.search')} value={search} onSearch={setSearch} />
             {topics.map(({ title, answers }) => (
               <RowGroup key={title} title={title}>
                 {answers.map(([question, answer]) => (
@@ -47,8 +49,8 @@ export default function HelpScreen(): ReactNode {
             {topics.length === 0 && (
               <EmptyState
                 icon="search-outline"
-                title="No answer found"
-                message="Try other words, or write to us."
+                title={say('help.none.title')}
+                message={say('help.none.message')}
               />
             )}
           </>
@@ -56,17 +58,17 @@ export default function HelpScreen(): ReactNode {
         side={
           <>
             <QueryState query={operator}>{(loaded) => <SupportContacts operator={loaded} />}</QueryState>
-            <RowGroup title="Legal">
+            <RowGroup title={say('help.legal')}>
               <ListRow
                 icon="shield-checkmark"
                 tone="teal"
-                title="Privacy notice"
+                title={say('privacy.title')}
                 onPress={() => navigate('Legal', { document: 'privacy' })}
               />
               <ListRow
                 icon="document-text"
                 tone="blue"
-                title="Terms of use"
+                title={say('terms.title')}
                 onPress={() => navigate('Legal', { document: 'terms' })}
               />
             </RowGroup>

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AskForEmail } from '@/components/account/AskForEmail';
 import { NextCall } from '@/components/calls/NextCall';
@@ -6,6 +7,8 @@ import { HomeDeadlines } from '@/components/docket/HomeDeadlines';
 import { ActiveMatters } from '@/components/home/ActiveMatters';
 import { FirstFiling } from '@/components/home/FirstFiling';
 import { Greeting } from '@/components/home/Greeting';
+import { MoreHelp } from '@/components/home/MoreHelp';
+import { NeedsYou } from '@/components/home/NeedsYou';
 import { PortfolioFigures } from '@/components/home/PortfolioFigures';
 import { ServiceTiles } from '@/components/home/ServiceTiles';
 import { SmsReminderNotice } from '@/components/home/SmsReminderNotice';
@@ -25,11 +28,12 @@ export default function HomeScreen(): ReactNode {
   const figuresLead = useResponsive().isWide || (home?.counts.all ?? 0) > FEW_MATTERS;
   return (
     <Screen
-      title="Home"
-      subtitle="Where things stand"
-      overlap={<Greeting counts={home?.counts} />}
+      title={say('screens.Home')}
+      subtitle={say('menu.hint.Home')}
+      overlap={<Greeting home={home} />}
       onRefresh={query.refetch}
     >
+      {home && <NeedsYou home={home} />}
       {home && <AskForEmail hasPaid={home.hasPaid} />}
       {figuresLead && figures}
       <SmsReminderNotice />
@@ -40,7 +44,7 @@ export default function HomeScreen(): ReactNode {
             {home && <HomeDeadlines home={home} />}
             {/* The renewal tile already shows a single renewal. */}
             {home && home.renewals.due.count > 1 && (
-              <DueRenewals title="To renew" shown={3} list={home.renewals.due} />
+              <DueRenewals title={say('home.toRenew')} shown={3} list={home.renewals.due} />
             )}
             {/* Drafts are on the device, so they show even when the server cannot be reached. */}
             <UnfinishedDrafts />
@@ -53,6 +57,7 @@ export default function HomeScreen(): ReactNode {
           <>
             {!figuresLead && figures}
             <ServiceTiles />
+            <MoreHelp />
             <HomeNameCheck />
           </>
         }

@@ -77,7 +77,8 @@ test.each([
   const id = await openDraft(TRADEMARK);
   await type(typedInto, 'Pune');
   await act(async () => {
-    reply({ owner: { ...SAMPLE_OWNER, ownerName: 'Kaapi Traders' } });
+    const owner = { ...SAMPLE_OWNER, ownerName: 'Kaapi Traders' };
+    reply({ owner, recent: [owner] });
     for (let turn = 0; turn < 3; turn++) await new Promise((resolve) => setTimeout(resolve));
   });
   expect(screen.getByLabelText('Legal name')).toHaveDisplayValue(legalName);

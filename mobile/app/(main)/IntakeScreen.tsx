@@ -1,6 +1,7 @@
-import { SERVICE_LABELS } from '@mohar/domain/catalogue/wording';
-import { isIntakeType } from '@mohar/domain/intake/intake';
+import { isRight } from '@mohar/domain/rights/names';
+import { phrase, say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
+import { BrandIntake } from '@/components/brands/BrandIntake';
 import { EmptyState, LoadingState, Screen } from '@/components/common';
 import { ChosenPackage } from '@/components/intake/ChosenPackage';
 import { DraftIntake } from '@/components/intake/DraftIntake';
@@ -11,29 +12,31 @@ import type { ScreenProps } from '@/lib/navigation/screens';
 export default function IntakeScreen({ route }: ScreenProps<'Intake'>): ReactNode {
   const draft = useDraft(route.params.draftId);
 
-  if (draft?.grants === 'filing' && isIntakeType(draft.service)) {
+  if (draft?.isBrand)
+    return <BrandIntake key={`${draft.id} ${draft.feeTier} ${draft.paidParts}`} draft={draft} />;
+  if (draft?.grants === 'filing' && isRight(draft.service)) {
     return (
       <Screen
         narrow
-        title={`${SERVICE_LABELS[draft.service]} details`}
-        subtitle="Saved as you type, even offline"
+        title={say('intake.title', { right: phrase(`${draft.service}.name`) })}
+        subtitle={say('intake.subtitle')}
         step={{ current: 2, total: 3 }}
         overlap={<ChosenPackage draft={draft} />}
       >
-        <DraftIntake key={draft.id} draft={draft} type={draft.service} />
+        <DraftIntake key={`${draft.id} ${draft.feeTier}`} draft={draft} type={draft.service} />
       </Screen>
     );
   }
   return (
-    <Screen narrow title="Details">
+    <Screen narrow title={say('common.details')}>
       {draft === undefined ? (
         <LoadingState />
       ) : (
         <EmptyState
           icon="document-outline"
-          title="This draft is not here"
-          message="It was paid for or discarded, or it was started on another device."
-          action={{ label: 'See your matters', onPress: () => resetTo('Matters') }}
+          title={say('intake.gone')}
+          message={say('intake.gone.message')}
+          action={{ label: say('intake.gone.action'), onPress: () => resetTo('Matters') }}
         />
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { canBeMaintained, changesOnSale } from '@mohar/domain/renewals/changes';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/components/common';
 import { AskExpertBanner } from '@/components/renewals/AskExpertBanner';
@@ -12,13 +13,14 @@ export default function MaintainScreen({ route }: ScreenProps<'Maintain'>): Reac
   return (
     <RegistrationScreen
       matterId={route.params.matterId}
-      title="Update the register"
-      subtitle="A new name, address or owner"
+      title={say('screens.Maintain')}
+      subtitle={say('renewals.change.subtitle')}
     >
       {(matter) => (
         <QueryState query={catalogue}>
           {(packages) =>
-            changesOnSale(packages, matter).length > 0 && canBeMaintained(matter, matter.today) ? (
+            changesOnSale(packages, { type: matter.right }).length > 0 &&
+            canBeMaintained(matter, matter.today) ? (
               <ChangeForm matter={matter} catalogue={packages} />
             ) : (
               <AskExpertBanner matter={matter} />

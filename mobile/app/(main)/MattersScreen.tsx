@@ -1,3 +1,4 @@
+import { groupByBrand } from '@mohar/domain/brands/group-by-brand';
 import {
   isUnderWay,
   MATTER_STATUSES,
@@ -5,25 +6,28 @@ import {
   type MatterStatus,
   type MatterType,
 } from '@mohar/domain/matters/status';
-import { STATUS_NAMES, TRACK_NAMES } from '@mohar/domain/matters/wording';
+import { trackName } from '@mohar/domain/matters/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { CountedTabs, type EmptyStateProps, ListScreen, Pills, SearchBar } from '@/components/common';
-import { MatterCard } from '@/components/matters/MatterCard';
+import { GroupCard } from '@/components/brands/GroupCard';
+import {
+  Button,
+  CountedTabs,
+  type EmptyStateProps,
+  ListScreen,
+  Pills,
+  Row,
+  SearchBar,
+} from '@/components/common';
+import { ReportButton } from '@/components/portfolio/ReportButton';
 import { useMatterCounts, useMatters } from '@/hooks/useMatters';
+import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 type StatusFilter = MatterStatus | 'active' | undefined;
 
 const STATUS_FILTERS = [undefined, 'active', ...MATTER_STATUSES] as const;
-const STATUS_LABELS = { ...STATUS_NAMES, active: 'Active' };
-
-const NO_MATTERS: EmptyStateProps = {
-  icon: 'briefcase-outline',
-  title: 'No matters yet',
-  message: 'Each trademark, copyright or patent that you file is tracked here, step by step.',
-  action: { label: 'Choose a service', onPress: () => navigate('Home') },
-};
 
 function hasStatus(group: { status: MatterStatus; isContinued: boolean }, wanted: StatusFilter): boolean {
   return wanted === 'active' ? isUnderWay(group) : !wanted || group.status === wanted;
@@ -33,6 +37,7 @@ export default function MattersScreen({
   route: { params: filters },
   navigation,
 }: ScreenProps<'Matters'>): ReactNode {
+  const user = useUser();
   const search = filters?.search || undefined;
   const type = MATTER_TYPES.find((known) => known === filters?.type);
   const status = STATUS_FILTERS.find((known) => known === filters?.status);
@@ -49,32 +54,39 @@ export default function MattersScreen({
 
   const statuses = STATUS_FILTERS.map((value) => ({
     value,
-    label: value ? STATUS_LABELS[value] : 'All',
+    label: value ? say(`track.status.${value}`) : say('common.all'),
     count: countOf(type, value),
   })).filter(({ value, count }) => count || [undefined, 'active', status].includes(value));
   const types = [
-    { value: undefined, label: 'All types' },
-    ...MATTER_TYPES.map((value) => ({ value, label: TRACK_NAMES[value], count: countOf(value, status) })),
+    { value: undefined, label: say('matters.allTypes') },
+    ...MATTER_TYPES.map((value) => ({ value, label: trackName(value), count: countOf(value, status) })),
   ];
+  const noMatters: EmptyStateProps = {
+    icon: 'briefcase-outline',
+    title: say('matters.none'),
+    message: say('matters.none.hint'),
+    action: { label: say('matters.none.start'), onPress: () => navigate('Home') },
+  };
   const noMatch: EmptyStateProps = {
     icon: 'search-outline',
-    title: 'No matter matches',
-    message: 'Try part of the title or number, or clear the filters.',
+    title: say('matters.noMatch'),
+    message: say('matters.noMatch.hint'),
     action: {
-      label: 'Clear filters',
+      label: say('matters.clearFilters'),
       onPress: () => navigation.setParams({ search: undefined, type: undefined, status: undefined }),
     },
   };
 
   return (
     <ListScreen
-      title="Matters"
-      subtitle="Your filings and registrations"
-      query={matters}
+      title={say('screens.Matters')}
+      subtitle={say('matters.subtitle')}
+      query={{ ...matters, items: groupByBrand(matters.items) }}
+      keyOf={([{ id }]) => id}
       tabs={
         hasChoices && (
           <CountedTabs
-            label="Status"
+            label={say('matters.status')}
             options={statuses}
             value={status}
             onChange={(value) => navigation.setParams({ status: value })}
@@ -82,24 +94,36 @@ export default function MattersScreen({
         )
       }
       header={
-        hasChoices && (
-          <>
-            <SearchBar
-              label="Search by title or number"
-              value={search}
-              onSearch={(text) => navigation.setParams({ search: text || undefined })}
+        <>
+          <Row gap="sm" wrap>
+            <Button
+              label={say('tracking.add', { status: 'filed' })}
+              icon="add"
+              variant="outlined"
+              compact
+              onPress={() => navigate('TrackApplication')}
             />
-            <Pills
-              label="Type"
-              options={types}
-              value={type}
-              onChange={(value) => navigation.setParams({ type: value })}
-            />
-          </>
-        )
+            {hasChoices && <ReportButton clientId={user.access?.accountId ?? user.id} />}
+          </Row>
+          {hasChoices && (
+            <>
+              <SearchBar
+                label={say('matters.search')}
+                value={search}
+                onSearch={(text) => navigation.setParams({ search: text || undefined })}
+              />
+              <Pills
+                label={say('matters.field.right')}
+                options={types}
+                value={type}
+                onChange={(value) => navigation.setParams({ type: value })}
+              />
+            </>
+          )}
+        </>
       }
-      empty={isFiltered ? noMatch : NO_MATTERS}
-      renderItem={(matter) => <MatterCard matter={matter} />}
+      empty={isFiltered ? noMatch : noMatters}
+      renderItem={(group) => <GroupCard group={group} />}
     />
   );
 }

@@ -1,7 +1,10 @@
-import Constants from 'expo-constants';
+import { may } from '@mohar/domain/access/permissions';
+import { RELEASE } from '@mohar/domain/contract/release';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { AppText, Columns, ListRow, RowGroup, Screen } from '@/components/common';
+import { AppText, Columns, ListRow, RowGroup, Screen, SectionCard } from '@/components/common';
 import { IdentityCard } from '@/components/shell/IdentityCard';
+import { LanguageSwitch } from '@/components/shell/LanguageSwitch';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -14,36 +17,49 @@ export default function MoreScreen(): ReactNode {
   const signOut = useSignOut();
   const groups = moreMenuFor(role, isWide);
   return (
-    <Screen title="More" subtitle="Account, settings and help" overlap={<IdentityCard />}>
+    <Screen title={say('screens.More')} subtitle={say('menu.hint.More')} overlap={<IdentityCard />}>
       <Columns
-        main={<MenuGroups groups={groups.filter(({ title }) => title !== 'Support')} />}
+        main={
+          <>
+            {may({ role }, 'chooseLanguage') && (
+              <SectionCard
+                icon="language-outline"
+                title={say('common.language')}
+                hint={say('common.language.hint')}
+              >
+                <LanguageSwitch />
+              </SectionCard>
+            )}
+            <MenuGroups groups={groups.filter(({ id }) => id !== 'support')} />
+          </>
+        }
         side={
           <>
-            <MenuGroups groups={groups.filter(({ title }) => title === 'Support')} />
+            <MenuGroups groups={groups.filter(({ id }) => id === 'support')} />
             {canOpen('MyData', role) && (
               <RowGroup>
                 <ListRow
                   icon="download-outline"
                   tone="blue"
-                  title="My data"
-                  hint="Download your documents and records"
+                  title={say('screens.MyData')}
+                  hint={say('myData.hint')}
                   onPress={() => navigate('MyData')}
                 />
               </RowGroup>
             )}
             <RowGroup>
-              <ListRow icon="log-out-outline" title="Sign out" onPress={signOut} danger />
-              {canOpen('MyData', role) && (
+              <ListRow icon="log-out-outline" title={say('devices.signOut')} onPress={signOut} danger />
+              {may({ role }, 'deleteAccount') && (
                 <ListRow
                   icon="trash-outline"
-                  title="Delete my account"
+                  title={say('myData.delete')}
                   onPress={() => navigate('MyData')}
                   danger
                 />
               )}
             </RowGroup>
             <AppText variant="caption" center>
-              Mohar {Constants.expoConfig?.version}
+              {say('shell.version', { version: RELEASE })}
             </AppText>
           </>
         }

@@ -1,11 +1,14 @@
+import { accountsApi } from '@mohar/domain/accounts/contract';
+import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { classesApi } from '@mohar/domain/classes/contract';
+import { Refusal } from '@mohar/domain/contract/refusal';
 import { nameCheckApi } from '@mohar/domain/name-check/contract';
 import { OFFICIAL_SEARCH_URL } from '@mohar/domain/name-check/wording';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
-import { fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
+import { fakeServer, renderApp, renderScreen, sessionOf } from '@mohar/test/screens/index';
 import { sampleMatter } from '@mohar/test/screens/matters';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -59,6 +62,30 @@ test('a check waits for the suggested class, folds remote ones away and shares i
       dialogTitle: 'Name check - Zorvia.pdf',
     }),
   );
+});
+
+test('a visitor who is out of checks can still file, and finds the name in the form after signing in', async () => {
+  fakeServer.on(nameCheckApi.checkAsVisitor, () => {
+    throw new Refusal(429, { code: 'too_many_checks', message: 'Sign in to carry on now' });
+  });
+  fakeServer.on(nameCheckApi.check, REPORT);
+  fakeServer.on(accountsApi.sendPhoneCode, {});
+  fakeServer.on(accountsApi.verifyPhoneCode, { next: 'home', session: sessionOf('applicant') });
+  fakeServer.on(catalogueApi.list, {
+    items: [{ serviceType: 'trademark', grants: 'filing', variant: 'mark', feeTier: null, active: true }],
+    next: null,
+  });
+  await renderApp({ path: '/check-name?niceClass=30', role: null });
+  fireEvent.changeText(await screen.findByLabelText('Brand name'), 'Zorvia');
+  await press('Check this name');
+  expect(await screen.findByText('Sign in to carry on now')).toBeOnTheScreen();
+  expect(checked()).toEqual([]);
+
+  await press('File this name');
+  fireEvent.changeText(await screen.findByLabelText('Mobile number'), '9876543210');
+  await press('Send code');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  expect(await screen.findByLabelText('Mark text')).toHaveDisplayValue('Zorvia');
 });
 
 test('a check with no class asks for one', async () => {

@@ -3,19 +3,29 @@ import { niceClassField } from '@mohar/domain/intake/trademark';
 import type { ReactNode } from 'react';
 import { Button, Grid, Screen, SectionCard, Stack } from '@/components/common';
 import { TextField } from '@/components/form';
+import { LogoCheckCard } from '@/components/logos/LogoCheckCard';
 import { CheckPreview, CheckResult } from '@/components/nameCheck/CheckResult';
 import { ClassPicker } from '@/components/nameCheck/ClassPicker';
 import { ClassSuggestions } from '@/components/nameCheck/ClassSuggestions';
 import { ForgottenClasses } from '@/components/nameCheck/ForgottenClasses';
 import { ReportActions } from '@/components/nameCheck/ReportActions';
+import { WholeBrand } from '@/components/nameCheck/WholeBrand';
+import { useMay } from '@/hooks/useAccess';
 import { useNameCheckForm } from '@/hooks/useNameCheckForm';
 import type { ScreenProps } from '@/lib/navigation/screens';
+import { say } from '@mohar/domain/wording/phrase';
 
 export default function NameCheckScreen({ route: { params } }: ScreenProps<'NameCheck'>): ReactNode {
+  const hasVault = useMay('instruct');
   const linkedClass = params?.niceClass;
   const { form, advice, description, niceClass, chooseClass, name, awaits, cancel } = useNameCheckForm(
     niceClassField.isValidSync(linkedClass) ? niceClassField.cast(linkedClass) : null,
   );
+
+  function rename(markText: string): void {
+    form.setValue('markText', markText);
+    form.submit();
+  }
 
   function reword(text: string): void {
     if (niceClass) chooseClass(niceClass);
@@ -24,15 +34,15 @@ export default function NameCheckScreen({ route: { params } }: ScreenProps<'Name
 
   return (
     <Screen
-      title="Check a name"
-      subtitle="Free, before you file"
+      title={say('screens.NameCheck')}
+      subtitle={say('names.form.subtitle')}
       overlap={
         <TextField
           form={form}
           name="markText"
-          label="Brand name"
+          label={say('names.form.name')}
           icon="search-outline"
-          placeholder="As customers will see it"
+          placeholder={say('names.form.nameHint')}
           autoCapitalize="words"
           autoCorrect={false}
         />
@@ -41,7 +51,12 @@ export default function NameCheckScreen({ route: { params } }: ScreenProps<'Name
         name ? (
           <ReportActions name={name} />
         ) : (
-          <Button label="Check this name" icon="search" loading={awaits === 'advice'} onPress={form.submit} />
+          <Button
+            label={say('names.form.submit')}
+            icon="search"
+            loading={awaits === 'advice'}
+            onPress={form.submit}
+          />
         )
       }
     >
@@ -50,14 +65,14 @@ export default function NameCheckScreen({ route: { params } }: ScreenProps<'Name
           <SectionCard
             icon="pricetags-outline"
             tone="blue"
-            title="Find its class"
-            hint="A trademark protects a name for one kind of business"
+            title={say('names.form.class')}
+            hint={say('names.form.classHint')}
           >
             <TextField
               form={form}
               name="description"
-              label="What you sell or do"
-              placeholder="Your own words, in English or Hinglish: homemade achar and papad"
+              label={say('names.form.goods')}
+              placeholder={say('names.form.goodsHint')}
               multiline
               optional={niceClass !== null && description === ''}
             />
@@ -71,7 +86,11 @@ export default function NameCheckScreen({ route: { params } }: ScreenProps<'Name
             {niceClass && <ForgottenClasses forgotten={forgottenClasses([niceClass], description)} />}
           </SectionCard>
         </Stack>
-        <Stack>{name ? <CheckResult name={name} /> : <CheckPreview />}</Stack>
+        <Stack gap="lg">
+          {name ? <CheckResult name={name} onChangeMark={rename} /> : <CheckPreview />}
+          {name && <WholeBrand name={name} advice={advice.data} />}
+          {hasVault && <LogoCheckCard niceClass={niceClass} />}
+        </Stack>
       </Grid>
       {awaits === 'class' && <ClassPicker value={null} onPick={chooseClass} onClose={cancel} />}
     </Screen>

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/common';
 import { openPath } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
 export default function NotFoundScreen(): ReactNode {
   return (
-    <Screen title="Page not found">
+    <Screen title={say('screens.NotFound')}>
       <EmptyState
         icon="compass-outline"
-        title="There is nothing at this address"
-        message="The link may be mistyped, or meant for another account."
-        action={{ label: 'Go to the start', onPress: () => openPath('/') }}
+        title={say('shell.notFound.title')}
+        message={say('shell.notFound.message')}
+        action={{ label: say('shell.notFound.start'), onPress: () => openPath('/') }}
       />
     </Screen>
   );

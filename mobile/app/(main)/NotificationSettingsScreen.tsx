@@ -1,4 +1,5 @@
-import { type NotificationTopic, TOPIC_LABELS } from '@mohar/domain/notifications/topics';
+import type { NotificationTopic } from '@mohar/domain/notifications/topics';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider, Grid, Notice, QueryState, Screen, SectionCard, SwitchRow } from '@/components/common';
@@ -14,23 +15,23 @@ export default function NotificationSettingsScreen(): ReactNode {
   const preferences = useNotificationPreferences();
   return (
     <Screen
-      title="Notification settings"
-      subtitle="Everything also appears under the bell"
+      title={say('screens.NotificationSettings')}
+      subtitle={say('notices.settings.subtitle')}
       onRefresh={preferences.refetch}
     >
       {pushReachable === false && (
         <Notice
           tone="amber"
           icon="notifications-off"
-          title="Pushes cannot reach this device"
-          message="Reminders will also arrive by SMS."
+          title={say('notices.settings.noPush')}
+          message={say('notices.settings.noPush.message')}
         />
       )}
       {!email && (
         <Notice
           icon="mail"
-          message="Your account has no e-mail address yet, so nothing can be e-mailed to you."
-          action={{ label: 'Add an address', onPress: () => navigate('Profile') }}
+          message={say('notices.settings.noAddress')}
+          action={{ label: say('notices.settings.addAddress'), onPress: () => navigate('Profile') }}
         />
       )}
       <QueryState query={preferences}>
@@ -53,17 +54,16 @@ interface Channels {
 
 function TopicCard({ topic, ...saved }: Channels & { topic: NotificationTopic }): ReactNode {
   const save = useSetNotificationPreference();
-  const channels = save.isPending ? save.variables.body : saved;
-  const change = (changed: Partial<Channels>): void =>
-    save.mutate({ params: { topic }, body: { ...channels, ...changed } });
+  const channels = save.isPending ? { ...saved, ...save.variables.body } : saved;
+  const change = (body: Partial<Channels>): void => save.mutate({ params: { topic }, body });
   const alwaysMailed = topic === 'reminders';
-  const title = TOPIC_LABELS[topic];
+  const title = say(`notices.topic.${topic}`);
   return (
-    <SectionCard title={title} {...TOPIC_LOOKS[topic]}>
+    <SectionCard title={title} hint={say(`notices.topic.${topic}.hint`)} {...TOPIC_LOOKS[topic]}>
       <View>
         <SwitchRow
-          title="Push"
-          aria-label={`${title} by push`}
+          title={say('notices.settings.push')}
+          aria-label={say('notices.settings.byPush', { topic: title })}
           value={channels.push}
           onChange={(push) => change({ push })}
         />
@@ -71,8 +71,8 @@ function TopicCard({ topic, ...saved }: Channels & { topic: NotificationTopic })
           <>
             <Divider />
             <SwitchRow
-              title={alwaysMailed ? 'E-mail (always on)' : 'E-mail'}
-              aria-label={`${title} by e-mail`}
+              title={alwaysMailed ? say('notices.settings.mailAlways') : say('notices.settings.mail')}
+              aria-label={say('notices.settings.byMail', { topic: title })}
               value={channels.mail || alwaysMailed}
               disabled={alwaysMailed}
               onChange={(mail) => change({ mail })}

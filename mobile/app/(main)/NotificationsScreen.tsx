@@ -1,10 +1,7 @@
 import { dayInIndia, daysBetween, formatDay } from '@mohar/domain/india/dates';
 import type { Notification } from '@mohar/domain/notifications/contract';
-import {
-  NOTIFICATION_TOPICS,
-  type NotificationTopic,
-  TOPIC_LABELS,
-} from '@mohar/domain/notifications/topics';
+import { NOTIFICATION_TOPICS, type NotificationTopic } from '@mohar/domain/notifications/topics';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { IconButton, ListScreen, type Option, Pills } from '@/components/common';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
@@ -14,11 +11,14 @@ import {
   useNotifications,
   useUnreadNotifications,
 } from '@/hooks/useNotifications';
-import { navigate, openPath } from '@/lib/navigation/navigate';
+import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { navigate } from '@/lib/navigation/navigate';
 
 function dayHeading({ createdAt }: Notification): string {
   const day = dayInIndia(createdAt);
-  return ['Today', 'Yesterday'][daysBetween(day, dayInIndia(new Date()))] ?? formatDay(day);
+  return (
+    [say('chat.today'), say('chat.yesterday')][daysBetween(day, dayInIndia(new Date()))] ?? formatDay(day)
+  );
 }
 
 export default function NotificationsScreen(): ReactNode {
@@ -26,46 +26,50 @@ export default function NotificationsScreen(): ReactNode {
   const notifications = useNotifications(topic);
   const { data: unread } = useUnreadNotifications();
   const markRead = useMarkNotificationRead();
+  const follow = useOpenNotification();
   const markAllRead = useMarkAllNotificationsRead();
 
   const topics: Option<NotificationTopic | undefined>[] = [
-    { value: undefined, label: 'All' },
+    { value: undefined, label: say('common.all') },
     ...NOTIFICATION_TOPICS.map((value) => ({
       value,
-      label: TOPIC_LABELS[value],
+      label: say(`notices.topic.${value}`),
       count: unread?.topics.find((counted) => counted.topic === value)?.count || undefined,
     })),
   ];
 
-  function open({ id, link, readAt }: Notification): void {
-    if (!readAt) markRead(id);
-    openPath(link);
+  function open(notification: Notification): void {
+    if (!notification.readAt) markRead(notification.id);
+    void follow(notification);
   }
 
   return (
     <ListScreen
-      title="Notifications"
-      subtitle={unread && (unread.total > 0 ? `${unread.total} unread` : 'You are up to date')}
+      title={say('screens.Notifications')}
+      subtitle={
+        unread &&
+        (unread.total > 0 ? say('notices.list.unread', { count: unread.total }) : say('notices.list.allRead'))
+      }
       narrow
       actions={
         <>
           {Boolean(unread?.total) && (
             <IconButton
               icon="checkmark-done"
-              label="Mark all as read"
+              label={say('notices.list.markAllRead')}
               variant="header"
               onPress={() => markAllRead.mutate({ query: {} })}
             />
           )}
           <IconButton
             icon="settings-outline"
-            label="Notification settings"
+            label={say('screens.NotificationSettings')}
             variant="header"
             onPress={() => navigate('NotificationSettings')}
           />
         </>
       }
-      header={<Pills label="Topic" options={topics} value={topic} onChange={setTopic} />}
+      header={<Pills label={say('notices.list.topic')} options={topics} value={topic} onChange={setTopic} />}
       query={notifications}
       groupOf={dayHeading}
       renderItem={(notification) => (
@@ -75,13 +79,13 @@ export default function NotificationsScreen(): ReactNode {
         topic
           ? {
               icon: 'notifications-outline',
-              title: `Nothing under ${TOPIC_LABELS[topic]}`,
-              action: { label: 'Show all', onPress: () => setTopic(undefined) },
+              title: say('notices.list.noneOfTopic', { topic: say(`notices.topic.${topic}`) }),
+              action: { label: say('notices.list.showAll'), onPress: () => setTopic(undefined) },
             }
           : {
               icon: 'notifications-outline',
-              title: 'No notifications yet',
-              message: 'Progress on matters, reminders and alerts will appear here.',
+              title: say('notices.list.none'),
+              message: say('notices.list.none.message'),
             }
       }
     />

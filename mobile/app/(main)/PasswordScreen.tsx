@@ -5,15 +5,16 @@ import { ResendCode } from '@/components/auth/ResendCode';
 import { AppText, Button, EmptyState, Screen, SectionCard } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
 import { accountsService } from '@/services/accountsApi';
+import { say } from '@mohar/domain/wording/phrase';
 
 export default function PasswordScreen(): ReactNode {
   const { email, hasPassword } = useUser();
   const [addingEmail, setAddingEmail] = useState(false);
   return (
-    <Screen title="Password" subtitle="For signing in by e-mail" narrow>
+    <Screen title={say('screens.Password')} subtitle={say('menu.hint.Password')} narrow>
       {email ? (
         <SectionCard
-          title={hasPassword ? 'Change your password' : 'Set a password'}
+          title={hasPassword ? say('profile.password.change.title') : say('profile.password.set.title')}
           hint={email}
           icon="key"
           tone="violet"
@@ -23,9 +24,9 @@ export default function PasswordScreen(): ReactNode {
       ) : (
         <EmptyState
           icon="mail-outline"
-          title="Add an e-mail address first"
-          message="With an address and a password, you can sign in when an SMS cannot reach you."
-          action={{ label: 'Add e-mail address', onPress: () => setAddingEmail(true) }}
+          title={say('profile.password.needsEmail.title')}
+          message={say('profile.password.needsEmail.why')}
+          action={{ label: say('profile.email.add'), onPress: () => setAddingEmail(true) }}
         />
       )}
       {addingEmail && <ContactSheet kind="email" onClose={() => setAddingEmail(false)} />}
@@ -52,15 +53,12 @@ function PasswordSteps({ email, hasPassword }: { email: string; hasPassword: boo
   return hasPassword ? (
     <>
       <ChangePasswordForm />
-      <Button label="Forgot it? E-mail me a code" variant="text" onPress={sendCode} />
+      <Button label={say('profile.password.forgot')} variant="text" onPress={sendCode} />
     </>
   ) : (
     <>
-      <AppText color="body">
-        A password lets you sign in when an SMS cannot reach you. We will e-mail you a code to confirm that it
-        is you.
-      </AppText>
-      <Button label="E-mail me a code" onPress={sendCode} />
+      <AppText color="body">{say('profile.password.set.why')}</AppText>
+      <Button label={say('profile.password.sendCode')} onPress={sendCode} />
     </>
   );
 }

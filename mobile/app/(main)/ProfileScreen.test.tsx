@@ -1,4 +1,5 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
+import { TERMS_VERSION } from '@mohar/domain/accounts/terms';
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { connectionEvents } from '@mohar/domain/contract/socket';
 import { newsApi } from '@mohar/domain/news/contract';
@@ -32,7 +33,7 @@ test('an article opens in the in-app browser', async () => {
   await expectText('5 Jan 2027 · 2 min read');
   await press(/Fees change/);
   expect(openBrowserAsync).toHaveBeenCalledWith(
-    expect.stringMatching(/\/api\/news\/p1\/article$/),
+    expect.stringMatching(/\/api\/news\/p1\/article\?language=en$/),
     expect.anything(),
   );
 });
@@ -43,7 +44,12 @@ test('a number that has an account is explained, and another can be tried', asyn
     throw invalidFields({ phone: 'This number already has an account' });
   });
   await renderApp({ path: '/more/profile' });
+  fakeServer.on(profileApi.sendProofCode, {});
+  fakeServer.on(profileApi.proveByCode, { proof: 'a-proof' });
   await press('Change mobile number');
+  await press('Send a code to +91 98765 43210');
+  await type('6-digit code', '654321');
+  await press('Continue');
   await type('New mobile number', '07012345678');
   await press('Send code');
   await type('6-digit code', '123 456');
@@ -52,6 +58,7 @@ test('a number that has an account is explained, and another can be tried', asyn
   expect(fakeServer.requests(profileApi.changePhone)[0].body).toEqual({
     address: '+917012345678',
     code: '123456',
+    proof: 'a-proof',
   });
 
   await press('Use another mobile number');
@@ -59,6 +66,24 @@ test('a number that has an account is explained, and another can be tried', asyn
   await press('Send code');
   await expectText(/sent to \+91 70123 45679/);
   expect(screen.queryByText('This number already has an account')).toBeNull();
+});
+
+test('Profile sends only what was edited', async () => {
+  fakeServer.on(profileApi.update, sessionOf('applicant', { name: 'Asha Menon' }).user);
+  await renderApp({ path: '/more/profile', user: { businessName: 'Rao Textiles' } });
+  await type('Your name', 'Asha Menon');
+  await press('Save');
+  await waitFor(() => expect(fakeServer.requests(profileApi.update)[0].body).toEqual({ name: 'Asha Menon' }));
+});
+
+test('new terms are put to someone who accepted older ones', async () => {
+  fakeServer.on(profileApi.acceptTerms, sessionOf('applicant').user);
+  await renderApp({ path: '/more', user: { termsToAccept: TERMS_VERSION } });
+  await expectText('Our terms have changed');
+  fakeServer.on(accountsApi.me, sessionOf('applicant').user);
+  await press('I accept');
+  await waitFor(() => expect(screen.queryByText('Our terms have changed')).toBeNull());
+  expect(fakeServer.requests(profileApi.acceptTerms)[0].body).toEqual({ version: TERMS_VERSION });
 });
 
 test('a short password is refused beside its field', async () => {

@@ -1,5 +1,6 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { nextToOrder } from '@mohar/domain/renewals/standing';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Button, SectionCard } from '@/components/common';
 import { RegistrationScreen } from '@/components/renewals/RegistrationScreen';
@@ -12,15 +13,18 @@ function Renewal({ matter }: { matter: MatterDetail }): ReactNode {
   const standing = nextToOrder(matter, matter.renewals.underWay, matter.today);
   return (
     <>
-      <SectionCard title="Where it stands" icon="calendar-outline" tone="orange">
+      <SectionCard title={say('story.title')} icon="calendar-outline" tone="orange">
         <RenewalStatus matter={matter} />
         {standing?.period === 'lapsed' && matter.type === 'trademark' && (
-          <Button label="File it again" onPress={() => navigate('Packages', { service: 'trademark' })} />
+          <Button
+            label={say('renewals.fileAgain')}
+            onPress={() => navigate('Packages', { service: 'trademark' })}
+          />
         )}
       </SectionCard>
       {standing && standing.period !== 'not_open' && <RenewalOffer matter={matter} standing={standing} />}
       <Button
-        label="Open the registration"
+        label={say('renewals.open')}
         variant="text"
         onPress={() => navigate('Matter', { matterId: matter.id })}
       />
@@ -32,8 +36,8 @@ export default function RenewScreen({ route }: ScreenProps<'Renew'>): ReactNode 
   return (
     <RegistrationScreen
       matterId={route.params.matterId}
-      title="Renew"
-      subtitle="Today’s date decides the fee"
+      title={say('screens.Renew')}
+      subtitle={say('renewals.renew.subtitle')}
     >
       {(matter) => <Renewal matter={matter} />}
     </RegistrationScreen>

@@ -1,5 +1,6 @@
 import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
+import { mattersApi } from '@mohar/domain/matters/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
@@ -9,11 +10,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { fakeServer, renderApp } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
+import { listedBy } from '@mohar/test/screens/replies';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const patent = sampleMatter({
   type: 'patent',
+  right: 'patent',
   title: 'Solar dryer',
   niceClass: null,
   status: 'registered',
@@ -48,7 +51,7 @@ beforeEach(() => {
     next: null,
   });
   fakeServer.on(renewalsApi.list, {
-    items: [{ ...patent, ...patent.renewals, group: 'open' }],
+    items: [listedBy(renewalsApi.list, { ...patent, group: 'open' })],
     next: null,
     today: patent.today,
     counts: [{ group: 'open', count: 1 }],
@@ -89,7 +92,8 @@ test.each([
   };
   fakeServer.on(overviewApi.matter, mark);
   fakeServer.on(catalogueApi.list, { items: [offer], next: null });
-  fakeServer.on(paperworkApi.lastOwner, { owner: { ownerName: 'Gill Foods', address: '12 GT Road' } });
+  const owner = { ownerName: 'Gill Foods', address: '12 GT Road' };
+  fakeServer.on(paperworkApi.lastOwner, { owner, recent: [owner] });
   await renderApp({ path: `/matters/${mark.id}/maintain` });
   await press('Review and pay');
   await expectText('Choose what has changed');
@@ -116,30 +120,35 @@ test('the form offers the expiry that fits, and keeps what was typed when the nu
 
 test("a file from the phone's picker is previewed and then imported, unless it is too large", async () => {
   const report = {
-    counts: { faulty: 0, doubtful: 0, ready: 1, known: 0, unregistered: 0 },
-    rows: [{ line: 2, outcome: 'ready', title: 'Chai Ghar', message: 'Trademark' }],
+    counts: { faulty: 0, differs: 0, doubtful: 0, ready: 1, known: 0, queried: 0, undated: 0 },
+    ...{ columns: [], statuses: [], attorneys: [], experts: [], questions: [], newClients: 0 },
+    rows: [{ line: 2, sheet: null, outcome: 'ready', title: 'Chai Ghar', message: 'Trademark' }],
   };
+  fakeServer.on(portfolioApi.imports, { items: [] });
+  fakeServer.on(mattersApi.list, { items: [], next: null });
+  fakeServer.on(mattersApi.counts, { counts: [] });
   fakeServer.on(portfolioApi.preview, report);
   fakeServer.on(portfolioApi.import, report);
-  for (const size of [6e6, 900])
+  for (const size of [11e6, 900])
     getDocumentAsync.mockResolvedValueOnce({
       assets: [{ uri: 'file:///marks.csv', name: 'marks.csv', size }],
     });
   await renderApp({ path: '/renewals/import' });
   await press(/Choose a spreadsheet/);
-  await expectText('Max 5 MB');
+  await expectText('Max 10 MB');
   expect(fakeServer.requests(portfolioApi.preview)).toEqual([]);
   await press(/Choose a spreadsheet/);
-  await press('Add 1 registration');
-  await expectText('Solar dryer');
+  await press('Add 1 matter');
+  await expectText('Added 1 matter');
   expect(fakeServer.requests(portfolioApi.import)).toHaveLength(1);
 });
 
 test('a paid renewal leads on to the one whose fee rises soonest', async () => {
   const mark = (title, expiresOn, group) => ({
-    ...patent,
+    ...listedBy(renewalsApi.list, patent),
     id: title,
     type: 'trademark',
+    right: 'trademark',
     title,
     paidUntil: null,
     underWay: [],
@@ -166,6 +175,7 @@ test('an expired mark stops asking to be renewed once that is paid for', async (
   fakeServer.on(overviewApi.matter, {
     ...patent,
     type: 'trademark',
+    right: 'trademark',
     paidUntil: null,
     expiresOn: '2026-12-01',
     renewals: { ...patent.renewals, underWay },

@@ -1,4 +1,5 @@
-import { GROUP_LABELS, RENEWAL_GROUPS, type RenewalGroup } from '@mohar/domain/renewals/contract';
+import { RENEWAL_GROUPS, type RenewalGroup } from '@mohar/domain/renewals/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, CountedTabs, type EmptyStateProps, ListScreen, Row, SearchBar } from '@/components/common';
@@ -6,20 +7,6 @@ import { RegistrationCard } from '@/components/renewals/RegistrationCard';
 import { useRegistrations } from '@/hooks/useRenewals';
 import { useResponsive } from '@/hooks/useResponsive';
 import { navigate } from '@/lib/navigation/navigate';
-
-const NOTHING_YET: EmptyStateProps = {
-  icon: 'refresh-circle-outline',
-  title: 'No registrations yet',
-  message:
-    'What you register through Mohar appears here. Add any that you obtained elsewhere, and we will remind you before they expire.',
-  action: { label: 'See renewal prices', onPress: () => navigate('Packages', { service: 'renewal' }) },
-};
-
-const NO_MATCH: EmptyStateProps = {
-  icon: 'search-outline',
-  title: 'No registration matches',
-  message: 'Try part of the title or number, or look under All.',
-};
 
 export default function RenewalsScreen(): ReactNode {
   const { isDesktop } = useResponsive();
@@ -31,24 +18,42 @@ export default function RenewalsScreen(): ReactNode {
   const hasChoices = isFiltered || counts.length > 0;
 
   const tabs = [
-    { value: undefined, label: 'All', count: counts.reduce((total, { count }) => total + count, 0) },
+    {
+      value: undefined,
+      label: say('common.all'),
+      count: counts.reduce((total, { count }) => total + count, 0),
+    },
     ...RENEWAL_GROUPS.map((value) => ({
       value,
-      label: GROUP_LABELS[value],
+      label: say(`renewals.group.${value}`),
       count: counts.find((each) => each.group === value)?.count ?? 0,
     })).filter(({ value, count }) => count > 0 || value === group),
   ];
+  const nothingYet: EmptyStateProps = {
+    icon: 'refresh-circle-outline',
+    title: say('renewals.none'),
+    message: say('renewals.none.hint'),
+    action: {
+      label: say('renewals.none.prices'),
+      onPress: () => navigate('Packages', { service: 'renewal' }),
+    },
+  };
+  const noMatch: EmptyStateProps = {
+    icon: 'search-outline',
+    title: say('renewals.noMatch'),
+    message: say('renewals.noMatch.hint'),
+  };
   const waysToAdd = (
     <Row gap="sm" wrap>
       <Button
-        label="Add a registration"
+        label={say('tracking.add', { status: 'registered' })}
         icon="add"
         compact={isDesktop}
         onPress={() => navigate('AddRegistration')}
         style={!isDesktop && styles.way}
       />
       <Button
-        label="Import"
+        label={say('renewals.import')}
         icon="cloud-upload-outline"
         variant="outlined"
         compact={isDesktop}
@@ -60,22 +65,26 @@ export default function RenewalsScreen(): ReactNode {
 
   return (
     <ListScreen
-      title="Renewals"
-      subtitle="Keep your rights in force"
+      title={say('screens.Renewals')}
+      subtitle={say('menu.hint.Renewals')}
       query={registrations}
-      tabs={hasChoices && <CountedTabs label="When due" options={tabs} value={group} onChange={setGroup} />}
+      tabs={
+        hasChoices && (
+          <CountedTabs label={say('renewals.whenDue')} options={tabs} value={group} onChange={setGroup} />
+        )
+      }
       header={
         <>
           {!(isDesktop && hasChoices) && waysToAdd}
           {hasChoices && (
-            <SearchBar label="Search by title or number" value={search} onSearch={setSearch}>
+            <SearchBar label={say('matters.search')} value={search} onSearch={setSearch}>
               {isDesktop && waysToAdd}
             </SearchBar>
           )}
         </>
       }
-      groupOf={group ? undefined : (registration) => GROUP_LABELS[registration.group]}
-      empty={isFiltered ? NO_MATCH : NOTHING_YET}
+      groupOf={group ? undefined : (registration) => say(`renewals.group.${registration.group}`)}
+      empty={isFiltered ? noMatch : nothingYet}
       renderItem={(registration) => today && <RegistrationCard registration={registration} today={today} />}
     />
   );

@@ -8,6 +8,7 @@ import { keepFlushingOutbox } from '@/lib/chat/flushOutbox';
 import { outbox, queueMessage } from '@/lib/chat/outbox';
 import { recordStore } from '@/lib/offline/records';
 import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { listedBy } from '@mohar/test/screens/replies';
 
 const client = sessionOf('applicant').user;
 const expert = sessionOf('expert').user;
@@ -38,12 +39,18 @@ const thread = () => ({
   kind: 'matter',
   title: 'KAVERI',
   link: '/matters',
-  client,
-  expert: { ...expert, credential: 'advocate', credentialNo: 'D/1234/2015' },
+  client: { id: client.id, name: client.name },
+  expert: { id: expert.id, name: expert.name, credential: 'advocate', credentialNo: 'D/1234/2015' },
   clientReadTo: 0,
   expertReadTo: 0,
   unread: 1,
-  lastMessage: { ...stored[0], preview: stored[0].body },
+  lastMessage: {
+    position: stored[0].position,
+    senderId: stored[0].senderId,
+    senderName: stored[0].senderName,
+    sentAt: stored[0].sentAt,
+    preview: stored[0].body,
+  },
 });
 
 function write(text) {
@@ -191,7 +198,7 @@ test('a search opens an old message among its neighbours, and reads nothing unti
   fakeServer.on(chatApi.conversation, { thread: thread(), messages: stored.slice(0, 30) });
   fakeServer.on(chatApi.history, { items: stored.slice(-3) });
   fakeServer.on(chatApi.search, {
-    items: [{ ...old, threadTitle: 'KAVERI', excerpt: old.body }],
+    items: [{ ...listedBy(chatApi.search, old), threadTitle: 'KAVERI', excerpt: old.body }],
     next: null,
   });
   await renderApp({ path: '/chat' });

@@ -1,4 +1,5 @@
 import { describeOtherParty } from '@mohar/domain/chat/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ChatPanes } from '@/components/chat/ChatPanes';
@@ -28,9 +29,9 @@ function ThreadAlone(pane: ComponentProps<typeof ThreadPane>): ReactNode {
   const { isWide } = useResponsive();
   const user = useUser();
   const { data } = useConversation(pane.threadId);
-  const party = data ? describeOtherParty(data.thread, user.id) : undefined;
+  const party = data ? describeOtherParty(data.thread, user) : undefined;
   return (
-    <Screen title={party?.name ?? 'Chat'} subtitle={party?.standing} scroll={false}>
+    <Screen title={party?.name ?? say('screens.Chat')} subtitle={party?.standing} scroll={false}>
       <View style={[styles.pane, isWide && styles.framed]}>
         <ThreadPane key={pane.threadId} {...pane} />
       </View>

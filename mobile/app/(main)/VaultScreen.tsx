@@ -1,5 +1,6 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
-import { type Folder, FOLDER_HINTS, FOLDER_LABELS, FOLDERS } from '@mohar/domain/documents/folders';
+import { type Folder, FOLDERS } from '@mohar/domain/documents/folders';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,39 +15,40 @@ import {
 import { DocumentRow, DropZone, FileSourceSheet, UploadRow } from '@/components/files';
 import { DocumentActions } from '@/components/vault/DocumentActions';
 import { ExistingCopy } from '@/components/vault/ExistingCopy';
-import { FOLDER_LOOKS, FOLDER_OPTIONS, FolderTiles } from '@/components/vault/FolderTiles';
+import { FOLDER_LOOKS, folderOptions, FolderTiles } from '@/components/vault/FolderTiles';
 import { StorageSummary } from '@/components/vault/StorageSummary';
 import { space } from '@/constants/layout';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useVaultDocuments, useVaultUsage } from '@/hooks/useDocuments';
+import { useDocuments, useVaultUsage } from '@/hooks/useDocuments';
 import { useOnline } from '@/hooks/useOnline';
 import { useUploads } from '@/hooks/useUploads';
-import { OFFLINE_MESSAGE } from '@/lib/api/errors';
 import type { Uploaded } from '@/lib/files/uploadFile';
 import type { ScreenProps } from '@/lib/navigation/screens';
+import { useLastingState } from '@/hooks/useLastingState';
+import { createUploadQueue } from '@/lib/files/uploadQueue';
 
 function whenEmpty(folder: Folder | undefined, search: string, onUpload: () => void): EmptyStateProps {
   if (search) {
-    const place = folder ? FOLDER_LABELS[folder] : 'your vault';
     return {
       icon: 'search-outline',
-      title: 'No documents found',
-      message: `Nothing in ${place} has “${search}” in its name.`,
+      title: say('vault.noMatch'),
+      message: folder
+        ? say('vault.noMatch.inFolder', { folder: say(`vault.folder.${folder}`), search })
+        : say('vault.noMatch.anywhere', { search }),
     };
   }
-  const action = { label: 'Add a document', onPress: onUpload };
+  const action = { label: say('vault.add'), onPress: onUpload };
   if (folder)
     return {
       icon: FOLDER_LOOKS[folder].icon,
-      title: `Nothing in ${FOLDER_LABELS[folder]} yet`,
-      message: FOLDER_HINTS[folder],
+      title: say('vault.emptyFolder', { folder: say(`vault.folder.${folder}`) }),
+      message: say(`vault.folder.${folder}.hint`),
       action,
     };
   return {
     icon: 'folder-open-outline',
-    title: 'Your vault is empty',
-    message:
-      'Keep certificates, agreements and proof of use here. An expert sees only what you attach to a matter or a chat.',
+    title: say('vault.empty'),
+    message: say('vault.empty.message'),
     action,
   };
 }
@@ -54,22 +56,24 @@ function whenEmpty(folder: Folder | undefined, search: string, onUpload: () => v
 export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>): ReactNode {
   const folder = FOLDERS.find((known) => known === route.params?.folder);
   const isOnline = useOnline();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useLastingState('vault.search', '');
   const [uploadingTo, setUploadingTo] = useState<Folder | null>(null);
   const [managed, setManaged] = useState<VaultDocument | null>(null);
   const [copies, setCopies] = useState<VaultDocument[]>([]);
-  const documents = useVaultDocuments(folder, search);
+  const documents = useDocuments({ folder, search });
   const usage = useVaultUsage();
-  const { uploads, upload } = useUploads();
+  const [queue] = useLastingState('vault.uploads', createUploadQueue());
+  const { uploads, upload } = useUploads(queue);
   useBackButton(folder !== undefined, () => navigation.setParams({ folder: undefined }));
 
   const chooseFiles = (): void =>
-    isOnline ? setUploadingTo(folder ?? 'other') : toast.error(OFFLINE_MESSAGE);
+    isOnline ? setUploadingTo(folder ?? 'other') : toast.error(say('offline.connect'));
   const dismissCopy = (copy: VaultDocument): void =>
     setCopies((shown) => shown.filter(({ id }) => id !== copy.id));
 
   function onUploaded({ document, existing }: Uploaded): void {
-    if (!existing) return toast.success(`Saved in ${FOLDER_LABELS[document.folder]}`);
+    if (!existing)
+      return toast.success(say('vault.savedIn', { folder: say(`vault.folder.${document.folder}`) }));
     dismissCopy(document);
     setCopies((shown) => [...shown, document]);
   }
@@ -77,20 +81,20 @@ export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>)
   return (
     <DropZone
       multiple
-      prompt={`Drop to save in ${FOLDER_LABELS[folder ?? 'other']}`}
+      prompt={say('vault.dropToSave', { folder: say(`vault.folder.${folder ?? 'other'}`) })}
       onDrop={(file) => upload(file, { folder, onUploaded })}
       style={styles.fill}
     >
       <ListScreen
-        title="Vault"
-        subtitle="Your documents, stored encrypted"
+        title={say('screens.Vault')}
+        subtitle={say('vault.subtitle')}
         overlap={<StorageSummary usedBytes={usage.data?.usedBytes} onUpload={chooseFiles} />}
         query={documents}
         onRefresh={() => Promise.all([documents.refetch(), usage.refetch()])}
         header={
           <>
             {uploads.length > 0 && (
-              <Card aria-label="Uploads" style={styles.row}>
+              <Card aria-label={say('vault.uploads')} style={styles.row}>
                 {uploads.map((one) => (
                   <UploadRow key={one.id} upload={one} />
                 ))}
@@ -106,7 +110,11 @@ export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>)
             />
             {usage.data?.usedBytes !== 0 || search ? (
               <SearchBar
-                label={`Search ${folder ? FOLDER_LABELS[folder] : 'your vault'}`}
+                label={
+                  folder
+                    ? say('vault.search.folder', { folder: say(`vault.folder.${folder}`) })
+                    : say('vault.search')
+                }
                 value={search}
                 onSearch={setSearch}
               />
@@ -121,7 +129,7 @@ export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>)
               trailing={
                 <IconButton
                   icon="ellipsis-vertical"
-                  label={`Options for ${document.name}`}
+                  label={say('vault.options', { name: document.name })}
                   onPress={() => setManaged(document)}
                 />
               }
@@ -132,11 +140,17 @@ export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>)
       {uploadingTo && (
         <FileSourceSheet
           multiple
-          title={`Upload to ${FOLDER_LABELS[uploadingTo]}`}
+          title={say('vault.uploadTo', { folder: say(`vault.folder.${uploadingTo}`) })}
           onPick={(file) => upload(file, { folder: uploadingTo, onUploaded })}
           onClose={() => setUploadingTo(null)}
         >
-          <Pills wrap label="Folder" options={FOLDER_OPTIONS} value={uploadingTo} onChange={setUploadingTo} />
+          <Pills
+            wrap
+            label={say('vault.folder')}
+            options={folderOptions()}
+            value={uploadingTo}
+            onChange={setUploadingTo}
+          />
         </FileSourceSheet>
       )}
       {managed && <DocumentActions document={managed} onClose={() => setManaged(null)} />}

@@ -1,27 +1,20 @@
 import { ALERT_STATUSES, type AlertStatus } from '@mohar/domain/watch/contract';
-import { ALERT_STATUS_LABELS, HOW_WATCHED } from '@mohar/domain/watch/wording';
 import { type ReactNode, useState } from 'react';
 import { Card, CountedTabs, hasUsableData, IconButton, ListScreen, Notice } from '@/components/common';
+import { ReportCopyOffer } from '@/components/copies/ReportCopyOffer';
 import { CoverageNotice } from '@/components/register/CoverageNotice';
 import { AlertRow } from '@/components/watch/AlertRow';
 import { WatchSummary } from '@/components/watch/WatchSummary';
+import { useMay } from '@/hooks/useAccess';
 import { useAlerts, useReadAllAlerts } from '@/hooks/useAlerts';
 import { useCoverage } from '@/hooks/useCoverage';
-import { useUser } from '@/hooks/useSession';
 import { useWatchDetail } from '@/hooks/useWatches';
 import type { ScreenProps } from '@/lib/navigation/screens';
-
-const EMPTY_TABS = {
-  escalated: { title: 'Nothing is with the expert', message: '“Ask expert” on an alert moves it here.' },
-  dismissed: {
-    title: 'Nothing has been dismissed',
-    message: 'Dismissed alerts are kept here, and can be brought back.',
-  },
-};
+import { say } from '@mohar/domain/wording/phrase';
 
 export default function WatchScreen({ route: { params } }: ScreenProps<'Watch'>): ReactNode {
   const [status, setStatus] = useState<AlertStatus>('new');
-  const isOwner = useUser().role === 'applicant';
+  const isOwner = useMay('instruct');
   const detail = useWatchDetail(params.watchId);
   const watch = hasUsableData(detail) ? detail.data : undefined;
   const alerts = useAlerts(params.watchId, status);
@@ -29,46 +22,48 @@ export default function WatchScreen({ route: { params } }: ScreenProps<'Watch'>)
   const readAll = useReadAllAlerts();
   const tabs = ALERT_STATUSES.map((value) => ({
     value,
-    label: ALERT_STATUS_LABELS[value],
+    label: say(`alerts.status.${value}`),
     count: watch?.counts[value],
   }));
-  const noneNew = {
-    title: 'No new alerts',
-    message: watch?.active ? HOW_WATCHED[watch.kind] : 'Nothing is being checked now.',
-  };
+  const whyNoneNew = say(watch?.active ? `watch.how.${watch.kind}` : 'watch.idle');
   return (
     <ListScreen
-      title="Watch"
+      title={say('screens.Watch')}
       subtitle={watch?.subject}
       actions={
         isOwner &&
         Boolean(watch?.counts.unread) && (
           <IconButton
             icon="checkmark-done"
-            label="Mark all as read"
+            label={say('alerts.readAll')}
             variant="header"
             onPress={() => readAll.mutate({ params })}
           />
         )
       }
       overlap={watch && <WatchSummary watch={watch} />}
-      tabs={watch && <CountedTabs label="Alerts" options={tabs} value={status} onChange={setStatus} />}
+      tabs={
+        watch && <CountedTabs label={say('alerts.tabs')} options={tabs} value={status} onChange={setStatus} />
+      }
       query={alerts}
       onRefresh={() => Promise.all([detail.refetch(), alerts.refetch()])}
       header={
-        watch?.active === false ? (
-          <Notice
-            tone="amber"
-            title="This watch has ended"
-            message="Its alerts stay here, but no new ones come until it is renewed."
-          />
-        ) : (
-          watch?.kind === 'trademark' &&
-          status === 'new' &&
-          watch.counts.new === 0 && <CoverageNotice coverage={coverage} />
-        )
+        <>
+          {watch?.active === false ? (
+            <Notice tone="amber" title={say('watch.ended')} message={say('watch.ended.hint')} />
+          ) : (
+            watch?.kind === 'trademark' &&
+            status === 'new' &&
+            watch.counts.new === 0 && <CoverageNotice coverage={coverage} />
+          )}
+          {watch && <ReportCopyOffer from={{ watchId: watch.id }} />}
+        </>
       }
-      empty={{ icon: 'eye-outline', ...(status === 'new' ? noneNew : EMPTY_TABS[status]) }}
+      empty={{
+        icon: 'eye-outline',
+        title: say(`alerts.none.${status}`),
+        message: status === 'new' ? whyNoneNew : say(`alerts.none.${status}.hint`),
+      }}
       renderItem={(alert) =>
         watch && (
           <Card flush style={{ flexGrow: 1 }}>

@@ -8,6 +8,7 @@ import { type AlertSummary, OPPOSITION_PACKAGE, type Watch, watchesApi } from '@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeServer, renderApp } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
+import { listedBy } from '@mohar/test/screens/replies';
 
 const today = '2027-01-07';
 const WATCHED = {
@@ -105,7 +106,7 @@ test('a watch on a mark starts with every class that the mark is held in', async
       held(35, { title: 'LAKSHMI' }),
       held(3, { status: 'refused' }),
       held(9, { title: 'Lakshmi Gold' }),
-    ],
+    ].map((matter) => listedBy(mattersApi.list, matter)),
     next: null,
   });
   await renderApp({ path: `/watch/add?matterId=${held(30).id}`, role: 'applicant' });
@@ -116,7 +117,7 @@ test('a watch on a mark starts with every class that the mark is held in', async
 test.each(['', '/oppose'])(
   'a correction is shown before an opposition is bought, at alert%s',
   async (end) => {
-    fakeServer.on(paperworkApi.lastOwner, { owner: null });
+    fakeServer.on(paperworkApi.lastOwner, { owner: null, recent: [] });
     fakeServer.on(alertsApi.get, { ...ALERT, corrigenda: 'Journal 2295: Class 35' });
     await renderApp({ path: `/alerts/${ALERT.id}${end}`, role: 'applicant' });
     await screen.findByText('A later Journal corrected this application');
@@ -128,7 +129,7 @@ test.each(['', '/oppose'])(
 test('a cancelled advertisement leads with Ask expert, on the alert and on the form, and keeps its last day', async () => {
   const offer = { ...OPPOSITION_PACKAGE, id: 'opposition', priceInr: 799900, active: true };
   fakeServer.on(catalogueApi.list, { items: [offer], next: null });
-  fakeServer.on(paperworkApi.lastOwner, { owner: null });
+  fakeServer.on(paperworkApi.lastOwner, { owner: null, recent: [] });
   fakeServer.on(alertsApi.get, { ...ALERT, corrigenda: 'Journal 2295: Treated as cancelled' });
   fakeServer.on(alertsApi.escalate, { threadId: WATCHED.threadId });
   await renderApp({ path: `/alerts/${ALERT.id}`, role: 'applicant' });
@@ -144,6 +145,16 @@ test('a cancelled advertisement leads with Ask expert, on the alert and on the f
   await waitFor(() =>
     expect(fakeServer.requests(alertsApi.escalate)).toMatchObject([{ params: { alertId: ALERT.id } }]),
   );
+});
+
+test("the watched mark's owner opposes, not whoever filed last", async () => {
+  const person = { ownerName: 'Asha Rao', address: '14, 3rd Cross' };
+  const business = { ownerName: 'Rao Foods Private Limited', address: '4 Fort Road' };
+  fakeServer.on(paperworkApi.lastOwner, { owner: person, recent: [person, business] });
+  fakeServer.on(alertsApi.get, { ...ALERT, watch: { ...ALERT.watch, ownerName: 'Rao Foods Pvt. Ltd.' } });
+  await renderApp({ path: `/alerts/${ALERT.id}/oppose`, role: 'applicant' });
+  await screen.findByDisplayValue(business.address);
+  expect(screen.getByLabelText('Legal name')).toHaveDisplayValue(business.ownerName);
 });
 
 test('a paid term can be spent on a new watch or on a renewal', async () => {
@@ -165,7 +176,7 @@ test('a paid term can be spent on a new watch or on a renewal', async () => {
 });
 
 test('an opposition starts on the watched class and needs an address', async () => {
-  fakeServer.on(paperworkApi.lastOwner, { owner: null });
+  fakeServer.on(paperworkApi.lastOwner, { owner: null, recent: [] });
   await renderApp({ path: `/alerts/${ALERT.id}/oppose`, role: 'applicant' });
   await screen.findByRole('button', { name: /^Class to oppose: Class 30/ });
   await press('Review and pay');

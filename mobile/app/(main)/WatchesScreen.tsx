@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import {
   type EmptyStateProps,
@@ -17,45 +18,57 @@ import type { ScreenProps } from '@/lib/navigation/screens';
 
 const MOST_WITHOUT_SEARCH = 4;
 
-const SHOWN = [
-  { value: undefined, label: 'All' },
-  { value: 'unread' as const, label: 'With unread alerts' },
-];
-
 export default function WatchesScreen({ route, navigation }: ScreenProps<'Watches'>): ReactNode {
-  const show = SHOWN.find(({ value }) => value === route.params?.show)?.value;
+  const show = route.params?.show === 'unread' ? route.params.show : undefined;
   const [search, setSearch] = useState<string | null>(null);
   const watches = useWatches(search ?? '', show && true);
   const coverage = useCoverage().data;
   const unspent = useUnspentTerms().data?.terms ?? 0;
-  const add = { label: 'Add a watch', onPress: () => navigate('AddWatch') };
+  const add = { label: say('screens.AddWatch'), onPress: () => navigate('AddWatch') };
   const isSearchable = search !== null || watches.items.length > MOST_WITHOUT_SEARCH;
   const hasMarks = watches.items.some(({ kind }) => kind === 'trademark');
   const isFilterable = show !== undefined || isSearchable || watches.items.length > 1;
 
   function whenEmpty(): EmptyStateProps {
-    if (search) return { icon: 'search-outline', title: 'No watch matches', message: 'Try fewer letters.' };
+    if (search)
+      return {
+        icon: 'search-outline',
+        title: say('watch.list.noMatch'),
+        message: say('watch.list.noMatchHint'),
+      };
     if (show)
       return {
         icon: 'checkmark-done',
-        title: 'You have read every alert',
-        message: 'Each watch keeps its alerts, with the last day to oppose.',
-        action: { label: 'Show all watches', onPress: () => navigation.setParams({ show: undefined }) },
+        title: say('watch.list.allRead'),
+        message: say('watch.list.allReadHint'),
+        action: {
+          label: say('watch.list.showAll'),
+          onPress: () => navigation.setParams({ show: undefined }),
+        },
       };
     return {
       icon: 'eye-outline',
-      title: 'Nothing is watched yet',
-      message:
-        'Once a mark like yours is advertised, you have four months to oppose it. A watch tells you in time.',
-      action: { ...add, label: 'Watch a mark or work' },
+      title: say('watch.list.empty'),
+      message: say('watch.list.emptyHint'),
+      action: { ...add, label: say('watch.list.start') },
     };
   }
 
   return (
     <ListScreen
-      title="Watch"
-      subtitle="Alerts about lookalikes"
-      actions={<IconButton {...add} icon="add" variant="header" />}
+      title={say('screens.Watches')}
+      subtitle={say('watch.list.subtitle')}
+      actions={
+        <>
+          <IconButton
+            label={say('opposing.title')}
+            icon="hand-left-outline"
+            variant="header"
+            onPress={() => navigate('OpposeByNumber')}
+          />
+          <IconButton {...add} icon="add" variant="header" />
+        </>
+      }
       query={watches}
       header={
         (unspent > 0 || isFilterable || hasMarks) && (
@@ -63,18 +76,21 @@ export default function WatchesScreen({ route, navigation }: ScreenProps<'Watche
             {unspent > 0 && (
               <HelpBanner
                 icon="eye-outline"
-                title={
-                  unspent === 1 ? 'You have a paid watch to use' : `You have ${unspent} paid watches to use`
-                }
-                message="A watch starts once you tell us what to look for."
-                action={{ ...add, label: 'Name the mark or work' }}
+                title={say('watch.unspent', { count: unspent })}
+                message={say('watch.unspent.hint')}
+                action={{ ...add, label: say('watch.unspent.action') }}
               />
             )}
-            {isSearchable && <SearchBar label="Search watches" value={search ?? ''} onSearch={setSearch} />}
+            {isSearchable && (
+              <SearchBar label={say('watch.list.search')} value={search ?? ''} onSearch={setSearch} />
+            )}
             {isFilterable && (
               <Pills
-                label="Show"
-                options={SHOWN}
+                label={say('watch.list.show')}
+                options={[
+                  { value: undefined, label: say('common.all') },
+                  { value: 'unread' as const, label: say('watch.list.unread') },
+                ]}
                 value={show}
                 onChange={(chosen) => navigation.setParams({ show: chosen })}
               />

@@ -5,7 +5,7 @@ import { TABS_ROUTE } from '@/lib/navigation/linking';
 import { isTab } from '@/lib/navigation/menu';
 import { openScreens } from '@/lib/navigation/position';
 import { useStore } from '@/lib/store';
-import { routesFor } from '../routes';
+import { routesFor } from '@/lib/navigation/routes';
 import { RootStack, screenFor } from './stack';
 import { TabNavigator } from './TabNavigator';
 

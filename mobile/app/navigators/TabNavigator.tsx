@@ -6,7 +6,7 @@ import { TabBar } from '@/components/shell/TabBar';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { tabsFor } from '@/lib/navigation/menu';
-import { routesFor } from '../routes';
+import { routesFor } from '@/lib/navigation/routes';
 import { screenFor } from './stack';
 
 const Tabs = createBottomTabNavigator();

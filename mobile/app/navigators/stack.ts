@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
 import type { AppRoute } from '@/lib/navigation/screens';
+import { say } from '@mohar/domain/wording/phrase';
 
 export const RootStack = createNativeStackNavigator();
 
@@ -16,5 +17,5 @@ export function screenFor(route: AppRoute): {
   const component =
     components.get(route) ?? lazyWithRetry(async () => (await import('../deferred')).screens[route.name]());
   components.set(route, component);
-  return { name: route.name, component, options: { title: route.title } };
+  return { name: route.name, component, options: { title: say(`screens.${route.name}`) } };
 }

@@ -9,6 +9,7 @@ import { useSocketEvent } from '@/hooks/useSocket';
 import { createQueryClient, refreshResources, retryFailedQueries } from '@/lib/api/queries';
 import { updateSessionUser } from '@/lib/api/session';
 import { stayConnected } from '@/lib/api/stayConnected';
+import { keepCacheInLanguage } from '@/lib/language/cachedReplies';
 import { deviceCacheFor } from '@/lib/offline/queryCache';
 import { accountsService } from '@/services/accountsApi';
 
@@ -20,7 +21,7 @@ interface Props {
 /** One account's server data: restored from the device, then kept live by the socket. */
 export function AccountDataProvider({ session, children }: Props): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const [deviceCache] = useState(() => deviceCacheFor(session.user.id));
+  const [deviceCache] = useState(() => deviceCacheFor(session.user));
   useEffect(() => deviceCache.open(), [deviceCache]);
 
   return (
@@ -43,6 +44,7 @@ function LiveData({ session: { token }, children }: Props): ReactNode {
   useEffect(() => {
     if (user) void updateSessionUser(user);
   }, [user]);
+  useEffect(() => keepCacheInLanguage(queryClient), [queryClient]);
 
   useSocketEvent(connectionEvents.ready, () => refreshResources(queryClient));
   useSocketEvent(connectionEvents.stale, ({ resources }) => refreshResources(queryClient, resources));

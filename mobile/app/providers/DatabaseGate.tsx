@@ -7,6 +7,8 @@ import { restoreSession } from '@/lib/api/session';
 import { databaseIdle } from '@/lib/offline/database';
 import { beginOpening, finishOpening, retryOpening } from '@/lib/offline/reopen';
 import { claimDatabase } from '@/lib/offline/tabLock';
+import { InShownLanguage } from '@/components/shell/InShownLanguage';
+import { say } from '@mohar/domain/wording/phrase';
 
 type Outcome = 'opening' | 'open' | 'elsewhere' | 'failed';
 
@@ -29,27 +31,34 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
   const [outcome, setOutcome] = useState<Outcome>('opening');
   useEffect(() => void openDatabase(false).then(setOutcome), []);
 
+  if (outcome === 'open') return children;
+  return (
+    <InShownLanguage>
+      <NotOpen outcome={outcome} onTakeOver={() => openDatabase(true).then(setOutcome)} />
+    </InShownLanguage>
+  );
+}
+
+function NotOpen({
+  outcome,
+  onTakeOver,
+}: {
+  outcome: Exclude<Outcome, 'open'>;
+  onTakeOver: () => unknown;
+}): ReactNode {
   switch (outcome) {
     case 'opening':
       return <Splash />;
-    case 'open':
-      return children;
     case 'elsewhere':
       return (
-        <EntryLayout
-          title="Open in another tab"
-          subtitle="Mohar works in one tab at a time, so that your drafts stay whole."
-        >
-          <Button label="Use here" onPress={() => openDatabase(true).then(setOutcome)} />
+        <EntryLayout title={say('offline.otherTab.title')} subtitle={say('offline.otherTab.why')}>
+          <Button label={say('offline.otherTab.useHere')} onPress={onTakeOver} />
         </EntryLayout>
       );
     case 'failed':
       return (
-        <EntryLayout
-          title="Storage is not available"
-          subtitle="Mohar keeps your drafts on this device. Free some space or leave private browsing, then try again."
-        >
-          <Button label="Try again" onPress={() => reloadAppAsync()} />
+        <EntryLayout title={say('offline.noStorage.title')} subtitle={say('offline.noStorage.why')}>
+          <Button label={say('common.tryAgain')} onPress={() => reloadAppAsync()} />
         </EntryLayout>
       );
   }

@@ -1,13 +1,13 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { toast } from '@/components/common/toast';
+import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { toast } from '@/lib/toast';
 import { useIsInFront } from '@/hooks/useIsInFront';
 import { useMarkNotificationRead } from '@/hooks/useNotifications';
 import { useOnline } from '@/hooks/useOnline';
 import { PushReachableContext } from '@/hooks/usePushReachable';
 import { currentSession } from '@/lib/api/session';
 import { pathBeingRead } from '@/lib/chat/pathBeingRead';
-import { openPath } from '@/lib/navigation/navigate';
 import type { PushGateway, PushMessage } from '@/lib/pushGateway';
 import { notificationsService } from '@/services/notificationsApi';
 
@@ -55,11 +55,12 @@ export function PushProvider({
 }): ReactNode {
   const reachable = useRegistration(gateway);
   const markRead = useMarkNotificationRead();
+  const follow = useOpenNotification();
 
   const receive = useEffectEvent(({ notificationId, title, body, link, opened }: PushMessage) => {
     const open = (): void => {
       markRead(notificationId);
-      openPath(link);
+      void follow({ id: notificationId, link });
     };
     if (opened) open();
     else if (link !== pathBeingRead.get()) toast.notification(title, body, open);

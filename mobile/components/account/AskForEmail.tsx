@@ -1,8 +1,8 @@
-import { CONTACT_USES } from '@mohar/domain/profile/contacts';
 import { type ReactNode, useState } from 'react';
 import { Notice } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
 import { ContactSheet } from './ContactSheet';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function AskForEmail({ hasPaid }: { hasPaid: boolean }): ReactNode {
   const { email } = useUser();
@@ -13,9 +13,9 @@ export function AskForEmail({ hasPaid }: { hasPaid: boolean }): ReactNode {
       <Notice
         tone="orange"
         icon="mail-outline"
-        title="Add your e-mail address"
-        message={CONTACT_USES.email}
-        action={{ label: 'Add e-mail address', onPress: () => setAdding(true) }}
+        title={say('profile.email.add.title')}
+        message={say('profile.email.use')}
+        action={{ label: say('profile.email.add'), onPress: () => setAdding(true) }}
       />
       {adding && <ContactSheet kind="email" onClose={() => setAdding(false)} />}
     </>

@@ -1,20 +1,20 @@
 import { formatMobileNumber } from '@mohar/domain/india/phone';
-import { CONTACT_NAMES, type ContactKind } from '@mohar/domain/profile/contacts';
+import { type ContactKind } from '@mohar/domain/profile/contacts';
 import { type ReactNode, useState } from 'react';
 import { Button, ListRow, RowGroup } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
 import { ContactSheet } from './ContactSheet';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function ContactRows(): ReactNode {
   const user = useUser();
   const [changing, setChanging] = useState<ContactKind | null>(null);
 
   function buttonFor(kind: ContactKind): ReactNode {
-    const label = user[kind] ? 'Change' : 'Add';
     return (
       <Button
-        label={label}
-        aria-label={`${label} ${CONTACT_NAMES[kind]}`}
+        label={say(user[kind] ? 'common.change' : 'profile.contact.add')}
+        aria-label={say(user[kind] ? `profile.${kind}.change` : 'profile.email.add')}
         variant="text"
         compact
         onPress={() => setChanging(kind)}
@@ -24,19 +24,19 @@ export function ContactRows(): ReactNode {
 
   return (
     <>
-      <RowGroup title="How we reach you">
+      <RowGroup title={say('profile.contacts')}>
         <ListRow
           icon="call"
           tone="green"
-          title="Mobile number"
+          title={say('profile.phone')}
           hint={formatMobileNumber(user.phone)}
           trailing={buttonFor('phone')}
         />
         <ListRow
           icon="mail"
           tone="orange"
-          title="E-mail address"
-          hint={user.email ?? 'For invoices and reminders'}
+          title={say('profile.email')}
+          hint={user.email ?? say('profile.email.hint')}
           trailing={buttonFor('email')}
         />
       </RowGroup>

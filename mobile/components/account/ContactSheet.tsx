@@ -1,4 +1,4 @@
-import { CONTACT_NAMES, CONTACT_USES, type ContactKind, formatContact } from '@mohar/domain/profile/contacts';
+import { type ContactKind, formatContact } from '@mohar/domain/profile/contacts';
 import { profileApi } from '@mohar/domain/profile/contract';
 import { type ReactNode, useState } from 'react';
 import { ResendCode } from '@/components/auth/ResendCode';
@@ -6,24 +6,33 @@ import { AppText, Button, Sheet, Stack } from '@/components/common';
 import { CodeField, EmailField, FormError, SubmitButton, TextField, useAppForm } from '@/components/form';
 import { useChangeContact } from '@/hooks/useProfile';
 import { useUser } from '@/hooks/useSession';
+import { isRefusal } from '@/lib/api/errors';
 import { profileService } from '@/services/profileApi';
+import { IdentitySheet } from './IdentitySheet';
+import { say } from '@mohar/domain/wording/phrase';
 
 const STEPS = {
   phone: { sendCode: profileService.sendPhoneCode, confirmation: profileApi.changePhone.body },
   email: { sendCode: profileService.sendEmailCode, confirmation: profileApi.changeEmail.body },
 };
 
-/** Takes a new number or address, and then the code sent to it. */
+/** Confirms who is asking, takes a new number or address, and then the code sent to it. */
 export function ContactSheet({ kind, onClose }: { kind: ContactKind; onClose: () => void }): ReactNode {
   const { sendCode, confirmation } = STEPS[kind];
-  const title = `${useUser()[kind] ? 'Change' : 'Add'} your ${CONTACT_NAMES[kind]}`;
+  const title = say(useUser()[kind] ? `profile.${kind}.change.title` : 'profile.email.add.title');
   const change = useChangeContact(kind);
   const [address, setAddress] = useState<string | null>(null);
+  const [proof, setProof] = useState('');
   const codeForm = useAppForm({
     schema: confirmation,
     onSubmit: async (body) => {
-      await change.mutateAsync({ body });
-      onClose();
+      try {
+        await change.mutateAsync({ body: { ...body, proof } });
+        onClose();
+      } catch (error) {
+        if (!isRefusal(error) || error.body.code !== 'proof_needed') throw error;
+        setProof('');
+      }
     },
   });
   const addressForm = useAppForm({
@@ -35,6 +44,8 @@ export function ContactSheet({ kind, onClose }: { kind: ContactKind; onClose: ()
     },
   });
 
+  if (!proof) return <IdentitySheet onProved={(reply) => setProof(reply.proof)} onClose={onClose} />;
+
   if (address) {
     return (
       <Sheet
@@ -43,25 +54,23 @@ export function ContactSheet({ kind, onClose }: { kind: ContactKind; onClose: ()
         footer={
           <>
             {change.variables?.body.address === address && <FormError form={codeForm} />}
-            <SubmitButton key="confirm" form={codeForm} label="Confirm" />
+            <SubmitButton key="confirm" form={codeForm} label={say('profile.contact.confirm')} />
           </>
         }
       >
-        <AppText color="body">Enter the code that we sent to {formatContact(kind, address)}.</AppText>
+        <AppText color="body">
+          {say('account.proof.sentTo', { address: formatContact(kind, address) })}
+        </AppText>
         <CodeField
           form={codeForm}
           name="code"
-          label="6-digit code"
+          label={say('account.proof.code')}
           autoFocus
           onSubmitEditing={codeForm.submit}
         />
         <Stack gap="xxs">
           <ResendCode onResend={() => sendCode({ body: { address } })} />
-          <Button
-            label={`Use another ${CONTACT_NAMES[kind]}`}
-            variant="text"
-            onPress={() => setAddress(null)}
-          />
+          <Button label={say(`profile.${kind}.another`)} variant="text" onPress={() => setAddress(null)} />
         </Stack>
       </Sheet>
     );
@@ -80,17 +89,19 @@ export function ContactSheet({ kind, onClose }: { kind: ContactKind; onClose: ()
       footer={
         <>
           <FormError form={addressForm} />
-          <SubmitButton form={addressForm} label="Send code" />
+          <SubmitButton form={addressForm} label={say('signIn.code.send')} />
         </>
       }
     >
-      <AppText color="body">{CONTACT_USES[kind]} We will send it a code to confirm that it is yours.</AppText>
+      <AppText color="body">
+        {say(`profile.${kind}.use`)} {say('profile.contact.willSendCode')}
+      </AppText>
       {kind === 'email' ? (
-        <EmailField {...field} label="E-mail address" />
+        <EmailField {...field} label={say('profile.email')} />
       ) : (
         <TextField
           {...field}
-          label="New mobile number"
+          label={say('profile.phone.new')}
           icon="call-outline"
           prefix="+91"
           inputMode="tel"

@@ -1,4 +1,3 @@
-import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import { privacyApi } from '@mohar/domain/privacy/contract';
 import { DAYS_TO_CANCEL } from '@mohar/domain/privacy/deletion';
 import type { ReactNode } from 'react';
@@ -8,36 +7,34 @@ import { useUser } from '@/hooks/useSession';
 import { forgetAccount } from '@/lib/offline/forgetAccount';
 import { downloadMyData } from '@/lib/privacy/downloadMyData';
 import { privacyService } from '@/services/privacyApi';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { id } = useUser();
   return (
     <FormSheet
-      title="Delete your account?"
-      message={`You will be signed out now, and drafts on this device erased. After ${DAYS_TO_CANCEL} days nothing can be brought back, so keep a copy of your certificates.`}
-      submitLabel="Delete my account"
+      title={say('myData.confirm.title')}
+      message={say('myData.confirm.message', { days: DAYS_TO_CANCEL })}
+      submitLabel={say('myData.delete')}
       destructive
       schema={privacyApi.requestDeletion.body}
       defaultValues={{ understands: false }}
       onSubmit={async (body) => {
         const { purgeAt } = await privacyService.requestDeletion({ body });
         await forgetAccount(id);
-        toast.info(
-          'Your account will be deleted',
-          `To keep it, sign in before ${formatDay(dayInIndia(purgeAt))}.`,
-        );
+        toast.info(say('myData.asked.title'), say('myData.asked.message', { at: purgeAt }));
       }}
       onClose={onClose}
     >
       {(form) => (
         <>
           <Button
-            label="Download my data first"
+            label={say('myData.download.first')}
             variant="outlined"
             icon="download-outline"
             onPress={downloadMyData}
           />
-          <CheckboxField form={form} name="understands" label="I understand that my data will be erased" />
+          <CheckboxField form={form} name="understands" label={say('myData.confirm.understand')} />
         </>
       )}
     </FormSheet>

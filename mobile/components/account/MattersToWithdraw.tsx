@@ -7,6 +7,7 @@ import { WithdrawSheet } from '@/components/matters/WithdrawSheet';
 import { useMatters } from '@/hooks/useMatters';
 import { navigate } from '@/lib/navigation/navigate';
 import { overviewService } from '@/services/overviewApi';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function MattersToWithdraw(): ReactNode {
   const active = useMatters({ status: 'active' });
@@ -23,8 +24,8 @@ export function MattersToWithdraw(): ReactNode {
                 onPress={() => navigate('Matter', { matterId: matter.id })}
                 trailing={
                   <Button
-                    label="Withdraw"
-                    aria-label={`Withdraw ${matter.title}`}
+                    label={say('myData.withdraw')}
+                    aria-label={say('myData.withdraw.named', { title: matter.title })}
                     variant="dangerOutlined"
                     compact
                     onPress={() =>
@@ -39,7 +40,12 @@ export function MattersToWithdraw(): ReactNode {
         }
       </QueryState>
       {active.hasMore && (
-        <Button label="Show more" variant="text" loading={active.isLoadingMore} onPress={active.loadMore} />
+        <Button
+          label={say('common.showMore')}
+          variant="text"
+          loading={active.isLoadingMore}
+          onPress={active.loadMore}
+        />
       )}
       {withdrawing && <WithdrawSheet matter={withdrawing} onClose={() => setWithdrawing(null)} />}
     </View>

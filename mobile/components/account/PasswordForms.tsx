@@ -3,13 +3,16 @@ import type { ReactNode } from 'react';
 import { CodeField, FormError, PasswordField, SubmitButton, useAppForm } from '@/components/form';
 import { useChangePassword, useSetPassword } from '@/hooks/useProfile';
 import { goBack } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
-const NEW_PASSWORD = {
-  name: 'password',
-  label: 'New password',
-  hint: 'At least 8 characters. Saving signs your other devices out.',
-  isNew: true,
-} as const;
+function newPasswordField(): { name: 'password'; label: string; hint: string; isNew: true } {
+  return {
+    name: 'password',
+    label: say('profile.password.new'),
+    hint: say('profile.password.new.hint'),
+    isNew: true,
+  };
+}
 
 export function ChangePasswordForm(): ReactNode {
   const change = useChangePassword();
@@ -19,10 +22,10 @@ export function ChangePasswordForm(): ReactNode {
   });
   return (
     <>
-      <PasswordField form={form} name="currentPassword" label="Current password" />
-      <PasswordField form={form} {...NEW_PASSWORD} onSubmitEditing={form.submit} />
+      <PasswordField form={form} name="currentPassword" label={say('account.proof.password')} />
+      <PasswordField form={form} {...newPasswordField()} onSubmitEditing={form.submit} />
       <FormError form={form} />
-      <SubmitButton form={form} label="Change password" />
+      <SubmitButton form={form} label={say('profile.password.change')} />
     </>
   );
 }
@@ -35,10 +38,16 @@ export function SetPasswordForm({ email }: { email: string }): ReactNode {
   });
   return (
     <>
-      <CodeField form={form} name="code" label="6-digit code" hint={`We sent it to ${email}.`} autoFocus />
-      <PasswordField form={form} {...NEW_PASSWORD} onSubmitEditing={form.submit} />
+      <CodeField
+        form={form}
+        name="code"
+        label={say('account.proof.code')}
+        hint={say('profile.password.codeSent', { email })}
+        autoFocus
+      />
+      <PasswordField form={form} {...newPasswordField()} onSubmitEditing={form.submit} />
       <FormError form={form} />
-      <SubmitButton form={form} label="Save password" />
+      <SubmitButton form={form} label={say('profile.password.save')} />
     </>
   );
 }

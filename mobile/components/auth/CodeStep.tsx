@@ -4,9 +4,10 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { CodeField } from '../form/TextFields';
-import { useAppForm } from '../form/useAppForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { EntrySubmit } from './EntryButtons';
 import { EntryLayout } from './EntryLayout';
+import { say } from '@mohar/domain/wording/phrase';
 
 const schema = shape({ code: oneTimeCode });
 
@@ -28,8 +29,14 @@ export function CodeStep({ onCode, children, ...words }: Props): ReactNode {
 
   return (
     <EntryLayout {...words}>
-      <CodeField form={form} name="code" label="6-digit code" autoFocus onSubmitEditing={form.submit} />
-      <EntrySubmit form={form} label="Verify" />
+      <CodeField
+        form={form}
+        name="code"
+        label={say('account.proof.code')}
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      <EntrySubmit form={form} label={say('signIn.code.verify')} />
       <View>{children}</View>
     </EntryLayout>
   );

@@ -6,10 +6,11 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { type CodePurpose, useCodeSentTo } from '@/hooks/useCodeSentTo';
 import { goBack } from '@/lib/navigation/navigate';
 import { CodeField, EmailField, PasswordField } from '../form/TextFields';
-import { useAppForm } from '../form/useAppForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { EntryLink, EntrySubmit } from './EntryButtons';
 import { EntryLayout } from './EntryLayout';
 import { ResendCode } from './ResendCode';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Props {
   purpose: CodePurpose;
@@ -38,9 +39,9 @@ export function EmailSteps(props: Props): ReactNode {
   if (sentTo) return <ConfirmStep {...props} email={sentTo} onLeave={changeAddress} />;
   return (
     <EntryLayout title={title} subtitle={subtitle}>
-      <EmailField form={form} name="email" label="E-mail address" onSubmitEditing={form.submit} />
-      <EntrySubmit form={form} label="Send code" />
-      <EntryLink label="Back to sign in" onPress={goBack} />
+      <EmailField form={form} name="email" label={say('profile.email')} onSubmitEditing={form.submit} />
+      <EntrySubmit form={form} label={say('signIn.code.send')} />
+      <EntryLink label={say('signIn.back')} onPress={goBack} />
     </EntryLayout>
   );
 }
@@ -59,20 +60,24 @@ function ConfirmStep({
     onSubmit: (body) => onConfirm(body).then(onLeave),
   });
   return (
-    <EntryLayout title="Check your e-mail" subtitle={describeSent(email)}>
-      <CodeField form={form} name="code" label="6-digit code" autoFocus />
+    <EntryLayout title={say('signIn.code.checkEmail')} subtitle={describeSent(email)}>
+      <CodeField form={form} name="code" label={say('account.proof.code')} autoFocus />
       <PasswordField
         form={form}
         name="password"
-        label="New password"
-        hint="At least 8 characters."
+        label={say('profile.password.new')}
+        hint={say('profile.password.shortest')}
         isNew
         onSubmitEditing={form.submit}
       />
       <EntrySubmit form={form} label={submitLabel} />
       <View>
         <ResendCode onResend={() => sendCode({ body: { email } })} />
-        <EntryLink question="Wrong address?" label="Change it" onPress={onLeave} />
+        <EntryLink
+          question={say('signIn.code.wrongAddress')}
+          label={say('signIn.code.changeIt')}
+          onPress={onLeave}
+        />
       </View>
     </EntryLayout>
   );

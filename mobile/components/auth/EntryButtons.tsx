@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { FIELD_HEIGHT } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { AppText } from '../common/AppText';
-import { type Action, Button } from '../common/Button';
+import type { Action } from '@/lib/controls';
+import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
 import { FormError, SubmitButton, type Submittable } from '../form/Submit';
 

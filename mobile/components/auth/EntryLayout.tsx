@@ -9,10 +9,11 @@ import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Stack } from '../common/Stack';
-import { EntryLookContext } from '../form/Input';
+import { EntryLookContext } from '../common/Input';
 import { Seal } from '../icons/Seal';
-import { AboveKeyboard } from '../shell/AboveKeyboard';
-import { ScrollArea } from '../shell/ScrollArea';
+import { AboveKeyboard } from '../common/overlay/AboveKeyboard';
+import { ScrollArea } from '../common/frame/ScrollArea';
+import { LanguageSwitch } from '../shell/LanguageSwitch';
 
 const CIRCLES: ViewStyle[] = [
   { width: 340, height: 340, top: -120, right: -70 },
@@ -44,6 +45,11 @@ export function EntryLayout({ title, subtitle, children }: Props): ReactNode {
           contentStyle={[styles.stage, isWide && styles.wideStage, { paddingBottom: bottom + space.xl }]}
         >
           <View style={[styles.panel, isWide && styles.card]}>
+            <View style={styles.language}>
+              <EntryLookContext value>
+                <LanguageSwitch />
+              </EntryLookContext>
+            </View>
             <View style={styles.ring}>
               <Seal size={80} />
             </View>
@@ -72,7 +78,7 @@ const useStyles = makeStyles(({ colors }) => ({
     opacity: 0.06,
   },
   warmCircle: { backgroundColor: colors.accentBright, opacity: 0.14 },
-  stage: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 20, paddingTop: 48 },
+  stage: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 20, paddingTop: space.sm },
   wideStage: { justifyContent: 'center', paddingTop: space.xl },
   panel: { width: '100%', maxWidth: 460, gap: space.lg },
   card: {
@@ -82,6 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.dialog,
   },
+  language: { alignSelf: 'flex-end', marginBottom: -space.md },
   ring: {
     alignSelf: 'center',
     padding: space.sm,

@@ -8,9 +8,10 @@ import { navigate } from '@/lib/navigation/navigate';
 import { accountsService } from '@/services/accountsApi';
 import { Button } from '../common/Button';
 import { EmailField, PasswordField } from '../form/TextFields';
-import { useAppForm } from '../form/useAppForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { EntrySubmit } from './EntryButtons';
 import { EntryLayout } from './EntryLayout';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function PasswordStep({
   children,
@@ -27,15 +28,20 @@ export function PasswordStep({
   });
   return (
     <EntryLayout {...words}>
-      <EmailField form={form} name="email" label="E-mail address" />
-      <PasswordField form={form} name="password" label="Password" onSubmitEditing={form.submit} />
+      <EmailField form={form} name="email" label={say('profile.email')} />
+      <PasswordField
+        form={form}
+        name="password"
+        label={say('screens.Password')}
+        onSubmitEditing={form.submit}
+      />
       <Button
-        label="Forgot it?"
+        label={say('signIn.forgot')}
         variant="text"
         onPress={() => navigate('ResetPassword')}
         style={styles.forgot}
       />
-      <EntrySubmit form={form} label="Sign in" />
+      <EntrySubmit form={form} label={say('signIn.submit')} />
       {children}
     </EntryLayout>
   );

@@ -1,19 +1,21 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { CODE_LIFE_MINUTES } from '@mohar/domain/accounts/fields';
 import { formatMobileNumber } from '@mohar/domain/india/phone';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useCodeSentTo } from '@/hooks/useCodeSentTo';
 import { startSession } from '@/lib/api/session';
 import { deviceName } from '@/lib/deviceName';
 import { accountsService } from '@/services/accountsApi';
 import { TextField } from '../form/TextFields';
-import { useAppForm } from '../form/useAppForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { CodeStep } from './CodeStep';
 import { EntryLink, EntrySubmit } from './EntryButtons';
 import { EntryLayout } from './EntryLayout';
 import { ProfileStep } from './ProfileStep';
 import { ResendCode } from './ResendCode';
+import { useLastingState } from '@/hooks/useLastingState';
+import { say } from '@mohar/domain/wording/phrase';
 
 type Step =
   | { at: 'number' }
@@ -32,7 +34,7 @@ interface Props {
 /** From a mobile number to a session. */
 export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNode {
   const [sentTo, setSentTo] = useCodeSentTo('sign_in');
-  const [laterStep, setLaterStep] = useState<Step | null>(null);
+  const [laterStep, setLaterStep] = useLastingState<Step | null>(`phoneSteps.${emailTicket}`, null);
   const step: Step = laterStep ?? (sentTo ? { at: 'sms_code', phone: sentTo } : { at: 'number' });
   const startAgain = (): void => {
     setSentTo(null);
@@ -71,14 +73,14 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
           <TextField
             form={form}
             name="phone"
-            label="Mobile number"
+            label={say('profile.phone')}
             prefix="+91"
-            placeholder="10-digit number"
+            placeholder={say('signIn.phone.placeholder')}
             inputMode="tel"
             autoComplete="tel"
             onSubmitEditing={form.submit}
           />
-          <EntrySubmit form={form} label="Send code" />
+          <EntrySubmit form={form} label={say('signIn.code.send')} />
           {children}
         </EntryLayout>
       );
@@ -86,12 +88,19 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
       return (
         <CodeStep
           key={step.at}
-          title="Enter the code"
-          subtitle={`We sent it by SMS to ${formatMobileNumber(step.phone)}. It works for ${CODE_LIFE_MINUTES} minutes.`}
+          title={say('signIn.code.title')}
+          subtitle={say('signIn.code.sentBySms', {
+            phone: formatMobileNumber(step.phone),
+            minutes: CODE_LIFE_MINUTES,
+          })}
           onCode={(code) => verify(step.phone, code)}
         >
           <ResendCode onResend={() => sendCode(step)} />
-          <EntryLink question="Wrong number?" label="Change it" onPress={startAgain} />
+          <EntryLink
+            question={say('signIn.code.wrongNumber')}
+            label={say('signIn.code.changeIt')}
+            onPress={startAgain}
+          />
           {emailTicket ? children : null}
         </CodeStep>
       );
@@ -99,11 +108,15 @@ export function PhoneSteps({ emailTicket, children, ...words }: Props): ReactNod
       return (
         <CodeStep
           key={step.at}
-          title="One more check"
-          subtitle={`You have been away a while, so we also e-mailed a code to ${step.emailHint}.`}
+          title={say('signIn.return.title')}
+          subtitle={say('signIn.return.subtitle', { email: step.emailHint ?? '' })}
           onCode={(code) => confirmReturn(step.ticket, code)}
         >
-          <EntryLink question="Need a new code?" label="Start again" onPress={startAgain} />
+          <EntryLink
+            question={say('signIn.return.needCode')}
+            label={say('signIn.startAgain')}
+            onPress={startAgain}
+          />
         </CodeStep>
       );
     case 'profile':

@@ -1,5 +1,5 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
-import { STATE_OPTIONS } from '@mohar/domain/india/states';
+import { stateOptions } from '@mohar/domain/india/states';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { startSession } from '@/lib/api/session';
@@ -11,9 +11,10 @@ import { Row } from '../common/Stack';
 import { CheckboxField } from '../form/ChoiceFields';
 import { SelectField } from '../form/SelectField';
 import { TextField } from '../form/TextFields';
-import { useAppForm } from '../form/useAppForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { EntryLink, EntrySubmit } from './EntryButtons';
 import { EntryLayout } from './EntryLayout';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function ProfileStep({
   ticket,
@@ -28,11 +29,11 @@ export function ProfileStep({
     onSubmit: async (body) => startSession(await accountsService.createAccount({ body })),
   });
   return (
-    <EntryLayout title="Tell us about you" subtitle="Your number is confirmed. This is the last step.">
+    <EntryLayout title={say('signIn.new.profile.title')} subtitle={say('signIn.new.profile.subtitle')}>
       <TextField
         form={form}
         name="name"
-        label="Your name"
+        label={say('profile.name')}
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
@@ -40,37 +41,37 @@ export function ProfileStep({
       <SelectField
         form={form}
         name="state"
-        label="State"
-        options={STATE_OPTIONS}
-        hint="It decides the GST on your invoices."
+        label={say('profile.state')}
+        options={stateOptions()}
+        hint={say('signIn.new.stateHint')}
       />
       <TextField
         form={form}
         name="businessName"
-        label="Business name"
+        label={say('profile.businessName')}
         icon="storefront-outline"
         autoCapitalize="words"
         optional
       />
       <View>
-        <CheckboxField form={form} name="acceptsTerms" label="I accept the terms and the privacy notice" />
+        <CheckboxField form={form} name="acceptsTerms" label={say('signIn.new.accept')} />
         <Row justify="center" gap="sm" wrap>
           <Button
-            label="Terms"
+            label={say('signIn.new.terms')}
             variant="text"
             icon="document-text-outline"
             onPress={() => navigate('Legal', { document: 'terms' })}
           />
           <Button
-            label="Privacy notice"
+            label={say('privacy.title')}
             variant="text"
             icon="shield-checkmark-outline"
             onPress={() => navigate('Legal', { document: 'privacy' })}
           />
         </Row>
       </View>
-      <EntrySubmit form={form} label="Create account" />
-      {form.failure ? <EntryLink label="Start again" onPress={onStartAgain} /> : null}
+      <EntrySubmit form={form} label={say('signIn.new.submit')} />
+      {form.failure ? <EntryLink label={say('signIn.startAgain')} onPress={onStartAgain} /> : null}
     </EntryLayout>
   );
 }

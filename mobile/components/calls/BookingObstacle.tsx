@@ -1,6 +1,7 @@
 import type { Openings } from '@mohar/domain/consultations/contract';
 import { BOOKING_DAYS } from '@mohar/domain/consultations/slots';
-import { formatCallStart, OBSTACLE_WORDING } from '@mohar/domain/consultations/wording';
+import { formatCallStart } from '@mohar/domain/consultations/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { type Action, AppText, EmptyState, Facts, SectionCard } from '@/components/common';
 import { goBack, navigate, replace } from '@/lib/navigation/navigate';
@@ -15,16 +16,13 @@ export function BookingObstacle({
   if (obstacle === 'no_credit') {
     const [earliest] = days.flatMap(({ slots }) => slots);
     return (
-      <SectionCard title="Consult an expert" hint="A 30-minute video call" icon="videocam" tone="pink">
-        <AppText color="body">
-          Ask a lawyer or agent about any trademark, copyright or patent question. You choose the time after
-          paying.
-        </AppText>
+      <SectionCard title={say('calls.buy.title')} hint={say('calls.buy.hint')} icon="videocam" tone="pink">
+        <AppText color="body">{say('calls.buy.message')}</AppText>
         <Facts
           facts={[
             {
-              label: 'Earliest free time',
-              value: earliest ? formatCallStart(earliest) : `None in the next ${BOOKING_DAYS} days`,
+              label: say('calls.buy.earliest'),
+              value: earliest ? formatCallStart(earliest) : say('calls.buy.noneFree', { days: BOOKING_DAYS }),
             },
           ]}
         />
@@ -36,19 +34,29 @@ export function BookingObstacle({
     return (
       <EmptyState
         icon="calendar-outline"
-        title={`No free time in the next ${BOOKING_DAYS} days`}
-        message="A new day opens for booking every night, so look again tomorrow."
-        action={{ label: 'Open chat', onPress: () => navigate('Chat') }}
+        title={say('calls.book.noneFree', { days: BOOKING_DAYS })}
+        message={say('calls.book.noneFree.message')}
+        action={{ label: say('calls.openChat'), onPress: () => navigate('Chat') }}
       />
     );
   }
 
   function wayOn(): Action {
     if (upcomingId)
-      return { label: 'View your call', onPress: () => replace('Call', { consultationId: upcomingId }) };
+      return {
+        label: say('calls.book.viewYours'),
+        onPress: () => replace('Call', { consultationId: upcomingId }),
+      };
     return obstacle === 'matter_closed'
-      ? { label: 'Consult an expert', onPress: () => replace('BookCall') }
-      : { label: 'Go back', onPress: goBack };
+      ? { label: say('calls.buy.title'), onPress: () => replace('BookCall') }
+      : { label: say('common.goBack'), onPress: goBack };
   }
-  return <EmptyState icon="videocam-outline" {...OBSTACLE_WORDING[obstacle]} action={wayOn()} />;
+  return (
+    <EmptyState
+      icon="videocam-outline"
+      title={say(`calls.obstacle.${obstacle}.title`)}
+      message={say(`calls.obstacle.${obstacle}`)}
+      action={wayOn()}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { formatRupees } from '@mohar/domain/india/money';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -8,7 +8,7 @@ export function BuyCallButton(): ReactNode {
   const offer = useCatalogue().data?.find(({ grants }) => grants === 'call');
   return (
     <Button
-      label={offer ? `Buy a call for ${formatRupees(offer.priceInr)}` : 'Buy a call'}
+      label={offer ? say('calls.buy.for', { price: offer.priceInr }) : say('calls.buy')}
       variant="accent"
       onPress={() => navigate('Packages', { service: 'consult' })}
     />

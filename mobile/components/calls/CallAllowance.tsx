@@ -1,4 +1,4 @@
-import { counted } from '@mohar/domain/wording/counted';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { HelpBanner, ListRow, RowGroup } from '@/components/common';
 import { useCallAllowance } from '@/hooks/useConsultations';
@@ -9,13 +9,9 @@ export function BookingBanner(): ReactNode {
   return (
     <HelpBanner
       icon="videocam"
-      title={credits ? `You have ${counted(credits, 'call')} to book` : 'Talk to an expert'}
-      message={
-        credits
-          ? 'Already paid for. Choose a time that suits you.'
-          : 'Calls about an active matter are included in it.'
-      }
-      action={{ label: 'Book a call', onPress: () => navigate('BookCall') }}
+      title={credits ? say('calls.credits', { credits }) : say('calls.credits.none')}
+      message={credits ? say('calls.credits.message') : say('calls.credits.none.message')}
+      action={{ label: say('screens.BookCall'), onPress: () => navigate('BookCall') }}
     />
   );
 }
@@ -25,14 +21,14 @@ export function IncludedCalls(): ReactNode {
   const matters = useCallAllowance().data?.matters ?? [];
   if (matters.length === 0) return null;
   return (
-    <RowGroup title="Included with your matters">
+    <RowGroup title={say('calls.included')}>
       {matters.map(({ id, title, expertName }) => (
         <ListRow
           key={id}
           icon="briefcase"
           tone="blue"
           title={title}
-          hint={`No charge, with ${expertName}`}
+          hint={say('calls.included.with', { name: expertName })}
           onPress={() => replace('BookCall', { matterId: id })}
         />
       ))}

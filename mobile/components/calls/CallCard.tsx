@@ -1,3 +1,4 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import type { Consultation } from '@mohar/domain/consultations/contract';
 import { isUpcoming } from '@mohar/domain/consultations/status';
 import {
@@ -7,13 +8,13 @@ import {
   otherPersonIn,
   subjectOf,
 } from '@mohar/domain/consultations/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Avatar, Card, Divider, Icon, Row, SplitRow, Stack, Touchable } from '@/components/common';
 import { space } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
 import { useUser } from '@/hooks/useSession';
-import { OFFLINE_MESSAGE } from '@/lib/api/errors';
 import { joinCall } from '@/lib/call/joinCall';
 import { navigate } from '@/lib/navigation/navigate';
 import { CallStatusChip } from './CallStatusChip';
@@ -22,9 +23,9 @@ import { JoinButton } from './JoinButton';
 export function CallCard({ call, now }: { call: Consultation; now: Date | null }): ReactNode {
   const user = useUser();
   const isOnline = useOnline();
-  const other = otherPersonIn(call, user.id);
+  const other = otherPersonIn(call, user);
   return (
-    <Card aria-label={`Call with ${other.name}`} style={styles.card}>
+    <Card aria-label={say('calls.with', { name: other.name })} style={styles.card}>
       <Touchable onPress={() => navigate('Call', { consultationId: call.id })} style={styles.summary}>
         <SplitRow gap="sm" minWidth={160} end={<CallStatusChip status={call.status} />}>
           <AppText variant="subheading" grow>
@@ -42,7 +43,7 @@ export function CallCard({ call, now }: { call: Consultation; now: Date | null }
           <Icon name="chevron-forward" size={16} />
         </Row>
         {call.setback && (
-          <AppText variant="caption">{explainSetback(call.setback, call, user.role === 'expert')}</AppText>
+          <AppText variant="caption">{word(explainSetback(call.setback, call, isStaff(user)))}</AppText>
         )}
       </Touchable>
       {isUpcoming(call.status) && (
@@ -50,7 +51,7 @@ export function CallCard({ call, now }: { call: Consultation; now: Date | null }
           <Divider />
           <SplitRow end={<JoinButton call={call} now={now} onJoin={() => joinCall(call.id)} compact />}>
             <AppText variant="caption" color={call.otherIsInRoom ? 'success' : 'muted'} grow>
-              {isOnline ? describeJoining(call, other.name, now) : OFFLINE_MESSAGE}
+              {isOnline ? describeJoining(call, other.name, now) : say('offline.connect')}
             </AppText>
           </SplitRow>
         </>

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { AppText, Icon, type IconName, Row, Touchable } from '@/components/common';
@@ -7,8 +8,8 @@ import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { TRACK_KINDS } from '@/lib/call/callState';
 
 const DEVICES = {
-  audio: { name: 'Mic', on: 'mic', off: 'mic-off' },
-  video: { name: 'Camera', on: 'videocam', off: 'videocam-off' },
+  audio: { on: 'mic', off: 'mic-off' },
+  video: { on: 'videocam', off: 'videocam-off' },
 } as const;
 
 export function CallControls({
@@ -29,8 +30,8 @@ export function CallControls({
             key={kind}
             icon={device[state]}
             look={state}
-            caption={`${device.name} ${state}`}
-            label={`Turn ${state === 'on' ? 'off' : 'on'} ${device.name.toLowerCase()}`}
+            caption={say(`calls.control.${kind}.${state}`)}
+            label={say(`calls.control.${kind}.${state === 'on' ? 'turnOff' : 'turnOn'}`)}
             onPress={() => session.setSending(kind, state === 'off')}
           />
         );
@@ -39,8 +40,8 @@ export function CallControls({
         <Control
           icon="camera-reverse"
           look="on"
-          caption="Flip"
-          label="Flip camera"
+          caption={say('calls.control.flip')}
+          label={say('calls.control.flipCamera')}
           onPress={session.flipCamera}
         />
       )}
@@ -48,12 +49,18 @@ export function CallControls({
         <Control
           icon={isLoud ? 'volume-high' : 'ear'}
           look={isLoud ? 'on' : 'off'}
-          caption={isLoud ? 'Speaker' : 'Earpiece'}
-          label={isLoud ? 'Use earpiece' : 'Use speaker or earphones'}
+          caption={isLoud ? say('calls.control.speaker') : say('calls.control.earpiece')}
+          label={isLoud ? say('calls.control.useEarpiece') : say('calls.control.useSpeaker')}
           onPress={() => session.setOutput(isLoud ? 'earpiece' : 'loudspeaker')}
         />
       )}
-      <Control icon="call" look="hangUp" caption="Hang up" label="Hang up" onPress={onHangUp} />
+      <Control
+        icon="call"
+        look="hangUp"
+        caption={say('calls.control.hangUp')}
+        label={say('calls.control.hangUp')}
+        onPress={onHangUp}
+      />
     </Row>
   );
 }

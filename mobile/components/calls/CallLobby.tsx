@@ -1,3 +1,4 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import type { Consultation } from '@mohar/domain/consultations/contract';
 import { isUpcoming } from '@mohar/domain/consultations/status';
 import { canCancel, roomAccess } from '@mohar/domain/consultations/timing';
@@ -8,9 +9,9 @@ import {
   formatCallHours,
   otherPersonIn,
   subjectOf,
-  TOO_LATE_TO_CANCEL,
 } from '@mohar/domain/consultations/wording';
 import { formatInstant } from '@mohar/domain/india/dates';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import {
   AppText,
@@ -26,12 +27,12 @@ import {
   SplitRow,
   Stack,
 } from '@/components/common';
-import { useCancelCall } from '@/hooks/useConsultations';
+import { useMay } from '@/hooks/useAccess';
+import { useCancelCall, useIsOutdatedCall } from '@/hooks/useConsultations';
 import { useOnline } from '@/hooks/useOnline';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useSession';
-import { OFFLINE_MESSAGE } from '@/lib/api/errors';
 import { canMakeCalls } from '@/lib/call/canMakeCalls';
 import { navigate, replace } from '@/lib/navigation/navigate';
 import { CallStatusChip } from './CallStatusChip';
@@ -53,18 +54,21 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
   const cancel = useCancelCall();
   const [moving, setMoving] = useState(false);
   const { matterId, threadId } = call;
-  const isExpert = user.role === 'expert';
-  const other = otherPersonIn(call, user.id);
-  const offersJoin = isUpcoming(call.status) || (now !== null && roomAccess(call, now) === 'open');
-  const canChange = now !== null && canCancel(call, isExpert, now);
+  const isExpert = isStaff(user);
+  const other = otherPersonIn(call, user);
+  const isOutdated = useIsOutdatedCall(call) && isUpcoming(call.status);
+  const offersJoin =
+    !isOutdated && (isUpcoming(call.status) || (now !== null && roomAccess(call, now) === 'open'));
+  const attends = useMay('attendCalls');
+  const canChange = attends && now !== null && canCancel(call, isExpert, now);
   const offersAnother = !isExpert && !isUpcoming(call.status);
 
   async function askToCancel(): Promise<void> {
     const agreed = await confirm({
-      title: 'Cancel this call?',
-      message: `We will tell ${other.name}. ${isExpert ? 'They' : 'You'} can book another time at no charge.`,
-      confirmLabel: 'Cancel call',
-      cancelLabel: 'Keep it',
+      title: say('calls.cancel.question'),
+      message: say('calls.cancel.message', { name: other.name, reader: isExpert ? 'expert' : 'client' }),
+      confirmLabel: say('calls.cancel'),
+      cancelLabel: say('common.keepIt'),
       destructive: true,
     });
     if (agreed) cancel.mutate({ params: { consultationId: call.id } });
@@ -72,13 +76,13 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
 
   return (
     <Screen
-      title="Video call"
+      title={say('screens.Call')}
       subtitle={subjectOf(call)}
       narrow
       onRefresh={onRefresh}
       overlap={
         <>
-          <SplitRow minWidth={160} end={<CallStatusChip status={call.status} />}>
+          <SplitRow minWidth={160} end={!isOutdated && <CallStatusChip status={call.status} />}>
             <Avatar name={other.name} size={52} />
             <Stack gap="xxs" grow>
               <AppText variant="heading">{other.name}</AppText>
@@ -88,9 +92,10 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
           <Divider />
           <Facts
             facts={[
-              { label: 'Date', value: formatInstant(call.startsAt, 'ddd D MMM YYYY') },
-              { label: 'Time (IST)', value: formatCallHours(call) },
-              { label: 'To talk about', value: call.topic, wide: true },
+              { label: say('calls.lobby.date'), value: formatInstant(call.startsAt, 'ddd D MMM YYYY') },
+              { label: say('calls.lobby.time'), value: formatCallHours(call) },
+              { label: say('people.callChangedBy', { status: call.status }), value: call.changedBy },
+              { label: say('calls.lobby.topic'), value: call.topic, wide: true },
             ]}
           />
         </>
@@ -105,14 +110,14 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
                   color={call.otherIsInRoom ? 'success' : 'muted'}
                   style={{ textAlign: isWide ? 'right' : 'center' }}
                 >
-                  {isOnline ? describeJoining(call, other.name, now) : OFFLINE_MESSAGE}
+                  {isOnline ? describeJoining(call, other.name, now) : say('offline.connect')}
                 </AppText>
                 <JoinButton call={call} now={now} onJoin={onJoin} />
               </>
             )}
             {offersAnother && (
               <Button
-                label="Book another call"
+                label={say('calls.lobby.bookAnother')}
                 variant={offersJoin ? 'outlined' : 'primary'}
                 onPress={() => replace('BookCall', matterId ? { matterId } : undefined)}
               />
@@ -121,33 +126,34 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
         )
       }
     >
+      {isOutdated && <Notice tone="grey" message={say('calls.overOffline')} />}
       {call.setback && (
         <Notice
           tone="amber"
           icon="information-circle"
-          message={explainSetback(call.setback, call, isExpert)}
+          message={word(explainSetback(call.setback, call, isExpert))}
         />
       )}
       {offersJoin && !canMakeCalls() && (
         <Notice
           tone="amber"
-          title="Calls need a development build"
-          message="Expo Go cannot make video calls. Join from a development build of Mohar, or from a browser. Everything else works here."
+          title={say('calls.lobby.needsBuild')}
+          message={say('calls.lobby.needsBuild.message')}
         />
       )}
       <RowGroup>
         <ListRow
           icon="chatbubbles"
           tone="green"
-          title={isExpert ? 'Chat with client' : 'Chat with expert'}
-          hint="Share papers and questions"
+          title={isExpert ? say('calls.lobby.chatWithClient') : say('calls.lobby.chatWithExpert')}
+          hint={say('calls.lobby.chat.hint')}
           onPress={() => navigate('Thread', { threadId })}
         />
         {matterId && (
           <ListRow
             icon="briefcase"
             tone="blue"
-            title="Open matter"
+            title={say('calls.lobby.openMatter')}
             hint={call.matterTitle}
             onPress={() => navigate('Matter', { matterId })}
           />
@@ -156,8 +162,8 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
           <ListRow
             icon="calendar"
             tone="orange"
-            title="Change the time"
-            hint="At no charge"
+            title={say('calls.move')}
+            hint={say('calls.move.hint')}
             onPress={() => setMoving(true)}
           />
         )}
@@ -165,13 +171,15 @@ export function CallLobby({ call, onJoin, onRefresh }: Props): ReactNode {
           <ListRow
             icon="close-circle"
             danger
-            title="Cancel call"
-            hint={isExpert ? 'If you cannot take it' : describeCancelling(call, now)}
+            title={say('calls.cancel')}
+            hint={isExpert ? say('calls.cancel.expertHint') : describeCancelling(call, now)}
             onPress={askToCancel}
           />
         )}
       </RowGroup>
-      {now && call.status === 'booked' && !canChange && <Notice message={TOO_LATE_TO_CANCEL} />}
+      {attends && now && call.status === 'booked' && !canChange && (
+        <Notice message={say('calls.tooLateToChange')} />
+      )}
       {moving && <MoveCallSheet call={call} onClose={() => setMoving(false)} />}
     </Screen>
   );

@@ -1,6 +1,13 @@
 import type { Consultation } from '@mohar/domain/consultations/contract';
 import { describeTimeLeft, otherPersonIn, subjectOf } from '@mohar/domain/consultations/wording';
-import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { say } from '@mohar/domain/wording/phrase';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
@@ -14,28 +21,29 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles } from '@/hooks/useTheme';
 import { describeDeviceTrouble } from '@/lib/call/callWording';
+import { ongoingCall } from '@/lib/call/ongoingCall';
 import { navigate } from '@/lib/navigation/navigate';
 import { CallControls } from './CallControls';
 import { CallStage } from './CallStage';
 
 // A browser keeps these permissions beside its address bar, where no page can open them.
-const OPEN_SETTINGS =
-  Platform.OS === 'web' ? undefined : { label: 'Open Settings', onPress: () => Linking.openSettings() };
+const CAN_OPEN_SETTINGS = Platform.OS !== 'web';
 
 export default function CallRoom({ call, onLeave }: { call: Consultation; onLeave: () => void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useResponsive();
   const navigation = useNavigation();
+  const route = useRoute();
   const isShown = useIsFocused();
   const now = useServerNow();
-  const other = otherPersonIn(call, useUser().id);
+  const other = otherPersonIn(call, useUser());
   const session = useCallSession(call.id);
   const trouble = describeDeviceTrouble(session.own);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const leaveBecause = useEffectEvent((reason: string) => {
-    toast.info('Call ended', reason);
+    toast.info(say('calls.room.ended'), reason);
     onLeave();
   });
   useEffect(() => {
@@ -43,16 +51,31 @@ export default function CallRoom({ call, onLeave }: { call: Consultation; onLeav
   }, [session.ending]);
 
   // Nobody should be on camera without seeing that they are.
-  const stepAway = useEffectEvent(() => {
-    session.setSending('video', false);
-    toast.info('You are still on the call', 'Your camera is off. Go back to return to it.');
-  });
+  const stepAway = useEffectEvent(() => session.setSending('video', false));
   useEffect(() => {
     if (!isShown) stepAway();
   }, [isShown]);
 
+  useEffect(() => {
+    ongoingCall.set({
+      otherName: other.name,
+      isMicOn: session.own.audio === 'on',
+      setMic: (on) => session.setSending('audio', on),
+      // By key, since the call's own page may have been opened again above the room.
+      returnToIt: () =>
+        navigation.dispatch(({ index, routes }) =>
+          StackActions.pop(index - routes.findIndex(({ key }) => key === route.key)),
+        ),
+    });
+    return () => ongoingCall.set(null);
+  });
+
   usePreventRemove(true, async ({ data }) => {
-    const question = { title: 'Leave the call?', confirmLabel: 'Hang up', cancelLabel: 'Stay' };
+    const question = {
+      title: say('calls.room.leave'),
+      confirmLabel: say('calls.control.hangUp'),
+      cancelLabel: say('calls.room.stay'),
+    };
     if (await confirm({ ...question, icon: 'call', destructive: true })) navigation.dispatch(data.action);
   });
 
@@ -87,7 +110,7 @@ export default function CallRoom({ call, onLeave }: { call: Consultation; onLeav
         )}
         <IconButton
           icon="chatbubble-outline"
-          label="Open chat"
+          label={say('calls.openChat')}
           variant="header"
           onPress={() => navigate('Thread', { threadId: call.threadId })}
         />
@@ -98,7 +121,11 @@ export default function CallRoom({ call, onLeave }: { call: Consultation; onLeav
           tone="amber"
           title={trouble.title}
           message={trouble.message}
-          action={trouble.isDenied ? OPEN_SETTINGS : undefined}
+          action={
+            trouble.isDenied && CAN_OPEN_SETTINGS
+              ? { label: say('uploads.openSettings'), onPress: () => Linking.openSettings() }
+              : undefined
+          }
         />
       )}
       <CallControls session={session} onHangUp={onLeave} />

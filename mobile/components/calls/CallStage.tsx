@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Button, Icon, IconSquare, Row, Stack } from '@/components/common';
@@ -27,7 +28,12 @@ export function CallStage({ session, otherName }: Props): ReactNode {
     <View style={styles.stage}>
       {theirs.streams.audio && <Sound stream={theirs.streams.audio} />}
       {theirPicture ? (
-        <View accessible role="img" aria-label={`${otherName} on camera`} style={StyleSheet.absoluteFill}>
+        <View
+          accessible
+          role="img"
+          aria-label={say('calls.room.onCamera', { name: otherName })}
+          style={StyleSheet.absoluteFill}
+        >
           <Picture stream={theirPicture} />
         </View>
       ) : (
@@ -37,7 +43,7 @@ export function CallStage({ session, otherName }: Props): ReactNode {
         <Row role="status" gap="sm" style={styles.tag}>
           <Icon name={isMuted ? 'mic-off' : 'lock-closed'} size={14} color={colors.onHeader} />
           <AppText variant="caption" color="onHeader">
-            {isMuted ? 'Connected · their mic is off' : 'Connected'}
+            {isMuted ? say('calls.room.connectedMuted') : say('calls.room.connected')}
           </AppText>
         </Row>
       )}
@@ -45,7 +51,7 @@ export function CallStage({ session, otherName }: Props): ReactNode {
         <View
           accessible
           role="img"
-          aria-label="Your picture"
+          aria-label={say('calls.room.ownPicture')}
           style={[styles.own, isDesktop && styles.wideOwn]}
         >
           <Picture stream={own.streams.video} inset mirror={own.facing === 'user'} />
@@ -59,7 +65,7 @@ function Placard({ session: { phase, theirs, retry }, otherName }: Props): React
   const styles = useStyles();
   const { colors } = useTheme();
   const { title, message } = describePhase(phase, otherName);
-  const note = phase === 'connected' && theirs.sending ? 'Their camera is off' : message;
+  const note = phase === 'connected' && theirs.sending ? say('calls.room.cameraOff') : message;
   const isBusy = phase === 'preparing' || phase === 'connecting' || phase === 'reconnecting';
   return (
     <ScrollView contentContainerStyle={styles.placard}>
@@ -82,7 +88,7 @@ function Placard({ session: { phase, theirs, retry }, otherName }: Props): React
       </Stack>
       {isBusy && <ActivityIndicator aria-hidden color={colors.accentBright} />}
       {phase === 'unreachable' && (
-        <Button label="Try again" icon="refresh" variant="accent" onPress={retry} />
+        <Button label={say('common.tryAgain')} icon="refresh" variant="accent" onPress={retry} />
       )}
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import type { ConsultationStatus } from '@mohar/domain/consultations/status';
-import { CALL_STATUS_LABELS } from '@mohar/domain/consultations/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StatusChip } from '@/components/common';
 import type { Tone } from '@/constants/colors';
@@ -13,5 +13,5 @@ const TONES: Record<ConsultationStatus, Tone> = {
 };
 
 export function CallStatusChip({ status }: { status: ConsultationStatus }): ReactNode {
-  return <StatusChip label={CALL_STATUS_LABELS[status]} tone={TONES[status]} />;
+  return <StatusChip label={say(`calls.status.${status}`)} tone={TONES[status]} />;
 }

@@ -10,7 +10,7 @@ import {
   WORKING_WEEK,
 } from '@mohar/domain/consultations/hours';
 import { CALL_MINUTES } from '@mohar/domain/consultations/timing';
-import { formatTimeOfDay, WEEKDAY_NAMES } from '@mohar/domain/consultations/wording';
+import { formatTimeOfDay, weekdayName } from '@mohar/domain/consultations/hours-wording';
 import { shape, yesOrNo } from '@mohar/domain/contract/fields';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -33,22 +33,18 @@ interface Props {
   onClose: () => void;
 }
 
-export function DayHoursSheet({ schedule: { hours, noticeMinutes }, weekday, onClose }: Props): ReactNode {
+export function DayHoursSheet({ schedule: { hours }, weekday, onClose }: Props): ReactNode {
   const save = useSetHours();
   return (
     <FormSheet
-      title={`${WEEKDAY_NAMES[weekday]} hours`}
+      title={`${weekdayName(weekday)} hours`}
       submitLabel="Save hours"
       schema={schema}
       defaultValues={{ spans: spansOn(hours, weekday), allWeek: false }}
-      onSubmit={({ spans, allWeek }) =>
-        save.mutateAsync({
-          body: {
-            hours: withSpans(hours, allWeek ? [weekday, ...WORKING_WEEK] : [weekday], spans),
-            noticeMinutes,
-          },
-        })
-      }
+      onSubmit={({ spans, allWeek }) => {
+        const weekdays = allWeek ? [weekday, ...WORKING_WEEK] : [weekday];
+        return save.mutateAsync({ body: { weekdays, hours: withSpans([], weekdays, spans) } });
+      }}
       onClose={onClose}
     >
       {(form) => (

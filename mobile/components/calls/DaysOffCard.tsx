@@ -1,5 +1,5 @@
 import { availabilityApi, type Leave } from '@mohar/domain/consultations/contract';
-import { describeLeave } from '@mohar/domain/consultations/wording';
+import { describeLeave } from '@mohar/domain/consultations/hours-wording';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { type ReactNode, useState } from 'react';

@@ -1,6 +1,7 @@
 import { type Consultation, consultationsApi } from '@mohar/domain/consultations/contract';
 import { BOOKING_DAYS } from '@mohar/domain/consultations/slots';
 import { formatCallStart } from '@mohar/domain/consultations/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AppText, Notice, QueryState, Sheet } from '@/components/common';
@@ -30,11 +31,11 @@ export function MoveCallSheet({ call, onClose }: { call: Consultation; onClose: 
 
   return (
     <Sheet
-      title="Change the time"
+      title={say('calls.move')}
       onClose={onClose}
-      footer={free.length > 0 && <TakeSlot form={form} verb="Move to" wanted={wanted} free={free} />}
+      footer={free.length > 0 && <TakeSlot form={form} purpose="move" wanted={wanted} free={free} />}
     >
-      <AppText color="body">You keep {formatCallStart(call.startsAt)} until you choose another time.</AppText>
+      <AppText color="body">{say('calls.move.kept', { when: formatCallStart(call.startsAt) })}</AppText>
       <QueryState query={openings}>
         {({ days }) =>
           free.length > 0 ? (
@@ -44,9 +45,7 @@ export function MoveCallSheet({ call, onClose }: { call: Consultation; onClose: 
               onChange={(slot) => form.setValue('startsAt', slot)}
             />
           ) : (
-            <Notice
-              message={`${call.expert.name} has no other free time in the next ${BOOKING_DAYS} days.`}
-            />
+            <Notice message={say('calls.move.noneFree', { name: call.expert.name, days: BOOKING_DAYS })} />
           )
         }
       </QueryState>

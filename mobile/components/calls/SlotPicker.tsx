@@ -1,10 +1,13 @@
 import type { Openings } from '@mohar/domain/consultations/contract';
 import { partOfDay, PARTS_OF_DAY } from '@mohar/domain/consultations/wording';
-import { type Day, formatDay, formatTime } from '@mohar/domain/india/dates';
+import { type Day, formatDay, formatInstant } from '@mohar/domain/india/dates';
+import { listed } from '@mohar/domain/wording/compose';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { AppText, Grid, SectionCard, Stack, Touchable } from '@/components/common';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles } from '@/hooks/useTheme';
 
@@ -23,9 +26,14 @@ export function SlotPicker({ days, value, onChange }: Props): ReactNode {
 
   return (
     <>
-      <SectionCard title="Choose a day" icon="calendar" tone="orange" hint={[...months].join(' and ')}>
-        <View role="radiogroup" aria-label="Day">
-          <Grid minWidth={40} maxColumns={7} gap="xs">
+      <SectionCard
+        title={say('calls.slots.chooseDay')}
+        icon="calendar"
+        tone="orange"
+        hint={word(listed([...months]))}
+      >
+        <View role="radiogroup" aria-label={say('calls.slots.day')}>
+          <Grid minWidth={TOUCH_TARGET} maxColumns={7} gap="xs">
             {days.map(({ day, slots }) => (
               <DayChip
                 key={day}
@@ -42,16 +50,16 @@ export function SlotPicker({ days, value, onChange }: Props): ReactNode {
         </View>
       </SectionCard>
       <SectionCard
-        title="Choose a time"
+        title={say('calls.slots.chooseTime')}
         icon="time"
         tone="violet"
-        hint={`${formatDay(shown.day, 'dddd D MMMM')} · Indian time`}
+        hint={say('calls.slots.dayShown', { date: formatDay(shown.day, 'dddd D MMMM') })}
       >
-        <Stack role="radiogroup" aria-label="Time">
+        <Stack role="radiogroup" aria-label={say('calls.slots.time')}>
           {PARTS_OF_DAY.map((part) => (
             <Times
               key={part}
-              title={part}
+              title={say(`calls.slots.${part}`)}
               slots={shown.slots.filter((slot) => partOfDay(slot) === part)}
               value={value}
               onChange={onChange}
@@ -102,13 +110,14 @@ function Times({
 }: Omit<Props, 'days'> & { title: string; slots: string[] }): ReactNode {
   const styles = useStyles();
   const { isWide } = useResponsive();
+  const isCramped = useIsCramped();
   if (slots.length === 0) return null;
   return (
     <Stack gap="xs">
       <AppText variant="overline">{title}</AppText>
       <View style={styles.times}>
         {slots.map((slot) => (
-          <View key={slot} style={[styles.time, isWide && styles.wideTime]}>
+          <View key={slot} style={[styles.time, isWide && styles.wideTime, isCramped && styles.largeTime]}>
             <Touchable
               role="radio"
               aria-checked={slot === value}
@@ -116,7 +125,7 @@ function Times({
               style={[styles.chip, slot === value && styles.chosen]}
             >
               <AppText variant="label" color={slot === value ? 'onPrimary' : 'text'} center>
-                {formatTime(slot)}
+                {formatInstant(slot, say('calls.slots.timePattern'))}
               </AppText>
             </Touchable>
           </View>
@@ -141,4 +150,5 @@ const useStyles = makeStyles(({ colors }) => ({
   times: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
   time: { width: '33.3%', padding: space.xs },
   wideTime: { width: '25%' },
+  largeTime: { width: '50%' },
 }));

@@ -1,5 +1,5 @@
 import { type Schedule, spansOn, WEEKDAYS } from '@mohar/domain/consultations/hours';
-import { formatSpan, WEEKDAY_NAMES } from '@mohar/domain/consultations/wording';
+import { formatSpan, weekdayName } from '@mohar/domain/consultations/hours-wording';
 import { Fragment, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Divider, Icon, SectionCard, SplitRow, Stack, Touchable } from '@/components/common';
@@ -38,7 +38,7 @@ export function WeeklyHoursCard({ schedule }: { schedule: Schedule }): ReactNode
                   }
                 >
                   <AppText variant="strong" grow>
-                    {WEEKDAY_NAMES[weekday]}
+                    {weekdayName(weekday)}
                   </AppText>
                 </SplitRow>
                 <Icon name="chevron-forward" size={18} />

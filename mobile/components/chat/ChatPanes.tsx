@@ -1,8 +1,9 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, IconSquare } from '@/components/common';
-import { ScreenFrame } from '@/components/shell/ScreenFrame';
-import { TitleRow } from '@/components/shell/TitleRow';
+import { ScreenFrame } from '../common/frame/ScreenFrame';
+import { TitleRow } from '../common/frame/TitleRow';
 import { HEADER_HEIGHT, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { useThreads } from '@/hooks/useThreads';
@@ -20,11 +21,11 @@ export function ChatPanes({ threadId, at, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const hasThreads = useThreads().items.length > 0;
   return (
-    <ScreenFrame title="Chat">
+    <ScreenFrame title={say('screens.Chat')}>
       <View style={styles.panes}>
         <View style={styles.list}>
           <View style={styles.title}>
-            <TitleRow title="Chat" />
+            <TitleRow title={say('screens.Chat')} />
           </View>
           <ThreadList selectedId={threadId} onSelect={onSelect} />
         </View>
@@ -33,8 +34,8 @@ export function ChatPanes({ threadId, at, onSelect }: Props): ReactNode {
         ) : (
           <View style={styles.unchosen}>
             <IconSquare icon="chatbubbles-outline" tone="navy" size={64} round />
-            {hasThreads && <AppText variant="subheading">Choose a conversation</AppText>}
-            <AppText color="muted">Messages and files appear here.</AppText>
+            {hasThreads && <AppText variant="subheading">{say('chat.choose')}</AppText>}
+            <AppText color="muted">{say('chat.choose.message')}</AppText>
           </View>
         )}
       </View>

@@ -1,7 +1,8 @@
 import { chatEvents } from '@mohar/domain/chat/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { toast } from '@/components/common/toast';
+import { toast } from '@/lib/toast';
 import { useSocketEvent } from '@/hooks/useSocket';
 import { useThreads } from '@/hooks/useThreads';
 import { socketReady } from '@/lib/api/socket';
@@ -32,7 +33,7 @@ export function ChatSync(): null {
         },
         onRefused: ({ threadId }, reason) => {
           if (pathBeingRead.get() === threadPath(threadId)) return;
-          toast.notification('A message was not sent', reason, () => navigate('Thread', { threadId }));
+          toast.notification(say('chat.unsent'), reason, () => navigate('Thread', { threadId }));
         },
       }),
     [client],

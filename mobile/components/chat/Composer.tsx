@@ -1,10 +1,11 @@
 import { MAX_MESSAGE_LENGTH } from '@mohar/domain/chat/contract';
 import { describeLength } from '@mohar/domain/chat/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { Platform, type TextInputKeyPressEvent, type TextStyle, View } from 'react-native';
 import { AppText, IconButton, Row } from '@/components/common';
 import { FileSourceSheet } from '@/components/files';
-import { Input } from '@/components/form/Input';
+import { Input } from '../common/Input';
 import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useComposer } from '@/hooks/useComposer';
 import { makeStyles } from '@/hooks/useTheme';
@@ -42,11 +43,11 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
         </AppText>
       )}
       <Row gap="sm" align="flex-end">
-        <IconButton icon="attach" label="Attach a file" onPress={() => setChoosingFile(true)} />
+        <IconButton icon="attach" label={say('chat.attach')} onPress={() => setChoosingFile(true)} />
         <Input
           multiline
-          label="Message"
-          placeholder="Write a message"
+          label={say('chat.message')}
+          placeholder={say('chat.write')}
           invalid={isTooLong}
           value={composer.text}
           onChangeText={composer.setText}
@@ -58,7 +59,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
         />
         <IconButton
           icon="send"
-          label="Send"
+          label={say('chat.send')}
           variant="filled"
           disabled={!composer.canSend}
           onPress={composer.send}
@@ -66,7 +67,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
       </Row>
       {isChoosingFile && (
         <FileSourceSheet
-          title="Attach a file"
+          title={say('chat.attach')}
           onPick={composer.attachFile}
           onPickDocument={composer.attachDocument}
           onClose={() => setChoosingFile(false)}

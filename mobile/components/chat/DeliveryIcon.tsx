@@ -3,11 +3,11 @@ import { Icon } from '@/components/common';
 import { useTheme } from '@/hooks/useTheme';
 import type { Delivery } from '@/lib/chat/messageRows';
 
-export const DELIVERY_MARKS = {
-  pending: { label: 'Pending', icon: 'time-outline', color: 'muted' },
-  sent: { label: 'Sent', icon: 'checkmark', color: 'muted' },
-  read: { label: 'Read', icon: 'checkmark-done', color: 'success' },
-  failed: { label: 'Not sent', icon: 'alert-circle', color: 'danger' },
+const DELIVERY_MARKS = {
+  pending: { icon: 'time-outline', color: 'muted' },
+  sent: { icon: 'checkmark', color: 'muted' },
+  read: { icon: 'checkmark-done', color: 'success' },
+  failed: { icon: 'alert-circle', color: 'danger' },
 } as const;
 
 export function DeliveryIcon({ delivery, onBubble }: { delivery: Delivery; onBubble?: boolean }): ReactNode {

@@ -1,12 +1,14 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Button, confirm, Row } from '@/components/common';
+import { useIsDocumentGone } from '@/hooks/useDocuments';
 import { outbox, type Outgoing, retryMessage } from '@/lib/chat/outbox';
 
 export async function askToDiscard({ clientId }: Outgoing): Promise<void> {
   const agreed = await confirm({
-    title: 'Discard this message?',
-    message: 'It was not sent, and will be removed from this device.',
-    confirmLabel: 'Discard message',
+    title: say('chat.discard.question'),
+    message: say('chat.discard.message'),
+    confirmLabel: say('chat.discard'),
     icon: 'trash-outline',
     destructive: true,
   });
@@ -14,20 +16,31 @@ export async function askToDiscard({ clientId }: Outgoing): Promise<void> {
 }
 
 export function FailedActions({ message }: { message: Outgoing }): ReactNode {
+  const goneFile = useIsDocumentGone(message.attachment?.id) ? message.attachment : null;
   return (
     <>
       <AppText variant="caption" color="danger" role="alert">
-        {message.failure}
+        {goneFile ? say('composer.sentFileGone', { name: goneFile.name }) : message.failure}
       </AppText>
-      <Row gap="sm">
-        <Button label="Discard" variant="text" compact onPress={() => askToDiscard(message)} />
-        <Button
-          label="Retry"
-          icon="refresh"
-          variant="outlined"
-          compact
-          onPress={() => retryMessage(message)}
-        />
+      <Row wrap gap="sm" justify="flex-end">
+        <Button label={say('common.discard')} variant="text" compact onPress={() => askToDiscard(message)} />
+        {goneFile && message.body !== '' && (
+          <Button
+            label={say('composer.sendWithoutFile')}
+            variant="outlined"
+            compact
+            onPress={() => retryMessage({ ...message, attachment: null })}
+          />
+        )}
+        {!goneFile && (
+          <Button
+            label={say('common.retry')}
+            icon="refresh"
+            variant="outlined"
+            compact
+            onPress={() => retryMessage(message)}
+          />
+        )}
       </Row>
     </>
   );

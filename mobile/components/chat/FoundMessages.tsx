@@ -1,10 +1,11 @@
 import type { FoundMessage } from '@mohar/domain/chat/contract';
 import { describeLastActive, markMatches } from '@mohar/domain/chat/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, QueryState, Row, Stack } from '@/components/common';
-import { ArrowStop } from '@/components/shell/ScreenKeys';
+import { ArrowStop } from '../common/frame/ScreenKeys';
 import { space } from '@/constants/layout';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
@@ -21,7 +22,7 @@ export function FoundMessages({ whenNone, ...row }: Props & { whenNone: ReactNod
   return (
     <Stack gap="sm">
       <AppText variant="overline" heading style={styles.heading}>
-        Messages
+        {say('chat.messages')}
       </AppText>
       {found.items.map((message) => (
         <ArrowStop key={message.id}>
@@ -30,7 +31,7 @@ export function FoundMessages({ whenNone, ...row }: Props & { whenNone: ReactNod
       ))}
       {found.hasMore && (
         <Button
-          label="Show older messages"
+          label={say('chat.showOlder')}
           variant="text"
           loading={found.isLoadingMore}
           onPress={found.loadMore}
@@ -41,7 +42,7 @@ export function FoundMessages({ whenNone, ...row }: Props & { whenNone: ReactNod
 }
 
 function FoundRow({ message, search, onOpen }: Props & { message: FoundMessage }): ReactNode {
-  const sender = useUser().id === message.senderId ? 'You' : message.senderName;
+  const sender = useUser().id === message.senderId ? say('chat.you') : message.senderName;
   const when = describeLastActive(message.sentAt, dayInIndia(useNow()));
   return (
     <Card onPress={() => onOpen(message)} style={styles.row}>

@@ -1,5 +1,6 @@
 import { splitAtLinks } from '@mohar/domain/chat/wording';
 import { formatTime } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Linking, Text, View } from 'react-native';
 import { AppText, Row, toast } from '@/components/common';
@@ -7,7 +8,7 @@ import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles } from '@/hooks/useTheme';
 import type { MessageRow } from '@/lib/chat/messageRows';
-import { DELIVERY_MARKS, DeliveryIcon } from './DeliveryIcon';
+import { DeliveryIcon } from './DeliveryIcon';
 import { FailedActions } from './FailedActions';
 import { AttachedCard, AttachedFile } from './MessageEnclosures';
 
@@ -19,7 +20,7 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactNode {
   return (
     <View
       role="article"
-      aria-label={`From ${senderName}`}
+      aria-label={say('chat.from', { name: senderName })}
       style={[styles.message, isOwn && styles.ownMessage, opensTurn && styles.turn]}
     >
       <View style={[styles.bubble, isWide && styles.wideBubble, isOwn ? styles.own : styles.theirs]}>
@@ -56,7 +57,7 @@ export function MessageBubble({ row }: { row: MessageRow }): ReactNode {
             <Row gap="xxs" style={styles.dimmed}>
               <DeliveryIcon delivery={delivery} onBubble />
               <AppText variant="caption" color="onPrimary">
-                {DELIVERY_MARKS[delivery].label}
+                {say(`chat.delivery.${delivery}`)}
               </AppText>
             </Row>
           )}

@@ -1,6 +1,7 @@
 import type { Message, MessageCard } from '@mohar/domain/chat/contract';
 import { isImage } from '@mohar/domain/files/file-kinds';
 import { formatSize } from '@mohar/domain/files/sizes';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Row, Touchable } from '@/components/common';
@@ -20,7 +21,7 @@ export function AttachedFile({ attachment }: { attachment: NonNullable<Message['
           {name}
         </AppText>
         <AppText variant="caption" color="muted">
-          {documentId ? formatSize(sizeBytes) : 'Deleted from the vault'}
+          {documentId ? formatSize(sizeBytes) : say('chat.fileDeleted')}
         </AppText>
       </View>
     </Row>
@@ -28,7 +29,7 @@ export function AttachedFile({ attachment }: { attachment: NonNullable<Message['
   if (!documentId) return <View style={styles.enclosure}>{summary}</View>;
   return (
     <Touchable
-      aria-label={`Open ${name}`}
+      aria-label={say('files.open', { name })}
       onPress={() => navigate('Document', { documentId })}
       style={styles.enclosure}
     >

@@ -1,6 +1,7 @@
 import { MESSAGES_PER_PAGE, type ThreadSummary } from '@mohar/domain/chat/contract';
 import { describeChatDay } from '@mohar/domain/chat/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button, QueryState, StatusChip } from '@/components/common';
@@ -37,7 +38,7 @@ export function MessageInContext({ thread, position, newest, onLeave }: Props): 
       <ScrollView
         ref={scroller}
         role="log"
-        aria-label="Messages"
+        aria-label={say('chat.messages')}
         tabIndex={0}
         contentContainerStyle={styles.rows}
       >
@@ -45,9 +46,9 @@ export function MessageInContext({ thread, position, newest, onLeave }: Props): 
           {({ items }) => (
             <>
               {first > 1 && (
-                <Button label="Show earlier messages" variant="text" onPress={() => setCentre(first)} />
+                <Button label={say('chat.showEarlier')} variant="text" onPress={() => setCentre(first)} />
               )}
-              {messageRows({ thread, messages: items }, [], user.id)
+              {messageRows({ thread, messages: items }, [], user)
                 .reverse()
                 .map((row) => (
                   <View
@@ -68,7 +69,7 @@ export function MessageInContext({ thread, position, newest, onLeave }: Props): 
                   </View>
                 ))}
               {last < newest && (
-                <Button label="Show later messages" variant="text" onPress={() => setCentre(last)} />
+                <Button label={say('chat.showLater')} variant="text" onPress={() => setCentre(last)} />
               )}
             </>
           )}
@@ -76,7 +77,7 @@ export function MessageInContext({ thread, position, newest, onLeave }: Props): 
       </ScrollView>
       <View style={styles.bar}>
         <Button
-          label="Go to the newest message"
+          label={say('chat.goToNewest')}
           icon="arrow-down"
           variant="outlined"
           compact

@@ -1,8 +1,8 @@
 import type { Conversation } from '@mohar/domain/chat/contract';
-import { unreadIn } from '@mohar/domain/chat/conversation';
 import { describeChatDay } from '@mohar/domain/chat/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { say } from '@mohar/domain/wording/phrase';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList, Platform, ScrollView, View } from 'react-native';
 import { AppText, Button, IconButton, IconSquare, StatusChip } from '@/components/common';
 import { space } from '@/constants/layout';
@@ -10,24 +10,46 @@ import { useEarlierMessages, useUnsentMessages } from '@/hooks/useConversation';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles } from '@/hooks/useTheme';
+import { onReconnect } from '@/lib/api/connectivity';
 import { messageOf } from '@/lib/api/errors';
 import { type MessageRow, messageRows } from '@/lib/chat/messageRows';
 import { MessageBubble } from './MessageBubble';
 
 /** Within this many points of the newest message, the list follows new ones. */
 const NEAR_END = 160;
+const LAYOUT_WAIT_MS = 50;
+const MAX_SCROLL_ATTEMPTS = 20;
 
-export function MessageList({ conversation }: { conversation: Conversation }): ReactNode {
+interface Props {
+  conversation: Conversation;
+  /** The position of the message to open at. */
+  firstUnread: number | undefined;
+}
+
+export function MessageList({ conversation, firstUnread }: Props): ReactNode {
   const styles = useStyles();
   const user = useUser();
   const today = dayInIndia(useNow());
   const list = useRef<FlatList<MessageRow>>(null);
   const unsent = useUnsentMessages(conversation.thread.id);
   const earlier = useEarlierMessages(conversation.thread.id);
-  const [firstUnread] = useState(() => unreadIn(conversation, user.id).at(-1));
+  const [scrollAttempt, setScrollAttempt] = useState(0);
   const [isScrolledBack, setScrolledBack] = useState(false);
-  const rows = messageRows(conversation, unsent, user.id);
+  const rows = messageRows(conversation, unsent, user);
   const hasEarlier = (conversation.messages.at(-1)?.position ?? 1) > 1;
+
+  useEffect(() => onReconnect(earlier.reset), [earlier.reset]);
+
+  const unreadIndex = firstUnread ? rows.findIndex(({ position }) => position === firstUnread) : -1;
+  const showFirstUnread = useEffectEvent(() => {
+    // The list is upside down, so its far end is the top.
+    if (unreadIndex >= 0)
+      list.current?.scrollToIndex({ index: unreadIndex, viewPosition: 1, animated: false });
+  });
+  useEffect(() => {
+    const timer = setTimeout(showFirstUnread, LAYOUT_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [firstUnread, scrollAttempt]);
 
   const lastWritten = unsent.at(-1)?.clientId;
   useEffect(() => {
@@ -39,22 +61,26 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
       // A tap on a scroll view puts the keyboard away, which an iPhone has no key for.
       <ScrollView contentContainerStyle={styles.empty}>
         <IconSquare icon="chatbubble-ellipses-outline" tone="navy" size={56} round />
-        <AppText variant="subheading">No messages yet</AppText>
+        <AppText variant="subheading">{say('chat.noMessages')}</AppText>
         <AppText color="muted" center>
-          Write a message or share a file below.
+          {say('chat.noMessages.message')}
         </AppText>
       </ScrollView>
     );
   }
 
   return (
-    <View role="log" aria-label="Messages" style={styles.frame}>
+    <View role="log" aria-label={say('chat.messages')} style={styles.frame}>
       <FlatList
         ref={list}
         inverted
         data={rows}
         tabIndex={0}
-        initialNumToRender={15}
+        initialNumToRender={Math.max(15, unreadIndex + 1)}
+        onScrollToIndexFailed={({ index, averageItemLength }) => {
+          list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+          setScrollAttempt(Math.min(scrollAttempt + 1, MAX_SCROLL_ATTEMPTS));
+        }}
         contentContainerStyle={styles.rows}
         keyboardShouldPersistTaps="handled"
         // A browser would also drop the focus when a new message scrolls the list.
@@ -70,11 +96,11 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
                 <StatusChip label={describeChatDay(item.opensDay, today)} tone="navy" />
               </View>
             )}
-            {firstUnread && item.position === firstUnread.position && (
+            {firstUnread !== undefined && item.position === firstUnread && (
               <View style={styles.marker}>
                 <View style={styles.rule} />
                 <AppText variant="label" color="accent">
-                  New messages
+                  {say('chat.newMessages')}
                 </AppText>
                 <View style={styles.rule} />
               </View>
@@ -86,7 +112,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
           hasEarlier ? (
             <View>
               <Button
-                label="Show earlier messages"
+                label={say('chat.showEarlier')}
                 variant="text"
                 loading={earlier.isPending}
                 onPress={() => earlier.mutate()}
@@ -104,7 +130,7 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
         <View style={styles.jump}>
           <IconButton
             icon="arrow-down"
-            label="Go to the newest message"
+            label={say('chat.goToNewest')}
             variant="outlined"
             onPress={() => list.current?.scrollToOffset({ offset: 0, animated: false })}
           />

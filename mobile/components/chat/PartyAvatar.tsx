@@ -7,5 +7,5 @@ import { useUser } from '@/hooks/useSession';
 export function PartyAvatar({ thread, size }: { thread: ThreadSummary; size: number }): ReactNode {
   const user = useUser();
   if (!thread.expert) return <IconSquare icon="hourglass-outline" tone="amber" size={size} round />;
-  return <Avatar name={describeOtherParty(thread, user.id).name} size={size} />;
+  return <Avatar name={describeOtherParty(thread, user).name} size={size} />;
 }

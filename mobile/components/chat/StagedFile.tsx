@@ -1,4 +1,5 @@
 import { formatSize } from '@mohar/domain/files/sizes';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, IconButton, Row, Stack } from '@/components/common';
 import { FileIcon, UploadRow } from '@/components/files';
@@ -6,21 +7,27 @@ import type { ComposerState } from '@/hooks/useComposer';
 
 /** The file that will go with the message being written. */
 export function StagedFile({ composer }: { composer: ComposerState }): ReactNode {
-  const { upload, attachment } = composer;
+  const { upload, file, fileProblem } = composer;
   if (upload) return <UploadRow upload={upload} />;
-  if (!attachment) return null;
+  if (!file) return null;
   return (
     <Row>
-      <FileIcon mime={attachment.mime} />
+      <FileIcon mime={file.mime} />
       <Stack gap="xxs" grow>
         <AppText variant="strong" numberOfLines={1}>
-          {attachment.name}
+          {file.name}
         </AppText>
-        <AppText variant="caption">{`${formatSize(attachment.sizeBytes)} · Ready to send`}</AppText>
+        {fileProblem ? (
+          <AppText variant="caption" color="danger" role="alert">
+            {say(`composer.${fileProblem}`, { name: file.name })}
+          </AppText>
+        ) : (
+          <AppText variant="caption">{say('chat.readyToSend', { size: formatSize(file.sizeBytes) })}</AppText>
+        )}
       </Stack>
       <IconButton
         icon="close"
-        label={`Remove ${attachment.name}`}
+        label={say('files.remove', { name: file.name })}
         onPress={() => composer.attachDocument(null)}
       />
     </Row>

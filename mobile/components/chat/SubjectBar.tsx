@@ -1,5 +1,6 @@
 import type { ThreadSummary } from '@mohar/domain/chat/contract';
-import { describeOtherParty, SUBJECT_ACTIONS } from '@mohar/domain/chat/wording';
+import { describeOtherParty } from '@mohar/domain/chat/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, IconSquare, Touchable } from '@/components/common';
@@ -27,8 +28,8 @@ export function SubjectBar({
   const styles = useStyles();
   const { colors } = useTheme();
   const isCramped = useIsCramped();
-  const party = describeOtherParty(thread, useUser().id);
-  const action = SUBJECT_ACTIONS[thread.kind];
+  const party = describeOtherParty(thread, useUser());
+  const action = say(`chat.view.${thread.kind}`);
   return (
     <Touchable
       role="link"

@@ -1,17 +1,19 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { EmptyState, LoadingState, Notice, Pills, QueryState, SearchBar } from '@/components/common';
-import { ArrowStop } from '@/components/shell/ScreenKeys';
+import { useIsStaff } from '@/hooks/useAccess';
+import { ArrowStop } from '../common/frame/ScreenKeys';
 import { space } from '@/constants/layout';
 import { useRecords } from '@/hooks/useRecords';
 import { useResponsive } from '@/hooks/useResponsive';
-import { useUser } from '@/hooks/useSession';
 import { makeStyles } from '@/hooks/useTheme';
 import { useThreads, useUnreadCounts } from '@/hooks/useThreads';
 import { outbox } from '@/lib/chat/outbox';
 import { navigate } from '@/lib/navigation/navigate';
 import { FoundMessages } from './FoundMessages';
 import { ThreadRow } from './ThreadRow';
+import { useLastingState } from '@/hooks/useLastingState';
 
 type Filter = 'all' | 'unread';
 
@@ -25,7 +27,7 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const { gutter, isDesktop } = useResponsive();
   const sides = { paddingHorizontal: isDesktop ? space.md : gutter };
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useLastingState('threads.search', '');
   const [filter, setFilter] = useState<Filter>('all');
   const threads = useThreads(search, filter === 'unread');
   const unreadThreads = useUnreadCounts().data?.threads;
@@ -36,12 +38,12 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
   return (
     <>
       <View style={[styles.controls, sides]}>
-        <SearchBar label="Search chats" value={search} onSearch={setSearch} />
+        <SearchBar label={say('chat.list.search')} value={search} onSearch={setSearch} />
         <Pills<Filter>
-          label="Show"
+          label={say('chat.list.show')}
           options={[
-            { value: 'all', label: 'All' },
-            { value: 'unread', label: 'Unread', count: unreadThreads || undefined },
+            { value: 'all', label: say('common.all') },
+            { value: 'unread', label: say('chat.list.unread'), count: unreadThreads || undefined },
           ]}
           value={filter}
           onChange={setFilter}
@@ -50,8 +52,8 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
           <Notice
             tone="red"
             icon="alert-circle"
-            title="A message was not sent"
-            action={{ label: 'Review it', onPress: () => onSelect(failed.threadId) }}
+            title={say('chat.unsent')}
+            action={{ label: say('chat.unsent.review'), onPress: () => onSelect(failed.threadId) }}
           />
         )}
       </View>
@@ -75,7 +77,7 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
         }
         ListFooterComponent={
           <>
-            {threads.isLoadingMore && <LoadingState label="Loading more" />}
+            {threads.isLoadingMore && <LoadingState label={say('chat.list.loadingMore')} />}
             {search !== '' && (
               <FoundMessages
                 search={search}
@@ -84,8 +86,8 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
                   threads.items.length === 0 && (
                     <EmptyState
                       icon="search-outline"
-                      title="No conversation matches"
-                      message="Try a person's name, the title of a matter or a word from a message."
+                      title={say('chat.list.noMatch')}
+                      message={say('chat.list.noMatch.message')}
                     />
                   )
                 }
@@ -99,29 +101,29 @@ export function ThreadList({ selectedId, onSelect }: Props): ReactNode {
 }
 
 function NoThreads({ filter }: { filter: Filter }): ReactNode {
-  const { role } = useUser();
+  const isStaff = useIsStaff();
   if (filter === 'unread')
     return (
       <EmptyState
         icon="checkmark-done"
-        title="You have read everything"
-        message="New messages appear here."
+        title={say('chat.list.allRead')}
+        message={say('chat.list.allRead.message')}
       />
     );
-  if (role === 'expert')
+  if (isStaff)
     return (
       <EmptyState
         icon="chatbubbles-outline"
-        title="No conversations yet"
-        message="One opens for each matter, watch and call assigned to you."
+        title={say('chat.list.none')}
+        message={say('chat.list.none.expert')}
       />
     );
   return (
     <EmptyState
       icon="chatbubbles-outline"
-      title="No conversations yet"
-      message="Each filing comes with a chat with the expert who handles it."
-      action={{ label: 'See our services', onPress: () => navigate('Home') }}
+      title={say('chat.list.none')}
+      message={say('chat.list.none.client')}
+      action={{ label: say('chat.list.seeServices'), onPress: () => navigate('Home') }}
     />
   );
 }

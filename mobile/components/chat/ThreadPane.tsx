@@ -1,10 +1,12 @@
 import type { Conversation } from '@mohar/domain/chat/contract';
 import { newestPosition } from '@mohar/domain/chat/conversation';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Notice, QueryState } from '@/components/common';
 import { space } from '@/constants/layout';
 import { useConversation } from '@/hooks/useConversation';
+import { useFirstUnread } from '@/hooks/useFirstUnread';
 import { useReadReceipts } from '@/hooks/useReadReceipts';
 import { makeStyles } from '@/hooks/useTheme';
 import { Composer } from './Composer';
@@ -41,7 +43,13 @@ export function ThreadPane({ threadId, at, onSelect, namesOtherParty }: Props): 
     );
   }
   if (conversation.data)
-    return <OpenThread conversation={conversation.data} namesOtherParty={namesOtherParty} />;
+    return (
+      <OpenThread
+        conversation={conversation.data}
+        isCurrent={conversation.isFetchedAfterMount}
+        namesOtherParty={namesOtherParty}
+      />
+    );
   return (
     <ScrollView style={styles.pane} contentContainerStyle={styles.inset}>
       <QueryState query={conversation}>{() => <LostThread threadId={threadId} />}</QueryState>
@@ -51,27 +59,26 @@ export function ThreadPane({ threadId, at, onSelect, namesOtherParty }: Props): 
 
 function OpenThread({
   conversation,
+  isCurrent,
   namesOtherParty,
 }: {
   conversation: Conversation;
+  isCurrent: boolean;
   namesOtherParty?: boolean;
 }): ReactNode {
   const styles = useStyles();
   const { thread } = conversation;
+  const firstUnread = useFirstUnread(conversation, isCurrent);
   useReadReceipts(conversation);
   return (
     <View style={styles.pane}>
       <SubjectBar thread={thread} namesOtherParty={namesOtherParty} />
       {!thread.expert && (
         <View style={styles.inset}>
-          <Notice
-            tone="amber"
-            icon="hourglass-outline"
-            message="We are assigning your expert. You can write now: your messages will wait here for them."
-          />
+          <Notice tone="amber" icon="hourglass-outline" message={say('chat.awaitingExpert')} />
         </View>
       )}
-      <MessageList conversation={conversation} />
+      <MessageList conversation={conversation} firstUnread={firstUnread} />
       <Composer threadId={thread.id} />
     </View>
   );

@@ -1,7 +1,9 @@
+import type { User } from '@mohar/domain/accounts/fields';
 import type { ThreadSummary } from '@mohar/domain/chat/contract';
 import { readMarksFor } from '@mohar/domain/chat/conversation';
 import { describeLastActive, describeOtherParty, previewOf } from '@mohar/domain/chat/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Badge, Row, SplitRow, Stack, Touchable } from '@/components/common';
 import { shadows } from '@/constants/colors';
@@ -25,20 +27,24 @@ interface Props {
 function latestOf(
   thread: ThreadSummary,
   unsent: Outgoing | undefined,
-  userId: string,
+  user: User,
 ): { preview: string; sentAt?: string; delivery?: Delivery } {
   const { lastMessage } = thread;
   if (unsent)
     return {
-      preview: previewOf(unsent),
+      preview: word(previewOf(unsent)),
       sentAt: unsent.writtenAt,
       delivery: unsent.failure ? 'failed' : 'pending',
     };
-  if (!lastMessage) return { preview: 'No messages yet' };
-  if (lastMessage.senderId !== userId) return lastMessage;
+  if (!lastMessage) return { preview: say('chat.noMessages') };
+  const { senderId, senderName, preview } = lastMessage;
+  if (senderId !== user.id)
+    return senderName === describeOtherParty(thread, user).name
+      ? lastMessage
+      : { ...lastMessage, preview: say('people.previewFrom', { senderName, preview }) };
   return {
     ...lastMessage,
-    delivery: lastMessage.position <= readMarksFor(thread, userId).theirs ? 'read' : 'sent',
+    delivery: lastMessage.position <= readMarksFor(thread, user).theirs ? 'read' : 'sent',
   };
 }
 
@@ -47,10 +53,12 @@ export function ThreadRow({ thread, unsent, selected, onSelect }: Props): ReactN
   const user = useUser();
   const today = dayInIndia(useNow());
   const { id, title, unread } = thread;
-  const { name } = describeOtherParty(thread, user.id);
-  const { preview, sentAt, delivery } = latestOf(thread, unsent, user.id);
+  const { name } = describeOtherParty(thread, user);
+  const { preview, sentAt, delivery } = latestOf(thread, unsent, user);
   const when = sentAt && describeLastActive(sentAt, today);
-  const label = [title, name, unread > 0 && `${unread} unread`, preview, when].filter(Boolean).join(', ');
+  const label = [title, name, unread > 0 && say('chat.unreadCount', { count: unread }), preview, when]
+    .filter(Boolean)
+    .join(', ');
   return (
     <Touchable
       aria-label={label}

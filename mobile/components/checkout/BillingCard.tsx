@@ -1,4 +1,5 @@
 import { type Billing, billingDetails } from '@mohar/domain/orders/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { Button, Facts, SectionCard } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
@@ -17,13 +18,13 @@ export function BillingCard({ draft: { id, billing }, lastBilling, locked }: Pro
   const edit = (): void => setEditing(true);
   return (
     <SectionCard
-      title="Invoice"
+      title={say('checkout.billing.invoice')}
       icon="receipt-outline"
       tone="violet"
-      hint={`Made out to ${billing?.name ?? user.name}`}
+      hint={say('checkout.billing.madeOutTo', { name: billing?.name ?? user.name })}
       action={
         billing && !locked
-          ? { label: 'Change', 'aria-label': 'Change billing details', onPress: edit }
+          ? { label: say('common.change'), 'aria-label': say('checkout.billing.change'), onPress: edit }
           : undefined
       }
     >
@@ -32,11 +33,11 @@ export function BillingCard({ draft: { id, billing }, lastBilling, locked }: Pro
           <Facts
             facts={[
               { label: 'GSTIN', value: billing.gstin, wide: true },
-              { label: 'Billing address', value: billing.address, wide: true },
+              { label: say('checkout.billing.address'), value: billing.address, wide: true },
             ]}
           />
           <Button
-            label="Remove billing details"
+            label={say('checkout.billing.remove')}
             variant="outlined"
             compact
             disabled={locked}
@@ -45,7 +46,7 @@ export function BillingCard({ draft: { id, billing }, lastBilling, locked }: Pro
         </>
       ) : (
         <Button
-          label="Add GSTIN or billing details"
+          label={say('checkout.billing.add')}
           icon="add"
           variant="outlined"
           compact
@@ -55,9 +56,9 @@ export function BillingCard({ draft: { id, billing }, lastBilling, locked }: Pro
       )}
       {editing && (
         <FormSheet
-          title="Billing details"
-          message="With your GSTIN on the invoice, your business can claim input tax credit. An invoice cannot be changed after payment."
-          submitLabel="Save"
+          title={say('checkout.billing.title')}
+          message={say('checkout.billing.why')}
+          submitLabel={say('common.save')}
           schema={billingDetails}
           defaultValues={billing ?? lastBilling ?? { name: user.businessName ?? user.name }}
           onSubmit={(details) => saveDraft(id, { billing: details })}
@@ -76,13 +77,13 @@ export function BillingCard({ draft: { id, billing }, lastBilling, locked }: Pro
               <TextField
                 form={form}
                 name="name"
-                label="Name on the invoice"
-                hint="As on the GST certificate, if you have one"
+                label={say('checkout.billing.name')}
+                hint={say('checkout.billing.name.hint')}
               />
               <TextField
                 form={form}
                 name="address"
-                label="Billing address"
+                label={say('checkout.billing.address')}
                 multiline
                 autoComplete="street-address"
               />

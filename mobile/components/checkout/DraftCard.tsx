@@ -1,5 +1,6 @@
-import { SERVICE_LABELS } from '@mohar/domain/catalogue/wording';
 import { formatInstant } from '@mohar/domain/india/dates';
+import { trackName } from '@mohar/domain/matters/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import {
   AppText,
@@ -13,20 +14,31 @@ import {
   Stack,
   StatusChip,
 } from '@/components/common';
-import { SERVICE_LOOKS } from '@/lib/serviceLooks';
+import { usePackageNames } from '@/hooks/useCatalogue';
+import { useTransfer } from '@/hooks/useTransfers';
 import { askToDiscard, openDraft } from '@/lib/drafts/draftActions';
 import type { Draft } from '@/lib/drafts/drafts';
 import { changedSinceOrder } from '@/lib/drafts/purchaseOf';
 import { navigate } from '@/lib/navigation/navigate';
+import { SERVICE_LOOKS } from '@/lib/serviceLooks';
+import { NearDeadline } from './NearDeadline';
 
 export function DraftCard({ draft }: { draft: Draft }): ReactNode {
-  const title = draft.title ?? SERVICE_LABELS[draft.service];
-  const awaitsPayment = draft.orderId !== null && !changedSinceOrder(draft);
+  const title = draft.title ?? trackName(draft.service);
+  const packageNameOf = usePackageNames();
+  const transfer = useTransfer(draft);
+  const awaitsPayment = transfer !== null || (draft.orderId !== null && !changedSinceOrder(draft));
+  const checkout = draft.isBrand ? 'BrandCheckout' : 'Checkout';
   return (
-    <Card aria-label={`Draft: ${title}`}>
+    <Card aria-label={say('checkout.draft.named', { title })}>
       <SplitRow
         end={
-          <StatusChip label={awaitsPayment ? 'Not paid' : 'Draft'} tone={awaitsPayment ? 'amber' : 'grey'} />
+          !transfer && (
+            <StatusChip
+              label={awaitsPayment ? say('checkout.draft.notPaid') : say('checkout.draft')}
+              tone={awaitsPayment ? 'amber' : 'grey'}
+            />
+          )
         }
       >
         <SideIcon {...SERVICE_LOOKS[draft.service]} size={44} />
@@ -34,27 +46,39 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
           <AppText variant="subheading" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption">{draft.packageName}</AppText>
+          <AppText variant="caption">
+            {draft.isBrand ? say('brands.form.draft') : packageNameOf(draft)}
+          </AppText>
+          {transfer && (
+            <AppText variant="caption" weight="semibold" tone="amber">
+              {say('transfers.state', { state: transfer.state })}
+            </AppText>
+          )}
         </Stack>
       </SplitRow>
+      <NearDeadline transfer={transfer} />
       <Divider />
       <SplitRow
         gap="sm"
         end={
           <Row gap="sm">
-            <IconButton icon="trash-outline" label={`Discard ${title}`} onPress={() => askToDiscard(draft)} />
+            <IconButton
+              icon="trash-outline"
+              label={say('checkout.draft.discard', { title })}
+              onPress={() => askToDiscard(draft, transfer !== null)}
+            />
             <Button
-              label="Continue"
-              aria-label={`Continue ${title}`}
+              label={say('common.continue')}
+              aria-label={say('checkout.draft.continue', { title })}
               variant="outlined"
               compact
-              onPress={() => (awaitsPayment ? navigate('Checkout', { draftId: draft.id }) : openDraft(draft))}
+              onPress={() => (awaitsPayment ? navigate(checkout, { draftId: draft.id }) : openDraft(draft))}
             />
           </Row>
         }
       >
         <AppText variant="caption" grow>
-          Saved {formatInstant(draft.updatedAt, 'D MMM, h:mm a')}
+          {say('checkout.draft.saved', { day: formatInstant(draft.updatedAt, 'D MMM'), at: draft.updatedAt })}
         </AppText>
       </SplitRow>
     </Card>

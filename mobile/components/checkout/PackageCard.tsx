@@ -1,6 +1,7 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
 import { governmentFeeNote } from '@mohar/domain/catalogue/wording';
 import { formatRupees } from '@mohar/domain/india/money';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, ChoiceCard, Icon, type IconName, Row, Stack } from '@/components/common';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
@@ -30,7 +31,13 @@ export function PackageCard({
   );
 }
 
-export function PackageTerms({ offer, onNavy }: { offer: Package; onNavy?: boolean }): ReactNode {
+export function PackageTerms({
+  offer,
+  onNavy,
+}: {
+  offer: Pick<Package, 'inclusions' | 'exclusions'>;
+  onNavy?: boolean;
+}): ReactNode {
   const { colors } = useTheme();
   const plain = onNavy ? 'onHeader' : 'body';
   const faint = onNavy ? 'onHeaderMuted' : 'muted';
@@ -50,13 +57,15 @@ export function PackageTerms({ offer, onNavy }: { offer: Package; onNavy?: boole
     ));
   return (
     <>
-      <Stack gap="xs">
-        {list(offer.inclusions, 'checkmark', onNavy ? colors.accentBright : colors.success, plain)}
-      </Stack>
+      {offer.inclusions.length > 0 && (
+        <Stack gap="xs">
+          {list(offer.inclusions, 'checkmark', onNavy ? colors.accentBright : colors.success, plain)}
+        </Stack>
+      )}
       {offer.exclusions.length > 0 && (
         <Stack gap="xs">
           <AppText variant="overline" color={faint}>
-            Not included
+            {say('checkout.notIncluded')}
           </AppText>
           {list(offer.exclusions, 'close', colors[faint], faint)}
         </Stack>

@@ -1,10 +1,11 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
 import { governmentFeeNote } from '@mohar/domain/catalogue/wording';
 import { formatRupees } from '@mohar/domain/india/money';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Button, Row, SectionCard, StatusChip } from '@/components/common';
-import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { choiceOf, saveDraft } from '@/lib/drafts/drafts';
+import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { PackageTerms } from './PackageCard';
 
 export function PackageSwitch({ draftId, offer }: { draftId: string; offer: Package }): ReactNode {
@@ -17,7 +18,7 @@ export function PackageSwitch({ draftId, offer }: { draftId: string; offer: Pack
         </AppText>
         <StatusChip label={governmentFeeNote(offer.govFeeInr)} tone={tone} />
       </Row>
-      <Button label="Switch to this package" onPress={() => saveDraft(draftId, choiceOf(offer))} />
+      <Button label={say('checkout.switchPackage')} onPress={() => saveDraft(draftId, choiceOf(offer))} />
       <PackageTerms offer={offer} />
     </SectionCard>
   );

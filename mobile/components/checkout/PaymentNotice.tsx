@@ -1,5 +1,6 @@
 import type { Order } from '@mohar/domain/orders/contract';
-import { SETBACK_WORDING } from '@mohar/domain/orders/status';
+import { MINUTES_TO_PAY } from '@mohar/domain/orders/status';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Notice, toast } from '@/components/common';
 import { useLookUpOrder } from '@/hooks/useOrders';
@@ -7,19 +8,29 @@ import { useLookUpOrder } from '@/hooks/useOrders';
 /** How the last attempt ended, when it did not end in payment. */
 export function PaymentNotice({ order: { id, status, setback } }: { order: Order }): ReactNode {
   const lookUp = useLookUpOrder();
-  const wording = setback && SETBACK_WORDING[setback];
-  if (wording) return <Notice tone={setback === 'timed_out' ? 'amber' : 'red'} {...wording} />;
+  if (setback && setback !== 'superseded' && setback !== 'cancelled')
+    return (
+      <Notice
+        tone={setback === 'timed_out' ? 'amber' : 'red'}
+        title={say(`checkout.setback.${setback}`)}
+        message={
+          setback === 'timed_out'
+            ? say('checkout.setback.timed_out.message', { minutes: MINUTES_TO_PAY })
+            : say(`checkout.setback.${setback}.message`)
+        }
+      />
+    );
   if (status !== 'pending') return null;
 
   const checkAgain = async (): Promise<void> => {
     const checked = await lookUp.mutateAsync({ params: { orderId: id } });
-    if (checked.status === 'pending' && !checked.setback) toast.info('Nothing from your bank yet');
+    if (checked.status === 'pending' && !checked.setback) toast.info(say('checkout.unpaid.still'));
   };
   return (
     <Notice
-      title="No payment received yet"
-      message="If you have just paid, there is no need to pay again. We will tell you when your bank confirms it."
-      action={{ label: 'Check again', onPress: checkAgain }}
+      title={say('checkout.unpaid')}
+      message={say('checkout.unpaid.message')}
+      action={{ label: say('checkout.unpaid.check'), onPress: checkAgain }}
     />
   );
 }

@@ -1,16 +1,19 @@
 import { acceptsPayment } from '@mohar/domain/orders/status';
+import { say } from '@mohar/domain/wording/phrase';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { toast } from '@/components/common/toast';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDrafts } from '@/hooks/useDrafts';
-import { useCancelOrder, useOrder } from '@/hooks/useOrders';
+import { useCancellations, useCancelOrder, useOrder } from '@/hooks/useOrders';
+import { discardParts, untickPaid } from '@/lib/drafts/brandDrafts';
 import { discardDraft, type Draft, saveDraft } from '@/lib/drafts/drafts';
 import { changedSinceOrder } from '@/lib/drafts/purchaseOf';
+import { toast } from '@/lib/toast';
 
 /** Keeps drafts in step with their orders on any screen and after a restart, and the catalogue ready for offline. */
 export function PurchaseSync(): ReactNode {
   useCatalogue();
+  useCancellations();
   return useDrafts()?.map((draft) => draft.orderId && <OrderFollower key={draft.id} draft={draft} />);
 }
 
@@ -27,9 +30,11 @@ function OrderFollower({ draft }: { draft: Draft }): ReactNode {
     } else if (order.paidAt) {
       if (changed)
         toast.info(
-          `${order.title} was already paid for`,
-          'Your later changes are not in it. Tell your expert in chat.',
+          say('checkout.paidBeforeChange', { title: order.title }),
+          say('checkout.paidBeforeChange.message'),
         );
+      await untickPaid(draft);
+      await discardParts(draft.id);
       await discardDraft(draft.id);
       await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     } else if (changed && acceptsPayment(order)) {

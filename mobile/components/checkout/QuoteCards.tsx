@@ -1,15 +1,18 @@
-import { feeRows, PURE_AGENT_AUTHORITY } from '@mohar/domain/invoices/gst';
+import { feeRows } from '@mohar/domain/invoices/gst';
 import type { Quote } from '@mohar/domain/orders/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Facts, Notice, PriceRows, SectionCard } from '@/components/common';
-import { SERVICE_LOOKS } from '@/lib/serviceLooks';
+import { LiveRisk } from '@/components/nameCheck/LiveRisk';
 import { returnToDraft } from '@/lib/drafts/draftActions';
 import type { Draft } from '@/lib/drafts/drafts';
+import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { BillingCard } from './BillingCard';
+import { PackageTerms } from './PackageCard';
 
 const LONGEST_HALF_WIDTH_FACT = 32;
 
-/** `locked` while the payment page is open, since a change then would cancel the order being paid. */
+/** `locked` while a payment is on its way, since a change then would cancel the order being paid. */
 export function QuoteCards({
   draft,
   quote,
@@ -19,14 +22,19 @@ export function QuoteCards({
   quote: Quote;
   locked: boolean;
 }): ReactNode {
-  const { packageName, summary, warning, fees, lastBilling } = quote;
-  const edit = { label: 'Edit', 'aria-label': 'Edit details', onPress: () => returnToDraft(draft) };
+  const { packageName, summary, warning, fees, exclusions, lastBilling } = quote;
+  const edit = {
+    label: say('checkout.edit'),
+    'aria-label': say('checkout.editDetails'),
+    onPress: () => returnToDraft(draft),
+  };
   return (
     <>
-      {warning ? <Notice tone="amber" title="Before you pay" message={warning} /> : null}
+      {draft.grants === 'filing' && <LiveRisk typed={draft.intake} onlyWarns />}
+      {warning ? <Notice tone="amber" title={say('checkout.warning')} message={warning} /> : null}
       <SectionCard
         {...SERVICE_LOOKS[draft.service]}
-        title="Order summary"
+        title={say('checkout.summary')}
         hint={packageName}
         action={draft.grants === 'filing' && !locked ? edit : undefined}
         stripe
@@ -37,9 +45,13 @@ export function QuoteCards({
           />
         )}
       </SectionCard>
-      <SectionCard title="Fee breakdown" icon="rupee" tone="green">
-        <PriceRows rows={feeRows(fees)} total={{ label: 'Total', paise: fees.amountInr }} />
-        {fees.govFeeInr > 0 && <AppText variant="caption">{PURE_AGENT_AUTHORITY}</AppText>}
+      <SectionCard title={say('checkout.fees')} icon="rupee" tone="green">
+        <PriceRows
+          rows={feeRows(fees)}
+          total={{ label: say('checkout.fees.total'), paise: fees.amountInr }}
+        />
+        {fees.govFeeInr > 0 && <AppText variant="caption">{say('checkout.fees.authority')}</AppText>}
+        <PackageTerms offer={{ inclusions: [], exclusions }} />
       </SectionCard>
       <BillingCard draft={draft} lastBilling={lastBilling} locked={locked} />
     </>

@@ -5,8 +5,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function Accordion({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  const [open, setOpen] = useState(false);
+interface Props {
+  title: string;
+  startsOpen?: boolean;
+  children: ReactNode;
+}
+
+export function Accordion({ title, startsOpen = false, children }: Props): ReactNode {
+  const [open, setOpen] = useState(startsOpen);
   return (
     <View>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>

@@ -1,7 +1,8 @@
+import { currentLanguage } from '@mohar/domain/wording/current-language';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors, Tone } from '@/constants/colors';
-import { fonts, typeScale } from '@/constants/fonts';
+import { fonts, indicScale, typeScale } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
 import { MAX_TEXT_SCALE, scaledForBrowser } from '@/lib/textScale';
 
@@ -18,6 +19,11 @@ export interface AppTextProps extends TextProps {
   heading?: boolean | 1;
 }
 
+/** In Poppins a danda looks like 1 or l, so “2026।” would read as 20261. */
+function withDandasApart(text: string): string {
+  return text.replace(/(\w)।/g, '$1\u00A0।');
+}
+
 export function AppText({
   variant = 'body',
   color,
@@ -28,6 +34,7 @@ export function AppText({
   heading,
   style,
   maxFontSizeMultiplier,
+  children,
   ...rest
 }: AppTextProps): ReactNode {
   const { colors, tones } = useTheme();
@@ -44,13 +51,16 @@ export function AppText({
           styles[variant],
           { color: tone ? tones[tone].ink : colors[color ?? usualColor] },
           weight && { fontFamily: fonts[weight] },
+          currentLanguage() !== 'en' && indicScale[variant],
           center && styles.center,
           grow && styles.grow,
           style,
         ],
         maxScale,
       )}
-    />
+    >
+      {typeof children === 'string' ? withDandasApart(children) : children}
+    </Text>
   );
 }
 

@@ -4,11 +4,17 @@ import { radius } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 
+const DEVANAGARI_SYLLABLE = /^[\u0904-\u097F](?:\u093C?\u094D\p{L})*\p{M}*/u;
+
 function initialsOf(name: string): string {
   const words = name
-    .replace(/^(adv|dr|mr|mrs|ms)\.?\s+/i, '')
+    .replace(/^(adv|dr|mr|mrs|ms|श्री|श्रीमती|सुश्री|डॉ)\.?\s+/i, '')
+    .replace(/(\s+(pvt|private|ltd|limited|llp)\.?)+\s*$/i, '')
     .trim()
     .split(/\s+/);
+  // Two syllables would join into a word that is nobody's name.
+  const [syllable] = DEVANAGARI_SYLLABLE.exec(words[0] ?? '') ?? [];
+  if (syllable) return syllable;
   const [first = '', ...others] = words.map(([initial]) => initial);
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }

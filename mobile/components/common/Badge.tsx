@@ -3,10 +3,11 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { radius } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { say } from '@mohar/domain/wording/phrase';
 
 /** Adds a badge's count to the label of the control that wears it. */
 export function labelWithUnread(label: string, count: number | undefined): string {
-  return count ? `${label}, ${count} unread` : label;
+  return count ? say('shell.unread', { label, count }) : label;
 }
 
 export function Badge({

@@ -4,8 +4,9 @@ import type { Colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { toast } from './toast';
+import { Icon } from './Icon';
+import { toast } from '@/lib/toast';
+import type { Action } from '@/lib/controls';
 import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'accent' | 'outlined' | 'text' | 'danger' | 'dangerOutlined';
@@ -21,15 +22,6 @@ const LOOKS: Record<Variant, { ink: keyof Colors; fill?: keyof Colors; outline?:
 
 /** True where a full-width button would be too wide, as in a wide screen's footer or form. */
 export const ButtonsAtEnd = createContext(false);
-
-export interface Action {
-  label: string;
-  /** A returned promise shows the spinner, and its failure becomes a toast. */
-  onPress: () => unknown;
-  icon?: IconName;
-  loading?: boolean;
-  'aria-label'?: string;
-}
 
 export interface ButtonProps extends Action {
   variant?: Variant;

@@ -3,11 +3,17 @@ import { shadows, type Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
+import { Icon } from './Icon';
 import { SideIcon } from './IconSquare';
 import { Row, Stack } from './Stack';
 import { StatusChip } from './StatusChip';
 import { Touchable } from './Touchable';
+
+const TICKS = {
+  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
+  checkbox: { on: 'checkbox', off: 'square-outline' },
+} as const;
 
 interface Props {
   icon: IconName;
@@ -18,6 +24,10 @@ interface Props {
   /** A price, usually. */
   trailing?: string;
   selected?: boolean;
+  /** Pressing it leads on, and selects nothing. */
+  leadsOn?: boolean;
+  /** Others can be chosen with it. */
+  oneOfSeveral?: boolean;
   onPress: () => unknown;
   children?: ReactNode;
 }
@@ -30,15 +40,18 @@ export function ChoiceCard({
   tag,
   trailing,
   selected = false,
+  leadsOn,
+  oneOfSeveral,
   onPress,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const role = oneOfSeveral ? 'checkbox' : 'radio';
   return (
     <Touchable
-      role="radio"
-      aria-checked={selected}
+      role={leadsOn ? 'button' : role}
+      aria-checked={leadsOn ? undefined : selected}
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
@@ -55,7 +68,7 @@ export function ChoiceCard({
           ) : null}
         </Stack>
         <Icon
-          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+          name={selected ? TICKS[role].on : leadsOn ? 'chevron-forward' : TICKS[role].off}
           size={24}
           color={selected ? colors.accentBright : colors.fieldOutline}
         />

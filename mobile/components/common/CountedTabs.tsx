@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { space } from '@/constants/layout';
+import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
@@ -56,6 +56,7 @@ const useStyles = makeStyles(({ colors }) => ({
   wrap: { flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',

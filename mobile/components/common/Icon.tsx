@@ -3,16 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { useTheme } from '@/hooks/useTheme';
-
-/** The signs of this trade, which Ionicons lacks. */
-const SIGNS = {
-  trademark: { letters: 'TM', scale: 0.6, ringed: false },
-  registered: { letters: 'R', scale: 0.55, ringed: true },
-  copyright: { letters: 'C', scale: 0.55, ringed: true },
-  rupee: { letters: '₹', scale: 0.9, ringed: false },
-};
-
-export type IconName = keyof typeof Ionicons.glyphMap | keyof typeof SIGNS;
+import { type IconName, SIGNS } from '@/constants/icons';
 
 function isSign(name: IconName): name is keyof typeof SIGNS {
   return name in SIGNS;

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { radius, TOUCH_TARGET } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { Badge, labelWithUnread } from './Badge';
-import { Icon, type IconName } from './Icon';
-import { toast } from './toast';
+import type { IconName } from '@/constants/icons';
+import { Icon } from './Icon';
+import { toast } from '@/lib/toast';
 import { Touchable } from './Touchable';
 
 const INKS = {

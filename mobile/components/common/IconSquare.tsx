@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
+import { Icon } from './Icon';
 
 interface Props {
   icon: IconName;

@@ -4,14 +4,15 @@ import { space } from '@/constants/layout';
 import type { Paged } from '@/hooks/useApi';
 import { useResponsive } from '@/hooks/useResponsive';
 import { arrangeInLines } from '@/lib/arrangeInLines';
-import { PageColumn } from '../shell/PageColumn';
-import { ScreenBanner } from '../shell/ScreenBanner';
-import { ScreenFrame, type ScreenFrameProps } from '../shell/ScreenFrame';
-import { KEYBOARD_SCROLLABLE } from '../shell/ScrollArea';
-import { useRefreshControl } from '../shell/useRefreshControl';
+import { PageColumn } from './frame/PageColumn';
+import { ScreenBanner } from './frame/ScreenBanner';
+import { ScreenFrame, type ScreenFrameProps } from './frame/ScreenFrame';
+import { KEYBOARD_SCROLLABLE } from './frame/ScrollArea';
+import { useRefreshControl } from './frame/useRefreshControl';
 import { AppText } from './AppText';
 import { Button, ButtonsAtEnd } from './Button';
 import { EmptyState, type EmptyStateProps, hasUsableData, type QueryLike, QueryState } from './States';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Props<Item> extends Omit<ScreenFrameProps, 'children'> {
   query: QueryLike<unknown> & Partial<Pick<Paged<Item>, 'items' | 'hasMore' | 'isLoadingMore' | 'loadMore'>>;
@@ -88,7 +89,12 @@ export function ListScreen<Item>({
         ListFooterComponent={
           <View style={styles.end}>
             {query.hasMore && (
-              <Button label="Show more" variant="text" loading={query.isLoadingMore} onPress={loadMore} />
+              <Button
+                label={say('common.showMore')}
+                variant="text"
+                loading={query.isLoadingMore}
+                onPress={loadMore}
+              />
             )}
           </View>
         }

@@ -5,9 +5,11 @@ import { radius, space } from '@/constants/layout';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { type Action, Button } from './Button';
+import type { Action } from '@/lib/controls';
+import { Button } from './Button';
 import { NavyCard } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
+import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 
 const USUAL_ICONS: Partial<Record<Tone, IconName>> = {

@@ -1,17 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { useResponsive } from '@/hooks/useResponsive';
+import type { Option } from '@/lib/controls';
 import { AppText } from './AppText';
+import { EntryLookContext } from './Input';
 import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  hint?: string;
-  count?: number;
-}
 
 export interface ChoiceProps<Value> {
   /** Names the group for a screen reader. */
@@ -35,6 +30,8 @@ export function Pills<const Value>({
   const styles = useStyles();
   // A mouse has no easy way to scroll sideways.
   const wraps = useResponsive().isWide || wrap;
+  // Signing in loads no medium weight.
+  const weight = use(EntryLookContext) ? 'semibold' : undefined;
   const pills = (
     <View role="radiogroup" aria-label={label} style={[styles.row, wraps && styles.wrap]}>
       {options.map((option) => {
@@ -49,7 +46,7 @@ export function Pills<const Value>({
           >
             {({ hovered }) => (
               <View style={[styles.pill, hovered && styles.hovered, chosen && styles.chosen]}>
-                <AppText variant="label" color={chosen ? 'onPrimary' : 'body'}>
+                <AppText variant="label" weight={weight} color={chosen ? 'onPrimary' : 'body'}>
                   {countedLabel(option)}
                 </AppText>
               </View>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
-import { PageColumn } from '../shell/PageColumn';
-import { ScreenBanner } from '../shell/ScreenBanner';
-import { ScreenFrame, type ScreenFrameProps } from '../shell/ScreenFrame';
-import { ScrollArea } from '../shell/ScrollArea';
-import { useRefreshControl } from '../shell/useRefreshControl';
+import { PageColumn } from './frame/PageColumn';
+import { ScreenBanner } from './frame/ScreenBanner';
+import { ScreenFrame, type ScreenFrameProps } from './frame/ScreenFrame';
+import { ScrollArea } from './frame/ScrollArea';
+import { useRefreshControl } from './frame/useRefreshControl';
 import { ButtonsAtEnd } from './Button';
 
 interface Props extends ScreenFrameProps {

@@ -2,9 +2,10 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useTheme } from '@/hooks/useTheme';
-import { Input } from '../form/Input';
+import { Input } from './Input';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
+import { say } from '@mohar/domain/wording/phrase';
 
 const PAUSE_MS = 250;
 
@@ -46,7 +47,7 @@ export function SearchBar({ label, value = '', onSearch, children }: Props): Rea
     <Row gap="sm">
       <Input
         label={label}
-        placeholder={isCramped ? 'Search' : label}
+        placeholder={isCramped ? say('shell.search') : label}
         icon="search-outline"
         value={text}
         onChangeText={setText}
@@ -55,7 +56,11 @@ export function SearchBar({ label, value = '', onSearch, children }: Props): Rea
         autoCorrect={false}
         enterKeyHint="search"
         frameStyle={[styles.frame, { backgroundColor: colors.card }]}
-        trailing={text ? <IconButton icon="close-circle" label="Clear" onPress={() => setText('')} /> : null}
+        trailing={
+          text ? (
+            <IconButton icon="close-circle" label={say('shell.clear')} onPress={() => setText('')} />
+          ) : null
+        }
       />
       {children}
     </Row>

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { space, TOUCH_TARGET } from '@/constants/layout';
 import { AppText } from './AppText';
-import { type Action, Button } from './Button';
+import type { Action } from '@/lib/controls';
+import { Button } from './Button';
 import { Card } from './Card';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { SideIcon } from './IconSquare';
 import { SplitRow } from './SplitRow';
 

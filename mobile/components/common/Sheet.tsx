@@ -6,15 +6,16 @@ import { shadows } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles } from '@/hooks/useTheme';
-import { AboveKeyboard } from '../shell/AboveKeyboard';
-import { PullDown } from '../shell/Gestures';
-import { Overlay } from '../shell/Overlay';
-import { Scrim } from '../shell/Scrim';
-import { ScrollArea } from '../shell/ScrollArea';
+import { AboveKeyboard } from './overlay/AboveKeyboard';
+import { PullDown } from './overlay/Gestures';
+import { Overlay } from './overlay/Overlay';
+import { Scrim } from './overlay/Scrim';
+import { ScrollArea } from './frame/ScrollArea';
 import { AppText } from './AppText';
 import { ButtonsAtEnd } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Props {
   title: string;
@@ -54,7 +55,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
       <AppText variant="heading" heading grow numberOfLines={2}>
         {title}
       </AppText>
-      <IconButton icon="close" label="Close" onPress={onClose} />
+      <IconButton icon="close" label={say('common.close')} onPress={onClose} />
     </Row>
   );
   return (

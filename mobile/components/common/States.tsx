@@ -4,12 +4,14 @@ import { space } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { isWithdrawn, messageOf, OfflineError } from '@/lib/api/errors';
 import { AppText } from './AppText';
-import { type Action, Button } from './Button';
+import type { Action } from '@/lib/controls';
+import { Button } from './Button';
 import { Card } from './Card';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { IconSquare } from './IconSquare';
 import { Notice } from './Notice';
 import { Stack } from './Stack';
+import { say } from '@mohar/domain/wording/phrase';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -37,7 +39,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   );
 }
 
-export function LoadingState({ label = 'Loading…' }: { label?: string }): ReactNode {
+export function LoadingState({ label = say('shell.loading') }: { label?: string }): ReactNode {
   const { colors } = useTheme();
   return (
     <Stack accessible role="progressbar" aria-label={label} style={styles.state}>
@@ -49,27 +51,21 @@ export function LoadingState({ label = 'Loading…' }: { label?: string }): Reac
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => unknown }): ReactNode {
   const title = messageOf(error);
-  const action = onRetry && { label: 'Retry', onPress: onRetry };
+  const action = onRetry && { label: say('common.retry'), onPress: onRetry };
   if (error instanceof OfflineError) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         title={title}
-        message="This needs a connection. Check your signal or Wi-Fi."
+        message={say('offline.needsConnection')}
         action={action}
       />
     );
   }
   if (isWithdrawn(error)) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={title}
-        message="It may have been removed, or belong to another account."
-      />
-    );
+    return <EmptyState icon="search-outline" title={title} message={say('shell.withdrawn')} />;
   }
-  return <Notice tone="red" title="That did not work" message={title} action={action} />;
+  return <Notice tone="red" title={say('shell.failed')} message={title} action={action} />;
 }
 
 export interface QueryLike<Data> {

@@ -4,7 +4,8 @@ import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
+import { Icon } from './Icon';
 
 export function StatusChip({
   label,

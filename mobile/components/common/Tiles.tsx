@@ -5,7 +5,7 @@ import { radius, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import type { IconName } from './Icon';
+import type { IconName } from '@/constants/icons';
 import { IconSquare, SideIcon } from './IconSquare';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';

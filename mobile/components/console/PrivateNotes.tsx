@@ -1,5 +1,6 @@
 import { consoleApi, type Note } from '@mohar/domain/console/contract';
 import { formatInstant } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import {
   AppText,
@@ -80,7 +81,7 @@ export function PrivateNotes({ matterId }: { matterId: string }): ReactNode {
       {writing && (
         <FormSheet
           title="Private note"
-          message="Only you, and any expert who takes this matter over, can read it."
+          message={say('teams.noteReaders')}
           submitLabel="Save note"
           schema={consoleApi.addNote.body}
           defaultValues={{ body: writing.body }}

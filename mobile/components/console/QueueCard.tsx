@@ -3,6 +3,7 @@ import { describeWait, FILING_TARGET_HOURS } from '@mohar/domain/console/views';
 import { timeLeft, urgencyOf } from '@mohar/domain/docket/wording';
 import { type Day, formatDay, formatInstant } from '@mohar/domain/india/dates';
 import { describeNature, trackOf } from '@mohar/domain/matters/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -61,7 +62,11 @@ export function QueueCard({ matter, today }: Props): ReactNode {
           )}
           {matter.waitsOnClient && (
             <StatusChip
-              label={matter.deadline?.isCovered === false ? 'Step unpaid' : 'With client'}
+              label={
+                matter.deadline?.isCovered === false
+                  ? say('story.queue.unpaid')
+                  : say('story.queue.withClient')
+              }
               tone="amber"
             />
           )}

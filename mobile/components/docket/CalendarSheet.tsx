@@ -1,4 +1,4 @@
-import { formatInstant } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { AppText, Button, confirm, Notice, QueryState, Sheet, Stack, toast } from '@/components/common';
@@ -7,13 +7,18 @@ import { useCalendarFeed, useCreateFeed, useRevokeFeed } from '@/hooks/useDocket
 
 async function subscribe(url: string): Promise<void> {
   await openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>
-    toast.info('No calendar app took the link', 'Copy it, and add it to your calendar “From URL”.'),
+    toast.info(say('docket.feed.noApp'), say('docket.feed.noApp.hint')),
   );
 }
 
-function confirmEnding(confirmLabel: string): Promise<boolean> {
-  const message = 'Calendars that use your present link will stop updating.';
-  return confirm({ title: `${confirmLabel}?`, message, confirmLabel, destructive: true });
+function confirmEnding(how: 'replace' | 'turnOff'): Promise<boolean> {
+  const message = say('docket.feed.ending');
+  return confirm({
+    title: say(`docket.feed.${how}.title`),
+    message,
+    confirmLabel: say(`docket.feed.${how}`),
+    destructive: true,
+  });
 }
 
 export function CalendarSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -23,47 +28,49 @@ export function CalendarSheet({ onClose }: { onClose: () => void }): ReactNode {
   const url = create.data?.url;
 
   async function replace(): Promise<void> {
-    if (await confirmEnding('Replace the link')) await create.mutateAsync();
+    if (await confirmEnding('replace')) await create.mutateAsync();
   }
 
   async function turnOff(): Promise<void> {
-    if (!(await confirmEnding('Turn it off'))) return;
+    if (!(await confirmEnding('turnOff'))) return;
     await revoke.mutateAsync();
     create.reset();
   }
 
   return (
-    <Sheet title="Deadlines in your calendar" onClose={onClose}>
-      <AppText color="body">
-        Subscribe once, and new or changed dates arrive by themselves. Anyone with the link can read your
-        deadlines, so keep it private.
-      </AppText>
+    <Sheet title={say('docket.feed.title')} onClose={onClose}>
+      <AppText color="body">{say('docket.feed.message')}</AppText>
       <QueryState query={feed}>
         {({ createdAt }) => (
           <Stack>
             {url ? (
               <>
-                <CopyRow label="Calendar link" value={url} />
-                <Notice
-                  tone="amber"
-                  message="This link is shown only now. In Google Calendar or Outlook, add a calendar “From URL” and paste it."
+                <CopyRow label={say('docket.feed.link')} value={url} />
+                <Notice tone="amber" message={say('docket.feed.shownOnce')} />
+                <Button
+                  label={say('docket.feed.open')}
+                  icon="calendar-outline"
+                  onPress={() => subscribe(url)}
                 />
-                <Button label="Open in calendar app" icon="calendar-outline" onPress={() => subscribe(url)} />
               </>
             ) : createdAt ? (
               <>
                 <Notice
                   tone="green"
-                  title="Your link is on"
-                  message={`Made on ${formatInstant(createdAt)}. If you have lost or shared it, make a new one.`}
+                  title={say('docket.feed.on')}
+                  message={say('docket.feed.madeOn', { at: createdAt })}
                 />
-                <Button label="Make a new link" variant="outlined" onPress={replace} />
+                <Button label={say('docket.feed.makeNew')} variant="outlined" onPress={replace} />
               </>
             ) : (
-              <Button label="Make my link" icon="link-outline" onPress={() => create.mutateAsync()} />
+              <Button
+                label={say('docket.feed.make')}
+                icon="link-outline"
+                onPress={() => create.mutateAsync()}
+              />
             )}
             {url || createdAt ? (
-              <Button label="Turn the link off" variant="dangerOutlined" onPress={turnOff} />
+              <Button label={say('docket.feed.stop')} variant="dangerOutlined" onPress={turnOff} />
             ) : null}
           </Stack>
         )}

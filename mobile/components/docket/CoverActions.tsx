@@ -1,6 +1,6 @@
 import { pickAddOn } from '@mohar/domain/docket/add-ons';
 import type { Deadline, DocketEntry } from '@mohar/domain/docket/contract';
-import { formatRupees } from '@mohar/domain/india/money';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Button, Row } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -20,14 +20,14 @@ export function CoverActions({ deadline, matter }: Props): ReactNode {
     <Row gap="sm" wrap>
       {offer && (
         <Button
-          label={`Add for ${formatRupees(offer.priceInr)}`}
+          label={say('docket.addOn.buy', { price: offer.priceInr })}
           variant="accent"
           compact
           onPress={() => startPurchase({ offer, intake: { matterId: matter.id }, title: matter.title })}
         />
       )}
       <Button
-        label="Ask your expert"
+        label={say('docket.askExpert')}
         variant="outlined"
         compact
         onPress={() => navigate('Thread', { threadId: matter.threadId })}

@@ -12,6 +12,7 @@ export const URGENCY_TONES: Record<Urgency, Tone> = {
   soon: 'orange',
   later: 'blue',
   waiting: 'grey',
+  optional: 'violet',
 };
 
 export function DateLeaf({ day, tone }: { day: Day; tone: Tone }): ReactNode {

@@ -1,47 +1,56 @@
 import type { Deadline } from '@mohar/domain/docket/contract';
 import { RULES } from '@mohar/domain/docket/rules';
-import { describeBasis, describeRisk, ESTIMATE_WARNING, readerOf } from '@mohar/domain/docket/wording';
+import { describeBasis, describeRisk, isPastHearing, readerOf } from '@mohar/domain/docket/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Button, Notice, Row, Stack } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import { CoverActions } from './CoverActions';
 import { DeadlineSummary } from './DeadlineSummary';
+import { HearingFacts } from './HearingFacts';
 import type { DocketPartProps } from './tasks';
 
 export function DeadlineDetail({
   matter,
   deadline,
   onStart,
-}: DocketPartProps & { deadline: Deadline }): ReactNode {
+  mainAction,
+}: DocketPartProps & { deadline: Deadline; mainAction?: ReactNode }): ReactNode {
   const reader = readerOf(useUser());
   const today = useDocketDay(matter.today);
-  const [risk, basis] = [describeRisk(deadline), describeBasis(deadline)];
+  const isOver = isPastHearing(deadline, today);
+  const [risk, basis] = [!isOver && describeRisk(deadline), describeBasis(deadline)];
   const metBy = deadline.rule && RULES[deadline.rule].metBy;
   const putOffBy = deadline.rule && RULES[deadline.rule].putOffBy;
-  const source = matter.docket.steps.find(({ id }) => id === deadline.stepId)?.step;
-  const confirm = { label: 'Confirm the date', onPress: () => onStart({ to: 'record', step: source }) };
+  const source = matter.docket.steps.find(({ id }) => id === deadline.stepId);
+  const confirm = {
+    label: say('docket.confirmDate'),
+    onPress: () => onStart({ to: 'record', step: source?.step }),
+  };
   return (
     <Stack gap="sm" role="group" aria-label={deadline.title}>
       <DeadlineSummary deadline={deadline} today={today} />
+      {source && !isOver && metBy === 'hearing_held' && <HearingFacts details={source.details} />}
       {risk ? (
         <AppText variant="small" color="body">
-          {risk}
+          {word(risk)}
         </AppText>
       ) : null}
       {basis ? <AppText variant="caption">{basis}</AppText> : null}
       {deadline.isEstimate && (
         <Notice
           tone="violet"
-          message={ESTIMATE_WARNING[reader]}
+          message={say(`docket.estimate.${reader}`)}
           action={reader === 'expert' ? confirm : undefined}
         />
       )}
+      {mainAction}
       {reader === 'expert' && (
         <Row gap="xs" wrap>
-          {metBy ? (
+          {metBy && !mainAction ? (
             <Button
-              label="Mark done"
+              label={say('docket.markDone')}
               icon="checkmark"
               variant="outlined"
               compact
@@ -50,22 +59,25 @@ export function DeadlineDetail({
           ) : null}
           {putOffBy ? (
             <Button
-              label="Adjourned"
+              label={say('docket.adjourned')}
               variant="text"
               onPress={() => onStart({ to: 'record', step: putOffBy, deadlineId: deadline.id })}
             />
           ) : (
-            <Button label="Move date" variant="text" onPress={() => onStart({ to: 'override', deadline })} />
+            <Button
+              label={say('docket.moveDate')}
+              variant="text"
+              onPress={() => onStart({ to: 'override', deadline })}
+            />
           )}
           <Button
-            label="Close"
-            aria-label="Close deadline"
+            label={say('story.noLongerApplies')}
             variant="text"
             onPress={() => onStart({ to: 'close', deadline })}
           />
         </Row>
       )}
-      {reader === 'owner' && deadline.isCovered === false && (
+      {reader === 'owner' && deadline.isCovered === false && !isOver && !mainAction && (
         <CoverActions deadline={deadline} matter={matter} />
       )}
     </Stack>

@@ -1,5 +1,6 @@
 import { type Deadline, docketApi } from '@mohar/domain/docket/contract';
 import { describeDue } from '@mohar/domain/docket/wording';
+import { word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ChipsField, DateField, FormSheet, TextField } from '@/components/form';
 import { useAddDeadline, useCloseDeadline, useOverrideDeadline } from '@/hooks/useDocket';
@@ -42,7 +43,7 @@ export function OverrideSheet({ matter, deadline, onClose }: DeadlineProps): Rea
   return (
     <FormSheet
       title="Move the date"
-      message={describeDue(deadline)}
+      message={word(describeDue(deadline))}
       submitLabel="Move and tell the client"
       schema={docketApi.overrideDeadline.body}
       onSubmit={(body) =>
@@ -66,7 +67,7 @@ export function CloseDeadlineSheet({ matter, deadline, onClose }: DeadlineProps)
   return (
     <FormSheet
       title="Close this deadline"
-      message={`${describeDue(deadline)} Its reminders stop. You can reopen it under Past deadlines.`}
+      message={`${word(describeDue(deadline))} Its reminders stop. You can reopen it under Past deadlines.`}
       submitLabel="Close and tell the client"
       schema={docketApi.closeDeadline.body}
       onSubmit={(body) =>

@@ -1,6 +1,7 @@
 import type { Deadline } from '@mohar/domain/docket/contract';
-import { describeCover, readerOf, timeLeft, urgencyOf, whoActs } from '@mohar/domain/docket/wording';
+import { describeCover, readerOf, standingOf } from '@mohar/domain/docket/wording';
 import type { Day } from '@mohar/domain/india/dates';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Row, Stack, StatusChip } from '@/components/common';
 import { useIsCramped } from '@/hooks/useIsCramped';
@@ -21,7 +22,8 @@ interface Props {
 export function DeadlineSummary({ deadline, today, subject, lastDay, trailing }: Props): ReactNode {
   const reader = readerOf(useUser());
   const isCramped = useIsCramped();
-  const tone = URGENCY_TONES[urgencyOf(deadline, today)];
+  const { title, urgency, when, who } = standingOf(deadline, today, reader, lastDay);
+  const tone = URGENCY_TONES[urgency];
   const day = lastDay ?? deadline.dueOn;
   const cover = describeCover(deadline, reader);
   return (
@@ -29,7 +31,7 @@ export function DeadlineSummary({ deadline, today, subject, lastDay, trailing }:
       <DateLeaf day={day} tone={tone} />
       <Stack gap="xs" grow>
         <Stack gap="xxs">
-          <AppText variant="strong">{deadline.title}</AppText>
+          <AppText variant="strong">{title}</AppText>
           {subject ? (
             <AppText variant="small" color="body" numberOfLines={2}>
               {subject}
@@ -37,21 +39,23 @@ export function DeadlineSummary({ deadline, today, subject, lastDay, trailing }:
           ) : null}
           <AppText variant="caption">
             <AppText variant="caption" weight="semibold" tone={tone}>
-              {timeLeft(day, today)}
+              {when}
             </AppText>
-            {` · ${whoActs(deadline, reader)}`}
+            {who && ` · ${who}`}
           </AppText>
         </Stack>
         {(cover !== null || deadline.isEstimate) && (
           <Row gap="xs" wrap>
             {cover ? (
               <StatusChip
-                label={cover}
+                label={word(cover)}
                 tone={deadline.isCovered ? 'green' : 'amber'}
                 icon={deadline.isCovered ? 'checkmark-circle' : 'alert-circle'}
               />
             ) : null}
-            {deadline.isEstimate && <StatusChip label="May be earlier" tone="violet" icon="help-circle" />}
+            {deadline.isEstimate && (
+              <StatusChip label={say('story.mayBeEarlier')} tone="violet" icon="help-circle" />
+            )}
           </Row>
         )}
       </Stack>

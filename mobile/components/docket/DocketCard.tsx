@@ -1,31 +1,48 @@
 import type { DocketEntry } from '@mohar/domain/docket/contract';
+import { isPastHearing } from '@mohar/domain/docket/wording';
 import type { Day } from '@mohar/domain/india/dates';
 import { registrationName } from '@mohar/domain/renewals/wording';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Icon, Touchable } from '@/components/common';
-import { ArrowStop } from '@/components/shell/ScreenKeys';
-import { useUser } from '@/hooks/useSession';
+import { useIsStaff } from '@/hooks/useAccess';
+import { ArrowStop } from '../common/frame/ScreenKeys';
+import { useResponsive } from '@/hooks/useResponsive';
 import { navigate } from '@/lib/navigation/navigate';
 import { CoverActions } from './CoverActions';
 import { DeadlineSummary } from './DeadlineSummary';
+import { DocketLine } from './DocketLine';
 
-export function DocketCard({ entry, today }: { entry: DocketEntry; today: Day }): ReactNode {
+interface Props {
+  entry: DocketEntry;
+  today: Day;
+  /** Keeps the phone's shape at a desk. */
+  asCard?: boolean;
+  children?: ReactNode;
+}
+
+export function DocketCard({ entry, today, asCard, children }: Props): ReactNode {
   const { matter, renewBy } = entry;
-  const isExpert = useUser().role === 'expert';
+  const isExpert = useIsStaff();
+  const isLine = useResponsive().isDesktop && !asCard;
+  const subject = [registrationName(matter), isExpert && matter.clientName].filter(Boolean).join(' · ');
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLine && styles.line]}>
       <ArrowStop>
         <Touchable
           onPress={() => navigate(renewBy && !isExpert ? 'Renew' : 'Matter', { matterId: matter.id })}
         >
-          <DeadlineSummary
-            deadline={entry}
-            lastDay={renewBy}
-            today={today}
-            subject={[registrationName(matter), isExpert && matter.clientName].filter(Boolean).join(' · ')}
-            trailing={<Icon name="chevron-forward" size={18} />}
-          />
+          {isLine ? (
+            <DocketLine entry={entry} subject={subject} today={today} />
+          ) : (
+            <DeadlineSummary
+              deadline={entry}
+              lastDay={renewBy}
+              today={today}
+              subject={subject}
+              trailing={<Icon name="chevron-forward" size={18} />}
+            />
+          )}
         </Touchable>
       </ArrowStop>
       {renewBy ? (
@@ -33,9 +50,12 @@ export function DocketCard({ entry, today }: { entry: DocketEntry; today: Day })
           {entry.basis}
         </AppText>
       ) : null}
-      {!isExpert && entry.isCovered === false && <CoverActions deadline={entry} matter={matter} />}
+      {children}
+      {!isExpert && entry.isCovered === false && !isPastHearing(entry, today) && (
+        <CoverActions deadline={entry} matter={matter} />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, line: { paddingVertical: 10 } });

@@ -1,32 +1,27 @@
 import { describeDates } from '@mohar/domain/docket/step-dates';
-import { STEPS } from '@mohar/domain/docket/steps';
 import { formatDay } from '@mohar/domain/india/dates';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Accordion, Button, Divider, IconButton, ListRow, Row } from '@/components/common';
+import { Accordion, Button, IconButton, ListRow, Row } from '@/components/common';
 import { useReopenDeadline } from '@/hooks/useDocket';
-import { useUser } from '@/hooks/useSession';
 import type { DocketPartProps } from './tasks';
 
 export function DocketHistory({ matter, onStart }: DocketPartProps): ReactNode {
-  const isExpert = useUser().role === 'expert';
   const reopen = useReopenDeadline();
-  const { past } = matter.docket;
-  // The owner reads these on the timeline.
-  const steps = isExpert ? matter.docket.steps : [];
+  const { past, steps } = matter.docket;
   if (steps.length + past.length === 0) return null;
   return (
     <View>
-      <Divider />
       {steps.length > 0 && (
         <Accordion title={`Recorded steps (${steps.length})`}>
           {steps.map((recorded) => {
-            const { title } = STEPS[recorded.step];
+            const title = say(`steps.${recorded.step}`);
             return (
               <ListRow
                 key={recorded.id}
                 title={title}
-                hint={recorded.isAssumed ? 'Date not confirmed' : describeDates(recorded)}
+                hint={recorded.isAssumed ? 'Date not confirmed' : word(describeDates(recorded))}
                 trailing={
                   <Row gap="xxs">
                     {(recorded.movedTo ?? matter.status) === matter.status && (
@@ -56,7 +51,6 @@ export function DocketHistory({ matter, onStart }: DocketPartProps): ReactNode {
               title={title}
               hint={`${formatDay(dueOn)} · ${outcome ?? 'The period has ended'}`}
               trailing={
-                isExpert &&
                 closedByHand && (
                   <Button
                     label="Reopen"

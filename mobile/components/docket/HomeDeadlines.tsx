@@ -1,21 +1,27 @@
 import type { HomeOverview } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { SectionHeading, Stack } from '@/components/common';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import { navigate } from '@/lib/navigation/navigate';
 import { DocketCard } from './DocketCard';
 
-export function HomeDeadlines({ home: { docket } }: { home: HomeOverview }): ReactNode {
+export function HomeDeadlines({ home: { docket, needs } }: { home: HomeOverview }): ReactNode {
   const today = useDocketDay(docket.today);
-  if (docket.nearest.length === 0) return null;
+  // “Needs you” has the others.
+  const coming = docket.nearest.filter(
+    ({ matter, title }) =>
+      !needs.items.some(({ matterId, what }) => matterId === matter.id && what === title),
+  );
+  if (coming.length === 0) return null;
   return (
     <Stack>
       <SectionHeading
-        title="Coming up"
-        action={{ label: 'All deadlines', onPress: () => navigate('Deadlines') }}
+        title={say('home.comingUp')}
+        action={{ label: say('home.allDeadlines'), onPress: () => navigate('Deadlines') }}
       />
-      {docket.nearest.map((entry) => (
-        <DocketCard key={entry.id} entry={entry} today={today} />
+      {coming.map((entry) => (
+        <DocketCard key={entry.id} entry={entry} today={today} asCard />
       ))}
     </Stack>
   );

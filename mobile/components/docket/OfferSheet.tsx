@@ -1,11 +1,16 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
+import { isAmong, OPPOSITION_FEES } from '@mohar/domain/catalogue/kinds';
 import { canBeOffered } from '@mohar/domain/docket/add-ons';
 import { docketApi } from '@mohar/domain/docket/contract';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { InferType } from 'yup';
 import { Button } from '@/components/common';
-import { FormSheet, SelectField, TextField } from '@/components/form';
+import { type AppForm, FormSheet, SelectField, TextField } from '@/components/form';
+import { useMay } from '@/hooks/useAccess';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useOfferAddOn } from '@/hooks/useDocket';
 import type { DocketPartProps, DocketSheetProps } from './tasks';
@@ -18,15 +23,31 @@ function useUnoffered(matter: MatterDetail): Package[] {
 }
 
 export function OfferButton({ matter, onStart }: DocketPartProps): ReactNode {
-  if (useUnoffered(matter).length === 0) return null;
+  const mayOffer = useMay('file');
+  if (useUnoffered(matter).length === 0 || !mayOffer) return null;
+  return <Button label="Offer an add-on" variant="outlined" onPress={() => onStart({ to: 'offer' })} />;
+}
+
+interface RivalProps {
+  form: AppForm<InferType<typeof docketApi.offerAddOn.body>>;
+  packages: Package[];
+}
+
+function RivalFields({ form, packages }: RivalProps): ReactNode {
+  const { packageId } = useWatch({ control: form.control });
+  if (!packages.some(({ id, variant }) => id === packageId && isAmong(OPPOSITION_FEES, variant))) return null;
   return (
-    <Button label="Offer an add-on" variant="outlined" compact onPress={() => onStart({ to: 'offer' })} />
+    <>
+      <TextField form={form} name="rivalNo" label={say('docket.rival.number')} />
+      <TextField form={form} name="rivalName" label={say('docket.rival.name')} />
+    </>
   );
 }
 
 export function OfferSheet({ matter, onClose }: DocketSheetProps): ReactNode {
   const offer = useOfferAddOn();
-  const options = useUnoffered(matter).map(({ id, name, priceInr, audience }) => ({
+  const packages = useUnoffered(matter);
+  const options = packages.map(({ id, name, priceInr, audience }) => ({
     value: id,
     label: `${name}, ${formatRupees(priceInr)}`,
     hint: audience,
@@ -43,6 +64,7 @@ export function OfferSheet({ matter, onClose }: DocketSheetProps): ReactNode {
       {(form) => (
         <>
           <SelectField form={form} name="packageId" label="Package" options={options} />
+          <RivalFields form={form} packages={packages} />
           <TextField form={form} name="note" label="Why it is needed" optional multiline />
         </>
       )}

@@ -1,5 +1,7 @@
 import { describeRisk } from '@mohar/domain/docket/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
+import { worded } from '@mohar/domain/wording/worded';
 import type { ReactNode } from 'react';
 import { AppText, Row, Stack } from '@/components/common';
 import { DateLeaf } from './DateLeaf';
@@ -11,9 +13,9 @@ export function RunningDeadlines({ matter }: { matter: MatterDetail }): ReactNod
       <DateLeaf day={deadline.dueOn} tone="amber" />
       <Stack gap="xxs" grow>
         <AppText variant="strong">
-          {deadline.isEstimate ? `${deadline.title} (may be earlier)` : deadline.title}
+          {deadline.isEstimate ? say('docket.mayBeEarlier', { title: deadline.title }) : deadline.title}
         </AppText>
-        {deadline.ifMissed ? <AppText variant="caption">{describeRisk(deadline)}</AppText> : null}
+        {deadline.ifMissed ? <AppText variant="caption">{worded(describeRisk(deadline))}</AppText> : null}
       </Stack>
     </Row>
   ));

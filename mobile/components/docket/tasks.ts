@@ -1,6 +1,7 @@
 import type { Deadline } from '@mohar/domain/docket/contract';
 import type { RecordedStep } from '@mohar/domain/docket/matter-part';
 import type { Step } from '@mohar/domain/docket/steps';
+import type { MatterStatus } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 
 /** What the expert can open a sheet to do. */
@@ -8,7 +9,8 @@ export type DocketTask =
   | { to: 'record'; step?: Step; deadlineId?: string }
   | { to: 'correct' | 'take_back'; recorded: RecordedStep }
   | { to: 'override' | 'close'; deadline: Deadline }
-  | { to: 'add' | 'offer' };
+  | { to: 'move'; status: MatterStatus }
+  | { to: 'add' | 'offer' | 'ask_for_quote' | 'correct_record' | 'take_back_move' };
 
 export interface DocketPartProps {
   matter: MatterDetail;

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { Image, type ImageContentFit } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -27,7 +28,7 @@ function RenewingImage({ documentId, label, style, contentFit = 'contain' }: Pro
   return (
     <View style={[styles.frame, style]}>
       {failed && (
-        <View accessible role="img" aria-label={`${label} could not be shown`}>
+        <View accessible role="img" aria-label={say('files.notShown', { name: label })}>
           <Icon name="image-outline" size={28} />
         </View>
       )}

@@ -1,4 +1,5 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { Fragment, type ReactNode } from 'react';
 import { AppText, Button, QueryState, Stack } from '@/components/common';
 import type { Paged } from '@/hooks/useApi';
@@ -28,7 +29,12 @@ export function DocumentRows<Item extends VaultDocument>({
             </AppText>
           )}
           {query.hasMore && (
-            <Button label="Show more" variant="text" loading={query.isLoadingMore} onPress={query.loadMore} />
+            <Button
+              label={say('common.showMore')}
+              variant="text"
+              loading={query.isLoadingMore}
+              onPress={query.loadMore}
+            />
           )}
         </Stack>
       )}

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { type DragEvent, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { AppText, IconSquare, Row, toast } from '@/components/common';
@@ -10,7 +11,7 @@ export function DropZone({ prompt, multiple, onDrop, style, children }: DropZone
   const [isOver, setIsOver] = useState(false);
 
   function dragOver(event: DragEvent): void {
-    if (!event.dataTransfer.types.includes('Files')) return;
+    if (!event.dataTransfer.types.some((type) => type === 'Files')) return;
     event.preventDefault();
     setIsOver(true);
   }
@@ -23,7 +24,7 @@ export function DropZone({ prompt, multiple, onDrop, style, children }: DropZone
     const files = Array.from(event.dataTransfer.files);
     setIsOver(false);
     if (files.length > 0) event.preventDefault();
-    if (files.length > 1 && !multiple) return toast.error('Drop one file at a time');
+    if (files.length > 1 && !multiple) return toast.error(say('uploads.dropOne'));
     for (const file of files)
       onDrop({ uri: URL.createObjectURL(file), name: file.name, mime: file.type, sizeBytes: file.size });
   }

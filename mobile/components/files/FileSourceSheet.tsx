@@ -2,10 +2,11 @@ import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { describeLimits, faultInPickedFile } from '@mohar/domain/documents/limits';
 import type { FileKind } from '@mohar/domain/files/file-kinds';
 import { formatSize } from '@mohar/domain/files/sizes';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { confirm, ListRow, Notice, Sheet, toast } from '@/components/common';
-import { useUser } from '@/hooks/useSession';
+import { useMay } from '@/hooks/useAccess';
 import { recoveredPhotos, visitCamera } from '@/lib/files/cameraVisit';
 import { HAS_CAMERA } from '@/lib/files/deviceFiles';
 import type { PickedFile } from '@/lib/files/pickedFile';
@@ -31,10 +32,10 @@ async function photographPages(earlier: PickedFile[] = []): Promise<PickedFile[]
   if (taken.length === 0) return earlier;
   const pages = [...earlier, ...taken];
   const hasMore = await confirm({
-    title: `Page ${pages.length} taken`,
-    message: 'Does this document have another page?',
-    confirmLabel: 'Take the next page',
-    cancelLabel: 'That is all',
+    title: say('uploads.page.taken', { page: pages.length }),
+    message: say('uploads.page.another'),
+    confirmLabel: say('uploads.page.next'),
+    cancelLabel: say('uploads.page.last'),
     icon: 'camera-outline',
   });
   return hasMore ? photographPages(pages) : pages;
@@ -49,7 +50,7 @@ export function FileSourceSheet({
   onClose,
   children,
 }: Props): ReactNode {
-  const hasVault = useUser().role === 'applicant';
+  const hasVault = useMay('instruct');
   const [inVault, setInVault] = useState(false);
   const [cameraDenied, setCameraDenied] = useState(false);
   const [refused, setRefused] = useState<PickedFile[]>([]);
@@ -83,15 +84,15 @@ export function FileSourceSheet({
           key={file.uri}
           tone="red"
           title={faultInPickedFile(file, kinds)?.message}
-          message={`${file.name} (${formatSize(file.sizeBytes)}) was not added. Choose another file.`}
+          message={say('uploads.refused', { name: file.name, size: formatSize(file.sizeBytes) })}
         />
       ))}
       {cameraDenied && (
         <Notice
           tone="amber"
-          title="Enable the camera in Settings"
-          message="Or choose a photo that you have already taken."
-          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+          title={say('uploads.cameraDenied')}
+          message={say('uploads.cameraDenied.message')}
+          action={{ label: say('uploads.openSettings'), onPress: () => Linking.openSettings() }}
         />
       )}
       <View>
@@ -99,15 +100,15 @@ export function FileSourceSheet({
           <ListRow
             icon="time-outline"
             tone="green"
-            title={`Use the ${recovered.length > 1 ? `${recovered.length} photos` : 'photo'} you just took`}
-            hint="Kept when Mohar restarted"
+            title={say('uploads.from.recovered', { count: recovered.length })}
+            hint={say('uploads.from.recovered.hint')}
             onPress={takeRecovered}
           />
         )}
         <ListRow
           icon="document-outline"
           tone="blue"
-          title="Files"
+          title={say('uploads.from.files')}
           hint={describeLimits(kinds)}
           onPress={() => from(pickFromFiles(multiple, kinds))}
         />
@@ -115,8 +116,8 @@ export function FileSourceSheet({
           <ListRow
             icon="images-outline"
             tone="teal"
-            title="Photos"
-            hint="Choose from your library"
+            title={say('uploads.from.photos')}
+            hint={say('uploads.from.photos.hint')}
             onPress={() => from(pickFromPhotos(multiple))}
           />
         )}
@@ -124,8 +125,8 @@ export function FileSourceSheet({
           <ListRow
             icon="camera-outline"
             tone="violet"
-            title="Camera"
-            hint="Lay the page flat, in good light"
+            title={say('uploads.from.camera')}
+            hint={say('uploads.from.camera.hint')}
             onPress={() => from(visitCamera(multiple ? photographPages : takePhoto))}
           />
         )}
@@ -133,8 +134,8 @@ export function FileSourceSheet({
           <ListRow
             icon="folder-outline"
             tone="orange"
-            title="Your vault"
-            hint="Use one that is already here"
+            title={say('uploads.from.vault')}
+            hint={say('uploads.from.vault.hint')}
             onPress={() => setInVault(true)}
           />
         )}

@@ -1,6 +1,7 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { requireFit } from '@mohar/domain/documents/limits';
 import type { FileKind } from '@mohar/domain/files/file-kinds';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '@/hooks/useOnline';
 import { discardKeptFile, uploadKeptFile } from '@/lib/files/keptFiles';
@@ -47,7 +48,7 @@ export function KeptUploadRow({ file, kinds, folder, threadId, onSettled }: Prop
 
   return (
     <UploadRow
-      waiting="Saved on this device. It uploads when you are online."
+      waiting={say('uploads.keptOffline')}
       upload={{
         file,
         error,

@@ -1,5 +1,6 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useEffect } from 'react';
-import { toast } from '@/components/common/toast';
+import { toast } from '@/lib/toast';
 import { recoveredPhotos, recoverPhotos } from '@/lib/files/cameraVisit';
 import { openPath } from '@/lib/navigation/navigate';
 
@@ -7,7 +8,7 @@ async function returnToPhotos(): Promise<void> {
   const path = await recoverPhotos();
   if (!path) return;
   openPath(path);
-  toast.info('Your photo is safe', 'Mohar restarted while the camera was open. Add a file again to use it.');
+  toast.info(say('uploads.photoSafe'), say('uploads.photoSafe.message'));
 }
 
 /** Takes the user back to where they were when Android ended the app behind the camera. */

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { describeLimits, faultInPickedFile } from '@mohar/domain/documents/limits';
 import { type FileKind, isImage } from '@mohar/domain/files/file-kinds';
@@ -9,7 +10,6 @@ import { radius, space } from '@/constants/layout';
 import { useOnline } from '@/hooks/useOnline';
 import { makeStyles } from '@/hooks/useTheme';
 import { useUploads } from '@/hooks/useUploads';
-import { OFFLINE_MESSAGE } from '@/lib/api/errors';
 import { type FileChoice, isKept, type PickedFile } from '@/lib/files/pickedFile';
 import type { Destination, Uploaded } from '@/lib/files/uploadFile';
 import type { UploadQueue } from '@/lib/files/uploadQueue';
@@ -33,6 +33,8 @@ interface Props extends Destination {
   keepOffline?: boolean;
   /** One line tall, for a page with several. */
   compact?: boolean;
+  /** A drawing of what is wanted, in place of the icon. */
+  figure?: ReactNode;
   /** Takes several files, and calls `onChange` with each in turn. */
   multiple?: boolean;
   /** For a parent that must know what is still on its way. */
@@ -48,8 +50,10 @@ function Filled({ document, onRemove }: { document: VaultDocument; onRemove: () 
       )}
       <DocumentRow
         document={document}
-        hint={`Uploaded · ${formatSize(document.sizeBytes)}`}
-        trailing={<IconButton icon="close" label={`Remove ${document.name}`} onPress={onRemove} />}
+        hint={say('uploads.done', { size: formatSize(document.sizeBytes) })}
+        trailing={
+          <IconButton icon="close" label={say('files.remove', { name: document.name })} onPress={onRemove} />
+        }
       />
     </Stack>
   );
@@ -66,6 +70,7 @@ export function UploadCard({
   error,
   keepOffline,
   compact,
+  figure,
   multiple,
   queue,
 }: Props): ReactNode {
@@ -76,7 +81,7 @@ export function UploadCard({
 
   async function onUploaded({ document, existing }: Uploaded): Promise<void> {
     await onChange(document);
-    if (existing) toast.info('Already in your vault', `We used your copy, ${document.name}.`);
+    if (existing) toast.info(say('uploads.existing'), say('uploads.existing.used', { name: document.name }));
   }
 
   function take(file: PickedFile): void {
@@ -104,10 +109,10 @@ export function UploadCard({
     );
   }
   return (
-    <DropZone prompt="Drop it here" multiple={multiple} onDrop={take}>
+    <DropZone prompt={say('uploads.dropHere')} multiple={multiple} onDrop={take}>
       <Touchable
-        aria-label={`Upload ${label}`}
-        onPress={() => (canPick ? setChoosing(true) : toast.error(OFFLINE_MESSAGE))}
+        aria-label={say('uploads.wanted', { label })}
+        onPress={() => (canPick ? setChoosing(true) : toast.error(say('offline.connect')))}
         style={[
           styles.card,
           styles.empty,
@@ -115,10 +120,10 @@ export function UploadCard({
           Boolean(error) && styles.wrong,
         ]}
       >
-        <SideIcon icon="cloud-upload-outline" tone="orange" size={compact ? 44 : 48} />
+        {figure ?? <SideIcon icon="cloud-upload-outline" tone="orange" size={compact ? 44 : 48} />}
         <View style={compact && styles.words}>
           <AppText variant="strong" center={!compact}>
-            {hint ?? 'Upload a file'}
+            {hint ?? say('uploads.aFile')}
           </AppText>
           <AppText variant="caption" center={!compact}>
             {describeLimits(kinds)}

@@ -1,5 +1,6 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { type FileKind, listKinds } from '@mohar/domain/files/file-kinds';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { SearchBar, Sheet } from '@/components/common';
 import { useDocuments } from '@/hooks/useDocuments';
@@ -12,10 +13,17 @@ interface Props {
   onClose: () => void;
 }
 
+function whenEmpty(search: string, wanted: Props['kinds']): string {
+  if (!wanted) return search ? say('vault.pick.noMatch', { search }) : say('vault.pick.none');
+  const kinds = listKinds(wanted);
+  return search
+    ? say('vault.pick.noMatchOfKind', { kinds, search })
+    : say('vault.pick.noneOfKind', { kinds });
+}
+
 export function VaultPicker({ kinds, onPick, onClose }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const documents = useDocuments({ search, kinds: kinds?.join(',') });
-  const wanted = kinds ? `${listKinds(kinds)} files` : 'documents';
 
   function pick(document: VaultDocument): void {
     onPick(document);
@@ -23,11 +31,11 @@ export function VaultPicker({ kinds, onPick, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title="Choose from your vault" onClose={onClose}>
-      <SearchBar label="Search your vault" value={search} onSearch={setSearch} />
+    <Sheet title={say('vault.pick')} onClose={onClose}>
+      <SearchBar label={say('vault.search')} value={search} onSearch={setSearch} />
       <DocumentRows
         query={documents}
-        empty={search ? `No ${wanted} match “${search}”.` : `Your vault has no ${wanted} yet.`}
+        empty={whenEmpty(search, kinds)}
         renderItem={(document) => <DocumentRow document={document} onPress={() => pick(document)} />}
       />
     </Sheet>

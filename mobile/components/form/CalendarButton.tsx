@@ -6,6 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
+import { say } from '@mohar/domain/wording/phrase';
 
 export interface CalendarButtonProps {
   title: string;
@@ -52,12 +53,12 @@ export function CalendarButton({ title, day, min, max, onPick }: CalendarButtonP
 
   return (
     <>
-      <IconButton icon="calendar-outline" label="Open the calendar" onPress={open} />
+      <IconButton icon="calendar-outline" label={say('shell.form.openCalendar')} onPress={open} />
       {marked && (
         <Sheet
           title={title}
           onClose={() => setMarked(null)}
-          footer={<Button label="Done" onPress={() => pick(marked)} />}
+          footer={<Button label={say('shell.form.done')} onPress={() => pick(marked)} />}
         >
           <DateTimePicker
             {...calendar}

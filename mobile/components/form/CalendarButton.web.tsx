@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { IconButton } from '../common/IconButton';
 import type { CalendarButtonProps } from './CalendarButton';
+import { say } from '@mohar/domain/wording/phrase';
 
 /** Borrows the browser's calendar. Its own date field is hidden, since it may put months before days. */
 export function CalendarButton({ day, min, max, onPick }: CalendarButtonProps): ReactNode {
@@ -27,7 +28,7 @@ export function CalendarButton({ day, min, max, onPick }: CalendarButtonProps): 
       />
       <IconButton
         icon="calendar-outline"
-        label="Open the calendar"
+        label={say('shell.form.openCalendar')}
         onPress={() => input.current?.showPicker()}
       />
     </View>

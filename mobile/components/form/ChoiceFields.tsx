@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { type Option, Pills } from '../common/Pills';
+import type { Option } from '@/lib/controls';
+import { Pills } from '../common/Pills';
 import { SwitchRow } from '../common/Rows';
 import { Checkbox } from './Checkbox';
 import { FieldFrame } from './FieldFrame';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { CalendarButton } from './CalendarButton';
 import { FieldFrame } from './FieldFrame';
-import { Input } from './Input';
+import { Input } from '../common/Input';
 import { type FieldProps, useField } from './useField';
 
 /** Holds whatever is typed. The schema's `day` field turns it into a Day. */

@@ -2,7 +2,8 @@ import { type ReactNode, type Ref, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../common/AppText';
 import { Row } from '../common/Stack';
-import { EntryLookContext } from './Input';
+import { EntryLookContext } from '../common/Input';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Props {
   label?: string;
@@ -28,7 +29,7 @@ export function FieldFrame({ label, hint, optional, error, anchor, children }: P
               color={onEntry ? 'body' : 'muted'}
               style={styles.mark}
             >
-              (optional)
+              {say('shell.form.optional')}
             </AppText>
           )}
           {!optional && !onEntry && (

@@ -4,7 +4,8 @@ import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { SheetKeys } from './SheetKeys';
 import { FormError, SubmitButton } from './Submit';
-import { type AppForm, type AppFormOptions, useAppForm } from './useAppForm';
+import type { AppForm } from '@/lib/form/appForm';
+import { type AppFormOptions, useAppForm } from '@/hooks/useAppForm';
 import { confirmDiscarding, useHasUnsavedChanges } from './useConfirmLeaving';
 
 interface Props<Values extends FieldValues> extends AppFormOptions<Values> {

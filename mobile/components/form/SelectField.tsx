@@ -5,14 +5,17 @@ import { radius, space } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import type { ChoiceProps, Option } from '../common/Pills';
+import type { Option } from '@/lib/controls';
+import type { ChoiceProps } from '../common/Pills';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
-import { RevealContext } from '../shell/ScrollArea';
+import { RevealContext } from '../common/frame/ScrollArea';
 import { FieldFrame } from './FieldFrame';
-import { Input, useFieldBox } from './Input';
+import { Input, useFieldBox } from '../common/Input';
 import { SheetKeys } from './SheetKeys';
 import { type FieldProps, useField } from './useField';
+import { foldSpelling } from '@mohar/domain/wording/search';
+import { say } from '@mohar/domain/wording/phrase';
 
 const MOST_WITHOUT_SEARCH = 8;
 
@@ -26,7 +29,7 @@ export function SelectField<Values extends FieldValues>({
   form,
   name,
   options,
-  placeholder = 'Choose',
+  placeholder = say('shell.form.choose'),
   searchable,
   ...frame
 }: Props<Values>): ReactNode {
@@ -40,7 +43,7 @@ export function SelectField<Values extends FieldValues>({
         aria-label={`${frame.label}: ${chosen?.label ?? placeholder}`}
         aria-expanded={open}
         onPress={() => setOpen(true)}
-        style={box}
+        style={[box, { paddingVertical: space.xs }]}
       >
         <AppText
           variant="subheading"
@@ -54,36 +57,56 @@ export function SelectField<Values extends FieldValues>({
         <Icon name="chevron-down" size={18} />
       </Touchable>
       {open && (
-        <Sheet title={frame.label} onClose={() => setOpen(false)}>
-          <OptionList
-            label={frame.label}
-            options={frame.optional && chosen ? [{ value: null, label: 'None' }, ...options] : options}
-            searchable={searchable ?? options.length > MOST_WITHOUT_SEARCH}
-            value={value}
-            onChange={(next) => {
-              onChange(next);
-              setOpen(false);
-            }}
-          />
-        </Sheet>
+        <OptionSheet
+          label={frame.label}
+          options={
+            frame.optional && chosen ? [{ value: null, label: say('shell.form.none') }, ...options] : options
+          }
+          searchable={searchable ?? options.length > MOST_WITHOUT_SEARCH}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </FieldFrame>
   );
 }
 
-function OptionList({
+export function OptionSheet<Value>({
+  onChange,
+  onClose,
+  searchable,
+  ...choice
+}: ChoiceProps<Value> & { searchable?: boolean; onClose: () => void }): ReactNode {
+  return (
+    <Sheet title={choice.label} onClose={onClose}>
+      <OptionList
+        {...choice}
+        searchable={searchable ?? choice.options.length > MOST_WITHOUT_SEARCH}
+        onChange={(next) => {
+          onChange(next);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+function OptionList<Value>({
   label,
   options,
   value,
   onChange,
   searchable,
-}: ChoiceProps<unknown> & { searchable: boolean }): ReactNode {
+}: ChoiceProps<Value> & { searchable: boolean }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const [search, setSearch] = useState('');
-  const words = search.toLowerCase().split(/\s+/);
+  const words = foldSpelling(search).split(/\s+/);
   const matches = options.filter((option) =>
-    words.every((word) => `${option.label} ${option.hint ?? ''}`.toLowerCase().includes(word)),
+    words.every((word) =>
+      foldSpelling([option.label, option.hint, option.alsoFoundBy].join(' ')).includes(word),
+    ),
   );
   const [only, ...others] = matches;
 
@@ -101,8 +124,8 @@ function OptionList({
       {searchable && <SheetKeys onSubmit={() => only && others.length === 0 && onChange(only.value)} />}
       {searchable && (
         <Input
-          label="Search"
-          placeholder="Search"
+          label={say('shell.search')}
+          placeholder={say('shell.search')}
           icon="search-outline"
           autoCorrect={false}
           value={search}
@@ -134,7 +157,7 @@ function OptionList({
         })}
         {matches.length === 0 && (
           <AppText color="muted" center>
-            Nothing matches. Try fewer letters.
+            {say('shell.form.noMatch')}
           </AppText>
         )}
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Button, type ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
-import type { AppForm } from './useAppForm';
+import type { AppForm } from '@/lib/form/appForm';
 
 export type Submittable = Pick<AppForm<FieldValues>, 'submit' | 'submitting' | 'failure'>;
 

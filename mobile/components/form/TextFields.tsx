@@ -4,8 +4,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { fonts } from '@/constants/fonts';
 import { IconButton } from '../common/IconButton';
 import { FieldFrame } from './FieldFrame';
-import { Input, type InputProps } from './Input';
+import { Input, type InputProps } from '../common/Input';
 import { type FieldProps, useField } from './useField';
+import { say } from '@mohar/domain/wording/phrase';
 
 export type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Omit<InputProps, 'ref' | 'invalid' | 'value'>;
@@ -41,7 +42,7 @@ export function EmailField<Values extends FieldValues>(props: TextFieldProps<Val
   return (
     <TextField
       icon="mail-outline"
-      placeholder="name@example.com"
+      placeholder={say('shell.form.emailExample')}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -66,7 +67,7 @@ export function PasswordField<Values extends FieldValues>({
       trailing={
         <IconButton
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
-          label={shown ? 'Hide what I type' : 'Show what I type'}
+          label={shown ? say('shell.form.hideTyped') : say('shell.form.showTyped')}
           onPress={() => setShown(!shown)}
         />
       }

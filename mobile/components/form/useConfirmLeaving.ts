@@ -1,14 +1,15 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { confirm } from '../common/confirm';
-import type { AppForm } from './useAppForm';
+import { confirm } from '@/lib/confirm';
+import type { AppForm } from '@/lib/form/appForm';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function confirmDiscarding(): Promise<boolean> {
   return confirm({
-    title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: say('shell.form.discard.title'),
+    message: say('shell.form.discard.message'),
+    confirmLabel: say('common.discard'),
+    cancelLabel: say('shell.form.keepEditing'),
     destructive: true,
   });
 }

@@ -1,8 +1,8 @@
 import { use, useEffect, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
-import { RevealContext } from '../shell/ScrollArea';
-import type { AppForm, FieldName } from './useAppForm';
+import { RevealContext } from '../common/frame/ScrollArea';
+import type { AppForm, FieldName } from '@/lib/form/appForm';
 
 export interface FieldProps<Values extends FieldValues> {
   form: AppForm<Values>;

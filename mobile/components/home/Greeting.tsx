@@ -7,7 +7,7 @@ import { useUser } from '@/hooks/useSession';
 
 const LONGEST_LARGE_NAME = 16;
 
-export function Greeting({ counts }: { counts: HomeOverview['counts'] | undefined }): ReactNode {
+export function Greeting({ home }: { home: HomeOverview | undefined }): ReactNode {
   const { name } = useUser();
   const now = useNow();
   return (
@@ -19,9 +19,9 @@ export function Greeting({ counts }: { counts: HomeOverview['counts'] | undefine
         <AppText variant={name.length > LONGEST_LARGE_NAME ? 'heading' : 'title'} weight="bold" color="link">
           {name}
         </AppText>
-        {counts && (
-          <AppText variant="small" color={counts.infoNeeded > 0 ? 'accent' : 'body'}>
-            {describeStanding(counts)}
+        {home && (
+          <AppText variant="small" color={home.needs.count > 0 ? 'accent' : 'body'}>
+            {describeStanding(home)}
           </AppText>
         )}
       </Stack>

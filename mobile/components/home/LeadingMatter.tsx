@@ -1,9 +1,10 @@
 import { dayInIndia } from '@mohar/domain/india/dates';
 import type { MatterSummary } from '@mohar/domain/matters/contract';
-import { nextStep } from '@mohar/domain/matters/next-step';
+import { statusMeaning } from '@mohar/domain/matters/status-meaning';
 import { awaitsFiling } from '@mohar/domain/matters/status';
 import { stepsOf } from '@mohar/domain/matters/steps';
 import { describeNature, trackOf } from '@mohar/domain/matters/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { AppText, Card, Icon, Row, SideIcon, SplitRow, Stack } from '@/components/common';
@@ -41,7 +42,7 @@ export function LeadingMatter({ matter }: { matter: MatterSummary }): ReactNode 
         <SplitRow
           end={
             <AppText variant="label" color="accent">
-              Step {reached + 1} of {steps.length}
+              {say('home.step', { position: reached + 1, count: steps.length })}
             </AppText>
           }
         >
@@ -53,7 +54,9 @@ export function LeadingMatter({ matter }: { matter: MatterSummary }): ReactNode 
         <Row gap="sm">
           <AppText variant="small" color="body" grow>
             {/* After filing the next step depends on the docket, which only the matter's own screen has. */}
-            {awaitsFiling(matter.status) ? nextStep(matter, today) : `No. ${matter.applicationNo}`}
+            {awaitsFiling(matter.status)
+              ? word(statusMeaning(matter, today))
+              : matter.applicationNo && say('common.number', { number: matter.applicationNo })}
           </AppText>
           <Icon name="chevron-forward" size={16} />
         </Row>

@@ -1,5 +1,6 @@
 import type { MatterFilters } from '@mohar/domain/matters/contract';
 import type { HomeOverview } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Columns, Grid, NavyCard, Row, Stack, Touchable } from '@/components/common';
 import { Seal } from '@/components/icons/Seal';
@@ -11,12 +12,11 @@ import { makeStyles } from '@/hooks/useTheme';
 import { navigate } from '@/lib/navigation/navigate';
 
 const FIGURES = [
-  { count: 'active', label: 'In progress', status: 'active' },
-  { count: 'infoNeeded', label: 'Info needed', status: 'info_needed' },
-  { count: 'registered', label: 'Registered', status: 'registered' },
+  { count: 'active', status: 'active' },
+  { count: 'infoNeeded', status: 'info_needed' },
+  { count: 'registered', status: 'registered' },
 ] as const satisfies {
   count: keyof HomeOverview['counts'];
-  label: string;
   status: MatterFilters['status'];
 }[];
 
@@ -47,11 +47,11 @@ function PortfolioCard({ counts }: Pick<HomeOverview, 'counts'>): ReactNode {
       <Row gap="sm">
         <Seal size={32} />
         <AppText variant="subheading" color="onHeader" heading numberOfLines={1} grow>
-          {businessName ?? 'Your portfolio'}
+          {businessName ?? say('home.portfolio')}
         </AppText>
       </Row>
       <Grid minWidth={88} gap="sm">
-        {FIGURES.map(({ count, label, status }) => (
+        {FIGURES.map(({ count, status }) => (
           <Touchable key={count} onPress={() => navigate('Matters', { status })} style={styles.figure}>
             <AppText
               variant="figure"
@@ -62,7 +62,7 @@ function PortfolioCard({ counts }: Pick<HomeOverview, 'counts'>): ReactNode {
               {counts[count]}
             </AppText>
             <AppText variant="caption" color="onHeader" center>
-              {label}
+              {say(`home.figure.${count}`)}
             </AppText>
           </Touchable>
         ))}

@@ -1,18 +1,12 @@
-import { SERVICE_TYPES, type ServiceType } from '@mohar/domain/catalogue/kinds';
-import { SERVICE_LABELS } from '@mohar/domain/catalogue/wording';
+import type { ServiceType } from '@mohar/domain/catalogue/kinds';
+import { trackName } from '@mohar/domain/matters/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ActionTile, Grid, SectionHeading, Stack } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 
-const HINTS: Record<ServiceType, string> = {
-  trademark: 'Name or logo',
-  copyright: 'Creative work',
-  patent: 'Invention',
-  watch: 'Spot copies',
-  renewal: 'Keep a right',
-  consult: 'Video call',
-};
+const TILES: ServiceType[] = ['trademark', 'copyright', 'patent', 'watch', 'renewal', 'consult'];
 
 function openService(service: ServiceType): void {
   if (service === 'watch') navigate('Watches');
@@ -24,14 +18,14 @@ function openService(service: ServiceType): void {
 export function ServiceTiles(): ReactNode {
   return (
     <Stack>
-      <SectionHeading title="Services" />
+      <SectionHeading title={say('home.services')} />
       <Grid minWidth={96} maxColumns={3}>
-        {SERVICE_TYPES.map((service) => (
+        {TILES.map((service) => (
           <ActionTile
             key={service}
             {...SERVICE_LOOKS[service]}
-            label={SERVICE_LABELS[service]}
-            hint={HINTS[service]}
+            label={trackName(service)}
+            hint={say(`${service}.tile`)}
             onPress={() => openService(service)}
           />
         ))}

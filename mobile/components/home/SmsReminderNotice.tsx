@@ -1,4 +1,5 @@
 import { formatMobileNumber } from '@mohar/domain/india/phone';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/common';
 import { usePushReachable } from '@/hooks/usePushReachable';
@@ -10,8 +11,8 @@ export function SmsReminderNotice(): ReactNode {
   return (
     <Notice
       icon="notifications-off-outline"
-      title="Reminders will also arrive by SMS"
-      message={`Notifications cannot reach this device, so we will text ${formatMobileNumber(phone)}.`}
+      title={say('home.sms')}
+      message={say('home.sms.why', { phone: formatMobileNumber(phone) })}
     />
   );
 }

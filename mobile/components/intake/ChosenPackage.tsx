@@ -1,4 +1,4 @@
-import { formatRupees } from '@mohar/domain/india/money';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Button, SplitRow, Stack } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -12,8 +12,8 @@ export function ChosenPackage({ draft }: { draft: Draft }): ReactNode {
       minWidth={140}
       end={
         <Button
-          label="Change"
-          aria-label="Change package"
+          label={say('common.change')}
+          aria-label={say('intake.package.change')}
           variant="outlined"
           compact
           onPress={() => navigate('Packages', { service: draft.service, draftId: draft.id })}
@@ -21,9 +21,9 @@ export function ChosenPackage({ draft }: { draft: Draft }): ReactNode {
       }
     >
       <Stack gap="xxs" grow>
-        <AppText variant="strong">{draft.packageName}</AppText>
+        <AppText variant="strong">{offer?.name ?? draft.packageName}</AppText>
         {offer && (
-          <AppText variant="caption">{`${formatRupees(offer.priceInr)}, government fees included`}</AppText>
+          <AppText variant="caption">{say('intake.package.price', { price: offer.priceInr })}</AppText>
         )}
       </Stack>
     </SplitRow>

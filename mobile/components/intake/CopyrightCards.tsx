@@ -1,62 +1,58 @@
 import { OTHER_WORKS, WORK_CATEGORIES } from '@mohar/domain/intake/copyright';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Grid, SectionCard } from '@/components/common';
 import { ChipsField, TextField } from '@/components/form';
 import type { IntakeForm, IntakeSectionProps } from '@/lib/intake/intakeForm';
-import { optionsOf, YES_OR_NO } from '@/lib/intake/options';
+import { optionsOf, yesOrNoOptions } from '@/lib/intake/options';
 import { FileField } from './FileFields';
-
-const CATEGORIES = optionsOf(WORK_CATEGORIES);
 
 function WorkCard({ form, files }: IntakeSectionProps): ReactNode {
   const category = useWatch({ control: form.control, name: 'category' });
+  const categories = optionsOf(WORK_CATEGORIES);
   return (
     <SectionCard
       stripe
       icon="copyright"
       tone="orange"
-      title="The work"
-      hint="One application covers one work"
+      title={say('intake.work')}
+      hint={say('intake.work.hint')}
     >
-      <TextField form={form} name="title" label="Work title" autoCapitalize="words" />
+      <TextField form={form} name="title" label={say('intake.workTitle')} autoCapitalize="words" />
       <ChipsField
         form={form}
         name="category"
-        label="Category"
-        options={CATEGORIES}
-        hint={CATEGORIES.find(({ value }) => value === category)?.hint}
+        label={say('intake.category')}
+        options={categories}
+        hint={categories.find(({ value }) => value === category)?.hint}
       />
       {category === 'other' && (
         <ChipsField
           form={form}
           name="otherWork"
-          label="Kind of work"
+          label={say('intake.otherWork')}
           options={optionsOf(OTHER_WORKS)}
-          hint="Recordings and films carry a higher government fee"
+          hint={say('intake.otherWork.hint')}
         />
       )}
       {category === 'artistic' && (
         <ChipsField
           form={form}
           name="usedOnGoods"
-          label="Is it used on goods or services?"
-          options={YES_OR_NO}
-          hint="Logos, labels and packaging are. They need a search certificate, at a higher fee"
+          label={say('intake.usedOnGoods.ask')}
+          options={yesOrNoOptions()}
+          hint={say('intake.usedOnGoods.hint')}
         />
       )}
-      <TextField form={form} name="language" label="Language" optional />
+      <TextField form={form} name="language" label={say('intake.language')} optional />
       <FileField
         form={form}
         files={files}
         name="workDocumentId"
-        label="Work file"
-        prompt="Add a copy of the work"
-        hint={
-          category === 'software'
-            ? 'The first and last 10 pages of the source code are enough'
-            : 'Stored encrypted. Only the applicant and their expert can open it'
-        }
+        label={say('intake.workFile')}
+        prompt={say('intake.workFile.add')}
+        hint={category === 'software' ? say('intake.workFile.software') : say('intake.workFile.hint')}
       />
     </SectionCard>
   );
@@ -69,14 +65,29 @@ function PublicationCard({ form }: { form: IntakeForm }): ReactNode {
       stripe
       icon="earth-outline"
       tone="blue"
-      title="Publication"
-      hint="Sold, posted online or otherwise made public"
+      title={say('intake.publication')}
+      hint={say('intake.publication.hint')}
     >
-      <ChipsField form={form} name="published" label="Has it been published?" options={YES_OR_NO} />
+      <ChipsField
+        form={form}
+        name="published"
+        label={say('intake.published.ask')}
+        options={yesOrNoOptions()}
+      />
       {published === true && (
         <Grid minWidth={240} gap="lg">
-          <TextField form={form} name="publishedYear" label="Year first published" inputMode="numeric" />
-          <TextField form={form} name="publishedCountry" label="Country" autoCapitalize="words" />
+          <TextField
+            form={form}
+            name="publishedYear"
+            label={say('intake.publishedYear')}
+            inputMode="numeric"
+          />
+          <TextField
+            form={form}
+            name="publishedCountry"
+            label={say('owners.country')}
+            autoCapitalize="words"
+          />
         </Grid>
       )}
     </SectionCard>
@@ -90,23 +101,29 @@ function AuthorCard({ form }: { form: IntakeForm }): ReactNode {
       stripe
       icon="create-outline"
       tone="violet"
-      title="The author"
-      hint="Who made it. For a film or recording, the producer"
+      title={say('intake.author.card')}
+      hint={say('intake.author.hint')}
     >
-      <TextField form={form} name="author" label="Author" autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        form={form}
+        name="author"
+        label={say('intake.author')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <ChipsField
         form={form}
         name="authorIsApplicant"
-        label="Is the author the applicant?"
-        options={YES_OR_NO}
-        hint="The applicant is the owner named below"
+        label={say('intake.authorIsApplicant.ask')}
+        options={yesOrNoOptions()}
+        hint={say('intake.authorIsApplicant.hint')}
       />
       {authorIsApplicant === false && (
         <TextField
           form={form}
           name="authorAddress"
-          label="Author's address"
-          hint="It goes on a no-objection letter for the author to sign"
+          label={say('intake.authorAddress')}
+          hint={say('intake.authorAddress.hint')}
           autoCapitalize="words"
         />
       )}

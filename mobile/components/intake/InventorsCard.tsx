@@ -1,5 +1,6 @@
 import { MAX_INVENTORS } from '@mohar/domain/intake/patent';
 import { NEW_INVENTOR } from '@mohar/domain/intake/starting-values';
+import { say } from '@mohar/domain/wording/phrase';
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Button, Divider, Grid, IconButton, SectionCard } from '@/components/common';
@@ -13,11 +14,11 @@ export function InventorsCard({ form }: { form: IntakeForm }): ReactNode {
       stripe
       icon="people-outline"
       tone="blue"
-      title="Inventors"
-      hint="Everyone who contributed to the idea"
+      title={say('intake.inventors')}
+      hint={say('intake.inventors.hint')}
     >
       {fields.map(({ id }, index) => {
-        const inventor = `Inventor ${index + 1}`;
+        const inventor = { number: index + 1 };
         return (
           <Fragment key={id}>
             {index > 0 && <Divider />}
@@ -25,14 +26,14 @@ export function InventorsCard({ form }: { form: IntakeForm }): ReactNode {
               <TextField
                 form={form}
                 name={`inventors.${index}.name`}
-                label={`${inventor} name`}
+                label={say('intake.inventor.name', inventor)}
                 autoCapitalize="words"
                 autoCorrect={false}
                 trailing={
                   fields.length > 1 && (
                     <IconButton
                       icon="trash-outline"
-                      label={`Remove inventor ${index + 1}`}
+                      label={say('intake.inventor.remove', inventor)}
                       onPress={() => remove(index)}
                     />
                   )
@@ -41,14 +42,14 @@ export function InventorsCard({ form }: { form: IntakeForm }): ReactNode {
               <TextField
                 form={form}
                 name={`inventors.${index}.nationality`}
-                label={`${inventor} nationality`}
+                label={say('intake.inventor.nationality', inventor)}
               />
             </Grid>
             <TextField
               form={form}
               name={`inventors.${index}.address`}
-              label={`${inventor} address`}
-              placeholder="Same as the owner's"
+              label={say('intake.inventor.address', inventor)}
+              placeholder={say('intake.inventor.address.placeholder')}
               autoCapitalize="words"
               optional
             />
@@ -57,7 +58,7 @@ export function InventorsCard({ form }: { form: IntakeForm }): ReactNode {
       })}
       {fields.length < MAX_INVENTORS && (
         <Button
-          label="Add an inventor"
+          label={say('intake.inventor.add')}
           icon="add"
           variant="outlined"
           compact

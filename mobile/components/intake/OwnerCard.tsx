@@ -1,26 +1,17 @@
-import { INDIAN_STATES } from '@mohar/domain/india/states';
-import type { IntakeType } from '@mohar/domain/intake/intake';
-import { FEE_REASONS } from '@mohar/domain/intake/needed-package';
-import {
-  type ApplicantType,
-  isOrganisation,
-  LEGAL_FORMS,
-  PATENT_APPLICANTS,
-  TRADEMARK_APPLICANTS,
-} from '@mohar/domain/intake/owner';
+import { feeBasisOf } from '@mohar/domain/intake/needed-package';
+import type { ApplicantType } from '@mohar/domain/intake/owner';
+import type { Right } from '@mohar/domain/rights/names';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Grid, SectionCard } from '@/components/common';
-import { SelectField, TextField } from '@/components/form';
+import { SectionCard } from '@/components/common';
 import type { IntakeForm } from '@/lib/intake/intakeForm';
-import { optionsOf } from '@/lib/intake/options';
-
-const STATES = INDIAN_STATES.map((state) => ({ value: state, label: state }));
-const APPLICANTS = { trademark: optionsOf(TRADEMARK_APPLICANTS), patent: optionsOf(PATENT_APPLICANTS) };
+import { EnglishHint } from './EnglishHint';
+import { OwnerFields } from './OwnerFields';
 
 interface Props {
   form: IntakeForm;
-  type: IntakeType;
+  type: Right;
   title?: string;
   hint?: string;
   /** The government fee is the same for every type of applicant. */
@@ -30,63 +21,23 @@ interface Props {
 export function OwnerCard({
   form,
   type,
-  title = 'The owner',
-  hint = 'The certificate is issued in this name',
+  title = say('owners.card'),
+  hint = say('owners.card.hint'),
   isFeeFlat,
 }: Props): ReactNode {
-  const applicantType = useWatch({ control: form.control, name: 'applicantType' }) as
-    ApplicantType | undefined;
+  const [applicantType, jointOwners] = useWatch({
+    control: form.control,
+    name: ['applicantType', 'jointOwners'],
+  });
+  const decidesFee = applicantType && !isFeeFlat && !jointOwners?.length;
   return (
     <SectionCard stripe icon="person-outline" tone="green" title={title} hint={hint}>
-      {type !== 'copyright' && (
-        <SelectField
-          form={form}
-          name="applicantType"
-          label="Applicant type"
-          options={APPLICANTS[type]}
-          hint={applicantType && !isFeeFlat ? FEE_REASONS[applicantType] : undefined}
-        />
-      )}
-      <TextField
+      <OwnerFields
         form={form}
-        name="ownerName"
-        label="Legal name"
-        hint="Exactly as on the owner's PAN card"
-        autoCapitalize="words"
-        autoCorrect={false}
+        type={type}
+        feeHint={decidesFee ? word(feeBasisOf(applicantType as ApplicantType).reason) : undefined}
       />
-      {isOrganisation(applicantType) && (
-        <Grid minWidth={240} gap="lg">
-          <SelectField
-            form={form}
-            name="legalForm"
-            label="Legal form"
-            options={optionsOf(LEGAL_FORMS)}
-            searchable={false}
-          />
-          <TextField
-            form={form}
-            name="signatory"
-            label="Who signs"
-            placeholder="Name and post"
-            autoCapitalize="words"
-            optional
-          />
-        </Grid>
-      )}
-      <TextField
-        form={form}
-        name="address"
-        label="Postal address"
-        placeholder="Building, street and area"
-        autoComplete="street-address"
-        autoCapitalize="words"
-      />
-      <Grid minWidth={130} gap="lg">
-        <TextField form={form} name="city" label="City or town" autoCapitalize="words" />
-        <TextField form={form} name="pin" label="PIN code" inputMode="numeric" autoComplete="postal-code" />
-      </Grid>
-      <SelectField form={form} name="state" label="State" options={STATES} />
+      <EnglishHint form={form} answers={['ownerName', 'address', 'city']} about="owner" />
     </SectionCard>
   );
 }

@@ -1,5 +1,6 @@
 import { dayInIndia } from '@mohar/domain/india/dates';
-import { countWords, DISCLOSURE_WARNING, MAX_ABSTRACT_WORDS } from '@mohar/domain/intake/patent';
+import { countWords, MAX_ABSTRACT_WORDS } from '@mohar/domain/intake/patent';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -7,7 +8,8 @@ import { AppText, Notice, SectionCard, Stack } from '@/components/common';
 import { ChipsField, DateField, TextField } from '@/components/form';
 import { useNow } from '@/hooks/useNow';
 import type { IntakeForm, IntakeSectionProps } from '@/lib/intake/intakeForm';
-import { YES_OR_NO } from '@/lib/intake/options';
+import { yesOrNoOptions } from '@/lib/intake/options';
+import { EnglishHint } from './EnglishHint';
 import { DrawingsField } from './FileFields';
 import { InventorsCard } from './InventorsCard';
 
@@ -18,8 +20,8 @@ function AbstractField({ form }: { form: IntakeForm }): ReactNode {
       <TextField
         form={form}
         name="abstract"
-        label="Abstract"
-        placeholder="The problem, how the invention solves it, and its main use"
+        label={say('intake.abstract')}
+        placeholder={say('intake.abstract.placeholder')}
         multiline
         style={styles.abstract}
       />
@@ -29,7 +31,7 @@ function AbstractField({ form }: { form: IntakeForm }): ReactNode {
         color={words > MAX_ABSTRACT_WORDS ? 'danger' : 'muted'}
         style={styles.count}
       >
-        {`${words} of ${MAX_ABSTRACT_WORDS} words`}
+        {say('intake.abstract.count', { words, most: MAX_ABSTRACT_WORDS })}
       </AppText>
     </Stack>
   );
@@ -43,24 +45,28 @@ function DisclosureCard({ form }: { form: IntakeForm }): ReactNode {
       stripe
       icon="eye-outline"
       tone="violet"
-      title="Disclosure"
-      hint="A sale, demo, paper, video or post all count"
+      title={say('intake.disclosure')}
+      hint={say('intake.disclosure.hint')}
     >
       <ChipsField
         form={form}
         name="disclosed"
-        label="Has the invention been disclosed?"
-        options={YES_OR_NO}
+        label={say('intake.disclosed.ask')}
+        options={yesOrNoOptions()}
       />
       {disclosed === true && (
         <>
-          <Notice tone="amber" {...DISCLOSURE_WARNING} />
-          <DateField form={form} name="disclosedOn" label="First disclosed on" max={today} />
+          <Notice
+            tone="amber"
+            title={say('intake.disclosed.warning')}
+            message={say('intake.disclosed.warning.message')}
+          />
+          <DateField form={form} name="disclosedOn" label={say('intake.disclosedOn')} max={today} />
           <TextField
             form={form}
             name="disclosedHow"
-            label="How it was disclosed"
-            placeholder="Where, to whom, and how much was shown"
+            label={say('intake.disclosedHow')}
+            placeholder={say('intake.disclosedHow.placeholder')}
             multiline
           />
         </>
@@ -76,16 +82,17 @@ export function PatentCards({ form, files }: IntakeSectionProps): ReactNode {
         stripe
         icon="bulb-outline"
         tone="orange"
-        title="The invention"
-        hint="Plain words will do. An expert drafts the rest"
+        title={say('intake.invention')}
+        hint={say('intake.invention.hint')}
       >
         <TextField
           form={form}
           name="title"
-          label="Invention title"
-          hint="What it is, in about 15 words or fewer"
+          label={say('intake.inventionTitle')}
+          hint={say('intake.inventionTitle.hint')}
         />
         <AbstractField form={form} />
+        <EnglishHint form={form} answers={['title', 'abstract']} />
         <DrawingsField form={form} files={files} />
       </SectionCard>
       <DisclosureCard form={form} />

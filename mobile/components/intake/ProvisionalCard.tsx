@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { SectionCard } from '@/components/common';
 import { SelectField } from '@/components/form';
@@ -15,14 +16,14 @@ export function ProvisionalCard({ form }: { form: IntakeForm }): ReactNode {
       stripe
       icon="link-outline"
       tone="teal"
-      title="Your provisional"
-      hint="Completing it keeps its filing date"
+      title={say('intake.provisional')}
+      hint={say('intake.provisional.hint')}
     >
       <SelectField
         form={form}
         name="provisionalMatterId"
-        label="Provisional application"
-        placeholder="None"
+        label={say('intake.provisional.ask')}
+        placeholder={say('intake.none')}
         options={provisionals.map(({ id, title, applicationNo }) => ({
           value: id,
           label: title,

@@ -1,52 +1,70 @@
 import { IMAGE_KINDS } from '@mohar/domain/files/file-kinds';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { MARK_USES, needsTranslation, niceClassField } from '@mohar/domain/intake/trademark';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice, SectionCard } from '@/components/common';
 import { ChipsField, DateField, TextField } from '@/components/form';
+import { LogoCheck } from '@/components/logos/LogoCheck';
 import { IntakeNameCheck } from '@/components/nameCheck/IntakeNameCheck';
 import { useNow } from '@/hooks/useNow';
 import type { IntakeForm, IntakeSectionProps } from '@/lib/intake/intakeForm';
 import { optionsOf } from '@/lib/intake/options';
+import { EnglishHint } from './EnglishHint';
 import { FileField } from './FileFields';
 
 const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
-function MarkCard({ form, files }: IntakeSectionProps): ReactNode {
-  const markText = useWatch({ control: form.control, name: 'markText' });
+function classIn(typed: unknown): number | null {
+  return niceClassField.isValidSync(typed) ? niceClassField.cast(typed) : null;
+}
+
+export function MarkCard({
+  form,
+  files,
+  logoHint = say('intake.logo.hint'),
+}: IntakeSectionProps & { logoHint?: string }): ReactNode {
+  const [markText, typedClass] = useWatch({ control: form.control, name: ['markText', 'niceClass'] });
+  const niceClass = classIn(typedClass);
   return (
     <SectionCard
       stripe
       icon="trademark"
       tone="orange"
-      title="The mark"
-      hint="The name or logo that customers know"
+      title={say('intake.mark')}
+      hint={say('intake.mark.hint')}
     >
       <TextField
         form={form}
         name="markText"
-        label="Mark text"
-        hint="Your brand name, spelt exactly as you use it"
+        label={say('intake.markText')}
+        hint={say('intake.markText.hint')}
         autoCapitalize="words"
         autoCorrect={false}
       />
       {needsTranslation(markText) && (
         <>
-          <Notice message="The Registry asks how to read a mark that is not in English or Hindi letters." />
-          <TextField form={form} name="language" label="Language" />
-          <TextField form={form} name="transliteration" label="In English letters" autoCorrect={false} />
-          <TextField form={form} name="translation" label="Meaning in English" optional />
+          <Notice message={say('intake.otherScript')} />
+          <TextField form={form} name="language" label={say('intake.language')} />
+          <TextField
+            form={form}
+            name="transliteration"
+            label={say('intake.transliteration')}
+            autoCorrect={false}
+          />
+          <TextField form={form} name="translation" label={say('intake.translation')} optional />
         </>
       )}
       <FileField
         form={form}
         files={files}
         name="logoDocumentId"
-        label="Logo"
-        prompt="Add the logo"
-        hint="Leave it out to protect the words in any style"
+        label={say('trademark.files')}
+        prompt={say('intake.logo.add')}
+        hint={logoHint}
         kinds={IMAGE_KINDS}
+        below={(documentId) => <LogoCheck documentId={documentId} classes={niceClass ? [niceClass] : []} />}
         optional
       />
     </SectionCard>
@@ -58,34 +76,36 @@ function GoodsCard({ form }: { form: IntakeForm }): ReactNode {
     control: form.control,
     name: ['markText', 'niceClass', 'description'],
   });
-  const chosen = niceClassField.isValidSync(typedClass) ? niceClassField.cast(typedClass) : null;
+  const chosen = classIn(typedClass);
   return (
     <SectionCard
       stripe
       icon="pricetags-outline"
       tone="blue"
-      title="What it covers"
-      hint="One application covers one of 45 classes"
+      title={say('intake.covers')}
+      hint={say('intake.covers.hint')}
     >
       <TextField
         form={form}
         name="description"
-        label="Goods or services"
-        placeholder="Such as: roasted coffee, tea and spices"
+        label={say('intake.goods')}
+        placeholder={say('intake.goods.placeholder')}
         multiline
       />
+      <EnglishHint form={form} answers={['description']} />
       <TextField
         form={form}
         name="niceClass"
-        label="Class"
+        label={say('common.class')}
         placeholder="1–45"
         inputMode="numeric"
-        hint={chosen ? undefined : 'Classes 1 to 34 are goods, and 35 to 45 are services'}
+        hint={chosen ? undefined : say('intake.class.hint')}
       />
       <IntakeNameCheck
         mark={markText ?? ''}
         niceClass={chosen}
         description={description ?? ''}
+        onChangeMark={(text) => form.setValue('markText', text, AS_IF_TYPED)}
         onChangeClass={(niceClass) => form.setValue('niceClass', niceClass, AS_IF_TYPED)}
         onChangeDescription={(text) => form.setValue('description', text, AS_IF_TYPED)}
       />
@@ -93,7 +113,8 @@ function GoodsCard({ form }: { form: IntakeForm }): ReactNode {
   );
 }
 
-function UseCard({ form }: { form: IntakeForm }): ReactNode {
+/** `children` are further questions for a mark that is in use. */
+export function UseCard({ form, children }: { form: IntakeForm; children?: ReactNode }): ReactNode {
   const isInUse = useWatch({ control: form.control, name: 'use' }) === 'in_use';
   const today = dayInIndia(useNow());
   return (
@@ -101,25 +122,26 @@ function UseCard({ form }: { form: IntakeForm }): ReactNode {
       stripe
       icon="calendar-outline"
       tone="violet"
-      title="First use"
-      hint="Earlier use in India strengthens a claim"
+      title={say('intake.firstUse')}
+      hint={say('intake.firstUse.hint')}
     >
       <ChipsField
         form={form}
         name="use"
-        label="Use of the mark"
+        label={say('intake.use.ask')}
         options={optionsOf(MARK_USES)}
-        hint="Choose “Proposed” if nothing has been sold under it yet"
+        hint={say('intake.use.hint')}
       />
       {isInUse && (
         <DateField
           form={form}
           name="firstUsedOn"
-          label="First-use date"
-          hint="It needs an affidavit, and proof such as an invoice of that date"
+          label={say('intake.firstUsedOn')}
+          hint={say('intake.firstUsedOn.hint')}
           max={today}
         />
       )}
+      {isInUse && children}
     </SectionCard>
   );
 }

@@ -2,8 +2,9 @@ import { formatDay } from '@mohar/domain/india/dates';
 import type { ConcernedWatch, Logo } from '@mohar/domain/journal/logos-contract';
 import { lastDayToOppose } from '@mohar/domain/watch/opposition';
 import { sourceOfEntry } from '@mohar/domain/watch/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { Button, Facts, Sheet } from '@/components/common';
+import { Button, Facts, Notice, Sheet } from '@/components/common';
 import { useReviewLogos } from '@/hooks/useLogos';
 import { ConcernedWatches } from './ConcernedWatches';
 import { LogoAlertForm, LogoWordsForm } from './LogoForms';
@@ -19,6 +20,7 @@ export function LogoSheet({ logo, isReviewed, onClose }: Props): ReactNode {
   const [typing, setTyping] = useState(false);
   const [alerting, setAlerting] = useState<ConcernedWatch | null>(null);
   const review = useReviewLogos();
+  const doubt = logo.problem ?? (logo.isUnsure && logo.mark ? 'unsure' : null);
 
   if (typing) return <LogoWordsForm logo={logo} onSaved={onClose} onClose={() => setTyping(false)} />;
   if (alerting) return <LogoAlertForm logo={logo} watch={alerting} onClose={() => setAlerting(null)} />;
@@ -36,6 +38,7 @@ export function LogoSheet({ logo, isReviewed, onClose }: Props): ReactNode {
       }
     >
       <LogoPicture logo={logo} height={180} />
+      {doubt && <Notice tone="amber" message={say(`logos.review.${doubt}`)} />}
       <Button
         label={logo.mark ? 'Correct its words' : 'Type its words'}
         icon="create-outline"
@@ -51,7 +54,7 @@ export function LogoSheet({ logo, isReviewed, onClose }: Props): ReactNode {
           },
           { label: 'Applied for by', value: logo.proprietor },
           { label: 'Class', value: logo.classes.join(', ') },
-          { label: 'Source', value: sourceOfEntry(logo) },
+          { label: 'Source', value: word(sourceOfEntry(logo)) },
           { label: 'Last day to oppose', value: formatDay(lastDayToOppose(logo.publishedOn)) },
         ]}
       />

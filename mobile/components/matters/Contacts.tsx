@@ -1,17 +1,20 @@
 import { describeCredential } from '@mohar/domain/experts/contract';
-import { isUnderWay } from '@mohar/domain/matters/status';
+import { formatMobileNumber } from '@mohar/domain/india/phone';
+import { isEngaged } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Button, Card, IconSquare, Row } from '@/components/common';
 import { useAskForExpert } from '@/hooks/useMatters';
 import { navigate } from '@/lib/navigation/navigate';
 
 export function ExpertContact({ matter }: { matter: MatterDetail }): ReactNode {
-  const { id: matterId, threadId, expert, status } = matter;
+  const { id: matterId, expert, status } = matter;
+  const { threadId } = matter.together;
   const askForExpert = useAskForExpert();
-  const isOnRequest = !expert && status === 'registered';
-  if (!expert && !isOnRequest && !isUnderWay(matter)) return null;
+  const isOnRequest = !expert && (status === 'registered' || matter.isTracked);
+  if (!expert && !isOnRequest && !isEngaged(matter)) return null;
 
   async function chat(): Promise<void> {
     if (isOnRequest) await askForExpert.mutateAsync({ params: { matterId } });
@@ -27,28 +30,30 @@ export function ExpertContact({ matter }: { matter: MatterDetail }): ReactNode {
           <IconSquare icon="person-outline" tone="grey" size={48} round />
         )}
         {expert ? (
-          <Person part="Your expert" name={expert.name} hint={describeCredential(expert)} />
+          <Person part={say('matters.expert')} name={expert.name} hint={describeCredential(expert)} />
         ) : (
           <Person
-            part="Your expert"
-            name={isOnRequest ? 'Have a question?' : 'Being assigned'}
-            hint={
-              isOnRequest
-                ? 'An expert joins when you open the chat.'
-                : 'Write now, and they will read it when they join.'
-            }
+            part={say('matters.expert')}
+            name={isOnRequest ? say('matters.expert.onRequest') : say('matters.expert.awaited')}
+            hint={isOnRequest ? say('matters.expert.onRequest.hint') : say('matters.expert.awaited.hint')}
           />
         )}
       </Row>
       <Row gap="sm" wrap>
-        <Button label="Chat with expert" icon="chatbubbles-outline" onPress={chat} style={styles.button} />
+        <Button
+          label={say('matters.expert.chat')}
+          icon="chatbubbles-outline"
+          variant="outlined"
+          onPress={chat}
+          style={styles.button}
+        />
         {(expert || isOnRequest) && (
           <Button
-            label="Book call"
+            label={say('matters.expert.call')}
             icon="videocam-outline"
             variant="outlined"
-            // Only an active matter includes calls.
-            onPress={() => (isUnderWay(matter) ? navigate('BookCall', { matterId }) : navigate('Calls'))}
+            // A finished matter includes no calls.
+            onPress={() => (isEngaged(matter) ? navigate('BookCall', { matterId }) : navigate('Calls'))}
             style={styles.button}
           />
         )}
@@ -57,15 +62,28 @@ export function ExpertContact({ matter }: { matter: MatterDetail }): ReactNode {
   );
 }
 
-export function ClientContact({ matter: { client, threadId } }: { matter: MatterDetail }): ReactNode {
+export function ClientContact({
+  matter: {
+    client,
+    together: { threadId },
+  },
+}: {
+  matter: MatterDetail;
+}): ReactNode {
   return (
     <Card>
       <Row>
         <Avatar name={client.name} size={48} />
-        <Person part="Client" name={client.name} hint={client.businessName} />
+        <Person part={say('matters.client')} name={client.name} hint={client.businessName} />
       </Row>
       <Button
-        label="Chat with client"
+        label={formatMobileNumber(client.phone)}
+        icon="call-outline"
+        variant="text"
+        onPress={() => Linking.openURL(`tel:${client.phone}`)}
+      />
+      <Button
+        label={say('matters.client.chat')}
         icon="chatbubbles-outline"
         variant="outlined"
         onPress={() => navigate('Thread', { threadId })}

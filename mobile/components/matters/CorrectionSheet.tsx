@@ -2,9 +2,10 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import { recordOf } from '@mohar/domain/matters/record';
 import { recordLabels } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { DateField, FormSheet, TextField } from '@/components/form';
 import { useCorrectMatter } from '@/hooks/useMatters';
+import { editedOf } from '@/lib/editedOf';
 import { OfficeNumberField } from './OfficeNumberField';
 
 export function CorrectionSheet({
@@ -16,7 +17,8 @@ export function CorrectionSheet({
 }): ReactNode {
   const correct = useCorrectMatter();
   const labels = recordLabels(matter);
-  const { applicationNo, filedOn, registrationNo, registeredOn } = recordOf(matter);
+  const [opened] = useState(() => recordOf(matter));
+  const { applicationNo, filedOn, registrationNo, registeredOn } = opened;
   return (
     <FormSheet
       title="Correct a number or date"
@@ -24,7 +26,12 @@ export function CorrectionSheet({
       submitLabel="Save correction"
       schema={mattersApi.correct.body}
       defaultValues={{ applicationNo, filedOn, registrationNo, registeredOn }}
-      onSubmit={(body) => correct.mutateAsync({ params: { matterId: matter.id }, body })}
+      onSubmit={({ reason, ...values }) =>
+        correct.mutateAsync({
+          params: { matterId: matter.id },
+          body: { ...editedOf(values, opened), reason },
+        })
+      }
       onClose={onClose}
     >
       {(form) => (

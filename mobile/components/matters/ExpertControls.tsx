@@ -1,89 +1,91 @@
-import { stepBehind } from '@mohar/domain/docket/steps';
+import { takesAddOns } from '@mohar/domain/docket/add-ons';
+import { likelyNext } from '@mohar/domain/docket/likely-next';
+import { stepsOpenTo } from '@mohar/domain/docket/steps';
 import { moveLabel } from '@mohar/domain/matters/move-wording';
 import { expertMoves } from '@mohar/domain/matters/moves';
-import type { MatterStatus } from '@mohar/domain/matters/status';
 import { statusName } from '@mohar/domain/matters/wording';
-import type { MatterDetail } from '@mohar/domain/overview/contract';
+import type { Story } from '@mohar/domain/overview/story';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { AppText, Button, type ButtonProps, Divider, SectionCard, Stack } from '@/components/common';
-import { RecordStepSheet } from '@/components/docket/StepSheets';
-import { CorrectionSheet } from './CorrectionSheet';
-import { MoveSheet } from './MoveSheet';
-import { TakeBackSheet } from './TakeBackSheet';
+import { View } from 'react-native';
+import { Accordion, Button, Divider, SectionCard, Stack } from '@/components/common';
+import { DocketHistory } from '@/components/docket/DocketHistory';
+import { OfferButton } from '@/components/docket/OfferSheet';
+import type { DocketPartProps, DocketTask } from '@/components/docket/tasks';
+import { useMay } from '@/hooks/useAccess';
+import { navigate } from '@/lib/navigation/navigate';
 
-/** A status to move to, or a way to mend a mistake. */
-export type ExpertTask = MatterStatus | 'correct' | 'take_back';
+const MOST_SUGGESTED = 2;
 
-const MOVE_BUTTONS: [MatterStatus, ButtonProps['variant']][] = [
-  ['filed', 'primary'],
-  ['registered', 'primary'],
-  ['objected', 'outlined'],
-  ['hearing', 'outlined'],
-  ['refused', 'outlined'],
-  ['abandoned', 'dangerOutlined'],
-];
+type Choice = DocketTask & { label: string };
 
-export function ExpertControls({
-  matter,
-  onStart,
-}: {
-  matter: MatterDetail;
-  onStart: (task: ExpertTask) => void;
-}): ReactNode {
-  const moves = expertMoves(matter);
-  const hasRecord = Boolean(matter.applicationNo ?? matter.registrationNo);
-  const canMend = hasRecord || matter.takeBackTo !== null;
-  if (moves.length === 0 && !canMend) return null;
+/** What else fits the stage comes first. The rest is folded away. */
+export function ExpertControls({ matter, story, onStart }: DocketPartProps & { story: Story }): ReactNode {
+  const mayFile = useMay('file');
+  const suggested = likelyNext(matter)
+    .filter(({ label, to }) => label !== story.action?.label && (mayFile || to !== 'move'))
+    .slice(0, MOST_SUGGESTED);
+  const offered = [story.action, ...suggested].map((choice) => choice?.label);
+  const filersOwn: (Choice | false)[] = [
+    ...expertMoves(matter).map((status): Choice => ({
+      to: 'move',
+      status,
+      label: moveLabel(matter, status),
+    })),
+    Boolean(matter.applicationNo ?? matter.registrationNo) && {
+      to: 'correct_record',
+      label: say('story.update.correct'),
+    },
+    matter.takeBackTo !== null && {
+      to: 'take_back_move',
+      label: say('story.update.takeBack', { status: statusName(matter) }),
+    },
+  ];
+  const rest: (Choice | false)[] = [
+    !matter.isClosed && { to: 'add', label: say('story.update.deadline') },
+    ...(mayFile ? filersOwn : []),
+  ];
+  const folded = rest.filter((choice) => choice !== false).filter(({ label }) => !offered.includes(label));
+  const buttonFor = (choice: Choice): ReactNode => (
+    <Button
+      key={choice.label}
+      label={choice.label}
+      variant={choice.to === 'move' && choice.status === 'abandoned' ? 'dangerOutlined' : 'outlined'}
+      onPress={() => onStart(choice)}
+    />
+  );
+  if (folded.length + matter.docket.steps.length === 0) return null;
   return (
-    <SectionCard title="Update status" icon="flag-outline" stripe>
-      {matter.status === 'info_needed' && (
-        <AppText variant="small" color="body">
-          You can file once every request is answered or cancelled.
-        </AppText>
-      )}
-      {moves.length > 0 && (
-        <Stack gap="sm">
-          {MOVE_BUTTONS.filter(([to]) => moves.includes(to)).map(([to, variant]) => (
-            <Button key={to} label={moveLabel(matter, to)} variant={variant} onPress={() => onStart(to)} />
-          ))}
-        </Stack>
-      )}
-      {moves.length > 0 && canMend && <Divider />}
-      {canMend && (
-        <Stack gap="xxs" align="flex-start">
-          {hasRecord && (
-            <Button
-              label="Correct a number or date"
-              icon="create-outline"
-              variant="text"
-              onPress={() => onStart('correct')}
-            />
+    <SectionCard title={say('story.update.title')} hint={say('story.update.hint')} icon="flag-outline">
+      <Stack gap="sm">
+        {suggested.map(buttonFor)}
+        {stepsOpenTo(matter, matter.docket.steps).length > 0 && (
+          <Button
+            label={say('story.update.step')}
+            icon="add"
+            variant="text"
+            onPress={() => onStart({ to: 'record' })}
+          />
+        )}
+        {matter.watch.watches.some(({ endsOn }) => endsOn >= matter.today) && (
+          <Button
+            label={say('story.update.alert')}
+            icon="eye-outline"
+            variant="text"
+            onPress={() => navigate('LogAlert', { matterId: matter.id })}
+          />
+        )}
+        <View>
+          <Divider />
+          {folded.length > 0 && (
+            <Accordion title={say('story.update.more')}>
+              {takesAddOns(matter) && <OfferButton matter={matter} onStart={onStart} />}
+              {folded.map(buttonFor)}
+            </Accordion>
           )}
-          {matter.takeBackTo && (
-            <Button
-              label={`Take back “${statusName(matter)}”`}
-              icon="arrow-undo-outline"
-              variant="text"
-              onPress={() => onStart('take_back')}
-            />
-          )}
-        </Stack>
-      )}
+          <DocketHistory matter={matter} onStart={onStart} />
+        </View>
+      </Stack>
     </SectionCard>
   );
-}
-
-export function ExpertTaskSheet({
-  task,
-  ...sheet
-}: {
-  matter: MatterDetail;
-  task: ExpertTask;
-  onClose: () => void;
-}): ReactNode {
-  if (task === 'correct') return <CorrectionSheet {...sheet} />;
-  if (task === 'take_back') return <TakeBackSheet {...sheet} />;
-  // A move that starts a deadline is made by recording the notice behind it, with its date.
-  const step = stepBehind(sheet.matter, task);
-  return step ? <RecordStepSheet {...sheet} step={step} /> : <MoveSheet {...sheet} to={task} />;
 }

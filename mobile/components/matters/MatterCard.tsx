@@ -1,8 +1,8 @@
-import { formatDay, formatInstant } from '@mohar/domain/india/dates';
 import type { MatterSummary } from '@mohar/domain/matters/contract';
-import { isUnderWay } from '@mohar/domain/matters/status';
+import { isNotice, isUnderWay } from '@mohar/domain/matters/status';
 import { stepsOf } from '@mohar/domain/matters/steps';
 import { describeNature, trackOf } from '@mohar/domain/matters/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Divider, Icon, Row, SideIcon, SplitRow, Stack } from '@/components/common';
@@ -17,9 +17,14 @@ interface Props {
   footer?: ReactNode;
 }
 
+function describeUnnumbered(matter: MatterSummary): string {
+  if (isNotice(matter.kind)) return say(`${matter.kind}.addressee`);
+  return isUnderWay(matter) ? say('matters.notFiledYet') : say('matters.neverFiled');
+}
+
 export function MatterCard({ matter, footer }: Props): ReactNode {
   const number = matter.registrationNo ?? matter.applicationNo;
-  const unfiled = isUnderWay(matter) ? 'Not filed yet' : 'Never filed';
+  const unfiled = describeUnnumbered(matter);
   return (
     <Card onPress={() => navigate('Matter', { matterId: matter.id })} style={styles.card}>
       <Row align="flex-start" style={styles.card}>
@@ -30,7 +35,11 @@ export function MatterCard({ matter, footer }: Props): ReactNode {
               {matter.title}
             </AppText>
           </SplitRow>
-          <AppText variant="caption">{describeNature(matter)}</AppText>
+          <AppText variant="caption">
+            {matter.isTracked && isUnderWay(matter)
+              ? say('tracking.nature', { nature: describeNature(matter) })
+              : describeNature(matter)}
+          </AppText>
         </Stack>
       </Row>
       {isUnderWay(matter) ? <StepSegments steps={stepsOf(matter)} /> : <Divider />}
@@ -42,13 +51,13 @@ export function MatterCard({ matter, footer }: Props): ReactNode {
             end={
               <AppText variant="caption">
                 {matter.expiresOn
-                  ? `Valid until ${formatDay(matter.expiresOn)}`
-                  : `Updated ${formatInstant(matter.updatedAt, 'D MMM YYYY')}`}
+                  ? say('matters.validUntil', { day: matter.expiresOn })
+                  : say('matters.updatedOn', { day: matter.updatedAt })}
               </AppText>
             }
           >
             <AppText variant="label" color="body" grow>
-              {number ? `No. ${number}` : unfiled}
+              {number ? say('common.number', { number }) : unfiled}
             </AppText>
           </SplitRow>
           <Icon name="chevron-forward" size={16} />

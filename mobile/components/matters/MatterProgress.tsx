@@ -1,24 +1,27 @@
 import { formatInstant } from '@mohar/domain/india/dates';
-import { type Stage, type Step, stepsOf } from '@mohar/domain/matters/steps';
-import { recordLabels } from '@mohar/domain/matters/wording';
+import { stageOf } from '@mohar/domain/matters/stage';
+import { type Milestone, type Step, stepsOf, stepsSinceFiling } from '@mohar/domain/matters/steps';
+import { recordLabels, statusName } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, type IconName, SplitRow } from '@/components/common';
+import { AppText, Icon, type IconName, SplitRow, Stack } from '@/components/common';
 import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { MatterStatusChip } from './MatterStatusChip';
 
-const STAGE_ICONS: Record<Stage, IconName> = {
+const MILESTONE_ICONS: Record<Milestone, IconName> = {
   paid: 'card-outline',
   review: 'reader-outline',
   filing: 'paper-plane-outline',
   office: 'business-outline',
+  journal: 'newspaper-outline',
+  opposition: 'hand-left-outline',
   outcome: 'ribbon-outline',
 };
 const STATE_ICONS: Partial<Record<Step['state'], IconName>> = { done: 'checkmark', stopped: 'close' };
-const SPOKEN_STATES = { done: 'done', current: 'in progress', ahead: 'not reached', stopped: 'ended here' };
 
 const WIDTH_FOR_ALL_NAMES = 350;
 
@@ -26,18 +29,31 @@ const WIDTH_FOR_ALL_NAMES = 350;
 export function MatterProgress({ matter }: { matter: MatterDetail }): ReactNode {
   const styles = useStyles();
   const field = matter.registrationNo ? 'registrationNo' : 'applicationNo';
+  const steps = matter.orderId ? stepsOf(matter) : stepsSinceFiling(matter);
   return (
     <>
-      <SplitRow align="flex-start" minWidth={140} end={<MatterStatusChip matter={matter} />}>
+      <SplitRow
+        align="flex-start"
+        minWidth={140}
+        end={
+          <Stack gap="xxs" align="flex-end">
+            <MatterStatusChip matter={matter} />
+            {stageOf(matter) !== matter.status && (
+              <AppText variant="caption">{say('story.status', { status: statusName(matter) })}</AppText>
+            )}
+          </Stack>
+        }
+      >
         <View style={styles.reference}>
-          <AppText variant="caption">{matter[field] ? recordLabels(matter)[field] : 'Started on'}</AppText>
+          <AppText variant="caption">
+            {matter[field] ? recordLabels(matter)[field] : say('matters.startedOn')}
+          </AppText>
           <AppText variant="heading" weight="bold" selectable>
             {matter[field] ?? formatInstant(matter.createdAt, 'D MMM YYYY')}
           </AppText>
         </View>
       </SplitRow>
-      {/* A registration obtained elsewhere took none of these steps here. */}
-      {matter.orderId && <Stepper steps={stepsOf(matter)} />}
+      {steps.length > 0 && <Stepper steps={steps} />}
     </>
   );
 }
@@ -59,13 +75,13 @@ function Stepper({ steps }: { steps: Step[] }): ReactNode {
     steps[index]?.state === 'done' && steps[index + 1]?.state !== 'ahead';
   return (
     <>
-      <View role="list" aria-label="Steps" style={styles.steps}>
-        {steps.map(({ stage, name, state }, index) => (
+      <View role="list" aria-label={say('matters.steps')} style={styles.steps}>
+        {steps.map(({ milestone, name, state }, index) => (
           <View
-            key={stage}
+            key={milestone}
             role="listitem"
             accessible
-            aria-label={`${name}, ${SPOKEN_STATES[state]}`}
+            aria-label={say('matters.steps.spoken', { name, state })}
             style={[styles.step, isWide && styles.evenStep]}
           >
             <View style={styles.track}>
@@ -74,13 +90,17 @@ function Stepper({ steps }: { steps: Step[] }): ReactNode {
               />
               <View style={[styles.circle, styles[state], { width: size, height: size }]}>
                 <Icon
-                  name={STATE_ICONS[state] ?? STAGE_ICONS[stage]}
+                  name={STATE_ICONS[state] ?? MILESTONE_ICONS[milestone]}
                   size={size / 2 + 1}
                   color={inks[state]}
                 />
               </View>
               <View
-                style={[styles.line, isWalked(index) && styles.walked, stage === 'outcome' && styles.unseen]}
+                style={[
+                  styles.line,
+                  isWalked(index) && styles.walked,
+                  milestone === 'outcome' && styles.unseen,
+                ]}
               />
             </View>
             {namesFit && (
@@ -98,7 +118,11 @@ function Stepper({ steps }: { steps: Step[] }): ReactNode {
       </View>
       {!namesFit && (
         <AppText variant="label" color="accent" center aria-hidden>
-          {`Step ${reached + 1} of ${steps.length}: ${steps[reached]?.name}`}
+          {say('matters.steps.reached', {
+            position: reached + 1,
+            count: steps.length,
+            name: steps[reached]?.name ?? '',
+          })}
         </AppText>
       )}
     </>

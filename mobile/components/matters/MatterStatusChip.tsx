@@ -1,9 +1,9 @@
-import type { MatterState } from '@mohar/domain/matters/status';
-import { statusName } from '@mohar/domain/matters/wording';
+import { type StagedMatter, stageName, stageOf } from '@mohar/domain/matters/stage';
 import type { ReactNode } from 'react';
 import { StatusChip } from '@/components/common';
-import { STATUS_TONES } from '@/lib/matters/looks';
+import { STAGE_LOOKS } from '@/lib/matters/looks';
 
-export function MatterStatusChip({ matter }: { matter: MatterState }): ReactNode {
-  return <StatusChip label={statusName(matter)} tone={STATUS_TONES[matter.status]} />;
+/** The status, or the stage where the recorded steps have gone beyond it. */
+export function MatterStatusChip({ matter }: { matter: StagedMatter }): ReactNode {
+  return <StatusChip label={stageName(matter)} tone={STAGE_LOOKS[stageOf(matter)].tone} />;
 }

@@ -1,6 +1,7 @@
 import { formatDay, formatInstant } from '@mohar/domain/india/dates';
 import type { TimelineEvent } from '@mohar/domain/matters/contract';
 import { type MatterDetail, RECENT_EVENTS } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import {
@@ -32,8 +33,8 @@ export function MatterTimeline({ matter }: { matter: MatterDetail }): ReactNode 
   const events = hasWhole ? whole.items : matter.timeline;
   const standing = events.find(({ toStatus }) => toStatus !== null);
   return (
-    <SectionCard title="Timeline" icon="time-outline" tone="violet">
-      <View role="list" aria-label="Timeline">
+    <SectionCard title={say('matters.timeline')} icon="time-outline" tone="violet">
+      <View role="list" aria-label={say('matters.timeline')}>
         {events.map((event, index) => (
           <EventRow
             key={event.id}
@@ -48,7 +49,7 @@ export function MatterTimeline({ matter }: { matter: MatterDetail }): ReactNode 
       ) : (
         (hasWhole ? whole.hasMore : events.length === RECENT_EVENTS) && (
           <Button
-            label="Show earlier"
+            label={say('matters.timeline.earlier')}
             variant="text"
             loading={wantsAll && (whole.isPending || whole.isLoadingMore)}
             onPress={() => (wantsAll ? whole.loadMore() : setWantsAll(true))}
@@ -73,7 +74,12 @@ function EventRow({
   const { kind, title, note, happenedOn, at, document, actorName, isTakenBack } = event;
   const isMilestone = kind === 'move' && !isTakenBack;
   const struck = isTakenBack && styles.struck;
-  const byline = [isTakenBack && 'Taken back', actorName && `By ${actorName}`].filter(Boolean).join(' · ');
+  const byline = [
+    isTakenBack && say('matters.timeline.takenBack'),
+    actorName && say('matters.timeline.by', { name: actorName }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Row role="listitem" align="stretch">
       <Stack gap="xxs" align="center">

@@ -4,9 +4,12 @@ import { moveAdvice, moveLabel } from '@mohar/domain/matters/move-wording';
 import type { MatterStatus } from '@mohar/domain/matters/status';
 import { recordLabels } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { lines } from '@mohar/domain/wording/compose';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/common';
-import { DateField, FormSheet, TextField } from '@/components/form';
+import { CheckboxField, DateField, FormSheet, TextField } from '@/components/form';
 import { useMoveMatter } from '@/hooks/useMatters';
 import { OfficeNumberField } from './OfficeNumberField';
 
@@ -23,9 +26,11 @@ export function MoveSheet({
   const labels = recordLabels(matter);
   const isClosing = to === 'abandoned';
   const hasCertificate = to === 'registered' && matter.kind === 'application';
-  // A mark is registered under its application number.
-  const registrationNo = hasCertificate && matter.type === 'trademark' ? matter.applicationNo : undefined;
+  const { keepsApplicationNumber, term } = RIGHTS[matter.right];
+  const registrationNo = hasCertificate && keepsApplicationNumber ? matter.applicationNo : undefined;
   const unmet = hasCertificate || isClosing ? matter.docket.running.map(describeDue) : [];
+  const { amendment } = matter.paperwork;
+  const unagreed = to === 'filed' && amendment?.status !== 'approved' ? amendment : null;
   return (
     <FormSheet
       title={moveLabel(matter, to)}
@@ -40,14 +45,28 @@ export function MoveSheet({
       {(form) => (
         <>
           {unmet.length > 0 && (
-            <Notice tone="amber" title="Still running on this matter" message={unmet.join('\n')} />
+            <Notice tone="amber" title="Still running on this matter" message={word(lines(...unmet))} />
+          )}
+          {unagreed && (
+            <Notice
+              tone="amber"
+              title={say('matters.objection.title')}
+              message={
+                unagreed.askedChange
+                  ? say('matters.objection.asked', { askedChange: unagreed.askedChange })
+                  : say('matters.objection.unanswered')
+              }
+            />
+          )}
+          {unagreed?.status === 'change_asked' && (
+            <CheckboxField form={form} name="isObjectionSettled" label={say('matters.objection.confirm')} />
           )}
           {to === 'filed' && <OfficeNumberField form={form} name="applicationNo" matter={matter} />}
           {hasCertificate && <OfficeNumberField form={form} name="registrationNo" matter={matter} />}
           {hasCertificate && (
             <DateField form={form} name="registeredOn" label={labels.registeredOn} max={matter.today} />
           )}
-          {hasCertificate && matter.type === 'copyright' && (
+          {hasCertificate && !term && (
             <DateField
               form={form}
               name="expiresOn"

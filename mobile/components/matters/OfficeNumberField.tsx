@@ -1,6 +1,7 @@
 import { type NumberField, numberWarning } from '@mohar/domain/matters/numbers';
 import type { MatterNature } from '@mohar/domain/matters/status';
 import { recordLabels } from '@mohar/domain/matters/wording';
+import { worded } from '@mohar/domain/wording/worded';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { AppText, Stack } from '@/components/common';
@@ -9,6 +10,8 @@ import { type AppForm, type FieldName, TextField } from '@/components/form';
 interface Props<Values extends FieldValues> {
   form: AppForm<Values>;
   name: NoInfer<FieldName<Values>> & NumberField;
+  /** Which number it is, where its name does not say. */
+  holds?: NumberField;
   matter: MatterNature;
 }
 
@@ -16,16 +19,17 @@ interface Props<Values extends FieldValues> {
 export function OfficeNumberField<Values extends FieldValues>({
   form,
   name,
+  holds = name,
   matter,
 }: Props<Values>): ReactNode {
   const typed: unknown = useWatch({ control: form.control, name });
-  const warning = numberWarning(matter, name, String(typed ?? ''));
+  const warning = worded(numberWarning(matter, holds, String(typed ?? '')));
   return (
     <Stack gap="xs">
       <TextField
         form={form}
         name={name}
-        label={recordLabels(matter)[name]}
+        label={recordLabels(matter)[holds]}
         autoCapitalize="characters"
         autoCorrect={false}
       />

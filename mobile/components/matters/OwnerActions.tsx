@@ -1,5 +1,6 @@
-import { isUnderWay } from '@mohar/domain/matters/status';
+import { isEngaged } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { ListRow, RowGroup, toast } from '@/components/common';
 import { useStartFiling } from '@/hooks/useStartFiling';
@@ -11,22 +12,22 @@ export function OwnerActions({ matter }: { matter: MatterDetail }): ReactNode {
 
   return (
     <>
-      {(inAnotherClass || isUnderWay(matter)) && (
+      {(inAnotherClass || isEngaged(matter)) && (
         <RowGroup>
           {inAnotherClass && (
             <ListRow
               icon="copy-outline"
               tone="blue"
-              title="File in another class"
-              hint="The same mark, for other goods or services"
+              title={say('matters.anotherClass')}
+              hint={say('matters.anotherClass.hint')}
               onPress={() => inAnotherClass().catch(toast.error)}
             />
           )}
-          {isUnderWay(matter) && (
+          {isEngaged(matter) && (
             <ListRow
               icon="close-circle-outline"
-              title="Withdraw"
-              hint="End the work on this matter"
+              title={say('matters.withdraw')}
+              hint={say('matters.withdraw.hint')}
               danger
               onPress={() => setWithdrawing(true)}
             />

@@ -9,9 +9,9 @@ export function StepSegments({ steps }: { steps: Step[] }): ReactNode {
   const styles = useStyles();
   return (
     <Row gap="xs">
-      {steps.map(({ stage, state }) => (
+      {steps.map(({ milestone, state }) => (
         <View
-          key={stage}
+          key={milestone}
           style={[styles.segment, state === 'done' && styles.done, state === 'current' && styles.current]}
         />
       ))}

@@ -1,6 +1,7 @@
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { statusName } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { statusWithRequests } from '@mohar/domain/requests/rules';
 import { type ReactNode, useState } from 'react';
 import { FormSheet, TextField } from '@/components/form';
 import { useTakeBackMove } from '@/hooks/useMatters';
@@ -15,7 +16,11 @@ export function TakeBackSheet({
   const takeBack = useTakeBackMove();
   // The sheet is about the move that the expert saw, even if another follows while it is open.
   const [matter] = useState(live);
-  const former = statusName({ ...matter, status: matter.takeBackTo ?? matter.status });
+  const to = matter.takeBackTo ?? matter.status;
+  const former = statusName({
+    ...matter,
+    status: matter.requests.open.length > 0 ? statusWithRequests(to, true) : to,
+  });
   return (
     <FormSheet
       title={`Take back “${statusName(matter)}”`}

@@ -1,6 +1,7 @@
 import { mattersApi } from '@mohar/domain/matters/contract';
-import { WITHDRAWAL } from '@mohar/domain/matters/move-wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { isNotice } from '@mohar/domain/matters/status';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/common';
 import { RunningDeadlines } from '@/components/docket/RunningDeadlines';
@@ -11,9 +12,9 @@ export function WithdrawSheet({ matter, onClose }: { matter: MatterDetail; onClo
   const withdraw = useWithdrawMatter();
   return (
     <FormSheet
-      title="Withdraw this matter?"
-      message={WITHDRAWAL.message}
-      submitLabel="Withdraw"
+      title={say('matters.withdraw.title')}
+      message={say('matters.withdraw.message')}
+      submitLabel={say('matters.withdraw')}
       destructive
       schema={mattersApi.withdraw.body}
       onSubmit={(body) => withdraw.mutateAsync({ params: { matterId: matter.id }, body })}
@@ -21,13 +22,21 @@ export function WithdrawSheet({ matter, onClose }: { matter: MatterDetail; onClo
     >
       {(form) => (
         <>
-          <Notice
-            tone="amber"
-            title={WITHDRAWAL.deadlinesTitle}
-            message={matter.filedAt ? WITHDRAWAL.afterFiling : WITHDRAWAL.beforeFiling}
-          />
+          {isNotice(matter.kind) ? (
+            <Notice
+              tone="amber"
+              title={say('notice.withdraw.title')}
+              message={say('notice.withdraw.message')}
+            />
+          ) : (
+            <Notice
+              tone="amber"
+              title={say('matters.withdraw.deadlines')}
+              message={say(matter.filedAt ? 'matters.withdraw.afterFiling' : 'matters.withdraw.beforeFiling')}
+            />
+          )}
           <RunningDeadlines matter={matter} />
-          <TextField form={form} name="reason" label="Reason" optional multiline />
+          <TextField form={form} name="reason" label={say('common.reason')} optional multiline />
         </>
       )}
     </FormSheet>

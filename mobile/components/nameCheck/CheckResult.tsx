@@ -1,38 +1,46 @@
 import type { NameToCheck } from '@mohar/domain/name-check/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, QueryState, RowGroup } from '@/components/common';
-import { RevealContext } from '@/components/shell/ScrollArea';
+import { RevealContext } from '../common/frame/ScrollArea';
 import { space } from '@/constants/layout';
 import { useNameCheck } from '@/hooks/useNameCheck';
+import { CompareNames } from './CompareNames';
 import { ReportCards } from './ReportCards';
 
 export function CheckPreview(): ReactNode {
   return (
-    <RowGroup title="What we look for">
+    <RowGroup title={say('names.preview.title')}>
       <ListRow
         icon="hand-left-outline"
         tone="amber"
-        title="Names that get refused"
-        hint="Those that only describe or praise, places and protected names"
+        title={say('names.preview.grounds')}
+        hint={say('names.groundsHint')}
       />
       <ListRow
         icon="git-compare-outline"
         tone="violet"
-        title="Marks like yours"
-        hint="By spelling, sound and meaning, in Indian scripts too"
+        title={say('names.preview.marks')}
+        hint={say('names.preview.marksHint')}
       />
       <ListRow
         icon="pricetags-outline"
         tone="blue"
-        title="The wrong class"
-        hint="Government fees are not refunded after a mistake"
+        title={say('names.preview.class')}
+        hint={say('names.preview.classHint')}
       />
     </RowGroup>
   );
 }
 
-export function CheckResult({ name }: { name: NameToCheck }): ReactNode {
+export function CheckResult({
+  name,
+  onChangeMark,
+}: {
+  name: NameToCheck;
+  onChangeMark: (markText: string) => void;
+}): ReactNode {
   const query = useNameCheck(name);
   const reveal = use(RevealContext);
   const view = useRef<View>(null);
@@ -40,8 +48,18 @@ export function CheckResult({ name }: { name: NameToCheck }): ReactNode {
   // Again once it has loaded, since only then is the page long enough.
   useEffect(() => void scrollHere(), [query.isPending]);
   return (
-    <View ref={view} collapsable={false} role="region" aria-label="Report" style={styles.cards}>
-      <QueryState query={query}>{(report) => <ReportCards report={report} />}</QueryState>
+    <View
+      ref={view}
+      collapsable={false}
+      role="region"
+      aria-label={say('names.report.region')}
+      style={styles.cards}
+    >
+      <QueryState query={query}>
+        {(report) => (
+          <ReportCards report={report} wayOn={<CompareNames name={name} onChoose={onChangeMark} />} />
+        )}
+      </QueryState>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ClassSuggestion } from '@mohar/domain/classes/contract';
-import { classLabel, niceClassOf } from '@mohar/domain/classes/nice-classes';
+import { classLabel, classSummary } from '@mohar/domain/classes/nice-classes';
 import { Fragment, type ReactNode, useState } from 'react';
 import { Accordion, AppText, Button, ChoiceCard, Stack } from '@/components/common';
 import type { LiveAdvice } from '@/hooks/useClasses';
@@ -7,6 +7,7 @@ import { messageOf, OfflineError } from '@/lib/api/errors';
 import { looksOfClass } from '@/lib/nameCheck/looks';
 import { ClassPicker } from './ClassPicker';
 import { WordingChips } from './WordingChips';
+import { say, word } from '@mohar/domain/wording/phrase';
 
 interface Props {
   advice: LiveAdvice;
@@ -16,21 +17,18 @@ interface Props {
   onChangeDescription: (description: string) => void;
 }
 
-type Choice = Omit<ClassSuggestion, 'fit' | 'title'> & { fit: keyof typeof FIT_LABELS };
-
-const FIT_LABELS = { likely: 'Likely', possible: 'Possible', remote: 'Less likely', own: 'Your choice' };
+type Choice = Omit<ClassSuggestion, 'fit' | 'title'> & { fit: ClassSuggestion['fit'] | 'own' };
 
 function tagOf({ fit, matchedWords }: Choice): string {
-  return matchedWords.length > 0 ? `${FIT_LABELS[fit]}: ${matchedWords.join(', ')}` : FIT_LABELS[fit];
+  const label = say(`classes.fit.${fit}`);
+  return matchedWords.length > 0 ? `${label}: ${matchedWords.join(', ')}` : label;
 }
 
 function whyNoSuggestions({ data, error, isLooking }: LiveAdvice): string {
-  if (error instanceof OfflineError) return 'Suggestions need a connection, but you can browse every class.';
-  if (error) return `No class could be suggested. ${messageOf(error)}`;
-  if (isLooking) return 'Finding your class…';
-  return data
-    ? 'We did not recognise those words. Name the product or service itself, or browse the classes.'
-    : 'Say what you sell, and the likely classes appear here.';
+  if (error instanceof OfflineError) return say('classes.offline');
+  if (error) return say('classes.failed', { problem: messageOf(error) });
+  if (isLooking) return say('classes.looking');
+  return data ? say('classes.unrecognised') : say('classes.prompt');
 }
 
 export function ClassSuggestions({
@@ -46,7 +44,7 @@ export function ClassSuggestions({
   const shown: Choice[] = suggestions.filter((each) => !folded.includes(each));
   const own: Choice[] =
     niceClass && !shown.some((each) => each.niceClass === niceClass)
-      ? [{ niceClass, fit: 'own', matchedWords: [], wordings: [] }]
+      ? [{ niceClass, fit: 'own', matchedWords: [], wordings: [], wordingSources: [] }]
       : [];
 
   function pick(picked: number): void {
@@ -59,13 +57,18 @@ export function ClassSuggestions({
       <ChoiceCard
         {...looksOfClass(choice.niceClass)}
         title={classLabel(choice.niceClass)}
-        description={niceClassOf(choice.niceClass).summary}
+        description={word(classSummary(choice.niceClass))}
         tag={tagOf(choice)}
         selected={choice.niceClass === niceClass}
         onPress={() => onChangeClass(choice.niceClass)}
       />
       {choice.niceClass === niceClass && (
-        <WordingChips wordings={choice.wordings} description={description} onChange={onChangeDescription} />
+        <WordingChips
+          wordings={choice.wordings}
+          sources={choice.wordingSources}
+          description={description}
+          onChange={onChangeDescription}
+        />
       )}
     </Fragment>
   );
@@ -73,10 +76,12 @@ export function ClassSuggestions({
   return (
     <Stack>
       {own.length + suggestions.length > 0 && (
-        <Stack role="radiogroup" aria-label="Suggestions">
+        <Stack role="radiogroup" aria-label={say('classes.suggestions')}>
           {[...own, ...shown].map(renderChoice)}
           {folded.length > 0 && (
-            <Accordion title={`Less likely (${folded.length})`}>{folded.map(renderChoice)}</Accordion>
+            <Accordion title={say('classes.lessLikely', { count: folded.length })}>
+              {folded.map(renderChoice)}
+            </Accordion>
           )}
         </Stack>
       )}
@@ -86,7 +91,7 @@ export function ClassSuggestions({
         </AppText>
       )}
       <Button
-        label="Browse all 45 classes"
+        label={say('classes.browse')}
         icon="shapes-outline"
         variant="outlined"
         compact

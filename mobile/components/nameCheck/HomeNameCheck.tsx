@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { HelpBanner } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function HomeNameCheck(): ReactNode {
   return (
     <HelpBanner
       icon="search"
-      title="Have a name in mind?"
-      message="See its class and its risks before you pay. It is free."
-      action={{ label: 'Check a name', onPress: () => navigate('NameCheck') }}
+      title={say('names.home.title')}
+      message={say('names.home.message')}
+      action={{ label: say('screens.NameCheck'), onPress: () => navigate('NameCheck') }}
     />
   );
 }

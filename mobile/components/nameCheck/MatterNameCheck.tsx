@@ -1,19 +1,17 @@
-import { formatInstant } from '@mohar/domain/india/dates';
-import { isIntake } from '@mohar/domain/intake/intake';
+import { markAppliedFor } from '@mohar/domain/matters/intake-of';
 import { isActive } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { type ReactNode, useState } from 'react';
 import { Button, Notice, Row, SectionCard } from '@/components/common';
 import { FreshReportSheet, OrderReportSheet } from './ReportSheets';
 import { RiskNotice } from './RiskNotice';
+import { say } from '@mohar/domain/wording/phrase';
 
-export function MatterNameCheck({
-  matter: { id, status, intake, nameCheck },
-}: {
-  matter: MatterDetail;
-}): ReactNode {
+export function MatterNameCheck({ matter }: { matter: MatterDetail }): ReactNode {
+  const { id, status, nameCheck } = matter;
+  const intake = markAppliedFor(matter);
   const [reading, setReading] = useState<'saved' | 'fresh' | null>(null);
-  if (!nameCheck || !isIntake(intake) || intake.type !== 'trademark') return null;
+  if (!nameCheck || !intake) return null;
   const { markText, niceClass, description } = intake;
   const wasAmended =
     markText !== nameCheck.markText ||
@@ -23,21 +21,26 @@ export function MatterNameCheck({
 
   return (
     <SectionCard
-      title="Name check"
-      hint={`Saved with the order on ${formatInstant(nameCheck.checkedAt, 'D MMM YYYY')}`}
+      title={say('names.report.title')}
+      hint={say('names.saved', { at: nameCheck.checkedAt })}
       icon="search"
       tone="blue"
     >
       {isActive(status) && <RiskNotice report={nameCheck} />}
-      {wasAmended && (
-        <Notice
-          tone="amber"
-          message="The mark or what it covers has changed since. Check again for today’s result."
-        />
-      )}
+      {wasAmended && <Notice tone="amber" message={say('names.amended')} />}
       <Row wrap gap="sm">
-        <Button label="Read the report" variant="outlined" compact onPress={() => setReading('saved')} />
-        <Button label="Check again" variant="text" compact onPress={() => setReading('fresh')} />
+        <Button
+          label={say('names.readReport')}
+          variant="outlined"
+          compact
+          onPress={() => setReading('saved')}
+        />
+        <Button
+          label={say('names.compare.retry')}
+          variant="text"
+          compact
+          onPress={() => setReading('fresh')}
+        />
       </Row>
       {reading === 'saved' && (
         <OrderReportSheet matterId={id} markText={nameCheck.markText} onClose={close} />

@@ -4,11 +4,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button, QueryState, Sheet } from '@/components/common';
 import { useNameCheck, useOrderReport } from '@/hooks/useNameCheck';
-import { SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
+import { SHARE_ICON, shareFile, shareLabel } from '@/lib/files/linkedFiles';
 import type { LinkedFile } from '@/lib/files/pickedFile';
 import { checkFile, orderReportFile } from '@/lib/nameCheck/reportFiles';
 import { ForgottenClasses } from './ForgottenClasses';
 import { ReportCards } from './ReportCards';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Closable {
   onClose: () => void;
@@ -20,15 +21,10 @@ function ReportSheet({
   onClose,
 }: Closable & { query: UseQueryResult<NameReport>; file: LinkedFile }): ReactNode {
   const share = (
-    <Button
-      label={`${SHARE_LABEL} PDF`}
-      icon={SHARE_ICON}
-      variant="outlined"
-      onPress={() => shareFile(file)}
-    />
+    <Button label={shareLabel('PDF')} icon={SHARE_ICON} variant="outlined" onPress={() => shareFile(file)} />
   );
   return (
-    <Sheet title="Name check" onClose={onClose} footer={query.data && share}>
+    <Sheet title={say('names.report.title')} onClose={onClose} footer={query.data && share}>
       <QueryState query={query}>
         {(report) => (
           <>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type Action, Notice } from '@/components/common';
 import { RISK_LOOKS } from '@/lib/nameCheck/looks';
 import { Reasons } from './Reasons';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Props {
   report: Pick<NameReport, 'markText' | 'niceClass' | 'risk'>;
@@ -14,7 +15,7 @@ export function RiskNotice({ report: { markText, niceClass, risk }, action }: Pr
     <Notice
       {...RISK_LOOKS[risk.level]}
       title={risk.title}
-      message={`For “${markText}” in class ${niceClass}`}
+      message={say('names.risk.subject', { markText, niceClass })}
       action={action}
     >
       <Reasons reasons={risk.reasons} />

@@ -1,10 +1,5 @@
 import type { PicturedMark } from '@mohar/domain/name-check/report';
-import {
-  CLOSENESS_LABELS,
-  describeApplication,
-  factsOfMark,
-  REPORT_WORDS,
-} from '@mohar/domain/name-check/wording';
+import { describeApplication, factsOfMark } from '@mohar/domain/name-check/wording';
 import { type ReactNode, useState } from 'react';
 import { AppText, Button, Facts, Row, Stack, StatusChip } from '@/components/common';
 import { EntryPicture } from '@/components/register/EntryPicture';
@@ -12,6 +7,7 @@ import { radius, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { CLOSENESS_TONES } from '@/lib/nameCheck/looks';
 import { Reasons } from './Reasons';
+import { say } from '@mohar/domain/wording/phrase';
 
 const SHOWN_AT_FIRST = 3;
 
@@ -25,14 +21,16 @@ function SimilarMarkCard({ similar }: { similar: PicturedMark }): ReactNode {
           <AppText variant="subheading" selectable style={styles.mark}>
             {mark}
           </AppText>
-          <StatusChip label={CLOSENESS_LABELS[closeness]} tone={CLOSENESS_TONES[closeness]} />
+          <StatusChip label={say(`names.closeness.${closeness}`)} tone={CLOSENESS_TONES[closeness]} />
         </Row>
         <AppText variant="caption" selectable>
           {describeApplication(similar)}
         </AppText>
-        {similar.readFromPicture && <AppText variant="caption">{REPORT_WORDS.readFromPicture}</AppText>}
+        {similar.readFromPicture && (
+          <AppText variant="caption">{say('names.report.readFromPicture')}</AppText>
+        )}
       </Stack>
-      <EntryPicture entry={similar} label={`The picture of ${mark}`} style={styles.picture} />
+      <EntryPicture entry={similar} label={say('names.mark.picture', { mark })} style={styles.picture} />
       <Stack gap="xxs">
         <Reasons reasons={similar.reasons} />
       </Stack>
@@ -51,7 +49,7 @@ export function SimilarMarks({ marks }: { marks: readonly PicturedMark[] }): Rea
       ))}
       {shown.length < marks.length && (
         <Button
-          label={`Show ${marks.length - shown.length} more`}
+          label={say('names.mark.more', { count: marks.length - shown.length })}
           variant="text"
           onPress={() => setShowsAll(true)}
         />

@@ -1,17 +1,11 @@
-import { pathOf } from '@mohar/domain/contract/endpoint';
 import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
-import { type Headline, newsApi } from '@mohar/domain/news/contract';
+import type { Headline } from '@mohar/domain/news/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Divider, Icon, Row, Stack, toast } from '@/components/common';
 import { useTheme } from '@/hooks/useTheme';
-import { requireOnline } from '@/lib/api/connectivity';
-import { openLink } from '@/lib/openLink';
-
-async function openArticle(postId: string): Promise<void> {
-  requireOnline();
-  await openLink(pathOf(newsApi.article, { params: { postId } }));
-}
+import { openArticle } from '@/lib/openArticle';
 
 export function HeadlineCard({ post }: { post: Headline }): ReactNode {
   const { colors } = useTheme();
@@ -26,10 +20,13 @@ export function HeadlineCard({ post }: { post: Headline }): ReactNode {
       <Divider />
       <Row gap="xs">
         <AppText variant="caption" grow>
-          {formatDay(dayInIndia(post.publishedAt))} · {post.readingMinutes} min read
+          {say('news.byline', {
+            date: formatDay(dayInIndia(post.publishedAt)),
+            minutes: post.readingMinutes,
+          })}
         </AppText>
         <AppText variant="strong" color="accent">
-          Read
+          {say('news.read')}
         </AppText>
         <Icon name="arrow-forward" size={16} color={colors.accent} />
       </Row>

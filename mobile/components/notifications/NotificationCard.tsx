@@ -1,5 +1,6 @@
 import { formatTime } from '@mohar/domain/india/dates';
 import type { Notification } from '@mohar/domain/notifications/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/layout';
@@ -22,7 +23,7 @@ export function NotificationCard({
       <Row align="flex-start">
         <SideIcon icon={icon} tone={tone} size={44} solid={!readAt} />
         <Stack gap="xxs" grow>
-          <SplitRow gap="sm" end={!readAt && <StatusChip label="New" tone="orange" />}>
+          <SplitRow gap="sm" end={!readAt && <StatusChip label={say('notices.list.new')} tone="orange" />}>
             <AppText weight={readAt ? 'medium' : 'semibold'} grow>
               {title}
             </AppText>

@@ -1,12 +1,19 @@
 import type { MatterSummary } from '@mohar/domain/matters/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { useDocuments, useVaultUsage } from '@/hooks/useDocuments';
+import { useIsStaff } from '@/hooks/useAccess';
+import { useConsultations } from '@/hooks/useConsultations';
+import { useVaultUsage } from '@/hooks/useDocuments';
 import { useQueue } from '@/hooks/useConsole';
-import { useHome, useMatterCounts, useMatters } from '@/hooks/useMatters';
+import { useHome } from '@/hooks/useMatters';
 import { useOnline } from '@/hooks/useOnline';
-import { useUser } from '@/hooks/useSession';
+import { useKeepWholeList, useWholeList } from '@/hooks/useWholeList';
 import { forgetMattersBut, storeMatters } from '@/lib/offline/matterCopies';
+import { documentsService } from '@/services/documentsApi';
+import { mattersService } from '@/services/mattersApi';
+
+/** Each takes a request, so of a large portfolio only the latest are fetched unopened. */
+const MATTERS_KEPT_IN_FULL = 100;
 
 function MatterCopies({ matters, dropsOthers }: { matters: MatterSummary[]; dropsOthers?: boolean }): null {
   const client = useQueryClient();
@@ -27,10 +34,11 @@ function MatterCopies({ matters, dropsOthers }: { matters: MatterSummary[]; drop
 
 function ApplicantCopies(): ReactNode {
   useHome();
-  useMatterCounts(undefined);
-  useDocuments({ search: '' });
+  useKeepWholeList(mattersService.list);
+  useKeepWholeList(documentsService.list);
   useVaultUsage();
-  return <MatterCopies matters={useMatters({}).items} />;
+  const matters = useWholeList(mattersService.list) ?? [];
+  return <MatterCopies matters={matters.slice(0, MATTERS_KEPT_IN_FULL)} />;
 }
 
 /** A matter that has left the queue, as a reassigned one does, leaves the device too. */
@@ -39,7 +47,9 @@ function ExpertCopies(): ReactNode {
   return queue.data && <MatterCopies matters={queue.items} dropsOthers />;
 }
 
-/** Keeps matters and the list of documents on the device, so that they open offline even if never opened before. */
+/** Keeps matters, calls and the list of documents on the device, so that they open offline even if never opened before. */
 export function OfflineCopies(): ReactNode {
-  return useUser().role === 'expert' ? <ExpertCopies /> : <ApplicantCopies />;
+  useConsultations('upcoming');
+  useConsultations('past');
+  return useIsStaff() ? <ExpertCopies /> : <ApplicantCopies />;
 }

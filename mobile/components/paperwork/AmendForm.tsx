@@ -1,8 +1,9 @@
-import { type Intake, INTAKE_SCHEMAS } from '@mohar/domain/intake/intake';
+import { type Intake } from '@mohar/domain/intake/intake';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { changesBetween, checkAmendment, feeChangeBetween } from '@mohar/domain/paperwork/amendments';
 import { amendmentNote } from '@mohar/domain/paperwork/contract';
 import { isPaperToSign } from '@mohar/domain/paperwork/papers';
+import { RIGHTS } from '@mohar/domain/rights/rights';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Notice } from '@/components/common';
@@ -21,7 +22,7 @@ export function AmendForm({ matter, intake }: { matter: MatterDetail; intake: In
   const [files] = useState(() => ({ chosen: createStore<FileChoice[]>([]), threadId: matter.threadId }));
   const [amended, setAmended] = useState<Intake | null>(null);
   const form = useAppForm<Intake>({
-    schema: INTAKE_SCHEMAS[intake.type],
+    schema: RIGHTS[intake.type].application.schema,
     defaultValues: intake,
     onSubmit: (values) => {
       checkAmendment(intake, values);

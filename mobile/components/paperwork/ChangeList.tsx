@@ -1,4 +1,5 @@
 import type { Change } from '@mohar/domain/paperwork/amendments';
+import { say, word, type Words } from '@mohar/domain/wording/phrase';
 import { diffArrays } from 'diff/lib/diff/array.js';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,28 +13,29 @@ interface Stretch {
 }
 
 /** Split at spaces only, since the library's own word splitter takes Indian scripts apart letter by letter. */
-function compareWords({ from, to }: Change): Record<'Was' | 'Now', Stretch[]> {
-  const parts = diffArrays(from?.split(/(\s+)/) ?? [], to?.split(/(\s+)/) ?? []);
+function compareWords({ from, to }: Change): Record<'was' | 'now', Stretch[]> {
+  const split = (value: Words | null): string[] => (value ? word(value).split(/(\s+)/) : []);
+  const parts = diffArrays(split(from), split(to));
   const without = (side: 'added' | 'removed'): Stretch[] =>
     parts
       .filter((part) => !part[side])
       .map(({ value, added, removed }) => ({ text: value.join(''), isChanged: added || removed }));
-  return { Was: without('added'), Now: without('removed') };
+  return { was: without('added'), now: without('removed') };
 }
 
-function Version({ when, stretches }: { when: 'Was' | 'Now'; stretches: Stretch[] }): ReactNode {
-  const tone = when === 'Was' ? 'red' : 'green';
+function Version({ when, stretches }: { when: 'was' | 'now'; stretches: Stretch[] }): ReactNode {
+  const tone = when === 'was' ? 'red' : 'green';
   const { tint } = useTheme().tones[tone];
   return (
     <Row align="flex-start" gap="sm" style={[styles.version, { backgroundColor: tint }]}>
       <AppText variant="strong" tone={tone} style={styles.when}>
-        {when}
+        {say(`paperwork.change.${when}`)}
       </AppText>
       <AppText grow color={stretches.length > 0 ? 'text' : 'body'}>
-        {stretches.length === 0 && 'None'}
+        {stretches.length === 0 && say('intake.none')}
         {stretches.map(({ text, isChanged }, index) =>
           isChanged ? (
-            <AppText key={index} tone={tone} weight="semibold" style={when === 'Was' && styles.struck}>
+            <AppText key={index} tone={tone} weight="semibold" style={when === 'was' && styles.struck}>
               {text}
             </AppText>
           ) : (
@@ -47,12 +49,13 @@ function Version({ when, stretches }: { when: 'Was' | 'Now'; stretches: Stretch[
 
 export function ChangeList({ changes }: { changes: Change[] }): ReactNode {
   return changes.map((change) => {
+    const label = word(change.label);
     const versions = compareWords(change);
     return (
-      <Stack key={change.label} role="group" aria-label={`Change to ${change.label}`} gap="xs">
-        <AppText variant="overline">{change.label}</AppText>
-        <Version when="Was" stretches={versions.Was} />
-        <Version when="Now" stretches={versions.Now} />
+      <Stack key={label} role="group" aria-label={say('paperwork.change', { label })} gap="xs">
+        <AppText variant="overline">{label}</AppText>
+        <Version when="was" stretches={versions.was} />
+        <Version when="now" stretches={versions.now} />
       </Stack>
     );
   });

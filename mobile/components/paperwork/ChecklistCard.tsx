@@ -1,4 +1,3 @@
-import { formatInstant } from '@mohar/domain/india/dates';
 import { isActive } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import {
@@ -9,17 +8,19 @@ import {
   type Verdict,
   VERDICTS,
 } from '@mohar/domain/paperwork/patent-checklist';
+import { say, word } from '@mohar/domain/wording/phrase';
+import { worded } from '@mohar/domain/wording/worded';
 import { type ReactNode, useState } from 'react';
 import { AppText, Button, Notice, Row, SectionCard, Stack, StatusChip } from '@/components/common';
 import type { Tone } from '@/constants/colors';
-import { useUser } from '@/hooks/useSession';
+import { useMay } from '@/hooks/useAccess';
 import { ChecklistSheet } from './ChecklistSheet';
 
 const TONES: Record<Verdict, Tone> = { met: 'green', concern: 'amber', unchecked: 'grey' };
 
 function Findings({ findings }: { findings: PatentFindings }): ReactNode {
   return PATENT_CHECK_KEYS.map((check) => {
-    const { title, hint } = PATENT_CHECKS[check];
+    const { title, hint } = worded(PATENT_CHECKS[check]);
     const { verdict, note } = findings[check];
     return (
       <Stack key={check} role="group" aria-label={title} gap="sm">
@@ -28,7 +29,7 @@ function Findings({ findings }: { findings: PatentFindings }): ReactNode {
             <AppText weight="medium">{title}</AppText>
             <AppText variant="caption">{hint}</AppText>
           </Stack>
-          <StatusChip label={VERDICTS[verdict]} tone={TONES[verdict]} />
+          <StatusChip label={word(VERDICTS[verdict])} tone={TONES[verdict]} />
         </Row>
         {note && <Notice tone="amber" message={note} />}
       </Stack>
@@ -37,7 +38,7 @@ function Findings({ findings }: { findings: PatentFindings }): ReactNode {
 }
 
 export function ChecklistCard({ matter }: { matter: MatterDetail }): ReactNode {
-  const mayRecord = useUser().role === 'expert' && isActive(matter.status);
+  const mayRecord = useMay('file') && isActive(matter.status);
   const [isRecording, setRecording] = useState(false);
   const { checklist } = matter.paperwork;
   if (!checklist && !mayRecord) return null;
@@ -45,20 +46,18 @@ export function ChecklistCard({ matter }: { matter: MatterDetail }): ReactNode {
     <SectionCard
       icon="shield-checkmark-outline"
       tone="green"
-      title="Legal checklist"
-      hint={checklist ? summariseFindings(checklist.findings) : 'Not recorded yet'}
+      title={say('paperwork.checks')}
+      hint={checklist ? word(summariseFindings(checklist.findings)) : say('paperwork.checks.none')}
     >
       {checklist && (
         <>
           <Findings findings={checklist.findings} />
-          <AppText variant="caption">
-            {`The expert's opinion on ${formatInstant(checklist.checkedAt, 'D MMM YYYY')}. The Patent Office makes its own examination.`}
-          </AppText>
+          <AppText variant="caption">{say('paperwork.checks.opinion', { day: checklist.checkedAt })}</AppText>
         </>
       )}
       {mayRecord && (
         <Button
-          label={checklist ? 'Update checklist' : 'Record checklist'}
+          label={checklist ? say('paperwork.checks.update') : say('paperwork.checks.record')}
           variant="outlined"
           onPress={() => setRecording(true)}
         />

@@ -1,3 +1,4 @@
+import { isInOtherScript } from '@mohar/domain/intake/fields';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -21,6 +22,11 @@ export function CopyRow({ label, value }: { label: string; value: string }): Rea
         <AppText weight="medium" selectable>
           {value}
         </AppText>
+        {isInOtherScript(value) && (
+          <AppText variant="caption" tone="amber">
+            Not in English. Unless it is the mark or a title, amend it before you request papers.
+          </AppText>
+        )}
       </Stack>
       <IconButton
         icon={isCopied ? 'checkmark' : 'copy-outline'}

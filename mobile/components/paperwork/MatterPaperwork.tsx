@@ -1,24 +1,33 @@
-import { isIntake } from '@mohar/domain/intake/intake';
+import { intakeOf } from '@mohar/domain/matters/intake-of';
 import { awaitsFiling, isActive } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { papersIntakeOf } from '@mohar/domain/paperwork/papers';
+import { RIGHTS } from '@mohar/domain/rights/rights';
 import type { ReactNode } from 'react';
-import { useUser } from '@/hooks/useSession';
+import { useIsStaff } from '@/hooks/useAccess';
 import { AmendmentCard } from './AmendmentCard';
 import { ChecklistCard } from './ChecklistCard';
 import { ExpertPapersCard, PapersAheadCard } from './PapersCards';
+import { RepresentationCard } from './RepresentationCard';
+
+export function MatterAmendment({ matter }: { matter: MatterDetail }): ReactNode {
+  const intake = intakeOf(matter, 'application');
+  const { amendment } = matter.paperwork;
+  if (!intake || !amendment || amendment.status === 'approved' || !awaitsFiling(matter.status)) return null;
+  return <AmendmentCard matterId={matter.id} intake={intake} amendment={amendment} />;
+}
 
 export function MatterPaperwork({ matter }: { matter: MatterDetail }): ReactNode {
-  const PapersCard = useUser().role === 'expert' ? ExpertPapersCard : PapersAheadCard;
-  const { intake, status } = matter;
-  const { amendment } = matter.paperwork;
-  if (matter.kind !== 'application' || !isIntake(intake)) return null;
+  const PapersCard = useIsStaff() ? ExpertPapersCard : PapersAheadCard;
+  const { status } = matter;
+  const intake = papersIntakeOf(matter);
+  if (!intake) return null;
+  const representation = 'type' in intake && RIGHTS[intake.type].application.representation?.(intake);
   return (
     <>
-      {amendment && amendment.status !== 'approved' && awaitsFiling(status) && (
-        <AmendmentCard matterId={matter.id} intake={intake} amendment={amendment} />
-      )}
+      {representation && <RepresentationCard matter={matter} {...representation} />}
       {isActive(status) && <PapersCard matter={matter} intake={intake} />}
-      {intake.type === 'patent' && <ChecklistCard matter={matter} />}
+      {'type' in intake && RIGHTS[intake.type].application.hasChecklist && <ChecklistCard matter={matter} />}
     </>
   );
 }

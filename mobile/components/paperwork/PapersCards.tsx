@@ -1,60 +1,76 @@
-import { counted } from '@mohar/domain/wording/counted';
-import type { Intake } from '@mohar/domain/intake/intake';
 import { awaitsFiling } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import {
   isPaperToSign,
-  PAPER_PROGRESS_LABELS,
   type PaperProgress,
-  PAPERS,
+  type PapersIntake,
   progressOfPapers,
   unrequestedPapers,
 } from '@mohar/domain/paperwork/papers';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { AppText, Button, Grid, SectionCard, SplitRow, Stack, StatusChip } from '@/components/common';
+import { AppText, Button, Grid, Notice, SectionCard, SplitRow, Stack, StatusChip } from '@/components/common';
 import type { Tone } from '@/constants/colors';
+import { useMay } from '@/hooks/useAccess';
 import { useRequestPapers } from '@/hooks/usePaperwork';
 import { navigate } from '@/lib/navigation/navigate';
 
-const TONES: Record<PaperProgress, Tone> = { not_requested: 'grey', requested: 'amber', received: 'green' };
+const TONES: Record<PaperProgress, Tone> = {
+  not_requested: 'grey',
+  requested: 'amber',
+  received: 'green',
+  outdated: 'red',
+};
 
 interface Props {
   matter: MatterDetail;
-  intake: Intake;
+  intake: PapersIntake;
 }
 
 export function ExpertPapersCard({ matter: { id: matterId, status, paperwork }, intake }: Props): ReactNode {
   const request = useRequestPapers();
+  const isApplication = 'type' in intake;
+  const mayAmend = useMay('file') && awaitsFiling(status) && isApplication;
   const missing = unrequestedPapers(intake, paperwork.paperRequests).length;
+  const papers = progressOfPapers(intake, paperwork.paperRequests);
   return (
-    <SectionCard icon="documents-outline" tone="blue" title="Paperwork" hint="What this filing needs">
-      {progressOfPapers(intake, paperwork.paperRequests).map(({ paper, progress }) => (
+    <SectionCard
+      icon="documents-outline"
+      tone="blue"
+      title={say('paperwork.card')}
+      hint={say('paperwork.card.hint')}
+    >
+      {papers.map(({ paper, progress }) => (
         <SplitRow
           key={paper}
-          end={<StatusChip label={PAPER_PROGRESS_LABELS[progress]} tone={TONES[progress]} />}
+          end={<StatusChip label={say(`assignment.paper.${progress}`)} tone={TONES[progress]} />}
         >
           <AppText weight="medium" grow>
-            {PAPERS[paper].label}
+            {say(`paperwork.paper.${paper}`)}
           </AppText>
         </SplitRow>
       ))}
+      {papers.some(({ progress }) => progress === 'outdated') && (
+        <Notice tone="amber" message={say('assignment.authorisation.outdated')} />
+      )}
       {missing > 0 && (
         <Button
-          label={`Request ${counted(missing, 'paper')}`}
+          label={say('paperwork.request', { count: missing })}
           icon="paper-plane-outline"
+          variant="outlined"
           onPress={() => request.mutateAsync({ params: { matterId } })}
         />
       )}
       <Grid minWidth={200}>
         <Button
-          label="Filing sheet"
+          label={say('paperwork.filingSheet')}
           icon="clipboard-outline"
           variant="outlined"
-          onPress={() => navigate('FilingSheet', { matterId })}
+          onPress={() => navigate(isApplication ? 'FilingSheet' : 'Drafting', { matterId })}
         />
-        {awaitsFiling(status) && (
+        {mayAmend && (
           <Button
-            label="Amend particulars"
+            label={say('paperwork.amend')}
             icon="create-outline"
             variant="outlined"
             onPress={() => navigate('AmendParticulars', { matterId })}
@@ -73,14 +89,14 @@ export function PapersAheadCard({ matter, intake }: Props): ReactNode {
     <SectionCard
       icon="documents-outline"
       tone="blue"
-      title="Papers to expect"
-      hint="Your expert will ask when they are needed"
+      title={say('paperwork.ahead')}
+      hint={say('paperwork.ahead.hint')}
     >
       {papers.map((paper) => (
         <Stack key={paper} gap="xxs">
-          <AppText weight="medium">{PAPERS[paper].label}</AppText>
+          <AppText weight="medium">{say(`paperwork.paper.${paper}`)}</AppText>
           <AppText variant="caption">
-            {isPaperToSign(paper) ? 'It comes filled in, ready to sign.' : PAPERS[paper].note}
+            {isPaperToSign(paper) ? say('paperwork.ahead.filledIn') : say(`paperwork.paper.${paper}.note`)}
           </AppText>
         </Stack>
       ))}

@@ -1,13 +1,16 @@
-import { PORTFOLIO_GUIDE, PORTFOLIO_LIMITS } from '@mohar/domain/portfolio/wording';
+import { formatSize } from '@mohar/domain/files/sizes';
+import { MAX_PORTFOLIO_BYTES, MAX_PORTFOLIO_ROWS } from '@mohar/domain/portfolio/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Button, Facts, IconSquare, SectionCard, toast, Touchable } from '@/components/common';
 import { DropZone } from '@/components/files';
 import { radius, space } from '@/constants/layout';
+import { useIsStaff } from '@/hooks/useAccess';
+import { portfolioTemplate } from '@/hooks/usePortfolio';
 import { makeStyles } from '@/hooks/useTheme';
 import { SHARE_ICON, shareFile } from '@/lib/files/linkedFiles';
 import type { PickedFile } from '@/lib/files/pickedFile';
 import { pickOfTypes } from '@/lib/files/pickFiles';
-import { portfolioTemplate } from '@/services/portfolioApi';
 
 // Android and Windows each have a name of their own for CSV.
 const TABLE_TYPES = [
@@ -20,6 +23,10 @@ const TABLE_TYPES = [
 
 export function ChoosePortfolio({ onChoose }: { onChoose: (file: PickedFile) => void }): ReactNode {
   const styles = useStyles();
+  const isStaff = useIsStaff();
+  const guide = (['client', 'number', 'status', 'dates'] as const).filter(
+    (part) => isStaff || part !== 'client',
+  );
 
   async function pick(): Promise<void> {
     const [file] = await pickOfTypes(false, TABLE_TYPES);
@@ -28,29 +35,35 @@ export function ChoosePortfolio({ onChoose }: { onChoose: (file: PickedFile) => 
 
   return (
     <>
-      <DropZone prompt="Drop it here" onDrop={onChoose}>
+      <DropZone prompt={say('portfolio.drop')} onDrop={onChoose}>
         <Touchable onPress={() => pick().catch(toast.error)} style={styles.target}>
           <IconSquare icon="cloud-upload-outline" tone="orange" size={48} />
           <AppText variant="strong" center>
-            Choose a spreadsheet
+            {say('portfolio.choose')}
           </AppText>
           <AppText variant="caption" center>
-            {`${PORTFOLIO_LIMITS}\nNothing is added until you confirm.`}
+            {say('portfolio.limits', { rows: MAX_PORTFOLIO_ROWS, size: formatSize(MAX_PORTFOLIO_BYTES) })}
           </AppText>
         </Touchable>
       </DropZone>
       <SectionCard
-        title="What the sheet needs"
+        title={say('portfolio.guide')}
         icon="grid-outline"
         tone="blue"
-        hint="One row for each registration. IP India’s column names work too."
+        hint={say('portfolio.guide.hint')}
       >
-        <Facts facts={PORTFOLIO_GUIDE.map((column) => ({ ...column, wide: true }))} />
+        <Facts
+          facts={guide.map((part) => ({
+            label: say(`portfolio.guide.${part}`),
+            value: say(`portfolio.guide.${part}.value`),
+            wide: true,
+          }))}
+        />
         <Button
-          label="Get the template"
+          label={say('portfolio.template')}
           icon={SHARE_ICON}
           variant="outlined"
-          onPress={() => shareFile(portfolioTemplate)}
+          onPress={() => shareFile(portfolioTemplate(isStaff))}
         />
       </SectionCard>
     </>

@@ -3,10 +3,11 @@ import {
   type ImportReport,
   ROW_OUTCOMES,
   type RowOutcome,
+  SAMPLE_ROWS,
 } from '@mohar/domain/portfolio/contract';
-import { OUTCOME_LABELS, outcomeHeading } from '@mohar/domain/portfolio/wording';
-import { counted } from '@mohar/domain/wording/counted';
-import type { ReactNode } from 'react';
+import { describePlace, outcomeHeading } from '@mohar/domain/portfolio/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
+import { type ReactNode, useState } from 'react';
 import {
   AppText,
   Button,
@@ -15,6 +16,7 @@ import {
   IconSquare,
   ListScreen,
   Notice,
+  Pills,
   Row,
   SideIcon,
   SplitRow,
@@ -22,49 +24,87 @@ import {
   StatusChip,
   toast,
 } from '@/components/common';
+import { Checkbox } from '@/components/form';
 import type { Tone } from '@/constants/colors';
-import { useImportPortfolio } from '@/hooks/usePortfolio';
-import type { PickedFile } from '@/lib/files/pickedFile';
-import { returnToRenewals } from '@/lib/renewals/returnToRenewals';
+import { useIsStaff } from '@/hooks/useAccess';
+import { type ChosenSheet, useImportPortfolio } from '@/hooks/usePortfolio';
+import { showImported } from '@/lib/renewals/showImported';
+import { SheetQuestions } from './SheetQuestions';
 
 const OUTCOME_LOOKS: Record<RowOutcome, { icon: IconName; tone: Tone }> = {
+  queried: { icon: 'help', tone: 'red' },
+  undated: { icon: 'calendar-outline', tone: 'red' },
   faulty: { icon: 'close', tone: 'red' },
+  differs: { icon: 'swap-horizontal', tone: 'amber' },
   doubtful: { icon: 'alert', tone: 'amber' },
   ready: { icon: 'checkmark', tone: 'green' },
   known: { icon: 'checkmark-done', tone: 'grey' },
-  unregistered: { icon: 'time-outline', tone: 'grey' },
 };
 
-interface Props {
-  file: PickedFile;
-  report: ImportReport;
-  onChangeFile: () => void;
+function actionLabel(added: number, updated: number): string {
+  if (updated === 0) return say('portfolio.add', { count: added });
+  return added === 0
+    ? say('portfolio.update', { count: updated })
+    : say('portfolio.addAndUpdate', { added, updated });
 }
 
-export function PortfolioPreview({ file, report, onChangeFile }: Props): ReactNode {
+interface Props {
+  sheet: ChosenSheet;
+  report: ImportReport;
+  /** The report is about to change, after an answer. */
+  isReading: boolean;
+  onAnswer: (sheet: ChosenSheet) => void;
+  onChangeFile: () => void;
+  /** A long import has begun, and goes on in the background. */
+  onRunning: (importId: string) => void;
+}
+
+export function PortfolioPreview({
+  sheet,
+  report,
+  isReading,
+  onAnswer,
+  onChangeFile,
+  onRunning,
+}: Props): ReactNode {
+  const isStaff = useIsStaff();
+  const { file, choices } = sheet;
   const importPortfolio = useImportPortfolio();
   const { counts } = report;
   const toAdd = countToAdd(report);
+  const [alsoUpdate, setAlsoUpdate] = useState(false);
+  const [chosen, setChosen] = useState<RowOutcome>();
+  const outcomes = ROW_OUTCOMES.filter((outcome) => counts[outcome] > 0);
+  const shown = outcomes.find((outcome) => outcome === chosen) ?? outcomes[0];
+  const isLong = report.rows.length > SAMPLE_ROWS && outcomes.length > 1;
+  // With nothing to add, updating is the one thing that the button can do.
+  const update = counts.differs > 0 && (toAdd === 0 || alsoUpdate);
 
-  async function add(): Promise<void> {
-    const done = await importPortfolio.mutateAsync(file);
-    toast.success(`Added ${counted(countToAdd(done), 'registration')}`);
-    returnToRenewals();
+  async function confirm(): Promise<void> {
+    const done = await importPortfolio.mutateAsync({ ...sheet, update });
+    if (done.runningId) return onRunning(done.runningId);
+    const added = countToAdd(done);
+    toast.success(
+      update
+        ? say('portfolio.updated', { added, updated: done.counts.differs })
+        : say('portfolio.added', { count: added }),
+    );
+    showImported(isStaff);
   }
 
   return (
     <ListScreen
       narrow
-      title="Check and confirm"
-      subtitle="Nothing has been added yet"
+      title={say('portfolio.preview')}
+      subtitle={say('portfolio.preview.subtitle')}
       overlap={
         <Stack>
           <SplitRow
             minWidth={150}
             end={
               <Button
-                label="Change"
-                aria-label="Change file"
+                label={say('common.change')}
+                aria-label={say('portfolio.changeFile')}
                 variant="text"
                 disabled={importPortfolio.isPending}
                 onPress={onChangeFile}
@@ -77,44 +117,84 @@ export function PortfolioPreview({ file, report, onChangeFile }: Props): ReactNo
             </AppText>
           </SplitRow>
           <Row gap="sm" wrap>
-            {ROW_OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => (
+            {report.newClients > 0 && (
+              <StatusChip tone="blue" label={say('portfolio.newClients', { count: report.newClients })} />
+            )}
+            {outcomes.map((outcome) => (
               <StatusChip
                 key={outcome}
                 tone={OUTCOME_LOOKS[outcome].tone}
-                label={`${counts[outcome].toLocaleString('en-IN')} ${OUTCOME_LABELS[outcome]}`}
+                label={say('portfolio.count', { outcome, count: counts[outcome] })}
               />
             ))}
           </Row>
         </Stack>
       }
       header={
-        counts.faulty > 0 &&
-        toAdd > 0 && (
-          <Notice message="You can add the good rows now, then fix the others and import the file again. Nothing is added twice." />
-        )
+        <>
+          <SheetQuestions
+            report={report}
+            choices={choices}
+            onAnswer={(answered) => onAnswer({ file, choices: answered })}
+          />
+          {counts.faulty > 0 && toAdd > 0 && <Notice message={say('portfolio.preview.goodRowsNow')} />}
+          {isLong && (
+            <Pills
+              wrap
+              label={say('portfolio.rows')}
+              options={outcomes.map((value) => ({
+                value,
+                label: say('portfolio.count', { outcome: value, count: counts[value] }),
+              }))}
+              value={shown}
+              onChange={setChosen}
+            />
+          )}
+        </>
       }
       footer={
-        toAdd > 0 ? (
-          <Button label={`Add ${counted(toAdd, 'registration')}`} onPress={add} />
+        toAdd + counts.differs > 0 ? (
+          <>
+            {toAdd > 0 && counts.differs > 0 && (
+              <Checkbox
+                label={say('portfolio.alsoUpdate', { count: counts.differs })}
+                checked={alsoUpdate}
+                onChange={setAlsoUpdate}
+              />
+            )}
+            <Button
+              label={actionLabel(toAdd, update ? counts.differs : 0)}
+              disabled={isReading}
+              onPress={confirm}
+            />
+          </>
         ) : (
-          <Button label="Choose another file" variant="outlined" onPress={onChangeFile} />
+          <Button label={say('portfolio.chooseAnother')} variant="outlined" onPress={onChangeFile} />
         )
       }
       query={{ data: report, error: null, refetch: () => undefined }}
-      items={report.rows.map((row, index) => ({ ...row, id: String(index) }))}
+      items={report.rows
+        .map((row, index) => ({ ...row, id: String(index) }))
+        .filter(({ outcome }) => !isLong || outcome === shown)}
       groupOf={({ outcome }) => outcomeHeading(outcome, counts[outcome])}
-      empty={{ icon: 'grid-outline', title: 'No rows', message: 'Choose another file.' }}
-      renderItem={({ line, outcome, title, message }) => (
+      empty={{
+        icon: 'grid-outline',
+        title: say('portfolio.preview.empty'),
+        message: say('portfolio.preview.empty.hint'),
+      }}
+      renderItem={({ outcome, title, message, ...place }) => (
         <Card>
           <Row align="flex-start">
             <IconSquare {...OUTCOME_LOOKS[outcome]} size={32} round />
             <Stack gap="xxs" grow>
-              <Row gap="sm">
+              <SplitRow
+                minWidth={100}
+                end={<AppText variant="caption">{word(describePlace(place))}</AppText>}
+              >
                 <AppText variant="strong" numberOfLines={2} grow>
                   {title}
                 </AppText>
-                <AppText variant="caption">Line {line}</AppText>
-              </Row>
+              </SplitRow>
               <AppText variant="small" color="body">
                 {message}
               </AppText>

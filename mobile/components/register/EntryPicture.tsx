@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/common';
 import { absoluteUrl } from '@/lib/api/address';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface Props {
   entry: { id: string; pictureUrl: string | null };
@@ -19,7 +20,7 @@ function SignedPicture({ entry, url, label, style }: Props & { url: string }): R
     <View style={[styles.frame, style]}>
       {failed === shown ? (
         <AppText variant="caption" center>
-          The picture could not be loaded
+          {say('names.mark.pictureFailed')}
         </AppText>
       ) : (
         <Image

@@ -1,4 +1,5 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { HelpBanner } from '@/components/common';
 import { useAskForExpert } from '@/hooks/useMatters';
@@ -16,9 +17,9 @@ export function AskExpertBanner({ matter }: { matter: MatterDetail }): ReactNode
   return (
     <HelpBanner
       icon="chatbubbles-outline"
-      title="No package covers this"
-      message="An expert can tell you what is possible and what it would cost."
-      action={{ label: 'Ask your expert', onPress: ask }}
+      title={say('renewals.noPackage')}
+      message={say('renewals.noPackage.hint')}
+      action={{ label: say('docket.askExpert'), onPress: ask }}
     />
   );
 }

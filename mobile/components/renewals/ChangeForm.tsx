@@ -1,16 +1,19 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
+import { soleOwnerOf } from '@mohar/domain/intake/owner';
+import { ownerOnRecord } from '@mohar/domain/matters/intake-of';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import {
+  asksKindOfWork,
+  changeMadeBy,
   changeRequest,
   type ChangeRequest,
   changesOnSale,
-  checkChange,
   packageForChange,
-  PROOF_HINT,
   WORK_KINDS,
   workKindOnRecord,
 } from '@mohar/domain/renewals/changes';
-import { ownerOnRecord } from '@mohar/domain/renewals/purchases';
+import { say } from '@mohar/domain/wording/phrase';
+import { worded } from '@mohar/domain/wording/worded';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PackageCard } from '@/components/checkout/PackageCard';
@@ -35,14 +38,14 @@ import { optionsOf } from '@/lib/intake/options';
 export function ChangeForm({ matter, catalogue }: { matter: MatterDetail; catalogue: Package[] }): ReactNode {
   const startPurchase = useStartPurchase();
   const [proof, setProof] = useState<FileChoice | null>(null);
-  const owner = ownerOnRecord(matter.intake);
-  const type = matter.type as ChangeRequest['type'];
-  const filedAs = workKindOnRecord(matter.intake);
+  const owner = ownerOnRecord(matter);
+  const type = matter.right;
+  const filedAs = workKindOnRecord(matter);
   const form = useAppForm({
     schema: changeRequest,
-    defaultValues: { ...owner, registrationId: matter.id, type, workKind: filedAs },
-    onSubmit: (request) => {
-      checkChange(request, owner);
+    defaultValues: { ...(owner && soleOwnerOf(owner)), registrationId: matter.id, type, workKind: filedAs },
+    onSubmit: (answers) => {
+      const request = { ...answers, change: changeMadeBy(answers, owner) };
       return startPurchase({
         offer: packageForChange(request),
         intake: { ...request, proofDocumentId: proof && !isKept(proof) ? proof.id : null },
@@ -51,6 +54,7 @@ export function ChangeForm({ matter, catalogue }: { matter: MatterDetail; catalo
     },
   });
   const { workKind, applicantType } = useWatch({ control: form.control }) as Partial<ChangeRequest>;
+  const offers = changesOnSale(catalogue, { type, workKind, applicantType });
   const { value: chosen, onChange, error, anchor } = useField(form, 'change');
   // Fills only a blank card, so a new address is typed once for all the registrations obtained elsewhere.
   useOwnerPrefill(form as unknown as IntakeForm, type, {});
@@ -58,19 +62,19 @@ export function ChangeForm({ matter, catalogue }: { matter: MatterDetail; catalo
 
   return (
     <>
-      {type === 'copyright' && !filedAs && (
+      {asksKindOfWork(type) && !filedAs && (
         <SelectField
           form={form}
           name="workKind"
-          label="Kind of work"
-          hint="The government fee depends on it."
-          options={optionsOf(WORK_KINDS)}
+          label={say('renewals.fact.workKind')}
+          hint={say('renewals.feeDepends')}
+          options={optionsOf(worded(WORK_KINDS))}
         />
       )}
-      <FieldFrame label="What has changed" error={error} anchor={anchor}>
-        <Stack role="radiogroup" aria-label="What has changed">
+      <FieldFrame label={say('renewals.change.what')} error={error} anchor={anchor}>
+        <Stack role="radiogroup" aria-label={say('renewals.change.what')}>
           <Grid minWidth={320} maxColumns={2}>
-            {changesOnSale(catalogue, { type, workKind, applicantType }).map(({ change, offer }) => (
+            {offers.map(({ change, offer }) => (
               <PackageCard
                 key={offer.id}
                 offer={offer}
@@ -85,21 +89,27 @@ export function ChangeForm({ matter, catalogue }: { matter: MatterDetail; catalo
       <OwnerCard
         form={form as unknown as IntakeForm}
         type={type}
-        title={chosen === 'owner' ? 'The new owner' : 'The new details'}
-        hint="As the register should now show them"
-        isFeeFlat={type !== 'patent'}
+        title={chosen === 'owner' ? say('renewals.change.newOwner') : say('renewals.change.newDetails')}
+        hint={say('renewals.change.newDetails.hint')}
+        isFeeFlat={offers.every(({ offer }) => !offer.feeTier)}
       />
       <SectionCard
-        title="Proof of the change"
+        title={say('renewals.change.proof.title')}
         icon="document-attach-outline"
         tone="blue"
-        hint={PROOF_HINT}
+        hint={say('renewals.change.proof.hint')}
         stripe
       >
-        <UploadCard label="Proof" folder="agreements" value={proof} onChange={setProof} compact />
+        <UploadCard
+          label={say('renewals.change.proof')}
+          folder="agreements"
+          value={proof}
+          onChange={setProof}
+          compact
+        />
       </SectionCard>
       <FormError form={form} />
-      <SubmitButton form={form} label="Review and pay" />
+      <SubmitButton form={form} label={say('common.reviewAndPay')} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { DueRenewalList } from '@mohar/domain/renewals/contract';
 import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { SectionHeading, Stack } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
@@ -24,7 +25,7 @@ export function DueRenewals({ title, shown, list: { items, count, today } }: Pro
     <Stack>
       <SectionHeading
         title={`${title} (${count})`}
-        action={{ label: 'All renewals', onPress: () => navigate('Renewals') }}
+        action={{ label: say('renewals.all'), onPress: () => navigate('Renewals') }}
       />
       {due.slice(0, shown).map(({ registration }) => (
         <RegistrationCard key={registration.id} registration={registration} today={today} />

@@ -1,19 +1,21 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { renewalsApi } from '@mohar/domain/renewals/contract';
-import { PAID_UNTIL_LABEL } from '@mohar/domain/renewals/wording';
+import { hasYearlyFees } from '@mohar/domain/renewals/registration';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/common';
 import { DateField, FormSheet, TextField } from '@/components/form';
 import { useSetExpiry } from '@/hooks/useRenewals';
 
 export function ExpiryControl({
-  matter: { id, type, expiresOn, paidUntil },
+  matter: { id, right, expiresOn, paidUntil },
 }: {
   matter: MatterDetail;
 }): ReactNode {
   const setExpiry = useSetExpiry();
   const [isOpen, setIsOpen] = useState(false);
-  const title = type === 'patent' ? 'Set expiry or fees paid' : 'Set expiry date';
+  const title = hasYearlyFees(right) ? 'Set expiry or fees paid' : 'Set expiry date';
   return (
     <>
       <Button label={title} icon="calendar-outline" variant="outlined" onPress={() => setIsOpen(true)} />
@@ -29,8 +31,10 @@ export function ExpiryControl({
         >
           {(form) => (
             <>
-              <DateField form={form} name="expiresOn" label="Expiry date" optional={type === 'copyright'} />
-              {type === 'patent' && <DateField form={form} name="paidUntil" label={PAID_UNTIL_LABEL} />}
+              <DateField form={form} name="expiresOn" label="Expiry date" optional={!RIGHTS[right].term} />
+              {hasYearlyFees(right) && (
+                <DateField form={form} name="paidUntil" label={say('matters.field.paidUntil')} />
+              )}
               <TextField form={form} name="reason" label="Reason" multiline />
             </>
           )}

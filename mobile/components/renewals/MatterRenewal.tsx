@@ -1,16 +1,17 @@
 import { formatDay } from '@mohar/domain/india/dates';
+import { ownerOnRecord, requireIntake } from '@mohar/domain/matters/intake-of';
 import { awaitsFiling } from '@mohar/domain/matters/status';
-import { TRACK_NAMES, trackOf } from '@mohar/domain/matters/wording';
+import { trackOf } from '@mohar/domain/matters/wording';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import type { ChangeIntake } from '@mohar/domain/renewals/changes';
 import { changeParticulars, describeOwner, renewalParticulars } from '@mohar/domain/renewals/particulars';
-import { ownerOnRecord, type RenewalIntake } from '@mohar/domain/renewals/purchases';
 import { isRegistration } from '@mohar/domain/renewals/registration';
 import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
-import { PAID_UNTIL_LABEL, renewLabel } from '@mohar/domain/renewals/wording';
+import { renewLabel } from '@mohar/domain/renewals/wording';
+import { say } from '@mohar/domain/wording/phrase';
+import { worded } from '@mohar/domain/wording/worded';
 import type { ReactNode } from 'react';
 import { Button, Facts, SectionCard } from '@/components/common';
-import { useUser } from '@/hooks/useSession';
+import { useIsStaff, useMay } from '@/hooks/useAccess';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
 import { DueRenewals } from './DueRenewals';
@@ -23,14 +24,16 @@ interface Props {
 }
 
 export function MatterRenewal({ matter }: Props): ReactNode {
-  const isOwner = useUser().role === 'applicant';
+  const isOwner = useMay('instruct');
   if (matter.type !== 'renewal') return isRegistration(matter) ? <KeepInForce matter={matter} /> : null;
   // Paying leads here, so an owner with several to renew goes straight on to the next.
   const isNewRenewal = trackOf(matter) === 'renewal' && awaitsFiling(matter.status);
   const { due } = matter.renewals;
   return (
     <>
-      {isOwner && isNewRenewal && due && <DueRenewals title="Still to renew" shown={1} list={due} />}
+      {isOwner && isNewRenewal && due && (
+        <DueRenewals title={say('renewals.stillToRenew')} shown={1} list={due} />
+      )}
       <OrderedWork matter={matter} />
     </>
   );
@@ -41,14 +44,14 @@ function OrderedWork({ matter }: Props): ReactNode {
   const registration = matter.related.find(({ id }) => id === matter.parentId);
   const facts =
     track === 'renewal'
-      ? renewalParticulars(matter.intake as RenewalIntake)
-      : changeParticulars(matter.intake as ChangeIntake);
+      ? renewalParticulars(matter.right, requireIntake(matter, 'renewal'))
+      : changeParticulars(requireIntake(matter, 'maintenance'));
   return (
-    <SectionCard {...TRACK_LOOKS[track]} title={`This ${TRACK_NAMES[track].toLowerCase()}`}>
-      <Facts facts={facts} />
+    <SectionCard {...TRACK_LOOKS[track]} title={say('renewals.thisWork', { kind: track })}>
+      <Facts facts={worded(facts)} />
       {registration && (
         <Button
-          label="Open the registration"
+          label={say('renewals.open')}
           icon="ribbon-outline"
           variant="outlined"
           onPress={() => navigate('Matter', { matterId: registration.id })}
@@ -59,18 +62,21 @@ function OrderedWork({ matter }: Props): ReactNode {
 }
 
 function KeepInForce({ matter }: Props): ReactNode {
-  const isExpert = useUser().role === 'expert';
+  const isExpert = useIsStaff();
+  const mayFile = useMay('file');
   const { paidUntil } = matter;
   const standing = nextToOrder(matter, matter.renewals.underWay, matter.today);
   // The Particulars card shows the owner of what was filed through Mohar.
-  const owner = matter.orderId ? null : ownerOnRecord(matter.intake);
+  const owner = matter.orderId ? null : ownerOnRecord(matter);
   return (
     <>
-      <SectionCard {...TRACK_LOOKS.renewal} title="Keeping it in force">
+      <SectionCard {...TRACK_LOOKS.renewal} title={say('renewals.keep')}>
         <RenewalStatus matter={matter} />
-        {paidUntil && <Facts facts={[{ label: PAID_UNTIL_LABEL, value: formatDay(paidUntil) }]} />}
-        {owner && <Facts facts={[{ label: 'Owner on the register', value: describeOwner(owner) }]} />}
-        {isExpert && <ExpiryControl matter={matter} />}
+        {paidUntil && (
+          <Facts facts={[{ label: say('matters.field.paidUntil'), value: formatDay(paidUntil) }]} />
+        )}
+        {owner && <Facts facts={[{ label: say('renewals.ownerOnRegister'), value: describeOwner(owner) }]} />}
+        {mayFile && <ExpiryControl matter={matter} />}
         {!isExpert && canBeRenewed(standing) && (
           <Button
             label={renewLabel(standing)}

@@ -2,6 +2,7 @@ import { formatDay } from '@mohar/domain/india/dates';
 import type { HomeOverview } from '@mohar/domain/overview/contract';
 import { isFullyOrdered, nextToOrder } from '@mohar/domain/renewals/standing';
 import { periodLabel } from '@mohar/domain/renewals/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { FigureTile } from '@/components/common';
 import type { Tone } from '@/constants/colors';
@@ -9,11 +10,11 @@ import { navigate } from '@/lib/navigation/navigate';
 import { toneOf } from '@/lib/renewals/looks';
 
 function figureOf({ next }: HomeOverview['renewals']): { value: string; hint: string; tone: Tone } {
-  if (!next) return { value: 'None due', hint: 'Add what you own', tone: 'green' };
+  if (!next) return { value: say('renewals.next.none'), hint: say('renewals.next.none.hint'), tone: 'green' };
   const { title, underWay, today } = next;
   const standing = nextToOrder(next, underWay, today);
   if (!standing || isFullyOrdered(standing, underWay))
-    return { value: 'Under way', hint: title, tone: 'violet' };
+    return { value: say('renewals.next.underWay'), hint: title, tone: 'violet' };
   return {
     value: formatDay(standing.dueOn),
     hint: standing.period === 'not_open' ? title : `${periodLabel(standing, today)} · ${title}`,
@@ -25,7 +26,7 @@ export function NextRenewalTile({ home }: { home: HomeOverview }): ReactNode {
   return (
     <FigureTile
       icon="refresh"
-      label="Next renewal"
+      label={say('renewals.next')}
       {...figureOf(home.renewals)}
       onPress={() => navigate('Renewals')}
     />

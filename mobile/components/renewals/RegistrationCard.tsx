@@ -2,9 +2,10 @@ import { type Day, formatDay } from '@mohar/domain/india/dates';
 import type { ListedRegistration } from '@mohar/domain/renewals/contract';
 import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
 import { keyDate, registrationName, renewLabel } from '@mohar/domain/renewals/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Card, Divider, Row, Touchable } from '@/components/common';
+import { AppText, Button, Card, Divider, SplitRow, Touchable } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
 import { RegistrationSummary } from './RegistrationSummary';
 
@@ -21,7 +22,7 @@ export function RegistrationCard({
   const action = canBeRenewed(standing)
     ? { label: renewLabel(standing), onPress: () => navigate('Renew', { matterId }) }
     : {
-        label: underWay[0] ? 'Track' : 'View',
+        label: underWay[0] ? say('renewals.track') : say('renewals.view'),
         variant: 'outlined' as const,
         onPress: () => navigate('Matter', { matterId: underWay[0]?.id ?? matterId }),
       };
@@ -31,14 +32,15 @@ export function RegistrationCard({
         <RegistrationSummary registration={registration} today={today} />
       </Touchable>
       <Divider />
-      <Row>
+      <SplitRow
+        end={<Button {...action} aria-label={`${action.label} ${registrationName(registration)}`} compact />}
+      >
         <View style={styles.date}>
           <AppText variant="caption">{label}</AppText>
-          <AppText variant="strong">{day ? formatDay(day) : 'No end date yet'}</AppText>
-          {isMuted && <AppText variant="caption">Reminders are off</AppText>}
+          <AppText variant="strong">{day ? formatDay(day) : say('renewals.noEndDate')}</AppText>
+          {isMuted && <AppText variant="caption">{say('renewals.reminders.off')}</AppText>}
         </View>
-        <Button {...action} aria-label={`${action.label} ${registrationName(registration)}`} compact />
-      </Row>
+      </SplitRow>
     </Card>
   );
 }

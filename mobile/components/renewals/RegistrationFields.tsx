@@ -1,52 +1,69 @@
-import { dayInIndia, formatDay, parseDay } from '@mohar/domain/india/dates';
-import { recordLabels, TRACK_NAMES } from '@mohar/domain/matters/wording';
-import {
-  expiryDoubt,
-  REGISTRATION_TYPES,
-  type RegistrationDetails,
-} from '@mohar/domain/renewals/registration';
-import { PAID_UNTIL_HINT, PAID_UNTIL_LABEL, TERM_HINTS } from '@mohar/domain/renewals/wording';
+import { dayInIndia, parseDay } from '@mohar/domain/india/dates';
+import { recordLabels, trackName } from '@mohar/domain/matters/wording';
+import { meaningOf } from '@mohar/domain/portfolio/register-status';
+import { type RegistrationDetails } from '@mohar/domain/renewals/registration';
+import { isRight, RIGHT_NAMES } from '@mohar/domain/rights/names';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Grid, Notice } from '@/components/common';
 import { type AppForm, ChipsField, DateField, TextField } from '@/components/form';
 import { OfficeNumberField } from '@/components/matters/OfficeNumberField';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useNow } from '@/hooks/useNow';
-
-const TYPES = REGISTRATION_TYPES.map((value) => ({ value, label: TRACK_NAMES[value] }));
+import { ProgressFields } from './ProgressFields';
 
 export function RegistrationFields({ form }: { form: AppForm<RegistrationDetails> }): ReactNode {
+  const isStaff = useIsStaff();
   const today = dayInIndia(useNow());
-  const [chosen, ...typedDates] = useWatch({
+  const [chosen, entered, ...typedDates] = useWatch({
     control: form.control,
-    name: ['type', 'filedOn', 'registeredOn', 'expiresOn'],
+    name: ['type', 'status', 'filedOn', 'registeredOn', 'expiresOn'],
   });
-  const type = REGISTRATION_TYPES.find((known) => known === chosen) ?? 'trademark';
+  const right = isRight(chosen) ? chosen : 'trademark';
+  const { term, hasNiceClass } = RIGHTS[right];
   const [filedOn, registeredOn, expiresOn] = typedDates.map((typed) => parseDay(typed ?? ''));
-  const doubt = expiryDoubt({ type, filedOn, registeredOn, expiresOn }, today);
-  const nature = { type, kind: 'application' } as const;
+  const { status } = meaningOf(entered);
+  const isRegistered = status === 'registered';
+  const doubt = term?.expiryDoubt({ filedOn, registeredOn, expiresOn }, today);
+  const nature = { right, kind: 'application' } as const;
   const labels = recordLabels(nature);
   const takeLikely = (): void =>
     form.setValue('expiresOn', doubt?.likely, { shouldDirty: true, shouldValidate: true });
 
   return (
     <>
-      <ChipsField form={form} name="type" label="Type" options={TYPES} />
-      <OfficeNumberField form={form} name="registrationNo" matter={nature} />
+      <ChipsField
+        form={form}
+        name="type"
+        label={say('matters.field.right')}
+        options={RIGHT_NAMES.map((value) => ({ value, label: trackName(value) }))}
+      />
+      <OfficeNumberField
+        form={form}
+        name="registrationNo"
+        holds={isRegistered ? 'registrationNo' : 'applicationNo'}
+        matter={nature}
+      />
+      <ProgressFields form={form} right={right} today={today} />
       <Grid minWidth={240} gap="lg">
-        <TextField
-          form={form}
-          name="title"
-          label={type === 'trademark' ? 'Mark' : 'Title'}
-          autoCorrect={false}
-          optional
-        />
-        {type === 'trademark' && (
+        <TextField form={form} name="title" label={say(`${right}.title`)} autoCorrect={false} optional />
+        {right === 'design' && (
+          <TextField
+            form={form}
+            name="locarno"
+            label={say('design.locarno')}
+            placeholder={say('design.locarno.placeholder')}
+            optional
+          />
+        )}
+        {hasNiceClass && (
           <TextField
             form={form}
             name="niceClass"
-            label="Class"
-            hint="Each class is renewed on its own, so add one for each."
+            label={say('common.class')}
+            hint={say('renewals.oneForEachClass')}
             inputMode="numeric"
             optional
           />
@@ -58,27 +75,55 @@ export function RegistrationFields({ form }: { form: AppForm<RegistrationDetails
           name="filedOn"
           label={labels.filedOn}
           max={today}
-          optional={type !== 'patent'}
+          optional={!isRegistered || term?.askedDate !== 'filedOn'}
         />
-        <DateField form={form} name="registeredOn" label={labels.registeredOn} max={today} />
+        {isRegistered && (
+          <DateField
+            form={form}
+            name="registeredOn"
+            label={labels.registeredOn}
+            max={today}
+            optional={Boolean(entered)}
+          />
+        )}
+        {isStaff && (
+          <TextField
+            form={form}
+            name="reference"
+            label={say('tracking.field.reference')}
+            autoCorrect={false}
+            optional
+          />
+        )}
       </Grid>
-      <DateField
-        form={form}
-        name="expiresOn"
-        label="Expiry date"
-        hint={TERM_HINTS[type]}
-        optional={type !== 'trademark'}
-      />
-      {doubt && (
-        <Notice
-          tone="amber"
-          title="Check the expiry date"
-          message={doubt.message}
-          action={doubt.likely ? { label: `Use ${formatDay(doubt.likely)}`, onPress: takeLikely } : undefined}
+      {isRegistered && (
+        <DateField
+          form={form}
+          name="expiresOn"
+          label={say('renewals.expiry')}
+          hint={say(`${right}.termHint`)}
+          optional={term?.askedDate !== 'expiresOn'}
         />
       )}
-      {type === 'patent' && (
-        <DateField form={form} name="paidUntil" label={PAID_UNTIL_LABEL} hint={PAID_UNTIL_HINT} />
+      {isRegistered && doubt && (
+        <Notice
+          tone="amber"
+          title={say('renewals.expiry.check')}
+          message={word(doubt.message)}
+          action={
+            doubt.likely
+              ? { label: say('renewals.expiry.use', { day: doubt.likely }), onPress: takeLikely }
+              : undefined
+          }
+        />
+      )}
+      {isRegistered && term?.hasYearlyFees && (
+        <DateField
+          form={form}
+          name="paidUntil"
+          label={say('matters.field.paidUntil')}
+          hint={say('renewals.paidUntil.hint')}
+        />
       )}
     </>
   );

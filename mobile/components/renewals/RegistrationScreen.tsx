@@ -1,9 +1,10 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { isRegistration } from '@mohar/domain/renewals/registration';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { EmptyState, hasUsableData, QueryState, Screen } from '@/components/common';
 import { useMatter } from '@/hooks/useMatters';
-import { returnToRenewals } from '@/lib/renewals/returnToRenewals';
+import { returnToList } from '@/lib/renewals/returnToList';
 import { RegistrationSummary } from './RegistrationSummary';
 
 interface Props {
@@ -34,9 +35,12 @@ export function RegistrationScreen({ matterId, children, ...titles }: Props): Re
           ) : (
             <EmptyState
               icon="ribbon-outline"
-              title="This is not a registration"
-              message="Only a registered right can be renewed or changed."
-              action={{ label: 'See your registrations', onPress: returnToRenewals }}
+              title={say('renewals.notRegistration')}
+              message={say('renewals.notRegistration.hint')}
+              action={{
+                label: say('renewals.notRegistration.list'),
+                onPress: () => returnToList('Renewals'),
+              }}
             />
           )
         }

@@ -1,9 +1,11 @@
 import { pickPackage } from '@mohar/domain/catalogue/pick-package';
 import { FEE_REASONS, feeTierOf } from '@mohar/domain/intake/needed-package';
-import { type ApplicantType, PATENT_APPLICANTS } from '@mohar/domain/intake/owner';
+import type { ApplicantType } from '@mohar/domain/intake/owner';
+import { ownerOnRecord } from '@mohar/domain/matters/intake-of';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import { ownerOnRecord } from '@mohar/domain/renewals/purchases';
-import type { RenewalStanding } from '@mohar/domain/renewals/standing';
+import { asksWhoOwns, type RenewalStanding } from '@mohar/domain/renewals/standing';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { phrase, say, word } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { PackageCard } from '@/components/checkout/PackageCard';
 import { Button, Pills, QueryState, SectionCard, Stack, toast } from '@/components/common';
@@ -11,8 +13,6 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { optionsOf } from '@/lib/intake/options';
 import { AskExpertBanner } from './AskExpertBanner';
-
-const APPLICANTS = optionsOf(PATENT_APPLICANTS);
 
 /** The one package whose government fee is right for today. */
 export function RenewalOffer({
@@ -24,9 +24,10 @@ export function RenewalOffer({
 }): ReactNode {
   const catalogue = useCatalogue();
   const startPurchase = useStartPurchase();
-  const { variant, year, runsFrom } = standing;
+  const { right, variant, runsFrom } = standing;
+  const asksOwner = asksWhoOwns(standing);
   const [applicantType, setApplicantType] = useState(
-    year ? ownerOnRecord(matter.intake)?.applicantType : undefined,
+    asksOwner ? ownerOnRecord(matter)?.applicantType : undefined,
   );
   const feeTier = applicantType && feeTierOf(applicantType);
   const offer = variant && pickPackage(catalogue.data ?? [], { grants: 'renewal', variant, feeTier });
@@ -41,28 +42,28 @@ export function RenewalOffer({
 
   return (
     <>
-      {year !== null && (
+      {asksOwner && (
         <SectionCard
-          title="Who owns the patent?"
+          title={say('track.whoOwns', { thing: phrase(`${right}.thing`) })}
           icon="person-outline"
           tone="green"
-          hint={applicantType ? FEE_REASONS[applicantType] : 'The government fee depends on it.'}
+          hint={applicantType ? word(FEE_REASONS[applicantType]) : say('renewals.feeDepends')}
         >
           <Pills
-            label="Owner"
-            options={APPLICANTS}
+            label={say('renewals.owner')}
+            options={optionsOf(RIGHTS[right].application.applicants ?? {})}
             value={applicantType ?? ''}
             onChange={(value) => setApplicantType(value as ApplicantType)}
             wrap
           />
         </SectionCard>
       )}
-      {(year === null || applicantType) && (
+      {(!asksOwner || applicantType) && (
         <>
-          <Stack role="radiogroup" aria-label="Package">
+          <Stack role="radiogroup" aria-label={say('renewals.package')}>
             <PackageCard offer={offer} selected onPress={() => buy().catch(toast.error)} />
           </Stack>
-          <Button label="Review and pay" onPress={buy} />
+          <Button label={say('common.reviewAndPay')} onPress={buy} />
         </>
       )}
     </>

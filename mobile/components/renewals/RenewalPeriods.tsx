@@ -1,6 +1,7 @@
 import type { Day } from '@mohar/domain/india/dates';
 import type { RenewalStanding } from '@mohar/domain/renewals/standing';
 import { describePeriods } from '@mohar/domain/renewals/wording';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Grid, Stack } from '@/components/common';
@@ -25,7 +26,13 @@ export function RenewalPeriods({ standing, today }: { standing: RenewalStanding;
             <AppText variant="label" weight="semibold" tone={isNow ? tone : undefined}>
               {name}
             </AppText>
-            <AppText variant="caption">{`${isNow ? 'Now, until' : 'Until'}${isCramped ? ' ' : '\n'}${until}`}</AppText>
+            <AppText variant="caption">
+              {say('renewals.period.until', {
+                isNow: String(isNow),
+                gap: isCramped ? ' ' : '\n',
+                day: until,
+              })}
+            </AppText>
           </Stack>
         );
       })}

@@ -1,5 +1,5 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import { counted } from '@mohar/domain/wording/counted';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
@@ -13,10 +13,15 @@ export function RenewalsUnderWay({ matter: { renewals, related } }: { matter: Ma
     <Notice
       tone="violet"
       icon="hourglass-outline"
-      title={`${count > 1 ? counted(count, 'renewal') : 'Renewal'} paid for and under way`}
-      message="The dates here move on once the office has entered it on the register."
+      title={say('renewals.underWay', { count })}
+      message={say('renewals.underWay.hint')}
       action={
-        canOpen ? { label: 'Track it', onPress: () => navigate('Matter', { matterId: first.id }) } : undefined
+        canOpen
+          ? {
+              label: say('renewals.underWay.track'),
+              onPress: () => navigate('Matter', { matterId: first.id }),
+            }
+          : undefined
       }
     />
   );

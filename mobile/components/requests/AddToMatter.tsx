@@ -1,20 +1,20 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { ISSUED, ISSUED_PAPERS, type IssuedPaper, takesIssuedPapers } from '@mohar/domain/requests/rules';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { Button, type IconName, Stack, toast } from '@/components/common';
+import { Button, confirm, type IconName, Stack, toast } from '@/components/common';
 import { FileSourceSheet, UploadRow } from '@/components/files';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useOnline } from '@/hooks/useOnline';
 import { useAttachDocument } from '@/hooks/useRequests';
-import { useUser } from '@/hooks/useSession';
 import { useUploads } from '@/hooks/useUploads';
-import { OFFLINE_MESSAGE } from '@/lib/api/errors';
 import { RaiseRequestSheet } from './RaiseRequestSheet';
 
 const ICONS: Record<IssuedPaper, IconName> = { receipt: 'receipt-outline', certificate: 'ribbon-outline' };
 
 export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
-  const isExpert = useUser().role === 'expert';
+  const isExpert = useIsStaff();
   const isOnline = useOnline();
   const [adding, setAdding] = useState<{ issued?: IssuedPaper } | null>(null);
   const [requesting, setRequesting] = useState(false);
@@ -23,9 +23,17 @@ export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
   const issued = adding?.issued;
 
   const begin = (paper?: IssuedPaper): void =>
-    isOnline ? setAdding({ issued: paper }) : toast.error(OFFLINE_MESSAGE);
-  const add = ({ id }: VaultDocument): Promise<unknown> =>
-    attach.mutateAsync({ params: { matterId: matter.id }, body: { documentId: id, issued } });
+    isOnline ? setAdding({ issued: paper }) : toast.error(say('offline.connect'));
+
+  async function add({ id, name }: VaultDocument): Promise<void> {
+    const question = {
+      title: say('composer.share.question', { name }),
+      message: say('composer.share.warning', { matter: matter.title }),
+      confirmLabel: say('composer.share.confirm'),
+    };
+    if (isExpert && !(await confirm(question))) return;
+    await attach.mutateAsync({ params: { matterId: matter.id }, body: { documentId: id, issued } });
+  }
 
   return (
     <Stack gap="sm">
@@ -34,25 +42,25 @@ export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
       ))}
       {isExpert && (
         <Button
-          label="Request a document"
+          label={say('requests.raise')}
           icon="document-attach-outline"
           variant="outlined"
           onPress={() => setRequesting(true)}
         />
       )}
       {isExpert &&
-        takesIssuedPapers(matter.status) &&
+        takesIssuedPapers(matter) &&
         ISSUED_PAPERS.map((paper) => (
           <Button
             key={paper}
-            label={`Upload ${ISSUED[paper].label.toLowerCase()}`}
+            label={say(`requests.upload.${paper}`)}
             icon={ICONS[paper]}
-            variant="outlined"
+            variant="text"
             onPress={() => begin(paper)}
           />
         ))}
       <Button
-        label="Add a document"
+        label={say('vault.add')}
         icon="add"
         variant={isExpert ? 'text' : 'outlined'}
         onPress={() => begin()}
@@ -60,7 +68,7 @@ export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
       {requesting && <RaiseRequestSheet matterId={matter.id} onClose={() => setRequesting(false)} />}
       {adding && (
         <FileSourceSheet
-          title={issued ? ISSUED[issued].label : 'Add a document'}
+          title={issued ? word(ISSUED[issued].label) : say('vault.add')}
           multiple={!issued}
           onPick={(file) =>
             upload(file, {

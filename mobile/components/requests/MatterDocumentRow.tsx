@@ -1,7 +1,10 @@
-import { roleInParticulars } from '@mohar/domain/intake/intake';
+import { isStaff } from '@mohar/domain/access/permissions';
+import { documentIdsOf, roleInParticulars } from '@mohar/domain/intake/intake';
+import { intakeOf } from '@mohar/domain/matters/intake-of';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { type MatterDocument, requestsApi } from '@mohar/domain/requests/contract';
-import { mayDetach, takesDocuments } from '@mohar/domain/requests/rules';
+import { mayDetach } from '@mohar/domain/requests/rules';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { Button, confirm, IconButton } from '@/components/common';
 import { DocumentRow } from '@/components/files';
@@ -9,10 +12,16 @@ import { FormSheet, TextField } from '@/components/form';
 import { useDetachDocument, useRejectAnswer } from '@/hooks/useRequests';
 import { useUser } from '@/hooks/useSession';
 
-function purposeOf({ id, answers }: MatterDocument, { intake }: MatterDetail): string | undefined {
-  if (answers.length > 0) return `Sent for: ${answers.map(({ label }) => label).join('; ')}`;
+function purposeOf({ id, answers, pageOf }: MatterDocument, matter: MatterDetail): string | undefined {
+  if (pageOf) return say('story.upload.pageOf', pageOf);
+  if (answers.length > 0)
+    return say('requests.sentFor', { labels: answers.map(({ label }) => label).join('; ') });
+  const intake = intakeOf(matter, 'application');
   const role = roleInParticulars(intake, id);
-  return role ? `In the application: ${role}` : undefined;
+  const all = intake ? documentIdsOf(intake) : [];
+  if (role && all.length > 1)
+    return say('story.upload.numbered', { role, position: all.indexOf(id) + 1, count: all.length });
+  return role ? say('requests.inApplication', { role }) : undefined;
 }
 
 export function MatterDocumentRow({
@@ -30,24 +39,22 @@ export function MatterDocumentRow({
 
   async function askToDetach(): Promise<void> {
     const agreed = await confirm({
-      title: 'Remove from this matter?',
-      message: fromExpert
-        ? `${name} also leaves the client's vault, unless it is used elsewhere. The timeline records the removal.`
-        : `${name} stays in your vault.`,
-      confirmLabel: 'Remove',
+      title: say('requests.detach.question'),
+      message: fromExpert ? say('requests.detach.expert', { name }) : say('requests.detach.client', { name }),
+      confirmLabel: say('common.remove'),
       destructive: true,
     });
     if (agreed) detach.mutate({ params: { matterId: matter.id, documentId: document.id } });
   }
 
   function controls(): ReactNode {
-    if (!takesDocuments(matter.status)) return null;
-    if (role === 'expert' && answers.length > 0) {
+    if (matter.isClosed) return null;
+    if (isStaff({ role }) && answers.length > 0) {
       return answers.map((answer) => (
         <Button
           key={answer.id}
-          label="Send back"
-          aria-label={`Send back ${answer.label}`}
+          label={say('requests.sendBack')}
+          aria-label={say('requests.sendBack.named', { label: answer.label })}
           variant="text"
           onPress={() => setRejected(answer)}
         />
@@ -55,7 +62,7 @@ export function MatterDocumentRow({
     }
     return (
       mayDetach(role, matter, document) && (
-        <IconButton icon="close" label={`Remove ${name}`} onPress={askToDetach} />
+        <IconButton icon="close" label={say('files.remove', { name })} onPress={askToDetach} />
       )
     );
   }
@@ -65,9 +72,9 @@ export function MatterDocumentRow({
       <DocumentRow document={document} hint={purposeOf(document, matter)} trailing={controls()} />
       {rejected && (
         <FormSheet
-          title={`Send back “${rejected.label}”`}
-          message="The request opens again, and the client sees your reason."
-          submitLabel="Send back"
+          title={say('requests.sendBack.title', { label: rejected.label })}
+          message={say('requests.sendBack.message')}
+          submitLabel={say('requests.sendBack')}
           schema={requestsApi.reject.body}
           defaultValues={{ reason: '' }}
           onSubmit={(body) =>
@@ -79,8 +86,8 @@ export function MatterDocumentRow({
             <TextField
               form={form}
               name="reason"
-              label="Reason"
-              placeholder="The second page is not signed"
+              label={say('common.reason')}
+              placeholder={say('requests.sendBack.example')}
               multiline
               autoFocus
             />

@@ -1,5 +1,5 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import { takesDocuments } from '@mohar/domain/requests/rules';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { AppText, SectionCard } from '@/components/common';
 import { DocumentRows } from '@/components/files';
@@ -7,14 +7,12 @@ import { useMatterDocuments } from '@/hooks/useRequests';
 import { AddToMatter } from './AddToMatter';
 import { MatterDocumentRow } from './MatterDocumentRow';
 
-const NONE = 'Nothing is attached yet.';
-
 function AllDocuments({ matter }: { matter: MatterDetail }): ReactNode {
   const documents = useMatterDocuments(matter.id);
   return (
     <DocumentRows
       query={documents}
-      empty={NONE}
+      empty={say('requests.documents.none')}
       renderItem={(document) => <MatterDocumentRow matter={matter} document={document} />}
     />
   );
@@ -24,12 +22,14 @@ export function MatterDocuments({ matter }: { matter: MatterDetail }): ReactNode
   const [showsAll, setShowsAll] = useState(false);
   const { documents, documentCount } = matter.requests;
   const toggle = {
-    label: showsAll ? 'Show fewer' : `View all ${documentCount}`,
+    label: showsAll
+      ? say('requests.documents.fewer')
+      : say('requests.documents.all', { count: documentCount }),
     onPress: () => setShowsAll(!showsAll),
   };
   return (
     <SectionCard
-      title="Documents"
+      title={say('requests.documents')}
       icon="folder-open-outline"
       tone="orange"
       action={showsAll || documentCount > documents.length ? toggle : undefined}
@@ -41,10 +41,10 @@ export function MatterDocuments({ matter }: { matter: MatterDetail }): ReactNode
         ))}
       {!showsAll && documentCount === 0 && (
         <AppText variant="small" color="muted">
-          {NONE}
+          {say('requests.documents.none')}
         </AppText>
       )}
-      {takesDocuments(matter.status) && <AddToMatter matter={matter} />}
+      {!matter.isClosed && <AddToMatter matter={matter} />}
     </SectionCard>
   );
 }

@@ -1,25 +1,27 @@
 import type { MatterDetail } from '@mohar/domain/overview/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { Fragment, type ReactNode } from 'react';
 import { Divider, SectionCard } from '@/components/common';
-import { useUser } from '@/hooks/useSession';
+import { EStamp } from '@/components/paperwork/EStamp';
+import { useIsStaff } from '@/hooks/useAccess';
 import { OpenRequest } from './OpenRequest';
 
 export function MatterRequests({ matter }: { matter: MatterDetail }): ReactNode {
-  const isExpert = useUser().role === 'expert';
+  const isExpert = useIsStaff();
   const { open } = matter.requests;
   if (open.length === 0) return null;
-  const wanted = open.length === 1 ? 'a document' : `${open.length} documents`;
   return (
     <SectionCard
       stripe
       icon="document-attach-outline"
       tone="orange"
-      title={isExpert ? `Waiting for ${wanted}` : `Your expert needs ${wanted}`}
-      hint={matter.status === 'info_needed' ? 'Filing waits until everything is sent' : undefined}
+      title={say(isExpert ? 'requests.open.expert' : 'requests.open.client', { count: open.length })}
+      hint={matter.status === 'info_needed' ? say('requests.open.holdsFiling') : undefined}
     >
       {open.map((request) => (
         <Fragment key={request.id}>
           <Divider />
+          {request.paper === 'authorisation' && <EStamp matter={matter} />}
           <OpenRequest key={request.rejection} matterId={matter.id} request={request} />
         </Fragment>
       ))}

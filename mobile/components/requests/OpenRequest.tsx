@@ -1,11 +1,10 @@
-import { formatInstant } from '@mohar/domain/india/dates';
 import type { DocumentRequest } from '@mohar/domain/requests/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { ExplainWords } from '@/components/account/ExplainWords';
 import { AppText, Button, confirm, Notice, SplitRow, Stack } from '@/components/common';
 import { PaperOffer } from '@/components/paperwork/PaperOffer';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useCancelRequest } from '@/hooks/useRequests';
-import { useUser } from '@/hooks/useSession';
 import { RequestAnswer } from './RequestAnswer';
 
 export function OpenRequest({
@@ -15,17 +14,17 @@ export function OpenRequest({
   matterId: string;
   request: DocumentRequest;
 }): ReactNode {
-  const isExpert = useUser().role === 'expert';
+  const isExpert = useIsStaff();
   const cancel = useCancelRequest();
   const { label, note, paper, rejection, raisedAt } = request;
   const params = { matterId, requestId: request.id };
 
   async function askToCancel(): Promise<void> {
     const agreed = await confirm({
-      title: 'Cancel this request?',
-      message: `The client is told that “${label}” is no longer needed.`,
-      confirmLabel: 'Cancel request',
-      cancelLabel: 'Keep it',
+      title: say('requests.cancel.question'),
+      message: say('requests.cancel.message', { label }),
+      confirmLabel: say('requests.cancel'),
+      cancelLabel: say('common.keepIt'),
       destructive: true,
     });
     if (agreed) await cancel.mutateAsync({ params });
@@ -38,8 +37,8 @@ export function OpenRequest({
         end={
           isExpert && (
             <Button
-              label="Cancel"
-              aria-label={`Cancel the request for ${label}`}
+              label={say('common.cancel')}
+              aria-label={say('requests.cancel.named', { label })}
               variant="text"
               onPress={askToCancel}
             />
@@ -53,15 +52,18 @@ export function OpenRequest({
               {note}
             </AppText>
           ) : null}
-          <AppText variant="caption">Asked on {formatInstant(raisedAt, 'D MMM YYYY')}</AppText>
+          <AppText variant="caption">{say('requests.askedOn', { day: raisedAt })}</AppText>
         </Stack>
       </SplitRow>
-      {!isExpert && <ExplainWords texts={[label, note ?? '']} />}
       {rejection ? (
-        <Notice tone="amber" title={isExpert ? 'Sent back' : 'Please send it again'} message={rejection} />
+        <Notice
+          tone="amber"
+          title={isExpert ? say('requests.rejected.expert') : say('requests.rejected.client')}
+          message={rejection}
+        />
       ) : null}
       {paper ? <PaperOffer matterId={matterId} paper={paper} /> : null}
-      {!isExpert && <RequestAnswer label={label} params={params} />}
+      {!isExpert && <RequestAnswer label={label} isPaper={paper !== null} params={params} />}
     </Stack>
   );
 }

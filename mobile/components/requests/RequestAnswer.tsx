@@ -1,5 +1,6 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
-import { isImage } from '@mohar/domain/files/file-kinds';
+import { IMAGE_KINDS, isImage } from '@mohar/domain/files/file-kinds';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { Button, IconButton } from '@/components/common';
 import { DocumentRow, UploadCard } from '@/components/files';
@@ -11,28 +12,28 @@ import { createStore, useStore } from '@/lib/store';
 
 interface Props {
   label: string;
+  /** One of a filing's standard papers, which is never a recording or an archive. */
+  isPaper: boolean;
   params: { matterId: string; requestId: string };
 }
 
-/** A lone scan goes at once. Pages are gathered and go together, so that no paper arrives with some missing. */
-export function RequestAnswer({ label, params }: Props): ReactNode {
+/** Nothing goes until it is sent, so that a wrong file can be replaced and no paper arrives with pages missing. */
+export function RequestAnswer({ label, isPaper, params }: Props): ReactNode {
   const answer = useAnswerRequest();
   const [queue] = useState(createUploadQueue);
   const [gathered] = useState(() => createStore<VaultDocument[]>([]));
   const isUploading = useStore(queue).length > 0;
   const pages = useStore(gathered);
   const [first, ...further] = pages.map(({ id }) => id);
+  const isWhole = pages.length === 1 && !pages.some(({ mime }) => isImage(mime));
   useConfirmLeavingWhile(pages.length > 0 && !answer.isSuccess);
 
   const send = (documentId: string, furtherPageIds?: string[]): Promise<unknown> =>
     answer.mutateAsync({ params, body: { documentId, furtherPageIds } });
   const allBut = (page: VaultDocument): VaultDocument[] => gathered.get().filter(({ id }) => id !== page.id);
 
-  async function take(file: FileChoice | null): Promise<void> {
-    if (!file || isKept(file)) return;
-    const isAlone = gathered.get().length === 0 && queue.get().length <= 1;
-    if (isAlone && !isImage(file.mime)) await send(file.id);
-    else gathered.set([...allBut(file), file]);
+  function take(file: FileChoice | null): void {
+    if (file && !isKept(file)) gathered.set([...allBut(file), file]);
   }
 
   return (
@@ -41,11 +42,11 @@ export function RequestAnswer({ label, params }: Props): ReactNode {
         <DocumentRow
           key={page.id}
           document={page}
-          hint={`Page ${index + 1} · Not sent yet`}
+          hint={isWhole ? say('story.upload.unsent') : say('requests.answer.pageUnsent', { page: index + 1 })}
           trailing={
             <IconButton
               icon="close"
-              label={`Remove page ${index + 1}`}
+              label={say('requests.answer.removePage', { page: index + 1 })}
               onPress={() => gathered.set(allBut(page))}
             />
           }
@@ -54,16 +55,19 @@ export function RequestAnswer({ label, params }: Props): ReactNode {
       <UploadCard
         compact
         multiple
-        hint={first ? 'Add another page' : 'Upload a scan, or a photo of each page'}
+        hint={first ? say('requests.answer.addPage') : say('requests.answer.hint')}
         label={label}
         folder="applications"
+        kinds={isPaper ? ['pdf', ...IMAGE_KINDS] : undefined}
         queue={queue}
         value={null}
         onChange={take}
       />
       {first ? (
         <Button
-          label={further.length > 0 ? `Send ${pages.length} pages` : 'Send this page'}
+          label={
+            isWhole ? say('story.upload.send') : say('requests.answer.sendPages', { count: pages.length })
+          }
           icon="send"
           variant="accent"
           disabled={isUploading}

@@ -1,10 +1,13 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import { formatMobileNumber } from '@mohar/domain/india/phone';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { radius, space } from '@/constants/layout';
 import { useUser } from '@/hooks/useSession';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { AppText, Avatar, Icon, type IconName, Row, SplitRow, Stack, StatusChip } from '../common';
+import { stateName } from '@mohar/domain/india/states';
 
 /** Fills the card that overlaps a banner, edge to edge. */
 export function IdentityCard(): ReactNode {
@@ -15,7 +18,9 @@ export function IdentityCard(): ReactNode {
     <LinearGradient colors={gradients.accent} start={[0, 0]} end={[1, 1]} style={styles.card}>
       <SplitRow
         minWidth={160}
-        end={role === 'expert' && <StatusChip label="Expert" tone="orange" icon="ribbon" />}
+        end={
+          isStaff({ role }) && <StatusChip label={say(`people.role.${role}`)} tone="orange" icon="ribbon" />
+        }
       >
         <Avatar name={name} size={60} />
         <Stack gap="xxs" grow>
@@ -31,7 +36,7 @@ export function IdentityCard(): ReactNode {
       </SplitRow>
       <Row wrap gap="sm">
         <Detail icon="call-outline" text={formatMobileNumber(phone)} />
-        <Detail icon="location-outline" text={state} />
+        <Detail icon="location-outline" text={word(stateName(state))} />
         {email ? <Detail icon="mail-outline" text={email} /> : null}
       </Row>
     </LinearGradient>

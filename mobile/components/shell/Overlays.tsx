@@ -6,12 +6,13 @@ import { makeStyles } from '@/hooks/useTheme';
 import { useStore } from '@/lib/store';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { openQuestion } from '../common/confirm';
+import { openQuestion } from '@/lib/confirm';
 import { IconSquare } from '../common/IconSquare';
 import { Row } from '../common/Stack';
-import { Overlay, OverlayHost } from './Overlay';
-import { Scrim } from './Scrim';
-import { ScrollArea } from './ScrollArea';
+import { Overlay, OverlayHost } from '../common/overlay/Overlay';
+import { Scrim } from '../common/overlay/Scrim';
+import { ScrollArea } from '../common/frame/ScrollArea';
+import { say } from '@mohar/domain/wording/phrase';
 
 /** Gives sheets and `confirm` somewhere to appear. */
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
@@ -29,7 +30,15 @@ function ConfirmDialog(): ReactNode {
   const styles = useStyles();
   const question = useStore(openQuestion);
   if (!question) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, icon, answer } = question;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = say('common.cancel'),
+    destructive,
+    icon,
+    answer,
+  } = question;
   const decline = (): void => answer(false);
   return (
     <Overlay label={title} onClose={decline}>

@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Badge, labelWithUnread } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { say } from '@mohar/domain/wording/phrase';
 
 function openTab(screen: MenuEntry['screen']): void {
   if (Platform.OS === 'ios') void selectionAsync();
@@ -23,7 +24,11 @@ export function TabBar({ tabs, active }: { tabs: MenuEntry[]; active: string | u
   const { bottom } = useSafeAreaInsets();
   const unreadMessages = useUnreadMessages();
   return (
-    <View role="navigation" aria-label="Main" style={[styles.bar, { paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      aria-label={say('shell.mainMenu')}
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
       {tabs.map(({ screen, label, icon, tone }) => {
         const current = screen === active;
         const unread = screen === 'Chat' ? unreadMessages : 0;

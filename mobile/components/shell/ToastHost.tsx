@@ -7,12 +7,13 @@ import { HEADER_HEIGHT, radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from '../common/AppText';
-import type { IconName } from '../common/Icon';
+import type { IconName } from '@/constants/icons';
 import { IconButton } from '../common/IconButton';
 import { IconSquare } from '../common/IconSquare';
-import type { ToastDetails, ToastKind } from '../common/toast';
+import type { ToastDetails, ToastKind } from '@/lib/toast';
 import { Touchable } from '../common/Touchable';
 import { TopLayer } from './TopLayer';
+import { say } from '@mohar/domain/wording/phrase';
 
 const LOOKS: Record<ToastKind, { icon: IconName; tone: Tone }> = {
   success: { icon: 'checkmark', tone: 'green' },
@@ -83,7 +84,7 @@ function ToastCard({
             ) : null}
           </View>
         </Touchable>
-        <IconButton icon="close" label="Hide message" onPress={() => hide()} />
+        <IconButton icon="close" label={say('shell.hideMessage')} onPress={() => hide()} />
         <Animated.View style={[styles.bar, { backgroundColor: ink, transform: [{ scaleX: timeLeft }] }]} />
       </View>
     </View>

@@ -2,12 +2,13 @@ import { reloadAppAsync } from 'expo';
 import { Component, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
-import { online } from '@/lib/api/connectivity';
+import { online, onReconnect } from '@/lib/api/connectivity';
 import { OfflineError } from '@/lib/api/errors';
 import { loadOtherFonts } from '@/lib/loadFonts';
 import { goBack, navigationRef } from '@/lib/navigation/navigate';
 import { Button } from '../common/Button';
 import { EmptyState, ErrorState, LoadingState } from '../common/States';
+import { say } from '@mohar/domain/wording/phrase';
 
 /**
  * Loads a screen's code when it is first shown, and catches its crashes. React.lazy would remember a failed
@@ -21,13 +22,20 @@ export function lazyWithRetry<Props extends object>(
 
   return class LazyScreen extends Component<Props, { failed: boolean }> {
     state = { failed: false };
+    stopWaiting?: () => void;
 
     static getDerivedStateFromError(): { failed: boolean } {
       return { failed: true };
     }
 
     componentDidMount(): void {
-      if (!Loaded) void this.fetchCode();
+      if (Loaded) return;
+      void this.fetchCode();
+      this.stopWaiting = onReconnect(() => this.state.failed && this.fetchCode());
+    }
+
+    componentWillUnmount(): void {
+      this.stopWaiting?.();
     }
 
     fetchCode = async (): Promise<void> => {
@@ -60,14 +68,14 @@ function Failure({ isOnline, onRetry }: { isOnline: boolean; onRetry: () => Prom
       {isOnline ? (
         <EmptyState
           icon="construct-outline"
-          title="This screen could not open"
-          message="Your drafts and messages are safe. Restarting usually helps."
-          action={{ label: 'Restart Mohar', onPress: () => reloadAppAsync() }}
+          title={say('shell.crashed.title')}
+          message={say('shell.crashed.message')}
+          action={{ label: say('shell.crashed.restart'), onPress: () => reloadAppAsync() }}
         />
       ) : (
         <ErrorState error={new OfflineError()} onRetry={onRetry} />
       )}
-      {navigationRef.isReady() && <Button label="Go back" variant="text" onPress={goBack} />}
+      {navigationRef.isReady() && <Button label={say('common.goBack')} variant="text" onPress={goBack} />}
     </View>
   );
 }

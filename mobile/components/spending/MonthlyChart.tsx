@@ -1,6 +1,8 @@
 import { formatDay } from '@mohar/domain/india/dates';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { SpendingSummary } from '@mohar/domain/spending/contract';
+import { listed } from '@mohar/domain/wording/compose';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Row, Stack } from '@/components/common';
@@ -15,6 +17,7 @@ export function MonthlyChart({ months }: Pick<SpendingSummary, 'months'>): React
   const { isWide } = useResponsive();
   const peak = months.reduce((highest, month) => (month.totalInr >= highest.totalInr ? month : highest));
   if (peak.totalInr === 0) return null;
+  const ticks = say(isWide ? 'spending.chart.months' : 'spending.chart.initials').split(',');
   const spoken = months
     .filter(({ totalInr }) => totalInr > 0)
     .map(({ month, totalInr }) => `${formatDay(month, 'MMMM')} ${formatRupees(totalInr)}`);
@@ -26,7 +29,7 @@ export function MonthlyChart({ months }: Pick<SpendingSummary, 'months'>): React
         align="flex-end"
         accessible
         role="img"
-        aria-label={`Spending by month: ${spoken.join(', ')}`}
+        aria-label={say('spending.chart', { months: listed(spoken, 'commas') })}
       >
         {months.map(({ month, totalInr }) => (
           <Stack key={month} gap="xs" align="center" grow>
@@ -39,7 +42,7 @@ export function MonthlyChart({ months }: Pick<SpendingSummary, 'months'>): React
               ]}
             />
             <AppText variant="caption" numberOfLines={1}>
-              {formatDay(month, 'MMM').slice(0, isWide ? 3 : 1)}
+              {ticks[Number(formatDay(month, 'M')) - 1]}
             </AppText>
           </Stack>
         ))}
@@ -47,7 +50,7 @@ export function MonthlyChart({ months }: Pick<SpendingSummary, 'months'>): React
       <Row gap="sm">
         <View style={[styles.key, styles.peak]} />
         <AppText variant="caption" grow>
-          Highest: {formatRupees(peak.totalInr)} in {formatDay(peak.month, 'MMMM')}
+          {say('spending.chart.peak', { amount: peak.totalInr, month: formatDay(peak.month, 'MMMM') })}
         </AppText>
       </Row>
     </Stack>

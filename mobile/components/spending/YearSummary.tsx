@@ -1,7 +1,7 @@
-import { counted } from '@mohar/domain/wording/counted';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { SpendingSummary } from '@mohar/domain/spending/contract';
 import { financialYearLabel } from '@mohar/domain/spending/financial-year';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, FigureTile, Grid, Row, Stack } from '@/components/common';
@@ -11,16 +11,16 @@ import { MonthlyChart } from './MonthlyChart';
 export function YearSummary({ summary }: { summary: SpendingSummary }): ReactNode {
   const { year, totalInr, govFeesInr, serviceFeesInr, orderCount, months } = summary;
   const total = (
-    <Card aria-label="Total for the year" style={styles.total}>
+    <Card aria-label={say('spending.total')} style={styles.total}>
       <Stack gap="xxs">
         <AppText variant="label" color="body">
-          Spent in {financialYearLabel(year)}
+          {say('spending.spentIn', { year: financialYearLabel(year) })}
         </AppText>
         <AppText variant="figure" weight="bold" color="link">
           {formatRupees(totalInr)}
         </AppText>
         <AppText variant="caption">
-          {counted(orderCount, 'paid order')}, April {year} to March {year + 1}
+          {say('spending.orders', { count: orderCount, from: year, to: year + 1 })}
         </AppText>
       </Stack>
       <MonthlyChart months={months} />
@@ -31,17 +31,17 @@ export function YearSummary({ summary }: { summary: SpendingSummary }): ReactNod
       key="government"
       icon="business-outline"
       tone="amber"
-      label="Government"
+      label={say('spending.government')}
       value={formatRupees(govFeesInr)}
-      hint="Fees paid at cost"
+      hint={say('spending.government.hint')}
     />,
     <FigureTile
       key="service"
       icon="briefcase-outline"
       tone="green"
-      label="Service"
+      label={say('spending.service')}
       value={formatRupees(serviceFeesInr)}
-      hint="Fees with their GST"
+      hint={say('spending.service.hint')}
     />,
   ];
   return useResponsive().isDesktop ? (

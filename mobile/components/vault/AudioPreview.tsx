@@ -1,9 +1,10 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { type AudioPlayer, setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, IconButton, Notice, ProgressBar, QueryState, Row, Stack, toast } from '@/components/common';
 import { fetchDocumentUrl, useDocumentUrl } from '@/hooks/useDocuments';
-import { isInCall } from '@/lib/call/isInCall';
+import { ongoingCall } from '@/lib/call/ongoingCall';
 
 const SKIP_SECONDS = 15;
 
@@ -38,7 +39,7 @@ function useLinkRenewal(player: AudioPlayer, documentId: string): boolean {
 
 function Player({ documentId, url }: { documentId: string; url: string }): ReactNode {
   // An iPhone has one audio session. Changing or ending it would cut off a call's sound.
-  const [isDuringCall] = useState(isInCall.get);
+  const [isDuringCall] = useState(() => ongoingCall.get() !== null);
   const player = useAudioPlayer(url, { keepAudioSessionActive: isDuringCall });
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   const broken = useLinkRenewal(player, documentId);
@@ -46,22 +47,18 @@ function Player({ documentId, url }: { documentId: string; url: string }): React
     player.seekTo(Math.min(duration, Math.max(0, currentTime + seconds)));
 
   async function play(): Promise<void> {
-    if (!isInCall.get()) await setAudioModeAsync({ playsInSilentMode: true });
+    if (!ongoingCall.get()) await setAudioModeAsync({ playsInSilentMode: true });
     if (duration > 0 && duration - currentTime < 0.5) await player.seekTo(0);
     player.play();
   }
 
   if (broken)
     return (
-      <Notice
-        tone="red"
-        title="This recording could not be played"
-        message="Save a copy to play it in another app."
-      />
+      <Notice tone="red" title={say('vault.audio.failed')} message={say('vault.audio.failed.message')} />
     );
   return (
     <Stack gap="xs">
-      <ProgressBar label="Played" value={duration > 0 ? currentTime / duration : 0} />
+      <ProgressBar label={say('vault.audio.played')} value={duration > 0 ? currentTime / duration : 0} />
       <Row justify="space-between">
         <AppText variant="caption">{formatPosition(currentTime)}</AppText>
         <AppText variant="caption">{formatPosition(duration || 0)}</AppText>
@@ -69,18 +66,18 @@ function Player({ documentId, url }: { documentId: string; url: string }): React
       <Row gap="xl" justify="center">
         <IconButton
           icon="play-back"
-          label={`Back ${SKIP_SECONDS} seconds`}
+          label={say('vault.audio.back', { seconds: SKIP_SECONDS })}
           onPress={() => skip(-SKIP_SECONDS)}
         />
         <IconButton
           variant="filled"
           icon={playing ? 'pause' : 'play'}
-          label={playing ? 'Pause' : 'Play'}
+          label={playing ? say('vault.audio.pause') : say('vault.audio.play')}
           onPress={() => (playing ? player.pause() : play().catch(toast.error))}
         />
         <IconButton
           icon="play-forward"
-          label={`Forward ${SKIP_SECONDS} seconds`}
+          label={say('vault.audio.forward', { seconds: SKIP_SECONDS })}
           onPress={() => skip(SKIP_SECONDS)}
         />
       </Row>

@@ -1,13 +1,15 @@
 import { documentsApi, type VaultDocument } from '@mohar/domain/documents/contract';
 import { withoutExtension } from '@mohar/domain/documents/names';
+import { listed } from '@mohar/domain/wording/compose';
+import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, confirm, ListRow, RowGroup, Sheet, toast } from '@/components/common';
 import { ChipsField, FormSheet, TextField } from '@/components/form';
 import { useDocument, useMoveDocument, useRemoveDocument, useRenameDocument } from '@/hooks/useDocuments';
-import { SHARE_ICON, SHARE_LABEL, shareFile } from '@/lib/files/linkedFiles';
+import { SHARE_ICON, shareFile, shareLabel } from '@/lib/files/linkedFiles';
 import { linkedDocument } from '@/services/documentsApi';
-import { FOLDER_OPTIONS } from './FolderTiles';
+import { folderOptions } from './FolderTiles';
 
 interface SheetProps {
   document: VaultDocument;
@@ -18,14 +20,14 @@ function RenameSheet({ document, onClose }: SheetProps): ReactNode {
   const rename = useRenameDocument();
   return (
     <FormSheet
-      title="Rename"
-      submitLabel="Save"
+      title={say('vault.rename')}
+      submitLabel={say('common.save')}
       schema={documentsApi.rename.body}
       defaultValues={{ name: withoutExtension(document.name) }}
       onSubmit={(body) => rename.mutateAsync({ params: { documentId: document.id }, body })}
       onClose={onClose}
     >
-      {(form) => <TextField form={form} name="name" label="Name" autoFocus selectTextOnFocus />}
+      {(form) => <TextField form={form} name="name" label={say('vault.name')} autoFocus selectTextOnFocus />}
     </FormSheet>
   );
 }
@@ -34,14 +36,16 @@ function MoveSheet({ document, onClose }: SheetProps): ReactNode {
   const move = useMoveDocument();
   return (
     <FormSheet
-      title="Move to another folder"
-      submitLabel="Move"
+      title={say('vault.move')}
+      submitLabel={say('vault.move.confirm')}
       schema={documentsApi.move.body}
       defaultValues={{ folder: document.folder }}
       onSubmit={(body) => move.mutateAsync({ params: { documentId: document.id }, body })}
       onClose={onClose}
     >
-      {(form) => <ChipsField form={form} name="folder" label="Folder" options={FOLDER_OPTIONS} />}
+      {(form) => (
+        <ChipsField form={form} name="folder" label={say('vault.folder')} options={folderOptions()} />
+      )}
     </FormSheet>
   );
 }
@@ -60,11 +64,11 @@ export function DocumentActions({ document, onClose, onDeleted = onClose }: Prop
   const stopEditing = onClose ?? (() => setEditing(null));
 
   async function askToDelete(): Promise<void> {
-    const elsewhere = uses.map(({ title }) => ` and from “${title}”`).join('');
+    const places = listed(uses.map(({ title }) => `“${title}”`));
     const agreed = await confirm({
-      title: 'Delete this document?',
-      message: `${document.name} will be removed from your vault${elsewhere}. This cannot be undone.`,
-      confirmLabel: 'Delete',
+      title: say('vault.delete.question'),
+      message: say('vault.delete.message', { name: document.name, count: uses.length, places }),
+      confirmLabel: say('common.delete'),
       icon: 'trash-outline',
       destructive: true,
     });
@@ -77,14 +81,14 @@ export function DocumentActions({ document, onClose, onDeleted = onClose }: Prop
       key="rename"
       icon="pencil-outline"
       tone="blue"
-      title="Rename"
+      title={say('vault.rename')}
       onPress={() => setEditing('name')}
     />,
     <ListRow
       key="move"
       icon="folder-open-outline"
       tone="orange"
-      title="Move to another folder"
+      title={say('vault.move')}
       onPress={() => setEditing('folder')}
     />,
     keptBecause ? (
@@ -92,11 +96,11 @@ export function DocumentActions({ document, onClose, onDeleted = onClose }: Prop
         key="kept"
         icon="lock-closed-outline"
         tone="grey"
-        title="Cannot be deleted yet"
+        title={say('vault.delete.notYet')}
         hint={keptBecause}
       />
     ) : (
-      <ListRow key="delete" icon="trash-outline" danger title="Delete" onPress={askToDelete} />
+      <ListRow key="delete" icon="trash-outline" danger title={say('common.delete')} onPress={askToDelete} />
     ),
   ];
 
@@ -109,7 +113,7 @@ export function DocumentActions({ document, onClose, onDeleted = onClose }: Prop
           onClose={onClose}
           footer={
             <Button
-              label={SHARE_LABEL}
+              label={shareLabel()}
               icon={SHARE_ICON}
               onPress={() => shareFile(linkedDocument(document)).then(onClose)}
             />

@@ -1,13 +1,16 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { isImage, kindOfMime } from '@mohar/domain/files/file-kinds';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { AppText, Button, Card, Stack } from '@/components/common';
+import { AppText, Button, Card, Notice, Stack } from '@/components/common';
 import { DocumentImage, FileIcon } from '@/components/files';
 import { radius, space } from '@/constants/layout';
+import { useDocumentUrl } from '@/hooks/useDocuments';
 import { useOnline } from '@/hooks/useOnline';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles } from '@/hooks/useTheme';
+import { isRefusal } from '@/lib/api/errors';
 import { openFile } from '@/lib/files/linkedFiles';
 import { linkedDocument } from '@/services/documentsApi';
 import { AudioPreview } from './AudioPreview';
@@ -17,11 +20,13 @@ export function DocumentPreview({ document }: { document: VaultDocument }): Reac
   const styles = useStyles();
   const isOnline = useOnline();
   const { isWide } = useResponsive();
+  const { error } = useDocumentUrl(document.id);
   const kind = kindOfMime(document.mime);
   const open = (): Promise<void> => openFile(linkedDocument(document));
   const inPage = isImage(document.mime) || (kind === 'pdf' && isWide && SHOWS_PDF_IN_PAGE);
   const opensElsewhere = kind === 'pdf' || (kind === 'docx' && Platform.OS !== 'web');
 
+  if (isRefusal(error, 'file_lost')) return <Notice tone="red" message={error.message} />;
   if (inPage && isOnline) {
     return (
       <Card style={styles.viewer}>
@@ -34,7 +39,7 @@ export function DocumentPreview({ document }: { document: VaultDocument }): Reac
             style={[styles.image, isWide && styles.wideImage]}
           />
         )}
-        <Button label="Open full size" icon="expand-outline" variant="text" onPress={open} />
+        <Button label={say('vault.preview.fullSize')} icon="expand-outline" variant="text" onPress={open} />
       </Card>
     );
   }
@@ -43,17 +48,22 @@ export function DocumentPreview({ document }: { document: VaultDocument }): Reac
     if (!isOnline)
       return (
         <AppText color="muted" center>
-          Connect to open this document.
+          {say('vault.preview.offline')}
         </AppText>
       );
     if (kind === 'mp3') return <AudioPreview documentId={document.id} />;
     if (opensElsewhere)
       return (
-        <Button label={`Open ${kind.toUpperCase()}`} icon="open-outline" variant="accent" onPress={open} />
+        <Button
+          label={say('files.open', { name: kind.toUpperCase() })}
+          icon="open-outline"
+          variant="accent"
+          onPress={open}
+        />
       );
     return (
       <AppText color="muted" center>
-        This kind of file has no preview. Save a copy to open it.
+        {say('vault.preview.none')}
       </AppText>
     );
   }

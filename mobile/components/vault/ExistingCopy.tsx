@@ -1,5 +1,5 @@
 import type { VaultDocument } from '@mohar/domain/documents/contract';
-import { FOLDER_LABELS } from '@mohar/domain/documents/folders';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Card, IconButton } from '@/components/common';
 import { DocumentRow } from '@/components/files';
@@ -14,12 +14,12 @@ export function ExistingCopy({
   return (
     <Card stripe="blue">
       <AppText role="alert" variant="strong" tone="blue">
-        Already in your vault
+        {say('uploads.existing')}
       </AppText>
       <DocumentRow
         document={document}
-        hint={`Open your copy in ${FOLDER_LABELS[document.folder]}`}
-        trailing={<IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
+        hint={say('vault.openExisting', { folder: say(`vault.folder.${document.folder}`) })}
+        trailing={<IconButton icon="close" label={say('vault.dismiss')} onPress={onDismiss} />}
       />
     </Card>
   );

@@ -1,5 +1,5 @@
-import { counted } from '@mohar/domain/wording/counted';
-import { type Folder, FOLDER_LABELS, FOLDERS } from '@mohar/domain/documents/folders';
+import { type Folder, FOLDERS } from '@mohar/domain/documents/folders';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ActionTile, Grid, type IconName } from '@/components/common';
 import type { Tone } from '@/constants/colors';
@@ -12,7 +12,9 @@ export const FOLDER_LOOKS: Record<Folder, { icon: IconName; tone: Tone }> = {
   other: { icon: 'folder-outline', tone: 'teal' },
 };
 
-export const FOLDER_OPTIONS = FOLDERS.map((value) => ({ value, label: FOLDER_LABELS[value] }));
+export function folderOptions(): { value: Folder; label: string }[] {
+  return FOLDERS.map((value) => ({ value, label: say(`vault.folder.${value}`) }));
+}
 
 interface Props {
   counts?: { folder: Folder; count: number }[];
@@ -25,14 +27,14 @@ export function FolderTiles({ counts, selected, onSelect }: Props): ReactNode {
     // A blank line keeps the tiles' height while the counts load.
     if (!counts) return ' ';
     const total = counts.reduce((sum, row) => sum + (!folder || row.folder === folder ? row.count : 0), 0);
-    return total === 0 ? 'Empty' : counted(total, 'file');
+    return say('vault.fileCount', { count: total });
   }
 
   return (
     <Grid minWidth={92} gap="sm">
       <ActionTile
         icon="albums-outline"
-        label="All"
+        label={say('common.all')}
         hint={holding()}
         selected={!selected}
         onPress={() => onSelect()}
@@ -41,7 +43,7 @@ export function FolderTiles({ counts, selected, onSelect }: Props): ReactNode {
         <ActionTile
           key={folder}
           {...FOLDER_LOOKS[folder]}
-          label={FOLDER_LABELS[folder]}
+          label={say(`vault.folder.${folder}`)}
           hint={holding(folder)}
           selected={folder === selected}
           onPress={() => onSelect(folder)}

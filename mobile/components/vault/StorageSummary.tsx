@@ -1,5 +1,6 @@
 import { VAULT_QUOTA_BYTES } from '@mohar/domain/documents/limits';
 import { formatSize } from '@mohar/domain/files/sizes';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { AppText, Button, ProgressBar, SplitRow, Stack } from '@/components/common';
@@ -22,20 +23,32 @@ export function StorageSummary({
       <SplitRow
         minWidth={140}
         end={
-          <Button label="Upload" icon="cloud-upload-outline" variant="accent" compact onPress={onUpload} />
+          <Button
+            label={say('vault.upload')}
+            icon="cloud-upload-outline"
+            variant="accent"
+            compact
+            onPress={onUpload}
+          />
         }
       >
         <Stack gap="xxs" grow>
           <AppText variant="caption" color={share < NEARLY_FULL ? 'muted' : 'danger'}>
-            {share < NEARLY_FULL ? 'Storage' : 'Running out of room'}
+            {share < NEARLY_FULL ? say('vault.storage') : say('vault.storage.low')}
           </AppText>
           <AppText variant="heading">
-            {usedBytes === undefined ? `Up to ${quota}` : `${formatSize(usedBytes)} of ${quota}`}
+            {usedBytes === undefined
+              ? say('vault.storage.upTo', { quota })
+              : say('vault.storage.share', { used: formatSize(usedBytes), quota })}
           </AppText>
         </Stack>
-        {takesDrops && <AppText variant="caption">Drop files on this page, or</AppText>}
+        {takesDrops && <AppText variant="caption">{say('vault.dropOr')}</AppText>}
       </SplitRow>
-      <ProgressBar label="Storage used" value={share} tone={share < NEARLY_FULL ? 'orange' : 'red'} />
+      <ProgressBar
+        label={say('vault.storage.used')}
+        value={share}
+        tone={share < NEARLY_FULL ? 'orange' : 'red'}
+      />
     </Stack>
   );
 }

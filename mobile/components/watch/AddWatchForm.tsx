@@ -1,19 +1,18 @@
-import { isIntake } from '@mohar/domain/intake/intake';
+import { ownerOnRecord } from '@mohar/domain/matters/intake-of';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import { watchesApi, type WatchKind } from '@mohar/domain/watch/contract';
-import { watchKindOf } from '@mohar/domain/watch/matter-part';
+import { WATCH_KINDS, watchesApi, type WatchKind } from '@mohar/domain/watch/contract';
+import { subjectToWatch, watchKindOf } from '@mohar/domain/watch/matter-part';
 import { TERM_MONTHS } from '@mohar/domain/watch/term';
-import { HOW_WATCHED, WATCH_KIND_LABELS } from '@mohar/domain/watch/wording';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SectionCard } from '@/components/common';
 import { ChipsField, FormError, SubmitButton, useAppForm, useConfirmLeaving } from '@/components/form';
 import { useUser } from '@/hooks/useSession';
 import { useAddWatch } from '@/hooks/useWatches';
-import { optionsOf } from '@/lib/intake/options';
 import { replace } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { WatchFields } from './WatchFields';
+import { say } from '@mohar/domain/wording/phrase';
 
 export interface WatchStart {
   matter?: MatterDetail;
@@ -28,9 +27,9 @@ export function AddWatchForm({ matter, classes = [] }: WatchStart): ReactNode {
     defaultValues: {
       matterId: matter?.id,
       kind: matter ? watchKindOf(matter) : 'trademark',
-      subject: matter?.title ?? '',
+      subject: subjectToWatch(matter),
       classes,
-      ownerName: isIntake(matter?.intake) ? matter.intake.ownerName : (user.businessName ?? user.name),
+      ownerName: (matter && ownerOnRecord(matter)?.ownerName) ?? user.businessName ?? user.name,
     },
     onSubmit: async (body) => replace('Watch', { watchId: (await add.mutateAsync({ body })).id }),
   });
@@ -41,22 +40,22 @@ export function AddWatchForm({ matter, classes = [] }: WatchStart): ReactNode {
       <SectionCard
         stripe
         {...SERVICE_LOOKS.watch}
-        title="What should we watch?"
-        hint={`Paid for. Its ${TERM_MONTHS} months start when you add it.`}
+        title={say('watch.add.question')}
+        hint={say('watch.add.paid', { months: TERM_MONTHS })}
       >
         {!matter && (
           <ChipsField
             form={form}
             name="kind"
-            label="Kind"
-            options={optionsOf(WATCH_KIND_LABELS)}
-            hint={HOW_WATCHED[kind]}
+            label={say('watch.kind')}
+            options={WATCH_KINDS.map((value) => ({ value, label: say(`watch.kind.${value}`) }))}
+            hint={say(`watch.how.${kind}`)}
           />
         )}
         <WatchFields form={form} kind={kind} />
       </SectionCard>
       <FormError form={form} />
-      <SubmitButton form={form} label="Start watching" />
+      <SubmitButton form={form} label={say('watch.add.submit')} />
     </>
   );
 }

@@ -1,13 +1,14 @@
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import type { ReactNode } from 'react';
 import { Button, Grid, Row, toast } from '@/components/common';
+import { useMay } from '@/hooks/useAccess';
 import { useAskExpert, useDismissAlert } from '@/hooks/useAlerts';
 import { useResponsive } from '@/hooks/useResponsive';
-import { useUser } from '@/hooks/useSession';
 import { goBack, navigate } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function AlertActions({ alert }: { alert: AlertDetail }): ReactNode {
-  const isOwner = useUser().role === 'applicant';
+  const isOwner = useMay('instruct');
   const { isWide } = useResponsive();
   const dismiss = useDismissAlert();
   const askExpert = useAskExpert(alert);
@@ -18,15 +19,16 @@ export function AlertActions({ alert }: { alert: AlertDetail }): ReactNode {
   async function toggleDismissed(): Promise<void> {
     await dismiss.mutateAsync({ params, body: { isDismissed: !isDismissed } });
     if (isDismissed) return;
-    toast.success('Alert dismissed', 'The watch keeps it under Dismissed.');
+    toast.success(say('alerts.dismiss.done'), say('alerts.dismiss.kept'));
     goBack();
   }
 
-  if (!isOwner) return <Button label="Chat with the client" icon="chatbubbles-outline" onPress={openChat} />;
+  if (!isOwner)
+    return <Button label={say('alerts.chatWithClient')} icon="chatbubbles-outline" onPress={openChat} />;
   const buttons = [
     <Button
       key="dismiss"
-      label={isDismissed ? 'Bring back' : 'Dismiss'}
+      label={isDismissed ? say('alerts.restore') : say('alerts.dismiss')}
       variant="outlined"
       compact={isWide}
       onPress={toggleDismissed}

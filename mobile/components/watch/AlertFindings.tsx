@@ -1,5 +1,6 @@
 import { formatDay, formatInstant } from '@mohar/domain/india/dates';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Facts, Icon, Notice, Row, SectionCard } from '@/components/common';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,20 +8,16 @@ import { useTheme } from '@/hooks/useTheme';
 /** Goes above any offer to oppose, since a correction may cancel the advertisement. */
 export function AlertCorrection({ alert }: { alert: AlertDetail }): ReactNode {
   if (!alert.corrigenda) return null;
-  return (
-    <Notice tone="amber" title="A later Journal corrected this application" message={alert.corrigenda} />
-  );
+  return <Notice tone="amber" title={say('alerts.corrigendum')} message={alert.corrigenda} />;
 }
 
 export function AlertReasons({ alert }: { alert: AlertDetail }): ReactNode {
   const { colors } = useTheme();
   const { loggedBy, reasons, note, entry } = alert;
   if (reasons.length === 0 && !note) return null;
-  const origin = loggedBy
-    ? `Found and scored by ${loggedBy}`
-    : 'Compared automatically. A score is not a legal opinion.';
+  const origin = loggedBy ? say('alerts.scoredBy', { name: loggedBy }) : say('alerts.automatic');
   return (
-    <SectionCard title="Why it was flagged" icon="git-compare-outline" tone="orange" hint={origin}>
+    <SectionCard title={say('alerts.why')} icon="git-compare-outline" tone="orange" hint={origin}>
       {reasons.map((reason) => (
         <Row key={reason} gap="sm" align="flex-start">
           <Icon name="checkmark-circle" size={20} color={colors.accent} />
@@ -34,11 +31,7 @@ export function AlertReasons({ alert }: { alert: AlertDetail }): ReactNode {
           {note}
         </AppText>
       ) : null}
-      {entry?.readFromPicture && (
-        <AppText variant="caption">
-          The words were read from a picture and may be wrong, so check the logo itself.
-        </AppText>
-      )}
+      {entry?.readFromPicture && <AppText variant="caption">{say('alerts.readFromPicture')}</AppText>}
     </SectionCard>
   );
 }
@@ -46,18 +39,19 @@ export function AlertReasons({ alert }: { alert: AlertDetail }): ReactNode {
 export function AlertFacts({ alert }: { alert: AlertDetail }): ReactNode {
   const { entry, advertisedOn } = alert;
   return (
-    <SectionCard title="What was found" icon="newspaper-outline" tone="blue">
+    <SectionCard title={say('alerts.facts')} icon="newspaper-outline" tone="blue">
       <Facts
         facts={[
-          { label: 'Source', value: alert.source, wide: true },
-          { label: 'Applied for by', value: entry?.proprietor, wide: true },
-          { label: 'Application number', value: alert.applicationNo },
-          { label: 'Status on the register', value: entry?.status },
-          { label: 'Filed on', value: entry?.filedOn && formatDay(entry.filedOn) },
-          { label: 'Advertised on', value: advertisedOn && formatDay(advertisedOn) },
-          { label: 'Found on', value: formatInstant(alert.foundAt, 'D MMM YYYY') },
-          { label: 'Found by', value: alert.loggedBy },
-          { label: 'Goods or services', value: entry?.goods, wide: true },
+          { label: say('alerts.source'), value: alert.source, wide: true },
+          { label: say('opposing.proprietor'), value: entry?.proprietor, wide: true },
+          { label: say('opposing.number'), value: alert.applicationNo },
+          { label: say('alerts.registerStatus'), value: entry?.status },
+          { label: say('alerts.filedOn'), value: entry?.filedOn && formatDay(entry.filedOn) },
+          { label: say('alerts.advertisedOn'), value: advertisedOn && formatDay(advertisedOn) },
+          { label: say('alerts.foundOn'), value: formatInstant(alert.foundAt, 'D MMM YYYY') },
+          { label: say('alerts.foundBy'), value: alert.loggedBy },
+          { label: say('people.alertAnsweredBy', { status: alert.status }), value: alert.answeredBy },
+          { label: say('names.mark.goods'), value: entry?.goods, wide: true },
         ]}
       />
     </SectionCard>

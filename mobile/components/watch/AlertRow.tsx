@@ -1,6 +1,7 @@
 import { type Day, formatInstant } from '@mohar/domain/india/dates';
 import type { AlertSummary } from '@mohar/domain/watch/contract';
-import { ALERT_STATUS_LABELS, formatSimilarity, timeToOppose } from '@mohar/domain/watch/wording';
+import { formatSimilarity, nameFound, timeToOppose } from '@mohar/domain/watch/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Row, SplitRow, Stack, StatusChip, Touchable } from '@/components/common';
@@ -16,10 +17,12 @@ interface Props {
 
 export function AlertChips({ alert, today }: Props): ReactNode {
   const { status, opposeBy } = alert;
-  if (alert.isOpposed) return <StatusChip label="Opposition ordered" tone="blue" icon="hand-left-outline" />;
+  if (alert.isWithdrawn) return <StatusChip label={say('alerts.withdrawn')} tone="grey" />;
+  if (alert.isOpposed)
+    return <StatusChip label={say('alerts.opposed')} tone="blue" icon="hand-left-outline" />;
   return (
     <Row wrap gap="xs">
-      <StatusChip label={ALERT_STATUS_LABELS[status]} tone={ALERT_TONES[status]} />
+      <StatusChip label={say(`alerts.status.${status}`)} tone={ALERT_TONES[status]} />
       {opposeBy && status !== 'dismissed' ? (
         <StatusChip label={timeToOppose(opposeBy, today)} tone={oppositionTone(opposeBy, today)} />
       ) : null}
@@ -32,11 +35,12 @@ export function AlertRow({ alert, today }: Props): ReactNode {
   const { tones } = useTheme();
   const tone = alert.status === 'dismissed' ? 'grey' : similarityTone(alert.similarity);
   const score = formatSimilarity(alert.similarity);
+  const name = word(nameFound(alert.conflictingName));
   const spoken = [
-    alert.conflictingName,
-    `${score} similar`,
-    ALERT_STATUS_LABELS[alert.status],
-    alert.isUnread && 'unread',
+    name,
+    say('alerts.similar', { percent: score }),
+    alert.isWithdrawn ? say('alerts.withdrawn') : say(`alerts.status.${alert.status}`),
+    alert.isUnread && say('alerts.unread'),
     alert.source,
   ];
   return (
@@ -50,7 +54,7 @@ export function AlertRow({ alert, today }: Props): ReactNode {
           {score}
         </AppText>
         <AppText variant="caption" tone={tone}>
-          alike
+          {say('alerts.alike')}
         </AppText>
         {alert.isUnread && <View style={styles.unread} />}
       </View>
@@ -61,7 +65,7 @@ export function AlertRow({ alert, today }: Props): ReactNode {
           end={<AppText variant="caption">{formatInstant(alert.foundAt, 'D MMM YYYY')}</AppText>}
         >
           <AppText variant="strong" numberOfLines={2} grow>
-            {alert.conflictingName}
+            {name}
           </AppText>
         </SplitRow>
         <AppText variant="caption" numberOfLines={2}>

@@ -1,10 +1,12 @@
-import { classLabel, NICE_CLASSES } from '@mohar/domain/classes/nice-classes';
+import { classLabel } from '@mohar/domain/classes/nice-classes';
 import { distinctClasses } from '@mohar/domain/watch/contract';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText, Button, Sheet } from '@/components/common';
 import { Checkbox, FieldFrame, type FieldProps, Input, useField } from '@/components/form';
+import { filterClasses } from '@mohar/domain/classes/filter-classes';
+import { say } from '@mohar/domain/wording/phrase';
 
 interface ChoiceProps {
   chosen: number[];
@@ -33,19 +35,17 @@ function ClassBoxes({ listed, chosen, onChange }: ChoiceProps & { listed: number
 /** Holds the text inside the sheet. From outside it would arrive a render late, and a phone's cursor would jump. */
 function ClassSearch(choice: ChoiceProps): ReactNode {
   const [search, setSearch] = useState('');
-  const listed = NICE_CLASSES.filter(({ number, summary, examples }) =>
-    [classLabel(number), summary, ...examples].join(' ').toLowerCase().includes(search.trim().toLowerCase()),
-  ).map(({ number }) => number);
+  const listed = filterClasses(search);
   return (
     <>
       <Input
-        label="Search classes"
-        placeholder="A number, or what you sell"
+        label={say('classes.search')}
+        placeholder={say('classes.searchHint')}
         icon="search"
         value={search}
         onChangeText={setSearch}
       />
-      {listed.length === 0 && <AppText color="muted">No class mentions that. Try a broader word.</AppText>}
+      {listed.length === 0 && <AppText color="muted">{say('classes.noneMentions')}</AppText>}
       <ClassBoxes listed={listed} {...choice} />
     </>
   );
@@ -63,9 +63,19 @@ export function ClassesField<Values extends FieldValues>({
   return (
     <FieldFrame {...frame} error={error} anchor={anchor}>
       {chosen.length > 0 && <ClassBoxes listed={chosen} chosen={chosen} onChange={onChange} />}
-      <Button label="Choose classes" icon="add" variant="outlined" compact onPress={() => setOpen(true)} />
+      <Button
+        label={say('classes.chooseSeveral')}
+        icon="add"
+        variant="outlined"
+        compact
+        onPress={() => setOpen(true)}
+      />
       {open && (
-        <Sheet title="Choose classes" onClose={close} footer={<Button label="Done" onPress={close} />}>
+        <Sheet
+          title={say('classes.chooseSeveral')}
+          onClose={close}
+          footer={<Button label={say('classes.done')} onPress={close} />}
+        >
           <ClassSearch chosen={chosen} onChange={onChange} />
         </Sheet>
       )}

@@ -1,6 +1,7 @@
-import { alertsApi } from '@mohar/domain/watch/alerts-contract';
+import { type AlertDetail, alertsApi, type Finding } from '@mohar/domain/watch/alerts-contract';
 import type { Watch } from '@mohar/domain/watch/contract';
-import type { ReactNode } from 'react';
+import { say } from '@mohar/domain/wording/phrase';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card, Grid, SectionCard } from '@/components/common';
 import {
@@ -13,22 +14,55 @@ import {
   useAppForm,
   useConfirmLeaving,
 } from '@/components/form';
-import { useLogAlert } from '@/hooks/useAlerts';
+import { useCorrectAlert, useLogAlert } from '@/hooks/useAlerts';
 import { useWatchDetail } from '@/hooks/useWatches';
-import { replace } from '@/lib/navigation/navigate';
+import { goBack, replace } from '@/lib/navigation/navigate';
 import { ClassesField } from './ClassesField';
 import { WatchHeading } from './WatchHeading';
 
-export function LogAlertForm({ watches }: { watches: Pick<Watch, 'id' | 'subject'>[] }): ReactNode {
+interface Props {
+  watches: Pick<Watch, 'id' | 'subject'>[];
+  correcting?: AlertDetail;
+}
+
+function findingIn(alert: AlertDetail): Finding {
+  const { conflictingName, source, similarity, note, applicationNo, advertisedOn, classes } = alert;
+  return {
+    conflictingName,
+    source,
+    similarity,
+    note,
+    applicationNo,
+    advertisedOn,
+    classes,
+    isAdvertised: advertisedOn !== null,
+  };
+}
+
+export function LogAlertForm({ watches, correcting }: Props): ReactNode {
   const log = useLogAlert();
+  const correct = useCorrectAlert();
   const form = useAppForm({
     schema: alertsApi.log.body,
-    defaultValues: { watchId: watches[0]?.id, isAdvertised: false, classes: [] },
-    onSubmit: async (body) => replace('Alert', { alertId: (await log.mutateAsync({ body })).id }),
+    defaultValues: {
+      watchId: watches[0]?.id,
+      ...(correcting ? findingIn(correcting) : { isAdvertised: false, classes: [] }),
+    },
+    onSubmit: async ({ watchId, ...finding }) => {
+      if (!correcting)
+        return replace('Alert', { alertId: (await log.mutateAsync({ body: { watchId, ...finding } })).id });
+      await correct.mutateAsync({ params: { alertId: correcting.id }, body: finding });
+      goBack();
+    },
   });
   useConfirmLeaving(form);
   const [watchId, isAdvertised] = useWatch({ control: form.control, name: ['watchId', 'isAdvertised'] });
   const watch = useWatchDetail(watchId).data;
+  const isWork = watch?.kind === 'copyright';
+  const { setValue } = form;
+  useEffect(() => {
+    if (isWork) setValue('isAdvertised', false);
+  }, [isWork, setValue]);
   return (
     <>
       <Card>
@@ -65,19 +99,26 @@ export function LogAlertForm({ watches }: { watches: Pick<Watch, 'id' | 'subject
           inputMode="decimal"
         />
         <TextField form={form} name="note" label="Note to the client" multiline optional />
-        <SwitchField
-          form={form}
-          name="isAdvertised"
-          label="Advertised in the Trade Marks Journal"
-          hint="Gives the client the last day to oppose"
-        />
+        {watch && !isWork && (
+          <SwitchField
+            form={form}
+            name="isAdvertised"
+            label="Advertised in the Trade Marks Journal"
+            hint="Gives the client the last day to oppose"
+          />
+        )}
         {isAdvertised && (
           <>
             <Grid minWidth={240} gap="lg">
               <TextField form={form} name="applicationNo" label="Application number" inputMode="numeric" />
               <DateField form={form} name="advertisedOn" label="Date of the Journal" max={watch?.today} />
             </Grid>
-            <ClassesField form={form} name="classes" label="Its classes" />
+            <ClassesField
+              form={form}
+              name="classes"
+              label="Its classes"
+              hint={say('alerts.journalPrevails')}
+            />
           </>
         )}
       </SectionCard>

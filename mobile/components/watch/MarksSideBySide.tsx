@@ -1,9 +1,11 @@
 import { nameClasses } from '@mohar/domain/classes/nice-classes';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
-import { describeScope, formatSimilarity } from '@mohar/domain/watch/wording';
+import { describeScope, formatSimilarity, nameFound } from '@mohar/domain/watch/wording';
+import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Grid, ProgressBar, Row, Stack } from '@/components/common';
 import { DocumentImage } from '@/components/files';
+import { Outlined } from '@/components/logos/Outlined';
 import { EntryPicture } from '@/components/register/EntryPicture';
 import { radius, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
@@ -45,31 +47,46 @@ function Side({
 
 export function MarksSideBySide({ alert }: { alert: AlertDetail }): ReactNode {
   const styles = useStyles();
-  const { watch, entry, similarity } = alert;
+  const { watch, entry, similarity, logoMatch } = alert;
   const tone = similarityTone(similarity);
   return (
     <>
       <Grid gap="sm" minWidth={110}>
-        <Side label="Watched" words={watch.subject} scope={describeScope(watch)}>
+        <Side label={say('alerts.side.ours')} words={watch.subject} scope={describeScope(watch)}>
           {watch.logoDocumentId ? (
-            <DocumentImage
-              documentId={watch.logoDocumentId}
-              label={`Logo of ${watch.subject}`}
-              style={styles.logo}
-            />
+            <Outlined outline={logoMatch?.ours}>
+              <DocumentImage
+                documentId={watch.logoDocumentId}
+                label={say('logos.check.picture', { proprietor: watch.subject })}
+                style={styles.logo}
+              />
+            </Outlined>
           ) : null}
         </Side>
-        <Side label="Found" words={alert.conflictingName} scope={nameClasses(alert.classes)}>
-          {entry && <EntryPicture entry={entry} label="The advertised logo" style={styles.logo} />}
+        <Side
+          label={say('alerts.side.theirs')}
+          words={word(nameFound(alert.conflictingName))}
+          scope={nameClasses(alert.classes)}
+        >
+          {entry?.pictureUrl ? (
+            <Outlined outline={logoMatch?.theirs}>
+              <EntryPicture entry={entry} label={say('alerts.theirLogo')} style={styles.logo} />
+            </Outlined>
+          ) : null}
         </Side>
       </Grid>
+      {logoMatch && (
+        <AppText variant="caption" center>
+          {say('logos.outlined')}
+        </AppText>
+      )}
       <Row wrap justify="space-between" gap="sm">
         <AppText variant="subheading" tone={tone}>
-          {formatSimilarity(similarity)} similar
+          {say('alerts.similar', { percent: formatSimilarity(similarity) })}
         </AppText>
         <AlertChips alert={alert} today={alert.today} />
       </Row>
-      <ProgressBar label="Similarity" value={similarity} tone={tone} />
+      <ProgressBar label={say('alerts.similarity')} value={similarity} tone={tone} />
     </>
   );
 }
@@ -83,6 +100,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   mark: { flexGrow: 1, minHeight: 48, justifyContent: 'center' },
-  // Logos are drawn for white paper, whatever the theme.
-  logo: { height: 112, borderRadius: radius.control, backgroundColor: colors.onHeader },
+  logo: { height: 104 },
 }));

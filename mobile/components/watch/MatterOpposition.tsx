@@ -1,24 +1,30 @@
+import { requireIntake } from '@mohar/domain/matters/intake-of';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import { type OppositionIntake, oppositionParticulars } from '@mohar/domain/watch/opposition';
+import { oppositionParticulars } from '@mohar/domain/watch/opposition';
 import type { ReactNode } from 'react';
 import { Facts, SectionCard } from '@/components/common';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
+import { worded } from '@mohar/domain/wording/worded';
+import { say } from '@mohar/domain/wording/phrase';
 
 const LONGEST_HALF_LINE = 30;
 
 export function MatterOpposition({ matter }: { matter: MatterDetail }): ReactNode {
   if (matter.kind !== 'opposition') return null;
-  const intake = matter.intake as OppositionIntake;
-  const viewAlert = { label: 'View alert', onPress: () => navigate('Alert', { alertId: intake.alertId }) };
+  const intake = requireIntake(matter, 'opposition');
+  const { alertId } = intake;
+  const viewAlert = alertId
+    ? { label: say('alerts.view'), onPress: () => navigate('Alert', { alertId }) }
+    : undefined;
   return (
     <SectionCard
-      title="The opposition"
+      title={say('opposing.particulars')}
       {...TRACK_LOOKS.opposition}
-      action={matter.status === 'abandoned' ? undefined : viewAlert}
+      action={matter.isClosed ? undefined : viewAlert}
     >
       <Facts
-        facts={oppositionParticulars(intake).map((fact) => ({
+        facts={worded(oppositionParticulars(intake)).map((fact) => ({
           ...fact,
           wide: fact.value.length > LONGEST_HALF_LINE,
         }))}

@@ -20,13 +20,16 @@ import type { IntakeForm } from '@/lib/intake/intakeForm';
 import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { AlertCorrection } from './AlertFindings';
 import { CancelledAdvertisement } from './CancelledAdvertisement';
+import { say, word } from '@mohar/domain/wording/phrase';
+import { nameFound } from '@mohar/domain/watch/wording';
 
 export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
   const user = useUser();
   const startPurchase = useStartPurchase();
   const classes = classesToOppose(alert);
   const isInDoubt = mayBeCancelled(alert);
-  const opponent = { ownerName: user.name, state: user.state };
+  const name = alert.watch.ownerName ?? user.businessName;
+  const opponent = { ownerName: name ?? user.name, state: user.state };
   const niceClass =
     classes.length === 1 ? classes[0] : classes.find((number) => alert.watch.classes.includes(number));
   const form = useAppForm({
@@ -34,7 +37,7 @@ export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
     defaultValues: { alertId: alert.id, niceClass, ...opponent },
     onSubmit: (intake) => startPurchase({ offer: OPPOSITION_PACKAGE, intake, title: alert.conflictingName }),
   });
-  useOwnerPrefill(form as unknown as IntakeForm, 'copyright', opponent);
+  useOwnerPrefill(form as unknown as IntakeForm, 'copyright', opponent, { name });
   useConfirmLeaving(form);
   return (
     <>
@@ -43,26 +46,22 @@ export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
       <SectionCard
         stripe
         {...TRACK_LOOKS.opposition}
-        title={alert.conflictingName}
-        hint={`Application ${alert.applicationNo} · ${alert.source}`}
+        title={word(nameFound(alert.conflictingName))}
+        hint={say('opposing.application', { number: alert.applicationNo ?? '', source: alert.source })}
       >
         <SelectField
           form={form}
           name="niceClass"
-          label="Class to oppose"
+          label={say('opposing.class')}
           options={classes.map((value) => ({ value, label: classLabel(value) }))}
-          hint={
-            classes.length > 1
-              ? 'The Registry charges for each class, so each is a separate order'
-              : undefined
-          }
+          hint={classes.length > 1 ? say('opposing.classHint') : undefined}
         />
         <TextField
           form={form}
           name="grounds"
-          label="Why you object"
-          placeholder="Such as: since when and where you have used your mark"
-          hint="Your expert drafts the legal grounds"
+          label={say('opposing.grounds')}
+          placeholder={say('opposing.groundsExample')}
+          hint={say('opposing.groundsHint')}
           multiline
           optional
         />
@@ -71,13 +70,13 @@ export function OppositionForm({ alert }: { alert: AlertDetail }): ReactNode {
       <OwnerCard
         form={form as unknown as IntakeForm}
         type="copyright"
-        title="Who opposes"
-        hint="Usually the owner of your mark"
+        title={say('opposing.opponent')}
+        hint={say('opposing.opponentHint')}
       />
       <FormError form={form} />
       <SubmitButton
         form={form}
-        label={isInDoubt ? 'Review and pay anyway' : 'Review and pay'}
+        label={isInDoubt ? say('opposing.submitAnyway') : say('common.reviewAndPay')}
         variant={isInDoubt ? 'outlined' : 'primary'}
       />
     </>

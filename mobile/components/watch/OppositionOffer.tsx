@@ -1,27 +1,27 @@
-import { formatDay } from '@mohar/domain/india/dates';
-import { formatRupees } from '@mohar/domain/india/money';
 import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { classesToOppose, mayBeCancelled } from '@mohar/domain/watch/opposition';
+import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { Button, HelpBanner, Notice } from '@/components/common';
+import { useMay } from '@/hooks/useAccess';
 import { useOppositionPackage } from '@/hooks/useAlerts';
-import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
 import { CancelledAdvertisement } from './CancelledAdvertisement';
 
 export function OppositionOffer({ alert }: { alert: AlertDetail }): ReactNode {
   const offer = useOppositionPackage();
-  const isOwner = useUser().role === 'applicant';
+  const isOwner = useMay('instruct');
+  if (alert.isWithdrawn) return <Notice tone="grey" message={say('alerts.withdrawn.explained')} />;
   if (!alert.opposeBy) return null;
-  const lastDay = formatDay(alert.opposeBy);
+  const { opposeBy } = alert;
   if (classesToOppose(alert).length === 0) {
     if (alert.isOpposed) return null;
     return (
       <Notice
         tone="grey"
         icon="time-outline"
-        title={`The time to oppose ended on ${lastDay}`}
-        message={isOwner ? 'Ask your expert what else can be done.' : null}
+        title={say('opposing.ended', { opposeBy })}
+        message={isOwner ? say('opposing.endedHint') : null}
       />
     );
   }
@@ -31,17 +31,16 @@ export function OppositionOffer({ alert }: { alert: AlertDetail }): ReactNode {
     return (
       <>
         <CancelledAdvertisement alert={alert} />
-        {canBuy && <Button label="Oppose anyway" variant="text" onPress={oppose} />}
+        {canBuy && <Button label={say('opposing.anyway')} variant="text" onPress={oppose} />}
       </>
     );
   }
-  const price = canBuy ? ` We draft and file the notice for ${formatRupees(offer.priceInr)} a class.` : '';
-  const label = alert.isOpposed ? 'Oppose another class' : 'Oppose this mark';
+  const label = alert.isOpposed ? say('opposing.anotherClass') : say('opposing.this');
   return (
     <HelpBanner
       icon="hand-left-outline"
-      title={`Last day to oppose: ${lastDay}`}
-      message={`The Registry cannot extend it.${price}`}
+      title={say('opposing.offer.title', { opposeBy })}
+      message={canBuy ? say('opposing.offer.priced', { price: offer.priceInr }) : say('opposing.offer.fixed')}
       action={canBuy ? { label, onPress: oppose } : undefined}
     />
   );

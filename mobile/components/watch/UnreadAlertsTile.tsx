@@ -1,19 +1,19 @@
 import type { HomeOverview } from '@mohar/domain/overview/contract';
-import { counted } from '@mohar/domain/wording/counted';
 import type { ReactNode } from 'react';
 import { FigureTile } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function UnreadAlertsTile({ home }: { home: HomeOverview }): ReactNode {
   const { unreadAlerts, activeWatches } = home.watch;
-  const watching = counted(activeWatches, 'active watch', 'active watches');
+  const watching = say('watch.activeCount', { count: activeWatches });
   return (
     <FigureTile
       icon="eye-outline"
       tone={unreadAlerts > 0 ? 'red' : 'amber'}
-      label="Unread alerts"
+      label={say('watch.unreadTile')}
       value={unreadAlerts}
-      hint={activeWatches > 0 ? watching : 'Nothing is watched'}
+      hint={activeWatches > 0 ? watching : say('watch.unreadTile.none')}
       onPress={() => navigate('Watches', unreadAlerts > 0 ? { show: 'unread' } : undefined)}
     />
   );

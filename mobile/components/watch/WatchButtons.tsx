@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/common';
 import { useRenewWatch } from '@/hooks/useWatches';
 import { navigate } from '@/lib/navigation/navigate';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function RenewWatchButton({ watch, onlyWhenDue }: { watch: Watch; onlyWhenDue?: boolean }): ReactNode {
   const renew = useRenewWatch(watch);
@@ -11,9 +12,9 @@ export function RenewWatchButton({ watch, onlyWhenDue }: { watch: Watch; onlyWhe
   if (!canRenew(watch, watch.today) || (onlyWhenDue && !isDue)) return null;
   return (
     <Button
-      label="Renew"
+      label={say('watch.renew')}
       icon="refresh"
-      aria-label={`Renew the watch on ${watch.subject}`}
+      aria-label={say('watch.renewNamed', { subject: watch.subject })}
       variant={isDue ? 'accent' : 'outlined'}
       compact
       onPress={renew}
@@ -25,9 +26,9 @@ export function LogAlertButton({ watch }: { watch: Watch }): ReactNode {
   if (!watch.active) return null;
   return (
     <Button
-      label="Log an alert"
+      label={say('alerts.log')}
       icon="flag-outline"
-      aria-label={`Log an alert on ${watch.subject}`}
+      aria-label={say('alerts.logNamed', { subject: watch.subject })}
       variant="outlined"
       compact
       onPress={() => navigate('LogAlert', { watchId: watch.id })}

@@ -6,13 +6,14 @@ import { space } from '@/constants/layout';
 import { navigate } from '@/lib/navigation/navigate';
 import { AlertRow } from './AlertRow';
 import { WatchHeading } from './WatchHeading';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function WatchCard({ watch, action }: { watch: Watch; action: ReactNode }): ReactNode {
   const { counts, latestAlerts } = watch;
   const total = counts.new + counts.escalated + counts.dismissed;
   const open = (): void => navigate('Watch', { watchId: watch.id });
   return (
-    <Card flush aria-label={`Watch on ${watch.subject}`} style={styles.grow}>
+    <Card flush aria-label={say('watch.on', { subject: watch.subject })} style={styles.grow}>
       <Touchable onPress={open} style={styles.padded}>
         <WatchHeading watch={watch} />
       </Touchable>
@@ -27,7 +28,7 @@ export function WatchCard({ watch, action }: { watch: Watch; action: ReactNode }
           <>
             <Divider />
             <AppText variant="small" color="muted" style={styles.padded}>
-              {total === 0 ? 'No alerts so far' : 'Every alert has been dismissed'}
+              {total === 0 ? say('watch.noAlerts') : say('watch.allDismissed')}
             </AppText>
           </>
         )}
@@ -35,7 +36,9 @@ export function WatchCard({ watch, action }: { watch: Watch; action: ReactNode }
       <Divider />
       <Row wrap justify="space-between" style={styles.footer}>
         <Button
-          label={total > Math.max(1, latestAlerts.length) ? `View all ${total} alerts` : 'View watch'}
+          label={
+            total > Math.max(1, latestAlerts.length) ? say('watch.viewAlerts', { total }) : say('watch.view')
+          }
           variant="text"
           compact
           onPress={open}

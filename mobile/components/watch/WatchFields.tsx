@@ -1,10 +1,11 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { watchesApi, WatchKind } from '@mohar/domain/watch/contract';
 import { RENAMING_DAYS } from '@mohar/domain/watch/term';
-import { SUBJECT_LABELS } from '@mohar/domain/watch/wording';
 import type { ReactNode } from 'react';
 import { type AppForm, type FieldName, TextField } from '@/components/form';
 import { ClassesField } from './ClassesField';
+import { WatchLogoField } from './WatchLogoField';
+import { say } from '@mohar/domain/wording/phrase';
 
 type Particulars = InputOf<typeof watchesApi.change>['body'];
 
@@ -25,8 +26,8 @@ export function WatchFields<Values extends Particulars>({
         <TextField
           form={form}
           name={'subject' as FieldName<Values>}
-          label={SUBJECT_LABELS[kind]}
-          hint={`You can correct this during the watch’s first ${RENAMING_DAYS} days`}
+          label={say(`watch.subject.${kind}`)}
+          hint={say('watch.subject.hint', { days: RENAMING_DAYS })}
           autoCorrect={false}
         />
       )}
@@ -35,19 +36,20 @@ export function WatchFields<Values extends Particulars>({
           <ClassesField
             form={form}
             name={'classes' as FieldName<Values>}
-            label="Classes"
-            hint="Related classes are covered too. With none chosen, all 45 count alike and more alerts come."
+            label={say('classes.plural')}
+            hint={say('watch.classesHint')}
             optional
           />
           <TextField
             form={form}
             name={'ownerName' as FieldName<Values>}
-            label="Name that you file under"
-            hint="Applications in this name raise no alert. Leave it blank if someone else may share it."
+            label={say('watch.owner')}
+            hint={say('watch.owner.hint')}
             autoCapitalize="words"
             autoCorrect={false}
             optional
           />
+          <WatchLogoField form={form} />
         </>
       )}
     </>

@@ -1,13 +1,14 @@
 import { pickPackage } from '@mohar/domain/catalogue/pick-package';
-import { formatRupees } from '@mohar/domain/india/money';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
+import { subjectToWatch } from '@mohar/domain/watch/matter-part';
 import type { ReactNode } from 'react';
 import { PackageTerms } from '@/components/checkout/PackageCard';
 import { Button, EmptyState, QueryState, SectionCard } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
+import { say } from '@mohar/domain/wording/phrase';
 
 export function WatchOffer({ matter }: { matter?: MatterDetail }): ReactNode {
   const catalogue = useCatalogue();
@@ -19,19 +20,20 @@ export function WatchOffer({ matter }: { matter?: MatterDetail }): ReactNode {
         {() => (
           <EmptyState
             icon="eye-off-outline"
-            title="Watch is not on sale just now"
-            message="Please look again in a few days."
+            title={say('watch.offer.none')}
+            message={say('watch.offer.noneHint')}
           />
         )}
       </QueryState>
     );
   }
-  const hint = matter ? `For “${matter.title}”` : 'Pay first, then name the mark or work';
+  const subject = subjectToWatch(matter);
+  const hint = subject ? say('watch.offer.for', { subject }) : say('watch.offer.hint');
   return (
     <SectionCard stripe {...SERVICE_LOOKS.watch} title={offer.name} hint={hint}>
       <PackageTerms offer={offer} />
       <Button
-        label={`Buy for ${formatRupees(offer.priceInr)}`}
+        label={say('watch.offer.buy', { price: offer.priceInr })}
         onPress={() =>
           startPurchase(matter ? { offer, intake: { matterId: matter.id }, title: matter.title } : { offer })
         }

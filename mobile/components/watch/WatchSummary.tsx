@@ -1,4 +1,4 @@
-import { describeCredential } from '@mohar/domain/experts/contract';
+import { isStaff, worksAt } from '@mohar/domain/access/permissions';
 import { type Watch, watchesApi } from '@mohar/domain/watch/contract';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { canRename } from '@mohar/domain/watch/term';
@@ -7,17 +7,20 @@ import { AppText, Button, Row } from '@/components/common';
 import { FormSheet } from '@/components/form';
 import { useUser } from '@/hooks/useSession';
 import { useChangeWatch } from '@/hooks/useWatches';
+import { editedOf } from '@/lib/editedOf';
 import { navigate } from '@/lib/navigation/navigate';
 import { LogAlertButton, RenewWatchButton } from './WatchButtons';
 import { WatchFields } from './WatchFields';
 import { WatchHeading } from './WatchHeading';
+import { say } from '@mohar/domain/wording/phrase';
+import { credentialPhrase } from '@mohar/domain/experts/contract';
 
 export function WatchSummary({ watch }: { watch: Watch }): ReactNode {
   const user = useUser();
-  const isOwner = user.role === 'applicant';
+  const isOwner = !isStaff(user);
   const change = useChangeWatch();
-  const [editing, setEditing] = useState(false);
-  const { kind, subject, classes, ownerName, expert, threadId } = watch;
+  const [editing, setEditing] = useState<Watch | null>(null);
+  const { kind, subject, classes, ownerName, logoDocumentId, expert, threadId } = watch;
   const renamable = canRename(dayInIndia(watch.createdAt), watch.today);
   return (
     <>
@@ -25,14 +28,14 @@ export function WatchSummary({ watch }: { watch: Watch }): ReactNode {
       {isOwner && (
         <AppText variant="small" color="body">
           {expert
-            ? `Your expert is ${expert.name}, ${describeCredential(expert)}.`
-            : 'An expert will be assigned soon. You can write to them now.'}
+            ? say('watch.expert', { name: expert.name, credential: credentialPhrase(expert) })
+            : say('watch.noExpert')}
         </AppText>
       )}
       <Row wrap gap="sm">
-        {(isOwner || user.id === expert?.id) && (
+        {(isOwner || worksAt(user, expert?.id)) && (
           <Button
-            label="Chat"
+            label={say('watch.chat')}
             icon="chatbubbles-outline"
             variant="outlined"
             compact
@@ -41,23 +44,25 @@ export function WatchSummary({ watch }: { watch: Watch }): ReactNode {
         )}
         {isOwner && (kind === 'trademark' || renamable) && (
           <Button
-            label="Edit"
+            label={say('watch.edit')}
             icon="create-outline"
             variant="outlined"
             compact
-            onPress={() => setEditing(true)}
+            onPress={() => setEditing(watch)}
           />
         )}
         {isOwner ? <RenewWatchButton watch={watch} /> : <LogAlertButton watch={watch} />}
       </Row>
       {editing && (
         <FormSheet
-          title="Edit this watch"
-          submitLabel="Save"
+          title={say('watch.edit.title')}
+          submitLabel={say('common.save')}
           schema={watchesApi.change.body}
-          defaultValues={{ subject, classes, ownerName }}
-          onSubmit={(body) => change.mutateAsync({ params: { watchId: watch.id }, body })}
-          onClose={() => setEditing(false)}
+          defaultValues={{ subject, classes, ownerName, logoDocumentId }}
+          onSubmit={(values) =>
+            change.mutateAsync({ params: { watchId: watch.id }, body: editedOf(values, editing) })
+          }
+          onClose={() => setEditing(null)}
         >
           {(form) => <WatchFields form={form} kind={kind} subjectIsFixed={!renamable} />}
         </FormSheet>

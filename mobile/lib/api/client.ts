@@ -1,31 +1,50 @@
+import { ACCOUNT_CHANGED, ACCOUNT_HEADER } from '@mohar/domain/access/account-header';
+import { may } from '@mohar/domain/access/permissions';
+import { accountsApi } from '@mohar/domain/accounts/contract';
 import { type Endpoint, type InputArguments, pathOf, type ReplyOf } from '@mohar/domain/contract/endpoint';
 import { Refusal, type RefusalBody } from '@mohar/domain/contract/refusal';
-import axios, { type AxiosRequestConfig } from 'axios';
+import { APP_TOO_OLD, KEEPS_REPLIES_HEADER, RELEASE, RELEASE_HEADER } from '@mohar/domain/contract/release';
+import { currentLanguage } from '@mohar/domain/wording/current-language';
+import { phrase } from '@mohar/domain/wording/phrase';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { serverAddress } from './address';
+import { noteServerRelease } from './appAge';
 import { online } from './connectivity';
 import { OfflineError } from './errors';
-import { currentSession, expireToken } from './session';
+import { accountIdOf, currentSession, expireToken, updateSessionUser } from './session';
 
 const TIMEOUT_MS = 20_000;
 const BEARER = 'Bearer ';
 const PROXY_FAILURES = [502, 503, 504];
-const UNEXPECTED: RefusalBody = {
-  code: 'unexpected',
-  message: 'Something went wrong on our side. Try again.',
-};
+const SERVER_FAULTS = [500, 503];
+const UNEXPECTED = { code: 'unexpected', message: phrase('refusals.ourFault') };
 
 /** Sends the session token, and throws only `Refusal`, `OfflineError` or axios's cancellation. */
-export const http = axios.create({ allowAbsoluteUrls: false });
+export const http = axios.create({ allowAbsoluteUrls: false, headers: { [RELEASE_HEADER]: RELEASE } });
 
 http.interceptors.request.use((request) => {
-  const token = currentSession.get()?.token;
+  const { token, user } = currentSession.get() ?? {};
+  if (user) request.headers.set(ACCOUNT_HEADER, accountIdOf(user));
   if (token) request.headers.set('Authorization', `${BEARER}${token}`, false);
+  if (user && may(user, 'chooseLanguage')) request.headers.set(KEEPS_REPLIES_HEADER, 'yes');
+  request.headers.set('Accept-Language', currentLanguage());
   request.baseURL = serverAddress();
   return request;
 });
 
+/** One endpoint's fault is not an outage, so the server is also asked the simplest thing that it knows. */
+async function isOutage({ status, config }: AxiosResponse): Promise<boolean> {
+  if (!SERVER_FAULTS.includes(status) || !currentSession.get()) return false;
+  if (config.method === 'get' && config.url === pathOf(accountsApi.me)) return true;
+  return call(accountsApi.me).then(
+    () => false,
+    (error: unknown) => error instanceof OfflineError,
+  );
+}
+
 http.interceptors.response.use(
   (response) => {
+    noteServerRelease(response);
     online.set(true);
     return response;
   },
@@ -33,7 +52,19 @@ http.interceptors.response.use(
     if (!axios.isAxiosError<RefusalBody | undefined>(error) || error.code === 'ERR_CANCELED') throw error;
     const { response, config } = error;
     const body = response?.data?.code && response.data.message ? response.data : undefined;
-    if (!response?.status || (!body && PROXY_FAILURES.includes(response.status))) {
+    if (response) noteServerRelease(response);
+    // The app moves to the present account, and unsent work waits in the one that it was meant for.
+    if (body?.code === ACCOUNT_CHANGED) {
+      await updateSessionUser(await call(accountsApi.me));
+      throw new OfflineError();
+    }
+    if (
+      !response?.status ||
+      // So that an outdated app's unsent work waits, and is never marked as refused.
+      body?.code === APP_TOO_OLD ||
+      (!body && PROXY_FAILURES.includes(response.status)) ||
+      (await isOutage(response))
+    ) {
       online.set(false);
       throw new OfflineError();
     }

@@ -1,11 +1,10 @@
 import { Refusal } from '@mohar/domain/contract/refusal';
-
-export const OFFLINE_MESSAGE = 'Connect to continue';
+import { say } from '@mohar/domain/wording/phrase';
 
 /** The server could not be reached. */
 export class OfflineError extends Error {
   constructor() {
-    super(OFFLINE_MESSAGE);
+    super(say('offline.connect'));
     this.name = 'OfflineError';
   }
 }
@@ -21,7 +20,7 @@ export function isWithdrawn(error: unknown): boolean {
 
 export function messageOf(error: unknown): string {
   if (typeof error === 'string') return error;
-  return isRefusal(error) || error instanceof OfflineError
-    ? error.message
-    : 'Something went wrong. Try again.';
+  // The language may have changed since it was thrown.
+  if (error instanceof OfflineError) return say('offline.connect');
+  return isRefusal(error) ? error.message : say('refusals.unknownFault');
 }

@@ -1,3 +1,4 @@
+import type { Resource } from '@mohar/domain/contract/resources';
 import type { Endpoint } from '@mohar/domain/contract/endpoint';
 import { QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
@@ -12,8 +13,8 @@ export function createQueryClient(): QueryClient {
 }
 
 /** The first path segment, which is what the server names when data goes stale. */
-export function resourceOf({ path }: Endpoint): string {
-  return path.split('/')[1] ?? '';
+export function resourceOf({ path }: Endpoint): Resource {
+  return path.split('/')[1] as Resource;
 }
 
 export function queryKeyOf(endpoint: Endpoint, input: unknown = {}): QueryKey {
@@ -25,9 +26,9 @@ export function pagedKeyOf(endpoint: Endpoint, input: unknown = {}): QueryKey {
 }
 
 /** Refetches what is on screen and marks the rest stale. With no `resources`, everything. */
-export async function refreshResources(client: QueryClient, resources?: readonly string[]): Promise<void> {
+export async function refreshResources(client: QueryClient, resources?: readonly Resource[]): Promise<void> {
   const filters: QueryFilters = {
-    predicate: ({ queryKey }) => resources?.includes(String(queryKey[0])) ?? true,
+    predicate: ({ queryKey }) => resources?.includes(queryKey[0] as Resource) ?? true,
   };
   // A first load still under way may have been read before the change, and invalidating would keep it.
   await client.cancelQueries({ ...filters, type: 'active' });

@@ -1,4 +1,5 @@
 import type { Session, User } from '@mohar/domain/accounts/fields';
+import { loadLanguage } from '@mohar/domain/wording/current-language';
 import { createStore } from '../store';
 import { readStoredSession, writeStoredSession } from './sessionStorage';
 
@@ -15,6 +16,8 @@ export async function restoreSession(): Promise<void> {
 
 export async function startSession(session: Session): Promise<void> {
   await writeStoredSession(JSON.stringify(session));
+  // So that the account's first screen opens in its language, and is not opened twice.
+  await Promise.allSettled([loadLanguage(session.user.language ?? 'en')]);
   currentSession.set(session);
 }
 
@@ -34,4 +37,18 @@ export async function endSession(ending: SessionEnding): Promise<void> {
 /** A late refusal of an earlier token must not end the session that followed it. */
 export async function expireToken(token: string): Promise<void> {
   if (currentSession.get()?.token === token) await endSession('expired');
+}
+
+export function accountIdOf({ id, access }: User): string {
+  return access?.accountId ?? id;
+}
+
+/** What the device keeps for a person in one account is filed under this, which always starts with their id. */
+export function storageKey(user: User | undefined = currentSession.get()?.user): string | undefined {
+  return user && (accountIdOf(user) === user.id ? user.id : `${user.id}:${accountIdOf(user)}`);
+}
+
+/** Changes whenever what the app has loaded may no longer be the person's to see. */
+export function accessKey(user: User | undefined = currentSession.get()?.user): string {
+  return `${storageKey(user)}.${user?.access?.accessVersion ?? 0}`;
 }

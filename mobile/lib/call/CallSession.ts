@@ -1,5 +1,6 @@
 import { roomEvents, type RoomPass } from '@mohar/domain/consultations/room-contract';
 import { connectionEvents, type DataOf } from '@mohar/domain/contract/socket';
+import { say } from '@mohar/domain/wording/phrase';
 import { roomService } from '@/services/consultationsApi';
 import { online } from '../api/connectivity';
 import { isRefusal } from '../api/errors';
@@ -7,7 +8,6 @@ import { onSocketEvent, sendSocketEvent, socketReady } from '../api/socket';
 import { newId } from '../newId';
 import { type CallPhase, type CallState, type SoundOutput, STARTING_CALL, TRACK_KINDS } from './callState';
 import { Devices } from './Devices';
-import { isInCall } from './isInCall';
 import { PeerLink } from './PeerLink';
 import { rtc } from './rtc';
 
@@ -43,7 +43,6 @@ export class CallSession {
   ) {}
 
   async start(): Promise<void> {
-    isInCall.set(true);
     const joinOnce = (): unknown => this.attempts === 0 && this.join();
     const deviceTimer = setTimeout(joinOnce, DEVICE_WAIT_MS);
     this.subscriptions = [
@@ -55,7 +54,7 @@ export class CallSession {
         if (to === this.seatId && from === this.link?.seatId) this.link.receive(signal);
       }),
       onSocketEvent(roomEvents.closed, ({ roomName }) => {
-        if (roomName === this.pass?.roomName) this.end('This call is over.');
+        if (roomName === this.pass?.roomName) this.end(say('calls.over'));
       }),
       onSocketEvent(connectionEvents.refused, ({ event, status, refusal }) => {
         if (event === roomEvents.join.name && FINAL_REFUSALS.includes(status)) this.end(refusal.message);
@@ -80,7 +79,6 @@ export class CallSession {
   hangUp(): void {
     if (this.isOver) return;
     this.isOver = true;
-    isInCall.set(false);
     sendSocketEvent(roomEvents.leave, { seatId: this.seatId });
     this.subscriptions.forEach((stop) => stop());
     this.stopAttemptTimer();
@@ -127,7 +125,7 @@ export class CallSession {
     const mine = seats.find(({ userId }) => userId === this.userId);
     const theirs = seats.find(({ userId }) => userId !== this.userId);
     if (mine?.seatId !== this.seatId) {
-      if (mine && this.room !== 'outside') this.end('You joined this call on another device.');
+      if (mine && this.room !== 'outside') this.end(say('calls.room.joinedElsewhere'));
       return;
     }
     this.room = theirs ? 'together' : 'alone';

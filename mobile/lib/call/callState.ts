@@ -39,3 +39,10 @@ export const STARTING_CALL: CallState = {
   output: 'loudspeaker',
   ending: null,
 };
+
+export interface CallSound {
+  /** Null when the call is over. */
+  routeSound(output: SoundOutput | null): Promise<void>;
+  /** Keeps a mic that is already open working behind other apps, until the call ends. */
+  holdMic(callEnd: AbortSignal): Promise<void>;
+}

@@ -1,8 +1,9 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import ForegroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { THEMES } from '@/constants/colors';
-import type { CallSound } from './rtc';
+import type { CallSound } from './callState';
 
 const ANDROID_12 = 31;
 // Earphones if there are any, or else the speaker. The library documents null, though its types lack it.
@@ -37,8 +38,8 @@ export const phoneSound: CallSound = {
     // The service stops when its task does.
     await ForegroundService.start(() => ended, {
       taskName: 'call',
-      taskTitle: 'Call in progress',
-      taskDesc: 'Tap to return to Mohar.',
+      taskTitle: say('calls.bar.label'),
+      taskDesc: say('calls.bar.tapToReturn'),
       taskIcon: { name: 'ic_launcher_foreground', type: 'mipmap' },
       color: THEMES.light.colors.header,
       foregroundServiceType: ['microphone'],

@@ -1,5 +1,5 @@
 import { setAudioModeAsync } from 'expo-audio';
-import type { CallSound } from './rtc';
+import type { CallSound } from './callState';
 
 export const phoneSound: CallSound = {
   routeSound: (output) =>

@@ -1,13 +1,6 @@
 import * as native from 'react-native-webrtc';
-import type { SoundOutput } from './callState';
+import type { CallSound } from './callState';
 import { phoneSound } from './phoneSound';
-
-export interface CallSound {
-  /** Null when the call is over. */
-  routeSound(output: SoundOutput | null): Promise<void>;
-  /** Keeps a mic that is already open working behind other apps, until the call ends. */
-  holdMic(callEnd: AbortSignal): Promise<void>;
-}
 
 /** All that differs between a browser's WebRTC and a phone's. */
 export interface Rtc extends CallSound {

@@ -29,6 +29,14 @@ function change(client: QueryClient, threadId: string, update: (held: Conversati
   if (held) client.setQueryData(keyOf(threadId), update(held));
 }
 
+/** A thread opens at its first unread message, which may lie beyond the newest page. */
+async function readEarlierUnread({ thread, messages }: Conversation): Promise<Message[]> {
+  const limit = Math.min(thread.unread, KEPT_MESSAGES) - messages.length;
+  if (limit <= 0) return [];
+  const query = { before: messages.at(-1)?.position, limit };
+  return (await chatService.history({ params: { threadId: thread.id }, query })).items;
+}
+
 /** The data is null for a thread that is not the user's, which also wipes the device's copy of it. */
 export function conversationQuery(
   client: QueryClient,
@@ -41,7 +49,8 @@ export function conversationQuery(
     queryFn: async () => {
       try {
         const fresh = await chatService.conversation({ params: { threadId } });
-        return caughtUp(heldOf(client, threadId), fresh);
+        const unread = await readEarlierUnread(caughtUp(heldOf(client, threadId), fresh));
+        return withMessages(caughtUp(heldOf(client, threadId), fresh), unread);
       } catch (error) {
         if (isWithdrawn(error)) return null;
         throw error;

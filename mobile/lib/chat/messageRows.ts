@@ -1,6 +1,8 @@
+import type { User } from '@mohar/domain/accounts/fields';
 import type { Conversation, Message } from '@mohar/domain/chat/contract';
 import { readMarksFor } from '@mohar/domain/chat/conversation';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import type { Outgoing } from './outbox';
 
 export type Delivery = 'pending' | 'sent' | 'read' | 'failed';
@@ -24,7 +26,7 @@ export interface MessageRow extends Entry {
 function storedEntry(message: Message, userId: string, readTo: number): Entry {
   const entry = { ...message, key: `${message.senderId}:${message.clientId}` };
   if (message.senderId !== userId) return entry;
-  return { ...entry, senderName: 'You', delivery: message.position <= readTo ? 'read' : 'sent' };
+  return { ...entry, senderName: say('chat.you'), delivery: message.position <= readTo ? 'read' : 'sent' };
 }
 
 function outgoingEntry(outgoing: Outgoing, userId: string): Entry {
@@ -32,7 +34,7 @@ function outgoingEntry(outgoing: Outgoing, userId: string): Entry {
   return {
     key: `${userId}:${clientId}`,
     senderId: userId,
-    senderName: 'You',
+    senderName: say('chat.you'),
     body,
     attachment: attachment && { ...attachment, documentId: attachment.id },
     card: null,
@@ -46,12 +48,12 @@ function outgoingEntry(outgoing: Outgoing, userId: string): Entry {
 export function messageRows(
   { thread, messages }: Conversation,
   unsent: Outgoing[],
-  userId: string,
+  user: User,
 ): MessageRow[] {
-  const stored = messages.map((message) => storedEntry(message, userId, readMarksFor(thread, userId).theirs));
+  const stored = messages.map((message) => storedEntry(message, user.id, readMarksFor(thread, user).theirs));
   const storedKeys = new Set(stored.map(({ key }) => key));
   const waiting = unsent
-    .map((outgoing) => outgoingEntry(outgoing, userId))
+    .map((outgoing) => outgoingEntry(outgoing, user.id))
     .filter(({ key }) => !storedKeys.has(key));
   const entries = [...waiting.reverse(), ...stored];
   const days = entries.map(({ sentAt }) => dayInIndia(sentAt));

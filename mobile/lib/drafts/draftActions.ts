@@ -1,7 +1,13 @@
-import { confirm } from '@/components/common/confirm';
+import type { Package } from '@mohar/domain/catalogue/contract';
+import { answersForFeeTier } from '@mohar/domain/intake/starting-values';
+import { say } from '@mohar/domain/wording/phrase';
+import { currentSession } from '../api/session';
+import { confirm } from '../confirm';
 import { goBack, navigate, replace } from '../navigation/navigate';
 import { openScreens } from '../navigation/position';
-import { discardDraft, type Draft } from './drafts';
+import { discardParts } from './brandDrafts';
+import { cancellationStore } from './cancellations';
+import { choiceOf, discardDraft, type Draft, saveDraft } from './drafts';
 
 function screenOf({ grants }: Draft): 'Intake' | 'Checkout' {
   return grants === 'filing' ? 'Intake' : 'Checkout';
@@ -17,16 +23,25 @@ export function returnToDraft(draft: Draft): void {
   else replace(screenOf(draft), { draftId: draft.id });
 }
 
-export async function askToDiscard({ id, orderId }: Draft): Promise<boolean> {
-  const underWay = orderId ? ' If you have just paid for it, that order still goes ahead.' : '';
+export function choosePackage({ id, intake, feeTier }: Draft, offer: Package): Promise<void> {
+  const user = currentSession.get()?.user;
+  const answers = user && offer.feeTier !== feeTier ? answersForFeeTier(intake, offer.feeTier, user) : intake;
+  return saveDraft(id, { ...choiceOf(offer), intake: answers });
+}
+
+export async function askToDiscard({ id, orderId }: Draft, hasTransfer: boolean): Promise<boolean> {
+  const consequence = orderId ? 'checkout.discard.withOrder' : 'checkout.discard.message';
   const agreed = await confirm({
-    title: 'Discard this draft?',
-    message: `What you entered will be deleted from this device.${underWay}`,
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep it',
+    title: say('intake.draft.discard.question'),
+    message: say(hasTransfer ? 'transfers.discard' : consequence),
+    confirmLabel: say('common.discard'),
+    cancelLabel: say('common.keepIt'),
     icon: 'trash-outline',
     destructive: true,
   });
-  if (agreed) await discardDraft(id);
-  return agreed;
+  if (!agreed) return false;
+  if (orderId) await cancellationStore.put(orderId, orderId);
+  await discardParts(id);
+  await discardDraft(id);
+  return true;
 }

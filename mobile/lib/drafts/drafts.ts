@@ -1,7 +1,8 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
 import type { FeeTier, GrantKind, ServiceType } from '@mohar/domain/catalogue/kinds';
 import type { Billing } from '@mohar/domain/orders/contract';
-import { toast } from '@/components/common/toast';
+import { say } from '@mohar/domain/wording/phrase';
+import { toast } from '../toast';
 import { discardKeptFile } from '../files/keptFiles';
 import { type FileChoice, isKept } from '../files/pickedFile';
 import { newId } from '../newId';
@@ -28,10 +29,16 @@ export interface Draft extends ChosenPackage {
   orderId: string | null;
   /** What that order was placed for, to tell whether the draft has changed since. */
   orderedTerms: string | null;
+  /** Its intake is a brand form, which stands for several applications. */
+  isBrand?: boolean;
+  /** For a brand form: how many of its applications have been paid for, and so unticked. */
+  paidParts?: number;
+  /** The brand form whose application this is, or the draft whose payment it shares. */
+  partOf?: string;
   updatedAt: string;
 }
 
-export type DraftContent = { intake?: object; title?: string | null };
+export type DraftContent = { intake?: object; title?: string | null } & Pick<Draft, 'isBrand' | 'partOf'>;
 
 type Changes = Partial<Omit<Draft, 'id' | 'intake' | 'updatedAt'>> & DraftContent;
 
@@ -53,10 +60,11 @@ export function choiceOf({ id, serviceType, name, grants, variant, feeTier }: Pa
 
 export async function createDraft(
   offer: Package,
-  { intake, title = null }: DraftContent = {},
+  { intake, title = null, ...kind }: DraftContent = {},
 ): Promise<Draft> {
   const draft: Draft = {
     ...choiceOf(offer),
+    ...kind,
     id: newId(),
     title,
     intake: { ...intake },
@@ -84,7 +92,7 @@ export function saveDraft(id: string, changes: Changes): Promise<void> {
     if (stored)
       await draftStore.put(id, { ...stored, ...merged, updatedAt: new Date().toISOString() } as Draft);
   });
-  saving.catch(() => toast.error('Your draft could not be saved. Free some space on this device.'));
+  saving.catch(() => toast.error(say('intake.draft.noSpace')));
   return saving;
 }
 

@@ -15,8 +15,8 @@ export async function sizeOf(uri: string): Promise<number> {
   return (await blobAt(uri)).size;
 }
 
-export function formPartOf({ uri }: PickedFile): Promise<Blob> {
-  return blobAt(uri);
+export async function formPartOf({ uri, name, mime }: PickedFile): Promise<Blob> {
+  return new File([await blobAt(uri)], name, { type: mime });
 }
 
 export async function withAddress<Result>(

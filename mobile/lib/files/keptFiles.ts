@@ -1,5 +1,6 @@
 import { Refusal } from '@mohar/domain/contract/refusal';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { newId } from '../newId';
 import { fileStore } from '../offline/files';
 import { readBytes, withAddress } from './deviceFiles';
@@ -21,7 +22,7 @@ export async function uploadKeptFile(kept: KeptFile, options: UploadOptions = {}
   if (!bytes)
     throw new Refusal(410, {
       code: 'file_gone',
-      message: 'This file is no longer on this device. Choose it again.',
+      message: phrase('uploads.fileGone'),
     });
   return (await withAddress(bytes, (uri) => sendBytes({ ...kept, uri }, options))).document;
 }

@@ -1,16 +1,20 @@
 import { isViewable, MIME_TYPES } from '@mohar/domain/files/file-kinds';
+import { say } from '@mohar/domain/wording/phrase';
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { IconName } from '@/components/common';
+import type { IconName } from '@/constants/icons';
 import { absoluteUrl } from '../api/address';
 import { openLink } from '../openLink';
 import { newCopy } from './deviceFiles';
 import type { LinkedFile } from './pickedFile';
 
-export const SHARE_LABEL: string = 'Share';
 export const SHARE_ICON: IconName = Platform.OS === 'ios' ? 'share-outline' : 'share-social-outline';
+
+export function shareLabel(name?: string): string {
+  return name ? say('files.share.named', { name }) : say('files.share');
+}
 
 const GRANT_READ_URI_PERMISSION = 1;
 

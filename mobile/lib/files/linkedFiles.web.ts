@@ -1,13 +1,17 @@
 import { savedFileName } from '@mohar/domain/documents/names';
 import { isViewable } from '@mohar/domain/files/file-kinds';
 import { MINUTE_MS } from '@mohar/domain/india/dates';
-import type { IconName } from '@/components/common';
+import { say } from '@mohar/domain/wording/phrase';
+import type { IconName } from '@/constants/icons';
 import { absoluteUrl } from '../api/address';
 import { http } from '../api/client';
 import type { LinkedFile } from './pickedFile';
 
-export const SHARE_LABEL = 'Download';
 export const SHARE_ICON: IconName = 'download-outline';
+
+export function shareLabel(name?: string): string {
+  return name ? say('files.download.named', { name }) : say('files.download');
+}
 
 export async function shareFile({ name, getLink }: LinkedFile): Promise<void> {
   const { data } = await http.get<Blob>((await getLink()).url, { responseType: 'blob' });

@@ -1,5 +1,6 @@
 import { FILE_KINDS, type FileKind, kindOfName, MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import { formatInstant } from '@mohar/domain/india/dates';
+import { say } from '@mohar/domain/wording/phrase';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   type ImagePickerAsset,
@@ -49,7 +50,7 @@ export async function photoOf({
   const kind = kindOfName(uri) ?? (Platform.OS === 'android' ? 'jpg' : undefined);
   return {
     uri,
-    name: fileName ?? `Photo ${formatInstant(new Date(), 'D MMM YYYY, h.mm.ss a')}`,
+    name: fileName ?? say('uploads.photoName', { when: formatInstant(new Date(), 'D MMM YYYY, h.mm.ss a') }),
     mime: kind ? MIME_TYPES[kind] : (mimeType ?? UNKNOWN_MIME),
     sizeBytes: await sizeOf(uri),
   };

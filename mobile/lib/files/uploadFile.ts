@@ -1,3 +1,4 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import type { ReplyOf } from '@mohar/domain/contract/endpoint';
 import type { documentsApi, VaultDocument } from '@mohar/domain/documents/contract';
 import type { Folder } from '@mohar/domain/documents/folders';
@@ -10,7 +11,7 @@ import type { PickedFile } from './pickedFile';
 
 export interface Destination {
   folder?: Folder;
-  /** An expert's upload goes to the vault of this thread's client. */
+  /** An expert's upload goes to the vault of this thread's client, once it is sent or attached. */
   threadId?: string;
 }
 
@@ -32,7 +33,8 @@ export async function askVault(
   { sha256, sizeBytes }: { sha256: string; sizeBytes: number },
   signal?: AbortSignal,
 ): Promise<VaultDocument | undefined> {
-  if (currentSession.get()?.user.role !== 'applicant') return undefined;
+  const user = currentSession.get()?.user;
+  if (!user || isStaff(user)) return undefined;
   const [{ items }, { usedBytes }] = await Promise.all([
     documentsService.list({ query: { sha256 } }, { signal }),
     documentsService.usage(undefined, { signal }),

@@ -1,5 +1,8 @@
-import { toast } from '@/components/common/toast';
-import { currentSession } from '../api/session';
+import { say } from '@mohar/domain/wording/phrase';
+import { toast } from '@/lib/toast';
+import { onReconnect } from '../api/connectivity';
+import { OfflineError } from '../api/errors';
+import { storageKey } from '../api/session';
 import { newId } from '../newId';
 import { createStore, type Store } from '../store';
 import type { FileFacts } from './pickedFile';
@@ -21,6 +24,9 @@ export interface UploadQueue extends Store<Upload[]> {
   add: (file: FileFacts, send: Send) => void;
 }
 
+/** A network that always cuts a large file must not be sent it for ever. */
+const MAX_RESUMPTIONS = 3;
+
 /** Sends files one at a time, and goes on when the user leaves the screen. A finished upload leaves the list. */
 export function createUploadQueue(): UploadQueue {
   const uploads = createStore<Upload[]>([]);
@@ -29,11 +35,20 @@ export function createUploadQueue(): UploadQueue {
 
   function add(file: FileFacts, send: Send): void {
     const id = newId();
-    const accountId = currentSession.get()?.user.id;
+    const accountId = storageKey();
     const stop = new AbortController();
     const change = (changes: Partial<Upload>): void =>
       uploads.set(uploads.get().map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
-    const leave = (): void => uploads.set(uploads.get().filter((upload) => upload.id !== id));
+    let resumptions = 0;
+    const stopResuming = onReconnect(() => {
+      const wasCutOff = uploads.get().find((upload) => upload.id === id)?.error instanceof OfflineError;
+      if (wasCutOff && resumptions++ < MAX_RESUMPTIONS) retry();
+    });
+
+    function leave(): void {
+      stopResuming();
+      uploads.set(uploads.get().filter((upload) => upload.id !== id));
+    }
 
     function cancel(): void {
       stop.abort();
@@ -42,14 +57,15 @@ export function createUploadQueue(): UploadQueue {
 
     async function run(): Promise<void> {
       // A file that was still waiting at sign-out must not go to the next account's vault.
-      if (stop.signal.aborted || currentSession.get()?.user.id !== accountId) return;
+      if (stop.signal.aborted || storageKey() !== accountId) return;
       change({ progress: 0 });
       try {
         await send({ signal: stop.signal, onProgress: (progress) => change({ progress }) });
         leave();
       } catch (error) {
         change({ error });
-        if (watchers === 0 && !stop.signal.aborted) toast.error(error, `${file.name} was not uploaded.`);
+        if (watchers === 0 && !stop.signal.aborted)
+          toast.error(error, say('uploads.failed', { name: file.name }));
       }
     }
 

@@ -1,5 +1,9 @@
-import type { Intake, IntakeType } from '@mohar/domain/intake/intake';
-import type { AppForm } from '@/components/form';
+import type { Intake } from '@mohar/domain/intake/intake';
+import type { AnswerName } from '@mohar/domain/rights/definition';
+import type { Right } from '@mohar/domain/rights/names';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { ArraySchema } from 'yup';
+import type { AppForm } from '../form/appForm';
 import { type FileChoice, isKept } from '@/lib/files/pickedFile';
 import type { Store } from '@/lib/store';
 
@@ -17,12 +21,6 @@ export interface IntakeSectionProps {
   files: IntakeFiles;
 }
 
-export const FILE_FIELDS = {
-  trademark: 'logoDocumentId',
-  copyright: 'workDocumentId',
-  patent: 'drawingDocumentIds',
-} as const;
-
 export function fileIdOf(file: FileChoice): string {
   return isKept(file) ? file.keptId : file.id;
 }
@@ -30,6 +28,7 @@ export function fileIdOf(file: FileChoice): string {
 /** Adds a file when `formerId` is null, and removes one when `next` is. */
 export function replaceFile(
   { form, files }: IntakeSectionProps,
+  field: AnswerName,
   formerId: string | null,
   next: FileChoice | null,
 ): void {
@@ -37,16 +36,16 @@ export function replaceFile(
   const others = files.chosen.get().filter((file) => ![formerId, nextId].includes(fileIdOf(file)));
   files.chosen.set(next ? [...others, next] : others);
 
-  const field = FILE_FIELDS[form.getValues('type') as IntakeType];
+  const { schema } = RIGHTS[form.getValues('type') as Right].application;
   const options = { shouldDirty: true, shouldValidate: next !== null };
-  if (field !== 'drawingDocumentIds') {
+  if (!(schema.fields[field] instanceof ArraySchema)) {
     form.setValue(field, nextId, options);
     return;
   }
-  const drawings = [...(form.getValues(field) ?? []), null].map((id) => (id === formerId ? nextId : id));
+  const ids = [form.getValues(field) ?? [], null].flat().map((id) => (id === formerId ? nextId : id));
   form.setValue(
     field,
-    [...new Set(drawings)].filter((id) => id !== null),
+    [...new Set(ids)].filter((id) => typeof id === 'string'),
     options,
   );
 }

@@ -1,12 +1,17 @@
-import type { Option } from '@/components/common';
+import { say, word, type Words } from '@mohar/domain/wording/phrase';
+import type { Option } from '../controls';
 
-export function optionsOf(table: Record<string, string | { label: string; hint: string }>): Option<string>[] {
+export function optionsOf(table: Record<string, Words | { label: Words; hint: Words }>): Option<string>[] {
   return Object.entries(table).map(([value, words]) =>
-    typeof words === 'string' ? { value, label: words } : { value, ...words },
+    typeof words === 'object' && 'label' in words
+      ? { value, label: word(words.label), hint: word(words.hint) }
+      : { value, label: word(words) },
   );
 }
 
-export const YES_OR_NO: Option<boolean>[] = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
+export function yesOrNoOptions(): Option<boolean>[] {
+  return [
+    { value: true, label: say('common.yes') },
+    { value: false, label: say('common.no') },
+  ];
+}

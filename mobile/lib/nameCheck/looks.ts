@@ -1,6 +1,6 @@
 import { isServiceClass } from '@mohar/domain/classes/nice-classes';
 import type { Closeness, Risk } from '@mohar/domain/name-check/report';
-import type { IconName } from '@/components/common';
+import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/colors';
 
 /** None is green, which would read as an all-clear. */

@@ -2,9 +2,10 @@ import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import type { NameToCheck } from '@mohar/domain/name-check/contract';
 import type { LinkedFile } from '@/lib/files/pickedFile';
 import { nameCheckService } from '@/services/nameCheckApi';
+import { say } from '@mohar/domain/wording/phrase';
 
 function reportFile(markText: string, getLink: LinkedFile['getLink']): LinkedFile {
-  return { name: `Name check - ${markText}.pdf`, mime: MIME_TYPES.pdf, getLink };
+  return { name: `${say('names.report.title')} - ${markText}.pdf`, mime: MIME_TYPES.pdf, getLink };
 }
 
 export function checkFile(body: NameToCheck): LinkedFile {

@@ -1,6 +1,6 @@
 import type { Role } from '@mohar/domain/accounts/roles';
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
-import { routesFor } from '@/app/routes';
+import { routesFor } from './routes';
 import { isTab, tabsFor } from './menu';
 import type { AppRoute } from './screens';
 

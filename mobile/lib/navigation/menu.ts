@@ -1,10 +1,12 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import type { Role } from '@mohar/domain/accounts/roles';
-import { routesFor } from '@/app/routes';
-import type { IconName } from '@/components/common/Icon';
+import { say } from '@mohar/domain/wording/phrase';
+import { routesFor } from './routes';
+import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/colors';
 import type { ScreenName, ScreenParams } from './screens';
 
-const GROUPS = ['General', 'Portfolio', 'Practice', 'Explore', 'Account', 'Support'] as const;
+const GROUPS = ['general', 'portfolio', 'practice', 'explore', 'account', 'support'] as const;
 
 type Destination = { [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never }[ScreenName];
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
@@ -19,58 +21,69 @@ export interface MenuEntry {
 }
 
 export interface MenuGroup {
+  id: MenuEntry['group'];
   title: string;
   entries: MenuEntry[];
 }
 
-type MenuRow = [Destination, label: string, hint: string, MenuEntry['icon'], Tone];
-
-const ROWS: Record<MenuEntry['group'], MenuRow[]> = {
-  General: [
-    ['Home', 'Home', 'Where things stand', 'home', 'blue'],
-    ['Console', 'Console', 'Your queue of matters', 'grid', 'blue'],
-    ['Matters', 'Matters', 'Filings and registrations', 'briefcase', 'violet'],
-    ['Vault', 'Vault', 'Your documents', 'folder', 'orange'],
-    ['Chat', 'Chat', 'Messages about your matters', 'chatbubbles', 'teal'],
-    ['Calls', 'Calls', 'Video consultations', 'videocam', 'pink'],
+const ROWS = {
+  general: [
+    ['Home', 'home', 'blue'],
+    ['Console', 'grid', 'blue'],
+    ['Matters', 'briefcase', 'violet'],
+    ['Vault', 'folder', 'orange'],
+    ['Chat', 'chatbubbles', 'teal'],
+    ['Calls', 'videocam', 'pink'],
   ],
-  Portfolio: [
-    ['Deadlines', 'Deadlines', 'Every date that matters', 'calendar', 'red'],
-    ['Renewals', 'Renewals', 'Keep your rights in force', 'refresh-circle', 'green'],
-    ['Watches', 'Watch', 'Alerts about lookalikes', 'eye', 'amber'],
-    ['Spending', 'Spending', 'Payments and invoices', 'wallet', 'teal'],
+  portfolio: [
+    ['Deadlines', 'calendar', 'red'],
+    ['Renewals', 'refresh-circle', 'green'],
+    ['Watches', 'eye', 'amber'],
+    ['Copies', 'shield', 'pink'],
+    ['Spending', 'wallet', 'teal'],
   ],
-  Practice: [
-    ['AssignedWatches', 'Watches', 'Marks and works that you watch', 'eye', 'amber'],
-    ['LogoReview', 'Logo review', 'New logos in the Journal', 'images', 'violet'],
-    ['Availability', 'Hours', 'When clients can book you', 'time', 'green'],
+  practice: [
+    ['Clients', 'business', 'teal'],
+    ['Inbox', 'file-tray-full', 'orange'],
+    ['Tasks', 'checkbox', 'teal'],
+    ['Hearings', 'people', 'pink'],
+    ['AssignedWatches', 'eye', 'amber'],
+    ['LogoReview', 'images', 'violet'],
+    ['Availability', 'time', 'green'],
   ],
-  Explore: [
-    ['NameCheck', 'Check a name', 'Look for similar marks', 'search', 'blue'],
-    ['Classes', 'Find a class', 'The 45 classes of goods and services', 'shapes', 'violet'],
-    ['News', 'News', 'IP news and insights', 'newspaper', 'orange'],
+  explore: [
+    ['NameCheck', 'search', 'blue'],
+    ['Classes', 'shapes', 'violet'],
+    ['News', 'newspaper', 'orange'],
   ],
-  Account: [
-    ['More', 'More', 'Account, settings and help', 'person-circle', 'green'],
-    ['Profile', 'Profile', 'Name and contact details', 'person', 'blue'],
-    ['NotificationSettings', 'Notification settings', 'What reaches you, and how', 'notifications', 'orange'],
-    ['Password', 'Password', 'For signing in by e-mail', 'key', 'violet'],
-    ['Devices', 'Devices', 'Where you are signed in', 'phone-portrait', 'teal'],
+  account: [
+    ['More', 'person-circle', 'green'],
+    ['Profile', 'person', 'blue'],
+    ['Team', 'people', 'blue'],
+    ['People', 'people', 'pink'],
+    ['Accounts', 'swap-horizontal', 'green'],
+    ['NotificationSettings', 'notifications', 'orange'],
+    ['Password', 'key', 'violet'],
+    ['Devices', 'phone-portrait', 'teal'],
   ],
-  Support: [['Help', 'Help', 'Answers, and how to reach us', 'help-buoy', 'violet']],
-};
+  support: [['Help', 'help-buoy', 'violet']],
+} satisfies Record<MenuEntry['group'], [Destination, MenuEntry['icon'], Tone][]>;
 
 const TABS: Record<Role, Destination[]> = {
   applicant: ['Home', 'Matters', 'Vault', 'Chat', 'More'],
+  partner: ['Home', 'Matters', 'Vault', 'Chat', 'More'],
+  accountant: ['Spending', 'More'],
   expert: ['Console', 'Calls', 'Chat', 'More'],
+  paralegal: ['Console', 'Deadlines', 'Tasks', 'Chat', 'More'],
+  accounts: [],
   admin: [],
 };
 
-const MENU: MenuEntry[] = GROUPS.flatMap((group) =>
-  ROWS[group].map(([screen, label, hint, icon, tone]) => ({ screen, label, hint, icon, tone, group })),
+const MENU = GROUPS.flatMap((group) =>
+  ROWS[group].map(([screen, icon, tone]) => ({ screen, icon, tone, group })),
 );
 
-export function menuEntryOf(screen: string): MenuEntry | undefined {
+export function menuEntryOf(screen: string): Omit<MenuEntry, 'label' | 'hint'> | undefined {
   return MENU.find((entry) => entry.screen === screen);
 }
 
@@ -79,13 +92,19 @@ export function canOpen(screen: ScreenName, role: Role): boolean {
 }
 
 function entriesFor(role: Role): MenuEntry[] {
-  return MENU.filter(({ screen }) => canOpen(screen, role));
+  return MENU.filter(({ screen }) => canOpen(screen, role)).map((entry) => ({
+    ...entry,
+    label: say(`screens.${entry.screen}`),
+    hint: say(`menu.hint.${entry.screen}`),
+  }));
 }
 
 function grouped(entries: MenuEntry[]): MenuGroup[] {
-  return GROUPS.map((title) => ({ title, entries: entries.filter(({ group }) => group === title) })).filter(
-    (group) => group.entries.length > 0,
-  );
+  return GROUPS.map((id) => ({
+    id,
+    title: say(`menu.${id}`),
+    entries: entries.filter(({ group }) => group === id),
+  })).filter((group) => group.entries.length > 0);
 }
 
 export function isTab(screen: string, role: Role | undefined): boolean {
@@ -98,21 +117,23 @@ export function tabsFor(role: Role): MenuEntry[] {
 }
 
 /** Settings and help stay behind More, so that the sidebar fits a laptop's screen. */
-function inSidebar({ screen, group }: MenuEntry): boolean {
-  return screen === 'More' || (group !== 'Account' && group !== 'Support');
+function inSidebar({ screen, group }: Pick<MenuEntry, 'screen' | 'group'>): boolean {
+  return screen === 'More' || (group !== 'account' && group !== 'support');
 }
 
 export function sidebarMenuFor(role: Role): MenuGroup[] {
   return grouped(entriesFor(role).filter(inSidebar));
 }
 
-const WATCH_SCREENS: string[] = ['Watch', 'Alert', 'Oppose', 'LogAlert'];
+const COPY_SCREENS: string[] = ['Copy', 'ReportCopy', 'OrderNotice'];
+const WATCH_SCREENS: string[] = ['Watch', 'Alert', 'Oppose', 'OpposeByNumber', 'LogAlert'];
 
 /** The sidebar entry that a screen belongs under: its own, or the one whose path leads to it. */
 export function sectionOf(screen: string, role: Role): string | undefined {
   const own = menuEntryOf(screen);
   if (own) return inSidebar(own) ? screen : 'More';
-  if (WATCH_SCREENS.includes(screen)) return role === 'expert' ? 'AssignedWatches' : 'Watches';
+  if (WATCH_SCREENS.includes(screen)) return isStaff({ role }) ? 'AssignedWatches' : 'Watches';
+  if (COPY_SCREENS.includes(screen)) return 'Copies';
   if (screen === 'BookCall') return 'Calls';
   const routes = routesFor(role);
   const path = routes.find(({ name }) => name === screen)?.path;

@@ -2,9 +2,12 @@ import type { Role } from '@mohar/domain/accounts/roles';
 
 /** Every screen and its parameters. They travel in links, so they are all strings. */
 export type ScreenParams = {
-  SignIn: { next?: string } | undefined;
+  SignIn: { next?: string; to?: 'file' } | undefined;
   SignUp: undefined;
   ResetPassword: undefined;
+  Prices: undefined;
+  Contact: undefined;
+  Guide: { answers?: string; at?: string } | undefined;
 
   Home: undefined;
   Matters: { search?: string; type?: string; status?: string } | undefined;
@@ -13,11 +16,17 @@ export type ScreenParams = {
   More: undefined;
 
   Packages: { service: string; draftId?: string };
+  Brand: { matterId: string };
+  BrandCheckout: { draftId: string };
   Intake: { draftId: string };
   Checkout: { draftId: string; orderId?: string };
 
   Matter: { matterId: string };
   AmendParticulars: { matterId: string };
+  Abroad: { matterId: string };
+  Disclosure: { matterId: string };
+  Drafting: { matterId: string };
+  Version: { matterId: string; versionId: string };
   FilingSheet: { matterId: string };
 
   Document: { documentId: string };
@@ -30,13 +39,23 @@ export type ScreenParams = {
 
   Renewals: undefined;
   AddRegistration: undefined;
+  TrackApplication: undefined;
   ImportPortfolio: undefined;
+  ImportClients: undefined;
+  Clients: undefined;
+  Client: { clientId: string };
   Renew: { matterId: string };
   Maintain: { matterId: string };
+  Hearings: undefined;
   Deadlines: undefined;
 
   Watches: { show?: 'unread' } | undefined;
   Watch: { watchId: string };
+  Copies: undefined;
+  ReportCopy: { matterId?: string; watchId?: string; alertId?: string } | undefined;
+  Copy: { copyId: string };
+  OrderNotice: { copyId: string; kind?: string };
+  OpposeByNumber: undefined;
   Oppose: { alertId: string };
   AddWatch: { matterId?: string } | undefined;
   Alert: { alertId: string };
@@ -45,12 +64,14 @@ export type ScreenParams = {
   Classes: undefined;
 
   Notifications: undefined;
-  News: undefined;
-  Spending: undefined;
+  News: { postId?: string } | undefined;
+  Spending: { year?: string; orderId?: string } | undefined;
 
   Profile: undefined;
   Password: undefined;
   Devices: undefined;
+  People: undefined;
+  Accounts: undefined;
   NotificationSettings: undefined;
   Help: undefined;
   Legal: { document: string };
@@ -58,8 +79,11 @@ export type ScreenParams = {
 
   Console: { search?: string; view?: string } | undefined;
   Availability: undefined;
+  Tasks: undefined;
+  Team: undefined;
   AssignedWatches: undefined;
-  LogAlert: { watchId?: string; matterId?: string } | undefined;
+  LogAlert: { watchId?: string; matterId?: string; alertId?: string } | undefined;
+  Inbox: undefined;
   LogoReview: undefined;
 
   NotFound: undefined;
@@ -75,12 +99,13 @@ export interface ScreenProps<Name extends ScreenName> {
 export type RoutedScreen = Exclude<ScreenName, 'SignIn' | 'SignUp' | 'ResetPassword'>;
 
 export interface AppRoute {
+  /** Its title is the message `screens.<name>`. */
   name: RoutedScreen;
   /** The deep link, with `:name` for each required parameter. */
   path: string;
-  /** The browser tab's title. */
-  title: string;
   roles: readonly Role[] | 'public';
+  /** Opens before signing in as well. */
+  forVisitors?: true;
   /** Hides the sidebar and top bar. */
   fullScreen?: true;
 }

@@ -1,8 +1,16 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { currentSession } from '../api/session';
-import { MIGRATIONS } from './migrations';
+import { storageKey } from '../api/session';
+import { migrate } from './migrations';
 
-export const ACCOUNT_TABLES = ['cache', 'drafts', 'outbox', 'composer', 'files'] as const;
+export const ACCOUNT_TABLES = [
+  'cache',
+  'drafts',
+  'outbox',
+  'composer',
+  'cancellations',
+  'disclosures',
+  'files',
+] as const;
 export type AccountTable = (typeof ACCOUNT_TABLES)[number];
 
 let opening: Promise<SQLiteDatabase> | undefined;
@@ -10,13 +18,7 @@ let queue: Promise<unknown> = Promise.resolve();
 
 async function openAndMigrate(): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync('mohar.db');
-  const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
-  const pending = MIGRATIONS.slice(stored?.user_version);
-  if (pending.length > 0) {
-    await database.execAsync(
-      `BEGIN; ${pending.join('\n')} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`,
-    );
-  }
+  await migrate(database);
   return database;
 }
 
@@ -36,14 +38,15 @@ export function databaseIdle(): Promise<void> {
 export async function withAccount<Result>(
   work: (database: SQLiteDatabase, accountId: string) => Promise<Result>,
 ): Promise<Result | null> {
-  const accountId = currentSession.get()?.user.id;
+  const accountId = storageKey();
   return accountId ? withDatabase((database) => work(database, accountId)) : null;
 }
 
+/** A person's own id covers every account that they have worked in. */
 export function eraseAccountRows(accountId: string, tables: readonly AccountTable[]): Promise<void> {
   return withDatabase(async (database) => {
     for (const table of tables)
-      await database.runAsync(`DELETE FROM ${table} WHERE account_id = ?`, [accountId]);
+      await database.runAsync(`DELETE FROM ${table} WHERE account_id LIKE ?`, [`${accountId}%`]);
   });
 }
 

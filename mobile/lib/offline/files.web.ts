@@ -1,4 +1,4 @@
-import { currentSession } from '../api/session';
+import { storageKey } from '../api/session';
 import type { fileStore as phoneFileStore } from './files';
 
 // In a browser SQLite takes many seconds over a large file, and every draft's save would wait behind it.
@@ -8,7 +8,7 @@ function storeName(accountId: string): string {
 }
 
 async function openStore(): Promise<Cache | undefined> {
-  const accountId = currentSession.get()?.user.id;
+  const accountId = storageKey();
   return accountId ? caches.open(storeName(accountId)) : undefined;
 }
 
@@ -24,6 +24,7 @@ export const fileStore: typeof phoneFileStore = {
     await (await openStore())?.delete(`/${id}`);
   },
   async eraseAccount(accountId) {
-    await caches.delete(storeName(accountId));
+    for (const name of await caches.keys())
+      if (name.startsWith(storeName(accountId))) await caches.delete(name);
   },
 };

@@ -1,3 +1,5 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
 const recordTable = (name: string): string => `
   CREATE TABLE ${name} (
     position INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -7,8 +9,11 @@ const recordTable = (name: string): string => `
     UNIQUE (account_id, id)
   );`;
 
-/** Only ever add to the end: a device's `user_version` counts those that it has run. */
-export const MIGRATIONS = [
+/**
+ * Only ever add to the end: a device's `user_version` counts those that it has run. When a draft or a message changes
+ * shape, rewrite its `body` here with SQLite's JSON functions. The cache needs nothing.
+ */
+const MIGRATIONS = [
   `${recordTable('cache')}
    ${recordTable('drafts')}
    ${recordTable('outbox')}
@@ -19,4 +24,16 @@ export const MIGRATIONS = [
      bytes BLOB NOT NULL,
      PRIMARY KEY (account_id, id)
    );`,
+  recordTable('cancellations'),
+  recordTable('disclosures'),
 ];
+
+export async function migrate(database: SQLiteDatabase): Promise<void> {
+  const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const pending = MIGRATIONS.slice(stored?.user_version);
+  if (pending.length > 0) {
+    await database.execAsync(
+      `BEGIN; ${pending.join('\n')} PRAGMA user_version = ${MIGRATIONS.length}; COMMIT;`,
+    );
+  }
+}

@@ -1,11 +1,12 @@
+import type { User } from '@mohar/domain/accounts/fields';
 import { DAY_MS } from '@mohar/domain/india/dates';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { isWithdrawn } from '../api/errors';
-import { currentSession } from '../api/session';
+import { accessKey, currentSession } from '../api/session';
 import { eraseFileCopies } from '../files/deviceFiles';
+import { contractFingerprint } from './contractFingerprint';
 import { eraseAccountRows } from './database';
 import { recordStore } from './records';
 
@@ -27,16 +28,16 @@ export interface DeviceCache {
   open: () => () => void;
 }
 
-export function deviceCacheFor(accountId: string): DeviceCache {
+export function deviceCacheFor(user: User): DeviceCache {
   let isOpen = false;
 
   function open(): () => void {
     isOpen = true;
     const stopWatching = currentSession.subscribe(() => {
-      if (currentSession.get()?.user.id === accountId) return;
+      if (accessKey() === accessKey(user)) return;
       isOpen = false;
       // A revoked device keeps the account's unsent work, but nothing that came from the server.
-      void eraseAccountRows(accountId, ['cache']);
+      void eraseAccountRows(user.id, ['cache']);
       eraseFileCopies();
     });
     return () => {
@@ -57,8 +58,7 @@ export function deviceCacheFor(accountId: string): DeviceCache {
       },
     }),
     maxAge: KEPT_FOR_MS,
-    // Another version of the app may expect other shapes.
-    buster: Constants.expoConfig?.version,
+    buster: contractFingerprint(),
     dehydrateOptions: {
       serializeData: firstPagesOnly,
       // The default drops a query whose refetch failed, which offline is every one of them.

@@ -16,6 +16,8 @@ const revisions = {
   drafts: createStore(0),
   outbox: createStore(0),
   composer: createStore(0),
+  cancellations: createStore(0),
+  disclosures: createStore(0),
 };
 
 export function recordStore<Body>(table: keyof typeof revisions): RecordStore<Body> {

@@ -1,25 +1,44 @@
 import { conflict } from '@mohar/domain/contract/refusal';
-import { formatRupees } from '@mohar/domain/india/money';
+import type { Order } from '@mohar/domain/orders/contract';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { ordersService } from '@/services/ordersApi';
+import { transfersService } from '@/services/transfersApi';
 import { type Draft, saveDraft } from '../drafts/drafts';
-import { purchaseOf, termsOf } from '../drafts/purchaseOf';
+import { basketOf, purchaseOf, termsOf } from '../drafts/purchaseOf';
 import type { PaymentWindow } from './paymentWindow';
 
-/** Orders the draft and shows the payment page until the payer is back. Only the server says whether it was paid. */
+async function place(drafts: Draft[]): Promise<{ orders: Order[]; amountInr: number }> {
+  const [only, another] = drafts;
+  if (!only || another) return ordersService.placeBasket({ body: basketOf(drafts) });
+  const order = await ordersService.place({ body: purchaseOf(only) });
+  return { orders: [order], amountInr: order.amountInr };
+}
+
+async function orderAsShown(drafts: Draft[], shownAmountInr: number): Promise<{ orderId: string }> {
+  const { orders, amountInr } = await place(drafts);
+  await Promise.all(
+    drafts.map((draft, at) => saveDraft(draft.id, { orderId: orders[at]?.id, orderedTerms: termsOf(draft) })),
+  );
+  if (amountInr !== shownAmountInr)
+    throw conflict('price_changed', phrase('checkout.priceChanged', { amount: amountInr }));
+
+  return { orderId: String(orders[0]?.id) };
+}
+
+export async function askForTransfer(drafts: Draft[], shownAmountInr: number): Promise<void> {
+  const params = await orderAsShown(drafts, shownAmountInr);
+  // A card may just have paid. But a gateway that is down must not stop a transfer.
+  await Promise.allSettled([ordersService.lookUp({ params })]);
+  await transfersService.open({ params });
+}
+
+/** Orders the drafts as one basket, and shows the payment page until the payer is back. Only the server says whether it was paid. */
 export async function payForDraft(
-  draft: Draft,
+  drafts: Draft[],
   shownAmountInr: number,
   paymentWindow: PaymentWindow,
 ): Promise<void> {
-  const { id: orderId, amountInr } = await ordersService.place({ body: purchaseOf(draft) });
-  await saveDraft(draft.id, { orderId, orderedTerms: termsOf(draft) });
-  if (amountInr !== shownAmountInr)
-    throw conflict(
-      'price_changed',
-      `The price has just changed to ${formatRupees(amountInr)}. Check it before you pay.`,
-    );
-
-  const params = { orderId };
+  const params = await orderAsShown(drafts, shownAmountInr);
   const { pageUrl } = await ordersService.startPayment({ params, body: { window: paymentWindow.kind } });
   await paymentWindow.show(pageUrl);
   // Only a short cut: the server keeps asking the provider by itself.

@@ -1,3 +1,4 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { openBrowserAsync } from 'expo-web-browser';
 import { newId } from '../newId';
 import type { PaymentWindow } from './paymentWindow';
@@ -37,7 +38,7 @@ export function reserveWindow(): PaymentWindow {
     `width=${WIDTH},height=${HEIGHT},left=${left},top=${window.screenY}`,
   );
   if (!popup) return THIS_TAB;
-  popup.document.title = 'Opening the payment page…';
+  popup.document.title = say('orders.opening');
   return {
     kind: 'popup',
     show: async (pageUrl) => {

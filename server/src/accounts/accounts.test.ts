@@ -96,6 +96,18 @@ test('a gateway failure is told plainly', async () => {
   );
 });
 
+test('a code that fails to send uses no try, and leaves the last one working', async () => {
+  const phone = newPhone();
+  const code = await codeBySms(phone);
+  const outage = vi.spyOn(inbox.sms, 'send').mockRejectedValue(new Error('gateway down'));
+  for (let attempt = 0; attempt < 5; attempt++)
+    expect((await stranger.refusal(accountsApi.sendPhoneCode, { body: { phone } })).code).toBe('not_sent');
+  outage.mockRestore();
+  expect((await stranger.call(accountsApi.verifyPhoneCode, { body: { phone, code } })).next).toBe('profile');
+  for (let attempt = 0; attempt < 4; attempt++) await codeBySms(phone);
+  await expect(codeBySms(phone)).rejects.toThrow('Too many tries');
+});
+
 test('e-mail sign-in ignores case and spaces, and no reply tells who has an account', async () => {
   const { email } = await signUpByEmail();
   const { user } = await stranger.call(accountsApi.signInWithPassword, {

@@ -28,7 +28,7 @@ test("a prepared list holds nothing of its first caller's, and searches add no k
   for (const [at, person] of people.entries()) await startThread(server, person, null, `Mark ${at}`);
   await inTransaction(server.beginWork(), async (work) => {
     const titles = async ({ user }, query = {}) =>
-      (await listThreads(work, user, query)).parse().items.map(({ title }) => title);
+      (await listThreads(work, { ...user, deskIds: [] }, query)).items.map(({ title }) => title);
     const kept = async () =>
       (await sql`select name from pg_prepared_statements where statement like '%"threads"%'`.execute(work.db))
         .rows;

@@ -1,11 +1,12 @@
 import type { Session } from '@mohar/domain/accounts/fields';
-import type { Role } from '@mohar/domain/accounts/roles';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@mohar/domain/india/dates';
-import DataLoader from 'dataloader';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
-import type { Database } from '../platform/database';
-import { given, prepare } from '../platform/prepared';
-import { broadcast } from '../platform/realtime';
+import { notify } from '../notifications/notify';
+import { coverDue, presentAccess, presentRole } from '../platform/access/members';
+import { announce } from '../platform/hooks';
+import { given, prepare, viewer } from '../platform/prepared';
+import { broadcast, markStale } from '../platform/realtime';
 import type { Sendable } from '../platform/sendable';
 import { type Authenticate, inTransaction, type Work } from '../platform/work';
 import { hashToken, newToken } from './tokens';
@@ -33,37 +34,23 @@ export async function startSession(work: Work, userId: string, device?: string |
   return { token, user: await describeUser(work, userId) };
 }
 
-const selectSessions = prepare((db) =>
+const selectSession = prepare((db) =>
   db
     .selectFrom('sessions')
-    .select(['userId as id', 'id as sessionId', 'tokenHash', 'lastSeenAt', 'expiresAt'])
-    .select(sql<Role>`(select role from users where id = sessions.user_id)`.as('role'))
-    .where('tokenHash', '=', sql<string>`any(${given('hashes')})`),
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'sessions.id as sessionId', 'lastSeenAt', 'expiresAt', 'language'])
+    .select([presentRole.as('role'), presentAccess.as('access')])
+    .select(
+      sql<boolean>`exists (select from covers where person_id = users.id and changes_on <= ${viewer.today})`.as(
+        'isCoverDue',
+      ),
+    )
+    .where('tokenHash', '=', given<string>('tokenHash')),
 );
-
-type SessionLoader = DataLoader<string, Awaited<ReturnType<typeof selectSessions>>[number] | undefined>;
-
-const loaders = new WeakMap<Database, SessionLoader>();
-
-/** Requests that arrive together share one query. Nothing is cached, so a revoked session fails at once everywhere. */
-function loaderFor(work: Work): SessionLoader {
-  let loader = loaders.get(work.db);
-  if (!loader) {
-    loader = new DataLoader(
-      async (hashes) => {
-        const sessions = await selectSessions(work, { hashes });
-        return hashes.map((hash) => sessions.find(({ tokenHash }) => tokenHash === hash));
-      },
-      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-    );
-    loaders.set(work.db, loader);
-  }
-  return loader;
-}
 
 export const authenticate: Authenticate = async (work, token) => {
   const { db, now } = work;
-  const session = await loaderFor(work).load(hashToken(token));
+  const [session] = await selectSession(work, { tokenHash: hashToken(token) });
   if (!session || session.expiresAt <= now) return undefined;
   // Use extends a session, but hourly at most, so that reading stays reading.
   if (addMilliseconds(session.lastSeenAt, HOUR_MS) < now) {
@@ -74,14 +61,38 @@ export const authenticate: Authenticate = async (work, token) => {
       .execute();
     await changeUser(work, session.id, { lastActiveAt: now });
   }
-  return session;
+  if (!session.isCoverDue) return { ...session, ...session.access };
+  await announce(work, coverDue, null);
+  return authenticate(work, token);
 };
 
-/** Revokes a user's sessions, with their sockets and push tokens. All of them, unless narrowed. */
+interface Devices {
+  only?: string;
+  except?: string;
+}
+
+/** Whoever has a device may have kept the link that it was shown. */
+async function endCalendarLink(work: Work, userId: string, { only, except }: Devices): Promise<void> {
+  let ending = work.db.deleteFrom('calendarFeeds').where('userId', '=', userId).returning('userId');
+  if (only) ending = ending.where(sql<boolean>`(session_id = ${only}) is not false`);
+  if (except) ending = ending.where('sessionId', 'is distinct from', except);
+  if (!(await ending.executeTakeFirst())) return;
+  await markStale(work, [{ personId: userId }], 'calendar');
+  await notify(work, {
+    userId,
+    isPersonal: true,
+    topic: 'reminders',
+    title: phrase('account.calendarEnded.title'),
+    body: phrase('account.calendarEnded.body'),
+    link: '/deadlines',
+  });
+}
+
+/** Revokes a user's sessions, with their sockets, push tokens and calendar link. All of them, unless narrowed. */
 export function endSessions(
   work: Work,
   userId: string,
-  { only, except }: { only?: string; except?: string } = {},
+  { only, except, keepsCalendar }: Devices & { keepsCalendar?: boolean } = {},
 ): Promise<number> {
   return inTransaction(work, async (work) => {
     let ending = work.db.deleteFrom('sessions').where('userId', '=', userId).returning('id');
@@ -92,6 +103,7 @@ export function endSessions(
       work,
       ended.map(({ id }) => ({ endSession: id })),
     );
+    if (!keepsCalendar && (!only || ended.length > 0)) await endCalendarLink(work, userId, { only, except });
     return ended.length;
   });
 }

@@ -3,11 +3,13 @@ import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { MINUTE_MS } from '@mohar/domain/india/dates';
 import { limitTries } from '../platform/rate-limits';
-import { inTransaction, type Work } from '../platform/work';
+import type { Work } from '../platform/work';
 import type { OneTimeCodes } from './one-time-codes';
-import { forgetWrongPasswords, hashPassword, passwordMatches } from './passwords';
-import { endSessions, type NewSession, startSession } from './sessions';
-import { changeUser, findUserBy } from './users';
+import { passwordMatches } from './passwords';
+import { replacePassword } from './replace-password';
+import { type NewSession, startSession } from './sessions';
+import { findUserBy } from './users';
+import { phrase } from '@mohar/domain/wording/phrase';
 
 const TRIES_PER_CLIENT_MINUTE = 120;
 
@@ -19,7 +21,7 @@ export async function signInWithPassword(
   await limitTries(work, `passwords from ${clientAddress}`, TRIES_PER_CLIENT_MINUTE, MINUTE_MS);
   const user = await findUserBy(work, 'email', email);
   const matches = await passwordMatches(work, email, user?.passwordHash, password);
-  if (!user || !matches) throw invalidFields({ password: 'The e-mail address or password is not right' });
+  if (!user || !matches) throw invalidFields({ password: phrase('signIn.refused.wrongPassword') });
   return startSession(work, user.id, device);
 }
 
@@ -31,12 +33,7 @@ export async function resetPassword(
   await codes.spend(work, { purpose: 'reset', address: email }, code);
   // Every address is sent a code, so only its owner learns whether it has an account.
   const user = await findUserBy(work, 'email', email);
-  if (!user) throw invalidFields({ email: 'No account uses this address. Sign in with your mobile number.' });
-  const passwordHash = await hashPassword(password);
-  return inTransaction(work, async (work) => {
-    await changeUser(work, user.id, { passwordHash });
-    await forgetWrongPasswords(work, email);
-    await endSessions(work, user.id);
-    return startSession(work, user.id, device);
-  });
+  if (!user) throw invalidFields({ email: phrase('signIn.refused.noAccount') });
+  await replacePassword(work, { id: user.id, email }, password);
+  return startSession(work, user.id, device);
 }

@@ -8,6 +8,8 @@ import type { OneTimeCodes } from './one-time-codes';
 import { type NewSession, startSession } from './sessions';
 import { discardTicket, issueTicket, readTicket } from './tickets';
 import { changeUser, findUserBy } from './users';
+import { phrase } from '@mohar/domain/wording/phrase';
+import type { FastifyRequest } from 'fastify';
 
 // Carriers give an unused number to someone else after this long.
 const NUMBER_RECYCLING_MS = 90 * DAY_MS;
@@ -18,7 +20,7 @@ export async function verifyPhoneCode(
   work: Work,
   codes: OneTimeCodes,
   { phone, code, emailTicket, device }: InputOf<Verify>['body'],
-  clientAddress: string,
+  request: FastifyRequest,
 ): Promise<Sendable<ReplyOf<Verify>>> {
   const credentials = emailTicket ? await readTicket(work, 'phone', emailTicket) : undefined;
   await codes.spend(work, { purpose: 'sign_in', address: phone }, code);
@@ -34,11 +36,11 @@ export async function verifyPhoneCode(
 
   if (credentials && user.email) {
     throw invalidFields({
-      phone: 'This number has an account with another e-mail address. Sign in with the number.',
+      phone: phrase('signIn.refused.otherEmail'),
     });
   }
   if (user.email && addMilliseconds(user.lastActiveAt, NUMBER_RECYCLING_MS) <= work.now) {
-    await codes.send(work, { purpose: 'return', address: user.email }, clientAddress);
+    await codes.send(work, { purpose: 'return', address: user.email }, request);
     const ticket = await issueTicket(work, 'email_code', { userId: user.id, email: user.email });
     return { ...blank, next: 'email_code', ticket, emailHint: user.email.replace(/(?<=.).*(?=@)/, '•••') };
   }

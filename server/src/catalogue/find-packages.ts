@@ -2,6 +2,7 @@ import type { Package } from '@mohar/domain/catalogue/contract';
 import type { GrantKind, ServiceType } from '@mohar/domain/catalogue/kinds';
 import { pickPackage, type WantedPackage } from '@mohar/domain/catalogue/pick-package';
 import type { Page, PageQuery } from '@mohar/domain/contract/paging';
+import type { Phrase } from '@mohar/domain/wording/phrase';
 import { type Selectable, sql } from 'kysely';
 import { readPage } from '../platform/paging';
 import type { Packages } from '../platform/tables';
@@ -9,7 +10,14 @@ import type { Work } from '../platform/work';
 
 export type PackageRow = Selectable<Packages>;
 
-export function toPackage({ position, ...offer }: PackageRow): Package {
+/** `packageLabel`, for a query that joins `packages`. */
+export const labelOfPackage = sql<Phrase>`jsonb_build_object(
+  'id', 'common.text',
+  'values', jsonb_build_object('text', packages.name),
+  'translations', (select jsonb_object_agg(key, value -> 'name') from jsonb_each(packages.translations))
+)`;
+
+export function toPackage({ position, clientId, ...offer }: PackageRow): Package {
   return offer;
 }
 
@@ -19,7 +27,7 @@ export async function listPackages(
   query: PageQuery & { service?: ServiceType | null },
   sellable?: GrantKind[],
 ): Promise<Page<Package>> {
-  let packages = db.selectFrom('packages').selectAll();
+  let packages = db.selectFrom('packages').selectAll().where('clientId', 'is', null);
   if (query.service) packages = packages.where('serviceType', '=', query.service);
   if (sellable) packages = packages.where('active', '=', true).where(sql<boolean>`grants = any(${sellable})`);
   const { items, next } = await readPage(packages, query, { by: ['position'], direction: 'asc' });

@@ -2,6 +2,7 @@ import { type FeeBasis, fitsFee } from '@mohar/domain/catalogue/pick-package';
 import { conflict } from '@mohar/domain/contract/refusal';
 import type { Work } from '../platform/work';
 import { findPackage, type PackageRow } from './find-packages';
+import { phrase, type Words } from '@mohar/domain/wording/phrase';
 
 /**
  * Refuses a package whose government fee is not the one that is due, and names the package that fits so that
@@ -11,7 +12,7 @@ export async function requireFittingPackage(
   work: Work,
   offer: PackageRow,
   due: FeeBasis,
-  reason: string,
+  reason: Words,
 ): Promise<void> {
   if (fitsFee(offer, due)) return;
   const fitting = await findPackage(work, {
@@ -21,5 +22,5 @@ export async function requireFittingPackage(
   });
   throw fitting
     ? conflict('wrong_package', reason, { packageId: fitting.id })
-    : conflict('no_package', `${reason} No package on sale covers that. Ask your expert.`);
+    : conflict('no_package', phrase('checkout.noPackage', { reason }));
 }

@@ -1,9 +1,11 @@
 import { threadPath } from '@mohar/domain/chat/conversation';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { DocumentUse } from '../documents/document-uses';
 import { type DocumentRow, requireAttachableDocument } from '../documents/find-documents';
 import { markStale } from '../platform/realtime';
 import type { Work } from '../platform/work';
 import type { Thread } from '../threads/threads';
+import { threadTitle } from './thread-title';
 
 /** Checks that the sender may share the document here, and gives what the message keeps of it. */
 export async function shareInThread(
@@ -29,10 +31,10 @@ export async function addChatUses(
 ): Promise<void> {
   const threads = await db
     .selectFrom('threads')
-    .select(['id', 'title', 'expertId'])
+    .select(['id', threadTitle().as('title'), 'expertId'])
     .where('id', 'in', db.selectFrom('messages').select('threadId').where('attachmentId', '=', documentId))
     .execute();
   for (const { id, title, expertId } of threads) {
-    uses.push({ title: `Chat about ${title}`, link: threadPath(id), expertId, keptBecause: null });
+    uses.push({ title: phrase('chat.about', { title }), link: threadPath(id), expertId, keptBecause: null });
   }
 }

@@ -3,29 +3,36 @@ import {
   type Conversation,
   type Message,
   MESSAGES_PER_PAGE,
+  type StoredCard,
 } from '@mohar/domain/chat/contract';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
+import type { Words } from '@mohar/domain/wording/phrase';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
 import { findThreadFor } from '../threads/threads';
 import { summariseThread } from './find-threads';
+import { senderName } from './sides';
 
 type HistoryQuery = InputOf<typeof chatApi.history>['query'];
 
-export type StoredMessage = Omit<Message, 'sentAt'> & { sentAt: Date };
+export type StoredMessage = Omit<Message, 'senderName' | 'card' | 'sentAt'> & {
+  senderName: Words;
+  card: StoredCard | null;
+  sentAt: Date;
+};
 
 export function selectMessages({ db }: Work): SelectQueryBuilder<DB, 'messages', StoredMessage> {
   return db
     .selectFrom('messages')
     .select(['id', 'threadId', 'position', 'clientUuid as clientId', 'senderId', 'body', 'sentAt'])
     .select([
-      sql<string>`(select name from users where id = messages.sender_id)`.as('senderName'),
+      senderName('messages.senderId').as('senderName'),
       sql<Message['attachment']>`attachment || jsonb_build_object('documentId', attachment_id)`.as(
         'attachment',
       ),
-      sql<Message['card']>`card`.as('card'),
+      sql<StoredCard | null>`card - 'searchedAs'`.as('card'),
     ]);
 }
 

@@ -1,14 +1,18 @@
 import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
+import { memberJoined, memberLeft } from '../accounts/memberships';
 import { documentUsesWanted } from '../documents/document-uses';
+import { keepChasing } from '../notifications/chase';
 import type { FeatureHost } from '../platform/feature-host';
 import { threadAssigned } from '../threads/threads';
 import { addChatUses } from './attachments';
+import { unreadChase } from './chase-unread';
 import { findMessage, readConversation, readHistory } from './find-messages';
 import { countUnreadMessages, listThreads } from './find-threads';
 import { markThreadRead } from './mark-thread-read';
 import { handOverNotices, noticeIfUnread, unreadNoticeJob } from './notices';
 import { postMessage } from './post-message';
 import { searchMessages } from './search-messages';
+import { dropUnread, startUnread } from './unread-threads';
 
 export function registerChat({ routes, sockets, jobs, hooks }: FeatureHost): void {
   routes.handle(chatApi.threads, ({ work, actor, query }) => listThreads(work, actor, query));
@@ -34,5 +38,8 @@ export function registerChat({ routes, sockets, jobs, hooks }: FeatureHost): voi
 
   jobs.handle(unreadNoticeJob, noticeIfUnread);
   hooks.on(threadAssigned, handOverNotices);
+  hooks.on(memberJoined, startUnread);
+  hooks.on(memberLeft, dropUnread);
   hooks.on(documentUsesWanted, addChatUses);
+  keepChasing({ jobs, hooks }, unreadChase);
 }

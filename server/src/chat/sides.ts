@@ -1,26 +1,20 @@
+import type { Side } from '@mohar/domain/access/permissions';
+import { phrase, type Words } from '@mohar/domain/wording/phrase';
 import { type RawBuilder, sql } from 'kysely';
-import type { Actor } from '../platform/work';
-import type { Thread } from '../threads/threads';
+import { nameOf, namesStaff } from '../platform/access/visible-to';
+import { toJson } from '../platform/database';
 
-const CLIENT = { person: 'clientId', readTo: 'clientReadTo', unread: 'clientUnread' } as const;
-const EXPERT = { person: 'expertId', readTo: 'expertReadTo', unread: 'expertUnread' } as const;
+/** Each side's columns of a thread. A new expert takes over the firm's side as it stands. */
+export const SIDE_COLUMNS = {
+  client: { holder: 'clientId', readTo: 'clientReadTo', unread: 'clientUnread' },
+  firm: { holder: 'expertId', readTo: 'expertReadTo', unread: 'expertUnread' },
+} as const satisfies Record<Side, object>;
 
-/** One side's columns of a thread. A new expert takes over the expert's side as it stands. */
-export type Side = typeof CLIENT | typeof EXPERT;
-
-export function sideOf({ role }: Pick<Actor, 'role'>): Side {
-  return role === 'expert' ? EXPERT : CLIENT;
+/** A condition on messages: those that the other side wrote. */
+export function sentTo(side: Side): RawBuilder<boolean> {
+  return sql`${namesStaff('messages.senderId')} = ${side === 'client'}`;
 }
 
-export function sideIn(thread: Thread, userId: string): Side | undefined {
-  return [CLIENT, EXPERT].find(({ person }) => thread[person] === userId);
-}
-
-export function receivingSide(thread: Thread, senderId: string): Side {
-  return senderId === thread.clientId ? EXPERT : CLIENT;
-}
-
-/** A condition on messages: those of this thread that the other side wrote. */
-export function sentTo({ id, clientId }: Thread, side: Side): RawBuilder<boolean> {
-  return sql`thread_id = ${id} and (sender_id = ${clientId}) = ${side === EXPERT}`;
+export function senderName(senderColumn: string): RawBuilder<Words> {
+  return sql`coalesce(to_jsonb(${nameOf(senderColumn)}), ${toJson(phrase('people.departed'))})`;
 }

@@ -1,7 +1,8 @@
-import type { ClassAdvice, ClassSuggestion } from '@mohar/domain/classes/contract';
+import type { PhrasedAdvice, ClassSuggestion } from '@mohar/domain/classes/contract';
 import { forgottenClasses } from '@mohar/domain/classes/forgotten-classes';
-import { niceClassOf } from '@mohar/domain/classes/nice-classes';
+import { classTitle } from '@mohar/domain/classes/nice-classes';
 import { rankClasses } from './rank-classes';
+import { splitGoods } from './split-goods';
 import type { TermIndex } from './term-index';
 
 const USUAL_CLASSES = 3;
@@ -26,22 +27,30 @@ function fitOf(shareOfBest: number): ClassSuggestion['fit'] {
   return shareOfBest >= POSSIBLE_SHARE ? 'possible' : 'remote';
 }
 
-export function adviseClasses(index: TermIndex, description: string): ClassAdvice {
+export function adviseClasses(
+  index: TermIndex,
+  description: string,
+  chosenClass?: number | null,
+): PhrasedAdvice {
   const ranked = rankClasses(index, description);
   const best = ranked[0]?.score ?? 0;
   const suggestions = ranked
     .slice(0, MOST_CLASSES)
     .filter(({ score }, place) => place < USUAL_CLASSES || score >= best * LIKELY_SHARE)
-    .map(({ niceClass, score, words, wordings }): ClassSuggestion => {
+    .map(({ niceClass, score, words, wordings, sources }) => {
       const matched = strongest(words);
+      const offered = strongest(wordings);
       return {
         niceClass,
-        title: niceClassOf(niceClass).title,
+        title: classTitle(niceClass),
         fit: fitOf(score / best),
         matchedWords: [...words.keys()].filter((word) => matched.includes(word)),
-        wordings: strongest(wordings),
+        wordings: offered,
+        wordingSources: offered.map((wording) => ({ wording, words: [...(sources.get(wording) ?? [])] })),
       };
     });
   const likely = suggestions.filter(({ fit }) => fit === 'likely').map(({ niceClass }) => niceClass);
-  return { suggestions, forgotten: forgottenClasses(likely, description) };
+  const mainClass = chosenClass ?? likely[0];
+  const split = mainClass ? splitGoods(index, description, mainClass) : [];
+  return { suggestions, forgotten: forgottenClasses(likely, description), split };
 }

@@ -1,13 +1,15 @@
-import type { ClassTerm } from './class-term';
-import type { ListedTerm } from './read-terms-table';
+import { inTurns } from '../platform/in-turns';
+import type { ClassTerm } from '@mohar/domain/classes/class-term';
+import type { ListedTerm } from './read-terms-table.task';
 import { TermIndex } from './term-index';
-import { builtInTerms } from './vocabulary/built-in-terms';
+import { builtInTerms } from '@mohar/domain/classes/vocabulary/built-in-terms';
 
 let builtIn: TermIndex | undefined;
+let building: Promise<TermIndex> | undefined;
 
-/** Built on first use, and shared by every server in the process. */
+/** Shared by every server in the process. It is built in one go unless `indexWith([])` has come first. */
 export function builtInIndex(): TermIndex {
-  return (builtIn ??= new TermIndex(builtInTerms()));
+  return (builtIn ??= new TermIndex().add(builtInTerms()));
 }
 
 /** WIPO parts synonyms with a slash, and stars a term that other classes hold too. */
@@ -18,7 +20,14 @@ function termsOfRow({ niceClass, text }: ListedTerm): ClassTerm[] {
   });
 }
 
-export function indexWith(imported: readonly ListedTerm[]): TermIndex {
-  if (imported.length === 0) return builtInIndex();
-  return new TermIndex([...builtInTerms(), ...imported.flatMap(termsOfRow)]);
+async function indexInTurns(all: readonly ClassTerm[]): Promise<TermIndex> {
+  const index = new TermIndex();
+  for await (const terms of inTurns(all)) index.add(terms);
+  return index;
+}
+
+/** Other requests are served while it is built. */
+export function indexWith(imported: readonly ListedTerm[]): Promise<TermIndex> {
+  if (imported.length > 0) return indexInTurns([...builtInTerms(), ...imported.flatMap(termsOfRow)]);
+  return (building ??= indexInTurns(builtInTerms()).then((index) => (builtIn = index)));
 }

@@ -7,6 +7,8 @@ export interface RankedClass {
   /** What each typed word, and each filing wording, added to the score. */
   words: Map<string, number>;
   wordings: Map<string, number>;
+  /** The typed words that led to each wording. */
+  sources: Map<string, Set<string>>;
 }
 
 export type ClassScores = Map<number, RankedClass>;
@@ -36,7 +38,13 @@ const SHARE_TO_SERVICE = 0.4;
 const SHARE_TO_NEIGHBOUR = 0.03;
 
 export function entryOf(scores: ClassScores, niceClass: number): RankedClass {
-  const entry = scores.get(niceClass) ?? { niceClass, score: 0, words: new Map(), wordings: new Map() };
+  const entry = scores.get(niceClass) ?? {
+    niceClass,
+    score: 0,
+    words: new Map(),
+    wordings: new Map(),
+    sources: new Map(),
+  };
   scores.set(niceClass, entry);
   return entry;
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { adviseClasses } from './advise-classes';
 import { builtInIndex } from './build-index';
 import { groundsForRefusal } from './grounds-for-refusal';
+import { worded } from '@mohar/domain/wording/worded';
 
 const advise = (description) => adviseClasses(builtInIndex(), description);
 
@@ -30,6 +31,16 @@ test.each([
   ['whisky except beer', 33],
   ['not only sarees', 25],
   ['hum aam ka achaar banate hain', 29],
+  ['spectacles', 10],
+  ['sunglasses', 10],
+  ['chashma', 10],
+  ['contact lenses', 10],
+  ['smart glasses', 9],
+  ['fire engines', 12],
+  ['gym', 41],
+  ['gym equipment', 28],
+  ['pooja items', 3],
+  ['pooja booking', 45],
   ['resturant', 43],
   ['jewllery', 14],
   ['furnitrue', 20],
@@ -52,12 +63,29 @@ test.each([
   expect(likely.map(({ niceClass }) => niceClass).sort()).toEqual(classes);
 });
 
+test.each([
+  [
+    'face serum, online store and a skin clinic',
+    3,
+    { 3: 'face serum', 35: 'online store', 44: 'a skin clinic' },
+  ],
+  ['Tea and coffee; ghee; spices, zzqxv.', 30, { 30: 'Tea and coffee, spices, zzqxv.', 29: 'ghee' }],
+  ['sarees & handbags', null, { 25: 'sarees', 18: 'handbags' }],
+  ['retail store for clothes, shoes and bags', 35, { 35: 'retail store for clothes, shoes and bags' }],
+  ['repair of phones, laptops and printers', 37, { 37: 'repair of phones, laptops and printers' }],
+  ['tea and coffee shop', 43, { 43: 'tea and coffee shop' }],
+  ['nuts and bolts', 6, { 6: 'nuts and bolts' }],
+])('"%s" in class %s splits into %j', (description, niceClass, parts) => {
+  const { split } = adviseClasses(builtInIndex(), description, niceClass);
+  expect(Object.fromEntries(split.map((part) => [part.niceClass, part.goods]))).toEqual(parts);
+});
+
 test.each(['zzqxv', 'we are the best', '?!'])('"%s" gets no guess', (description) => {
-  expect(advise(description)).toEqual({ suggestions: [], forgotten: [] });
+  expect(advise(description)).toEqual({ suggestions: [], forgotten: [], split: [] });
 });
 
 test.each([
-  ['Apple', [9], 'Apple phones', []],
+  ['Apple', [9], 'Apple phones', ['well_known_mark']],
   ['Apple', [31], 'fresh fruit', ['descriptive']],
   ['Apple', [31], undefined, ['descriptive']],
   ['Apple', [], 'fresh fruit', ['descriptive']],
@@ -84,14 +112,47 @@ test.each([
   ['W.H.O. Masks', [10], null, ['protected_name']],
   ['Guess Who', [28], null, []],
   ['दिल्ली', [30], null, ['place_name']],
-  ['Gandhi & Sons', [25], null, []],
+  ['Gandhi & Sons', [25], null, ['surname']],
+  ['शीत', [25], null, []],
+  ['टाटा', [25], null, ['well_known_mark']],
+  ['AMUL', [29], 'milk', ['well_known_mark']],
+  ['Tata Fresh', [30], 'tea', ['well_known_mark']],
+  ['GOOGLE', [25], 't-shirts', ['well_known_mark']],
+  ['Adidaas', [25], 'shoes', ['well_known_mark']],
+  ['Haldirams', [30], 'namkeen', ['well_known_mark']],
+  ['BisleriPlus', [32], 'water', ['well_known_mark']],
+  ['Khadi Naturals', [3], 'soap', ['well_known_mark']],
+  ['गूगल', [25], null, ['well_known_mark']],
+  ['Amulya Zorvia', [29], 'milk', []],
+  ['Goggle Zorvia', [25], null, []],
+  ['Hero Zorvia', [30], 'tea', []],
+  ['Paracetamol', [5], 'tablets', ['drug_name']],
+  ['Azithromycin Plus', [5], null, ['drug_name']],
+  ['Zorvasartan', [5], null, ['drug_name']],
+  ['Darjeeling Gold', [30], 'tea', ['geographical_indication']],
+  ['Basmati King', [30], 'rice', ['geographical_indication']],
+  ['Scotch Pride', [33], 'whisky', ['geographical_indication']],
+  ['Ilkal Sarees', [25], 'sarees', ['geographical_indication']],
+  ['Scotch Zorvia', [16], 'pens', []],
+  ['SWISS MILITARY', [18], 'bags', ['false_origin']],
+  ['Zorvia Italian', [43], 'restaurant', []],
+  ['Ramayan', [3], 'incense', ['religious']],
+  ['Shree Ganesh', [3], 'incense', []],
+  ['Narendra Modi', [30], 'tea', ['living_person']],
+  ['ISRO Zorvia', [9], null, ['protected_name']],
+  ['Agrawal Sweets', [30], 'sweets', ['surname']],
+  ['Agrawal Zorvia', [30], 'sweets', []],
+  ['Fuckwear', [25], null, ['obscene']],
+  ['Harshit Zorvia', [25], null, []],
+  ['जूता', [25], 'shoes', ['descriptive']],
+  ['Doodh', [25], 'shoes', []],
   ['★', [25], null, []],
 ])('the mark %s in %j for "%s" raises %j', (mark, classes, description, grounds) => {
   expect(groundsForRefusal({ mark, classes, description }).map(({ ground }) => ground)).toEqual(grounds);
 });
 
 test('a warning names the words, the provision and the way out', () => {
-  expect(groundsForRefusal({ mark: 'Zorvia Ashoka Chakra', classes: [12] })).toMatchObject([
+  expect(worded(groundsForRefusal({ mark: 'Zorvia Ashoka Chakra', classes: [12] }))).toMatchObject([
     {
       severity: 'high',
       words: ['Ashoka', 'Chakra'],

@@ -1,7 +1,11 @@
 import { isServiceClass } from '@mohar/domain/classes/nice-classes';
-import { findGrounds, type GoodsLink } from '@mohar/domain/grounds/find-grounds';
-import type { GroundWarning } from '@mohar/domain/grounds/warning';
+import { findGrounds } from '@mohar/domain/grounds/find-grounds';
+import { builtInNames, type KnownNames } from '@mohar/domain/grounds/known-names';
+import type { GoodsLink } from '@mohar/domain/grounds/read-mark';
+import type { Ground } from '@mohar/domain/grounds/warning';
+import { readGoods } from '@mohar/domain/similarity/read-goods';
 import { builtInIndex } from './build-index';
+import { isEnglish } from './english';
 import { rankClasses } from './rank-classes';
 import { readClauses } from './read-clauses';
 import { spellingOf } from './spelling';
@@ -13,19 +17,24 @@ export interface MarkToCheck {
   description?: string | null;
 }
 
+let builtIn: KnownNames | undefined;
+
 /** Why the Registry may refuse a mark for these goods, whatever else is on the register. */
-export function groundsForRefusal({ mark, classes: chosen, description }: MarkToCheck): GroundWarning[] {
+export function groundsForRefusal(
+  { mark, classes: chosen, description }: MarkToCheck,
+  known: KnownNames = (builtIn ??= builtInNames()),
+): Ground[] {
   const index = builtInIndex();
-  const ranked = rankClasses(index, description ?? '');
-  const classes = chosen.length > 0 ? chosen : ranked.slice(0, 1).map(({ niceClass }) => niceClass);
+  const classes =
+    chosen.length > 0
+      ? chosen
+      : rankClasses(index, description ?? '')
+          .slice(0, 1)
+          .map(({ niceClass }) => niceClass);
   const describedWords = new Set(
     readClauses(description ?? '').flatMap((words) => words.map(({ base }) => base)),
   );
-  const describedWordings = new Set(
-    ranked
-      .filter(({ niceClass }) => classes.includes(niceClass))
-      .flatMap(({ wordings }) => [...wordings.keys()]),
-  );
+  const describedWordings = new Set(readGoods(description ?? '', classes).map(({ wording }) => wording));
 
   function linkOf(spelling: string): GoodsLink {
     const word = spellingOf(spelling);
@@ -45,5 +54,5 @@ export function groundsForRefusal({ mark, classes: chosen, description }: MarkTo
     return inClass.length > 0 ? 'relates' : 'none';
   }
 
-  return findGrounds({ mark, classes, linkOf });
+  return findGrounds({ mark, classes, description: description ?? '', linkOf, isEnglish }, known);
 }

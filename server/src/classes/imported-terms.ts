@@ -1,9 +1,10 @@
 import type { VocabularyStatus } from '@mohar/domain/classes/contract';
 import { sql } from 'kysely';
+import { logChange } from '../platform/admin-log';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, takeLock, type Work } from '../platform/work';
-import type { ListedTerm } from './read-terms-table';
-import { builtInTerms } from './vocabulary/built-in-terms';
+import type { ListedTerm } from './read-terms-table.task';
+import { builtInTerms } from '@mohar/domain/classes/vocabulary/built-in-terms';
 
 export async function vocabularyStatus({ db }: Work): Promise<Sendable<VocabularyStatus>> {
   const current = await db
@@ -24,6 +25,7 @@ export function replaceImportedTerms(
 ): Promise<Sendable<VocabularyStatus>> {
   return inTransaction(outer, async (work) => {
     await takeLock(work, 'class-terms');
+    const before = await vocabularyStatus(work);
     await work.db.deleteFrom('classTermImports').execute();
     if (terms.length > 0) {
       const { id } = await work.db
@@ -38,6 +40,8 @@ export function replaceImportedTerms(
         select ${id}::uuid, * from unnest(${classes}::smallint[], ${texts}::text[]) with ordinality
       `.execute(work.db);
     }
-    return vocabularyStatus(work);
+    const after = await vocabularyStatus(work);
+    await logChange(work, before, after);
+    return after;
   });
 }

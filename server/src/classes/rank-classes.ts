@@ -16,6 +16,8 @@ const NEXT_WORD_GAIN = { adjacent: 4, apart: 2, acrossAnd: 0.3 };
 const COVERAGE_POWER = 3;
 /** What a class's other terms add to its best one. */
 const BREADTH_WEIGHT = 1;
+/** By itself, "gym" is a gym, however many kinds of gym equipment there are. */
+const LONE_WORD_GAIN = 2;
 /** Held back from every word's vote, so that a word with only faint matches counts for little. */
 const DOUBT = 0.4;
 
@@ -52,8 +54,9 @@ function evidenceByClass(terms: IndexedTerm[], clause: Word[]): Evidence[] {
   return [...byClass.values()];
 }
 
-function strengthOf({ bestFit, totalFit }: Evidence): number {
-  return bestFit + BREADTH_WEIGHT * Math.log1p(totalFit - bestFit);
+function strengthOf({ bestFit, totalFit }: Evidence, clause: Word[]): number {
+  const isNamed = clause.length === 1 && bestFit === 1;
+  return (isNamed ? LONE_WORD_GAIN : bestFit) + BREADTH_WEIGHT * Math.log1p(totalFit - bestFit);
 }
 
 function addTo(tally: Map<string, number>, key: string, amount: number): void {
@@ -75,14 +78,16 @@ export function rankClasses(index: TermIndex, description: string): RankedClass[
         terms,
         clause.slice(Math.max(0, at - PHRASE_REACH), at + PHRASE_REACH + 1),
       );
-      const total = evidence.reduce((sum, each) => sum + strengthOf(each), DOUBT);
+      const total = evidence.reduce((sum, each) => sum + strengthOf(each, clause), DOUBT);
       for (const each of evidence) {
         const { niceClass, wording } = each.best;
-        const vote = (word.weight * strengthOf(each)) / total;
+        const vote = (word.weight * strengthOf(each, clause)) / total;
         const entry = entryOf(ranked, niceClass);
         entry.score += vote;
-        addTo(entry.words, word.typed.toLowerCase(), vote);
+        const typed = word.typed.toLowerCase();
+        addTo(entry.words, typed, vote);
         addTo(entry.wordings, wording, vote);
+        entry.sources.set(wording, (entry.sources.get(wording) ?? new Set<string>()).add(typed));
       }
     }
   }

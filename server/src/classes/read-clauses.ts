@@ -6,7 +6,7 @@ import {
   LIST_OPENERS,
   PREPOSITIONS,
   VAGUE_HEADS,
-} from './vocabulary/grammar';
+} from '@mohar/domain/classes/vocabulary/grammar';
 
 export interface Word extends Spelling {
   typed: string;

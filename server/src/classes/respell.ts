@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { romanise } from '@mohar/domain/similarity/romanise';
-import englishWordsPath from 'word-list';
+import { isEnglish } from './english';
 import type { Word } from './read-clauses';
 import { spellingOf } from './spelling';
 import type { TermIndex } from './term-index';
@@ -9,13 +8,6 @@ import type { TermIndex } from './term-index';
 const MOST_GUESSES = 40;
 const GUESS_WEIGHT = 0.7;
 const SHORTEST_PART = 3;
-
-let english: Set<string> | undefined;
-
-function isEnglish(word: string): boolean {
-  english ??= new Set(readFileSync(englishWordsPath, 'utf8').split('\n'));
-  return english.has(word.toLowerCase());
-}
 
 function withNeighboursSwapped(word: string): string[] {
   return Array.from(

@@ -1,27 +1,13 @@
+import { baseFormOf } from '@mohar/domain/classes/base-form';
+import { remembering } from '@mohar/domain/similarity/remembering';
 import { stemmer } from 'stemmer';
 
 export interface Spelling {
-  /** Singular, in one form for British and American English. */
   base: string;
   stem: string;
 }
 
-const BASE_FORM_RULES: readonly [RegExp, string][] = [
-  [/(?<=..)ies$/, 'y'],
-  [/(?<=ss|sh|ch|x|^bus|^gas|^lens)es$/, ''],
-  [/(?<=.[^s])(?<!^bu|^ga|^len|^new)s$/, ''],
-  [/(?<=..)ie$/, 'y'],
-  [/(?<=...)our(?=$|ed|ing|ant)/, 'or'],
-  [/(?<=...[iy])s(?=e[dr]?$|ing$|ation)/, 'z'],
-  [/(?<=[tb])re$/, 'er'],
-];
-
-export function spellingOf(word: string): Spelling {
-  // Latin accents and the Devanagari nukta are typed or left out at will.
-  const plain = word
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\u093c]/g, '');
-  const base = BASE_FORM_RULES.reduce((form, [from, to]) => form.replace(from, to), plain);
+export const spellingOf = remembering((word): Spelling => {
+  const base = baseFormOf(word);
   return { base, stem: stemmer(base) };
-}
+});

@@ -1,28 +1,29 @@
-import type { ClassAdvice } from '@mohar/domain/classes/contract';
+import type { PhrasedAdvice } from '@mohar/domain/classes/contract';
+import { HeldCopy } from '../platform/held-copy';
 import type { Work } from '../platform/work';
 import { adviseClasses } from './advise-classes';
-import { builtInIndex, indexWith } from './build-index';
+import { indexWith } from './build-index';
 import type { TermIndex } from './term-index';
 
-/** An import never changes, so its id tells every server whether the index that it holds is current. */
-let held: { importId: string; index: TermIndex } | undefined;
+const imported = new HeldCopy<TermIndex>();
 
 async function currentIndex(work: Work): Promise<TermIndex> {
+  // The grounds for refusal need this one whatever is imported.
+  const builtIn = await indexWith([]);
   const current = await work.db.selectFrom('classTermImports').select('id').executeTakeFirst();
-  if (!current) return builtInIndex();
-  if (held?.importId === current.id) return held.index;
-
-  const terms = await work.db
+  if (!current) return builtIn;
+  const terms = work.db
     .selectFrom('classTerms')
     .select(['niceClass', 'text'])
     .where('importId', '=', current.id)
-    .orderBy('position')
-    .execute();
-  // Another request may have built it while this one waited.
-  if (held?.importId !== current.id) held = { importId: current.id, index: indexWith(terms) };
-  return held.index;
+    .orderBy('position');
+  return imported.of(current.id, () => terms.execute().then(indexWith));
 }
 
-export async function suggestClasses(work: Work, description: string): Promise<ClassAdvice> {
-  return adviseClasses(await currentIndex(work), description);
+export async function suggestClasses(
+  work: Work,
+  description: string,
+  chosenClass?: number | null,
+): Promise<PhrasedAdvice> {
+  return adviseClasses(await currentIndex(work), description, chosenClass);
 }

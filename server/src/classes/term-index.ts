@@ -1,6 +1,6 @@
 import { soundOf } from '@mohar/domain/similarity/sound';
 import MiniSearch from 'minisearch';
-import type { ClassTerm } from './class-term';
+import type { ClassTerm } from '@mohar/domain/classes/class-term';
 import { readClauses, type Word } from './read-clauses';
 import type { Spelling } from './spelling';
 
@@ -8,30 +8,40 @@ export interface IndexedTerm extends ClassTerm {
   words: Word[];
 }
 
-type Field = 'stem' | 'base' | 'sound';
+type Field = 'base' | 'sound';
 
 /** The vocabulary, searchable by a word's stem, spelling or sound. */
 export class TermIndex {
-  readonly terms: readonly IndexedTerm[];
+  readonly terms: IndexedTerm[] = [];
   private readonly search = new MiniSearch<Record<Field, string> & { id: number }>({
-    fields: ['stem', 'base', 'sound'],
+    fields: ['base', 'sound'],
     tokenize: (text) => text.split(' '),
   });
+  private readonly byStem = new Map<string, IndexedTerm[]>();
   private readonly uses = new Map<string, number>();
+  private readonly sounds = new Map<string, string>();
 
-  constructor(terms: readonly ClassTerm[]) {
-    this.terms = terms.map((term) => ({ ...term, words: readClauses(term.text).flat() }));
-    for (const { base } of this.terms.flatMap(({ words }) => words))
-      this.uses.set(base, this.usesOf(base) + 1);
-    const sounds = new Map([...this.uses.keys()].map((base) => [base, soundOf(base)]));
-    this.search.addAll(
-      this.terms.map(({ words }, id) => ({
-        id,
-        stem: words.map(({ stem }) => stem).join(' '),
+  add(terms: readonly ClassTerm[]): this {
+    for (const term of terms) {
+      const words = readClauses(term.text).flat();
+      for (const { base } of words) {
+        this.uses.set(base, this.usesOf(base) + 1);
+        if (!this.sounds.has(base)) this.sounds.set(base, soundOf(base));
+      }
+      this.search.add({
+        id: this.terms.length,
         base: words.map(({ base }) => base).join(' '),
-        sound: words.map(({ base }) => sounds.get(base)).join(' '),
-      })),
-    );
+        sound: words.map(({ base }) => this.sounds.get(base)).join(' '),
+      });
+      const indexed = { ...term, words };
+      this.terms.push(indexed);
+      for (const stem of new Set(words.map((word) => word.stem))) {
+        const others = this.byStem.get(stem);
+        if (others) others.push(indexed);
+        else this.byStem.set(stem, [indexed]);
+      }
+    }
+    return this;
   }
 
   /** How often the vocabulary uses this spelling. */
@@ -40,7 +50,7 @@ export class TermIndex {
   }
 
   termsWith({ stem }: Spelling): IndexedTerm[] {
-    return this.search.search(stem, { fields: ['stem'] }).flatMap(({ id }) => this.terms[id] ?? []);
+    return this.byStem.get(stem) ?? [];
   }
 
   knowsTogether(first: Spelling, second: Spelling): boolean {

@@ -148,10 +148,12 @@ test('a handover moves matters, threads, deadlines and private notes, which the 
   expect(await admin.call(consoleApi.handOver, handOver(successor.id))).toEqual({
     matters: 1,
     otherThreads: 1,
+    left: 0,
   });
   expect(await admin.call(consoleApi.handOver, handOver(successor.id))).toEqual({
     matters: 0,
     otherThreads: 0,
+    left: 0,
   });
 
   expect(await ownersNews()).toEqual([expect.stringContaining('Your expert is now')]);

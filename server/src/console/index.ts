@@ -11,12 +11,26 @@ import { digestJob, queueDigests, sendDigest } from './send-digests';
 export function registerConsole({ routes, jobs, links, ports, settings }: FeatureHost): void {
   routes.handle(consoleApi.queue, ({ work, actor, query }) => readQueue(work, actor.id, query));
   routes.handle(consoleApi.counts, ({ work, actor, query }) => countViews(work, actor.id, query.search));
-  routes.handle(consoleApi.exportLink, async ({ work, actor, body }) =>
-    links.make(consoleApi.export, { params: { expertId: actor.id, view: body.view } }, work.now),
-  );
+  routes.handle(consoleApi.exportLink, async ({ work, actor, body }) => {
+    const params = { expertId: actor.id, view: body.view };
+    // Only a link's path is signed, and typed text such as ".." cannot stand in one.
+    const search = body.search && Buffer.from(body.search).toString('base64url');
+    return search
+      ? links.make(consoleApi.exportSearch, { params: { ...params, search } }, work)
+      : links.make(consoleApi.export, { params }, work);
+  });
   routes.handle(consoleApi.export, ({ work, params, reply }) => {
     reply.header('content-disposition', contentDisposition(exportName(params.view, work.now)));
     return exportQueue(work, params.expertId, params.view);
+  });
+  routes.handle(consoleApi.exportSearch, ({ work, params, reply }) => {
+    reply.header('content-disposition', contentDisposition(exportName(params.view, work.now)));
+    return exportQueue(
+      work,
+      params.expertId,
+      params.view,
+      Buffer.from(params.search, 'base64url').toString(),
+    );
   });
 
   routes.handle(consoleApi.notes, ({ work, actor, params, query }) =>
@@ -33,5 +47,5 @@ export function registerConsole({ routes, jobs, links, ports, settings }: Featur
   routes.handle(consoleApi.handOver, (call) => handOverWork(call.work, call.actor.id, call));
 
   jobs.sweep('console.digests', queueDigests);
-  jobs.handle(digestJob, (work, { expertId }) => sendDigest(work, ports.mail, settings.webUrl, expertId));
+  jobs.handle(digestJob, (work, due) => sendDigest(work, ports.mail, settings.webUrl, due));
 }

@@ -28,12 +28,12 @@ export async function listNotes(
 }
 
 export async function addNote(work: Work, authorId: string, matterId: string, body: string): Promise<void> {
-  await findMatterFor(work, authorId, matterId);
+  const matter = await findMatterFor(work, authorId, matterId);
   await work.db
     .insertInto('privateNotes')
     .values({ matterId, authorId, body, writtenAt: work.now })
     .execute();
-  await markStale(work, [authorId], 'console');
+  await markStale(work, [matter.expertId], 'console');
 }
 
 export async function editNote(
@@ -42,14 +42,14 @@ export async function editNote(
   { matterId, noteId }: NoteParams,
   body: string,
 ): Promise<void> {
-  await findMatterFor(work, authorId, matterId);
+  const matter = await findMatterFor(work, authorId, matterId);
   await work.db
     .updateTable('privateNotes')
     .set({ body })
     .where((where) => where.and({ id: noteId, matterId, authorId }))
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('note'));
-  await markStale(work, [authorId], 'console');
+  await markStale(work, [matter.expertId], 'console');
 }
 
 export async function deleteNote(
@@ -57,11 +57,11 @@ export async function deleteNote(
   authorId: string,
   { matterId, noteId }: NoteParams,
 ): Promise<void> {
-  await findMatterFor(work, authorId, matterId);
+  const matter = await findMatterFor(work, authorId, matterId);
   await work.db
     .deleteFrom('privateNotes')
     .where((where) => where.and({ id: noteId, matterId, authorId }))
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('note'));
-  await markStale(work, [authorId], 'console');
+  await markStale(work, [matter.expertId], 'console');
 }

@@ -1,23 +1,25 @@
-import { consoleApi, type QueueItem } from '@mohar/domain/console/contract';
+import type { consoleApi, QueueItem } from '@mohar/domain/console/contract';
 import { type Band, type View, VIEW_NAMES } from '@mohar/domain/console/views';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { SOON_DAYS } from '@mohar/domain/docket/wording';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { CARD_COLUMNS, type MatterCardRow, matterIsActive } from '../matters/find-matter';
+import { type Compilable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { offerStands } from '../docket/find-offers';
+import { CARD_COLUMNS, type MatterCardRow, matterIsEngaged } from '../matters/find-matter';
 import { matterMatches } from '../matters/list-matters';
+import { actsFor, type Person, readAccess } from '../platform/access/members';
 import { containing, type Database } from '../platform/database';
-import type { JsonText } from '../platform/json-text';
-import { runCompiled, viewer } from '../platform/prepared';
-import { type PageCutter, prepareList } from '../platform/prepared-list';
+import { cutToPage, type Ordering, pageOf, type Positioned, selectPage } from '../platform/paging';
+import { given, prepare, runCompiled, viewer, viewerAtOneDesk } from '../platform/prepared';
 import type { DB, QueuePlaces } from '../platform/tables';
 import type { Work } from '../platform/work';
 
-type QueueRow = MatterCardRow & Omit<QueueItem, keyof MatterCardRow>;
+export type QueueRow = MatterCardRow & Omit<QueueItem, keyof MatterCardRow>;
 
 type QueueQuery = InputOf<typeof consoleApi.queue>['query'];
 type Search = string | null | undefined;
+type DeskQuery = QueueQuery & { desks: Person };
 type Placed = QueueRow & Pick<QueuePlaces, 'dueOn' | 'matterId'> & { openedAt: Date; section: Band };
 type Queue = SelectQueryBuilder<DB & { queue: Placed }, 'queue', QueueRow>;
 
@@ -30,7 +32,11 @@ function selectFromQueue(db: Database, rows: RawBuilder<Placed>): Queue {
 }
 
 /** What the order does not need is a subquery, not a join, so that PostgreSQL works it out for one page only. */
-function selectAssigned(db: Database, search: Search, section: RawBuilder<Band> = sql`resting_band`): Queue {
+function selectAssigned(
+  db: Database,
+  { search, desks }: DeskQuery,
+  section: RawBuilder<Band> = sql`resting_band`,
+): Queue {
   let assigned = db
     .selectFrom('queuePlaces as place')
     .innerJoin('matters', 'matters.id', 'place.matterId')
@@ -39,7 +45,9 @@ function selectAssigned(db: Database, search: Search, section: RawBuilder<Band> 
     .select(['restingBand', 'dueOn', 'openedAt', 'matterId', 'client.name as clientName', 'businessName'])
     .select([
       section.as('section'),
-      sql<number>`(select expert_unread from threads where id = matters.thread_id)`.as('unread'),
+      sql<number>`coalesce((select unread from unread_threads where (user_id, thread_id) = (${viewer.id}, matters.thread_id)), 0)`.as(
+        'unread',
+      ),
       sql<QueueItem['deadline']>`(
         select json_build_object('title', title, 'dueOn', due_on, 'party', party, 'isCovered', is_covered, 'isEstimate', is_estimate)
         from deadlines where id = deadline_id
@@ -50,13 +58,13 @@ function selectAssigned(db: Database, search: Search, section: RawBuilder<Band> 
       sql<number | null>`case when ${isUnfiled}
         then greatest(0, floor(date_part('epoch', ${now} - opened_at) / 3600))::integer
       end`.as('hoursUnfiled'),
-      sql<boolean>`client_owes_until >= ${today} or ${matterIsActive} and (
+      sql<boolean>`client_owes_until >= ${today} or ${matterIsEngaged} and (
         exists (select from document_requests as asked where matter_id = matters.id and asked.status = 'open')
         or (${isUnfiled} and exists (select from amendments where matter_id = matters.id and amendments.status = 'pending'))
-        or exists (select from add_on_offers where matter_id = matters.id)
+        or exists (select from add_on_offers where matter_id = matters.id and ${offerStands(today)})
       )`.as('waitsOnClient'),
     ])
-    .where('place.expertId', '=', viewer.id)
+    .where(actsFor(desks, 'firm', 'place.expertId'))
     .where('holdsAfter', '<', today)
     .where('holdsUntil', '>=', today);
   if (search) {
@@ -83,9 +91,10 @@ function isIn(view: View, search: Search): RawBuilder<boolean> {
 }
 
 /** Whatever is overdue or due soon comes first, by date alone. The rest follows, band by band. */
-function selectView(db: Database, { view, search }: QueueQuery, cut: PageCutter<Queue>): Queue {
+function selectView(db: Database, query: DeskQuery, cut: (arm: Queue) => Queue): Queue {
+  const { view, search } = query;
   const inView = (section?: RawBuilder<Band>): Queue =>
-    selectAssigned(db, search, section).where(isIn(view ?? 'queue', search));
+    selectAssigned(db, query, section).where(isIn(view ?? 'queue', search));
   if (view === 'closed' || view === 'to_file') return inView();
   const pressing = inView(sql`'soon'::queue_band`).where(
     sql<boolean>`due_on <= ${lastDaySoon} and due_on < 'infinity'`,
@@ -94,26 +103,40 @@ function selectView(db: Database, { view, search }: QueueQuery, cut: PageCutter<
   return selectFromQueue(db, sql`(${cut(pressing).selectAll()} union all ${cut(rest).selectAll()})`);
 }
 
-const readQueuePage = prepareList(
-  consoleApi.queue,
-  ['view'],
-  (db: Database, query: QueueQuery, cut: PageCutter<Queue>): Queue =>
-    selectView(db, query, cut)
-      .select(CARD_COLUMNS)
-      .select(['clientName', 'businessName', 'band', 'deadline', 'hoursUnfiled', 'waitsOnClient', 'unread']),
-  ({ view }) => {
-    if (view === 'closed') return { by: ['updatedAt', 'id'], direction: 'desc' };
-    if (view === 'to_file') return { by: ['openedAt', 'matterId'], direction: 'asc' };
-    return { by: ['section', 'dueOn', 'openedAt', 'matterId'], direction: 'asc' };
-  },
-);
+function orderingOf({ view }: QueueQuery): Ordering<DB & { queue: Placed }, 'queue'> {
+  if (view === 'closed') return { by: ['updatedAt', 'id'], direction: 'desc' };
+  if (view === 'to_file') return { by: ['openedAt', 'matterId'], direction: 'asc' };
+  return { by: ['section', 'dueOn', 'openedAt', 'matterId'], direction: 'asc' };
+}
 
-export function readQueue(
+function selectQueuePage(db: Database, query: DeskQuery, after: string[]): Compilable<Positioned<QueueRow>> {
+  const page = [orderingOf(query), given<number>('rows'), after] as const;
+  // Each arm of the union is cut to the page too, so that it is read in the order of an index of its own.
+  const rows = selectView(db, query, (arm) => cutToPage(arm, ...page))
+    .select(CARD_COLUMNS)
+    .select(['clientName', 'businessName', 'band', 'deadline', 'hoursUnfiled', 'waitsOnClient', 'unread']);
+  return selectPage(rows, ...page);
+}
+
+const readOpeningPage = prepare((db) => selectQueuePage(db, { desks: viewerAtOneDesk }, []));
+
+export async function readQueue(
   work: Work,
-  expertId: string,
+  viewerId: string,
   query: QueueQuery,
-): Promise<JsonText<Page<QueueItem> & { today: Day }>> {
-  return readQueuePage(work, expertId, query, { today: dayInIndia(work.now) });
+): Promise<Page<QueueRow> & { today: Day }> {
+  const desks = await readAccess(work, viewerId);
+  const deskId = desks?.deskIds.length === 1 && desks.deskIds[0];
+  const isOpening = deskId && (query.view ?? 'queue') === 'queue' && !query.search && !query.cursor;
+  const page = await pageOf<QueueRow>(query, orderingOf(query).by.length, (rows, after) =>
+    isOpening
+      ? readOpeningPage(work, { viewerId, deskId, rows })
+      : runCompiled(work, selectQueuePage(work.db, { ...query, desks: desks ?? viewerId }, after).compile(), {
+          viewerId,
+          rows,
+        }),
+  );
+  return { ...page, today: dayInIndia(work.now) };
 }
 
 export async function countViews(
@@ -123,9 +146,10 @@ export async function countViews(
 ): Promise<Record<View, number>> {
   // As an array, because Kysely would turn a column named `to_file` into `toFile`.
   const counts = VIEW_NAMES.map((view) => sql`count(*) filter (where ${isIn(view, search)})`);
-  const counting = selectAssigned(work.db, search).select(
-    sql<number[]>`json_build_array(${sql.join(counts)})`.as('totals'),
-  );
+  const counting = selectAssigned(work.db, {
+    search,
+    desks: (await readAccess(work, viewerId)) ?? viewerId,
+  }).select(sql<number[]>`json_build_array(${sql.join(counts)})`.as('totals'));
   const [row] = await runCompiled(work, counting.compile(), { viewerId });
   return Object.fromEntries(VIEW_NAMES.map((view, index) => [view, row?.totals[index]])) as Record<
     View,

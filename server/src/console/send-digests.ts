@@ -1,6 +1,7 @@
 import { writeDigest } from '@mohar/domain/console/digest';
-import { dayInIndia } from '@mohar/domain/india/dates';
+import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { lastMorning } from '@mohar/domain/notifications/reminder-days';
+import { worded } from '@mohar/domain/wording/worded';
 import { listDocket } from '../docket/list-docket';
 import { enqueueAll, type Job } from '../platform/jobs';
 import { inTransaction, type Work } from '../platform/work';
@@ -9,7 +10,13 @@ import { countViews } from './read-queue';
 
 const MAX_ENTRIES = 1000;
 
-export const digestJob: Job<{ expertId: string }> = { name: 'console.digest' };
+interface DueDigest {
+  expertId: string;
+  /** Absent from a job that 0.1.0 queued. */
+  queuedFor?: Day;
+}
+
+export const digestJob: Job<DueDigest> = { name: 'console.digest', channel: 'mail' };
 
 /** Once a day for each expert, from the morning on. A day spent down is not made up, since today's says it all. */
 export async function queueDigests(work: Work): Promise<void> {
@@ -21,13 +28,19 @@ export async function queueDigests(work: Work): Promise<void> {
       .updateTable('digests')
       .set({ queuedFor: today })
       .where('expertId', 'in', due.forNoKeyUpdate().skipLocked())
-      .returning('expertId')
+      .returning(['expertId', 'queuedFor'])
       .execute();
     await enqueueAll(work, digestJob, rows);
   });
 }
 
-export async function sendDigest(work: Work, mail: Mail, webUrl: string, expertId: string): Promise<void> {
+export async function sendDigest(
+  work: Work,
+  mail: Mail,
+  webUrl: string,
+  { expertId, queuedFor }: DueDigest,
+): Promise<void> {
+  if (queuedFor && queuedFor < dayInIndia(work.now)) return;
   const expert = await work.db
     .selectFrom('users')
     .leftJoin('notificationSettings as choice', (join) =>
@@ -37,7 +50,10 @@ export async function sendDigest(work: Work, mail: Mail, webUrl: string, expertI
     .where('id', '=', expertId)
     .executeTakeFirst();
   if (!expert?.email || expert.wantsMail === false) return;
-  const { items: entries, today } = await listDocket(work, expert, { limit: MAX_ENTRIES });
-  const digest = writeDigest({ today, entries, counts: await countViews(work, expertId) }, webUrl);
+  const { items, today } = await listDocket(work, expert, { limit: MAX_ENTRIES });
+  const digest = writeDigest(
+    { today, entries: worded(items), counts: await countViews(work, expertId) },
+    webUrl,
+  );
   if (digest) await mail.send({ to: expert.email, ...digest });
 }

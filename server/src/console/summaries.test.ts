@@ -3,7 +3,8 @@ import { BAND_NAMES } from '@mohar/domain/console/views';
 import { OUTSIDE_PARTIES } from '@mohar/domain/docket/reminders';
 import { SOON_DAYS } from '@mohar/domain/docket/wording';
 import { addDays } from '@mohar/domain/india/dates';
-import { awaitsFiling, isActive } from '@mohar/domain/matters/status';
+import { awaitsFiling, isActive, matterLink } from '@mohar/domain/matters/status';
+import { typed } from '@mohar/domain/wording/compose';
 import { goToDay, newsFor } from '@mohar/test/support/docket';
 import { interleave } from '@mohar/test/support/interleave';
 import { assignedMatter } from '@mohar/test/support/matters';
@@ -16,7 +17,9 @@ import { addRegistrations } from '../matters/add-registrations';
 import { assignMatter, transferMatters } from '../matters/assign-matter';
 import { lockMatter } from '../matters/find-matter';
 import { inTransaction } from '../platform/work';
+import { purgeDueAccounts } from '../privacy/purge-accounts';
 import { readQueue } from './read-queue';
+import { keepSummaries } from '../matters/keep-summaries';
 
 const server = await serverForFile();
 const { db } = server;
@@ -28,7 +31,7 @@ async function wholeQueue({ id }) {
   const rows = [];
   let cursor: string | null = null;
   do {
-    const page = (await readQueue(server.beginWork(), id, { cursor, limit: 2 })).parse();
+    const page = await readQueue(server.beginWork(), id, { cursor, limit: 2 });
     rows.push(...page.items);
     cursor = page.next;
   } while (cursor);
@@ -85,19 +88,22 @@ test('queues and loads follow any changes made at once, and the queue follows th
       .map((matter, at) => ({ ...matter, id: ids[at]! }));
     await db.deleteFrom('deadlines').execute();
     await Promise.all(
-      matters.flatMap(({ id, expert, status, deadlines }) => [
-        db
-          .updateTable('matters')
-          .set({ status, expertId: experts[expert].id })
-          .where('id', '=', id)
-          .execute(),
-        ...deadlines.map((deadline) =>
-          db
-            .insertInto('deadlines')
-            .values({ ...deadline, matterId: id, ownerId: owner.id, title: 'Act' })
-            .execute(),
+      matters.flatMap(({ id, expert, status, deadlines }) =>
+        [
+          db.updateTable('matters').set({ status, expertId: experts[expert].id }).where('id', '=', id),
+          db.updateTable('threads').set({ expertId: experts[expert].id }).where('link', '=', matterLink(id)),
+          ...deadlines.map((deadline) =>
+            db
+              .insertInto('deadlines')
+              .values({ ...deadline, matterId: id, ownerId: owner.id, title: typed('Act') }),
+          ),
+        ].map((change) =>
+          inTransaction(server.beginWork(), async (work) => {
+            await work.db.executeQuery(change);
+            await keepSummaries(work, [id]);
+          }),
         ),
-      ]),
+      ),
     );
     for (const [index, expert] of experts.entries()) {
       const theirs = matters.filter((matter) => matter.expert === index);
@@ -115,7 +121,12 @@ test('queues and loads follow any changes made at once, and the queue follows th
     }
   }
 
-  await db.deleteFrom('users').where('id', '=', owner.id).execute();
+  await db
+    .updateTable('users')
+    .set({ deletionRequestedAt: '2027-01-01' })
+    .where('id', '=', owner.id)
+    .execute();
+  await purgeDueAccounts(server.beginWork());
   expect(await Promise.all(experts.map(loadOf))).toEqual([0, 0]);
 });
 
@@ -123,14 +134,17 @@ test('a hand-over of several batches waits for a matter that is being changed, a
   const { expert: former, owner, admin, id } = await assignedMatter(server);
   const successor = await server.expert();
   const marks = Array.from({ length: 250 }, (_, number) => ({
-    type: 'trademark' as const,
+    right: 'trademark' as const,
     title: `Mark ${number}`,
     registrationNo: String(4_000_000 + number),
     registeredOn: '2024-01-01',
     expiresOn: '2034-01-01',
   }));
   const [other] = await inTransaction(server.beginWork(), async (work) => {
-    const added = await addRegistrations(work, owner.id, marks);
+    const added = await addRegistrations(
+      work,
+      marks.map((mark) => ({ ...mark, userId: owner.id })),
+    );
     await transferMatters(work, added, await findExpert(work, former.id), null);
     return added;
   });
@@ -146,7 +160,7 @@ test('a hand-over of several batches waits for a matter that is being changed, a
     (work) => lockMatter(work, other!.id),
   );
 
-  expect(moved).toEqual({ matters: 251, otherThreads: 0 });
+  expect(moved).toEqual({ matters: 251, otherThreads: 0, left: 0 });
   for (const table of ['matters', 'threads', 'queuePlaces'] as const)
     expect(
       await db.selectFrom(table).select('expertId').where('expertId', '=', successor.id).execute(),

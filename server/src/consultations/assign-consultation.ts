@@ -1,6 +1,7 @@
 import { formatCallStart } from '@mohar/domain/consultations/wording';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { findExpert } from '../experts/find-experts';
+import { logChange } from '../platform/admin-log';
 import { type Actor, inTransaction, type Work } from '../platform/work';
 import { assignThread } from '../threads/threads';
 import { type CallView, viewConsultation } from './find-consultations';
@@ -23,6 +24,7 @@ export function assignConsultation(
         'expert_busy',
         `${expert.name} cannot take a call on ${formatCallStart(call.startsAt)}.`,
       );
+    await logChange(work, { expertId: before.expert.id }, { expertId });
     return call;
   });
 }

@@ -1,10 +1,10 @@
 import type { Availability, availabilityApi } from '@mohar/domain/consultations/contract';
-import { type Schedule, USUAL_SCHEDULE } from '@mohar/domain/consultations/hours';
+import { type Schedule, USUAL_SCHEDULE, WEEKDAYS } from '@mohar/domain/consultations/hours';
 import { isWithinHours } from '@mohar/domain/consultations/slots';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, notFound } from '@mohar/domain/contract/refusal';
 import { addDays, dayInIndia, startOfDayInIndia } from '@mohar/domain/india/dates';
-import { counted } from '@mohar/domain/wording/counted';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { toJson } from '../platform/database';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
@@ -56,16 +56,22 @@ function changeCalendar(
 export function setHours(
   work: Work,
   expertId: string,
-  { hours, noticeMinutes }: Schedule,
+  { hours, weekdays, noticeMinutes }: Partial<Schedule> & { weekdays?: number[] },
 ): Promise<Availability> {
-  const schedule = { hours: toJson(hours), noticeMinutes };
-  return changeCalendar(work, expertId, ({ db }) =>
-    db
+  return changeCalendar(work, expertId, async (work) => {
+    const before = await readAvailability(work, expertId);
+    const merged = WEEKDAYS.flatMap((day) =>
+      (hours && (weekdays?.includes(day) ?? true) ? hours : before.hours).filter(
+        ({ weekday }) => weekday === day,
+      ),
+    );
+    const schedule = { hours: toJson(merged), noticeMinutes: noticeMinutes ?? before.noticeMinutes };
+    await work.db
       .insertInto('expertHours')
       .values({ expertId, ...schedule })
       .onConflict((existing) => existing.column('expertId').doUpdateSet(schedule))
-      .execute(),
-  );
+      .execute();
+  });
 }
 
 export function addDaysOff(
@@ -89,7 +95,7 @@ export function addDaysOff(
       .where('startsAt', '<', startOfDayInIndia(addDays(lastDay, 1)))
       .execute();
     if (calls.length > 0 && !leave.cancelCalls) {
-      throw conflict('calls_booked', `You have ${counted(calls.length, 'call')} booked then.`);
+      throw conflict('calls_booked', phrase('calls.refused.bookedThen', { count: calls.length }));
     }
     for (const call of calls) await callOff(work, call, 'expert_cancelled');
     await work.db

@@ -2,14 +2,16 @@ import type { consultationsApi } from '@mohar/domain/consultations/contract';
 import { calendarsFreeAt } from '@mohar/domain/consultations/slots';
 import { callLink } from '@mohar/domain/consultations/status';
 import { endOf, lateAt } from '@mohar/domain/consultations/timing';
-import { OBSTACLE_WORDING, SLOT_TAKEN, UNTITLED_CALL } from '@mohar/domain/consultations/wording';
+import { UNTITLED_CALL } from '@mohar/domain/consultations/wording';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict } from '@mohar/domain/contract/refusal';
+import { phrase, word } from '@mohar/domain/wording/phrase';
 import { requireStaying } from '../accounts/users';
 import { lockMatterFor } from '../matters/find-matter';
+import { asAccount } from '../platform/access/members';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
-import { assignThread, findThreadFor, openThread, type Thread } from '../threads/threads';
+import { assignThread, findThreadFor, openThread, renameThread, type Thread } from '../threads/threads';
 import {
   allConsultants,
   type ExpertCalendar,
@@ -31,7 +33,7 @@ export function bookConsultation(work: Work, userId: string, booking: Booking): 
   const { matterId = null, topic = null } = booking;
   const startsAt = new Date(booking.startsAt);
   return inTransaction(work, async (work) => {
-    const matter = matterId ? await lockMatterFor(work, userId, matterId) : null;
+    const matter = matterId ? await lockMatterFor(work, asAccount(userId), matterId) : null;
     if (!matter) await lockThreadsOfCredits(work, userId);
     await lockCalendars(work);
     await requireStaying(work, userId);
@@ -45,8 +47,10 @@ export function bookConsultation(work: Work, userId: string, booking: Booking): 
     if (repeated?.matterId === matterId) return repeated;
 
     const { obstacle, credit } = await readEntitlement(work, userId, matter);
-    if (obstacle) throw conflict(obstacle, OBSTACLE_WORDING[obstacle].message);
-    const earlierThread = credit?.threadId ? await findThreadFor(work, userId, credit.threadId) : undefined;
+    if (obstacle) throw conflict(obstacle, phrase(`calls.obstacle.${obstacle}`));
+    const earlierThread = credit?.threadId
+      ? await findThreadFor(work, asAccount(userId), credit.threadId)
+      : undefined;
     const findFree = async (experts: Experts): Promise<ExpertCalendar[]> =>
       calendarsFreeAt(await readCalendars(work, experts, userId), startsAt, work.now);
     let free = await findFree(expertsToCall(matter?.expertId ?? null, earlierThread?.expertId));
@@ -70,6 +74,7 @@ export async function addConsultation(work: Work, wanted: NewCall, threadId: str
   const call = await work.db
     .insertInto('consultations')
     .values({
+      changedBy: work.caller?.id,
       ...wanted,
       threadId,
       status: 'booked',
@@ -89,7 +94,7 @@ function chooseExpert(free: ExpertCalendar[], earlierThread: Thread | undefined)
   const chosen =
     free.find(({ expertId }) => expertId === earlierThread?.expertId) ??
     free.sort((one, other) => one.taken.length - other.taken.length)[0];
-  if (!chosen) throw conflict('slot_taken', SLOT_TAKEN);
+  if (!chosen) throw conflict('slot_taken', phrase('calls.slotTaken'));
   return chosen.expertId;
 }
 
@@ -98,10 +103,10 @@ async function threadOfItsOwn(
   { id, userId, expertId, topic }: NewCall,
   earlier: Thread | undefined,
 ): Promise<string> {
-  const subject = { title: topic ?? earlier?.title ?? UNTITLED_CALL, link: callLink(id) };
+  const subject = { title: topic ?? earlier?.title ?? word(UNTITLED_CALL), link: callLink(id) };
   if (!earlier)
     return (await openThread(work, { kind: 'consultation', clientId: userId, expertId, ...subject })).id;
-  await work.db.updateTable('threads').set(subject).where('id', '=', earlier.id).execute();
+  await renameThread(work, earlier.id, subject);
   await assignThread(work, earlier.id, expertId);
   await markStale(work, [userId, expertId], 'threads');
   return earlier.id;

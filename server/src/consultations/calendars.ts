@@ -4,6 +4,7 @@ import { CALL_MS } from '@mohar/domain/consultations/timing';
 import { addMilliseconds, dayInIndia } from '@mohar/domain/india/dates';
 import { type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { desksAgainst } from '../experts/may-act';
 import { takeLock, type Work } from '../platform/work';
 
 const CONSULTANTS_OFFERED = 100;
@@ -62,6 +63,7 @@ export async function readCalendars(
       takenTimes(now, sql`consultations.user_id = ${clientId}`).as('clientBusy'),
     ])
     .where(experts)
+    .$if(clientId !== null, (query) => query.where('experts.userId', 'not in', desksAgainst(clientId)))
     .execute();
   return rows.map(({ hours, noticeMinutes, expertBusy, clientBusy, ...row }) => ({
     ...row,

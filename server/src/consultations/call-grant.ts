@@ -2,6 +2,7 @@ import { BOOKING_DAYS } from '@mohar/domain/consultations/slots';
 import { CALL_MINUTES } from '@mohar/domain/consultations/timing';
 import { shape } from '@mohar/domain/contract/fields';
 import { parseInput } from '@mohar/domain/contract/parse-input';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { Grant } from '../orders/grant';
 import { markStale } from '../platform/realtime';
 import { lockCalendars } from './calendars';
@@ -13,10 +14,16 @@ export const callGrant: Grant = {
   async check(work, { intake }) {
     return {
       intake: parseInput(shape({}), intake, work),
-      title: 'Video call with an expert',
+      title: phrase('orders.subject.call'),
       summary: [
-        { label: 'Length', value: `${CALL_MINUTES} minutes` },
-        { label: 'Time', value: `You choose it after paying, up to ${BOOKING_DAYS} days ahead` },
+        {
+          label: phrase('calls.order.length'),
+          value: phrase('calls.order.minutes', { minutes: CALL_MINUTES }),
+        },
+        {
+          label: phrase('calls.slots.time'),
+          value: phrase('calls.order.timeChosenLater', { days: BOOKING_DAYS }),
+        },
       ],
     };
   },

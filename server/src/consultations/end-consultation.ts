@@ -1,8 +1,10 @@
+import { isStaff } from '@mohar/domain/access/permissions';
+import { absenceIn, tally } from '@mohar/domain/consultations/attendance';
 import { roomEvents } from '@mohar/domain/consultations/room-contract';
-import { type Cancellation, givesCallBack } from '@mohar/domain/consultations/status';
-import { absenceIn, canCancel } from '@mohar/domain/consultations/timing';
-import { TOO_LATE_TO_CANCEL } from '@mohar/domain/consultations/wording';
+import { type Cancellation, givesCallBack, isUpcoming } from '@mohar/domain/consultations/status';
+import { canCancel } from '@mohar/domain/consultations/timing';
 import { conflict } from '@mohar/domain/contract/refusal';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { publish } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
 import { changeConsultation } from './change-consultation';
@@ -10,12 +12,19 @@ import { returnCredit } from './credits';
 import { type CallRow, lockCallFor, type Participant } from './find-consultations';
 import { tellOfSetback } from './notices';
 
-type Outcome = Pick<CallRow, 'status' | 'setback'>;
+function outcomeOf(call: CallRow, cancellation?: Cancellation): Pick<CallRow, 'status' | 'setback'> {
+  if (call.isHeld) return { status: 'done', setback: null };
+  return cancellation
+    ? { status: 'cancelled', setback: cancellation }
+    : { status: 'missed', setback: absenceIn(call) };
+}
 
-/** Closes the room for good. A call in which the two have spoken is done, whatever ends it. */
-async function end(work: Work, before: CallRow, unlessSpoken: Outcome): Promise<void> {
-  const outcome: Outcome = before.connectedAt ? { status: 'done', setback: null } : unlessSpoken;
-  const call = await changeConsultation(work, before.id, { ...outcome, roomClosesAt: work.now });
+/** Closes the room for good. A call that was held is done, whatever ends it. */
+async function end(work: Work, before: CallRow, cancellation?: Cancellation): Promise<void> {
+  const roomClosesAt = before.roomClosesAt < work.now ? before.roomClosesAt : work.now;
+  const attendance = { ...tally(before, roomClosesAt), speakingSince: null, expertSeatedSince: null };
+  const outcome = outcomeOf({ ...before, ...attendance }, cancellation);
+  const call = await changeConsultation(work, before.id, { ...attendance, ...outcome, roomClosesAt });
   await work.db.deleteFrom('roomSeats').where('consultationId', '=', call.id).execute();
   await publish(work, [call.userId, call.expertId], roomEvents.closed, { roomName: call.roomName });
   if (!call.setback) return;
@@ -24,21 +33,24 @@ async function end(work: Work, before: CallRow, unlessSpoken: Outcome): Promise<
 }
 
 export function callOff(work: Work, call: CallRow, setback: Cancellation): Promise<void> {
-  return end(work, call, { status: 'cancelled', setback });
+  return end(work, call, setback);
 }
 
 /** For a call whose room's time has run out. */
 export function conclude(work: Work, call: CallRow): Promise<void> {
-  return end(work, call, { status: 'missed', setback: absenceIn(call) });
+  return end(work, call);
 }
 
 export function cancelConsultation(work: Work, person: Participant, id: string): Promise<void> {
   return inTransaction(work, async (work) => {
     const call = await lockCallFor(work, person, { id });
     if (call.status === 'cancelled') return;
-    if (call.status !== 'booked') throw conflict('already_started', 'This call has started or is over.');
-    const isExpert = person.role === 'expert';
-    if (!canCancel(call, isExpert, work.now)) throw conflict('too_late_to_cancel', TOO_LATE_TO_CANCEL);
+    if (!isUpcoming(call.status) || tally(call, work.now).isHeld)
+      throw conflict('already_started', phrase('calls.refused.started'));
+    const isExpert = isStaff(person);
+    if (!canCancel(call, isExpert, work.now))
+      throw conflict('too_late_to_cancel', phrase('calls.tooLateToChange'));
+    await changeConsultation(work, id, { changedBy: person.id });
     await callOff(work, call, isExpert ? 'expert_cancelled' : 'client_cancelled');
   });
 }

@@ -1,3 +1,4 @@
+import { may, type Side, sideOf } from '@mohar/domain/access/permissions';
 import type { Consultation, Period } from '@mohar/domain/consultations/contract';
 import type { NextCall } from '@mohar/domain/consultations/home-part';
 import { CALL_MINUTES } from '@mohar/domain/consultations/timing';
@@ -12,6 +13,7 @@ import {
   sql,
 } from 'kysely';
 import { expertCardOf } from '../experts/find-experts';
+import { nameOf, namesStaff, visibleTo } from '../platform/access/visible-to';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import type { Consultations, DB } from '../platform/tables';
@@ -25,15 +27,14 @@ export type Participant = Pick<Actor, 'id' | 'role'>;
 export const callIsUpcoming = sql<boolean>`consultations.status in ('booked', 'live')`;
 
 /** An expert who loses a thread loses sight of its calls too. */
-function visibleTo({ id, role }: Participant): RawBuilder<boolean> {
-  if (role === 'admin') return sql`true`;
-  return role === 'expert'
-    ? sql`consultations.expert_id = ${id} and (select expert_id from threads where id = consultations.thread_id) = ${id}`
-    : sql`consultations.user_id = ${id}`;
+function callIsVisibleTo(person: Participant): RawBuilder<boolean> {
+  if (may(person, 'operate')) return sql`true`;
+  return sql`${visibleTo(person.id, 'consultations', { side: sideOf(person) })} and (
+    select ${visibleTo(person.id, 'threads')} from threads where id = consultations.thread_id)`;
 }
 
-function otherIsInRoom(viewerId: string | Expression<string>): RawBuilder<boolean> {
-  return sql`exists (select from room_seats where consultation_id = consultations.id and user_id <> ${viewerId})`;
+function otherIsInRoom(side: Side): RawBuilder<boolean> {
+  return sql`exists (select from room_seats where consultation_id = consultations.id and ${namesStaff('roomSeats.userId')} = ${sql.lit(side === 'client')})`;
 }
 
 function selectViews({ db }: Work, viewer: Participant): SelectQueryBuilder<DB, 'consultations', CallView> {
@@ -47,6 +48,7 @@ function selectViews({ db }: Work, viewer: Participant): SelectQueryBuilder<DB, 
       'startsAt',
       'status',
       'setback',
+      'isHeld',
       'roomName',
       'roomClosesAt',
     ])
@@ -57,9 +59,12 @@ function selectViews({ db }: Work, viewer: Participant): SelectQueryBuilder<DB, 
         select json_build_object('id', id, 'name', name) from users where id = consultations.user_id
       )`.as('client'),
       expertCardOf(ref('consultations.expertId')).$notNull().as('expert'),
-      otherIsInRoom(viewer.id).as('otherIsInRoom'),
+      otherIsInRoom(sideOf(viewer)).as('otherIsInRoom'),
+      sql<string | null>`case when changed_by <> ${viewer.id} then ${nameOf('changedBy')} end`.as(
+        'changedBy',
+      ),
     ])
-    .where(visibleTo(viewer));
+    .where(callIsVisibleTo(viewer));
 }
 
 export function selectNextCall(
@@ -71,9 +76,9 @@ export function selectNextCall(
       'consultations.id',
       'startsAt',
       sql<string>`(select name from users where id = consultations.expert_id)`.as('expertName'),
-      otherIsInRoom(clientId).as('expertIsInRoom'),
+      otherIsInRoom('client').as('expertIsInRoom'),
     ])
-    .where('consultations.userId', '=', clientId)
+    .where(visibleTo(clientId, 'consultations', { side: 'client' }))
     .where(callIsUpcoming)
     .orderBy('startsAt')
     .limit(1);
@@ -108,6 +113,6 @@ export function lockCallFor(
 ): Promise<CallRow> {
   return lockCalls(work)
     .where((where) => where.and(key))
-    .where(visibleTo(person))
+    .where(callIsVisibleTo(person))
     .executeTakeFirstOrThrow(() => notFound('call'));
 }

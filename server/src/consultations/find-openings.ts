@@ -1,10 +1,11 @@
 import type { Allowance, Openings } from '@mohar/domain/consultations/contract';
 import { freeSlots } from '@mohar/domain/consultations/slots';
 import type { Obstacle } from '@mohar/domain/consultations/status';
-import { isActive } from '@mohar/domain/matters/status';
+import { isEngaged } from '@mohar/domain/matters/status';
 import { sql } from 'kysely';
 import { expertCardOf } from '../experts/find-experts';
-import { findMatterFor, type Matter, matterIsActive } from '../matters/find-matter';
+import { findMatterFor, type Matter, matterIsEngaged } from '../matters/find-matter';
+import { asAccount } from '../platform/access/members';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
 import { expertsToCall, readCalendars } from './calendars';
@@ -36,7 +37,7 @@ export async function readEntitlement(
     .where(callIsUpcoming)
     .executeTakeFirst();
   if (upcoming) return { obstacle: 'already_booked', upcomingId: upcoming.id };
-  if (!isActive(matter.status)) return { obstacle: 'matter_closed' };
+  if (!isEngaged(matter)) return { obstacle: 'matter_closed' };
   return { obstacle: matter.expertId ? null : 'no_expert' };
 }
 
@@ -45,7 +46,7 @@ export async function findOpenings(
   userId: string,
   matterId?: string | null,
 ): Promise<Sendable<Openings>> {
-  const matter = matterId ? await findMatterFor(work, userId, matterId) : null;
+  const matter = matterId ? await findMatterFor(work, asAccount(userId), matterId) : null;
   const expertId = matter?.expertId ?? null;
   const { obstacle, upcomingId = null } = await readEntitlement(work, userId, matter);
   const { expert } = await work.db
@@ -65,7 +66,7 @@ export async function readAllowance(work: Work, userId: string): Promise<Allowan
     .innerJoin('users', 'users.id', 'matters.expertId')
     .select(['matters.id', 'title', 'users.name as expertName'])
     .where('matters.userId', '=', userId)
-    .where(matterIsActive)
+    .where(matterIsEngaged)
     .where(
       sql<boolean>`not exists (select from consultations where matter_id = matters.id and ${callIsUpcoming})`,
     )

@@ -1,5 +1,5 @@
 import { calendarsFreeAt } from '@mohar/domain/consultations/slots';
-import type { Matter } from '../matters/find-matter';
+import type { MatterMove } from '../matters/move-matter';
 import { markStale } from '../platform/realtime';
 import type { Work } from '../platform/work';
 import type { Assignment } from '../threads/threads';
@@ -41,9 +41,9 @@ async function canTakeOver(work: Work, expertId: string, { status, startsAt }: C
   return calendarsFreeAt(calendars, startsAt, work.now).length > 0;
 }
 
-/** A matter that is registered or refused keeps its booked call, since there is a result to talk over. */
-export async function cancelCallOfAbandoned(work: Work, { matter }: { matter: Matter }): Promise<void> {
-  if (matter.status !== 'abandoned') return;
+/** An expert's move keeps the booked call: there is a result to talk over, and the move can be taken back. */
+export async function cancelCallOfAbandoned(work: Work, { matter, cause }: MatterMove): Promise<void> {
+  if (cause !== 'withdrawal' && cause !== 'refund') return;
   const call = await lockCalls(work)
     .where('matterId', '=', matter.id)
     .where('status', '=', 'booked')

@@ -1,5 +1,6 @@
 import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
+import { memberLeft } from '../accounts/memberships';
 import { matterMoved } from '../matters/move-matter';
 import type { Grants } from '../orders/grant';
 import type { FeatureHost } from '../platform/feature-host';
@@ -14,22 +15,22 @@ import { findOpenings, readAllowance } from './find-openings';
 import { cancelCallOfAbandoned, handOverCalls } from './follow-changes';
 import { findOtherSlots, moveConsultation } from './move-consultation';
 import { issueRoomPass, requireRoomToken } from './room-pass';
-import { leaveSeats, markConnected, takeSeat } from './room-seats';
+import { leaveSeats, markConnected, takeSeat, unseat } from './room-seats';
 import { dropOldSignals, findSignal, relaySignal } from './room-signals';
 import { concludeClosedCalls, sendCallReminders } from './sweeps';
 
 export function registerConsultations({ routes, sockets, jobs, hooks, settings }: FeatureHost): Grants {
   routes.handle(consultationsApi.list, ({ work, actor, query }) => listConsultations(work, actor, query));
   routes.handle(consultationsApi.clock, async ({ work }) => ({ now: work.now }));
-  routes.handle(consultationsApi.allowance, ({ work, actor }) => readAllowance(work, actor.id));
+  routes.handle(consultationsApi.allowance, ({ work, actor }) => readAllowance(work, actor.accountId));
   routes.handle(consultationsApi.slots, ({ work, actor, query }) =>
-    findOpenings(work, actor.id, query.matterId),
+    findOpenings(work, actor.accountId, query.matterId),
   );
   routes.handle(consultationsApi.get, ({ work, actor, params }) =>
     viewConsultation(work, actor, params.consultationId),
   );
   routes.handle(consultationsApi.book, async ({ work, actor, body }) => {
-    const { id } = await bookConsultation(work, actor.id, body);
+    const { id } = await bookConsultation(work, actor.accountId, body);
     return viewConsultation(work, actor, id);
   });
   routes.handle(consultationsApi.otherSlots, ({ work, actor, params }) =>
@@ -69,6 +70,7 @@ export function registerConsultations({ routes, sockets, jobs, hooks, settings }
   sockets.load(roomEvents.relayed, findSignal);
 
   hooks.on(threadAssigned, handOverCalls);
+  hooks.on(memberLeft, unseat);
   hooks.on(matterMoved, cancelCallOfAbandoned);
 
   jobs.sweep('consultations.remind', sendCallReminders);

@@ -1,9 +1,13 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import { callLink, CALLS_LINK, type Setback } from '@mohar/domain/consultations/status';
-import { explainSetback, formatCallStart } from '@mohar/domain/consultations/wording';
-import { formatTime } from '@mohar/domain/india/dates';
+import { explainSetback } from '@mohar/domain/consultations/wording';
+import { MINUTE_MS } from '@mohar/domain/india/dates';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { describeUser } from '../accounts/users';
 import { type Notice, notifyAll } from '../notifications/notify';
 import type { Work } from '../platform/work';
-import type { CallRow } from './find-consultations';
+import { slotTime } from '../ports/sms';
+import type { CallRow, Participant } from './find-consultations';
 
 interface Reader {
   call: CallRow;
@@ -47,36 +51,40 @@ export function tellOfBooking(
   { handedOver } = { handedOver: false },
 ): Promise<void> {
   return tellBoth(work, [call], ({ otherName, isExpert }) => ({
-    title: handedOver && !isExpert ? `Your call is now with ${otherName}` : `Call booked with ${otherName}`,
-    body: `${formatCallStart(call.startsAt)}. You can join from 5 minutes before.`,
+    title: phrase(handedOver && !isExpert ? 'calls.handedOver.title' : 'calls.booked.title', {
+      name: otherName,
+    }),
+    body: phrase('calls.booked.body', { at: call.startsAt.toISOString() }),
     mail: true,
   }));
 }
 
 export function tellOfMove(work: Work, call: CallRow, from: Date): Promise<void> {
   return tellBoth(work, [call], ({ otherName }) => ({
-    title: `Call with ${otherName} moved`,
-    body: `It is now on ${formatCallStart(call.startsAt)}, instead of ${formatCallStart(from)}.`,
+    title: phrase('calls.moved.title', { name: otherName }),
+    body: phrase('calls.moved.body', { at: call.startsAt.toISOString(), from: from.toISOString() }),
     mail: true,
   }));
 }
 
 export function remindOfCalls(work: Work, calls: CallRow[]): Promise<void> {
   return tellBoth(work, calls, ({ call, otherName }) => ({
-    title: `Your call with ${otherName} starts at ${formatTime(call.startsAt)}`,
-    body: 'Find a quiet place with a good signal. You can join from 5 minutes before.',
-    sms: { template: 'call', values: [otherName, formatCallStart(call.startsAt)] },
+    title: phrase('calls.reminder.title', { name: otherName, at: call.startsAt.toISOString() }),
+    body: phrase('calls.reminder.body'),
+    sms: { template: 'call', values: [otherName, slotTime(call.startsAt)] },
   }));
 }
 
-export function tellOfWaiting(work: Work, call: CallRow, waitingId: string): Promise<void> {
-  return tellBoth(work, [call], ({ userId, otherName }) =>
-    userId === waitingId
+export async function tellOfWaiting(work: Work, call: CallRow, waiting: Participant): Promise<void> {
+  const { name } = await describeUser(work, waiting.id);
+  return tellBoth(work, [call], ({ isExpert }) =>
+    isExpert === isStaff(waiting)
       ? null
       : {
-          title: `${otherName} has joined your call`,
-          body: 'Open it to join them.',
-          onceKey: `call-waiting:${call.id}`,
+          title: phrase('calls.waiting.title', { name }),
+          body: phrase('calls.waiting.body'),
+          // A weak signal makes a phone rejoin again and again.
+          onceKey: `call-waiting:${call.id}:${Math.floor(work.now.getTime() / MINUTE_MS)}`,
         },
   );
 }
@@ -86,8 +94,11 @@ export function tellOfSetback(work: Work, call: CallRow, setback: Setback): Prom
     setback === (isExpert ? 'expert_cancelled' : 'client_cancelled')
       ? null
       : {
-          title: `Call with ${otherName} ${call.status}`,
-          body: `${formatCallStart(call.startsAt)}. ${explainSetback(setback, call, isExpert)}`,
+          title: phrase('calls.ended.title', { name: otherName, status: call.status }),
+          body: phrase('calls.ended.body', {
+            at: call.startsAt.toISOString(),
+            reason: explainSetback(setback, call, isExpert),
+          }),
           // The thread, and the call with it, may since have gone to another expert.
           link: isExpert ? CALLS_LINK : callLink(call.id),
           onceKey: `call-setback:${call.id}`,

@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
 import type { RoomPass } from '@mohar/domain/consultations/room-contract';
 import { cutOffAt, joinOpensAt, roomAccess } from '@mohar/domain/consultations/timing';
-import { formatCallStart } from '@mohar/domain/consultations/wording';
 import { conflict, Refusal } from '@mohar/domain/contract/refusal';
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from '@mohar/domain/india/dates';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { Sendable } from '../platform/sendable';
 import type { Settings } from '../platform/settings';
 import { sign, signaturesMatch } from '../platform/signatures';
@@ -31,9 +31,9 @@ export function requireOpenRoom(
   now: Date,
 ): void {
   const access = roomAccess(call, now);
-  if (access === 'closed') throw conflict('call_over', 'This call is over.');
+  if (access === 'closed') throw conflict('call_over', phrase('calls.over'));
   if (access === 'early')
-    throw conflict('too_early', `You can join from ${formatCallStart(joinOpensAt(call))}.`);
+    throw conflict('too_early', phrase('calls.refused.tooEarly', { at: joinOpensAt(call).toISOString() }));
 }
 
 export async function issueRoomPass(
@@ -62,5 +62,5 @@ export function requireRoomToken(
 ): void {
   const expires = Number.parseInt(token, 10);
   if (signaturesMatch(token, roomToken(secret, roomName, userId, expires)) && expires > now.getTime()) return;
-  throw new Refusal(403, { code: 'bad_room_token', message: 'That took too long. Join the call again.' });
+  throw new Refusal(403, { code: 'bad_room_token', message: phrase('calls.refused.stalePass') });
 }

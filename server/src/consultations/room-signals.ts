@@ -2,6 +2,7 @@ import { roomEvents } from '@mohar/domain/consultations/room-contract';
 import { Refusal } from '@mohar/domain/contract/refusal';
 import type { DataOf } from '@mohar/domain/contract/socket';
 import { addMilliseconds, MINUTE_MS } from '@mohar/domain/india/dates';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { limitTries } from '../platform/rate-limits';
 import { publishById } from '../platform/realtime';
 import type { SocketCaller } from '../platform/sockets';
@@ -26,7 +27,7 @@ export async function relaySignal(
     .where('theirs.seatId', '=', relayed.to)
     .where('theirs.userId', '!=', actor.id)
     .executeTakeFirstOrThrow(
-      () => new Refusal(404, { code: 'not_in_room', message: 'You are not in a room with that person.' }),
+      () => new Refusal(404, { code: 'not_in_room', message: phrase('calls.refused.notInRoom') }),
     );
   await limitTries(work, `room signals ${actor.id}`, MAX_SIGNALS_A_MINUTE, MINUTE_MS);
   const { id } = await work.db
@@ -34,7 +35,7 @@ export async function relaySignal(
     .values({ consultationId, body: JSON.stringify(relayed), sentAt: work.now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await publishById(work, [userId], roomEvents.relayed, id);
+  await publishById(work, [{ personId: userId }], roomEvents.relayed, id);
 }
 
 export async function findSignal({ db }: Work, id: string): Promise<Relayed | undefined> {

@@ -4,7 +4,10 @@ import type { docketApi } from '@mohar/domain/docket/contract';
 import { MAX_PER_MATTER } from '@mohar/domain/docket/matter-part';
 import { nextReminderDay } from '@mohar/domain/docket/reminders';
 import { describeDue } from '@mohar/domain/docket/wording';
-import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { dayInIndia } from '@mohar/domain/india/dates';
+import { requireOpenFile } from '@mohar/domain/matters/moves';
+import { lines, linesIfAny, typed } from '@mohar/domain/wording/compose';
+import { phrase, word, type Phrase } from '@mohar/domain/wording/phrase';
 import type { Updateable } from 'kysely';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
@@ -13,13 +16,14 @@ import { inTransaction, type Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
 import { tellOfChange } from './notices';
 import { lockDocket, recountDocket } from './recount-docket';
+import { keepSummaries } from '../matters/keep-summaries';
 
 type Params = InputOf<typeof docketApi.reopenDeadline>['params'];
 
 interface Change {
   columns: Updateable<Deadlines>;
-  headline: string;
-  body: string;
+  headline: Phrase;
+  body: Phrase;
 }
 
 export async function lockDeadline(work: Work, matter: Matter, id: string): Promise<DeadlineRow> {
@@ -49,7 +53,7 @@ function changeDeadline(
 }
 
 function requireOpen({ outcome }: DeadlineRow): void {
-  if (outcome) throw conflict('deadline_closed', `This deadline is already closed: ${outcome}`);
+  if (outcome) throw conflict('deadline_closed', `This deadline is already closed: ${word(outcome)}`);
 }
 
 export function overrideDeadline(
@@ -67,8 +71,11 @@ export function overrideDeadline(
         overrideReason: isRestored ? null : reason,
         remindOn: nextReminderDay({ ...deadline, dueOn }, dayInIndia(work.now)),
       },
-      headline: 'Deadline moved',
-      body: `${describeDue({ ...deadline, dueOn })} It was ${formatDay(deadline.dueOn)}.\nReason: ${reason}`,
+      headline: phrase('docket.deadlineMoved'),
+      body: lines(
+        phrase('docket.movedFrom', { title: deadline.title, dueOn, was: deadline.dueOn }),
+        phrase('matters.reason', { reason }),
+      ),
     };
   });
 }
@@ -77,9 +84,9 @@ export function closeDeadline(work: Work, actorId: string, params: Params, reaso
   return changeDeadline(work, actorId, params, (deadline) => {
     requireOpen(deadline);
     return {
-      columns: { closedAt: work.now, outcome: reason, closedByHand: true, remindOn: null },
-      headline: 'Deadline closed',
-      body: `${describeDue(deadline)}\n${reason}`,
+      columns: { closedAt: work.now, outcome: typed(reason), closedByHand: true, remindOn: null },
+      headline: phrase('docket.deadlineClosed'),
+      body: lines(describeDue(deadline), reason),
     };
   });
 }
@@ -96,7 +103,7 @@ export function reopenDeadline(work: Work, actorId: string, params: Params): Pro
         closedByHand: false,
         remindOn: nextReminderDay(deadline, dayInIndia(work.now)),
       },
-      headline: 'Deadline reopened',
+      headline: phrase('docket.deadlineReopened'),
       body: describeDue(deadline),
     };
   });
@@ -109,27 +116,43 @@ export function addDeadline(
 ): Promise<void> {
   return inTransaction(work, async (work) => {
     const matter = await lockMatterFor(work, actorId, matterId);
-    if (matter.status === 'abandoned') throw conflict('matter_closed', 'A closed matter takes no deadline');
+    requireOpenFile(matter);
     const added = await work.db
       .selectFrom('deadlines')
       .select(['title', 'dueOn', 'closedAt'])
       .where('matterId', '=', matterId)
       .where('key', 'is', null)
       .execute();
-    if (added.some(({ title, dueOn, closedAt }) => title === body.title && dueOn === body.dueOn && !closedAt))
+    if (
+      added.some(
+        ({ title, dueOn, closedAt }) => word(title) === body.title && dueOn === body.dueOn && !closedAt,
+      )
+    )
       return;
     if (added.length >= MAX_PER_MATTER)
       throw conflict('too_many', `A matter takes at most ${MAX_PER_MATTER} added deadlines`);
 
-    const { dueOn, ...words } = body;
+    const words = { title: typed(body.title), ifMissed: linesIfAny(body.ifMissed) };
     const remindOn = nextReminderDay({ ...body, rule: null }, dayInIndia(work.now));
     const deadline = await work.db
       .insertInto('deadlines')
-      .values({ ...words, matterId, ownerId: matter.userId, countedOn: dueOn, remindOn })
+      .values({
+        ...words,
+        matterId,
+        ownerId: matter.userId,
+        party: body.party,
+        countedOn: body.dueOn,
+        remindOn,
+      })
       .returningAll()
       .$castTo<DeadlineRow>()
       .executeTakeFirstOrThrow();
-    await addTimelineEntry(work, matter, { title: 'Deadline added', note: describeDue(deadline), actorId });
-    await tellOfChange(work, matter, { actorId }, [deadline]);
+    await addTimelineEntry(work, matter, {
+      title: phrase('docket.deadlineAdded'),
+      note: describeDue(deadline),
+      actorId,
+    });
+    await keepSummaries(work, [matterId]);
+    await tellOfChange(work, matter, { actorId }, { fresh: [deadline], gone: [] });
   });
 }

@@ -122,7 +122,7 @@ describe('steps and moves', () => {
     expect(await mark.due()).toEqual([`2027-02-28 ${REPLY}`]);
   });
 
-  test('deadlines are added, closed and reopened, and follow an abandonment and its take-back', async () => {
+  test('deadlines are added, closed and reopened, and follow a closing and its take-back', async () => {
     const mark = await filedMark();
     const { expert, params } = mark;
     await mark.record('examination_report', '2027-02-01');
@@ -131,9 +131,11 @@ describe('steps and moves', () => {
     const both = ['2027-02-20 Send the invoices', `2027-03-01 ${REPLY}`];
     expect(await mark.due()).toEqual(both);
 
+    await mark.move('refused');
     await mark.move('abandoned', { note: 'Wrong matter' });
     expect(await mark.due()).toEqual([]);
     await mark.takeBack('abandoned');
+    await mark.takeBack('refused');
     const each = (await mark.docket()).running.map(({ id }) => ({ params: { ...params, deadlineId: id } }));
     for (const deadline of each)
       await expert.call(docketApi.closeDeadline, { ...deadline, body: { reason } });
@@ -284,6 +286,9 @@ test('a calendar link shows one person’s dates, is stored hashed, and dies whe
     'DTSTART;VALUE=DATE:20270228',
     'DTEND;VALUE=DATE:20270301',
     `SUMMARY:${REPLY}: Chai\\; END:VEVENT (class 30)`,
+    expect.stringMatching(/^DTSTART/),
+    expect.stringMatching(/^DTEND/),
+    'SUMMARY:Option to file abroad with your Indian date: Chai\\; END:VEVENT (class 30)',
   ]);
   expect(JSON.stringify(await server.db.selectFrom('calendarFeeds').selectAll().execute())).not.toContain(
     url.split('/').at(-2),

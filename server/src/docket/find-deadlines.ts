@@ -1,7 +1,8 @@
 import { type Deadline, deadline, type DocketEntry } from '@mohar/domain/docket/contract';
-import type { Day } from '@mohar/domain/india/dates';
+import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Deadlines } from '../platform/tables';
+import type { Work } from '../platform/work';
 
 export type DeadlineRow = Selectable<Deadlines> & Pick<Deadline, 'rule'>;
 
@@ -14,9 +15,27 @@ export function isRunning(today: Day | Expression<Day>): RawBuilder<boolean> {
   return sql`(deadlines.closed_at is null and (not deadlines.lapses or deadlines.due_on >= ${today}))`;
 }
 
+/** An option concerns the firm only once its client has asked about it. */
+export const concernsFirm = sql<boolean>`(not deadlines.is_option
+  or exists (select from abroad_plans where abroad_plans.matter_id = deadlines.matter_id))`;
+
+/** Nearest first, without options. */
+export function findRunning({ db, now }: Work, matterId: string): Promise<DeadlineRow[]> {
+  return db
+    .selectFrom('deadlines')
+    .selectAll()
+    .where('matterId', '=', matterId)
+    .where(isRunning(dayInIndia(now)))
+    .where('isOption', '=', false)
+    .orderBy('dueOn')
+    .$castTo<DeadlineRow>()
+    .execute();
+}
+
 /** For a query that has joined `matters`. */
 export const matterOfEntry = sql<DocketEntry['matter']>`json_build_object(
-  'id', matters.id, 'threadId', matters.thread_id, 'title', matters.title, 'type', matters.type, 'kind', matters.kind,
+  'id', matters.id, 'threadId', matters.thread_id, 'title', matters.title, 'type', matters.type,
+  'right', matters.right, 'kind', matters.kind,
   'niceClass', matters.nice_class, 'number', coalesce(matters.registration_no, matters.application_no),
   'clientName', (select name from users as client where client.id = matters.user_id)
 )`.as('matter');

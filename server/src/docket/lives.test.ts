@@ -40,7 +40,7 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
     due: ['2027-03-01 Reply to examination report'],
     told: [
       expect.stringMatching(/^Objected: Kaapi Katte/),
-      `Deadline: Kaapi Katte | ${reply('Your expert acts once you pay. Not in your package')}`,
+      `Deadline: Kaapi Katte | ${reply('Your expert will do this once you have paid for it. Not in your package')}`,
     ],
   });
   expect((await owner.call(overviewApi.home)).docket.nearest).toMatchObject([
@@ -54,15 +54,17 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
   expect(await ownerNews()).toEqual([]);
   await liveTo('2027-02-15', '08:00');
   expect(await ownerNews()).toEqual([
-    `14 days left: Kaapi Katte | ${reply('Your expert acts. Covered by your package')}`,
+    `14 days left: Kaapi Katte | ${reply('Your expert will do this. Covered by your package')}`,
   ]);
-  expect(await expertNews()).toEqual([`14 days left: Kaapi Katte | ${reply('You act. Paid for')}`]);
+  expect(await expertNews()).toEqual([
+    `14 days left: Kaapi Katte | ${reply('This is for you to do. Paid for')}`,
+  ]);
   expect(server.inbox.messages).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ to: owner.user.email, subject: '14 days left: Kaapi Katte' }),
       expect.objectContaining({
         to: owner.user.phone,
-        text: 'Mohar reminder: Reply to examination report for Kaapi Katte is due by 1 Mar 2027. Open the app to act in time.',
+        text: 'Mohar reminder: ReplyToExaminationReport for KaapiKatte is due by 1Mar2027. Open the app to act in time.',
       }),
     ]),
   );
@@ -73,7 +75,7 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
       ['hearing_fixed', '2027-06-01', { fixedFor: '2027-07-05' }],
       ['2027-07-05 Attend the hearing'],
       /^Hearing: /,
-      /Attend the hearing: 5 Jul 2027\. Your expert acts once you pay\. Not in your package/,
+      /Attend the hearing: 5 Jul 2027\. Your expert will do this once you have paid for it\. Not in your package/,
     ],
     [
       ['hearing_adjourned', '2027-07-01', { fixedFor: '2/8/2027' }],
@@ -105,7 +107,7 @@ test('one mark’s life: objection, hearing, advertisement, opposition and regis
     [
       ['opponent_evidence', '2028-05-10'],
       ['2028-07-10 File evidence for the mark'],
-      /for the mark: 10 Jul 2028\. Your expert acts once you pay\. Not in your package/,
+      /for the mark: 10 Jul 2028\. Your expert will do this once you have paid for it\. Not in your package/,
     ],
     [
       ['applicant_evidence', '2028-07-01'],
@@ -140,7 +142,7 @@ test('one patent’s life: a complete specification carries on its provisional�
   const { owner, expert } = provisional;
   const ownerNews = newsFor(owner);
   const complete =
-    'File the complete specification: 31 Jan 2028. You act. Not in your package. If missed: The provisional application is treated as abandoned, and its date is lost.';
+    'File the complete specification: 31 Jan 2028. This is for you to do. Not in your package. If missed: The provisional application is treated as abandoned, and its date is lost.';
   expect((await ownerNews()).at(-1)).toBe(`Deadline: Dryer | ${complete}`);
   await liveTo('2027-11-02');
   expect(await ownerNews()).toEqual([`90 days left: Dryer | ${complete}`]);
@@ -162,14 +164,17 @@ test('one patent’s life: a complete specification carries on its provisional�
     params: provisional.params,
     body: { filedOn: '2027-01-29', reason: 'As on the receipt' },
   });
-  expect((await owner.call(docketApi.list)).items).toMatchObject([
-    { dueOn: '2028-01-29', party: 'expert', isCovered: true, matter: { id: patent.id } },
+  expect((await patent.read()).docket.running).toMatchObject([
+    { dueOn: '2028-01-29', party: 'expert', isCovered: true },
   ]);
 
   await patent.move('filed', { applicationNo: '202741012345' });
-  expect(await docketOf(owner)).toEqual(['2029-08-29 Request examination']);
+  expect(await docketOf(owner)).toEqual([
+    '2028-01-29 Option to file abroad with your Indian date',
+    '2029-08-29 Request examination',
+  ]);
   expect((await ownerNews()).at(-1)).toMatch(
-    /Request examination: 29 Aug 2029\. Your expert acts\. Covered.*treated as withdrawn/,
+    /Request examination: 29 Aug 2029\. Your expert will do this\. Covered.*treated as withdrawn/,
   );
 
   const record = (step: string, happenedOn: string) =>

@@ -1,9 +1,10 @@
 import { isWait } from '@mohar/domain/docket/reminders';
-import { explainDeadline, type Reader, timeLeft } from '@mohar/domain/docket/wording';
-import { type Day, formatDay } from '@mohar/domain/india/dates';
+import { explainDeadline, type Reader } from '@mohar/domain/docket/wording';
+import { linesIfAny } from '@mohar/domain/wording/compose';
+import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import type { Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/move-matter';
-import { type Notice, notifyAll } from '../notifications/notify';
+import { matterNotice, needsOf } from '../matters/move-matter';
+import { notifyAll } from '../notifications/notify';
 import type { Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
 
@@ -13,7 +14,13 @@ export interface Telling {
   /** An expert is not told of what they did themselves. Null when the system acted. */
   actorId: string | null;
   /** Left out when something else announces the change, so that only new dates need telling. */
-  news?: { headline: string; body: string };
+  news?: { headline: Phrase; body: Phrase };
+}
+
+export interface DeadlineChanges {
+  /** Started, reopened or moved. */
+  fresh: DeadlineRow[];
+  gone: DeadlineRow[];
 }
 
 function readersOf({ userId, expertId }: Subject): [Reader, string][] {
@@ -29,36 +36,40 @@ function concerns({ isMinor }: DeadlineRow, reader: Reader): boolean {
   return reader === 'expert' || !isMinor;
 }
 
+function answersTheOffice(deadline: DeadlineRow): boolean {
+  return (
+    deadline.stepId !== null &&
+    deadline.rule !== 'notice_of_opposition' &&
+    !deadline.isMinor &&
+    !isWait(deadline)
+  );
+}
+
 export async function tellOfChange(
   work: Work,
   matter: Subject,
   { actorId, news }: Telling,
-  fresh: DeadlineRow[] = [],
+  { fresh, gone }: DeadlineChanges,
 ): Promise<void> {
   const notices = readersOf(matter).flatMap(([reader, userId]) => {
     const dates = fresh
       .filter((deadline) => concerns(deadline, reader) && (news || !isWait(deadline)))
       .map((deadline) => explainDeadline(deadline, reader));
-    const body = [news?.body, ...dates].filter(Boolean).join('\n');
-    const actedHere = reader === 'expert' && userId === actorId;
-    return body && !actedHere
-      ? [{ ...matterNotice(matter, userId, news?.headline ?? 'Deadline', body), mail: true }]
+    const ended = gone
+      .filter((deadline) => concerns(deadline, reader))
+      .map(({ title, dueOn }) => phrase('docket.noLongerDue', { deadline: title, day: dueOn }));
+    const body = linesIfAny(news?.body, ...ended, ...dates);
+    const needs = needsOf(matter, reader === 'owner' && fresh.some(answersTheOffice) && 'objection');
+    return body
+      ? [
+          {
+            ...matterNotice(matter, userId, news?.headline ?? phrase('docket.deadline'), body),
+            mail: true,
+            exceptId: reader === 'expert' ? actorId : null,
+            needs,
+          },
+        ]
       : [];
   });
   await notifyAll(work, notices);
-}
-
-export function remindersOf(matter: Subject, deadline: DeadlineRow, today: Day): Notice[] {
-  const values = [deadline.title, matter.title, formatDay(deadline.dueOn)];
-  const headline = isWait(deadline) ? 'Waiting period over' : timeLeft(deadline.dueOn, today);
-  return readersOf(matter)
-    .filter(([reader]) => concerns(deadline, reader))
-    .map(([reader, userId]) => ({
-      ...matterNotice(matter, userId, headline, explainDeadline(deadline, reader)),
-      topic: 'reminders',
-      onceKey: `deadline:${deadline.id}:${deadline.dueOn}:${today}`,
-      // Experts have the daily digest instead.
-      mail: reader === 'owner',
-      sms: reader === 'owner' && !isWait(deadline) ? { template: 'reminder', values } : undefined,
-    }));
 }

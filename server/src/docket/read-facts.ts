@@ -1,7 +1,8 @@
 import type { DatedStep, DocketFacts } from '@mohar/domain/docket/count-deadlines';
 import type { Credit } from '@mohar/domain/docket/cover';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
-import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
+import { priorityDayOf } from '@mohar/domain/intake/priority';
+import { requireIntake } from '@mohar/domain/matters/intake-of';
 import { findRenewalOf, lastDayAtTodaysFee, renewalStanding } from '@mohar/domain/renewals/standing';
 import type { NotNull, Selectable } from 'kysely';
 import type { Matter } from '../matters/find-matter';
@@ -10,11 +11,14 @@ import type { Work } from '../platform/work';
 
 export type StepRow = Selectable<DocketSteps> & DatedStep;
 
-export function readSteps({ db }: Work, matterId: string): Promise<StepRow[]> {
+/** Newest first. */
+export function readSteps({ db }: Work, ...matterIds: string[]): Promise<StepRow[]> {
   return db
     .selectFrom('docketSteps')
     .selectAll()
-    .where('matterId', '=', matterId)
+    .where('matterId', 'in', matterIds)
+    .orderBy('happenedOn', 'desc')
+    .orderBy('position', 'desc')
     .$castTo<StepRow>()
     .execute();
 }
@@ -38,10 +42,10 @@ function filingDay(matter: Matter): Day | null {
 
 /** Follows a correction to the registration's dates, while this is still its next term. */
 function endOfPaidPeriod(renewal: Matter, registration: Matter): Day {
-  const paid = renewal.intake as unknown as RenewalIntake;
+  const paid = requireIntake(renewal, 'renewal');
   const paidOn = dayInIndia(renewal.createdAt);
   const standing = renewalStanding(registration, paidOn);
-  return standing && findRenewalOf(registration.type, standing, [paid])
+  return standing && findRenewalOf(registration.right, standing, [paid])
     ? lastDayAtTodaysFee(standing, paidOn)
     : paid.lastDay;
 }
@@ -52,8 +56,9 @@ export function recordFacts(matter: Matter, family: Matter[]): Omit<DocketFacts,
   return {
     ...matter,
     filedOn: filingDay(matter),
+    priorityOn: priorityDayOf(matter.intake),
     provisionalFiledOn: parent?.isProvisional ? filingDay(parent) : null,
-    isContinued:
+    isCompletionOrdered:
       matter.isProvisional &&
       family.some(
         ({ parentId, status, filedAt }) => parentId === matter.id && (filedAt || status !== 'abandoned'),

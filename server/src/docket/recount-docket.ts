@@ -1,22 +1,43 @@
+import { claimsPriority } from '@mohar/domain/abroad/standing';
 import { type CountedDeadline, countDeadlines } from '@mohar/domain/docket/count-deadlines';
 import { allotCover } from '@mohar/domain/docket/cover';
+import { docketStageOf } from '@mohar/domain/docket/docket-stage';
+import { isNear } from '@mohar/domain/docket/long-clocks';
 import { nextReminderDay } from '@mohar/domain/docket/reminders';
 import { RULES } from '@mohar/domain/docket/rules';
+import { describeDue } from '@mohar/domain/docket/wording';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
+import { lines } from '@mohar/domain/wording/compose';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { type Insertable, sql } from 'kysely';
+import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { markMatterStale } from '../matters/change-matter';
 import type { Matter } from '../matters/find-matter';
 import type { Deadlines } from '../platform/tables';
 import { takeLock, type Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
-import { type Telling, tellOfChange } from './notices';
+import { type DeadlineChanges, type Telling, tellOfChange } from './notices';
+import { docketPaidPriority, findPaidFilings } from './paid-priority';
 import { readCredits, readSteps, recordFacts } from './read-facts';
+import { keepSummaries } from '../matters/keep-summaries';
 
 type Recounted = CountedDeadline & { stored?: DeadlineRow; closedAt: Date | null; isCovered: boolean | null };
 
 /** One lock for a matter, its parent and their children. */
 export function lockDocket(work: Work, { id, parentId }: Pick<Matter, 'id' | 'parentId'>): Promise<void> {
   return takeLock(work, `docket:${parentId ?? id}`);
+}
+
+export function readFamily(
+  { db }: Work,
+  { id, parentId }: Pick<Matter, 'id' | 'parentId'>,
+): Promise<Matter[]> {
+  const rootId = parentId ?? id;
+  return db
+    .selectFrom('matters')
+    .selectAll()
+    .where((where) => where.or({ id: rootId, parentId: rootId }))
+    .execute();
 }
 
 /**
@@ -28,25 +49,26 @@ export async function recountDocket(
   changed: Pick<Matter, 'id' | 'parentId'>,
   { actorId, news }: Telling,
 ): Promise<void> {
-  const rootId = changed.parentId ?? changed.id;
   await lockDocket(work, changed);
-  const family = await work.db
-    .selectFrom('matters')
-    .selectAll()
-    .where((where) => where.or({ id: rootId, parentId: rootId }))
-    .execute();
+  const family = await readFamily(work, changed);
   const linked = family.filter(
     ({ id, parentId, isProvisional }) => id === changed.id || parentId === changed.id || isProvisional,
   );
   for (const matter of linked) {
-    const fresh = await recountMatter(work, matter, family);
+    const changes = await recountMatter(work, matter, family);
+    await keepSummaries(work, [matter.id]);
     await markMatterStale(work, matter);
-    await tellOfChange(work, matter, { actorId, news: matter.id === changed.id ? news : undefined }, fresh);
+    await tellOfChange(work, matter, { actorId, news: matter.id === changed.id ? news : undefined }, changes);
   }
 }
 
-/** Returns the deadlines that have started, reopened or moved. */
-async function recountMatter(work: Work, matter: Matter, family: Matter[]): Promise<DeadlineRow[]> {
+/** For a change of rules, which has its own announcement. The caller locks the docket. */
+export async function recountQuietly(work: Work, matter: Matter): Promise<void> {
+  await recountMatter(work, matter, await readFamily(work, matter));
+  await keepSummaries(work, [matter.id]);
+}
+
+async function recountMatter(work: Work, matter: Matter, family: Matter[]): Promise<DeadlineChanges> {
   const stored = await work.db
     .selectFrom('deadlines')
     .selectAll()
@@ -55,24 +77,38 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
     .forNoKeyUpdate()
     .$castTo<DeadlineRow & { key: string }>()
     .execute();
-  const counted = countDeadlines({
+  const steps = await readSteps(work, matter.id);
+  const docketStage = docketStageOf(matter, steps);
+  if (docketStage !== matter.docketStage)
+    await work.db.updateTable('matters').set({ docketStage }).where('id', '=', matter.id).execute();
+  const isListed = (deadline: CountedDeadline): boolean =>
+    isNear(deadline, dayInIndia(work.now)) ||
+    stored.some(({ key, countedOn }) => key === deadline.key && countedOn === deadline.countedOn);
+  const all = countDeadlines({
     ...recordFacts(matter, family),
-    steps: await readSteps(work, matter.id),
+    steps,
     closedByHand: Object.fromEntries(
       stored.filter(({ closedByHand }) => closedByHand).map(({ key, outcome }) => [key, outcome]),
     ),
-  }).map((deadline) => {
+  });
+  const option = claimsPriority(steps) ? undefined : all.find(({ rule }) => RULES[rule].isOption);
+  const paidFilings = await findPaidFilings(work, matter.id);
+  const abroad = await docketPaidPriority(work, matter, paidFilings, option);
+  const counted = all.filter(isListed).map((deadline) => {
     const before = stored.find(({ key }) => key === deadline.key);
+    const isTakenUp = deadline === option && paidFilings.length > 0;
+    const outcome = deadline.outcome ?? (isTakenUp ? phrase('abroad.option.takenUp') : null);
     return {
       ...deadline,
+      outcome,
       stored: before,
-      closedAt: deadline.outcome ? (before?.closedAt ?? work.now) : null,
+      closedAt: outcome ? (before?.closedAt ?? work.now) : null,
     };
   });
 
-  const baseless = stored.filter((row) => !counted.some(({ key }) => key === row.key)).map(({ id }) => id);
-  if (baseless.length > 0) await work.db.deleteFrom('deadlines').where('id', 'in', baseless).execute();
-  if (counted.length === 0) return [];
+  const baseless = stored.filter((row) => !counted.some(({ key }) => key === row.key));
+  const gone = [...(await removeBaseless(work, matter, baseless)), ...abroad.gone];
+  if (counted.length === 0) return { fresh: abroad.fresh, gone };
 
   const rows = allotCover(counted, await readCredits(work, matter.id)).map((deadline) =>
     rowOf(matter, deadline, dayInIndia(work.now)),
@@ -89,30 +125,56 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
     .execute();
   const wasKnown = (row: DeadlineRow): boolean =>
     stored.some(({ id, dueOn, closedAt }) => id === row.id && dueOn === row.dueOn && !closedAt);
-  return saved.filter((row) => !row.closedAt && !wasKnown(row) && !(row.rule && RULES[row.rule].isSilent));
+  const fresh = saved.filter(
+    (row) => !row.closedAt && !row.isOption && !wasKnown(row) && !(row.rule && RULES[row.rule].isSilent),
+  );
+  return { fresh: [...fresh, ...abroad.fresh], gone };
 }
 
-function rowOf(
-  { id: matterId, userId: ownerId }: Matter,
-  { stored, wasPutOff, ...counted }: Recounted,
+/** Returns those that were open. One that the expert moved or closed is kept while its step is, for a take-back to restore. */
+async function removeBaseless(work: Work, matter: Matter, baseless: DeadlineRow[]): Promise<DeadlineRow[]> {
+  const title = phrase('docket.deadlineRemoved');
+  for (const { id, stepId, overrideOn, closedByHand, closedAt } of baseless) {
+    const closing = { closedAt: work.now, outcome: title, remindOn: null };
+    if (!stepId || !(overrideOn || closedByHand))
+      await work.db.deleteFrom('deadlines').where('id', '=', id).execute();
+    else if (!closedAt) await work.db.updateTable('deadlines').set(closing).where('id', '=', id).execute();
+  }
+  const gone = baseless.filter(({ closedAt, isOption }) => !closedAt && !isOption);
+  if (gone.length > 0)
+    await addTimelineEntry(work, matter, {
+      title,
+      note: lines(...gone.map(describeDue)),
+      actorId: null,
+    });
+  return gone;
+}
+
+export function rowOf(
+  { id: matterId, userId: ownerId, isTracked, isBilledOutside }: Matter,
+  { stored, wasPutOff, isCovered, ...counted }: Recounted,
   today: Day,
 ): Insertable<Deadlines> {
-  const { title, party, ifMissed, lapses = false, isMinor = false } = RULES[counted.rule];
-  // An override was reasoned from the old count. Kept after a correction, it could hide an earlier date.
-  const kept = stored?.countedOn === counted.countedOn ? stored : undefined;
-  const dueOn = kept?.dueOn ?? counted.countedOn;
+  const { party: usualParty, lapses = false, isMinor = false, isOption = false } = RULES[counted.rule];
+  const party = isTracked && usualParty === 'expert' ? 'owner' : usualParty;
+  // An override was reasoned from the old starting day. Kept after a correction, it could hide an earlier date.
+  const kept = stored?.countedFrom === counted.countedFrom ? stored : undefined;
+  const dueOn = kept?.overrideOn ?? counted.countedOn;
   // A reminder that is owed stays owed.
   const remindOn =
-    kept && !kept.closedAt ? kept.remindOn : nextReminderDay({ dueOn, party, rule: counted.rule }, today);
+    kept?.dueOn === dueOn && !kept.closedAt
+      ? kept.remindOn
+      : nextReminderDay({ dueOn, party, rule: counted.rule }, today);
   return {
     ...counted,
     matterId,
     ownerId,
-    title,
     party,
-    ifMissed,
+    isCovered: isTracked || isBilledOutside ? null : isCovered,
+    ifMissed: phrase(`deadlines.${counted.rule}.ifMissed`),
     lapses,
     isMinor,
+    isOption,
     overrideOn: kept?.overrideOn ?? null,
     overrideReason: kept?.overrideReason ?? null,
     remindOn: counted.closedAt ? null : remindOn,

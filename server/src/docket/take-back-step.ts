@@ -1,7 +1,10 @@
-import { conflict, notFound } from '@mohar/domain/contract/refusal';
+import { conflict, notFound, type Refusal } from '@mohar/domain/contract/refusal';
+import type { DatedStep } from '@mohar/domain/docket/count-deadlines';
 import { lastDependant } from '@mohar/domain/docket/dependants';
-import { STEPS } from '@mohar/domain/docket/steps';
-import { formatDay } from '@mohar/domain/india/dates';
+import { findRepeats } from '@mohar/domain/docket/possible-history';
+import { stepTitle } from '@mohar/domain/docket/steps';
+import { typed } from '@mohar/domain/wording/compose';
+import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { lockMatterFor } from '../matters/find-matter';
 import { takeBackMove } from '../matters/take-back-move';
@@ -9,24 +12,30 @@ import { inTransaction, type Work } from '../platform/work';
 import { readSteps, type StepRow } from './read-facts';
 import { recountDocket } from './recount-docket';
 
-function takenBack({ step }: StepRow): string {
-  return `“${STEPS[step].title}” taken back`;
+function takenBack({ step }: StepRow): Phrase {
+  return phrase('docket.stepTakenBack', { step: stepTitle(step) });
 }
 
-export function requireNoDependantStep(steps: StepRow[], removed: StepRow[]): void {
-  const dependant = lastDependant(steps, removed);
-  if (!dependant) return;
-  const name = `“${STEPS[dependant.step].title}” of ${formatDay(dependant.happenedOn)}`;
-  throw conflict('has_dependant', `${name} builds on this. Take that step back first.`);
+export function standsInTheWay({ step, happenedOn }: DatedStep): Refusal {
+  return conflict('has_dependant', phrase('docket.dependant', { step: stepTitle(step), day: happenedOn }));
+}
+
+function requireNoDependant(steps: StepRow[], step: StepRow): void {
+  const repeats = findRepeats(steps.filter((other) => other !== step));
+  const unanswered = repeats.length > findRepeats(steps).length ? repeats[0]?.repeat : undefined;
+  const dependant = lastDependant(steps, [step]) ?? unanswered;
+  if (dependant) throw standsInTheWay(dependant);
 }
 
 /** Its entry stays on the timeline, struck through. */
 export async function strikeStep(
   work: Work,
+  steps: StepRow[],
   step: StepRow,
   actorId: string | null,
-  reason: string,
+  reason: Phrase,
 ): Promise<void> {
+  requireNoDependant(steps, step);
   await work.db.deleteFrom('docketSteps').where('id', '=', step.id).execute();
   if (!step.entryId) return;
   await addTimelineEntry(
@@ -47,11 +56,12 @@ export function takeBackStep(
     const steps = await readSteps(work, matterId);
     const step = steps.find(({ id }) => id === stepId);
     if (!step) throw notFound('step');
-    // Taking back the move strikes the step too.
-    if (step.movedTo)
+    if (step.movedTo) {
+      requireNoDependant(steps, step);
+      // Taking back the move strikes the step too.
       return void (await takeBackMove(work, actorId, matterId, { status: step.movedTo, reason }));
-    requireNoDependantStep(steps, [step]);
-    await strikeStep(work, step, actorId, reason);
-    await recountDocket(work, matter, { actorId, news: { headline: takenBack(step), body: reason } });
+    }
+    await strikeStep(work, steps, step, actorId, typed(reason));
+    await recountDocket(work, matter, { actorId, news: { headline: takenBack(step), body: typed(reason) } });
   });
 }

@@ -1,3 +1,4 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import { parseInput } from '@mohar/domain/contract/parse-input';
 import { invalidFields } from '@mohar/domain/contract/refusal';
@@ -5,24 +6,31 @@ import { documentsApi } from '@mohar/domain/documents/contract';
 import { checkRoom, MAX_DOCUMENT_BYTES } from '@mohar/domain/documents/limits';
 import { documentName } from '@mohar/domain/documents/names';
 import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { FastifyRequest } from 'fastify';
 import type { FileContent, FileStore } from '../files/file-store';
 import { receiveFile } from '../files/receive-file';
+import { readHolders } from '../platform/access/members';
 import { markStale } from '../platform/realtime';
 import type { Sendable } from '../platform/sendable';
 import { type Actor, inTransaction, takeLock, type Work } from '../platform/work';
 import { findThreadFor } from '../threads/threads';
 import { DOCUMENT_COLUMNS, type DocumentRow, mayRead, toVaultDocument } from './find-documents';
 import { judgeKind } from './judge-kind';
+import { repairCopies } from './lost-copies';
 import { readUsage } from './read-vault';
 
 type Added = Sendable<ReplyOf<typeof documentsApi.upload>>;
-type NewDocument = Omit<DocumentRow, 'id' | 'position' | 'fileId' | 'uploadedAt'>;
+type NewDocument = Omit<DocumentRow, 'id' | 'position' | 'fileId' | 'uploadedAt' | 'pickedFor'>;
 
 async function vaultOwnerFor(work: Work, actor: Actor, threadId?: string | null): Promise<string> {
   if (threadId) return (await findThreadFor(work, actor.id, threadId)).clientId;
-  if (actor.role === 'applicant') return actor.id;
-  throw invalidFields({ threadId: "Name the thread of the client's matter" });
+  if (!isStaff(actor)) return actor.accountId;
+  throw invalidFields({ threadId: phrase('vault.input.thread') });
+}
+
+async function isOwnUpload(work: Work, { userId, uploadedBy }: NewDocument): Promise<boolean> {
+  return (await readHolders(work, uploadedBy)).has(userId);
 }
 
 /** The copy to offer instead, if there is one; otherwise it makes sure that the file fits. */
@@ -31,7 +39,8 @@ async function findCopyOrRoom(work: Work, document: NewDocument): Promise<Added 
   const copies = await work.db
     .selectFrom('documents')
     .selectAll()
-    .where((where) => where.and({ userId, sha256 }))
+    .where('sha256', '=', sha256)
+    .where((where) => where.or({ userId, pickedFor: userId }))
     .orderBy('position')
     .execute();
   for (const copy of copies) {
@@ -40,7 +49,7 @@ async function findCopyOrRoom(work: Work, document: NewDocument): Promise<Added 
       return { document: toVaultDocument(copy), existing: true };
   }
   // A full vault never keeps an expert's certificate out.
-  if (uploadedBy === userId) checkRoom((await readUsage(work, userId)).usedBytes, sizeBytes);
+  if (await isOwnUpload(work, document)) checkRoom((await readUsage(work, userId)).usedBytes, sizeBytes);
   return undefined;
 }
 
@@ -49,12 +58,16 @@ export function recordDocument(work: Work, details: NewDocument, fileId: string)
     await takeLock(work, `vault:${details.userId}`);
     const copy = await findCopyOrRoom(work, details);
     if (copy) return copy;
+    const { userId, uploadedBy } = details;
+    const keeper = (await isOwnUpload(work, details))
+      ? { userId }
+      : { userId: uploadedBy, pickedFor: userId };
     const document = await work.db
       .insertInto('documents')
-      .values({ ...details, fileId, uploadedAt: work.now })
+      .values({ ...details, ...keeper, fileId, uploadedAt: work.now })
       .returning(DOCUMENT_COLUMNS)
       .executeTakeFirstOrThrow();
-    await markStale(work, [details.userId], 'documents');
+    await markStale(work, [keeper.userId], 'documents');
     return { document, existing: false };
   });
 }
@@ -67,7 +80,7 @@ async function store(
 ): Promise<Added> {
   // Storage is slow, so the vault is checked before it without the lock, and again after it with the lock.
   const copy = await findCopyOrRoom(work, details);
-  if (copy) return copy;
+  if (copy) return { ...copy, existing: !(await repairCopies(work, files, details, content)) };
   const fileId = await files.save(work, content);
   let added: Added | undefined;
   try {

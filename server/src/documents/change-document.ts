@@ -3,6 +3,7 @@ import type { VaultDocument } from '@mohar/domain/documents/contract';
 import type { Folder } from '@mohar/domain/documents/folders';
 import { documentName } from '@mohar/domain/documents/names';
 import { type FileKind, kindOfMime } from '@mohar/domain/files/file-kinds';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { markStale } from '../platform/realtime';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
@@ -72,7 +73,7 @@ export function moveDocument(
 export function removeDocument(work: Work, userId: string, id: string): Promise<void> {
   return changing(work, userId, id, async ({ db }, _document, uses) => {
     const reason = reasonToKeep(uses);
-    if (reason) throw conflict('document_in_use', `This document cannot be deleted yet. ${reason}`);
+    if (reason) throw conflict('document_in_use', phrase('vault.inUse', { reason }));
     await db.deleteFrom('documents').where('id', '=', id).execute();
   });
 }

@@ -1,3 +1,4 @@
+import { phrase, type Words } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import { containing } from '../platform/database';
 import { announce, type Hook } from '../platform/hooks';
@@ -5,13 +6,13 @@ import type { Work } from '../platform/work';
 
 /** One place that holds a document, such as a matter or a chat. */
 export interface DocumentUse {
-  title: string;
+  title: Words;
   /** Its app path. */
   link: string;
   /** The expert who may read the document because of it. */
   expertId: string | null;
   /** Set while it forbids deleting the document. Shown to the owner. */
-  keptBecause: string | null;
+  keptBecause: Words | null;
 }
 
 /** Each feature that holds documents adds its own to `uses`. */
@@ -30,7 +31,7 @@ async function findUnpaidOrders({ db }: Work, userId: string, documentId: string
     title,
     link: `/checkout/${draftId}`,
     expertId: null,
-    keptBecause: `It is part of your order for “${title}”, which is waiting for payment.`,
+    keptBecause: phrase('vault.keptForOrder', { title }),
   }));
 }
 
@@ -40,6 +41,6 @@ export async function findUses(work: Work, document: { id: string; userId: strin
   return uses;
 }
 
-export function reasonToKeep(uses: DocumentUse[]): string | null {
+export function reasonToKeep(uses: DocumentUse[]): Words | null {
   return uses.find(({ keptBecause }) => keptBecause)?.keptBecause ?? null;
 }

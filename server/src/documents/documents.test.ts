@@ -19,6 +19,7 @@ import {
 } from '@mohar/test/support/documents';
 import { sampleCopyright } from '@mohar/test/support/intakes';
 import { placeOrder } from '@mohar/test/support/orders';
+import { say } from '@mohar/test/support/chat';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { parse } from 'content-disposition';
 import { strToU8, zipSync } from 'fflate';
@@ -163,7 +164,7 @@ describe('uploading', () => {
     await once(sending, 'error');
     vi.spyOn(server.storage, 'put').mockRejectedValueOnce(new Error('Storage is down'));
     const file = samplePdf();
-    expect((await asha.refusal(documentsApi.upload, { file })).status).toBe(500);
+    expect((await asha.refusal(documentsApi.upload, { file })).status).toBe(503);
     await upload(asha, file);
     expect([await names(), objects.size]).toEqual([[file.name], 1]);
   });
@@ -281,6 +282,7 @@ describe('the vault', () => {
     await server.db.updateTable('documents').set({ sizeBytes: VAULT_QUOTA_BYTES }).execute();
     const added = await upload(meera, secret, { threadId, name: 'Note.pdf' });
     expect(added.name).toBe('Note.pdf');
+    await say(meera, threadId, '', { attachmentId: added.id });
     expect((await asha.call(documentsApi.get, on(added))).addedBy).toBe('Meera Iyer');
     expect(await download(meera, added.id)).toEqual(await bytesOf(secret));
 

@@ -1,10 +1,13 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import type { Selectable } from 'kysely';
+import { readHolders } from '../platform/access/members';
+import { visibleTo } from '../platform/access/visible-to';
 import type { Sendable } from '../platform/sendable';
 import type { Documents } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
 import { findUses } from './document-uses';
+import { handToClient } from './picked-files';
 
 export type DocumentRow = Selectable<Documents>;
 
@@ -35,20 +38,23 @@ export async function findOwnDocuments({ db }: Work, userId: string, ids: string
     .execute();
 }
 
-async function actsFor({ db }: Work, expertId: string, clientId: string): Promise<boolean> {
+async function servesClient({ db }: Work, personId: string, clientId: string): Promise<boolean> {
   const thread = await db
     .selectFrom('threads')
     .select('id')
-    .where((where) => where.and({ expertId, clientId }))
+    .where('clientId', '=', clientId)
+    .where(visibleTo(personId, 'threads', { side: 'firm' }))
     .limit(1)
     .executeTakeFirst();
   return thread !== undefined;
 }
 
 export async function mayRead(work: Work, actor: Pick<Actor, 'id'>, document: DocumentRow): Promise<boolean> {
-  if (document.userId === actor.id) return true;
-  if (document.uploadedBy === actor.id) return actsFor(work, actor.id, document.userId);
-  return (await findUses(work, document)).some(({ expertId }) => expertId === actor.id);
+  const holders = await readHolders(work, actor.id);
+  if (holders.has(document.userId) && !document.pickedFor) return true;
+  if (document.uploadedBy === actor.id)
+    return servesClient(work, actor.id, document.pickedFor ?? document.userId);
+  return (await findUses(work, document)).some(({ expertId }) => holders.has(expertId));
 }
 
 /** For its owner, or an expert who was given it or added it. It cannot be deleted until the transaction ends. */
@@ -63,7 +69,7 @@ export async function requireReadableDocument(
   return document;
 }
 
-/** A document that the caller may put on this client's matter or thread. */
+/** A document that the caller may put on this client's matter or thread. One that an expert picked now enters the vault. */
 export async function requireAttachableDocument(
   work: Work,
   actor: Pick<Actor, 'id'>,
@@ -71,6 +77,7 @@ export async function requireAttachableDocument(
   documentId: string,
 ): Promise<DocumentRow> {
   const document = await requireReadableDocument(work, actor, documentId);
-  if (document.userId !== clientId) throw notFound('document');
-  return document;
+  if ((document.pickedFor ?? document.userId) !== clientId) throw notFound('document');
+  if (document.pickedFor) await handToClient(work, documentId, clientId);
+  return { ...document, userId: clientId, pickedFor: null };
 }

@@ -1,16 +1,20 @@
 import type { ServiceType } from '@mohar/domain/catalogue/kinds';
+import type { conflictsApi } from '@mohar/domain/conflicts/contract';
+import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import type { Page, PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
-import type { Expert, ExpertCard } from '@mohar/domain/experts/contract';
+import type { Expert, ExpertCard, expertsApi } from '@mohar/domain/experts/contract';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { isNamed } from '../accounts/users';
 import { readPage } from '../platform/paging';
 import type { DB } from '../platform/tables';
 import type { Work } from '../platform/work';
+import { bars } from './may-act';
 
 /** Threads break a tie, and counting them for every expert would read them all. */
 const SHORTLIST = 50;
 
-function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users', Expert> {
+export function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users', Expert> {
   return db
     .selectFrom('experts')
     .innerJoin('users', 'users.id', 'experts.userId')
@@ -28,9 +32,15 @@ function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users'
     .where('removedAt', 'is', null);
 }
 
-export function listExperts(work: Work, page: PageQuery): Promise<Page<Expert>> {
+export function listExperts(
+  work: Work,
+  { search, threadId, ...page }: InputOf<typeof expertsApi.list>['query'],
+): Promise<Page<Expert>> {
   // The role lets PostgreSQL read them in order from an index of experts alone.
-  const experts = selectExperts(work).where('role', '=', 'expert');
+  let experts = selectExperts(work).where('role', '=', 'expert');
+  if (search) experts = experts.where(isNamed(search));
+  if (threadId)
+    experts = experts.where('id', 'not in', bars.select('expertId').where('threadId', '=', threadId));
   return readPage(experts, page, { by: ['users.createdAt', 'users.id'], direction: 'asc' });
 }
 
@@ -40,19 +50,56 @@ export function findExpert(work: Work, expertId: string): Promise<Expert> {
     .executeTakeFirstOrThrow(() => notFound('expert'));
 }
 
-export function leastLoadedExpert(work: Work, service: ServiceType): Promise<Expert | undefined> {
-  const shortlist = selectExperts(work)
+export function lockExpert(work: Work, expertId: string): Promise<Expert> {
+  return selectExperts(work)
+    .where('id', '=', expertId)
+    .forNoKeyUpdate('experts')
+    .executeTakeFirstOrThrow(() => notFound('expert'));
+}
+
+export function selectOffering(work: Work, service: ServiceType): ReturnType<typeof selectExperts> {
+  return selectExperts(work)
     .where('takesNewWork', '=', true)
-    .where(sql<boolean>`${service} = any(services)`)
+    .where(sql<boolean>`${service} = any(services)`);
+}
+
+export async function anyoneOffers(work: Work, service: ServiceType): Promise<boolean> {
+  return Boolean(await selectOffering(work, service).limit(1).executeTakeFirst());
+}
+
+/** Of those who offer the service and may hold the thread: the one who knows the client's work, or the least loaded. */
+export function chooseExpert(
+  work: Work,
+  service: ServiceType,
+  threadId: string,
+  familiarId: string | null = null,
+): Promise<Expert | undefined> {
+  const isFamiliar = sql`id is not distinct from ${familiarId}`;
+  const shortlist = selectOffering(work, service)
+    .where('id', 'not in', bars.select('expertId').where('threadId', '=', threadId))
+    .orderBy(isFamiliar, 'desc')
     .orderBy('activeMatters')
     .limit(SHORTLIST);
   return work.db
     .selectFrom(shortlist.as('shortlist'))
     .selectAll()
+    .orderBy(isFamiliar, 'desc')
     .orderBy('activeMatters')
     .orderBy(sql`(select count(*) from threads where expert_id = shortlist.id)`)
     .limit(1)
     .executeTakeFirst();
+}
+
+export function listMisassigned(
+  { db }: Work,
+  page: PageQuery,
+): Promise<ReplyOf<typeof conflictsApi.misassigned>> {
+  const misassigned = db
+    .selectFrom(bars.selectAll().whereRef('deskId', '=', 'expertId').as('held'))
+    .innerJoin('threads', 'threads.id', 'threadId')
+    .innerJoin('users', 'users.id', 'held.expertId')
+    .select(['title', 'link', 'threadId', 'held.expertId', 'name as expertName', 'reason']);
+  return readPage(misassigned, page, { by: ['reason', 'threads.id'], direction: 'asc' });
 }
 
 /** A column for any query: the card of the expert with this id, or null. */

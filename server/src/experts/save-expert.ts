@@ -1,8 +1,12 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
+import { invalidFields } from '@mohar/domain/contract/refusal';
 import type { Expert, expertsApi } from '@mohar/domain/experts/contract';
+import { say } from '@mohar/domain/wording/phrase';
 import { addUser } from '../accounts/users';
+import { logChange } from '../platform/admin-log';
 import { inTransaction, type Work } from '../platform/work';
-import { findExpert } from './find-experts';
+import { findExpert, lockExpert } from './find-experts';
+import { bars } from './may-act';
 
 export function addExpert(work: Work, body: InputOf<typeof expertsApi.add>['body']): Promise<Expert> {
   const { credential, credentialNo, services, takesNewWork, ...person } = body;
@@ -12,16 +16,32 @@ export function addExpert(work: Work, body: InputOf<typeof expertsApi.add>['body
       .insertInto('experts')
       .values({ userId: id, credential, credentialNo, services, takesNewWork })
       .execute();
-    return findExpert(work, id);
+    const expert = await findExpert(work, id);
+    await logChange(work, null, expert);
+    return expert;
   });
 }
 
-export async function changeExpert(
+async function requireQualified({ db }: Work, { id, name }: Expert): Promise<void> {
+  const unfit = bars
+    .select('threadId')
+    .where((where) => where.and({ deskId: id, expertId: id, reason: 'credential' }));
+  const { threadId } = await db.selectNoFrom(unfit.limit(1).as('threadId')).executeTakeFirstOrThrow();
+  if (threadId) throw invalidFields({ credential: say('assignment.holdsOtherRights', { name }) });
+}
+
+export function changeExpert(
   work: Work,
   expertId: string,
   practice: InputOf<typeof expertsApi.change>['body'],
 ): Promise<Expert> {
-  const expert = await findExpert(work, expertId);
-  await work.db.updateTable('experts').set(practice).where('userId', '=', expertId).execute();
-  return { ...expert, ...practice };
+  return inTransaction(work, async (work) => {
+    const before = await lockExpert(work, expertId);
+    const after = { ...before, ...practice };
+    if (Object.keys(practice).length > 0)
+      await work.db.updateTable('experts').set(practice).where('userId', '=', expertId).execute();
+    if (after.credential !== before.credential) await requireQualified(work, after);
+    await logChange(work, before, after);
+    return after;
+  });
 }

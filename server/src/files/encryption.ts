@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import sodium, { type StateAddress } from 'libsodium-wrappers';
+import { LostFile } from '../ports/storage';
 
 // A stored object is a key id, then a libsodium secretstream whose last piece is short and marked final.
 // Every piece is bound to the object's storage key, so objects cannot be altered, cut short or swapped unnoticed.
@@ -54,7 +55,7 @@ function startDecrypting(preamble: Buffer, keys: Buffer[], storageKey: string): 
   const keyId = preamble.toString('hex', 0, KEY_ID_BYTES);
   const key = keys.find((candidate) => keyIdOf(candidate) === keyId);
   if (!key)
-    throw new Error(`Object ${storageKey} was encrypted with a key that is no longer in the settings`);
+    throw new LostFile(`Object ${storageKey} was encrypted with a key that is no longer in the settings`);
   return sodium.crypto_secretstream_xchacha20poly1305_init_pull(preamble.subarray(KEY_ID_BYTES), key);
 }
 
@@ -72,5 +73,5 @@ export async function* decrypt(stored: Bytes, keys: Buffer[], storageKey: string
     yield opened.message;
     if (opened.tag === sodium.crypto_secretstream_xchacha20poly1305_TAG_FINAL) return;
   }
-  throw new Error(`Object ${storageKey} is damaged in storage`);
+  throw new LostFile(`Object ${storageKey} is damaged in storage`);
 }

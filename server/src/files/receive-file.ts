@@ -6,6 +6,7 @@ import { Readable } from 'node:stream';
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { brokenUpload, emptyFile, fileTooLarge } from '@mohar/domain/files/refusals';
 import { KB } from '@mohar/domain/files/sizes';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { FastifyRequest } from 'fastify';
 import type { FileContent } from './file-store';
 
@@ -45,7 +46,7 @@ async function spoolFile(
 ): Promise<ReceivedFile> {
   // The parser cuts a file off silently at its limit, so the limit that counts is the one below.
   const part = await request.file({ limits: { fileSize: maxBytes + 1 } }).catch(() => undefined);
-  if (!part) throw invalidFields({ file: 'Send one file, as multipart form data' });
+  if (!part) throw invalidFields({ file: phrase('files.notMultipart') });
   const hash = createHash('sha256');
   let sizeBytes = 0;
   for await (const chunk of arriving(part.file)) {

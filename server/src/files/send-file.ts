@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { Refusal } from '@mohar/domain/contract/refusal';
 import { savedFileName } from '@mohar/domain/documents/names';
 import { isViewable, MIME_TYPES } from '@mohar/domain/files/file-kinds';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange, { type Range } from 'range-parser';
@@ -26,7 +27,7 @@ function rangeWanted(request: FastifyRequest, reply: FastifyReply, sizeBytes: nu
   const ranges = parseRange(sizeBytes, request.headers.range ?? '', { combine: true });
   if (ranges === UNSATISFIABLE) {
     reply.header('content-range', `bytes */${sizeBytes}`);
-    throw new Refusal(416, { code: 'bad_range', message: 'That range is outside the file' });
+    throw new Refusal(416, { code: 'bad_range', message: phrase('files.badRange') });
   }
   return Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
 }
@@ -57,6 +58,6 @@ export async function sendFile(
     ...fileHeaders(name, mime),
   });
   if (!range) return content;
-  reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
+  reply.header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`).status(206);
   return transformed(content, (bytes) => slice(bytes, range));
 }

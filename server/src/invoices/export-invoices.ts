@@ -3,14 +3,15 @@ import { addDays, addYears, type Day, dayInIndia, startOfDayInIndia } from '@moh
 import { TAX_HEADS } from '@mohar/domain/invoices/gst';
 import { INVOICE_LABELS, stateWithCode } from '@mohar/domain/invoices/invoice';
 import type { Work } from '../platform/work';
-import { type CsvCell, writeCsv } from '../tables/write-csv';
+import { type CsvCell, tabulate } from '../tables/write-csv';
 import { type InvoiceRow, selectInvoices } from './find-invoices';
 import { readInBatches } from './read-in-batches';
 
-type Column = (invoice: InvoiceRow & InvoiceRow['particulars']) => CsvCell;
+type Facts = InvoiceRow & InvoiceRow['particulars'];
+export type Column = (invoice: Facts) => CsvCell;
 
 /** Rupees, negative on a credit note, so that a column's sum is the period's net figure. */
-function amount(paiseOf: (fees: InvoiceRow['particulars']['fees']) => number | undefined): Column {
+export function amount(paiseOf: (fees: InvoiceRow['particulars']['fees']) => number | undefined): Column {
   return ({ kind, fees }) => (paiseOf(fees) ?? 0) / (kind === 'credit_note' ? -100 : 100);
 }
 
@@ -37,6 +38,8 @@ const COLUMNS: Record<string, Column> = {
   Order: ({ orderId }) => orderId,
 };
 
+const tds: Column = (invoice) => amount(() => invoice.tdsInr)(invoice);
+
 interface Period {
   from: Day;
   to: Day;
@@ -50,19 +53,19 @@ export function selectIssuedIn(work: Work, { from, to }: Period): InvoiceQuery {
     .where('issuedAt', '<', startOfDayInIndia(addDays(to, 1)));
 }
 
-export async function exportInvoices(work: Work, { from, to }: Period): Promise<string> {
+export async function exportInvoices(work: Work, { from, to }: Period): Promise<Buffer> {
   if (to < from) throw invalidFields({ to: 'The last day cannot come before the first' });
   if (to >= addYears(from, 1)) throw invalidFields({ to: 'Export at most one year at a time' });
-  return tabulateInvoices(selectIssuedIn(work, { from, to }));
+  return tabulateInvoices(selectIssuedIn(work, { from, to }), {
+    Description: ({ discreetName, packageName }) => discreetName ?? packageName,
+  });
 }
 
-export async function tabulateInvoices(chosen: InvoiceQuery): Promise<string> {
-  const rows: CsvCell[][] = [];
-  for await (const invoices of readInBatches(chosen)) {
-    for (const invoice of invoices) {
-      const facts = { ...invoice, ...invoice.particulars };
-      rows.push(Object.values(COLUMNS).map((cellOf) => cellOf(facts)));
-    }
-  }
-  return writeCsv(Object.keys(COLUMNS), rows);
+async function* factsOf(chosen: InvoiceQuery): AsyncGenerator<Facts[]> {
+  for await (const invoices of readInBatches(chosen))
+    yield invoices.map((invoice) => ({ ...invoice, ...invoice.particulars }));
+}
+
+export function tabulateInvoices(chosen: InvoiceQuery, more?: Record<string, Column>): Promise<Buffer> {
+  return tabulate({ ...COLUMNS, ...more, TDS: tds }, factsOf(chosen));
 }

@@ -1,6 +1,7 @@
 import { notFound } from '@mohar/domain/contract/refusal';
+import type { CreditNote } from '@mohar/domain/invoices/contract';
 import { INVOICE_LABELS, type InvoiceKind, type Particulars } from '@mohar/domain/invoices/invoice';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { DB, Invoices } from '../platform/tables';
 import type { Work } from '../platform/work';
 
@@ -9,6 +10,8 @@ export type InvoiceRow = Omit<Selectable<Invoices>, 'particulars'> & { particula
 export interface InvoiceKey {
   orderId: string;
   kind: InvoiceKind;
+  /** Which of an order's credit notes. By default, the first. */
+  part?: number;
 }
 
 export function selectInvoices({ db }: Work): SelectQueryBuilder<DB, 'invoices', InvoiceRow> {
@@ -18,6 +21,12 @@ export function selectInvoices({ db }: Work): SelectQueryBuilder<DB, 'invoices',
 /** With `userId`, someone else's is not found. */
 export function readInvoice(work: Work, key: InvoiceKey & { userId?: string }): Promise<InvoiceRow> {
   return selectInvoices(work)
-    .where((where) => where.and(key))
+    .where((where) => where.and({ ...key, part: key.part ?? 1 }))
     .executeTakeFirstOrThrow(() => notFound(INVOICE_LABELS[key.kind].toLowerCase()));
 }
+
+/** For a query on `orders`. Oldest first. */
+export const creditNotesOfOrder: RawBuilder<CreditNote[]> = sql`(
+  select coalesce(json_agg(json_build_object('part', note.part, 'serial', note.serial, 'issuedAt', note.issued_at,
+    'amountInr', note.particulars #> '{fees,amountInr}') order by note.part), '[]')
+  from invoices as note where note.order_id = orders.id and note.kind = 'credit_note')`;

@@ -9,6 +9,9 @@ import {
   type Particulars,
   stateWithCode,
 } from '@mohar/domain/invoices/invoice';
+import { tdsFacts } from '@mohar/domain/transfers/wording';
+import { say } from '@mohar/domain/wording/phrase';
+import { totalOf } from '../orders/basket';
 import type { Block } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render-pdf';
 import type { InvoiceRow } from './find-invoices';
@@ -18,7 +21,11 @@ export interface InvoiceFile {
   content: Buffer;
 }
 
-function parties({ seller, buyer, placeOfSupply }: Particulars): Block {
+export function parties({
+  seller,
+  buyer,
+  placeOfSupply,
+}: Pick<Particulars, 'seller' | 'buyer' | 'placeOfSupply'>): Block {
   return {
     kind: 'panels',
     panels: [
@@ -31,14 +38,24 @@ function parties({ seller, buyer, placeOfSupply }: Particulars): Block {
   };
 }
 
-function charges({ fees, packageName, subject, sac, reverses }: Particulars): Block {
-  const { serviceFeeInr, govFeeInr, taxes, amountInr } = fees;
+type Item = Pick<Particulars, 'fees' | 'packageName' | 'subject' | 'sac'>;
+
+function rowsOf({ fees, packageName, subject, sac }: Item): string[][] {
+  const { serviceFeeInr, govFeeInr, taxes } = fees;
   const service = [
-    `${packageName}: ${subject}\nService fee${taxes.length > 0 ? ' (taxable value)' : ''}`,
+    `${subject ? `${packageName}: ${subject}` : packageName}\nService fee${taxes.length > 0 ? ' (taxable value)' : ''}`,
     sac,
     formatRupees(serviceFeeInr),
   ];
   const government = ['Government fee, paid as your pure agent (not taxed)', '', formatRupees(govFeeInr)];
+  return [
+    service,
+    ...taxes.map((tax) => [taxLabel(tax), '', formatRupees(tax.amountInr)]),
+    ...(govFeeInr > 0 ? [government] : []),
+  ];
+}
+
+export function charges(items: Item[], totalLabel: string): Block {
   return {
     kind: 'table',
     columns: [
@@ -46,22 +63,25 @@ function charges({ fees, packageName, subject, sac, reverses }: Particulars): Bl
       { title: 'SAC' },
       { title: 'Amount', share: 1.6, align: 'right' },
     ],
-    rows: [
-      service,
-      ...taxes.map((tax) => [taxLabel(tax), '', formatRupees(tax.amountInr)]),
-      ...(govFeeInr > 0 ? [government] : []),
-    ],
-    total: [reverses ? 'Total refunded' : 'Total paid', '', formatRupees(amountInr)],
+    rows: items.flatMap(rowsOf),
+    total: [totalLabel, '', formatRupees(totalOf(items.map(({ fees }) => fees)))],
   };
 }
 
-export async function renderInvoice({
-  kind,
-  serial,
-  issuedAt,
-  particulars,
-}: InvoiceRow): Promise<InvoiceFile> {
-  const { seller, placeOfSupply, pspReference, reverses, fees } = particulars;
+/** For accounts staff, who may not know the mark, work or invention. */
+export function renderAccountsCopy({ particulars, ...invoice }: InvoiceRow): Promise<InvoiceFile> {
+  const packageName = particulars.discreetName ?? particulars.packageName;
+  return renderInvoice(
+    { ...invoice, particulars: { ...particulars, packageName, subject: '' } },
+    say('refunds.staff.accountsCopy'),
+  );
+}
+
+export async function renderInvoice(
+  { kind, serial, issuedAt, particulars }: InvoiceRow,
+  subtitle: string = 'Original for recipient',
+): Promise<InvoiceFile> {
+  const { seller, placeOfSupply, pspReference, reverses, fees, tdsInr } = particulars;
   const facts = [
     { label: `${INVOICE_LABELS[kind]} number`, value: serial },
     { label: 'Date of issue', value: formatDay(dayInIndia(issuedAt)) },
@@ -76,16 +96,17 @@ export async function renderInvoice({
       value: fees.taxes.length > 0 || fees.serviceFeeInr === 0 ? 'No' : 'See the note below',
     },
     { label: 'Payment reference', value: pspReference },
+    ...tdsFacts(kind, fees.amountInr, tdsInr),
   ];
   const content = await renderPdf({
     title: invoiceHeading(kind, seller),
-    subtitle: 'Original for recipient',
+    subtitle,
     footer: `${serial} · ${seller.name}`,
     createdAt: issuedAt,
     blocks: [
       parties(particulars),
       { kind: 'facts', facts },
-      charges(particulars),
+      charges([particulars], reverses ? 'Total refunded' : 'Total paid'),
       ...invoiceNotes(particulars).map((text): Block => ({ kind: 'paragraph', style: 'note', text })),
       { kind: 'signatures', panels: [{ title: 'Authorised signatory', lines: [`For ${seller.name}`] }] },
     ],

@@ -2,7 +2,8 @@ import type { Page, PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { JournalImport, JournalReport, Remark, RemarkKind } from '@mohar/domain/journal/contract';
 import { tallyRemarks } from '@mohar/domain/journal/report';
-import type { SelectQueryBuilder } from 'kysely';
+import { say } from '@mohar/domain/wording/phrase';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { readPage } from '../platform/paging';
 import type { DB } from '../platform/tables';
 import type { Work } from '../platform/work';
@@ -12,12 +13,19 @@ type Stored<Reply> = Omit<Reply, 'startedAt' | 'finishedAt'> & { startedAt: Date
 function selectImports({
   db,
 }: Work): SelectQueryBuilder<DB, 'journalImports' | 'registerImports', Stored<JournalImport>> {
+  const failure = sql<string | null>`
+    case when state = 'failed' and stage <> 'finished' then ${say('files.importGivenUp')} else failure end`;
   return db
     .selectFrom('journalImports')
     .innerJoin('registerImports', 'registerImports.id', 'journalImports.id')
     .select(['registerImports.id', 'source', 'state', 'journalNo', 'publishedOn', 'startedAt', 'finishedAt'])
-    .select(['fileName', 'failure', 'readTo', 'total', 'entries', 'entriesAdded'])
-    .select(['logos', 'logosTried', 'logosWithWords']);
+    .select(['fileName', failure.as('failure'), 'readTo', 'total', 'entries', 'entriesAdded'])
+    .select(['logos', 'logosTried', 'logosWithWords'])
+    .select(
+      sql<number>`(select count(*) from journal_remarks where import_id = journal_imports.id and kind = 'unread')`.as(
+        'unread',
+      ),
+    );
 }
 
 function selectRemarks(

@@ -4,12 +4,14 @@ import { dayInIndia } from '@mohar/domain/india/dates';
 import type { ConcernedWatch, Logo, LogoCounts, LogoPile } from '@mohar/domain/journal/logos-contract';
 import { earliestOpposable } from '@mohar/domain/watch/opposition';
 import { type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { actsFor } from '../platform/access/members';
 import { readPage } from '../platform/paging';
 import type { SignedLinks } from '../platform/signed-links';
 import type { DB, RegisterEntries } from '../platform/tables';
 import type { Work } from '../platform/work';
 import { pictureUrlOf } from '../register/entry-pictures';
 import { isWatchThreadOf } from '../watch/find-watches';
+import { awaitsReading } from '../watch/note-concerns';
 import { watchedLogo } from '../watch/watched-logo';
 
 type Expert = string | Expression<string>;
@@ -45,8 +47,9 @@ export function logosFor(work: Work, expert: Expert): SelectQueryBuilder<DB, 're
 
 function pileOf(expertId: string): RawBuilder<LogoPile> {
   return sql`case
-    when exists (select from logo_reviews where entry_id = register_entries.id and expert_id = ${expertId}) then 'reviewed'
-    when mark = '' then 'wordless' else 'worded' end`;
+    when (select count(*) from logo_reviews where entry_id = register_entries.id and ${actsFor(expertId, 'firm', 'expertId')})
+      = (select count(*) from experts where ${actsFor(expertId, 'firm', 'userId')}) then 'reviewed'
+    when ${awaitsReading} then 'wordless' else 'worded' end`;
 }
 
 export function findLogo(
@@ -66,13 +69,22 @@ export async function listLogos(
   expertId: string,
   { pile, niceClass, ...page }: PageQuery & { pile: LogoPile; niceClass?: number | null },
 ): Promise<Page<Logo>> {
+  const nearest = sql<{ distance: number }>`(
+    select (100 - 100 * coalesce(max(closeness), 0))::integer as distance from logo_concerns
+    where ${pile === 'wordless'} and entry_id = register_entries.id and watch_id in ${watchesOf(work, expertId).select('watches.id')})`;
   let logos = logosFor(work, expertId)
+    .leftJoin('logoReadings', 'entryId', 'id')
+    .crossJoinLateral(nearest.as('nearest'))
+    .select(['problem', awaitsReading.as('isUnsure'), sql<boolean>`distance < 100`.as('isWorrying')])
     .select(['id', 'applicationNo', 'mark', 'readFromPicture', 'classes', 'proprietor', 'goods'])
     .select(['journalNo', 'journalPage', 'publishedOn', 'pictureId'])
     .where(pileOf(expertId), '=', pile)
     .$narrowType<{ publishedOn: string }>();
   if (niceClass) logos = logos.where(sql<boolean>`${niceClass} = any (classes)`);
-  const { items, next } = await readPage(logos, page, { by: ['publishedOn', 'id'], direction: 'asc' });
+  const { items, next } = await readPage(logos, page, {
+    by: ['distance', 'publishedOn', 'id'],
+    direction: 'asc',
+  });
   return {
     items: items.map(({ pictureId, ...logo }) => ({
       ...logo,

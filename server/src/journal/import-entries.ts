@@ -2,19 +2,31 @@ import { open, unlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { sql } from 'kysely';
 import type { FileStore } from '../files/file-store';
+import { announce, type Hook } from '../platform/hooks';
 import type { RegisterSource } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
 import { addRegisterEntries, type NewRegisterEntry } from '../register/add-register-entries';
 import { addCorrigenda } from '../register/corrigenda';
 import type { Batch } from './reader/batch';
 import { ReaderProcess } from './reader/reader-process';
+import { repairLogos } from './reread-logos';
 
 interface Reading {
   id: string;
   source: RegisterSource;
   fileId: string;
   readTo: number;
+}
+
+export const journalBatchStored: Hook<Batch> = { name: 'journal.batch-stored' };
+
+/** Multi-class and international applications have parts of their own, so they prove no class part present. */
+function classesPrintedIn({ entries }: Batch): number[] {
+  return entries.flatMap(({ classes, isInternational }) =>
+    isInternational || classes.length > 1 ? [] : classes,
+  );
 }
 
 async function storeBatch(
@@ -26,8 +38,10 @@ async function storeBatch(
   const entries: NewRegisterEntry[] = [];
   for (const { picture, ...entry } of batch.entries)
     entries.push({ ...entry, pictureId: picture && (await files.save(work, picture)) });
+  await repairLogos(work, files, entries);
 
-  await inTransaction(work, async ({ db }) => {
+  await inTransaction(work, async (work) => {
+    const { db } = work;
     await db
       .updateTable('journalImports')
       .set((row) => ({
@@ -44,13 +58,17 @@ async function storeBatch(
     if (first && source === 'journal') {
       await db
         .updateTable('registerImports')
-        .set({ journalNo: first.journalNo, publishedOn: first.publishedOn })
+        .set({
+          journalNo: sql`coalesce(journal_no, ${first.journalNo})`,
+          publishedOn: sql`coalesce(published_on, ${first.publishedOn})`,
+          printedClasses: sql`array(select distinct unnest(printed_classes || ${classesPrintedIn(batch)}::smallint[]))`,
+        })
         .where('id', '=', id)
-        .where('journalNo', 'is', null)
         .execute();
     }
     await addRegisterEntries(db, id, entries);
     await addCorrigenda(db, id, batch.corrigenda ?? []);
+    if (source === 'journal') await announce(work, journalBatchStored, batch);
     if (batch.remarks.length === 0) return;
     await db
       .insertInto('journalRemarks')

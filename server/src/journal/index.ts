@@ -5,11 +5,13 @@ import { FileStore } from '../files/file-store';
 import { receiveFile } from '../files/receive-file';
 import type { FeatureHost } from '../platform/feature-host';
 import { logEntryAlert } from '../watch/log-alert';
+import { rereadJob } from './derive-logo-readings';
 import { listImports, listRemarks, readReport } from './find-imports';
 import { countLogos, listConcernedWatches, listLogos } from './find-logos';
+import { rereadLogos } from './reread-logos';
 import { reviewLogos, typeLogoWords } from './review-logos';
 import { advanceImport } from './run-import';
-import { importJob, queueImportStep, startImport } from './start-import';
+import { giveUpOnImports, importJob, queueImportStep, startImport } from './start-import';
 
 export function registerJournal(host: FeatureHost): void {
   const { routes, jobs, links, ports } = host;
@@ -25,6 +27,8 @@ export function registerJournal(host: FeatureHost): void {
     const hasMore = await advanceImport(work, importId, { files, clock: ports.clock, stopping });
     if (hasMore) await queueImportStep(work, importId, 'logos');
   });
+  jobs.handle(rereadJob, (work, from, stopping) => rereadLogos(work, files, from, stopping));
+  jobs.sweep('journal.give-up', giveUpOnImports);
 
   routes.handle(logosApi.list, ({ work, actor, query }) => listLogos(work, links, actor.id, query));
   routes.handle(logosApi.counts, ({ work, actor, query }) => countLogos(work, actor.id, query.pile));

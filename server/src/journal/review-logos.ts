@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
+import { actsFor } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';
 import { addRegisterEntries } from '../register/add-register-entries';
 import { queueMatching } from '../watch/match-entries';
+import { rescoreEntry } from '../watch/rescore-alerts';
 import { findLogo, logosFor } from './find-logos';
 
-/** Each expert reviews a logo for their own clients, so it stays in the others' piles. */
+/** A person reviews a logo for the clients of the desks where they work, so it stays in the others' piles. */
 export async function reviewLogos(
   work: Work,
   expertId: string,
@@ -14,13 +16,14 @@ export async function reviewLogos(
   if (!isReviewed) {
     await db
       .deleteFrom('logoReviews')
-      .where('expertId', '=', expertId)
+      .where(actsFor(expertId, 'firm', 'expertId'))
       .where('entryId', 'in', entryIds)
       .execute();
     return;
   }
   const reviews = logosFor(work, expertId)
-    .select(['id', sql.val(expertId).as('expertId'), sql.val(now).as('reviewedAt')])
+    .innerJoin('experts', (desk) => desk.on(actsFor(expertId, 'firm', 'experts.userId')))
+    .select(['id', 'experts.userId', sql.val(now).as('reviewedAt')])
     .where('id', 'in', entryIds);
   await db
     .insertInto('logoReviews')
@@ -35,6 +38,7 @@ export function typeLogoWords(work: Work, expertId: string, entryId: string, wor
     const logo = await findLogo(work, expertId, entryId);
     await addRegisterEntries(work.db, logo.importId, [{ ...logo, mark: words, readFromPicture: false }]);
     await reviewLogos(work, expertId, { entryIds: [entryId], isReviewed: true });
+    await rescoreEntry(work, entryId);
     await queueMatching(work, { entryIds: [entryId] });
   });
 }

@@ -5,16 +5,17 @@ import { whyNothingWasRead } from '@mohar/domain/journal/report';
 import { type Selectable, sql } from 'kysely';
 import type { FileStore } from '../files/file-store';
 import type { JournalImports, RegisterSource } from '../platform/tables';
+import { TaskCrash } from '../platform/task-process';
 import { inTransaction, type Work } from '../platform/work';
 import type { Clock } from '../ports/clock';
 import { applyCorrigenda } from '../register/corrigenda';
+import { recountUsageIfGrown } from '../register/derive-usage';
 import { finishRegisterImport } from '../register/register-imports';
 import { markCorrectedAlertsUnread } from '../watch/corrected-alerts';
 import { queueMatching } from '../watch/match-entries';
 import { readReport } from './find-imports';
 import { importEntries } from './import-entries';
-import { importLogoWords, LOGOS_PER_STEP, nextLogosOf, wordlessLogosOf } from './import-logo-words';
-import { ReaderCrash } from './reader/reader-process';
+import { LOGOS_PER_STEP, nextLogosOf, readLogos, unreadLogos } from './read-logos';
 import { tellReviewers } from './tell-reviewers';
 
 type Progress = Selectable<JournalImports> & { source: RegisterSource };
@@ -46,7 +47,7 @@ async function failureOf({ db }: Work, importId: string, stage: Promise<void>): 
     return null;
   } catch (error) {
     if (error instanceof Refusal) return error.message;
-    if (!(error instanceof ReaderCrash)) throw error;
+    if (!(error instanceof TaskCrash)) throw error;
     const { crashes } = await db
       .updateTable('journalImports')
       .set((row) => ({ crashes: row('crashes', '+', 1) }))
@@ -59,9 +60,13 @@ async function failureOf({ db }: Work, importId: string, stage: Promise<void>): 
 }
 
 /** What a failed import did read is on the register, so it is matched too. */
-function finishEntries(work: Work, importId: string, failure: string | null): Promise<void> {
+async function finishEntries(work: Work, importId: string, failure: string | null): Promise<void> {
+  await recountUsageIfGrown(work.db);
   return inTransaction(work, async (work) => {
-    const logos = wordlessLogosOf(work, importId).select(({ fn }) => fn.countAll<number>().as('count'));
+    const logos = unreadLogos(work)
+      .where('importId', '=', importId)
+      .clearSelect()
+      .select(({ fn }) => fn.countAll<number>().as('count'));
     await work.db
       .updateTable('journalImports')
       .set({ stage: 'logos', logos, failure, crashes: 0, fileId: null })
@@ -99,9 +104,9 @@ async function takeStep(
   const progress = await readProgress(work, importId);
   const logos = await nextLogosOf(work, progress);
   if (fileId && logos.length > 0) return true;
-  const failure = await failureOf(work, importId, importLogoWords(work, files, importId, logos, stopping));
-  if (!failure && logos.length === LOGOS_PER_STEP) return true;
-  await finishImport({ ...work, now: clock.now() }, progress, progress.failure ?? failure);
+  await readLogos(work, files, logos, stopping);
+  if (logos.length === LOGOS_PER_STEP) return true;
+  await finishImport({ ...work, now: clock.now() }, progress, progress.failure);
   return false;
 }
 

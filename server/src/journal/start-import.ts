@@ -1,12 +1,15 @@
 import { fileTooLarge } from '@mohar/domain/files/refusals';
 import { savedFileName } from '@mohar/domain/documents/names';
 import { MAX_JOURNAL_BYTES, MAX_REGISTER_TABLE_BYTES } from '@mohar/domain/journal/limits';
+import { sql } from 'kysely';
 import type { FileStore } from '../files/file-store';
 import type { ReceivedFile } from '../files/receive-file';
+import { logChange } from '../platform/admin-log';
 import { enqueue, type Job } from '../platform/jobs';
 import type { RegisterSource } from '../platform/tables';
 import { inTransaction, takeLock, type Work } from '../platform/work';
 import { startRegisterImport } from '../register/register-imports';
+import { queueMatching } from '../watch/match-entries';
 
 export const importJob: Job<{ importId: string }> = { name: 'journal.import' };
 
@@ -30,10 +33,50 @@ export function sourceOf({ head, sizeBytes }: Pick<ReceivedFile, 'head' | 'sizeB
   return isPdf ? 'journal' : 'csv';
 }
 
-/** Returns the import's id: that of the one under way, if this file is being imported already. */
+async function resumeImport(work: Work, importId: string, fileId: string): Promise<void> {
+  // It may be the loss of its own copy that stopped it.
+  await work.db
+    .updateTable('journalImports')
+    .set({ fileId })
+    .where((where) => where.and({ id: importId, stage: 'entries' }))
+    .execute();
+  const givenUp = await work.db
+    .updateTable('registerImports')
+    .set({ state: 'running', finishedAt: null })
+    .where((where) => where.and({ id: importId, state: 'failed' }))
+    .returning('id')
+    .executeTakeFirst();
+  if (givenUp) await queueImportStep(work, importId, 'entries');
+}
+
+/** Fails the imports whose job has used up its tries. What they did read is on the register, so it is matched. */
+export function giveUpOnImports(work: Work): Promise<void> {
+  return inTransaction(work, async (work) => {
+    const stuck = await work.db
+      .updateTable('registerImports')
+      .from('journalImports')
+      .set({ state: 'failed', finishedAt: work.now })
+      .whereRef('journalImports.id', '=', 'registerImports.id')
+      .where('state', '=', 'running')
+      .where(
+        sql<boolean>`not exists (
+          select from graphile_worker.jobs
+          where task_identifier = ${importJob.name} and flags ? register_imports.id::text
+            and (attempts < max_attempts or locked_at is not null)
+        )`,
+      )
+      .returning(['registerImports.id', 'stage'])
+      .execute();
+    for (const { id, stage } of stuck)
+      await queueMatching(work, { importId: id, onlyLogos: stage === 'logos' });
+  });
+}
+
+/** Returns the import's id: that of an unfinished one of the same file, which goes on from where it is. */
 export async function startImport(work: Work, files: FileStore, file: ReceivedFile): Promise<string> {
   const source = sourceOf(file);
   const fileId = await files.save(work, file);
+  await giveUpOnImports(work);
   return inTransaction(work, async (work) => {
     const { db, now } = work;
     await takeLock(work, `journal-file:${file.sha256}`);
@@ -43,7 +86,11 @@ export async function startImport(work: Work, files: FileStore, file: ReceivedFi
       .where('sha256', '=', file.sha256)
       .where('stage', '<>', 'finished')
       .executeTakeFirst();
-    if (running) return running.id;
+    if (running) {
+      await resumeImport(work, running.id, fileId);
+      await logChange(work, null, { resumedImportId: running.id });
+      return running.id;
+    }
 
     const importId = await startRegisterImport(db, { source }, now);
     await db
@@ -51,6 +98,7 @@ export async function startImport(work: Work, files: FileStore, file: ReceivedFi
       .values({ id: importId, fileId, fileName: savedFileName(file.name), sha256: file.sha256 })
       .execute();
     await queueImportStep(work, importId, 'entries');
+    await logChange(work, null, { importId, fileName: savedFileName(file.name), sha256: file.sha256 });
     return importId;
   });
 }

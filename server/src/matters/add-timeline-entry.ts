@@ -1,15 +1,18 @@
 import type { Day } from '@mohar/domain/india/dates';
+import { linesIfAny } from '@mohar/domain/wording/compose';
+import type { Phrase } from '@mohar/domain/wording/phrase';
 import { inTransaction, type Work } from '../platform/work';
 import { attachDocument } from './attach-document';
 import { changeMatter } from './change-matter';
 import type { Matter } from './find-matter';
 
 export interface TimelineEntry {
-  title: string;
+  title: Phrase;
   /** Null when the system acted. */
   actorId: string | null;
   kind?: 'entry' | 'correction';
-  note?: string | null;
+  /** A string is what a person typed. */
+  note?: Phrase | string | null;
   /** The day on the office's paper. */
   happenedOn?: Day | null;
   /** From the vault of the matter's owner. It is attached to the matter too. */
@@ -29,7 +32,13 @@ export function addTimelineEntry(
     if (entry.documentId) await attachDocument(work, matter, entry.documentId);
     const event = await work.db
       .insertInto('timelineEvents')
-      .values({ ...entry, kind: entry.kind ?? 'entry', matterId: id, at: work.now })
+      .values({
+        ...entry,
+        note: linesIfAny(entry.note),
+        kind: entry.kind ?? 'entry',
+        matterId: id,
+        at: work.now,
+      })
       .returning('id')
       .executeTakeFirstOrThrow();
     return event.id;

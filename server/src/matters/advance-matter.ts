@@ -2,10 +2,14 @@ import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { parseInput } from '@mohar/domain/contract/parse-input';
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { type Day, dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { termStartOf } from '@mohar/domain/intake/priority';
 import { certificate, type mattersApi } from '@mohar/domain/matters/contract';
 import { requireMove } from '@mohar/domain/matters/moves';
 import { firstExpiry } from '@mohar/domain/matters/term';
-import { recordLabels } from '@mohar/domain/matters/wording';
+import { recordPhrases } from '@mohar/domain/matters/wording';
+import { linesIfAny } from '@mohar/domain/wording/compose';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { asAccount } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';
 import { findMatterFor, lockMatterFor, type Matter } from './find-matter';
 import { moveMatter } from './move-matter';
@@ -20,13 +24,27 @@ export function advanceMatter(work: Work, expertId: string, matterId: string, mo
   return inTransaction(work, async (work) => {
     const matter = await lockMatterFor(work, expertId, matterId);
     requireMove(matter, move.to, 'expert');
+    if (move.to === 'filed' && !move.isObjectionSettled) await requireNoObjection(work, matterId);
     const changes = await officeColumns(work, matter, move);
     const numbers = (['applicationNo', 'registrationNo'] as const).map(
-      (field) => changes[field] && `${recordLabels(matter)[field]} ${changes[field]}`,
+      (field) =>
+        changes[field] &&
+        phrase('matters.number', { label: recordPhrases(matter)[field], number: changes[field] }),
     );
-    const note = [...numbers, move.note].filter(Boolean).join('\n') || null;
+    const note = linesIfAny(...numbers, move.note);
     return moveMatter(work, matter, { to: move.to, by: 'expert', actorId: expertId, note, changes });
   });
+}
+
+async function requireNoObjection({ db }: Work, matterId: string): Promise<void> {
+  const { askedChange } =
+    (await db
+      .selectFrom('amendments')
+      .select('askedChange')
+      .where('matterId', '=', matterId)
+      .executeTakeFirst()) ?? {};
+  if (askedChange)
+    throw invalidFields({ isObjectionSettled: phrase('matters.objection.unconfirmed', { askedChange }) });
 }
 
 async function officeColumns(work: Work, matter: Matter, move: Move): Promise<OfficeColumns> {
@@ -39,7 +57,7 @@ async function officeColumns(work: Work, matter: Matter, move: Move): Promise<Of
   if (registeredOn < filedOn) {
     throw invalidFields({ registeredOn: `This cannot be before the filing date, ${formatDay(filedOn)}` });
   }
-  const counted = firstExpiry(matter, filedOn);
+  const counted = firstExpiry(matter, termStartOf(matter.intake, filedOn));
   if (move.expiresOn && counted && move.expiresOn !== counted) {
     throw invalidFields({
       expiresOn: `The term runs from the filing date, so it ends on ${formatDay(counted)}`,
@@ -53,6 +71,8 @@ async function officeColumns(work: Work, matter: Matter, move: Move): Promise<Of
 
 /** A complete specification keeps the filing date of its provisional. */
 async function termStart(work: Work, matter: Matter): Promise<Day> {
-  const provisional = matter.parentId ? await findMatterFor(work, matter.userId, matter.parentId) : undefined;
+  const provisional = matter.parentId
+    ? await findMatterFor(work, asAccount(matter.userId), matter.parentId)
+    : undefined;
   return dayInIndia(provisional?.filedAt ?? matter.filedAt ?? work.now);
 }

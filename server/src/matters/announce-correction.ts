@@ -1,3 +1,5 @@
+import { lines } from '@mohar/domain/wording/compose';
+import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { notify } from '../notifications/notify';
 import { announce } from '../platform/hooks';
 import type { Work } from '../platform/work';
@@ -8,9 +10,9 @@ import { matterMoved, matterNotice } from './move-matter';
 interface SavedCorrection {
   before: Matter;
   matter: Matter;
-  title: string;
+  title: Phrase;
   /** One line for each value that changed. */
-  edits: string[];
+  edits: Phrase[];
   reason: string;
   actorId: string;
 }
@@ -20,7 +22,7 @@ export async function announceCorrection(
   work: Work,
   { before, matter, title, edits, reason, actorId }: SavedCorrection,
 ): Promise<void> {
-  const note = [...edits, `Reason: ${reason}`].join('\n');
+  const note = lines(...edits, phrase('matters.reason', { reason }));
   await addTimelineEntry(work, matter, { kind: 'correction', title, note, actorId });
   await notify(work, { ...matterNotice(matter, matter.userId, title, note), mail: true });
   await announce(work, matterMoved, { before, matter, how: 'correction', actorId });

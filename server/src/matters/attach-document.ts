@@ -1,4 +1,5 @@
-import { isUnderWay, matterLink } from '@mohar/domain/matters/status';
+import { isEngaged, matterLink } from '@mohar/domain/matters/status';
+import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import type { DocumentUse } from '../documents/document-uses';
 import type { Work } from '../platform/work';
@@ -10,11 +11,11 @@ export async function attachDocument(
   work: Work,
   matter: Pick<Matter, 'id' | 'userId' | 'expertId'>,
   documentId: string,
-  { inFiling }: { inFiling: boolean } = { inFiling: false },
+  { inFiling, page = 0 }: { inFiling: boolean; page?: number } = { inFiling: false },
 ): Promise<void> {
   await work.db
     .insertInto('matterDocuments')
-    .values({ matterId: matter.id, documentId, inFiling, attachedAt: work.now })
+    .values({ matterId: matter.id, documentId, inFiling, attachedAt: work.now, precedence: -page })
     .onConflict((conflict) =>
       conflict
         .columns(['matterId', 'documentId'])
@@ -24,20 +25,33 @@ export async function attachDocument(
   await markMatterStale(work, matter, 'documents');
 }
 
+/** For a row of `matterDocuments`: it came with a timeline entry that has not been struck out. */
+export const isOnDocket = sql<boolean>`exists (
+  select from timeline_events entry
+  where entry.document_id = matter_documents.document_id and entry.matter_id = matter_documents.matter_id
+    and not exists (select from timeline_events undoing where undoing.undoes_id = entry.id)
+)`;
+
+function whyKept(
+  title: string,
+  { inFiling, onDocket }: { inFiling: boolean; onDocket: boolean },
+): Phrase | null {
+  if (inFiling) return phrase('matters.keptInFiling', { title });
+  return onDocket ? phrase('files.keptOnDocket', { title }) : null;
+}
+
 export async function findUsesInMatters({ db }: Work, documentId: string): Promise<DocumentUse[]> {
   const matters = await db
     .selectFrom('matterDocuments')
     .innerJoin('matters', 'matters.id', 'matterId')
-    .select(['id', 'title', 'expertId', 'status', 'isContinued', 'inFiling'])
+    .select(['id', 'title', 'expertId', 'status', 'isContinued', 'isClosed', 'inFiling'])
+    .select(isOnDocket.as('onDocket'))
     .where('documentId', '=', documentId)
     .execute();
-  return matters.map(({ id, title, expertId, inFiling, ...matter }) => ({
+  return matters.map(({ id, title, expertId, inFiling, onDocket, ...matter }) => ({
     title,
     link: matterLink(id),
     expertId,
-    keptBecause:
-      inFiling && isUnderWay(matter)
-        ? `It is part of your filing for “${title}”, which is still active.`
-        : null,
+    keptBecause: isEngaged(matter) ? whyKept(title, { inFiling, onDocket }) : null,
   }));
 }

@@ -4,6 +4,7 @@ import { dayInIndia, startOfDayInIndia } from '@mohar/domain/india/dates';
 import type { mattersApi } from '@mohar/domain/matters/contract';
 import { correctRecord, describeCorrection, type OfficeRecord, recordOf } from '@mohar/domain/matters/record';
 import { followFilingDate } from '@mohar/domain/matters/term';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { violates } from '../platform/database';
 import { inTransaction, type Work } from '../platform/work';
 import { announceCorrection } from './announce-correction';
@@ -25,6 +26,7 @@ export function correctMatter(
   return inTransaction(work, async (work) => {
     const before = await lockMatterFor(work, actorId, matterId);
     const matter = await saveRecord(work, before, correctRecord(before, given), { actorId, reason });
+    if (recordOf(matter).filedOn !== recordOf(before).filedOn) await requireProvisionalFirst(work, matter);
     if (matter.isProvisional) await correctGrantedTerm(work, before, matter, { actorId, reason });
     return matter;
   });
@@ -45,8 +47,27 @@ async function saveRecord(
       : error;
   });
   const edits = describeCorrection(before, record);
-  await announceCorrection(work, { before, matter, title: 'Record corrected', edits, reason, actorId });
+  await announceCorrection(work, {
+    before,
+    matter,
+    title: phrase('matters.recordCorrected'),
+    edits,
+    reason,
+    actorId,
+  });
   return matter;
+}
+
+async function requireProvisionalFirst({ db }: Work, { id }: Matter): Promise<void> {
+  const pairs = await db
+    .selectFrom('matters as complete')
+    .innerJoin('matters as provisional', 'provisional.id', 'complete.parentId')
+    .select(['provisional.filedAt as first', 'complete.filedAt as second'])
+    .where('provisional.isProvisional', '=', true)
+    .where((where) => where.or({ 'complete.id': id, 'complete.parentId': id }))
+    .execute();
+  if (pairs.some(({ first, second }) => first && second && dayInIndia(second) < dayInIndia(first)))
+    throw invalidFields({ filedOn: phrase('matters.filedBeforeProvisional') });
 }
 
 /** A patent granted on a complete specification counts its term from the provisional's filing date. */

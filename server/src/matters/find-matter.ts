@@ -1,6 +1,9 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import { matterCardFields, type MatterSummary } from '@mohar/domain/matters/contract';
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { isActive, isLost, MATTER_STATUSES, type MatterStatus } from '@mohar/domain/matters/status';
+import { type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import type { Person } from '../platform/access/members';
+import { visibleTo } from '../platform/access/visible-to';
 import type { DB, Matters } from '../platform/tables';
 import type { Work } from '../platform/work';
 
@@ -9,7 +12,16 @@ export type MatterCardRow = Pick<Matter, keyof MatterSummary>;
 
 export const CARD_COLUMNS = Object.keys(matterCardFields) as (keyof MatterSummary)[];
 
-export const matterIsActive = sql<boolean>`(matters.status between 'submitted' and 'hearing' and not matters.is_continued)`;
+/** One of the domain's tests of a status, as SQL. */
+export function statusIs(
+  test: (status: MatterStatus) => boolean,
+  column: string = 'matters.status',
+): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} in (${sql.join(MATTER_STATUSES.filter(test).map(sql.lit))})`;
+}
+
+export const matterIsUnderWay = sql<boolean>`(${statusIs(isActive)} and not matters.is_continued)`;
+export const matterIsEngaged = sql<boolean>`(not matters.is_tracked and (${matterIsUnderWay} or (${statusIs(isLost)} and not matters.is_closed)))`;
 
 export function cardOf(matter: Matter): MatterCardRow {
   return Object.fromEntries(CARD_COLUMNS.map((column) => [column, matter[column]])) as MatterCardRow;
@@ -21,22 +33,22 @@ function selectMatter({ db }: Work, matterId: string): MatterQuery {
   return db.selectFrom('matters').selectAll().where('id', '=', matterId);
 }
 
-function selectMatterFor(work: Work, userId: string, matterId: string): MatterQuery {
-  return selectMatter(work, matterId).where((where) => where.or({ userId, expertId: userId }));
+function selectMatterFor(work: Work, person: Person, matterId: string): MatterQuery {
+  return selectMatter(work, matterId).where(visibleTo(person, 'matters'));
 }
 
 function takeMatter(query: MatterQuery): Promise<Matter> {
   return query.executeTakeFirstOrThrow(() => notFound('matter'));
 }
 
-/** The matter, for its owner or its present expert. */
-export function findMatterFor(work: Work, userId: string, matterId: string): Promise<Matter> {
-  return takeMatter(selectMatterFor(work, userId, matterId));
+/** The matter, for someone who can see it. */
+export function findMatterFor(work: Work, person: Person, matterId: string): Promise<Matter> {
+  return takeMatter(selectMatterFor(work, person, matterId));
 }
 
 /** The same, and no other transaction changes it until this one ends. */
-export function lockMatterFor(work: Work, userId: string, matterId: string): Promise<Matter> {
-  return takeMatter(selectMatterFor(work, userId, matterId).forNoKeyUpdate());
+export function lockMatterFor(work: Work, person: Person, matterId: string): Promise<Matter> {
+  return takeMatter(selectMatterFor(work, person, matterId).forNoKeyUpdate());
 }
 
 /** With no access check: for the admin, jobs and hooks. */

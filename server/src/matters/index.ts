@@ -4,7 +4,7 @@ import type { Grants } from '../orders/grant';
 import type { FeatureHost } from '../platform/feature-host';
 import { enqueue } from '../platform/jobs';
 import { advanceMatter } from './advance-matter';
-import { askForExpert, assignMatter } from './assign-matter';
+import { askForExpert, assignOrder } from './assign-matter';
 import { assignWaitingMatters, waitEndedJob } from './assign-waiting-matters';
 import { findUsesInMatters } from './attach-document';
 import { continueProvisional } from './continue-provisional';
@@ -14,6 +14,7 @@ import { cardOf } from './find-matter';
 import { countMatters, listAllMatters, listMatters } from './list-matters';
 import { matterMoved } from './move-matter';
 import { readTimeline } from './read-timeline';
+import { requireOwnNumbers } from './require-own-numbers';
 import { takeBackMove } from './take-back-move';
 import { withdrawMatter } from './withdraw-matter';
 
@@ -40,13 +41,14 @@ export function registerMatters({ routes, jobs, hooks, settings }: FeatureHost):
   );
   routes.handle(mattersApi.listAll, ({ work, query }) => listAllMatters(work, query));
   routes.handle(mattersApi.assign, ({ work, actor, params, body }) =>
-    assignMatter(work, params.matterId, body.expertId, actor.id).then(cardOf),
+    assignOrder(work, params.matterId, body.expertId, actor.id, body.ifUnassigned).then(cardOf),
   );
 
   hooks.on(documentUsesWanted, async (work, { documentId, uses }) => {
     uses.push(...(await findUsesInMatters(work, documentId)));
   });
 
+  hooks.on(matterMoved, requireOwnNumbers);
   hooks.on(matterMoved, continueProvisional);
 
   const { autoAssignSeconds } = settings;

@@ -6,6 +6,7 @@ import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { requestsApi } from '@mohar/domain/requests/contract';
+import { typed } from '@mohar/domain/wording/compose';
 import { download, samplePng, upload } from '@mohar/test/support/documents';
 import { samplePatent, sampleTrademark } from '@mohar/test/support/intakes';
 import { assignedMatter, filedMatter, paidMatter, registeredMatter } from '@mohar/test/support/matters';
@@ -21,7 +22,7 @@ const server = await serverForFile();
 const titles = (items) => items.map(({ title }) => title);
 const refusedMove = ({ expert, params }, body) => expert.refusal(mattersApi.move, { params, body });
 const outside = {
-  type: 'trademark',
+  right: 'trademark',
   title: 'Old Mill',
   registrationNo: '1234567',
   registeredOn: '2020-02-02',
@@ -158,15 +159,16 @@ describe('mistakes', () => {
 
   test('a correction records the old value and the reason, and the expiry follows the date', async () => {
     server.clock.set('2026-03-05T06:00:00Z');
-    const { expert, params, read } = await registeredMatter(server);
+    const { expert, params, read } = await registeredMatter(server, { applicationNo: '5123466' });
     const body = { applicationNo: '5123465', filedOn: '3 March 2026', reason: 'As on the receipt' };
     expect(
       (await expert.refusal(mattersApi.correct, { params, body: { ...body, reason: '' } })).fields,
     ).toEqual({ reason: 'Give the reason' });
     expect((await expert.call(mattersApi.correct, { params, body })).expiresOn).toBe('2036-03-03');
     expect((await read()).timeline[0].note.split('\n')).toEqual([
-      'Application number: 5123465 (was 5123456)',
+      'Application number: 5123465 (was 5123466)',
       'Filing date: 3 Mar 2026 (was 5 Mar 2026)',
+      'Registration number: 5123465 (was 5123466)',
       'Valid until: 3 Mar 2036 (was 5 Mar 2036)',
       'Reason: As on the receipt',
     ]);
@@ -178,7 +180,7 @@ describe('mistakes', () => {
     await addTimelineEntry(
       server.beginWork(),
       { id },
-      { title: 'Advertised', happenedOn: '2026-06-01', actorId: null },
+      { title: typed('Advertised'), happenedOn: '2026-06-01', actorId: null },
     );
     const first = await owner.call(mattersApi.timeline, { params, query: { limit: 3 } });
     expect(first.items[0]).toMatchObject({ kind: 'entry', happenedOn: '2026-06-01', toStatus: null });
@@ -187,7 +189,9 @@ describe('mistakes', () => {
     ).toEqual(['Submitted']);
 
     const { db } = server;
-    await expect(db.updateTable('timelineEvents').set({ note: '' }).execute()).rejects.toThrow('append-only');
+    await expect(db.updateTable('timelineEvents').set({ note: null }).execute()).rejects.toThrow(
+      'append-only',
+    );
     await expect(db.deleteFrom('timelineEvents').execute()).rejects.toThrow('append-only');
     await server.settle();
     await db.deleteFrom('users').where('id', '=', owner.id).execute();
@@ -200,10 +204,13 @@ describe('mistakes', () => {
 test("a timeline entry's document is shown only while it is attached", async () => {
   const { id, owner, expert, params, read } = await filedMatter(server);
   const { id: documentId, name } = await upload(owner);
-  await addTimelineEntry(server.beginWork(), { id }, { title: 'Opposed', actorId: null, documentId });
-  expect((await read(expert)).timeline[0].document).toEqual({ id: documentId, name });
+  const enter = (entry) =>
+    addTimelineEntry(server.beginWork(), { id }, { title: typed('Opposed'), actorId: null, ...entry });
+  await enter({ undoesId: await enter({ documentId }) });
+  const shown = async () => (await read(expert)).timeline.flatMap(({ document }) => document ?? []);
+  expect(await shown()).toEqual([{ id: documentId, name }]);
   await owner.call(requestsApi.detach, { params: { ...params, documentId } });
-  expect((await read(expert)).timeline.filter(({ document }) => document)).toEqual([]);
+  expect(await shown()).toEqual([]);
 });
 
 describe('assignment', () => {
@@ -263,7 +270,7 @@ describe('assignment', () => {
 
   test('a registration obtained elsewhere gets an expert when its owner asks', async () => {
     const [owner] = [await server.applicant(), await server.expert()];
-    const [{ id: matterId }] = await addRegistrations(server.beginWork(), owner.id, [outside]);
+    const [{ id: matterId }] = await addRegistrations(server.beginWork(), [{ ...outside, userId: owner.id }]);
     const read = () => owner.call(overviewApi.matter, { params: { matterId } });
     expect(await read()).toMatchObject({
       status: 'registered',
@@ -293,15 +300,15 @@ test("the list and Home show only the owner's matters, filtered, searched and co
     counts: { all: 0 },
     hasPaid: false,
   });
-  await addRegistrations(server.beginWork(), owner.id, [outside]);
-  await filedMatter(server, { owner, intake: { markText: '100% कमल' } });
+  await addRegistrations(server.beginWork(), [{ ...outside, userId: owner.id }]);
+  await filedMatter(server, { owner, applicationNo: '5129876', intake: { markText: '100% कमल' } });
   await assignedMatter(server, { owner, type: 'copyright' });
 
   const find = async (query) => titles((await owner.call(mattersApi.list, { query })).items);
   expect(await find({ status: 'active' })).toEqual(['Monsoon Letters', '100% कमल']);
   expect(await find({ type: 'trademark', status: 'registered' })).toEqual(['Old Mill']);
   expect(await find({ search: ' monsoon  LET' })).toEqual(['Monsoon Letters']);
-  for (const search of ['%', 'कमल', '512 3456']) expect(await find({ search })).toEqual(['100% कमल']);
+  for (const search of ['%', 'कमल', '512 9876']) expect(await find({ search })).toEqual(['100% कमल']);
   const { next } = await owner.call(mattersApi.list, { query: { limit: 2 } });
   expect(await find({ cursor: next })).toEqual(['Old Mill']);
   expect(await owner.call(mattersApi.counts, { query: { search: 'mill' } })).toEqual({

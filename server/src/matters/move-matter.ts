@@ -1,10 +1,15 @@
-import { dayInIndia } from '@mohar/domain/india/dates';
+import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { matterEvents } from '@mohar/domain/matters/contract';
-import { type MoveCause, requireMove } from '@mohar/domain/matters/moves';
-import { EXPERT_NEXT_STEPS, nextStep } from '@mohar/domain/matters/next-step';
+import { intakeOf } from '@mohar/domain/matters/intake-of';
+import { closesFile, type MoveCause, requireMove } from '@mohar/domain/matters/moves';
+import { expertsNext, statusMeaning } from '@mohar/domain/matters/status-meaning';
 import { matterLink, type MatterStatus } from '@mohar/domain/matters/status';
 import { symbolNotice } from '@mohar/domain/matters/symbols';
-import { statusName } from '@mohar/domain/matters/wording';
+import { statusPhrase } from '@mohar/domain/matters/wording';
+import type { WaitingNeed } from '@mohar/domain/notifications/needs';
+import { describeRenewed } from '@mohar/domain/renewals/wording';
+import { lines, linesIfAny } from '@mohar/domain/wording/compose';
+import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { type Notice, notifyAll } from '../notifications/notify';
 import { announce, type Hook } from '../platform/hooks';
 import { publish } from '../platform/realtime';
@@ -12,77 +17,112 @@ import type { Work } from '../platform/work';
 import { changeMatter, type MatterChanges } from './change-matter';
 import type { Matter } from './find-matter';
 
-/** Runs inside the transaction of every move, take-back and correction. A correction keeps the status. */
-export const matterMoved: Hook<{
+export interface MatterMove {
   before: Matter;
   matter: Matter;
   how: 'move' | 'take_back' | 'correction';
+  /** Only a move has one. */
+  cause?: MoveCause;
   actorId: string | null;
-}> = { name: 'matter.moved' };
+}
+
+/** Runs inside the transaction of every move, take-back and correction. A correction keeps the status. */
+export const matterMoved: Hook<MatterMove> = { name: 'matter.moved' };
 
 interface StatusChange {
   to: MatterStatus;
   /** Null when the system acted. */
   actorId: string | null;
-  /** Shown on the timeline and in the notification. */
-  note?: string | null;
+  /** Shown on the timeline and in the notification. A string is what a person typed. */
+  note?: Phrase | string | null;
   /** Other columns that change with the status. */
   changes?: MatterChanges;
 }
 
-/** Moves a matter that the caller's transaction has locked, and tells both people. */
-export function moveMatter(
-  work: Work,
-  matter: Matter,
-  move: StatusChange & { by: MoveCause },
-): Promise<Matter> {
-  requireMove(matter, move.to, move.by);
-  const title = move.by === 'withdrawal' ? 'Withdrawn' : statusName({ ...matter, status: move.to });
-  return writeStatus(work, matter, move, { kind: 'move', cause: move.by, title });
-}
+type Grounds = { by: MoveCause; undoesId?: never } | { by?: never; undoesId: string };
 
-export async function writeStatus(
+/** What the owner has to see to, on reaching a status with the file still open. */
+const NEEDS: Partial<Record<MatterStatus, WaitingNeed['kind']>> = {
+  info_needed: 'request',
+  objected: 'objection',
+  hearing: 'objection',
+  refused: 'objection',
+  abandoned: 'objection',
+};
+
+/** The one way to change a status, by a move or by taking one back. The caller's transaction has locked the matter. */
+export async function moveMatter(
   work: Work,
   before: Matter,
-  { to, actorId, note, changes }: StatusChange,
-  event: { title: string } & ({ kind: 'move'; cause: MoveCause } | { kind: 'take_back'; undoesId: string }),
+  { to, actorId, note, changes, by: cause, undoesId }: StatusChange & Grounds,
 ): Promise<Matter> {
-  const matter = await changeMatter(work, before.id, { ...changes, status: to });
+  if (cause) requireMove(before, to, cause);
+  const isClosed = cause !== undefined && closesFile(before, to, cause);
+  await work.db.updateTable('matters').set({ status: to, isClosed }).where('id', '=', before.id).execute();
+  const matter = await changeMatter(work, before.id, changes ?? {});
+  const move = { before, matter, how: cause ? 'move' : 'take_back', cause, actorId } as const;
+  const event = { kind: move.how, cause, undoesId, title: titleOf(move), note: linesIfAny(note) };
   const { id: matterId, userId, expertId } = matter;
   await work.db
     .insertInto('timelineEvents')
-    .values({ ...event, matterId, fromStatus: before.status, toStatus: to, note, actorId, at: work.now })
+    .values({ ...event, matterId, fromStatus: before.status, toStatus: to, actorId, at: work.now })
     .execute();
   await publish(work, [userId, expertId], matterEvents.statusChanged, { matterId, from: before.status, to });
-
-  const today = dayInIndia(work.now);
-  const symbol = symbolNotice(matter, today);
-  const newSymbol = symbol === symbolNotice(before, today) ? undefined : symbol?.title;
-  const body = [newSymbol, note].filter(Boolean).join('. ') || nextStep(matter, today);
-  const isRoutine = event.kind === 'move' && (to === 'submitted' || to === 'in_review');
-  const notices = [{ ...matterNotice(matter, userId, event.title, body), mail: !isRoutine }];
-  // Assignment sends the expert a notice of its own.
-  if (before.expertId && before.expertId !== actorId) {
-    const brief = note ?? EXPERT_NEXT_STEPS[to];
-    notices.push({ ...matterNotice(matter, before.expertId, event.title, brief), mail: !isRoutine });
-  }
-  await notifyAll(work, notices);
-
-  await announce(work, matterMoved, { before, matter, how: event.kind, actorId });
+  await notifyAll(work, noticesOf(move, event.note, dayInIndia(work.now)));
+  await announce(work, matterMoved, move);
   return matter;
+}
+
+function titleOf({ matter, cause }: MatterMove): Phrase {
+  if (!cause) return phrase('matters.backTo', { status: statusPhrase(matter) });
+  if (cause === 'appeal') return phrase('matters.reopened');
+  return cause === 'withdrawal' ? phrase('matters.withdrawn') : statusPhrase(matter);
+}
+
+function newsForOwner({ before, matter }: MatterMove, note: Phrase | null, today: Day): Phrase {
+  const renewal = matter.status === 'registered' && intakeOf(matter, 'renewal');
+  const renewed = renewal && describeRenewed(renewal);
+  if (renewed) return lines(renewed, note);
+  const gained = symbolNotice(matter, today)?.symbol;
+  if (!gained || gained === symbolNotice(before, today)?.symbol) return note ?? statusMeaning(matter, today);
+  const symbol = phrase(`matters.symbol.${gained}`);
+  return note ? phrase('matters.symbolAndNote', { symbol, note }) : symbol;
+}
+
+function noticesOf(move: MatterMove, note: Phrase | null, today: Day): Notice[] {
+  const { before, matter, how, actorId } = move;
+  const { status, userId, isClosed } = matter;
+  const mail = how !== 'move' || (status !== 'submitted' && status !== 'in_review');
+  const needs = needsOf(matter, !isClosed && NEEDS[status]);
+  const notices: Notice[] = [
+    { ...matterNotice(matter, userId, titleOf(move), newsForOwner(move, note, today)), mail, needs },
+  ];
+  // Assignment sends the expert a notice of its own.
+  if (before.expertId) {
+    const brief = note ?? expertsNext(matter, status);
+    notices.push({ ...matterNotice(matter, before.expertId, titleOf(move), brief), mail, exceptId: actorId });
+  }
+  return notices;
+}
+
+export function needsOf(
+  { id, title }: Pick<Matter, 'id' | 'title'>,
+  kind?: WaitingNeed['kind'] | false,
+): Notice['needs'] {
+  return kind ? [{ kind, key: id, about: title }] : undefined;
 }
 
 /** A notice that names the matter and opens it. */
 export function matterNotice(
   matter: Pick<Matter, 'id' | 'title'>,
   userId: string,
-  headline: string,
-  body: string,
+  headline: Phrase,
+  body: Phrase,
 ): Notice {
   return {
     userId,
     topic: 'matters',
-    title: `${headline}: ${matter.title}`,
+    title: phrase('matters.notice', { headline, matter: matter.title }),
     body,
     link: matterLink(matter.id),
   };

@@ -1,12 +1,16 @@
-import { matterLink } from '@mohar/domain/matters/status';
+import { awaitsFiling, matterLink, serviceOf } from '@mohar/domain/matters/status';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { findUserBy } from '../accounts/users';
 import type { OrderRow } from '../orders/grant';
 import { toJson } from '../platform/database';
 import type { Work } from '../platform/work';
 import { openThread } from '../threads/threads';
-import type { Matter } from './find-matter';
+import { findLead } from './bought-together';
+import { type Matter, statusIs } from './find-matter';
 import { moveMatter } from './move-matter';
+import { titleSounds } from '@mohar/domain/similarity/title-sounds';
 
-type Opening = Pick<Matter, 'type' | 'kind'> &
+type Opening = Pick<Matter, 'right' | 'kind'> &
   Partial<Pick<Matter, 'niceClass' | 'parentId' | 'isProvisional'>>;
 
 /** For a grant's `fulfil`: a submitted matter with the order's title and intake, and its thread. */
@@ -24,9 +28,11 @@ export async function openMatter(work: Work, order: OrderRow, opening: Opening):
     .insertInto('matters')
     .values({
       ...opening,
+      type: serviceOf(opening),
       id,
       userId,
       title,
+      titleSounds: titleSounds(title),
       threadId: thread.id,
       orderId: order.id,
       intake: toJson(order.intake),
@@ -36,7 +42,9 @@ export async function openMatter(work: Work, order: OrderRow, opening: Opening):
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return moveMatter(work, draft, { to: 'submitted', by: 'payment', actorId: userId });
+  const buyer = await findUserBy(work, 'id', order.placedBy ?? userId);
+  const changes = { leadId: await findLead(work, draft, order.basketId) };
+  return moveMatter(work, draft, { to: 'submitted', by: 'payment', actorId: buyer?.id ?? null, changes });
 }
 
 /** For a grant's `revoke`: closes the order's matter, unless it has been filed. */
@@ -45,7 +53,7 @@ export async function abandonRefundedMatter(work: Work, order: OrderRow): Promis
     .selectFrom('matters')
     .selectAll()
     .where('orderId', '=', order.id)
-    .where('status', '<', 'filed')
+    .where(statusIs(awaitsFiling))
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!unfiled) return;
@@ -53,6 +61,6 @@ export async function abandonRefundedMatter(work: Work, order: OrderRow): Promis
     to: 'abandoned',
     by: 'refund',
     actorId: null,
-    note: 'The order was refunded',
+    note: phrase('matters.refunded'),
   });
 }

@@ -1,12 +1,13 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict } from '@mohar/domain/contract/refusal';
 import type { mattersApi } from '@mohar/domain/matters/contract';
-import { awaitsFiling, type MatterStatus } from '@mohar/domain/matters/status';
+import { EXPERT_CAUSES } from '@mohar/domain/matters/moves';
+import { awaitsFiling, isLost, type MatterStatus } from '@mohar/domain/matters/status';
 import { statusName } from '@mohar/domain/matters/wording';
 import { inTransaction, type Work } from '../platform/work';
 import type { MatterChanges } from './change-matter';
-import { lockMatterFor, type Matter } from './find-matter';
-import { writeStatus } from './move-matter';
+import { lockMatterFor, type Matter, statusIs } from './find-matter';
+import { moveMatter } from './move-matter';
 import { selectStandingMove } from './read-timeline';
 
 const CLEARED_ON_LEAVING: Partial<Record<MatterStatus, MatterChanges>> = {
@@ -27,19 +28,14 @@ export function takeBackMove(
       throw conflict('status_changed', `This matter has since moved to “${statusName(matter)}”`);
     }
     const move = await selectStandingMove(work.db, matterId).executeTakeFirst();
-    if (move?.cause !== 'expert' || !move.fromStatus) {
+    if (!move?.cause || !EXPERT_CAUSES.includes(move.cause) || !move.fromStatus) {
       throw conflict('nothing_to_take_back', 'Only a move made by an expert can be taken back');
     }
     const to = move.fromStatus;
-    const changes = CLEARED_ON_LEAVING[status];
+    const changes = move.cause === 'appeal' ? undefined : CLEARED_ON_LEAVING[status];
     if (changes) await requireNoDependant(work, matter);
     if (awaitsFiling(to)) await requireStillPaid(work, matter);
-    return writeStatus(
-      work,
-      matter,
-      { to, actorId: expertId, note: reason, changes },
-      { kind: 'take_back', undoesId: move.id, title: `Back to “${statusName({ ...matter, status: to })}”` },
-    );
+    return moveMatter(work, matter, { to, undoesId: move.id, actorId: expertId, note: reason, changes });
   });
 }
 
@@ -48,7 +44,7 @@ async function requireNoDependant({ db }: Work, matter: Matter): Promise<void> {
     .selectFrom('matters')
     .select('title')
     .where('parentId', '=', matter.id)
-    .$if(!matter.isContinued, (children) => children.where('status', 'not in', ['refused', 'abandoned']))
+    .$if(!matter.isContinued, (children) => children.where(statusIs((status) => !isLost(status))))
     .executeTakeFirst();
   if (dependant) {
     throw conflict(

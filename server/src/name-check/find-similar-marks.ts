@@ -6,7 +6,7 @@ import { searchRegister } from '../register/search-register';
 
 export type FoundMark = SimilarMark & { pictureId: string | null };
 
-// Far more are read than shown, so that copies of a common name in other trades crowd out no nearer rival.
+// Far more are read than shown, so that dead marks and copies in other trades crowd out no nearer rival.
 const MARKS_READ = 100;
 const SHOWN_FROM_NEAR_CLASSES = 15;
 const SHOWN_FROM_OTHER_CLASSES = 5;
@@ -17,8 +17,12 @@ function shortened(goods: string): string {
   return letters.length > GOODS_LETTERS ? `${letters.slice(0, GOODS_LETTERS).join('').trimEnd()}…` : goods;
 }
 
-async function ownNumbersAmong({ db }: Work, userId: string, numbers: string[]): Promise<(string | null)[]> {
-  if (numbers.length === 0) return [];
+async function ownNumbersAmong(
+  { db }: Work,
+  userId: string | null,
+  numbers: string[],
+): Promise<(string | null)[]> {
+  if (!userId || numbers.length === 0) return [];
   const own = await db
     .selectFrom('matters')
     .select(['applicationNo', 'registrationNo'])
@@ -31,12 +35,13 @@ async function ownNumbersAmong({ db }: Work, userId: string, numbers: string[]):
 /** Null for a name that holds nothing to compare. */
 export async function findSimilarMarks(
   work: Work,
-  ownerId: string,
+  ownerId: string | null,
   text: string,
   niceClass: number,
+  goods: string | null,
 ): Promise<FoundMark[] | null> {
   if (readWords(text).length === 0) return null;
-  const matches = await searchRegister(work.db, { text, classes: [niceClass], limit: MARKS_READ });
+  const matches = await searchRegister(work.db, { text, classes: [niceClass], goods, limit: MARKS_READ });
   const ownNumbers = await ownNumbersAmong(
     work,
     ownerId,

@@ -1,7 +1,8 @@
 import { notFound } from '@mohar/domain/contract/refusal';
-import type { TrademarkIntake } from '@mohar/domain/intake/trademark';
+import { markAppliedFor } from '@mohar/domain/matters/intake-of';
 import { markMatterStale } from '../matters/change-matter';
 import { findMatterFor, type Matter } from '../matters/find-matter';
+import { asAccount } from '../platform/access/members';
 import { enqueue, type Job } from '../platform/jobs';
 import type { Work } from '../platform/work';
 import { checkName } from './check-name';
@@ -14,7 +15,7 @@ export async function queueOrderReport(
   work: Work,
   { before, matter }: { before: Matter; matter: Matter },
 ): Promise<void> {
-  if (before.status === 'draft' && matter.type === 'trademark' && matter.kind === 'application')
+  if (before.status === 'draft' && markAppliedFor(matter))
     await enqueue(work, orderReportJob, { matterId: matter.id });
 }
 
@@ -23,14 +24,15 @@ export async function saveOrderReport(work: Work, matterId: string): Promise<voi
   const order = await work.db
     .selectFrom('matters')
     .innerJoin('orders', 'orders.id', 'matters.orderId')
-    .select(['orders.id as orderId', 'matters.userId', 'orders.intake'])
+    .select(['orders.id as orderId', 'matters.userId', 'matters.kind', 'orders.intake'])
     .where('matters.id', '=', matterId)
     .executeTakeFirst();
-  if (!order) return;
-  const { intake, ...owner } = order;
-  const report = await checkName(work, owner.userId, intake as TrademarkIntake);
+  const intake = order && markAppliedFor(order);
+  if (!intake) return;
+  const owner = { userId: order.userId, orderId: order.orderId };
+  const report = await checkName(work, owner.userId, intake);
   await saveReport(work, owner, report);
-  await markMatterStale(work, await findMatterFor(work, owner.userId, matterId));
+  await markMatterStale(work, await findMatterFor(work, asAccount(owner.userId), matterId));
 }
 
 export async function findOrderReport(work: Work, userId: string, matterId: string): Promise<SavedReport> {

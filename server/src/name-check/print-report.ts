@@ -1,21 +1,24 @@
 import { classLabel } from '@mohar/domain/classes/nice-classes';
 import type { GroundWarning } from '@mohar/domain/grounds/warning';
-import { dayInIndia, formatInstant } from '@mohar/domain/india/dates';
+import { dayInIndia } from '@mohar/domain/india/dates';
 import {
-  CLOSENESS_LABELS,
   describeApplication,
   factsOfMark,
   OFFICIAL_SEARCH_URL,
-  REPORT_WORDS,
   whyNotSearched,
 } from '@mohar/domain/name-check/wording';
 import { describeCoverage } from '@mohar/domain/register/describe-coverage';
-import type { Block } from '../pdf/blocks';
+import { type Block, type PdfContent } from '../pdf/blocks';
 import { renderPdf } from '../pdf/render-pdf';
 import type { Report } from './check-name';
 import type { FoundMark } from './find-similar-marks';
+import { phrase, say, word } from '@mohar/domain/wording/phrase';
+import { worded } from '@mohar/domain/wording/worded';
+import { sentences } from '@mohar/domain/wording/compose';
+import { inLanguage } from '@mohar/domain/wording/current-language';
+import type { Language } from '@mohar/domain/wording/languages';
 
-type PictureReader = (fileId: string) => Promise<Buffer>;
+type PictureReader = (fileId: string) => Promise<Buffer | undefined>;
 
 function paragraph(text: string, style?: 'strong' | 'note'): Block {
   return { kind: 'paragraph', text, style };
@@ -28,61 +31,82 @@ function section(text: string, blocks: Block[], whenEmpty?: string): Block[] {
 
 function warningBlocks({ title, explanation, provision, suggestion }: GroundWarning): Block[] {
   const facts = [
-    { label: 'Why', value: explanation },
-    { label: 'Provision', value: provision },
-    { label: 'What to do', value: suggestion },
+    { label: say('names.report.why'), value: explanation },
+    { label: say('names.report.provision'), value: provision },
+    { label: say('names.report.remedy'), value: suggestion },
   ];
   return [paragraph(title, 'strong'), { kind: 'facts', facts }];
 }
 
-async function markBlocks(similar: FoundMark, readPicture: PictureReader): Promise<Block[]> {
+function markBlocks(similar: FoundMark, picture: Buffer | undefined): Block[] {
   const facts = [
-    { label: 'Application', value: describeApplication(similar) },
+    { label: say('names.report.application'), value: describeApplication(similar) },
     ...factsOfMark(similar),
-    { label: 'Why', value: similar.reasons.map((reason) => `${reason}.`).join(' ') },
-    { label: 'Note', value: similar.readFromPicture ? REPORT_WORDS.readFromPicture : null },
+    {
+      label: say('names.report.why'),
+      value: similar.reasons.map((clause) => say('names.sentence', { clause })).join(' '),
+    },
+    {
+      label: say('names.report.note'),
+      value: similar.readFromPicture ? say('names.report.readFromPicture') : null,
+    },
   ];
-  const title = `${similar.mark} (${CLOSENESS_LABELS[similar.closeness].toLowerCase()})`;
-  const picture = similar.pictureId && (await readPicture(similar.pictureId));
+  const title = `${similar.mark} · ${say(`names.closeness.${similar.closeness}`)}`;
   return [
     picture ? { kind: 'picture', title, picture } : paragraph(title, 'strong'),
     { kind: 'facts', facts },
   ];
 }
 
-export async function printReport(report: Report, readPicture: PictureReader): Promise<Buffer> {
-  const { markText, checkedAt, risk, similarMarks, coverage } = report;
+function layOut(report: Report, pictures: (Buffer | undefined)[]): PdfContent {
+  const { markText, checkedAt, risk, warnings, similarMarks, forgottenClasses, coverage } = worded(report);
   const searched = describeCoverage(coverage, dayInIndia(checkedAt));
-  const marks =
-    similarMarks && (await Promise.all(similarMarks.map((mark) => markBlocks(mark, readPicture))));
+  const marks = similarMarks?.map((mark, at) => markBlocks(mark, pictures[at]));
   const subject = [
-    { label: 'Name', value: markText },
-    { label: 'Class', value: classLabel(report.niceClass) },
-    { label: 'Goods or services', value: report.description },
+    { label: say('names.report.name'), value: markText },
+    { label: say('common.class'), value: classLabel(report.niceClass) },
+    { label: say('names.mark.goods'), value: report.description },
   ];
-  return renderPdf({
-    title: 'Name check',
-    subtitle: `Checked on ${formatInstant(checkedAt)}`,
-    footer: `Name check: ${markText}`,
+  return {
+    title: say('names.report.title'),
+    subtitle: say('names.report.checkedAt', { at: checkedAt }),
+    footer: say('names.report.footer', { markText }),
     createdAt: new Date(checkedAt),
     blocks: [
       { kind: 'facts', facts: subject },
       ...section(risk.title, [{ kind: 'clauses', items: risk.reasons }]),
-      ...section(REPORT_WORDS.groundsTitle, report.warnings.flatMap(warningBlocks), REPORT_WORDS.noGrounds),
       ...section(
-        REPORT_WORDS.marksTitle,
-        marks?.flat() ?? [paragraph(whyNotSearched(coverage.entries))],
-        REPORT_WORDS.noMarks,
+        say('names.report.groundsTitle'),
+        warnings.flatMap(warningBlocks),
+        say('names.report.noGrounds'),
       ),
       ...section(
-        REPORT_WORDS.forgottenTitle,
-        report.forgottenClasses.map(({ reason }) => paragraph(reason)),
+        say('names.report.marksTitle'),
+        marks?.flat() ?? [paragraph(word(whyNotSearched(coverage.entries)))],
+        say('names.report.noMarks'),
       ),
-      ...section(REPORT_WORDS.coverageTitle, [
-        paragraph(`${searched.title}. ${searched.message}`),
-        paragraph(`Search IP India’s own register too: ${OFFICIAL_SEARCH_URL}`),
-        paragraph(REPORT_WORDS.caveat, 'note'),
+      ...section(
+        say('names.report.forgottenTitle'),
+        forgottenClasses.map(({ reason }) => paragraph(reason)),
+      ),
+      ...section(say('names.report.coverageTitle'), [
+        paragraph(word(sentences(phrase('names.sentence', { clause: searched.title }), searched.message))),
+        paragraph(say('names.report.searchToo', { url: OFFICIAL_SEARCH_URL })),
+        paragraph(say('names.report.caveat'), 'note'),
       ]),
     ],
-  });
+  };
+}
+
+export async function printReport(
+  report: Report,
+  language: Language,
+  readPicture: PictureReader,
+): Promise<Buffer> {
+  const pictures = await Promise.all(
+    (report.similarMarks ?? []).map(async ({ pictureId }) =>
+      pictureId ? readPicture(pictureId) : undefined,
+    ),
+  );
+  return renderPdf({ ...inLanguage(language, () => layOut(report, pictures)), language });
 }

@@ -1,6 +1,8 @@
 import type { Page, PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
+import { translatedText } from '@mohar/domain/contract/translations';
 import type { Headline } from '@mohar/domain/news/contract';
+import type { Phrase } from '@mohar/domain/wording/phrase';
 import type { NotNull, Selectable } from 'kysely';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
@@ -9,13 +11,29 @@ import type { Work } from '../platform/work';
 
 export type PostRow = Selectable<NewsPosts>;
 
-export function listHeadlines({ db, now }: Work, page: PageQuery): Promise<Page<Sendable<Headline>>> {
+/** One of a post's texts, in its reader's language where the admin gave one. */
+export function textOf<Name extends 'title' | 'summary' | 'bodyHtml'>(
+  post: Pick<PostRow, NoInfer<Name> | 'translations'>,
+  name: Name,
+): Phrase {
+  return translatedText(post[name], post.translations, (texts) => texts[name]);
+}
+
+export async function listHeadlines({ db, now }: Work, page: PageQuery): Promise<Page<Sendable<Headline>>> {
   const published = db
     .selectFrom('newsPosts')
-    .select(['id', 'title', 'summary', 'readingMinutes', 'publishedAt'])
+    .select(['id', 'title', 'summary', 'translations', 'readingMinutes', 'publishedAt'])
     .where('publishedAt', '<=', now)
     .$narrowType<{ publishedAt: NotNull }>();
-  return readPage(published, page, { by: ['publishedAt', 'id'], direction: 'desc' });
+  const { items, next } = await readPage(published, page, { by: ['publishedAt', 'id'], direction: 'desc' });
+  const headlines = items.map((post) => ({
+    id: post.id,
+    title: textOf(post, 'title'),
+    summary: textOf(post, 'summary'),
+    readingMinutes: post.readingMinutes,
+    publishedAt: post.publishedAt,
+  }));
+  return { items: headlines, next };
 }
 
 export function listPosts({ db }: Work, page: PageQuery): Promise<Page<PostRow>> {

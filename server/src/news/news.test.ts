@@ -1,3 +1,4 @@
+import { pathOf } from '@mohar/domain/contract/endpoint';
 import { addMilliseconds, HOUR_MS } from '@mohar/domain/india/dates';
 import { newsApi } from '@mohar/domain/news/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
@@ -52,6 +53,28 @@ test('a draft is previewed, stays a draft when edited, and leaves no notificatio
   expect(await reader.refusal(newsApi.write, { body: SAMPLE_POST })).toMatchObject({ status: 403 });
 });
 
+test('a notification opens its post, and follows it when it is corrected, unpublished and published again', async () => {
+  const post = await writePost(admin, { title: 'Fees doubled' });
+  const told = async () => {
+    await server.settle();
+    return (await reader.call(notificationsApi.list)).items.filter(
+      ({ link }) => link === `/news?postId=${post.id}`,
+    );
+  };
+  expect(await told()).toMatchObject([{ title: 'Fees doubled' }]);
+  await reader.call(notificationsApi.markAllRead);
+  await edit(post, { title: 'Fees unchanged', summary: 'We were wrong.' });
+  expect(await told()).toMatchObject([
+    { title: 'Fees unchanged', body: 'We were wrong.', readAt: expect.any(String) },
+  ]);
+  for (const hidden of [{ isDraft: true }, { publishedAt: addMilliseconds(server.clock.now(), HOUR_MS) }]) {
+    await edit(post, hidden);
+    expect(await told()).toEqual([]);
+    await edit(post, { publishedAt: server.clock.now() });
+    expect(await told()).toHaveLength(1);
+  }
+});
+
 test('an article keeps its text and structure, and nothing that runs or tracks', async () => {
   const post = await writePost(admin, {
     title: '<b>™ & ®</b>',
@@ -74,8 +97,38 @@ test('every reader is told, however many pages of them there are', async () => {
     select 'applicant', 'Reader', '+91' || (6000000000 + n), 'Goa', now(), now() from generate_series(1, 510) n`;
   await server.settle();
   await crowd.execute(server.db);
-  await writePost(admin, { title: 'For everyone' });
+  const post = await writePost(admin, { title: 'For everyone' });
   await server.settle();
-  const told = server.db.selectFrom('notifications').select('userId').where('title', '=', 'For everyone');
+  const told = server.db
+    .selectFrom('notifications')
+    .select('userId')
+    .where('onceKey', '=', `news:${post.id}`);
   expect(await told.execute()).toHaveLength(511);
+});
+
+test('a Hindi reader gets each text that has Hindi, cleaned, and the English of the rest', async () => {
+  const hi = { title: 'नई <फ़ीस>', summary: ' ', bodyHtml: '<p>अप्रैल से {लागू}</p><script>alert(1)</script>' };
+  const post = await writePost(admin, { title: 'New fees', translations: { hi } });
+  const read = (path, language) =>
+    fetch(`${server.url}${pathOf(newsApi.list)}${path}`, { headers: { 'accept-language': language } });
+  const page = async (query, language) => (await read(`/${post.id}/article${query}`, language)).text();
+  await edit(post, { summary: 'From April' });
+
+  expect((await (await read('', 'hi')).json()).items).toContainEqual(
+    expect.objectContaining({ title: hi.title, summary: 'From April' }),
+  );
+  await server.settle();
+  expect((await reader.speaking('hi').call(notificationsApi.list)).items[0].title).toBe(hi.title);
+  const hindi = await page('?language=hi', 'en');
+  expect(hindi).toMatch(/lang="hi".*<h1>नई &lt;फ़ीस&gt;<.*From April<\/p><p>अप्रैल से \{लागू\}<\/p><\/article>/s);
+  expect(await page('', 'hi-IN')).toBe(hindi);
+  const link = await admin.call(newsApi.previewLink, {
+    params: { postId: post.id },
+    query: { language: 'hi' },
+  });
+  expect(await (await fetch(server.url + link.url)).text()).toBe(hindi);
+  expect(await page('?language=en', 'hi')).not.toMatch(/\p{Script=Devanagari}/u);
+
+  await edit(post, { translations: { hi: { ...hi, bodyHtml: '<p><br></p>' } } });
+  expect(await page('', 'hi')).toContain(SAMPLE_POST.bodyHtml);
 });

@@ -1,10 +1,15 @@
 import { invalidFields } from '@mohar/domain/contract/refusal';
-import type { PostInput } from '@mohar/domain/news/contract';
+import type { PostInput, PostTranslations } from '@mohar/domain/news/contract';
+import { logChange } from '../platform/admin-log';
+import { isolated } from '../platform/isolated';
 import { enqueue } from '../platform/jobs';
 import { inTransaction, takeLock, type Work } from '../platform/work';
-import { announceJob, withdrawAnnouncement } from './announce-posts';
-import { cleanArticle } from './clean-article';
+import { announceJob, rewordAnnouncement, withdrawAnnouncement } from './announce-posts';
+import type cleanArticleTask from './clean-article.task';
 import { type PostRow, readPost } from './find-posts';
+import { mergeTranslations } from '@mohar/domain/contract/translations';
+
+const cleanArticle = isolated<typeof cleanArticleTask>(import.meta.url, 'clean-article');
 
 function publishingTime({ publishedAt, isDraft }: PostInput, now: Date, before?: PostRow): Date | null {
   if (isDraft && publishedAt) throw invalidFields({ publishedAt: 'A draft has no publishing time' });
@@ -12,28 +17,46 @@ function publishingTime({ publishedAt, isDraft }: PostInput, now: Date, before?:
   return (isDraft ?? before?.publishedAt === null) ? null : (before?.publishedAt ?? now);
 }
 
-function columnsOf(
+/** An article with no words, which is what an emptied editor sends, is no translation. */
+async function cleanTranslations(translations: PostTranslations): Promise<PostTranslations> {
+  const cleaned = Object.entries(translations).map(async ([language, texts]) => {
+    const article = await cleanArticle(texts.bodyHtml ?? '');
+    return [language, { ...texts, bodyHtml: article.readingMinutes > 0 ? article.bodyHtml : null }];
+  });
+  return Object.fromEntries(await Promise.all(cleaned));
+}
+
+async function columnsOf(
   input: PostInput,
   now: Date,
   before?: PostRow,
-): Omit<PostRow, 'id' | 'announcedAt' | 'createdAt'> {
+): Promise<Omit<PostRow, 'id' | 'announcedAt' | 'createdAt'>> {
+  const article = await cleanArticle(input.bodyHtml);
+  if (article.readingMinutes === 0)
+    throw invalidFields({ bodyHtml: 'The article has no text once unsafe markup is removed' });
   return {
     title: input.title,
     summary: input.summary,
-    ...cleanArticle(input.bodyHtml),
+    ...article,
+    translations: await cleanTranslations(mergeTranslations(before?.translations, input.translations)),
     publishedAt: publishingTime(input, now, before),
     isQuiet: input.isQuiet ?? before?.isQuiet ?? false,
   };
 }
 
-export function writePost(work: Work, input: PostInput): Promise<PostRow> {
+export function writePost(work: Work, input: PostInput & { id?: string | null }): Promise<PostRow> {
+  const id = input.id ?? crypto.randomUUID();
   return inTransaction(work, async (work) => {
     await enqueue(work, announceJob, {});
-    return work.db
+    const post = await work.db
       .insertInto('newsPosts')
-      .values({ ...columnsOf(input, work.now), createdAt: work.now })
+      .values({ ...(await columnsOf(input, work.now)), id, createdAt: work.now })
+      .onConflict((known) => known.column('id').doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!post) return editPost(work, id, input);
+    await logChange(work, null, post);
+    return post;
   });
 }
 
@@ -42,22 +65,30 @@ async function lockPost(work: Work, postId: string): Promise<PostRow> {
   return readPost(work, postId);
 }
 
-export function editPost(work: Work, postId: string, input: PostInput): Promise<PostRow> {
+export function editPost(work: Work, postId: string, edited: Partial<PostInput>): Promise<PostRow> {
   return inTransaction(work, async (work) => {
     const before = await lockPost(work, postId);
     await enqueue(work, announceJob, {});
-    return work.db
+    const { title, summary, bodyHtml } = before;
+    const columns = await columnsOf({ title, summary, bodyHtml, ...edited }, work.now, before);
+    const isPublished = columns.publishedAt !== null && columns.publishedAt <= work.now;
+    const post = await work.db
       .updateTable('newsPosts')
-      .set(columnsOf(input, work.now, before))
+      .set(isPublished ? columns : { ...columns, announcedAt: null })
       .where('id', '=', postId)
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (!isPublished) await withdrawAnnouncement(work, postId);
+    else if (post.title !== before.title || post.summary !== before.summary)
+      await rewordAnnouncement(work, post);
+    await logChange(work, before, post);
+    return post;
   });
 }
 
 export function removePost(work: Work, postId: string): Promise<void> {
   return inTransaction(work, async (work) => {
-    await lockPost(work, postId);
+    await logChange(work, await lockPost(work, postId), null);
     await work.db.deleteFrom('newsPosts').where('id', '=', postId).execute();
     await withdrawAnnouncement(work, postId);
   });

@@ -8,7 +8,7 @@ import { markStale } from '../platform/realtime';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
 
-const COLUMNS = ['id', 'topic', 'title', 'body', 'link', 'createdAt', 'readAt'] as const;
+const COLUMNS = ['id', 'topic', 'title', 'body', 'link', 'holderId', 'createdAt', 'readAt'] as const;
 
 export function listNotifications(
   { db }: Work,
@@ -64,7 +64,7 @@ export async function markRead(work: Work, userId: string, id: string): Promise<
     .where((where) => where.and({ id, userId }))
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('notification'));
-  await markStale(work, [userId], 'notifications');
+  await markStale(work, [{ personId: userId }], 'notifications');
 }
 
 /** With a link, only the notifications that lead there: for when the user has reached that screen another way. */
@@ -75,5 +75,5 @@ export async function markAllRead(work: Work, userId: string, link?: string): Pr
     .where('userId', '=', userId)
     .where('readAt', 'is', null);
   const { numUpdatedRows } = await (link ? unread.where('link', '=', link) : unread).executeTakeFirst();
-  if (numUpdatedRows > 0) await markStale(work, [userId], 'notifications');
+  if (numUpdatedRows > 0) await markStale(work, [{ personId: userId }], 'notifications');
 }

@@ -1,6 +1,7 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { DAY_MS } from '@mohar/domain/india/dates';
 import { notificationEvents, notificationsApi } from '@mohar/domain/notifications/contract';
+import { typed } from '@mohar/domain/wording/compose';
 import { newEmail } from '@mohar/test/support/server';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { sql } from 'kysely';
@@ -10,8 +11,8 @@ import { notify, notifyAll } from './notify';
 const server = await serverForFile();
 const reminder = {
   topic: 'reminders',
-  title: 'Renew KAVERI',
-  body: 'It expires soon.',
+  title: typed('Renew KAVERI'),
+  body: typed('It expires soon.'),
   link: '/renewals',
   mail: true,
   sms: { template: 'reminder', values: ['Renewal', 'KAVERI', '1 Mar 2027'] },
@@ -87,7 +88,7 @@ test("the list is paged newest first, and is nobody else's to read", async () =>
   const [person, neighbour] = [await server.applicant(), await server.applicant()];
   await notifyAll(
     server.beginWork(),
-    ['a', 'b', 'c'].map((title) => ({ ...reminder, userId: person.id, title })),
+    ['a', 'b', 'c'].map((title) => ({ ...reminder, userId: person.id, title: typed(title) })),
   );
   const first = await person.call(notificationsApi.list, { query: { limit: 2 } });
   const second = await person.call(notificationsApi.list, { query: { limit: 2, cursor: first.next } });

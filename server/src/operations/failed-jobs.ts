@@ -3,9 +3,10 @@ import type { PageQuery } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { operationsApi } from '@mohar/domain/operations/contract';
 import { sql } from 'kysely';
+import { logChange } from '../platform/admin-log';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
-import type { Work } from '../platform/work';
+import { inTransaction, type Work } from '../platform/work';
 
 type FailedJobs = Sendable<ReplyOf<typeof operationsApi.failedJobs>>;
 
@@ -22,10 +23,16 @@ export function listFailedJobs({ db }: Work, page: PageQuery): Promise<FailedJob
   });
 }
 
-export async function retryJob({ db }: Work, jobId: string): Promise<void> {
-  const { rows } =
-    await sql`select id from graphile_worker.reschedule_jobs(array[${jobId}::bigint], run_at => now(), attempts => 0)`.execute(
-      db,
-    );
-  if (rows.length === 0) throw notFound('job');
+export function retryJob(work: Work, jobId: string): Promise<void> {
+  return inTransaction(work, async (work) => {
+    // The statement sees the view as it was before the function ran.
+    const {
+      rows: [job],
+    } = await sql<{ name: string; attempts: number }>`
+      select task_identifier as name, jobs.attempts
+      from graphile_worker.reschedule_jobs(array[${jobId}::bigint], run_at => now(), attempts => 0)
+      join graphile_worker.jobs using (id)`.execute(work.db);
+    if (!job) throw notFound('job');
+    await logChange(work, job, { attempts: 0 });
+  });
 }

@@ -3,15 +3,16 @@ import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { formatMobileNumber, parseMobileNumber } from '@mohar/domain/india/phone';
 import type { operationsApi } from '@mohar/domain/operations/contract';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { numberChangedJob } from '../accounts/account-notices';
 import { endSessions } from '../accounts/sessions';
-import { addUser, changeUser, describeUser, selectUsers } from '../accounts/users';
+import { addUser, changeProfile, describeUser, isNamed, lockUser, selectUsers } from '../accounts/users';
 import { notify } from '../notifications/notify';
-import { containing } from '../platform/database';
+import { logChange } from '../platform/admin-log';
 import { enqueue } from '../platform/jobs';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
-import { numberChangedJob } from '../profile/account-notices';
 
 export function findUsers(
   work: Work,
@@ -22,33 +23,38 @@ export function findUsers(
   if (role) users = users.where('role', '=', role);
   if (phone) users = users.where('phone', '=', phone);
   else if (search?.includes('@')) users = users.where('email', '=', search.toLowerCase());
-  else if (search) users = users.where('name', 'ilike', containing(search));
-  return readPage(users, page, { by: ['id'], direction: 'asc' });
+  else if (search) users = users.where(isNamed(search));
+  return readPage(users, page, { by: ['name', 'id'], direction: 'asc' });
 }
 
 export function replaceNumber(work: Work, userId: string, phone: string): Promise<Sendable<User>> {
   return inTransaction(work, async (work) => {
-    const before = await describeUser(work, userId);
-    await changeUser(work, userId, { phone });
+    const before = await lockUser(work, userId);
+    const after = await changeProfile(work, userId, { phone });
     // Whoever asked for this may not be the account's holder.
     if (phone !== before.phone)
-      await enqueue(work, numberChangedJob, { userId, to: String(before.phone), newEnding: phone.slice(-4) });
+      await enqueue(work, numberChangedJob, { userId, to: before.phone, newEnding: phone.slice(-4) });
     await endSessions(work, userId);
     await notify(work, {
       userId,
+      isPersonal: true,
       topic: 'reminders',
       mail: true,
       link: '/help',
-      title: 'Your mobile number was replaced',
-      body: `Your account now uses ${formatMobileNumber(phone)}. If you did not ask for this, contact us at once.`,
+      title: phrase('account.numberReplaced.title'),
+      body: phrase('account.numberReplaced.body', { phone: formatMobileNumber(phone) }),
     });
-    return describeUser(work, userId);
+    return after;
   });
 }
 
-export async function addAdmin(
+export function addAdmin(
   work: Work,
   person: InputOf<typeof operationsApi.addAdmin>['body'],
 ): Promise<Sendable<User>> {
-  return describeUser(work, (await addUser(work, { ...person, role: 'admin' })).id);
+  return inTransaction(work, async (work) => {
+    const admin = await describeUser(work, (await addUser(work, { ...person, role: 'admin' })).id);
+    await logChange(work, null, admin);
+    return admin;
+  });
 }

@@ -2,6 +2,7 @@ import { accountsApi } from '@mohar/domain/accounts/contract';
 import { consoleApi } from '@mohar/domain/console/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
+import { typed } from '@mohar/domain/wording/compose';
 import { interleave } from '@mohar/test/support/interleave';
 import { filedMatter } from '@mohar/test/support/matters';
 import { serverForFile } from '@mohar/test/support/server-for-file';
@@ -70,8 +71,8 @@ test('a notice still on its way does not reach a removed expert', async () => {
   await notify(server.beginWork(), {
     userId: expert.id,
     topic: 'reminders',
-    title: 'Reply is due',
-    body: 'Chai Ghar',
+    title: typed('Reply is due'),
+    body: typed('Chai Ghar'),
     link: '/console',
     mail: true,
     sms: { template: 'reminder', values: ['Reply', 'Chai Ghar', '5 May 2027'] },

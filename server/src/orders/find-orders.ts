@@ -1,12 +1,20 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
+import { toLatinDigits } from '@mohar/domain/india/digits';
 import type { OrderForAdmin, ordersApi } from '@mohar/domain/orders/contract';
+import { referenceOf } from '@mohar/domain/transfers/reference';
+import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
+import { usersNamed } from '../accounts/users';
+import type { Person } from '../platform/access/members';
+import { visibleTo } from '../platform/access/visible-to';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
-import { takeLock, type Work } from '../platform/work';
+import { type Actor, takeLock, type Work } from '../platform/work';
 import type { OrderRow } from './grant';
-import { orderForAdmin } from './order-views';
+import { orderForStaff } from './order-views';
+
+export const ACCEPTS_PAYMENT = sql<boolean>`(status = 'pending' or status = 'failed' and setback = 'timed_out')`;
 
 /** One user's orders change one at a time, which settles every race between paying, editing and refunding. */
 export function lockOrdersOf(work: Work, userId: string): Promise<void> {
@@ -21,11 +29,12 @@ export async function lockOrder(work: Work, id: string): Promise<OrderRow | unde
   return order.selectAll().forNoKeyUpdate().executeTakeFirst();
 }
 
-export function readOwnOrder({ db }: Work, userId: string, id: string): Promise<OrderRow> {
+export function readOwnOrder({ db }: Work, person: Person, id: string): Promise<OrderRow> {
   return db
     .selectFrom('orders')
     .selectAll()
-    .where((where) => where.and({ id, userId }))
+    .where('id', '=', id)
+    .where(visibleTo(person, 'orders'))
     .executeTakeFirstOrThrow(() => notFound('order'));
 }
 
@@ -57,12 +66,48 @@ export async function findPaidClaim(
 
 export async function listOrders(
   { db }: Work,
+  staff: Actor,
   query: InputOf<typeof ordersApi.listAll>['query'],
-): Promise<Page<Sendable<OrderForAdmin>>> {
-  let orders = db.selectFrom('orders').selectAll();
+): Promise<Page<Sendable<OrderForAdmin> & { clientName: string }>> {
+  const { search } = query;
+  let orders = db
+    .selectFrom('orders')
+    .selectAll()
+    .select(sql<string>`(select name from users where users.id = user_id)`.as('clientName'));
+  if (search) {
+    const transfer = referenceOf(
+      toLatinDigits(search)
+        .toUpperCase()
+        .replace(/^UTR\W|\W/g, ''),
+    );
+    orders = orders.where(sql<boolean>`(user_id = any (${usersNamed(search)})
+      or psp_reference in (${search}, ${transfer})
+      or basket_id = (select order_id from payment_results where reference = ${transfer} and outcome = 'paid'))`);
+  }
+  if (query.payableInr)
+    orders = orders
+      .where(
+        sql`(select sum(amount_inr) from orders as item where item.basket_id = orders.id)`,
+        '=',
+        query.payableInr,
+      )
+      .where(ACCEPTS_PAYMENT);
   if (query.status) orders = orders.where('status', '=', query.status);
   if (query.userId) orders = orders.where('userId', '=', query.userId);
   if (query.pspReference) orders = orders.where('pspReference', '=', query.pspReference);
   const { items, next } = await readPage(orders, query, { by: ['createdAt', 'id'], direction: 'desc' });
-  return { items: items.map(orderForAdmin), next };
+  return {
+    items: items.map((order) => ({ ...orderForStaff(order, staff), clientName: order.clientName })),
+    next,
+  };
+}
+
+/** For a query on `payment_results as charge`. A held transfer has no order, but names the one that it was sent for. */
+export function payerIdOf(orderId: Expression<string | null>): RawBuilder<string | null> {
+  return sql`(select user_id from orders where id = coalesce(${orderId},
+    case when charge.is_transfer then charge.named_order::uuid end))`;
+}
+
+export function payerOf(orderId: Expression<string | null>): AliasedRawBuilder<string | null, 'clientName'> {
+  return sql<string | null>`(select name from users where id = ${payerIdOf(orderId)})`.as('clientName');
 }

@@ -2,9 +2,10 @@ import { TEST_ACCOUNTS } from '@mohar/dev/stand-ins/payment-form';
 import { connectionEvents } from '@mohar/domain/contract/socket';
 import { DAY_MS, MINUTE_MS } from '@mohar/domain/india/dates';
 import { ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
+import { word } from '@mohar/domain/wording/phrase';
 import type { Person } from '@mohar/test/support/client';
 import { buy, openPaymentPage, orderBody, pay, placeOrder, refund } from '@mohar/test/support/orders';
-import { recordingGrant , moneyFeatures } from '@mohar/test/support/recording-grant';
+import { recordingGrant, moneyFeatures } from '@mohar/test/support/recording-grant';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { describe, expect, test, vi } from 'vitest';
 
@@ -31,7 +32,7 @@ async function notices({ id }: Person, topic: 'matters' | 'payments') {
     .where((where) => where.and({ userId: id, topic }))
     .orderBy('position')
     .execute();
-  return rows.map(({ title, body }) => `${title} ${body}`);
+  return rows.map(({ title, body }) => `${word(title)} ${word(body)}`);
 }
 
 const granted = (person: Person) => notices(person, 'matters');
@@ -51,12 +52,13 @@ async function sweepAfter(milliseconds: number) {
 }
 
 describe('ordering', () => {
-  test('a quote breaks down the price and orders nothing', async () => {
+  test('a quote breaks down the price, lists what is left out and orders nothing', async () => {
     const asha = await server.applicant();
     expect(
       await asha.call(ordersApi.quote, { body: await orderBody(server, MARK, { title: ' Kaveri ' }) }),
     ).toMatchObject({
       summary: [{ label: 'Title', value: 'Kaveri' }],
+      exclusions: [expect.stringContaining('objects'), expect.anything(), 'Stamp paper and notary charges'],
       fees: {
         amountInr: 579900,
         govFeeInr: 450000,
@@ -88,7 +90,7 @@ describe('ordering', () => {
     expect(await asha.call(ordersApi.place, { body: { ...body, ...details } })).toMatchObject({
       amountInr: 1449900,
     });
-    const intake = { title: 'Kaveri', due: { variant: 'design' } };
+    const intake = { title: 'Kaveri', due: { variant: 'design_owner' } };
     expect((await asha.refusal(ordersApi.quote, { body: { ...body, intake } })).message).toContain(
       'Ask your expert',
     );
@@ -293,7 +295,7 @@ describe('paying', () => {
     expect(await granted(asha)).toHaveLength(1);
   });
 
-  test('after an account is purged, a repeat is still a repeat and a new charge goes back', async () => {
+  test('after an account is purged, a repeat is still a repeat and a new charge is held', async () => {
     const { asha, order, page } = await pendingOrder();
     const leftOpen = await openPaymentPage(asha, order.id);
     await provider.confirm(provider.finish(page));
@@ -301,6 +303,10 @@ describe('paying', () => {
     await server.db.deleteFrom('users').where('id', '=', asha.id).execute();
     purgedOrders.add(order.id);
     for (const each of [page, leftOpen]) await provider.confirm(provider.finish(each));
+    expect(await refundsOf(null)).toEqual([]);
+    const { reference } = provider.finish(leftOpen);
+    expect((await admin.call(ordersApi.listHeld)).items).toMatchObject([{ reference }]);
+    await admin.call(ordersApi.settleHeld, { body: { reference, hold: 'refunded' } });
     expect(await refundsOf(null)).toEqual(['unknown_order']);
     expect(provider.refunds.has(provider.finish(page).reference)).toBe(false);
   });
@@ -310,6 +316,7 @@ describe('paying', () => {
     vi.spyOn(provider.port, 'start').mockRejectedValueOnce(new Error('timed out'));
     await expect(openPaymentPage(asha, order.id)).rejects.toThrow('The payment service is not answering');
     vi.spyOn(server.ports, 'payments', 'get').mockReturnValue(undefined);
+    vi.spyOn(server.settings, 'bank', 'get').mockReturnValue(null);
     for (const endpoint of [ordersApi.quote, ordersApi.place])
       expect((await asha.refusal(endpoint, { body })).message).toContain('Payments are not set up');
   });
@@ -359,6 +366,33 @@ describe('as time passes', () => {
     const asking = vi.spyOn(provider.port, 'lookUp');
     await sweepAfter(100 * DAY_MS);
     expect(asking).not.toHaveBeenCalled();
+  });
+
+  test.each([1, 31])(
+    'paying again %i minutes after a payment whose confirmation is late charges nothing more',
+    async (minutes) => {
+      const { asha, order, page, place, read } = await pendingOrder();
+      provider.finish(page);
+      server.clock.advance(minutes * MINUTE_MS);
+      await expect(openPaymentPage(asha, (await place()).id)).rejects.toMatchObject({
+        body: { code: 'draft_paid', details: { orderId: order.id } },
+      });
+      expect((await read()).status).toBe('paid');
+      expect(await granted(asha)).toHaveLength(1);
+    },
+  );
+
+  test('a late confirmation also stops another draft of the same thing', async () => {
+    const { page, place, read } = await pendingOrder({ claim: 'term to 2037' });
+    provider.finish(page);
+    await expect(place({ draftId: crypto.randomUUID() })).rejects.toThrow('already paid');
+    expect((await read()).status).toBe('paid');
+  });
+
+  test('no second page opens while the provider cannot say what came of the first', async () => {
+    const { asha, order } = await pendingOrder();
+    vi.spyOn(provider.port, 'lookUp').mockRejectedValueOnce(new Error('timed out'));
+    await expect(openPaymentPage(asha, order.id)).rejects.toThrow('not answering');
   });
 
   test('a payer who is back before the confirmation can have it looked up', async () => {

@@ -1,76 +1,135 @@
-import type { InputOf } from '@mohar/domain/contract/endpoint';
-import type { Page } from '@mohar/domain/contract/paging';
-import { addMilliseconds, DAY_MS } from '@mohar/domain/india/dates';
-import type { ordersApi, Refund } from '@mohar/domain/orders/contract';
-import { REFUND_EXPLANATIONS, type RefundCause } from '@mohar/domain/orders/status';
-import type { NotNull } from 'kysely';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '@mohar/domain/india/dates';
+import { isOutside, type RefundCause } from '@mohar/domain/orders/status';
+import type { Selectable } from 'kysely';
 import { enqueue, enqueueAll, type Job } from '../platform/jobs';
-import { readPage } from '../platform/paging';
-import type { Sendable } from '../platform/sendable';
+import type { PaymentResults } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
-import type { Payments } from '../ports/payments';
+import type { Payments, RefundReport } from '../ports/payments';
+import { tellStaffOfRefund } from './notices';
+import { newProviderId } from './provider';
+import { readChargedOrders, returnedInr } from './tds';
 
-export const refundJob: Job<{ reference: string }> = { name: 'orders.refund' };
+/** A job with no id was queued when a charge had one refund, which bears the charge's reference. */
+export const refundJob: Job<{ reference: string; id?: string }> = { name: 'orders.refund' };
 
-export async function oweRefund(work: Work, reference: string, refundCause: RefundCause): Promise<void> {
-  await work.db
-    .updateTable('paymentResults')
-    .set({ refundCause, refundQueuedAt: work.now })
+/** One charge's refunds change one at a time. */
+function lockCharge({ db }: Work, reference: string): Promise<Selectable<PaymentResults>> {
+  return db
+    .selectFrom('paymentResults')
+    .selectAll()
     .where((where) => where.and({ reference, outcome: 'paid' }))
-    .execute();
-  await enqueue(work, refundJob, { reference });
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
 }
 
-/** A job gives up after about a day, and money that is owed must not be given up on. */
+async function sumCredited(work: Work, reference: string): Promise<number> {
+  return (await readChargedOrders(work, reference)).reduce((sum, order) => sum + returnedInr(order), 0);
+}
+
+/**
+ * Sends back what is due of a charge: all of a stray one, or what its orders' credit notes add up to. Money that has
+ * gone back already, even from the provider's dashboard, is not sent again.
+ */
+export async function oweRefund(
+  work: Work,
+  reference: string,
+  cause: RefundCause,
+  orderId?: string,
+): Promise<void> {
+  const { db, now } = work;
+  const charge = await lockCharge(work, reference);
+  const due = cause === 'order_refunded' ? await sumCredited(work, reference) : charge.amountInr;
+  // A transfer may be only the last instalment of what was received.
+  const most = charge.isTransfer ? due : Math.min(due, charge.amountInr);
+  const earlier = await db.selectFrom('refunds').selectAll().where('reference', '=', reference).execute();
+  const amountInr = earlier
+    .filter((refund) => !(isOutside(refund.cause) && refund.state === 'failed'))
+    .reduce((left, refund) => left - refund.amountInr, most);
+  if (amountInr <= 0) return;
+  const refund = {
+    id: newProviderId(),
+    reference,
+    orderId: orderId ?? charge.orderId,
+    amountInr,
+    cause,
+    createdAt: now,
+  };
+  if (charge.isTransfer) {
+    await db
+      .insertInto('refunds')
+      .values({ ...refund, state: 'by_hand' })
+      .execute();
+    return tellStaffOfRefund(work, 'by_hand', refund);
+  }
+  await db
+    .insertInto('refunds')
+    .values({ ...refund, state: 'owed', askAt: addMilliseconds(now, DAY_MS) })
+    .execute();
+  await enqueue(work, refundJob, { reference, id: refund.id });
+}
+
+/** Follows pending refunds. And a job gives up after about a day, but money that is owed must not be given up on. */
 export function requeueOwedRefunds(work: Work): Promise<void> {
   return inTransaction(work, async (work) => {
     const owed = await work.db
-      .updateTable('paymentResults')
-      .set({ refundQueuedAt: work.now })
-      .where('refundedAt', 'is', null)
-      .where('refundQueuedAt', '<', addMilliseconds(work.now, -DAY_MS))
-      .returning('reference')
+      .updateTable('refunds')
+      .set({ askAt: addMilliseconds(work.now, DAY_MS) })
+      .where('askAt', '<=', work.now)
+      .returning(['reference', 'id'])
       .execute();
     await enqueueAll(work, refundJob, owed);
   });
 }
 
-export async function sendRefund({ db, now }: Work, payments: Payments, reference: string): Promise<void> {
-  const charge = { reference, outcome: 'paid' } as const;
-  const owed = await db
-    .selectFrom('paymentResults')
-    .select('amountInr')
-    .where((where) => where.and(charge))
-    .where('refundedAt', 'is', null)
+export async function sendRefund(work: Work, payments: Payments, refundId: string): Promise<void> {
+  const request = await work.db
+    .selectFrom('refunds')
+    .innerJoin('paymentResults as charge', 'charge.reference', 'refunds.reference')
+    .select(['id as refundId', 'charge.reference', 'attemptId', 'refunds.amountInr as amountPaise'])
+    .where((where) => where.and({ id: refundId, outcome: 'paid' }))
+    .where('askAt', 'is not', null)
     .executeTakeFirst();
-  if (!owed) return;
-  await payments.refund({ reference, amountPaise: owed.amountInr });
-  await db
-    .updateTable('paymentResults')
-    .set({ refundedAt: now })
-    .where((where) => where.and(charge))
-    .execute();
+  if (!request) return;
+  // An earlier try may have reached the provider and lost only its answer.
+  const { state, reason } = (await payments.lookUpRefund(request)) ?? (await payments.refund(request));
+  await inTransaction(work, (work) => recordRefund(work, request.reference, { ...request, state, reason }));
 }
 
-export async function listRefunds(
-  { db }: Work,
-  query: InputOf<typeof ordersApi.listRefunds>['query'],
-): Promise<Page<Sendable<Refund>>> {
-  const refunds = db
-    .selectFrom('paymentResults')
-    .select(['reference', 'orderId', 'amountInr', 'refundCause as cause', 'receivedAt', 'refundedAt'])
-    .where('refundCause', 'is not', null)
-    .$narrowType<{ cause: NotNull }>();
-  const { items, next } = await readPage(
-    query.owed ? refunds.where('refundedAt', 'is', null) : refunds,
-    query,
-    {
-      by: ['receivedAt', 'reference'],
-      direction: 'desc',
-    },
-  );
-  return {
-    items: items.map((refund) => ({ ...refund, explanation: REFUND_EXPLANATIONS[refund.cause] })),
-    next,
-  };
+/** The provider's word on a refund, in any order and any number of times. Even one that was done can fail. */
+export async function recordRefund(
+  work: Work,
+  reference: string,
+  { refundId: id, state, reason, amountPaise: amountInr, isChargeback }: RefundReport,
+): Promise<void> {
+  const { db, now } = work;
+  const { orderId } = await lockCharge(work, reference);
+  const known = await db.selectFrom('refunds').selectAll().where('id', '=', id).executeTakeFirst();
+  const progress = { state, note: reason, refundedAt: state === 'done' ? now : null };
+  if (!known) {
+    const refund = {
+      id,
+      reference,
+      orderId,
+      amountInr,
+      cause: isChargeback ? 'chargeback' : 'dashboard',
+    } as const;
+    await db
+      .insertInto('refunds')
+      .values({ ...refund, ...progress, createdAt: now })
+      .execute();
+    if (state !== 'failed') await tellStaffOfRefund(work, refund.cause, refund);
+    return;
+  }
+  const isOpen = known.state === 'owed' || known.state === 'pending';
+  if (!isOpen && !(known.state === 'done' && state === 'failed')) return;
+  const askAt = state === 'pending' && !isOutside(known.cause) ? addMilliseconds(now, HOUR_MS) : null;
+  await db
+    .updateTable('refunds')
+    .set({ ...progress, askAt })
+    .where('id', '=', id)
+    .execute();
+  if (state !== 'failed') return;
+  // A credit note may have counted on it.
+  if (isOutside(known.cause)) await oweRefund(work, reference, 'order_refunded');
+  else await tellStaffOfRefund(work, 'failed', known);
 }

@@ -1,20 +1,31 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { FeeBreakdown } from '@mohar/domain/invoices/gst';
+import { EXPERT_CAUSES } from '@mohar/domain/matters/moves';
 import { matterLink } from '@mohar/domain/matters/status';
 import { type MatterDetail, RECENT_EVENTS } from '@mohar/domain/overview/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { selectAbroadOnMatter } from '../abroad/matter-part';
+import { selectTogetherOnMatter } from '../brands/matter-part';
 import { selectCallOnMatter } from '../consultations/matter-part';
+import { evidenceOnMatter } from '../copies/matter-part';
 import { selectDocketOnMatter } from '../docket/matter-part';
+import { awaitsDescription } from '../drafting/chase-disclosures';
+import { describedAt } from '../drafting/disclosures';
+import { selectVersionsOnMatter } from '../drafting/matter-part';
 import { expertCardOf } from '../experts/find-experts';
+import { creditNotesOfOrder } from '../invoices/find-invoices';
 import { CARD_COLUMNS } from '../matters/find-matter';
 import { selectStandingMove, selectTimeline } from '../matters/read-timeline';
 import type { MatterPart } from '../matters/screen-parts';
 import { selectNameCheckOnMatter } from '../name-check/matter-part';
+import { packageOfOrder } from '../orders/order-views';
 import { selectPaperworkOnMatter } from '../paperwork/matter-part';
+import { visibleTo } from '../platform/access/visible-to';
 import { given, prepare, viewer } from '../platform/prepared';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
+import { selectPortfolioOnMatter } from '../portfolio/matter-part';
 import { selectRenewalsOnMatter } from '../renewals/matter-part';
 import { selectRequestsOnMatter } from '../requests/matter-part';
 import { selectWatchOnMatter } from '../watch/matter-part';
@@ -22,7 +33,7 @@ import { selectWatchOnMatter } from '../watch/matter-part';
 const selectClient: MatterPart<MatterDetail['client']> = ({ selectFrom }) =>
   jsonObjectFrom(
     selectFrom('users')
-      .select(['users.id', 'name', 'businessName'])
+      .select(['users.id', 'name', 'businessName', 'phone'])
       .whereRef('users.id', '=', 'matters.userId'),
   ).$notNull();
 
@@ -31,7 +42,7 @@ const selectRelated: MatterPart<MatterDetail['related']> = ({ selectFrom }) =>
     selectFrom('matters as related')
       .select(CARD_COLUMNS)
       .where(sql<boolean>`(related.id = matters.parent_id or related.parent_id = matters.id)`)
-      .where(sql<boolean>`${viewer.id} in (related.user_id, related.expert_id)`)
+      .where(visibleTo(viewer.id, 'matters', { as: 'related' }))
       .orderBy('related.createdAt'),
   );
 
@@ -39,9 +50,10 @@ const selectOrders: MatterPart<MatterDetail['orders']> = ({ selectFrom }) =>
   jsonArrayFrom(
     selectFrom('orders')
       .innerJoin('invoices', 'invoices.orderId', 'orders.id')
-      .select(['orders.id', 'packageName', 'serial as invoiceSerial', 'issuedAt as paidAt'])
+      .select(['orders.id', packageOfOrder, 'serial as invoiceSerial', 'issuedAt as paidAt'])
       .select(sql<FeeBreakdown>`invoices.particulars -> 'fees'`.as('fees'))
       .select(sql<boolean>`orders.status = 'refunded'`.as('isRefunded'))
+      .select(creditNotesOfOrder.as('creditNotes'))
       .whereRef('orders.matterId', '=', 'matters.id')
       .where('invoices.kind', '=', 'invoice')
       .orderBy('issuedAt'),
@@ -55,7 +67,7 @@ const selectDetail = prepare((db) =>
   db
     .selectFrom('matters')
     .select(CARD_COLUMNS)
-    .select(['threadId', 'orderId', 'parentId', 'filedAt', 'registeredOn', 'paidUntil'])
+    .select(['threadId', 'orderId', 'parentId', 'filedAt', 'registeredOn', 'paidUntil', 'isClosed'])
     .select((matter) => [
       matter.ref('intake').$castTo<object>().as('intake'),
       matter.parens(viewer.today).as('today'),
@@ -63,7 +75,7 @@ const selectDetail = prepare((db) =>
       matter
         .selectFrom(selectStandingMove(db, matter.ref('matters.id')).as('move'))
         .select('fromStatus')
-        .where('cause', '=', 'expert')
+        .where('cause', 'in', EXPERT_CAUSES)
         .as('takeBackTo'),
       jsonArrayFrom(
         selectTimeline(db, matter.ref('matters.id')).orderBy('position', 'desc').limit(RECENT_EVENTS),
@@ -75,13 +87,20 @@ const selectDetail = prepare((db) =>
       selectCallOnMatter(matter, viewer).as('nextCall'),
       selectRequestsOnMatter(matter, viewer).as('requests'),
       selectPaperworkOnMatter(matter, viewer).as('paperwork'),
+      selectVersionsOnMatter(matter, viewer).as('versions'),
+      evidenceOnMatter.as('evidence'),
+      describedAt.as('describedAt'),
+      awaitsDescription.as('awaitsDescription'),
+      selectTogetherOnMatter(matter, viewer).as('together'),
+      selectAbroadOnMatter(matter, viewer).as('abroad'),
+      selectPortfolioOnMatter(matter, viewer).as('portfolio'),
       selectRenewalsOnMatter(matter, viewer).as('renewals'),
       selectDocketOnMatter(matter, viewer).as('docket'),
       selectWatchOnMatter(matter, viewer).as('watch'),
       selectNameCheckOnMatter(matter, viewer).as('nameCheck'),
     ])
     .where('id', '=', given<string>('matterId'))
-    .where(sql<boolean>`${viewer.id} in (user_id, expert_id)`),
+    .where(visibleTo(viewer.id, 'matters')),
 );
 
 export async function readMatterDetail(

@@ -1,34 +1,43 @@
 import { conflict } from '@mohar/domain/contract/refusal';
 import { classOf, documentIdsOf, type Intake, parseIntake, titleOf } from '@mohar/domain/intake/intake';
+import { priorityDayOf } from '@mohar/domain/intake/priority';
+import { requireIntake } from '@mohar/domain/matters/intake-of';
 import { awaitsFiling, matterLink } from '@mohar/domain/matters/status';
 import { changesBetween, checkAmendment, describeChange } from '@mohar/domain/paperwork/amendments';
+import { lines } from '@mohar/domain/wording/compose';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import { requireAttachableDocument } from '../documents/find-documents';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { attachDocument } from '../matters/attach-document';
 import { changeMatter } from '../matters/change-matter';
+import { requireOwnDocuments } from '../matters/filing-grant';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
+import { matterMoved } from '../matters/move-matter';
 import { notify } from '../notifications/notify';
 import { toJson } from '../platform/database';
+import { announce } from '../platform/hooks';
 import { markStale } from '../platform/realtime';
 import { type Actor, inTransaction, type Work } from '../platform/work';
 import { takeOutOfFiling } from '../requests/take-out-of-filing';
-import { intakeOf } from './find-filing';
+import { followOwners } from './share-papers';
+import { renameThread } from '../threads/threads';
 
 export async function lockUnfiledMatter(work: Work, userId: string, matterId: string): Promise<Matter> {
   const matter = await lockMatterFor(work, userId, matterId);
   if (!awaitsFiling(matter.status)) {
-    throw conflict('particulars_final', 'The particulars can no longer be changed here');
+    throw conflict('particulars_final', phrase('paperwork.amendment.final'));
   }
   return matter;
 }
 
 async function replaceIntake(work: Work, expert: Actor, matter: Matter, amended: Intake): Promise<void> {
-  const formerFiles = documentIdsOf(intakeOf(matter));
+  const formerFiles = documentIdsOf(requireIntake(matter, 'application'));
   for (const documentId of documentIdsOf(amended).filter((id) => !formerFiles.includes(id))) {
     await requireAttachableDocument(work, expert, matter.userId, documentId);
     await attachDocument(work, matter, documentId, { inFiling: true });
   }
+  await requireOwnDocuments(work, matter.userId, amended);
   const title = titleOf(amended);
   const changed = await changeMatter(work, matter.id, {
     intake: toJson(amended),
@@ -36,7 +45,15 @@ async function replaceIntake(work: Work, expert: Actor, matter: Matter, amended:
     niceClass: classOf(amended),
   });
   for (const documentId of formerFiles) await takeOutOfFiling(work, changed, documentId);
-  await work.db.updateTable('threads').set({ title }).where('id', '=', matter.threadId).execute();
+  await followOwners(work, matter.id);
+  if (priorityDayOf(matter.intake) !== priorityDayOf(amended))
+    await announce(work, matterMoved, {
+      before: matter,
+      matter: changed,
+      how: 'correction',
+      actorId: expert.id,
+    });
+  await renameThread(work, matter.threadId, { title });
   await markStale(work, [matter.userId, expert.id], 'threads', 'documents');
 }
 
@@ -66,24 +83,24 @@ export function amendParticulars(
 ): Promise<{ amendmentId: string }> {
   return inTransaction(work, async (work) => {
     const matter = await lockUnfiledMatter(work, expert.id, matterId);
-    const former = intakeOf(matter);
+    const former = requireIntake(matter, 'application');
     const amended = parseIntake(former.type, intake, work);
     checkAmendment(former, amended);
 
     await replaceIntake(work, expert, matter, amended);
     const amendmentId = await awaitApproval(work, matter, note);
     await addTimelineEntry(work, matter, {
-      title: 'Particulars amended',
-      note: [...changesBetween(former, amended).map(describeChange), note].filter(Boolean).join('\n'),
+      title: phrase('paperwork.amended'),
+      note: lines(...changesBetween(former, amended).map(describeChange), note),
       actorId: expert.id,
     });
     await notify(work, {
       userId: matter.userId,
       topic: 'matters',
-      title: 'Changes for you to approve',
-      body: `Your expert amended the particulars of “${titleOf(amended)}”.`,
+      title: phrase('paperwork.toApprove'),
+      body: phrase('paperwork.toApprove.body', { matter: titleOf(amended) }),
       link: matterLink(matterId),
-      mail: true,
+      needs: [{ kind: 'approval', key: matterId, about: titleOf(amended) }],
     });
     return { amendmentId };
   });

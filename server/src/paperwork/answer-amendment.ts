@@ -1,5 +1,6 @@
 import { conflict } from '@mohar/domain/contract/refusal';
 import { matterLink } from '@mohar/domain/matters/status';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { notify } from '../notifications/notify';
 import { inTransaction, type Work } from '../platform/work';
@@ -18,21 +19,16 @@ export function answerAmendment(
       .set({ status: approves ? 'approved' : 'change_asked', askedChange })
       .where((where) => where.and({ matterId, id: amendmentId, status: 'pending' }))
       .returning('id')
-      .executeTakeFirstOrThrow(() =>
-        conflict(
-          'amendment_closed',
-          'These changes were already answered, or your expert has sent newer ones',
-        ),
-      );
+      .executeTakeFirstOrThrow(() => conflict('amendment_closed', phrase('paperwork.amendment.closed')));
 
-    const title = approves ? 'Amendment approved' : 'Change asked for';
+    const title = phrase(approves ? 'paperwork.approved' : 'paperwork.changeAsked');
     await addTimelineEntry(work, matter, { title, note: askedChange, actorId: userId });
     if (!matter.expertId) return;
     await notify(work, {
       userId: matter.expertId,
       topic: 'matters',
       title,
-      body: `Your client answered your amendment of “${matter.title}”.`,
+      body: phrase('paperwork.answered', { matter: matter.title }),
       link: matterLink(matterId),
     });
   });

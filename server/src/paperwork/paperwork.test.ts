@@ -1,6 +1,7 @@
 import { documentsApi } from '@mohar/domain/documents/contract';
 import { MINUTE_MS } from '@mohar/domain/india/dates';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { worded } from '@mohar/domain/wording/worded';
 import { changesBetween } from '@mohar/domain/paperwork/amendments';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { progressOfPapers } from '@mohar/domain/paperwork/papers';
@@ -8,7 +9,7 @@ import { requestsApi } from '@mohar/domain/requests/contract';
 import { samplePdf, samplePng, upload } from '@mohar/test/support/documents';
 import { SAMPLE_OWNER } from '@mohar/test/support/intakes';
 import { assignedMatter, filedMatter, paidMatter } from '@mohar/test/support/matters';
-import { textOf } from '@mohar/test/support/pdf';
+import { printed, sheetOf } from '@mohar/test/support/paperwork';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { describe, expect, test } from 'vitest';
 
@@ -25,23 +26,6 @@ const STARTUP_IN_USE = {
 
 const printoutOf = ({ id }, printout) => ({ params: { matterId: id, printout } });
 
-async function printed(person, matter, printout) {
-  const { url } = await person.call(paperworkApi.printoutLink, printoutOf(matter, printout));
-  const response = await fetch(server.url + url);
-  expect(response.headers.get('content-type')).toBe('application/pdf');
-  return textOf(new Uint8Array(await response.arrayBuffer()));
-}
-
-async function sheetOf({ expert, params }) {
-  const { sections } = await expert.call(paperworkApi.filingSheet, { params });
-  return Object.fromEntries(
-    sections.map(({ title, entries }) => [
-      title,
-      Object.fromEntries(entries.map(({ label, value }) => [label, value])),
-    ]),
-  );
-}
-
 async function amend(matter, changes, note) {
   const body = { intake: { ...(await matter.read()).intake, ...changes }, note };
   return (await matter.expert.call(paperworkApi.amend, { params: matter.params, body })).amendmentId;
@@ -52,7 +36,7 @@ const answer = ({ owner, params }, amendmentId, body) =>
 
 async function changesShown(matter) {
   const { intake, paperwork } = await matter.read();
-  return changesBetween(paperwork.amendment.agreedIntake, intake);
+  return worded(changesBetween(paperwork.amendment.agreedIntake, intake));
 }
 
 const refusalOf = (call) =>
@@ -66,10 +50,13 @@ const noticeTitles = async (person) =>
 
 test('the next filing starts from the last owner', async () => {
   const owner = await server.applicant();
-  expect(await owner.call(paperworkApi.lastOwner)).toEqual({ owner: null });
+  expect(await owner.call(paperworkApi.lastOwner)).toEqual({ owner: null, recent: [] });
   await paidMatter(server, { owner, intake: STARTUP_IN_USE });
   await paidMatter(server, { owner, type: 'copyright' });
-  expect(await owner.call(paperworkApi.lastOwner)).toEqual({ owner: SAMPLE_OWNER });
+  expect(await owner.call(paperworkApi.lastOwner)).toEqual({
+    owner: SAMPLE_OWNER,
+    recent: [SAMPLE_OWNER, expect.objectContaining({ applicantType: 'startup' })],
+  });
 });
 
 describe('papers', () => {
@@ -109,12 +96,12 @@ describe('papers', () => {
 
   test('the authorisation and affidavit come filled in', async () => {
     const matter = await assignedMatter(server, { intake: STARTUP_IN_USE });
-    const authorisation = await printed(matter.owner, matter, 'authorisation');
+    const authorisation = await printed(server, matter.owner, matter, 'authorisation');
     expect(authorisation).toContain('The Registrar of Trade Marks, Chennai');
     expect(authorisation).toContain('Meera Iyer, Advocate D/1234/2015');
     expect(authorisation).toContain('the word mark “Kaapi Katte” in class 30');
     expect(authorisation).toContain('Asha Rao, Director For Kaapi Katte Foods Pvt Ltd');
-    const affidavit = await printed(matter.owner, matter, 'affidavit');
+    const affidavit = await printed(server, matter.owner, matter, 'affidavit');
     expect(affidavit).toContain('first used the mark in India on 5 March 2021');
     for (const paper of [authorisation, affidavit])
       expect(paper).toMatch(/^The space above is for the stamp/);
@@ -123,7 +110,7 @@ describe('papers', () => {
   test('an author who is not the applicant gets a no-objection letter', async () => {
     const intake = { author: 'Ravi Menon', authorIsApplicant: false, authorAddress: '2 Fort Road, Kochi' };
     const matter = await assignedMatter(server, { type: 'copyright', intake });
-    const letter = await printed(matter.owner, matter, 'no_objection');
+    const letter = await printed(server, matter.owner, matter, 'no_objection');
     expect(letter).toContain('Ravi Menon 2 Fort Road, Kochi');
     expect(letter).toContain('no objection to Asha Rao');
     expect(await sheetOf(matter)).toMatchObject({
@@ -173,7 +160,7 @@ describe('filing sheet', () => {
       'Appropriate office': 'Ahmedabad',
     });
     expect(sheet['Statement of use']).toEqual({ 'Used since': '05/03/2021' });
-    expect(await printed(matter.expert, matter, 'filing_sheet')).toContain(
+    expect(await printed(server, matter.expert, matter, 'filing_sheet')).toContain(
       'Government fee collected ₹4,500.00',
     );
   });

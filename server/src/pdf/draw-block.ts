@@ -87,6 +87,31 @@ function drawAttestation(
   drawSignatures(flow, signatures);
 }
 
+function drawPlate(
+  flow: Flow,
+  { corners: [left, right], picture, caption, notes, signature }: Extract<Block, { kind: 'plate' }>,
+): void {
+  const rows = [
+    flow.measure([cell(caption, TEXT.strong, { align: 'centre' })]),
+    ...notes.map((note) => flow.measure([cell(note, TEXT.body)])),
+  ];
+  const signed = signatureRow(flow, [signature]);
+  flow.startPage();
+  flow.draw(
+    flow.measure([cell(left, TEXT.strong, { share: 3 }), cell(right, TEXT.strong, { align: 'right' })]),
+  );
+  flow.skip(BLOCK_GAP);
+  flow.fillWith(
+    picture,
+    [...rows, signed].reduce((sum, { height }) => sum + height + BLOCK_GAP, ROOM_TO_SIGN),
+  );
+  for (const row of rows) {
+    flow.skip(BLOCK_GAP);
+    flow.draw(row);
+  }
+  drawSignatures(flow, signed);
+}
+
 export function drawBlock(flow: Flow, block: Block): void {
   switch (block.kind) {
     case 'heading':
@@ -99,6 +124,9 @@ export function drawBlock(flow: Flow, block: Block): void {
       break;
     case 'picture':
       drawPicture(flow, block);
+      break;
+    case 'plate':
+      drawPlate(flow, block);
       break;
     case 'clauses':
       for (const [index, text] of block.items.entries()) {

@@ -2,11 +2,13 @@ import { LINE_SPACING, MARGIN, type TextStyle } from './styles';
 import { drawLine, widthOf, wrap } from './text';
 
 const GUTTER = 14;
+/** The share of a cell's spare width that comes before its text. */
+const INDENTS = { left: 0, centre: 0.5, right: 1 };
 
 export interface Cell {
   texts: { text: string; style: TextStyle }[];
   share?: number;
-  align?: 'left' | 'right';
+  align?: keyof typeof INDENTS;
 }
 
 interface PlacedCell {
@@ -59,7 +61,8 @@ export class Flow {
       for (const { left, width, align, lines } of cells) {
         const line = lines[index];
         if (!line) continue;
-        const indent = align === 'right' ? width - widthOf(this.pdf, line.text, line.style) : 0;
+        const share = INDENTS[align ?? 'left'];
+        const indent = share && share * (width - widthOf(this.pdf, line.text, line.style));
         drawLine(this.pdf, line.text, line.style, left + indent, this.y + 0.72 * height);
       }
       this.y += height;
@@ -69,6 +72,17 @@ export class Flow {
   picture(picture: Buffer, box: { width: number; height: number }): void {
     this.pdf.image(picture, MARGIN, this.y, { fit: [box.width, box.height], valign: 'center' });
     this.y += box.height;
+  }
+
+  /** Centred in what is left of the page, less `roomBelow`. */
+  fillWith(picture: Buffer, roomBelow: number): void {
+    const height = this.pdf.page.height - MARGIN - GUTTER - roomBelow - this.y;
+    this.pdf.image(picture, MARGIN, this.y, { fit: [this.width, height], align: 'center', valign: 'center' });
+    this.y += height;
+  }
+
+  startPage(): void {
+    if (this.y > MARGIN) this.makeRoom(Infinity);
   }
 
   /** True when it had to turn the page. */

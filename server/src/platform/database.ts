@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@mohar/domain/india/digits';
 import {
   CamelCasePlugin,
   Kysely,
@@ -7,6 +8,7 @@ import {
   sql,
 } from 'kysely';
 import pg from 'pg';
+import { Outage } from './outage';
 import type { DB, Json } from './tables';
 
 export type Database = Kysely<DB>;
@@ -29,19 +31,35 @@ function namingStatements(client: pg.PoolClient): PostgresPoolClient {
 
 export function openDatabase(pool: pg.Pool): Database {
   const dialect = new PostgresDialect({
-    pool: { connect: () => pool.connect().then(namingStatements), end: () => pool.end() },
+    pool: {
+      connect: () =>
+        pool.connect().then(namingStatements, (cause: Error) => Promise.reject(new Outage(cause))),
+      end: () => pool.end(),
+    },
   });
   return new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] });
 }
 
 /** A value for a jsonb column. Its keys must be camelCase, because that is how they are read back. */
-export function toJson(value: unknown): RawBuilder<Json> {
+export function toJson(value: unknown): RawBuilder<Json & object> {
   return sql`${JSON.stringify(value)}::jsonb`;
 }
 
 /** A LIKE pattern that finds the text as typed, wildcards included. */
 export function containing(text: string): string {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Whether the text holds every part, with its digits as typed or as 0 to 9. */
+export function holds(text: RawBuilder<unknown>, ...parts: string[]): RawBuilder<boolean> {
+  const conditions = parts.map((part) => {
+    const spellings = [...new Set([part, toLatinDigits(part)])];
+    return sql`(${sql.join(
+      spellings.map((spelling) => sql`(${text}) ilike ${containing(spelling)}`),
+      sql` or `,
+    )})`;
+  });
+  return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
 export function violates(error: unknown, constraint: string): boolean {

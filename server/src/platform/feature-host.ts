@@ -6,6 +6,7 @@ import type { Routes } from './routes';
 import type { Settings } from './settings';
 import type { SignedLinks } from './signed-links';
 import type { Sockets } from './sockets';
+import type { Work } from './work';
 
 /** Given to a feature's index.ts, which passes each use case only the parts that it needs. */
 export interface FeatureHost {
@@ -17,4 +18,6 @@ export interface FeatureHost {
   ports: Ports;
   settings: Settings;
   http: FastifyInstance;
+  /** For a page served outside the API. Routes, jobs and sockets are handed their own. */
+  beginWork: () => Work;
 }

@@ -1,6 +1,4 @@
-import type { Work } from './work';
-
-type Listener<Payload> = (work: Work, payload: Payload) => Promise<unknown>;
+import type { Listener, Work } from './work';
 
 /** Lets a later feature take part in an earlier one's transaction without being imported by it. */
 export interface Hook<Payload> {
@@ -13,11 +11,11 @@ export class Hooks {
   private readonly listeners = new Map<string, Listener<never>[]>();
 
   on<Payload>({ name }: Hook<Payload>, listener: Listener<Payload>): void {
-    this.listeners.set(name, [...(this.listeners.get(name) ?? []), listener]);
+    this.listeners.set(name, [...this.listenersOf(name), listener]);
   }
 
-  listenersOf<Payload>({ name }: Hook<Payload>): Listener<Payload>[] {
-    return (this.listeners.get(name) ?? []) as Listener<Payload>[];
+  listenersOf(name: string): Listener<never>[] {
+    return this.listeners.get(name) ?? [];
   }
 }
 
@@ -26,5 +24,5 @@ export async function announce<Payload>(
   hook: Hook<Payload>,
   payload: NoInfer<Payload>,
 ): Promise<void> {
-  for (const listener of work.hooks.listenersOf(hook)) await listener(work, payload);
+  for (const listener of work.hooks.listenersOf(hook.name)) await listener(work, payload as never);
 }

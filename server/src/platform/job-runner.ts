@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import { keepWorking } from './job-worker';
 import type { Job } from './jobs';
+import { type Channel, reviveMessages, sendAtMostTwice } from './message-jobs';
 import type { Work } from './work';
 
 type Sweep = (work: Work) => Promise<unknown>;
@@ -17,23 +18,32 @@ function forgetFailedRuns({ db }: Work, name: string): Promise<unknown> {
 
 export class JobRunner {
   private readonly tasks: TaskList = {};
+  private readonly messageTasks: Partial<Record<Channel, TaskList>> = {};
   private readonly sweeps = new Map<string, Sweep>();
-  private stopWorking?: () => Promise<void>;
+  private stoppers: (() => Promise<void>)[] = [];
 
   constructor(
     private readonly pool: Pool,
     private readonly beginWork: () => Work,
     private readonly log: FastifyBaseLogger,
-  ) {}
+  ) {
+    this.sweep('platform.revive-messages', (work) => reviveMessages(work, this.messageJobNames(), log));
+  }
 
   /** `stopping` aborts at shutdown; a long job should throw then, and will be run again. */
   handle<Payload extends object>(
     job: Job<Payload>,
     handler: (work: Work, payload: Payload, stopping: AbortSignal) => Promise<unknown>,
   ): void {
-    this.tasks[job.name] = async (payload, { abortSignal }) => {
-      await handler(this.beginWork(), payload as Payload, abortSignal);
+    const tasks = job.channel ? (this.messageTasks[job.channel] ??= {}) : this.tasks;
+    tasks[job.name] = async (payload, { abortSignal }) => {
+      const run = (): Promise<unknown> => handler(this.beginWork(), payload as Payload, abortSignal);
+      await (job.channel ? sendAtMostTwice(run, this.log) : run());
     };
+  }
+
+  messageJobNames(): string[] {
+    return Object.values(this.messageTasks).flatMap(Object.keys);
   }
 
   /** Runs each minute on one of the servers. It must depend only on the time, and be safe to run twice. */
@@ -48,20 +58,23 @@ export class JobRunner {
 
   async start({ scheduleSweeps }: { scheduleSweeps: boolean }): Promise<void> {
     const scheduled = scheduleSweeps ? [...this.sweeps.keys()] : [];
-    this.stopWorking = await keepWorking(this.beginWork().db, this.log, {
-      pgPool: this.pool,
-      taskList: this.tasks,
-      parsedCronItems: parseCronItems(
-        scheduled.map((task) => ({
-          task,
-          match: '* * * * *',
-          options: { backfillPeriod: 0, jobKey: task, maxAttempts: 1 },
-        })),
-      ),
-    });
+    const parsedCronItems = parseCronItems(
+      scheduled.map((task) => ({
+        task,
+        match: '* * * * *',
+        options: { backfillPeriod: 0, jobKey: task, maxAttempts: 1 },
+      })),
+    );
+    const workers = [
+      { taskList: this.tasks, parsedCronItems },
+      ...Object.values(this.messageTasks).map((taskList) => ({ taskList, parsedCronItems: [] })),
+    ];
+    this.stoppers = await Promise.all(
+      workers.map((worker) => keepWorking(this.beginWork().db, this.log, { ...worker, pgPool: this.pool })),
+    );
   }
 
   async stop(): Promise<void> {
-    await this.stopWorking?.();
+    await Promise.all(this.stoppers.map((stop) => stop()));
   }
 }

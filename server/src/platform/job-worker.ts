@@ -6,7 +6,6 @@ import type { Database } from './database';
 import { freeJobsOf, keepWorkerAlive } from './worker-heartbeat';
 
 const RETRY_MS = 1000;
-const SETTLE_MS = 250;
 
 interface Worker {
   id: string;
@@ -23,7 +22,11 @@ async function startWorker(db: Database, log: FastifyBaseLogger, options: Runner
     log.warn({ job: job.task_identifier, err: error }, 'job failed'),
   );
   const lanes: Promise<void>[] = [];
-  events.on('worker:create', ({ worker }) => lanes.push(worker.promise));
+  events.on('worker:create', ({ worker }) => {
+    // When a claim fails as its lane is stopping, the queue would print the error whole, outside the log.
+    worker.promise = worker.promise.catch(() => undefined);
+    lanes.push(worker.promise);
+  });
   const runner = await run({
     ...options,
     concurrency: 4,
@@ -39,8 +42,7 @@ async function startWorker(db: Database, log: FastifyBaseLogger, options: Runner
   const stop = (): void => void runner.stop().catch(() => undefined);
   events.once('worker:getJob:error', ({ error }) => {
     log.warn({ err: error }, 'job could not be claimed');
-    // Claims still under way get time to fail, or the queue would print their errors whole.
-    setTimeout(stop, SETTLE_MS);
+    setImmediate(stop);
   });
   // After a failed batch the runner's own promise may never settle, so this waits only for the running jobs.
   const failed = once(events, 'pool:fatalError').then(async ([{ error }]) => {

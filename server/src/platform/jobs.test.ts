@@ -1,3 +1,4 @@
+import { typed } from '@mohar/domain/wording/compose';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { newEmail } from '@mohar/test/support/server';
 import { sql } from 'kysely';
@@ -14,10 +15,10 @@ const PATIENTLY = { timeout: 50_000 };
 async function queueMails(work = server.beginWork()) {
   const email = newEmail();
   const { id: userId } = await server.applicant({ email });
-  const notice = { userId, topic: 'reminders', body: 'Soon', link: '/', mail: true } as const;
+  const notice = { userId, topic: 'reminders', body: typed('Soon'), link: '/', mail: true } as const;
   await notifyAll(
     work,
-    Array.from({ length: MAILS }, (_, index) => ({ ...notice, title: `Renew ${index}` })),
+    Array.from({ length: MAILS }, (_, index) => ({ ...notice, title: typed(`Renew ${index}`) })),
   );
   return () =>
     new Set(server.inbox.messages.filter(({ to }) => to === email).map(({ subject }) => subject)).size;

@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
+import type { Channel } from './message-jobs';
 import type { Work } from './work';
 
 /** Runs after the transaction commits, at least once, and is retried with backoff. Payloads carry ids. */
 export interface Job<Payload extends object> {
   name: string;
+  /** For a job that sends a message. It is retried until the provider is back. */
+  channel?: Channel;
   /** Never set; it only carries the type. */
   payload?: Payload;
 }

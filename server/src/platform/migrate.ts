@@ -1,4 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { conflict } from '@mohar/domain/contract/refusal';
 import { Logger, runMigrations } from 'graphile-worker';
 import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
@@ -28,6 +29,11 @@ export async function migrate(pool: Pool): Promise<void> {
       db: openDatabase(pool),
       provider: { getMigrations },
     }).migrateToLatest();
+    if (/previously executed migration .* is missing/.test(String(error)))
+      throw conflict(
+        'database_is_newer',
+        'A later release of Mohar has upgraded this database. Run that release, or restore a backup from before it.',
+      );
     if (error) throw error;
   } finally {
     // Ending the connection frees the lock.

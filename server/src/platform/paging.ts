@@ -2,6 +2,10 @@ import { DEFAULT_PAGE_SIZE, type Page, type PageQuery } from '@mohar/domain/cont
 import { invalidFields, type Refusal } from '@mohar/domain/contract/refusal';
 import { type Expression, type SelectQueryBuilder, sql, type StringReference } from 'kysely';
 import pg from 'pg';
+import type { Database } from './database';
+import { given, prepare, runCompiled } from './prepared';
+import type { Work } from './work';
+import { phrase } from '@mohar/domain/wording/phrase';
 
 export interface Ordering<DB, Table extends keyof DB> {
   /** Never null, and unique together: end with the id. */
@@ -16,7 +20,7 @@ const BAD_VALUE_CLASS = '22';
 const BULK_PAGE_SIZE = 500;
 
 function badCursor(): Refusal {
-  return invalidFields({ cursor: 'Not a valid cursor' });
+  return invalidFields({ cursor: phrase('input.cursor') });
 }
 
 function readCursor(cursor: string, length: number): string[] {
@@ -90,6 +94,27 @@ export function readPage<DB, Table extends keyof DB, Row>(
     ordering.by.length,
     (rows, after) => selectPage(query, ordering, rows, after).execute() as Promise<Positioned<Row>[]>,
   );
+}
+
+/** For a list that everyone opens: its unfiltered first page keeps its plan. `select` names the reader by `viewer.id`. */
+export function prepareList<Query extends PageQuery, DB, Table extends keyof DB, Row>(
+  select: (db: Database, query: Query) => SelectQueryBuilder<DB, Table, Row>,
+  ordering: NoInfer<Ordering<DB, Table>>,
+): (work: Work, viewerId: string, query: Query) => Promise<Page<Row>> {
+  const readOpening = prepare((db) => selectPage(select(db, {} as Query), ordering, given('rows'), []));
+  return (work, viewerId, query) => {
+    const isOpening = Object.entries(query).every(([name, value]) => name === 'limit' || !value);
+    return pageOf<Row>(
+      query,
+      ordering.by.length,
+      (rows, after) =>
+        (isOpening
+          ? readOpening(work, { viewerId, rows })
+          : runCompiled(work, selectPage(select(work.db, query), ordering, rows, after).compile(), {
+              viewerId,
+            })) as Promise<Positioned<Row>[]>,
+    );
+  };
 }
 
 /** Every row of a query, a page at a time, so that they are never all in memory. */

@@ -6,6 +6,8 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+const ONE_OUTAGE_MS = 5000;
+
 type OnConnect = (
   error: Error | undefined,
   client: pg.PoolClient | undefined,
@@ -36,6 +38,13 @@ export function openPool(
 ): pg.Pool {
   // Compiling a plan to machine code takes longer than any statement here runs.
   const options = ['jit=off', ...settings].map((setting) => `-c ${setting}`).join(' ');
+  let reportedAt = -Infinity;
+  const report = (error: Error): void => {
+    // Connections are usually cut all at once.
+    if (performance.now() - reportedAt < ONE_OUTAGE_MS) return;
+    reportedAt = performance.now();
+    onError(error);
+  };
   // A cut connection emits on the pool when idle and on the client when in use; unheard, either ends the process.
   return new SingleReleasePool({
     connectionString,
@@ -44,15 +53,25 @@ export function openPool(
     options,
     connectionTimeoutMillis: 20_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   })
-    .on('error', onError)
-    .on('connect', (client) => client.on('error', onError));
+    .on('error', report)
+    .on('connect', (client) => client.on('error', report));
+}
+
+function adviceOn(cause: unknown): string {
+  const address = 'DATABASE_URL in .env to postgres://USER:PASSWORD@HOST:5432/mohar';
+  if (cause instanceof pg.DatabaseError) return `Set ${address}`;
+  if (/certificate/i.test(String(cause)))
+    return "Its certificate is not trusted for this host. Get the issuer's certificate from your provider, and add sslrootcert=/path/to/ca.pem to DATABASE_URL";
+  if (/SSL/.test(String(cause))) return 'Turn on SSL in PostgreSQL, or remove sslmode from DATABASE_URL';
+  return `Start it, or set ${address}`;
 }
 
 export function databaseUnreachable(cause: unknown): Refusal {
   const { message, code } = cause as NodeJS.ErrnoException;
   return new Refusal(503, {
     code: 'database_unreachable',
-    message: `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL in .env to postgres://USER:PASSWORD@HOST:5432/mohar.`,
+    message: `Cannot use PostgreSQL (${message || code}). ${adviceOn(cause)}.`,
   });
 }

@@ -1,5 +1,6 @@
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { type Compilable, type CompiledQuery, type Expression, type RawBuilder, sql } from 'kysely';
+import type { Person } from './access/members';
 import { type Database, keepPlanOf } from './database';
 import type { Work } from './work';
 
@@ -25,12 +26,15 @@ export const viewer: Viewer = {
   today: sql`${given('today')}::date`,
 };
 
+/** For a caller who works at exactly one desk, whose lists can then be read in the order of an index. */
+export const viewerAtOneDesk: Person = { accountId: viewer.id, deskIds: [given('deskId')] };
+
 export async function runCompiled<Row>(
-  { db, now }: Work,
+  { db, now, caller }: Work,
   compiled: CompiledQuery<Row>,
   values: object,
 ): Promise<Row[]> {
-  const known: Record<string, unknown> = { now, ...values };
+  const known: Record<string, unknown> = { now, deskId: caller?.deskIds[0], ...values };
   const parameters = compiled.parameters.map((value) => {
     if (!(value instanceof Placeholder)) return value;
     return value.name === 'today' ? (known.today ??= dayInIndia(now)) : known[value.name];

@@ -3,12 +3,15 @@ import { Refusal } from '@mohar/domain/contract/refusal';
 import { addMilliseconds, MINUTE_MS } from '@mohar/domain/india/dates';
 import { sql } from 'kysely';
 import type { Work } from './work';
+import { phrase } from '@mohar/domain/wording/phrase';
 
 export function tooManyTries(waitMs: number): Refusal {
   const minutes = Math.max(1, Math.ceil(waitMs / MINUTE_MS));
-  const wait =
-    minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : minutes === 1 ? 'a minute' : `${minutes} minutes`;
-  return new Refusal(429, { code: 'too_many_tries', message: `Too many tries. Try again in ${wait}.` });
+  const message =
+    minutes > 90
+      ? phrase('refusals.tooManyTries.hours', { hours: Math.ceil(minutes / 60) })
+      : phrase('refusals.tooManyTries.minutes', { minutes });
+  return new Refusal(429, { code: 'too_many_tries', message });
 }
 
 function keyOf(subject: string): string {
@@ -21,6 +24,7 @@ export async function limitTries(
   subject: string,
   max: number,
   windowMs: number,
+  refusal: (waitMs: number) => Refusal = tooManyTries,
 ): Promise<void> {
   const lapsed = sql`rate_limits.resets_at <= ${now}`;
   const { tries, resetsAt } = await db
@@ -34,7 +38,28 @@ export async function limitTries(
     )
     .returning(['tries', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (tries > max) throw tooManyTries(resetsAt.getTime() - now.getTime());
+  if (tries > max) throw refusal(resetsAt.getTime() - now.getTime());
+}
+
+/** As `limitTries` around an attempt, which uses no try when it throws. */
+export async function limitSuccesses<Result>(
+  work: Work,
+  subject: string,
+  max: number,
+  windowMs: number,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    await limitTries(work, subject, max, windowMs);
+    return await attempt();
+  } catch (error) {
+    await work.db
+      .updateTable('rateLimits')
+      .set({ tries: sql`tries - 1` })
+      .where('key', '=', keyOf(subject))
+      .execute();
+    throw error;
+  }
 }
 
 export async function forgetTries({ db }: Work, subject: string): Promise<void> {

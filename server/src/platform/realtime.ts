@@ -1,5 +1,7 @@
+import type { Resource } from '@mohar/domain/contract/resources';
 import { connectionEvents, type DataOf, type ServerEvent } from '@mohar/domain/contract/socket';
 import { sql } from 'kysely';
+import { type Audience, whoIsTold } from './access/who-is-told';
 import type { Work } from './work';
 
 // Events cross servers by NOTIFY, which PostgreSQL delivers only if the transaction commits.
@@ -7,9 +9,11 @@ import type { Work } from './work';
 export const REALTIME_CHANNEL = 'mohar_realtime';
 const RECIPIENTS_PER_NOTIFY = 150;
 
-export type Broadcast = { to: string[]; event: string; data?: unknown; id?: string } | { endSession: string };
-
-type Recipients = readonly (string | null)[];
+export type Broadcast =
+  | { to: string[]; event: string; data?: unknown; id?: string }
+  | { endSession: string }
+  /** A person whose sockets must be admitted afresh, since what they act for has changed. */
+  | { reconnect: string };
 
 export async function broadcast({ db }: Work, messages: Broadcast[]): Promise<void> {
   if (messages.length === 0) return;
@@ -19,28 +23,29 @@ export async function broadcast({ db }: Work, messages: Broadcast[]): Promise<vo
   );
 }
 
-function present(userIds: Recipients): string[] {
-  return [...new Set(userIds)].filter((userId) => userId !== null);
-}
-
-/** Sends a small event to every socket of these users. A NOTIFY stops at 8,000 bytes. */
-export function publish<E extends ServerEvent>(
+/** Sends a small event to every socket of these people. A NOTIFY stops at 8,000 bytes. */
+export async function publish<E extends ServerEvent>(
   work: Work,
-  userIds: Recipients,
+  audience: Audience,
   event: E,
   data: DataOf<E>,
 ): Promise<void> {
-  return broadcast(work, [{ to: present(userIds), event: event.name, data }]);
+  return broadcast(work, [{ to: await whoIsTold(work, audience), event: event.name, data }]);
 }
 
 /** For events that carry users' text: each server loads the data by id, as set with `sockets.load`. */
-export function publishById(work: Work, userIds: Recipients, event: ServerEvent, id: string): Promise<void> {
-  return broadcast(work, [{ to: present(userIds), event: event.name, id }]);
+export async function publishById(
+  work: Work,
+  audience: Audience,
+  event: ServerEvent,
+  id: string,
+): Promise<void> {
+  return broadcast(work, [{ to: await whoIsTold(work, audience), event: event.name, id }]);
 }
 
-/** Has these users' open screens refetch whatever is under these first path segments. */
-export function markStale(work: Work, userIds: Recipients, ...resources: string[]): Promise<void> {
-  const waiting = present(userIds);
+/** Has these people's open screens refetch whatever is under these first path segments. */
+export async function markStale(work: Work, audience: Audience, ...resources: Resource[]): Promise<void> {
+  const waiting = await whoIsTold(work, audience, 'signIn');
   const messages: Broadcast[] = [];
   while (waiting.length > 0)
     messages.push({

@@ -1,4 +1,5 @@
 import type { IndianState } from '@mohar/domain/india/states';
+import type { BankAccount } from '@mohar/domain/transfers/contract';
 
 export interface Settings {
   databaseUrl: string;
@@ -22,6 +23,8 @@ export interface Settings {
   autoAssignSeconds: number;
   /** GST is charged when there is a GSTIN and `chargesGst` is set. */
   seller: { name: string; address: string; state: IndianState; gstin: string | null; chargesGst: boolean };
+  /** Where clients send transfers. */
+  bank: BankAccount | null;
   grievance: { name: string; email: string; phone: string | null };
   /** The operator's coturn and its `static-auth-secret`. */
   relay: { urls: string[]; secret: string } | null;

@@ -8,12 +8,15 @@ import {
   type ServerEvent,
   SOCKET_SIGNED_OUT,
 } from '@mohar/domain/contract/socket';
+import { inLanguage } from '@mohar/domain/wording/current-language';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { worded } from '@mohar/domain/wording/worded';
 import type { FastifyBaseLogger } from 'fastify';
 import type { WebSocket } from 'ws';
 import type { Broadcast } from './realtime';
 import { refusalFor, requireRole } from './refusals';
 import type { Sendable } from './sendable';
-import type { Actor, Work } from './work';
+import type { Actor, SignedIn, Work } from './work';
 
 const RECONNECT = 1012;
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -21,7 +24,7 @@ const MAX_UNSENT_BYTES = 1024 * 1024;
 interface Connection {
   id: string;
   socket: WebSocket;
-  actor: Actor & { expiresAt: Date };
+  actor: SignedIn;
   answeredPing: boolean;
   /** Chains keep each direction in order while handlers and loaders wait on the database. */
   incoming: Promise<unknown>;
@@ -105,6 +108,10 @@ export class Sockets {
       }
       return;
     }
+    if ('reconnect' in broadcast) {
+      for (const { socket } of this.byUser.get(broadcast.reconnect) ?? []) socket.close(RECONNECT);
+      return;
+    }
     const { to, event, id } = broadcast;
     const recipients = to.flatMap((userId) => [...(this.byUser.get(userId) ?? [])]);
     if (recipients.length === 0) return;
@@ -144,9 +151,9 @@ export class Sockets {
     for (const connections of this.byUser.values()) yield* connections;
   }
 
-  private send({ socket }: Connection, event: string, data: unknown): void {
+  private send({ socket, actor }: Connection, event: string, data: unknown): void {
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-    else socket.send(JSON.stringify({ event, data }));
+    else socket.send(JSON.stringify(inLanguage(actor.language, () => worded({ event, data }))));
   }
 
   private callerOf(connection: Connection): SocketCaller {
@@ -164,19 +171,19 @@ export class Sockets {
     const frame = readFrame(text);
     try {
       const registered = this.handlers.get(frame.event);
-      if (!registered) throw invalidFields({ event: 'Unknown event' });
+      if (!registered) throw invalidFields({ event: phrase('refusals.unknownEvent') });
       requireRole(caller.actor, registered.event.roles);
       await registered.handler({
         ...caller,
         data: parseInput(registered.event.data, frame.data, caller.work) as never,
       });
     } catch (error) {
-      const { status, body } = refusalFor(error, this.log);
+      const { status, phrased } = refusalFor(error, this.log);
       caller.send(connectionEvents.refused, {
         event: frame.event,
         clientId: frame.clientId,
         status,
-        refusal: body,
+        refusal: phrased,
       });
     }
   }

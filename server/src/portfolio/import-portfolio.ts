@@ -1,96 +1,110 @@
-import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
-import { numberWarning } from '@mohar/domain/matters/numbers';
-import { TRACK_NAMES } from '@mohar/domain/matters/wording';
-import {
-  type ImportReport,
-  isSampled,
-  type ReportedRow,
-  ROW_OUTCOMES,
-  type RowOutcome,
-  SAMPLE_ROWS,
-} from '@mohar/domain/portfolio/contract';
-import { expiryDoubt, type Registration } from '@mohar/domain/renewals/registration';
-import { registrationName } from '@mohar/domain/renewals/wording';
-import { inTransaction, type Work } from '../platform/work';
-import { findKnownNumbers, KnownNumbers, lockPortfolio } from '../renewals/known-numbers';
-import { addToPortfolio } from '../renewals/save-registration';
-import type { Portfolio } from './read-portfolio';
+import { conflict } from '@mohar/domain/contract/refusal';
+import type { ImportChoices, ImportOutcome } from '@mohar/domain/portfolio/contract';
+import { phrase } from '@mohar/domain/wording/phrase';
+import type { Phrased } from '@mohar/domain/wording/worded';
+import { insertRows } from '../platform/insert-rows';
+import { enqueue } from '../platform/jobs';
+import { inBatches, inTransaction, type Work } from '../platform/work';
+import { addFirmClients } from './firm-clients';
+import { learnClients } from './learn-clients';
+import { listImports } from './list-imports';
+import type { Importer } from './place-entries';
+import type { Portfolio } from './read-portfolio.task';
+import { type Sorted, sortOut } from './sort-out';
+import { importJob, lockForImport, type RunningImport, writeBatch } from './write-import';
 
-function summarise({ type, registrationNo, expiresOn }: Registration): string {
-  return [`${TRACK_NAMES[type]} ${registrationNo}`, expiresOn && `Expiry ${formatDay(expiresOn)}`]
-    .filter(Boolean)
-    .join(' · ');
+export interface ImportOptions {
+  fileName: string;
+  choices: ImportChoices;
+  /** Take the file's details where they differ. */
+  update?: boolean | null;
+  /** Answer after the first batch, and leave the rest to the job. */
+  background?: boolean | null;
 }
 
-async function sortOut(
+function queueRows(
   work: Work,
-  userId: string,
-  { entries, faults, unregistered }: Portfolio,
-): Promise<{ report: ImportReport; fresh: Registration[] }> {
-  const today = dayInIndia(work.now);
-  const wanted = entries.map(({ registration }) => registration);
-  const owned = await findKnownNumbers(work, userId, wanted);
-  const above = new KnownNumbers<Registration & { line: number }>();
-  const counts = {
-    faulty: faults.length,
-    doubtful: 0,
-    ready: 0,
-    known: 0,
-    unregistered: unregistered.length,
-  };
+  importId: string,
+  { updates, fresh }: Pick<Sorted, 'updates' | 'fresh'>,
+): Promise<void> {
   const rows = [
-    ...faults.map((row): ReportedRow => ({ ...row, outcome: 'faulty' })),
-    ...unregistered.map((row): ReportedRow => ({ ...row, outcome: 'unregistered' })),
+    ...updates.map(({ matter, updated = null, expertId }) => ({
+      userId: matter.userId,
+      expertId,
+      registration: updated,
+      matterId: matter.id,
+      matterUpdatedAt: matter.updatedAt,
+    })),
+    ...fresh.map(({ userId, expertId, ...registration }) => ({
+      userId,
+      expertId,
+      registration,
+      matterId: null,
+      matterUpdatedAt: null,
+    })),
   ];
-  const fresh: Registration[] = [];
-
-  function judge(registration: Registration): [RowOutcome, string?] {
-    const held = owned.find(registration);
-    // Calling it known would leave the mark's other classes without reminders.
-    if (held && !held.niceClass && registration.niceClass)
-      return ['faulty', 'You already have this number with no class. Give that one its class first.'];
-    if (held) return ['known', 'Already in your portfolio.'];
-    const twin = above.find(registration);
-    if (twin) {
-      return twin.expiresOn === registration.expiresOn && twin.title === registration.title
-        ? ['known', `Repeats line ${twin.line}.`]
-        : ['faulty', `Line ${twin.line} has the same number with other details.`];
-    }
-    const { type, registrationNo } = registration;
-    const doubt =
-      expiryDoubt(registration, today)?.message ??
-      numberWarning({ type, kind: 'application' }, 'registrationNo', registrationNo ?? '');
-    return doubt ? ['doubtful', doubt] : ['ready'];
-  }
-
-  for (const { line, registration } of entries) {
-    const [outcome, remark] = judge(registration);
-    if (outcome === 'ready' || outcome === 'doubtful') {
-      fresh.push(registration);
-      above.add({ ...registration, line });
-    }
-    if (++counts[outcome] > SAMPLE_ROWS && isSampled(outcome)) continue;
-    const message = [summarise(registration), remark].filter(Boolean).join('\n');
-    rows.push({ line, outcome, title: registrationName(registration), message });
-  }
-  rows.sort((a, b) => ROW_OUTCOMES.indexOf(a.outcome) - ROW_OUTCOMES.indexOf(b.outcome) || a.line - b.line);
-  return { report: { counts, rows }, fresh };
+  return insertRows(
+    work,
+    'importRows',
+    rows.map((row, position) => ({ ...row, importId, position })),
+  );
 }
 
-export async function previewPortfolio(
+/** Until this commits nothing has changed, and from then on the import finishes whatever becomes of its caller. */
+async function beginImport(
   work: Work,
-  userId: string,
+  running: RunningImport,
   portfolio: Portfolio,
-): Promise<ImportReport> {
-  return (await sortOut(work, userId, portfolio)).report;
+  { fileName, choices, update }: ImportOptions,
+): Promise<Phrased<ImportOutcome>> {
+  const { importId, holderId } = running;
+  await lockForImport(work, running);
+  const [latest] = await listImports(work, holderId);
+  if (latest?.waiting)
+    throw conflict('import_running', phrase('portfolio.stillRunning', { fileName: latest.fileName }));
+  const { report, fresh, clients, ...sorted } = await sortOut(work, running, portfolio, choices);
+  const updates = update ? sorted.updates : [];
+  await learnClients(
+    work,
+    running,
+    clients.filter(({ change }) => change === 'learnt'),
+  );
+  const total = fresh.length + updates.length;
+  if (total === 0) return { ...report, runningId: null };
+
+  await work.db
+    .insertInto('portfolioImports')
+    .values({
+      id: importId,
+      holderId,
+      fileName: fileName.replaceAll('\0', '').slice(0, 200),
+      total,
+      added: 0,
+      updated: 0,
+      importedAt: work.now,
+    })
+    .execute();
+  await addFirmClients(
+    work,
+    clients.filter(({ change }) => change === 'new'),
+    importId,
+  );
+  await queueRows(work, importId, { updates, fresh });
+  const isRunning = await writeBatch(work, running);
+  if (isRunning) await enqueue(work, importJob, running);
+  return { ...report, runningId: isRunning ? importId : null };
 }
 
-/** Adds every good row that the owner lacks, all or none. */
-export function importPortfolio(work: Work, userId: string, portfolio: Portfolio): Promise<ImportReport> {
-  return inTransaction(work, async (work) => {
-    await lockPortfolio(work, userId);
-    const { report, fresh } = await sortOut(work, userId, portfolio);
-    await addToPortfolio(work, userId, fresh);
-    return report;
-  });
+/** Adds every good row that Mohar lacks, and keeps what is needed to undo it. */
+export async function importPortfolio(
+  work: Work,
+  importer: Importer,
+  portfolio: Portfolio,
+  options: ImportOptions,
+): Promise<Phrased<ImportOutcome>> {
+  const running = { ...importer, importId: crypto.randomUUID() };
+  const begun = await inTransaction(work, (work) => beginImport(work, running, portfolio, options));
+  if (!begun.runningId || options.background) return begun;
+  await inBatches(work, (work) => writeBatch(work, running));
+  return { ...begun, runningId: null };
 }

@@ -1,8 +1,8 @@
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { type Day, dayInIndia, parseDay } from '@mohar/domain/india/dates';
 import { toLatinDigits } from '@mohar/domain/india/digits';
-import { DATE_FIELDS, type DateField } from '@mohar/domain/renewals/registration';
-import type { TableRow } from '../tables/read-table';
+import type { DateField } from '@mohar/domain/renewals/registration';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { monthFirstDates } from '../tables/table-refusals';
 
 // The e-register writes "Certificate No. 123456 Dated : 05/03/2021", at times with more after it.
@@ -18,7 +18,21 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/i;
 const ORDINAL = /(?<=\d)(st|nd|rd|th)\b/i;
 const BETWEEN_PARTS = /[\s,./'’–-]+|(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/gi;
 // How far ahead a date can lie. It settles the century of a two-digit year.
-const YEARS_AHEAD: Record<DateField, number> = { filedOn: 1, registeredOn: 1, expiresOn: 61, paidUntil: 20 };
+const YEARS_AHEAD = {
+  ...({ filedOn: 1, registeredOn: 1, expiresOn: 61, paidUntil: 20 } satisfies Record<DateField, number>),
+  ...{
+    noticeOn: 1,
+    examinedOn: 1,
+    repliedOn: 1,
+    advertisedOn: 1,
+    opposedOn: 1,
+    counteredOn: 1,
+    orderedOn: 1,
+  },
+  ...{ hearingOn: 5, dueOn: 20 },
+};
+export type DateColumn = keyof typeof YEARS_AHEAD;
+const DATE_COLUMNS = Object.keys(YEARS_AHEAD) as DateColumn[];
 
 function dateIn(cell: string): string {
   const text = toLatinDigits(cell.slice(0, LONGEST_DATE_CELL));
@@ -30,9 +44,9 @@ function dateIn(cell: string): string {
 }
 
 /** The day in a cell, or the cell itself when it holds none. */
-export function readDate(cell: string, field: DateField, today: Day): string {
-  if (DAY_SERIAL.test(cell))
-    throw invalidFields({ [field]: 'The spreadsheet has made it a number. Format the column as dates' });
+export function readDate(cell: string, field: DateColumn, today: Day): string {
+  if (!cell) return cell;
+  if (DAY_SERIAL.test(cell)) throw invalidFields({ [field]: phrase('tables.cell.daySerial') });
   const latestYear = parseInt(today, 10) + YEARS_AHEAD[field];
   const dayFirst = dateIn(cell)
     .replace(ORDINAL, '')
@@ -47,16 +61,23 @@ export function readDate(cell: string, field: DateField, today: Day): string {
 }
 
 /** In a month-first file, every date up to the 12th would be misread without a sign. */
-export function refuseMonthFirst(rows: TableRow<DateField>[]): void {
+export function refuseMonthFirst(rows: { line: number; cells: Partial<Record<DateColumn, string>> }[]): void {
   const dates = rows.flatMap(({ line, cells }) =>
-    DATE_FIELDS.map((field) => {
-      const [text, first, second] = ALL_FIGURES.exec(dateIn(cells[field])) ?? [];
-      return { line, text, first: Number(first), second: Number(second) };
+    DATE_COLUMNS.filter((field) => cells[field]).map((field) => {
+      const [text, first, second] = ALL_FIGURES.exec(dateIn(cells[field] ?? '')) ?? [];
+      return { line, field, text, first: Number(first), second: Number(second) };
     }),
   );
   const monthFirst = dates.filter(({ first, second }) => first <= 12 && second > 12 && second <= 31);
   const dayFirst = dates.filter(({ first, second }) => first > 12 && second <= 12);
-  // Among plainly day-first dates, an odd one out is a slip in its own row.
-  if (!monthFirst[0] || monthFirst.length < dayFirst.length) return;
-  throw monthFirstDates(`such as ${monthFirst[0].text} on line ${monthFirst[0].line}`);
+  // Among plainly day-first dates, an odd one out is a slip in its own row. A whole column is not, whatever the others are.
+  const [evidence] =
+    monthFirst.length >= dayFirst.length
+      ? monthFirst
+      : DATE_COLUMNS.flatMap((column) => {
+          const odd = monthFirst.filter(({ field }) => field === column);
+          const usual = dayFirst.filter(({ field }) => field === column);
+          return odd.length > 1 && odd.length >= usual.length ? odd : [];
+        });
+  if (evidence) throw monthFirstDates('line', evidence.text ?? '', evidence.line);
 }

@@ -1,5 +1,5 @@
 import type { Holdings } from '@mohar/domain/privacy/contract';
-import { matterIsActive } from '../matters/find-matter';
+import { matterIsUnderWay } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 
 export function countHoldings({ db }: Work, userId: string): Promise<Holdings> {
@@ -7,7 +7,7 @@ export function countHoldings({ db }: Work, userId: string): Promise<Holdings> {
   const matters = db.selectFrom('matters').select(count).where('userId', '=', userId);
   return db
     .selectNoFrom([
-      matters.where(matterIsActive).as('activeMatters'),
+      matters.where(matterIsUnderWay).where('isTracked', '=', false).as('activeMatters'),
       matters.where('status', '=', 'registered').where('kind', '=', 'application').as('registrations'),
       db.selectFrom('documents').select(count).where('userId', '=', userId).as('documents'),
       db

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { UserRow } from '../accounts/users';
+import { namesStaff } from '../platform/access/visible-to';
 import { containing } from '../platform/database';
 import type { Work } from '../platform/work';
 import { belongsTo } from './belongs-to';
@@ -20,7 +21,7 @@ export async function eraseMentions({ db }: Work, { id, phone, email }: UserRow)
   await db
     .deleteFrom('notifications')
     .where(sql<boolean>`record_mentioned(link, once_key) = any (array(${theirIds}))`)
-    .where(sql<boolean>`(select role from users where id = notifications.user_id) <> 'applicant'`)
+    .where(namesStaff('notifications.userId'))
     .execute();
   // A failed job keeps its error, which may quote an address.
   await sql`
@@ -36,7 +37,7 @@ export async function eraseMentions({ db }: Work, { id, phone, email }: UserRow)
     .execute();
   await db
     .updateTable('adminActions')
-    .set({ path: sql`replace(path, ${id}, 'deleted')` })
-    .where('path', 'like', containing(id))
+    .set({ path: sql`replace(path, ${id}, 'deleted')`, before: null, after: null, aboutId: null })
+    .where((where) => where.or([where('aboutId', '=', id), where('path', 'like', containing(id))]))
     .execute();
 }

@@ -1,31 +1,22 @@
+import { WHO_MAY } from '@mohar/domain/access/permissions';
 import { parse } from 'node:path';
 import { Readable } from 'node:stream';
 import { notFound } from '@mohar/domain/contract/refusal';
 import { savedFileName } from '@mohar/domain/documents/names';
-import { formatInstant, HOUR_MS } from '@mohar/domain/india/dates';
+import { HOUR_MS } from '@mohar/domain/india/dates';
 import type { FileStore } from '../files/file-store';
 import { streamZip, type ZipEntry } from '../files/stream-zip';
 import { invoiceFilesOf } from '../invoices/invoice-files-of';
+import { presentRole, readAccess } from '../platform/access/members';
 import { readAllPages } from '../platform/paging';
 import { limitTries } from '../platform/rate-limits';
 import type { Work } from '../platform/work';
 import { recordEntries } from './export-records';
+import { inLanguage } from '@mohar/domain/wording/current-language';
+import { chosenLanguage } from '../accounts/users';
+import { say } from '@mohar/domain/wording/phrase';
 
 const EXPORTS_AN_HOUR = 10;
-
-function guide(now: Date): string {
-  return `Your data in Mohar, as it stood on ${formatInstant(now)}, Indian time.
-
-documents/  Every file in your vault, by folder.
-invoices/   Your invoices and credit notes.
-records/    Your profile, matters, orders, chats, calls and the rest, as JSON. Any text editor opens these.
-
-In the records, amounts are in paise (100 to the rupee), and times that end in Z are UTC, 5 hours 30 minutes
-behind India. Records point to each other by id: a matterId is the id of an entry in matters.json.
-
-The privacy notice, under Help in the app, says why we hold this data and who receives it.
-`;
-}
 
 /** Numbers a repeated name. Most file systems ignore case, so names that differ only by it are repeats. */
 function claimPath(taken: Set<string>, folder: string, fileName: string): string {
@@ -37,9 +28,12 @@ function claimPath(taken: Set<string>, folder: string, fileName: string): string
   return path;
 }
 
-async function* entriesOf(work: Work, files: FileStore, userId: string): AsyncGenerator<ZipEntry> {
-  yield { path: 'README.txt', content: Readable.from(guide(work.now)), compress: true };
-  yield* recordEntries(work, userId);
+async function* entriesOf(work: Work, files: FileStore, personId: string): AsyncGenerator<ZipEntry> {
+  const userId = (await readAccess(work, personId))?.accountId ?? personId;
+  const language = await chosenLanguage(work, personId);
+  const readMe = inLanguage(language, () => say('myData.readMe', { at: work.now.toISOString() }));
+  yield { path: 'README.txt', content: Readable.from(readMe), compress: true };
+  yield* recordEntries(work, personId, userId, language);
   for await (const { name, content } of invoiceFilesOf(work, userId))
     yield { path: `invoices/${name}`, content: Readable.from(content), compress: false };
 
@@ -52,7 +46,8 @@ async function* entriesOf(work: Work, files: FileStore, userId: string): AsyncGe
     for (const { fileId, folder, name } of documents)
       yield {
         path: claimPath(taken, folder, name),
-        content: await files.open(work, fileId),
+        // An entry that has begun cannot be taken back.
+        content: (await files.isWhole(work, fileId)) ? await files.open(work, fileId) : undefined,
         compress: false,
       };
   }
@@ -65,9 +60,11 @@ export function limitExports(work: Work, counted: 'links' | 'downloads', userId:
 export async function exportData(work: Work, files: FileStore, sessionId: string): Promise<Readable> {
   const { userId } = await work.db
     .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'userId')
     .select('userId')
-    .where('id', '=', sessionId)
+    .where('sessions.id', '=', sessionId)
+    .where(presentRole, 'in', WHO_MAY.exportAccount)
     .executeTakeFirstOrThrow(() => notFound('download'));
   await limitExports(work, 'downloads', userId);
-  return streamZip(entriesOf(work, files, userId));
+  return streamZip(entriesOf(work, files, userId), await chosenLanguage(work, userId));
 }

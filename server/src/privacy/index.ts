@@ -14,18 +14,18 @@ export function registerPrivacy(host: FeatureHost): void {
   const files = new FileStore(host);
 
   routes.handle(privacyApi.operator, async () => ({ name: seller.name, address: seller.address, grievance }));
-  routes.handle(privacyApi.holdings, ({ work, actor }) => countHoldings(work, actor.id));
+  routes.handle(privacyApi.holdings, ({ work, actor }) => countHoldings(work, actor.accountId));
   routes.handle(privacyApi.exportLink, async ({ work, actor }) => {
     await limitExports(work, 'links', actor.id);
-    return links.make(privacyApi.export, { params: { sessionId: actor.sessionId } }, work.now);
+    return links.make(privacyApi.export, { params: { sessionId: actor.sessionId } }, work);
   });
   routes.handle(privacyApi.export, async ({ work, params, reply }) => {
     const zip = await exportData(work, files, params.sessionId);
     reply.header('content-disposition', contentDisposition(exportName(work.now)));
     return zip;
   });
-  routes.handle(privacyApi.requestDeletion, ({ work, actor }) => requestDeletion(work, actor.id));
-  routes.handle(privacyApi.cancelDeletion, ({ work, actor }) => cancelDeletion(work, actor.id));
+  routes.handle(privacyApi.requestDeletion, ({ work, actor }) => requestDeletion(work, actor.accountId));
+  routes.handle(privacyApi.cancelDeletion, ({ work, actor }) => cancelDeletion(work, actor.accountId));
 
   jobs.sweep('privacy.purge', purgeDueAccounts);
 }

@@ -1,8 +1,10 @@
+import { portfolioApi } from '@mohar/domain/portfolio/contract';
 import { Readable } from 'node:stream';
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { addDays, addMilliseconds, DAY_MS, dayInIndia, MINUTE_MS } from '@mohar/domain/india/dates';
 import { privacyApi } from '@mohar/domain/privacy/contract';
+import { typed } from '@mohar/domain/wording/compose';
 import { buyCall, openAllHours } from '@mohar/test/support/calls';
 import { bytesOf, download, samplePdf, upload } from '@mohar/test/support/documents';
 import { clientOfEveryFeature, withdrawEverything } from '@mohar/test/support/every-feature';
@@ -58,11 +60,19 @@ test('every table is listed in personal-tables.ts, once', () => {
 test("the export holds all of one person's data, and no secret or anyone else's", async () => {
   await clientOfEveryFeature(server, await server.expert(), 'Bystander');
   const owner = await clientOfEveryFeature(server, await server.expert(), 'Zafrani');
+  const sheet = (number) => ({
+    file: new File(
+      [`Client,Contact,Trademark,Number,Status\nZafrani Rao,${owner.user.phone},Zafrani,${number},Accepted`],
+      'marks.csv',
+    ),
+  });
+  await owner.call(portfolioApi.import, sheet(4100001));
+  await (await server.expert()).call(portfolioApi.import, sheet(4100002));
   const namesakes = [samplePdf({ name: 'लेबल a.pdf', sizeBytes: 300_000 }), samplePdf({ name: 'लेबल A.pdf' })];
   for (const file of [...namesakes, samplePdf({ name: '../up.pdf' })])
     await upload(owner, file, { folder: 'evidence' });
   await rowsOf(sql`insert into notifications (user_id, topic, title, body, link, created_at)
-    select ${owner.id}, 'news', 'One of many', '', '/news', now() from generate_series(1, 1100)`);
+    select ${owner.id}, 'news', ${typed('One of many')}, ${typed('')}, '/news', now() from generate_series(1, 1100)`);
 
   const zip = await exportOf(owner);
   const records = recordsIn(zip);
@@ -84,7 +94,7 @@ test("the export holds all of one person's data, and no secret or anyone else's"
   expect(pathsLike(/^invoices\/.+\.pdf$/)).toHaveLength(records.invoices.length);
 });
 
-test('an export link dies with its session, and a file that cannot be read breaks the download', async () => {
+test('an export link dies with its session, and storage that is down breaks the download', async () => {
   const owner = await server.applicant();
   await upload(owner);
   vi.spyOn(server.storage, 'get').mockRejectedValue(new Error('Storage is down'));
@@ -136,8 +146,8 @@ test('a request signs everyone out, frees calls, and stops buying and sending un
   await notify(server.beginWork(), {
     userId: owner.id,
     topic: 'reminders',
-    title: 'Renew',
-    body: '',
+    title: typed('Renew'),
+    body: typed(''),
     link: '/',
     mail: true,
     sms,
@@ -146,7 +156,7 @@ test('a request signs everyone out, frees calls, and stops buying and sending un
   expect(
     server.inbox.messages.slice(sentBefore).filter(({ to }) => [email, owner.user.phone].includes(to)),
   ).toMatchObject([{ subject: 'Your Mohar account will be deleted' }]);
-  expect(await rowsOf(sql`select refunded_at from payment_results where order_id = ${unpaid.id}`)).toEqual([
+  expect(await rowsOf(sql`select refunded_at from refunds where order_id = ${unpaid.id}`)).toEqual([
     { refundedAt: expect.any(Date) },
   ]);
 

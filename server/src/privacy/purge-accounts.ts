@@ -7,6 +7,7 @@ import { markStale } from '../platform/realtime';
 import type { DB } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
 import { eraseMentions } from './erase-mentions';
+import { keepSummaries } from '../matters/keep-summaries';
 
 function selectDue({ db, now }: Work): SelectQueryBuilder<DB, 'users', UserRow> {
   return db
@@ -30,9 +31,11 @@ async function purgeAccount(work: Work, userId: string): Promise<void> {
     .execute();
   await eraseMentions(work, user);
   await work.db.deleteFrom('users').where('id', '=', userId).execute();
+  const expertIds = experts.map(({ expertId }) => expertId);
+  await keepSummaries(work, [], expertIds);
   await markStale(
     work,
-    experts.map(({ expertId }) => expertId),
+    expertIds,
     'threads',
     'matters',
     'console',

@@ -1,20 +1,20 @@
 import type { User } from '@mohar/domain/accounts/fields';
 import { DEFAULT_PAGE_SIZE } from '@mohar/domain/contract/paging';
 import { conflict } from '@mohar/domain/contract/refusal';
-import { formatInstant } from '@mohar/domain/india/dates';
 import { purgeTimeOf, withdrawFirst } from '@mohar/domain/privacy/deletion';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { mailAccountNotice } from '../accounts/account-notices';
+import { endMembershipsAround } from '../accounts/memberships';
 import { endSessions } from '../accounts/sessions';
-import { changeUser } from '../accounts/users';
+import { changeProfile, changeUser, lockUser } from '../accounts/users';
 import { lockCalendars } from '../consultations/calendars';
 import { callOff } from '../consultations/end-consultation';
 import { lockCalls } from '../consultations/find-consultations';
-import { matterIsActive } from '../matters/find-matter';
+import { matterIsUnderWay } from '../matters/find-matter';
 import { closeOrders } from '../orders/close-orders';
 import { lockOrdersOf } from '../orders/find-orders';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
-import { mailAccountNotice } from '../profile/account-notices';
-import { lockUser, updateProfile } from '../profile/update-profile';
 import { countHoldings } from './count-holdings';
 
 async function requireNoActiveMatter(work: Work, userId: string): Promise<void> {
@@ -24,7 +24,8 @@ async function requireNoActiveMatter(work: Work, userId: string): Promise<void> 
     .selectFrom('matters')
     .select(['id', 'title', 'status'])
     .where('userId', '=', userId)
-    .where(matterIsActive)
+    .where(matterIsUnderWay)
+    .where('isTracked', '=', false)
     .orderBy('createdAt')
     .limit(DEFAULT_PAGE_SIZE)
     .execute();
@@ -39,7 +40,7 @@ async function closeUnpaidOrders(work: Work, userId: string): Promise<void> {
     .where('userId', '=', userId)
     .where((where) => where.or({ status: 'pending', setback: 'timed_out' }))
     .execute();
-  for (const draft of drafts) await closeOrders(work, draft);
+  await closeOrders(work, drafts);
 }
 
 async function freeCalls(work: Work, userId: string): Promise<void> {
@@ -63,12 +64,13 @@ export function requestDeletion(work: Work, userId: string): Promise<{ purgeAt: 
     await changeUser(work, userId, { deletionRequestedAt });
     await closeUnpaidOrders(work, userId);
     await freeCalls(work, userId);
+    await endMembershipsAround(work, userId);
     await endSessions(work, userId);
     await mailAccountNotice(
       work,
       user,
-      'Your Mohar account will be deleted',
-      `As you asked, we will erase your account and everything in it on ${formatInstant(purgeAt)}, Indian time. Only invoices and credit notes are kept.\n\nTo keep your account, sign in before then and choose “Keep my account”.`,
+      phrase('mails.deletion.subject'),
+      phrase('mails.deletion.text', { at: purgeAt.toISOString() }),
     );
     return { purgeAt };
   });
@@ -78,12 +80,7 @@ export function cancelDeletion(work: Work, userId: string): Promise<Sendable<Use
   return inTransaction(work, async (work) => {
     const user = await lockUser(work, userId);
     if (user.deletionRequestedAt)
-      await mailAccountNotice(
-        work,
-        user,
-        'Your Mohar account will be kept',
-        'You cancelled the deletion. Your matters and documents are as you left them, and reminders will reach you again. Any call that was cancelled needs booking again.',
-      );
-    return updateProfile(work, userId, { deletionRequestedAt: null });
+      await mailAccountNotice(work, user, phrase('mails.kept.subject'), phrase('mails.kept.text'));
+    return changeProfile(work, userId, { deletionRequestedAt: null });
   });
 }

@@ -1,8 +1,7 @@
 import type { Day } from '@mohar/domain/india/dates';
-import { prepareMark } from '@mohar/domain/similarity/prepare-mark';
 import { sql } from 'kysely';
 import { type Database, toJson } from '../platform/database';
-import { searchKeysOf } from './search-keys';
+import { fileApplications, lockRegister } from './derive-search-keys';
 
 export interface NewRegisterEntry {
   applicationNo: string;
@@ -21,12 +20,9 @@ export interface NewRegisterEntry {
   pictureId?: string | null;
 }
 
-type Searchable = Pick<NewRegisterEntry, 'applicationNo' | 'mark' | 'classes'>;
-
-const BATCH_ENTRIES = 500;
-const NO_CLASS = 0;
-// Words read from a picture fill a blank, but never replace words that were printed or typed.
-const REPLACES_MARK = sql`excluded.mark <> '' and (known.mark = '' or not excluded.read_from_picture)`;
+const BATCH_ENTRIES = 250;
+// Words read from a picture replace an earlier reading, but never words that were printed or typed.
+const REPLACES_MARK = sql`excluded.mark <> '' and (known.mark = '' or known.read_from_picture or not excluded.read_from_picture)`;
 // Such an entry passes to the import that dates it, so that watches hear of its last day to oppose.
 const IS_NEWLY_ADVERTISED = sql`excluded.published_on > coalesce(known.published_on, '-infinity')`;
 
@@ -34,31 +30,13 @@ function atomically<Result>(db: Database, change: (db: Database) => Promise<Resu
   return db.isTransaction ? change(db) : db.transaction().execute(change);
 }
 
-async function addSearchKeys(db: Database, entries: readonly Searchable[]): Promise<void> {
-  const rows = entries.flatMap(({ applicationNo, mark, classes }) =>
-    searchKeysOf(prepareMark({ text: mark, classes })).flatMap(({ key, rest }) =>
-      (classes.length > 0 ? classes : [NO_CLASS]).map((niceClass) => ({
-        niceClass,
-        rest,
-        key,
-        applicationNo,
-      })),
-    ),
-  );
-  await sql`
-    insert into register_keys (class, rest, key, application_no)
-    select * from jsonb_to_recordset(${toJson(rows)}) as given ("niceClass" smallint, rest smallint, key text, "applicationNo" text)
-    on conflict do nothing`.execute(db);
-}
-
 async function addBatch(
   db: Database,
   importId: string,
   entries: readonly NewRegisterEntry[],
 ): Promise<number> {
-  // Two imports that hold the same applications in another order would otherwise deadlock.
-  await sql`select pg_advisory_xact_lock(hashtext('register'))`.execute(db);
-  const { rows } = await sql<Searchable & { added: boolean }>`
+  await lockRegister(db);
+  const { rows } = await sql<{ added: boolean }>`
     insert into register_entries as known (
       import_id, application_no, mark, read_from_picture, classes, filed_on, proprietor, goods, status,
       journal_no, published_on, journal_page, picture_id, as_of)
@@ -87,8 +65,11 @@ async function addBatch(
       journal_page = coalesce(excluded.journal_page, known.journal_page),
       picture_id = coalesce(known.picture_id, excluded.picture_id),
       as_of = greatest(known.as_of, excluded.as_of)
-    returning application_no, mark, classes, xmax = 0 as added`.execute(db);
-  await addSearchKeys(db, rows);
+    returning xmax = 0 as added`.execute(db);
+  await fileApplications(
+    db,
+    entries.map(({ applicationNo }) => applicationNo),
+  );
   const added = rows.filter((row) => row.added).length;
   await db
     .updateTable('registerImports')

@@ -9,7 +9,7 @@ export function pictureUrlOf(
   entry: { id: string; pictureId: string | null },
   now: Date,
 ): string | null {
-  return entry.pictureId && links.make(registerApi.picture, { params: { entryId: entry.id } }, now).url;
+  return entry.pictureId && links.make(registerApi.picture, { params: { entryId: entry.id } }, { now }).url;
 }
 
 export async function findPicture(

@@ -1,4 +1,6 @@
 import type { Coverage } from '@mohar/domain/register/contract';
+import { missingClasses } from '@mohar/domain/register/missing-classes';
+import { sql } from 'kysely';
 import type { Database } from '../platform/database';
 
 export type RegisterCoverage = Omit<Coverage, 'lastImportedAt'> & { lastImportedAt: Date | null };
@@ -12,15 +14,18 @@ export async function registerCoverage(db: Database): Promise<RegisterCoverage> 
       fn.max('finishedAt').filterWhere('state', '=', 'done').as('lastImportedAt'),
     ])
     .executeTakeFirstOrThrow();
-  const issues = await db
+  const imported = await db
     .selectFrom('registerImports')
     .select(({ fn }) => ['journalNo', fn.max('publishedOn').as('publishedOn')])
-    .where('state', '=', 'done')
+    .select(sql<(number[] | null)[]>`json_agg(printed_classes)`.as('parts'))
+    .where('state', '<>', 'failed')
     .where('journalNo', 'is not', null)
     .groupBy('journalNo')
+    .having(sql<boolean>`bool_or(state = 'done')`)
     .orderBy('journalNo')
     .$narrowType<{ journalNo: number }>()
     .execute();
+  const issues = imported.map(({ parts, ...issue }) => issue);
   return {
     entries: totals.entries ?? 0,
     journalIssues: issues.length,
@@ -29,6 +34,10 @@ export async function registerCoverage(db: Database): Promise<RegisterCoverage> 
     missingJournals: issues
       .map(({ journalNo }, at) => ({ from: journalNo + 1, to: (issues[at + 1]?.journalNo ?? 0) - 1 }))
       .filter(({ from, to }) => from <= to),
+    partJournals: imported.flatMap(({ journalNo, parts }) => {
+      const missing = parts.every((part) => part !== null) ? missingClasses(parts.flat()) : [];
+      return missing.length > 0 ? { journalNo, missingClasses: missing } : [];
+    }),
     lastImportedAt: totals.lastImportedAt,
   };
 }

@@ -10,6 +10,7 @@ import { registerCoverage } from './register-coverage';
 import { finishRegisterImport, startRegisterImport } from './register-imports';
 import { probesFor, searchKeysOf } from './search-keys';
 import { searchRegister } from './search-register';
+import { worded } from '@mohar/domain/wording/worded';
 
 const scratch = await createThrowAwayDatabase();
 const pool = openPool(scratch.url, 4, () => undefined);
@@ -114,8 +115,13 @@ describe('searching', () => {
       'Blue Fennick': 'BLUEFENNICK',
       Ombrelquanto: 'OMBREL',
       Peacock: 'MAYUR',
+      'Opton Group': 'OPTION GROUP',
+      'Shree Habun': 'SHREE HANUN',
     };
-    await importFile(CSV, numbered([...crowd, ...Object.values(wanted)]));
+    const further = { Kindpan: 'MANKIND', Artistry: 'ARTIZE', 'Wow Punjabi': 'WOW! MOMO' };
+    await importFile(CSV, numbered([...crowd, ...Object.values({ ...wanted, ...further })]));
+    for (const [text, mark] of Object.entries(further))
+      expect(await marksFor({ text, classes: [30], limit: 10 })).toContain(mark);
     for (const [text, mark] of Object.entries(wanted)) {
       expect((await marksFor({ text }))[0]).toBe(mark);
       expect((await marksFor({ text, classes: [30], onlyTheseClasses: true }))[0]).toBe(mark);
@@ -125,8 +131,7 @@ describe('searching', () => {
   test.each([
     ['Med Engineering Works', 'SMED ENGINEERING WORKS'],
     ['Shinplus Pharmaceuticals', 'SHIN PHARMACEUTICALS'],
-    ['Opton Group', 'OPTION GROUP'],
-    ['Shree Habun', 'SHREE HANUN'],
+    ['Shree Habu', 'SHREE HANU'],
     ['Signfinance and Leasing', 'SIGN FINANCE AND LEASING'],
     ['P Sure', 'SURE P'],
     ['Tarn Fennick Quillo', 'QUILLO TARN FENNICK'],
@@ -144,7 +149,7 @@ describe('searching', () => {
     ]);
     const found = await searchRegister(db, { text: 'Velmora', classes: [30], limit: 3 });
     expect(found.map((match) => match.classRelation)).toEqual(['same', 'related', 'unrelated']);
-    expect(found[0].reasons).toEqual([
+    expect(worded(found[0].reasons)).toEqual([
       'They sound the same',
       'Only one letter differs',
       'Both are in class 30',
@@ -175,6 +180,7 @@ test('coverage says what was imported and which issues are missing', async () =>
       { from: 2301, to: 2302 },
       { from: 2304, to: 2304 },
     ],
+    partJournals: [],
     lastImportedAt: NOW,
   });
 });

@@ -3,32 +3,39 @@ import { meaningsOf, searchTermsOf, unspacedSoundOf } from '@mohar/domain/simila
 import { skeletonOf } from '@mohar/domain/similarity/sound';
 import { WEIGHT } from '@mohar/domain/similarity/vocabulary';
 
+/** Where an entry that names no class is filed. */
+export const NO_CLASS = 0;
+
 // A term is filed three ways, so that a change to its end, its beginning or its vowels leaves one key close by.
 const MAX_KEY_LETTERS = 16;
 const SHORTEST_PART = 3;
 const MAX_SPELT_LETTERS = 24;
-const LONGEST_BLANKED = 7;
+const LONGEST_BLANKED = 6;
+const PIECE_LETTERS = 4;
+const LONGEST_PIECE = 7;
 const ANY_LETTER = '?';
 const KEY_ALPHABET = [...'abcdfghijklmnprstuvz'];
 
-function lettersOf(sound: string): string[] {
-  return [...sound.replaceAll('e', 'i').replaceAll('o', 'u')];
+function lettersOf(sound: string): string {
+  return sound.replaceAll('e', 'i').replaceAll('o', 'u');
 }
 
-function keyOf(kind: string, letters: readonly string[]): string {
-  return kind + letters.slice(0, MAX_KEY_LETTERS).join('');
+function cut(text: string, letters: number): string {
+  return text.length > letters ? [...text].slice(0, letters).join('') : text;
 }
 
 function forwardKey(sound: string): string {
-  return keyOf('>', lettersOf(sound));
+  return `>${cut(lettersOf(sound), MAX_KEY_LETTERS)}`;
 }
 
 function backwardKey(sound: string): string {
-  return keyOf('<', lettersOf(sound).reverse());
+  let reversed = '';
+  for (const letter of lettersOf(sound)) reversed = letter + reversed;
+  return `<${cut(reversed, MAX_KEY_LETTERS)}`;
 }
 
 function skeletonKey(sound: string): string {
-  return keyOf('#', [...`${skeletonOf(sound)} ${sound}`]);
+  return `#${cut(`${skeletonOf(sound)} ${sound}`, MAX_KEY_LETTERS)}`;
 }
 
 function meaningKey(meaning: string): string {
@@ -44,16 +51,18 @@ function tradeKeysOf({ words, leading }: PreparedMark): string[] {
 }
 
 function soundKeysOf(mark: PreparedMark): { key: string; rest: number }[] {
-  return [
-    ...searchTermsOf(mark).flatMap(({ sound, rest }) =>
-      [forwardKey(sound), backwardKey(sound), skeletonKey(sound)].map((key) => ({ key, rest })),
-    ),
-    ...[...unspacedSoundOf(mark).map(skeletonKey), ...tradeKeysOf(mark)].map((key) => ({ key, rest: 0 })),
-  ];
+  const keys = [];
+  for (const [at, { sound, rest }] of searchTermsOf(mark).entries()) {
+    keys.push({ key: forwardKey(sound), rest }, { key: backwardKey(sound), rest });
+    if (at === 0 || mark.script) keys.push({ key: skeletonKey(sound), rest });
+  }
+  for (const key of [...unspacedSoundOf(mark).map(skeletonKey), ...tradeKeysOf(mark)])
+    keys.push({ key, rest: 0 });
+  return keys;
 }
 
 function spellingKey(spelling: string): string {
-  return `~${[...spelling].slice(0, MAX_SPELT_LETTERS).join('')}`;
+  return `~${cut(spelling, MAX_SPELT_LETTERS)}`;
 }
 
 function spellingKeyWith({ words, leading }: PreparedMark, name: string): string {
@@ -86,6 +95,25 @@ interface Probes {
   near: string[];
   /** Keys that a candidate must have exactly: meanings, near copies, and shorter marks that begin or end one of these words. */
   exact: string[];
+  /** Beginnings of the keys of words that end as one of these begins, or begin as it ends. */
+  pieces: string[];
+}
+
+/** The keys of the same name, which is all that matters in another trade. */
+export function copyKeysOf(mark: PreparedMark): string[] {
+  return [
+    forwardKey(searchTermsOf(mark)[0]?.sound ?? ''),
+    ...(mark.words.length > 1 ? [spellingKey(mark.whole.spelling)] : []),
+  ];
+}
+
+function movedPiecesOf(sound: string): string[] {
+  const longest = Math.min(LONGEST_PIECE, sound.length - 2);
+  if (longest < PIECE_LETTERS) return [];
+  const endings = Array.from({ length: longest - PIECE_LETTERS + 1 }, (_, more) =>
+    sound.slice(-PIECE_LETTERS - more),
+  );
+  return [backwardKey(sound.slice(0, PIECE_LETTERS)), ...endings.map(forwardKey)];
 }
 
 /** A name of up to `respeltUpTo` letters is also looked up with every letter changed. */
@@ -97,6 +125,7 @@ export function probesFor(mark: PreparedMark, respeltUpTo: number): Probes {
   );
   return {
     near: soundKeysOf(mark).map(({ key }) => key),
+    pieces: mark.leading.flatMap(({ sound }) => movedPiecesOf(sound)),
     exact: [
       ...new Set([
         ...meaningsOf(mark).map(({ meaning }) => meaningKey(meaning)),
@@ -128,7 +157,7 @@ function oneLetterFrom(letters: readonly string[], alphabet: readonly string[]):
 
 /** Exact keys for every name one letter away, which in a full register can sort too far off to be a neighbour. */
 function respeltKeysOf(mark: PreparedMark, longest: number): string[] {
-  const letters = lettersOf(searchTermsOf(mark)[0]?.sound ?? '');
+  const letters = [...lettersOf(searchTermsOf(mark)[0]?.sound ?? '')];
   return letters.length > longest ? [] : oneLetterFrom(letters, KEY_ALPHABET).map(forwardKey);
 }
 

@@ -1,18 +1,22 @@
+import { tradeRelation } from '@mohar/domain/similarity/compare-goods';
 import type { Similarity } from '@mohar/domain/similarity/compare-marks';
 import { explainLikeness } from '@mohar/domain/similarity/explain-likeness';
 import { type PreparedMark, prepareMark } from '@mohar/domain/similarity/prepare-mark';
-import { type ClassRelation, classRelation } from '@mohar/domain/similarity/related-classes';
-import { scoreMarks } from '@mohar/domain/similarity/score-marks';
+import type { ClassRelation } from '@mohar/domain/similarity/related-classes';
+import { FAINTEST_SCORE, scoreMarks } from '@mohar/domain/similarity/score-marks';
+import type { Usage } from '@mohar/domain/similarity/usage';
 import { type Selectable, sql } from 'kysely';
 import { type Database, keepPlanOf } from '../platform/database';
 import type { RegisterEntries } from '../platform/tables';
 import { corrigendaTo } from './corrigenda';
 import { type Candidate, findCandidates } from './find-candidates';
+import { registerUsage } from './register-usage';
 
 export interface RegisterSearch {
   text: string;
   /** These and their related classes are searched more closely, and listed first. */
   classes?: readonly number[];
+  goods?: string | null;
   onlyTheseClasses?: boolean;
   limit?: number;
   leastScore?: number;
@@ -28,14 +32,18 @@ interface Scored {
   score: number;
 }
 
-/** Below this, a mark is merely the nearest that there is. */
-const LEAST_SCORE_SHOWN = 0.5;
 const DEFAULT_LIMIT = 20;
 
-function bestApplications(ours: PreparedMark, candidates: readonly Candidate[], limit: number): Scored[] {
+function bestApplications(
+  ours: PreparedMark,
+  candidates: readonly Candidate[],
+  usage: Usage,
+  limit: number,
+): Scored[] {
   const ranked = candidates
     .map((candidate) => {
-      const theirs = prepareMark({ text: candidate.mark, classes: candidate.classes });
+      const { mark: text, classes, goods, proprietor: owner } = candidate;
+      const theirs = prepareMark({ text, classes, goods, owner }, usage);
       return { candidate, theirs, score: scoreMarks(ours, theirs) };
     })
     .sort((a, b) => b.score - a.score || (a.candidate.applicationNo < b.candidate.applicationNo ? -1 : 1));
@@ -78,14 +86,19 @@ export async function searchRegister(
   {
     text,
     classes = [],
+    goods,
     onlyTheseClasses = false,
     limit = DEFAULT_LIMIT,
-    leastScore = LEAST_SCORE_SHOWN,
+    leastScore = FAINTEST_SCORE,
   }: RegisterSearch,
 ): Promise<RegisterMatch[]> {
-  const ours = prepareMark({ text, classes });
-  const candidates = await findCandidates(db, ours, onlyTheseClasses, limit);
-  const best = bestApplications(ours, candidates, limit).filter(({ score }) => score >= leastScore);
+  const mark = { text, classes, goods };
+  const [usage, candidates] = await Promise.all([
+    registerUsage(db),
+    findCandidates(db, prepareMark(mark), onlyTheseClasses),
+  ]);
+  const ours = prepareMark(mark, usage);
+  const best = bestApplications(ours, candidates, usage, limit).filter(({ score }) => score >= leastScore);
   if (best.length === 0) return [];
   const applications = await readApplications(
     db,
@@ -98,10 +111,12 @@ export async function searchRegister(
       const reasons = explainLikeness(ours, theirs);
       return {
         ...application,
-        ...candidate,
+        mark: candidate.mark,
+        readFromPicture: candidate.readFromPicture,
+        classes: candidate.classes,
         score,
         reasons,
-        classRelation: classRelation(classes, candidate.classes),
+        classRelation: tradeRelation(ours, theirs),
       };
     })
     .sort((a, b) => Number(a.classRelation === 'unrelated') - Number(b.classRelation === 'unrelated'));

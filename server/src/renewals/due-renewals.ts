@@ -1,6 +1,7 @@
 import type { DueRenewalList } from '@mohar/domain/renewals/contract';
 import { type AliasableExpression, expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
+import { visibleTo } from '../platform/access/visible-to';
 import type { Viewer } from '../platform/prepared';
 import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
@@ -14,7 +15,7 @@ export function selectDueRenewals({ id, today }: Viewer): AliasableExpression<Se
   const column = expressionBuilder<DB, never>();
   const due = column
     .selectFrom('renewalSchedules')
-    .where('userId', '=', id)
+    .where(visibleTo(id, 'renewalSchedules'))
     .where(sql<boolean>`not is_ordered and not is_muted`)
     .where('opensOn', '<=', today)
     .where('restorableUntil', '>=', today);

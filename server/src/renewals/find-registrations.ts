@@ -1,16 +1,19 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import type { Day } from '@mohar/domain/india/dates';
+import { isActive } from '@mohar/domain/matters/status';
 import type { RenewalGroup } from '@mohar/domain/renewals/contract';
 import type { RenewalsOnMatter } from '@mohar/domain/renewals/matter-part';
 import { isRegistration } from '@mohar/domain/renewals/registration';
 import type { Period } from '@mohar/domain/renewals/standing';
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import { lockMatterFor, type Matter } from '../matters/find-matter';
+import { lockMatterFor, type Matter, statusIs } from '../matters/find-matter';
+import type { Person } from '../platform/access/members';
 import type { Work } from '../platform/work';
 
 export const REGISTRATION_COLUMNS = [
   'matters.id',
   'type',
+  'right',
   'title',
   'niceClass',
   'registrationNo',
@@ -24,7 +27,7 @@ export const underWay = sql<RenewalsOnMatter['underWay']>`(
   select coalesce(json_agg(
     json_build_object('id', renewal.id, 'runsFrom', renewal.intake -> 'runsFrom', 'period', renewal.intake -> 'period') order by renewal.created_at), '[]')
   from matters as renewal
-  where renewal.parent_id = matters.id and renewal.kind = 'renewal' and renewal.status between 'submitted' and 'hearing'
+  where renewal.parent_id = matters.id and renewal.kind = 'renewal' and ${statusIs(isActive, 'renewal.status')}
 )`;
 
 /** A column for a query on `renewal_schedules`. */
@@ -39,8 +42,8 @@ export function renewalGroupOn(today: Day | Expression<Day>): RawBuilder<Renewal
 }
 
 /** For its owner or its present expert. */
-export async function lockRegistrationFor(work: Work, userId: string, matterId: string): Promise<Matter> {
-  const matter = await lockMatterFor(work, userId, matterId);
+export async function lockRegistrationFor(work: Work, person: Person, matterId: string): Promise<Matter> {
+  const matter = await lockMatterFor(work, person, matterId);
   if (!isRegistration(matter)) throw notFound('registration');
   return matter;
 }
@@ -73,8 +76,4 @@ export function findWorkOn(
     .where(sql<boolean>`parent_id = any(${registrations.map(({ id }) => id)}::uuid[])`)
     .where('kind', '=', kind)
     .execute();
-}
-
-export function hasFailed({ status }: Matter): boolean {
-  return status === 'abandoned' || status === 'refused';
 }

@@ -1,19 +1,28 @@
 import { conflict } from '@mohar/domain/contract/refusal';
-import { isActive } from '@mohar/domain/matters/status';
+import { requireIntake } from '@mohar/domain/matters/intake-of';
+import { isActive, isLost } from '@mohar/domain/matters/status';
 import {
   endOfPatentYear,
   endsPatentYear,
   FREE_YEARS,
   patentYearsBy,
 } from '@mohar/domain/renewals/patent-years';
-import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
-import { isRegistration } from '@mohar/domain/renewals/registration';
+import { hasYearlyFees, isRegistration } from '@mohar/domain/renewals/registration';
 import { findRenewalOf } from '@mohar/domain/renewals/standing';
+import { sql } from 'kysely';
 import { changeMatter, markMatterStale } from '../matters/change-matter';
-import { findMatterFor, lockMatter, type Matter, matterIsActive } from '../matters/find-matter';
+import {
+  findMatterFor,
+  lockMatter,
+  type Matter,
+  matterIsEngaged,
+  matterIsUnderWay,
+} from '../matters/find-matter';
+import { asAccount } from '../platform/access/members';
+import { toJson } from '../platform/database';
 import type { Work } from '../platform/work';
 import { type Assignment, assignThread } from '../threads/threads';
-import { findWorkOn, hasFailed, lockClassesOf } from './find-registrations';
+import { findWorkOn, lockClassesOf } from './find-registrations';
 import { scheduleRenewals } from './schedule-renewals';
 import { extendTerm, recordOwner, undoUpdates } from './update-registration';
 
@@ -28,24 +37,39 @@ export async function followMatter(work: Work, move: Move): Promise<void> {
   const { before, matter } = move;
   if (matter.type === 'renewal' && matter.parentId) {
     if (matter.kind === 'maintenance')
-      await lockClassesOf(work, await findMatterFor(work, matter.userId, matter.parentId));
+      await lockClassesOf(work, await findMatterFor(work, asAccount(matter.userId), matter.parentId));
     await followWork(work, await lockMatter(work, matter.parentId), move);
     await reschedule(work, await lockMatter(work, matter.parentId));
   } else if (isRegistration(matter) || isRegistration(before)) {
     await reschedule(work, await alignPaidUntil(work, move));
+    if (matter.registrationNo && matter.registrationNo !== before.registrationNo)
+      await renumberWork(work, matter);
   }
+}
+
+/** A renewal or change that is under way goes by the corrected number. */
+async function renumberWork(work: Work, { id, registrationNo }: Matter): Promise<void> {
+  const ordered = await work.db
+    .selectFrom('matters')
+    .select('id')
+    .where('parentId', '=', id)
+    .where(matterIsEngaged)
+    .execute();
+  for (const each of ordered)
+    await changeMatter(work, each.id, { intake: sql`intake || ${toJson({ registrationNo })}` });
 }
 
 async function reschedule(work: Work, matter: Matter): Promise<void> {
   if (isRegistration(matter)) await scheduleRenewals(work, [matter]);
   else await work.db.deleteFrom('renewalSchedules').where('matterId', '=', matter.id).execute();
-  await markMatterStale(work, matter, 'renewals', 'deadlines');
+  await markMatterStale(work, matter, 'renewals');
 }
 
 /** At grant no yearly fee has been paid. Later, the years paid for follow a corrected filing date. */
 async function alignPaidUntil(work: Work, { before, matter }: Move): Promise<Matter> {
-  const { type, expiresOn, paidUntil } = matter;
-  if (type !== 'patent' || !expiresOn || (paidUntil && endsPatentYear(expiresOn, paidUntil))) return matter;
+  const { right, expiresOn, paidUntil } = matter;
+  if (!hasYearlyFees(right) || !expiresOn || (paidUntil && endsPatentYear(expiresOn, paidUntil)))
+    return matter;
   const years = paidUntil && before.expiresOn ? patentYearsBy(before.expiresOn, paidUntil) : FREE_YEARS;
   return changeMatter(work, matter.id, { paidUntil: endOfPatentYear(expiresOn, years) });
 }
@@ -55,7 +79,7 @@ async function followWork(
   registration: Matter,
   { before, matter, actorId }: Move,
 ): Promise<void> {
-  if (hasFailed(before) && isActive(matter.status)) await requireReopenable(work, registration, matter);
+  if (isLost(before.status) && isActive(matter.status)) await requireReopenable(work, registration, matter);
   if (matter.expertId && !registration.expertId) await entrust(work, registration, matter.expertId);
   if (before.status === matter.status) return;
   const completion = { matter, registration, actorId };
@@ -83,7 +107,7 @@ export async function followReassignment(
     .select('parentId')
     .where('threadId', 'in', threadIds)
     .where('type', '=', 'renewal')
-    .where(matterIsActive)
+    .where(matterIsUnderWay)
     .execute();
   if (ordered.length === 0) return;
   const parentIds = ordered.map(({ parentId }) => parentId);
@@ -103,7 +127,7 @@ async function requireReopenable(work: Work, registration: Matter, matter: Matte
     throw conflict('not_a_registration', 'The registration behind this matter has been taken back.');
   if (matter.kind !== 'renewal') return;
   const renewals = await findWorkOn(work, [registration], 'renewal');
-  const others = renewals.filter((other) => other.id !== matter.id && !hasFailed(other));
-  if (findRenewalOf(registration.type, matter.intake as unknown as RenewalIntake, others))
+  const others = renewals.filter((other) => other.id !== matter.id && !isLost(other.status));
+  if (findRenewalOf(registration.right, requireIntake(matter, 'renewal'), others))
     throw conflict('ordered_again', 'The client has since ordered this renewal again.');
 }

@@ -1,6 +1,7 @@
 import type { RenewalsOnHome } from '@mohar/domain/renewals/home-part';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { HomePart } from '../matters/screen-parts';
+import { visibleTo } from '../platform/access/visible-to';
 import { selectDueRenewals } from './due-renewals';
 import { REGISTRATION_COLUMNS, underWay } from './find-registrations';
 
@@ -12,7 +13,7 @@ export const selectRenewalsOnHome: HomePart<RenewalsOnHome> = (home, viewer) =>
         .innerJoin('matters', 'matters.id', 'matterId')
         .select(REGISTRATION_COLUMNS)
         .select([underWay.as('underWay'), home.parens(viewer.today).as('today')])
-        .where('renewalSchedules.userId', '=', viewer.id)
+        .where(visibleTo(viewer.id, 'renewalSchedules'))
         .where('restorableUntil', '>=', viewer.today)
         .where('isMuted', '=', false)
         .orderBy('isOrdered')

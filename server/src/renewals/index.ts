@@ -1,6 +1,8 @@
 import { renewalsApi } from '@mohar/domain/renewals/contract';
+import { completeRegistration } from '@mohar/domain/renewals/registration';
 import { cardOf } from '../matters/find-matter';
 import { matterMoved } from '../matters/move-matter';
+import { followNeeds } from '../notifications/open-needs';
 import type { Grants } from '../orders/grant';
 import type { FeatureHost } from '../platform/feature-host';
 import { threadAssigned } from '../threads/threads';
@@ -11,15 +13,16 @@ import { removeRegistration } from './remove-registration';
 import { renewalGrant } from './renewal-grant';
 import { addRegistration, correctRegistration } from './save-registration';
 import { muteReminders, sendDueReminders } from './schedule-renewals';
+import { findUnrenewed } from './send-reminders';
 import { setExpiry } from './set-expiry';
 
 export function registerRenewals({ routes, hooks, jobs }: FeatureHost): Grants {
   routes.handle(renewalsApi.list, ({ work, actor, query }) => listRegistrations(work, actor.id, query));
   routes.handle(renewalsApi.add, ({ work, actor, body }) =>
-    addRegistration(work, actor.id, body).then(cardOf),
+    addRegistration(work, actor.accountId, body).then(cardOf),
   );
   routes.handle(renewalsApi.correct, ({ work, actor, params, body }) =>
-    correctRegistration(work, actor.id, params.matterId, body).then(cardOf),
+    correctRegistration(work, actor.id, params.matterId, completeRegistration(body)).then(cardOf),
   );
   routes.handle(renewalsApi.remove, ({ work, actor, params }) =>
     removeRegistration(work, actor.id, params.matterId),
@@ -33,6 +36,7 @@ export function registerRenewals({ routes, hooks, jobs }: FeatureHost): Grants {
 
   hooks.on(matterMoved, followMatter);
   hooks.on(threadAssigned, followReassignment);
+  followNeeds(hooks, 'renewal', findUnrenewed);
   jobs.sweep('renewals.remind', sendDueReminders);
 
   return { renewal: renewalGrant, maintenance: maintenanceGrant };

@@ -1,8 +1,9 @@
 import type { Registration } from '@mohar/domain/renewals/registration';
 import { sql } from 'kysely';
+import type { Matter } from '../matters/find-matter';
 import { takeLock, type Work } from '../platform/work';
 
-type Numbered = Pick<Registration, 'type' | 'registrationNo' | 'niceClass' | 'title'>;
+type Numbered = Pick<Registration, 'right' | 'registrationNo' | 'niceClass' | 'title'>;
 
 /** Registrations by number. One with no class stands for every class under its number. */
 export class KnownNumbers<Entry extends Numbered> {
@@ -12,12 +13,14 @@ export class KnownNumbers<Entry extends Numbered> {
     this.byNumber.set(entry.registrationNo, [...(this.byNumber.get(entry.registrationNo) ?? []), entry]);
   }
 
-  find({ type, registrationNo, niceClass }: Numbered): Entry | undefined {
-    return this.byNumber
-      .get(registrationNo)
-      ?.find(
-        (known) => known.type === type && (!niceClass || !known.niceClass || known.niceClass === niceClass),
-      );
+  findAll({ right, registrationNo, niceClass }: Numbered): Entry[] {
+    return (this.byNumber.get(registrationNo) ?? []).filter(
+      (known) => known.right === right && (!niceClass || !known.niceClass || known.niceClass === niceClass),
+    );
+  }
+
+  find(wanted: Numbered): Entry | undefined {
+    return this.findAll(wanted)[0];
   }
 }
 
@@ -26,23 +29,31 @@ export function lockPortfolio(work: Work, userId: string): Promise<void> {
   return takeLock(work, `portfolio:${userId}`);
 }
 
-/** The owner's matters with any of these numbers, those filed through Mohar included. */
+export type HeldNumber = Numbered & { matter: Matter };
+
+/** The applications with any of these numbers: these owners', and `acrossFirm` all that the firm handles too. */
 export async function findKnownNumbers(
   { db }: Work,
-  userId: string,
-  wanted: Numbered[],
-  exceptId?: string,
-): Promise<KnownNumbers<Numbered>> {
-  // A mark is registered under its application number.
-  const number = sql<string>`coalesce(registration_no, application_no)`;
+  ownerIds: string[],
+  numbers: (string | null)[],
+  { exceptId, acrossFirm }: { exceptId?: string; acrossFirm?: boolean } = {},
+): Promise<KnownNumbers<HeldNumber>> {
+  const wanted = sql`any(${numbers}::text[])`;
   const matters = await db
     .selectFrom('matters')
-    .select(['id', 'type', 'title', 'niceClass', number.as('registrationNo')])
-    .where((where) => where.and({ userId, kind: 'application' }))
-    .where('status', '<=', 'registered')
-    .where(sql<boolean>`${number} = any(${wanted.map(({ registrationNo }) => registrationNo)}::text[])`)
+    .selectAll()
+    .where('kind', '=', 'application')
+    .where(sql<boolean>`(user_id = any(${ownerIds}::uuid[]) or (${Boolean(acrossFirm)} and not is_tracked))`)
+    // Whoever took a case away from the firm can still track it.
+    .where(sql<boolean>`not (is_closed and order_id is not null)`)
+    .where(sql<boolean>`(registration_no = ${wanted} or application_no = ${wanted})`)
+    .orderBy('isTracked')
     .execute();
-  const known = new KnownNumbers();
-  for (const matter of matters) if (matter.id !== exceptId) known.add(matter);
+  const known = new KnownNumbers<HeldNumber>();
+  for (const matter of matters.filter(({ id }) => id !== exceptId)) {
+    const { right, title, niceClass } = matter;
+    for (const registrationNo of new Set([matter.registrationNo, matter.applicationNo]))
+      if (registrationNo) known.add({ right, title, niceClass, registrationNo, matter });
+  }
   return known;
 }

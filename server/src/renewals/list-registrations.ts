@@ -3,6 +3,7 @@ import { dayInIndia } from '@mohar/domain/india/dates';
 import { RENEWAL_GROUPS, type renewalsApi } from '@mohar/domain/renewals/contract';
 import { sql } from 'kysely';
 import { matterMatches } from '../matters/list-matters';
+import { visibleTo } from '../platform/access/visible-to';
 import { readPage } from '../platform/paging';
 import type { Work } from '../platform/work';
 import { REGISTRATION_COLUMNS, renewalGroupOn, underWay } from './find-registrations';
@@ -17,7 +18,7 @@ export async function listRegistrations(
   let own = db
     .selectFrom('renewalSchedules')
     .innerJoin('matters', 'matters.id', 'matterId')
-    .where('renewalSchedules.userId', '=', userId);
+    .where(visibleTo(userId, 'renewalSchedules'));
   if (query.search) own = own.where(matterMatches(query.search));
   const cards = (query.group ? own.where(group, '=', query.group) : own)
     .select(REGISTRATION_COLUMNS)

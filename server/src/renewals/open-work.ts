@@ -1,5 +1,5 @@
 import { matterLink } from '@mohar/domain/matters/status';
-import { findExpert } from '../experts/find-experts';
+import { chooseExpert } from '../experts/find-experts';
 import { assignMatter } from '../matters/assign-matter';
 import { attachDocument } from '../matters/attach-document';
 import type { Matter } from '../matters/find-matter';
@@ -14,11 +14,10 @@ export async function openWorkOn(
   order: OrderRow,
   { kind, documentId }: { kind: 'renewal' | 'maintenance'; documentId?: string | null },
 ): Promise<Fulfilment> {
-  const { id: parentId, niceClass, expertId } = registration;
-  const matter = await openMatter(work, order, { type: 'renewal', kind, niceClass, parentId });
+  const { id: parentId, right, niceClass, expertId } = registration;
+  const matter = await openMatter(work, order, { right, kind, niceClass, parentId });
   if (documentId) await attachDocument(work, matter, documentId, { inFiling: true });
-  const expert = expertId ? await findExpert(work, expertId) : undefined;
-  if (expert?.takesNewWork && expert.services.includes('renewal'))
-    await assignMatter(work, matter.id, expert.id, null);
+  const expert = expertId ? await chooseExpert(work, 'renewal', matter.threadId, expertId) : undefined;
+  if (expert?.id === expertId) await assignMatter(work, matter.id, expert.id, null);
   return { link: matterLink(matter.id), matterId: matter.id };
 }

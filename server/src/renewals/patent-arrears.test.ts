@@ -1,3 +1,4 @@
+import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { docketApi } from '@mohar/domain/docket/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
@@ -104,11 +105,30 @@ test('an unpaid year is offered and sold only at the band of a year still owed',
   const { db, now } = server.beginWork();
   await db
     .insertInto('addOnOffers')
-    .values({ matterId, packageId: tenth.packageId, offeredAt: now })
+    .values({ matterId, packageId: tenth.packageId, offeredAt: now, offeredIn: 'in_review', wasDue: false })
     .execute();
   const again = { ...tenth, draftId: crypto.randomUUID() };
   await expect(buyYear(patent.owner, again)).rejects.toThrow('fits no unpaid year');
 
   expect(await buyYear(patent.owner, await offer(4800))).toMatchObject({ status: 'paid' });
   await expect(offer(4800)).rejects.toThrow('Every year that is due is paid');
+});
+
+test('an unpaid year keeps its band when the admin gives it the fee of another', async () => {
+  goToDay(server, '2030-04-01');
+  const patent = await addPatent({ paidUntil: '2029-03-05' });
+  const { matterId } = await buyRenewal(server, patent);
+  const [admin, expert] = [await server.admin(), await server.expert()];
+  await expect(completeWork(server, expert, matterId)).rejects.toThrow('Offer each unpaid yearly fee');
+  const tenth = await offerYear(expert, matterId, 2400);
+  const setFee = (paise) =>
+    admin.call(catalogueApi.edit, {
+      params: { packageId: tenth.packageId },
+      body: { govFeeInr: paise, priceInr: paise },
+    });
+
+  await setFee(480_000);
+  expect(await buyYear(patent.owner, tenth)).toMatchObject({ status: 'paid', amountInr: 480_000 });
+  await setFee(240_000);
+  await expect(offerYear(expert, matterId, 2400)).rejects.toThrow('Year 11 is the next');
 });

@@ -33,7 +33,7 @@ test('an unopened push does not follow by SMS once the owner has paid, corrected
 });
 
 test.each([
-  [1, [expect.stringContaining('2 registrations is due by 13 Jul 2027')]],
+  [1, [expect.stringContaining('you have 2 deadlines. The first is for NilgiriMist and falls on 13Jul2027')]],
   [3, []],
 ])('the SMS after an unopened digest of three leaves out the %i paid for', async (paid, texts) => {
   const owner = await server.applicant();

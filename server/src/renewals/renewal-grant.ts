@@ -3,11 +3,12 @@ import { parseInput } from '@mohar/domain/contract/parse-input';
 import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { FEE_REASONS, feeTierOf } from '@mohar/domain/intake/needed-package';
-import { isActive, matterLink } from '@mohar/domain/matters/status';
-import { TRACK_NAMES } from '@mohar/domain/matters/wording';
+import { requireIntake } from '@mohar/domain/matters/intake-of';
+import { isActive, isLost, matterLink } from '@mohar/domain/matters/status';
 import { renewalParticulars } from '@mohar/domain/renewals/particulars';
 import { type RenewalIntake, renewalRequest } from '@mohar/domain/renewals/purchases';
 import {
+  asksWhoOwns,
   findPatentRestoration,
   findRenewalOf,
   lastDayAtTodaysFee,
@@ -19,15 +20,19 @@ import {
   checkoutWarning,
   explainNoRenewal,
   explainStanding,
-  registrationName,
+  registrationPhrase,
 } from '@mohar/domain/renewals/wording';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { sentences } from '@mohar/domain/wording/compose';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { findPackage, type PackageRow } from '../catalogue/find-packages';
 import { requireFittingPackage } from '../catalogue/require-fitting-package';
 import type { Matter } from '../matters/find-matter';
 import { abandonRefundedMatter } from '../matters/open-matter';
 import type { Grant } from '../orders/grant';
+import { asAccount } from '../platform/access/members';
 import type { Work } from '../platform/work';
-import { findWorkOn, hasFailed, lockRegistrationFor } from './find-registrations';
+import { findWorkOn, lockRegistrationFor } from './find-registrations';
 import { openWorkOn } from './open-work';
 import { settleReminders } from './send-reminders';
 
@@ -43,27 +48,27 @@ async function lockUnpaidTerm(
   userId: string,
   wanted: Pick<RenewalIntake, 'registrationId' | 'runsFrom'>,
 ): Promise<UnpaidTerm> {
-  const registration = await lockRegistrationFor(work, userId, wanted.registrationId);
+  const registration = await lockRegistrationFor(work, asAccount(userId), wanted.registrationId);
   const renewals = await findWorkOn(work, [registration], 'renewal');
   const underWay = renewals.filter(({ status }) => isActive(status));
   const paid =
-    findRenewalOf(registration.type, wanted, underWay) ?? findPatentRestoration(registration.type, underWay);
-  if (paid)
-    throw conflict('already_paid', 'You have already paid for this renewal.', { link: matterLink(paid.id) });
+    findRenewalOf(registration.right, wanted, underWay) ??
+    findPatentRestoration(registration.right, underWay);
+  if (paid) throw conflict('already_paid', phrase('renewals.alreadyPaid'), { link: matterLink(paid.id) });
 
   const standing = nextToOrder(registration, underWay, dayInIndia(work.now));
-  if (!standing) throw conflict('no_renewal', explainNoRenewal(registration));
+  if (!standing) throw conflict('no_renewal', explainNoRenewal(registration.right, registration.expiresOn));
   if (standing.runsFrom !== wanted.runsFrom) {
-    throw conflict('term_changed', 'The dates of this registration have changed since you began.', {
+    throw conflict('term_changed', phrase('renewals.termChanged'), {
       link: matterLink(registration.id),
     });
   }
   // A renewal that was withdrawn or refused must not bar another try, or the right would lapse.
-  const failed = renewals.filter(hasFailed).length;
+  const failed = renewals.filter(({ status }) => isLost(status)).length;
   // Fees that built up before grant fall due together, and one extension serves them all.
   const monthsCharged = renewals
-    .filter((other) => !hasFailed(other))
-    .map(({ intake }) => intake as unknown as RenewalIntake)
+    .filter((other) => !isLost(other.status))
+    .map((other) => requireIntake(other, 'renewal'))
     .filter(({ dueOn }) => dueOn === standing.dueOn)
     .reduce((months, other) => months + other.monthsLate, 0);
   return {
@@ -80,21 +85,27 @@ export async function findLateCharge(work: Work, renewal: RenewalIntake): Promis
   return findPackage(work, { grants: 'add_on', variant, feeTier: feeTierOf(renewal.applicantType) });
 }
 
-/** Sells ten more years of a trademark, or one year of a patent or its restoration. */
-export const renewalGrant: Grant = {
+/** Sells a registration's next term or yearly fee, or its restoration. */
+export const renewalGrant: Grant<RenewalIntake> = {
   async check(work, { userId, offer, intake: sent }) {
     const request = parseInput(renewalRequest, sent, work);
     const { registration, standing, claim, monthsToCharge } = await lockUnpaidTerm(work, userId, request);
     const { variant, runsTo, year, period, dueOn } = standing;
     const today = dayInIndia(work.now);
     if (!variant) throw conflict('not_renewable', explainStanding(standing));
-    const applicantType = year ? request.applicantType : null;
-    if (year && !applicantType) throw invalidFields({ applicantType: 'Choose who owns the patent' });
-    const reason = [explainStanding(standing), applicantType && FEE_REASONS[applicantType]].join(' ').trim();
+    const applicantType = asksWhoOwns(standing) ? request.applicantType : null;
+    if (
+      asksWhoOwns(standing) &&
+      !(applicantType && RIGHTS[standing.right].application.applicants?.[applicantType])
+    )
+      throw invalidFields({
+        applicantType: phrase('track.chooseOwner', { thing: phrase(`${standing.right}.thing`) }),
+      });
+    const reason = sentences(explainStanding(standing), applicantType && FEE_REASONS[applicantType]);
     const feeTier = applicantType && feeTierOf(applicantType);
     await requireFittingPackage(work, offer, { variant, feeTier }, reason);
 
-    const { registrationNo, type, title } = registration;
+    const { registrationNo, right, title } = registration;
     const intake: RenewalIntake = {
       ...request,
       applicantType,
@@ -106,26 +117,23 @@ export const renewalGrant: Grant = {
       lastDay: lastDayAtTodaysFee(standing, today),
       monthsLate: monthsToCharge,
     };
-    const lateCharge = { months: monthsToCharge, priceInr: (await findLateCharge(work, intake))?.priceInr };
+    const charge = await findLateCharge(work, intake);
     return {
       intake,
       claim,
-      title: year ? `${title}, ${period === 'restoration' ? period : `year ${year}`}` : title,
+      title: year ? phrase('orders.subject.patentFee', { title, period, year }) : title,
       summary: [
-        { label: TRACK_NAMES[type], value: registrationName(registration) },
-        ...renewalParticulars(intake),
+        { label: phrase(`${right}.name`), value: registrationPhrase(registration) },
+        ...renewalParticulars(right, intake),
       ],
-      warning: checkoutWarning(standing, today, lateCharge),
+      warning: checkoutWarning(standing, today, { months: monthsToCharge, priceInr: charge?.priceInr }),
+      companionId: charge?.id,
     };
   },
 
   // A payment that lands just after a period ends is kept: the expert can ask for the difference in fee.
   async fulfil(work, order) {
-    const { registration } = await lockUnpaidTerm(
-      work,
-      order.userId,
-      order.intake as unknown as RenewalIntake,
-    );
+    const { registration } = await lockUnpaidTerm(work, order.userId, order.intake);
     await settleReminders(work, registration);
     return openWorkOn(work, registration, order, { kind: 'renewal' });
   },

@@ -1,36 +1,64 @@
-import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
+import { invalidFields } from '@mohar/domain/contract/refusal';
 import { startOfDayInIndia } from '@mohar/domain/india/dates';
-import { isActive } from '@mohar/domain/matters/status';
-import { describeEdits } from '@mohar/domain/renewals/particulars';
+import { REGISTER_STATUSES } from '@mohar/domain/portfolio/register-status';
+import { describeEdits, registrationOf } from '@mohar/domain/renewals/particulars';
 import {
   completeRegistration,
+  isRegistration,
   type Registration,
   type RegistrationDetails,
 } from '@mohar/domain/renewals/registration';
-import { registrationName } from '@mohar/domain/renewals/wording';
-import { addRegistrations, type OutsideRegistration } from '../matters/add-registrations';
+import { registrationPhrase } from '@mohar/domain/renewals/wording';
+import { linesIfAny } from '@mohar/domain/wording/compose';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { addRegistrations, type Holders, type OutsideRegistration } from '../matters/add-registrations';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
-import { changeMatter } from '../matters/change-matter';
-import type { Matter } from '../matters/find-matter';
+import { changeMatter, markMatterStale } from '../matters/change-matter';
+import { lockMatterFor, type Matter } from '../matters/find-matter';
 import { matterMoved } from '../matters/move-matter';
-import { announce } from '../platform/hooks';
+import { announce, type Hook } from '../platform/hooks';
+import { readHolders } from '../platform/access/members';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
-import { lockRegistrationFor } from './find-registrations';
 import { findKnownNumbers, lockPortfolio } from './known-numbers';
+import { whyNotCorrectable } from './may-correct';
 import { scheduleRenewals } from './schedule-renewals';
 import { settleReminders } from './send-reminders';
+import { renameThread } from '../threads/threads';
 
-function columnsOf({ filedOn, ...columns }: Registration): Omit<OutsideRegistration, 'intake'> {
-  return { ...columns, filedAt: filedOn ? startOfDayInIndia(filedOn) : null };
+export const registrationsAdded: Hook<Matter[]> = { name: 'registrations.added' };
+export const registrationCorrected: Hook<{ before: Matter; matter: Matter }> = {
+  name: 'registration.corrected',
+};
+
+function columnsOf({ filedOn, registrationNo, progress, ...columns }: Registration): OutsideRegistration {
+  const { status, isFinal = false } = REGISTER_STATUSES[progress.status];
+  return {
+    ...columns,
+    ...(status === 'registered'
+      ? { registrationNo }
+      : { applicationNo: registrationNo, registrationNo: null }),
+    status,
+    isClosed: isFinal,
+    entered: progress,
+    filedAt: filedOn ? startOfDayInIndia(filedOn) : null,
+  };
 }
 
-/** Adds registrations whose numbers the caller has checked, and starts their reminders. */
-export function addToPortfolio(work: Work, userId: string, registrations: Registration[]): Promise<Matter[]> {
+/** Adds applications and registrations whose numbers the caller has checked, and starts their deadlines and reminders. */
+export function addToPortfolio(
+  work: Work,
+  registrations: (Registration & Holders)[],
+  { isQuiet }: { isQuiet?: boolean } = {},
+): Promise<Matter[]> {
   return inTransaction(work, async (work) => {
-    const added = await addRegistrations(work, userId, registrations.map(columnsOf));
-    await scheduleRenewals(work, added);
-    await markStale(work, [userId], 'renewals', 'deadlines');
+    const rows = registrations.map((each) => ({ ...columnsOf(each), userId: each.userId }));
+    const added = await addRegistrations(work, rows);
+    await announce(work, registrationsAdded, added);
+    await scheduleRenewals(work, added.filter(isRegistration), {
+      isQuiet: isQuiet ?? added.some(({ isTracked }) => !isTracked),
+    });
+    await markMatterStale(work, added, 'renewals', 'clients');
     return added;
   });
 }
@@ -42,60 +70,77 @@ async function requireNewNumber(
   ownId?: string,
 ): Promise<void> {
   await lockPortfolio(work, userId);
-  const known = (await findKnownNumbers(work, userId, [wanted], ownId)).find(wanted);
+  const known = (await findKnownNumbers(work, [userId], [wanted.registrationNo], { exceptId: ownId })).find(
+    wanted,
+  );
   if (!known) return;
-  const advice = wanted.niceClass && !known.niceClass ? '. Give that one its class first' : '';
+  const name = registrationPhrase(known);
+  const lacksClass = wanted.niceClass && !known.niceClass;
   throw invalidFields({
-    registrationNo: `You already have this number, as ${registrationName(known)}${advice}`,
+    registrationNo: phrase(lacksClass ? 'renewals.numberHeld.classless' : 'renewals.numberHeld', { name }),
   });
 }
 
-export function addRegistration(work: Work, userId: string, details: RegistrationDetails): Promise<Matter> {
+/** With an `expertId` the firm handles it. */
+export function addRegistration(
+  work: Work,
+  userId: string,
+  details: RegistrationDetails,
+  expertId: string | null = null,
+): Promise<Matter> {
   const registration = completeRegistration(details);
   return inTransaction(work, async (work) => {
     await requireNewNumber(work, userId, registration);
-    const [added] = await addToPortfolio(work, userId, [registration]);
+    const [added] = await addToPortfolio(work, [{ ...registration, userId, expertId }]);
     return added as Matter;
   });
 }
 
 export function correctRegistration(
   work: Work,
-  userId: string,
+  personId: string,
   matterId: string,
-  details: RegistrationDetails,
+  registration: Registration,
 ): Promise<Matter> {
-  const registration = completeRegistration(details);
   return inTransaction(work, async (work) => {
-    const before = await lockRegistrationFor(work, userId, matterId);
+    const before = await lockMatterFor(work, personId, matterId);
     const ordered = await work.db
       .selectFrom('matters')
-      .select('status')
+      .selectAll()
       .where('parentId', '=', matterId)
       .execute();
-    if (before.orderId || ordered.some(({ status }) => isActive(status)))
-      throw conflict('with_expert', 'Your expert keeps this record now. Ask them to correct it.');
-    if (ordered.length > 0 && registration.type !== before.type)
-      throw invalidFields({ type: 'The type cannot change once work has been ordered on it' });
-    await requireNewNumber(work, userId, registration, matterId);
-
-    const matter = await changeMatter(work, matterId, columnsOf(registration));
-    const note = describeEdits(before, matter).join('\n');
-    if (!note) return matter;
-    await work.db
-      .updateTable('threads')
-      .set({ title: matter.title })
-      .where('id', '=', matter.threadId)
-      .execute();
-    await markStale(work, [userId, matter.expertId], 'threads');
-    await addTimelineEntry(work, matter, {
-      kind: 'correction',
-      title: 'Details corrected',
-      note,
-      actorId: userId,
-    });
-    await settleReminders(work, matter);
-    await announce(work, matterMoved, { before, matter, how: 'correction', actorId: userId });
-    return matter;
+    const side = (await readHolders(work, personId)).has(before.userId) ? 'client' : 'firm';
+    const refusal = whyNotCorrectable(before, ordered, registration, side);
+    if (refusal) throw refusal;
+    await requireNewNumber(work, before.userId, registration, matterId);
+    return overwriteRegistration(work, before, registration, personId);
   });
+}
+
+/** For a locked matter, with no check of who asks. What was entered never made a move, so its status is simply restated. */
+export async function overwriteRegistration(
+  work: Work,
+  before: Matter,
+  registration: Registration,
+  actorId: string | null,
+): Promise<Matter> {
+  const { status, isClosed, ...columns } = columnsOf(registration);
+  const note = linesIfAny(...describeEdits(registrationOf(before), registration));
+  if (!note) return before;
+  // Otherwise a corrected title would undo what has been recorded since the status was entered.
+  if (registration.progress.status !== registrationOf(before).progress.status)
+    await work.db.updateTable('matters').set({ status, isClosed }).where('id', '=', before.id).execute();
+  const matter = await changeMatter(work, before.id, columns);
+  await renameThread(work, matter.threadId, { title: matter.title });
+  await markStale(work, [matter.userId, matter.expertId], 'threads', 'clients');
+  await addTimelineEntry(work, matter, {
+    kind: 'correction',
+    title: phrase('matters.detailsCorrected'),
+    note,
+    actorId,
+  });
+  await settleReminders(work, matter);
+  await announce(work, registrationCorrected, { before, matter });
+  await announce(work, matterMoved, { before, matter, how: 'correction', actorId });
+  return matter;
 }

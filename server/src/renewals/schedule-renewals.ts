@@ -24,7 +24,7 @@ interface Plan {
 /** The owner hears of the first term not paid for. A term that is paid for but not filed is its expert's. */
 function planFor(registration: Matter, underWay: (Matter & { runsFrom: Day })[], today: Day): Plan {
   const standing = renewalStanding(registration, today);
-  const ordered = standing && findRenewalOf(registration.type, standing, underWay);
+  const ordered = standing && findRenewalOf(registration.right, standing, underWay);
   const toOrder = ordered ? nextToOrder(registration, underWay, today) : standing;
   const toFile = ordered && awaitsFiling(ordered.status) ? standing : null;
   const owner = remindersAround(toOrder, today);
@@ -69,8 +69,12 @@ async function saveSchedules({ db }: Work, plans: Plan[]): Promise<string[]> {
   return saved.filter(({ isMuted }) => isMuted).map(({ matterId }) => matterId);
 }
 
-/** Works out the dates of registrations that the transaction has locked, and sends any reminder that is owed. */
-export async function scheduleRenewals(work: Work, registrations: Matter[]): Promise<void> {
+/** Works out the dates of registrations that the transaction has locked, and unless quiet sends any reminder that is owed. */
+export async function scheduleRenewals(
+  work: Work,
+  registrations: Matter[],
+  { isQuiet }: { isQuiet?: boolean } = {},
+): Promise<void> {
   const today = dayInIndia(work.now);
   const renewals = (await findWorkOn(work, registrations, 'renewal')).filter(({ status }) =>
     isActive(status),
@@ -88,7 +92,7 @@ export async function scheduleRenewals(work: Work, registrations: Matter[]): Pro
       if (forExpert) forExperts.push(forExpert);
     }
   }
-  await remindOwners(work, forOwners);
+  if (!isQuiet) await remindOwners(work, forOwners);
   await notifyAll(work, forExperts);
 }
 

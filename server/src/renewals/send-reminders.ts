@@ -1,25 +1,21 @@
-import { type Day, dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { type Day, dayInIndia, daysBetween } from '@mohar/domain/india/dates';
 import { matterLink } from '@mohar/domain/matters/status';
+import { datedKey, recordIdsIn } from '@mohar/domain/notifications/needs';
 import { RENEWALS_LINK, renewLink } from '@mohar/domain/renewals/contract';
 import type { Reminder } from '@mohar/domain/renewals/reminders';
 import { nextToOrder, type RenewalStanding } from '@mohar/domain/renewals/standing';
-import {
-  digestOf,
-  type DueRenewal,
-  explainStanding,
-  registrationName,
-  reminderTitle,
-  renewalName,
-} from '@mohar/domain/renewals/wording';
-import { counted } from '@mohar/domain/wording/counted';
+import { explainStanding, registrationPhrase, renewalPhrase } from '@mohar/domain/renewals/wording';
+import { lines } from '@mohar/domain/wording/compose';
+import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import { markAllRead } from '../notifications/inbox';
 import { type Notice, notifyAll } from '../notifications/notify';
 import { toJson } from '../platform/database';
 import type { Work } from '../platform/work';
-import type { SmsContent } from '../ports/sms';
 import { REGISTRATION_COLUMNS, underWay } from './find-registrations';
+
+const NAMED_IN_DIGEST = 3;
 
 export interface DueReminder {
   registration: Matter;
@@ -27,8 +23,12 @@ export interface DueReminder {
   reminder: Reminder;
 }
 
-function named({ registration, standing }: DueReminder): DueRenewal {
-  return { name: registrationName(registration), standing };
+function titleOf({ registration, standing }: DueReminder, today: Day): Phrase {
+  return phrase('reminders.renewal.title', {
+    renewal: renewalPhrase(standing),
+    days: daysBetween(today, standing.lastDay),
+    name: registrationPhrase(registration),
+  });
 }
 
 async function keepUnsent({ db, now }: Work, due: DueReminder[]): Promise<DueReminder[]> {
@@ -43,31 +43,41 @@ async function keepUnsent({ db, now }: Work, due: DueReminder[]): Promise<DueRem
   return due.filter(({ registration }) => unsent.has(registration.id));
 }
 
-function digestSms(count: number, firstLastDay: Day): SmsContent {
+function digestOf(due: DueReminder[]): Pick<Notice, 'title' | 'body' | 'link'> {
+  const named = due.slice(0, NAMED_IN_DIGEST).map(({ registration, standing }) =>
+    phrase('reminders.renewal.line', {
+      name: registrationPhrase(registration),
+      renewal: renewalPhrase(standing),
+      day: standing.lastDay,
+    }),
+  );
+  const unnamed = due.length - named.length;
   return {
-    template: 'reminder',
-    values: ['the first renewal', counted(count, 'registration'), formatDay(firstLastDay)],
+    title: phrase('reminders.renewal.several', { count: due.length }),
+    body: lines(...named, unnamed > 0 && phrase('reminders.renewal.unnamed', { count: unnamed })),
+    link: RENEWALS_LINK,
   };
 }
 
 function ownerReminder(due: [DueReminder, ...DueReminder[]], today: Day): Notice {
-  const [{ registration, standing }] = due;
-  const lastDay = formatDay(standing.lastDay);
-  const notice = { userId: registration.userId, topic: 'reminders', mail: true } as const;
-  if (due.length > 1) {
-    return {
-      ...notice,
-      ...digestOf(due.map(named)),
-      link: RENEWALS_LINK,
-      sms: digestSms(due.length, standing.lastDay),
-    };
-  }
+  const [first] = due;
   return {
-    ...notice,
-    title: reminderTitle(named(due[0]), today),
-    body: explainStanding(standing),
-    link: renewLink(registration.id),
-    sms: { template: 'reminder', values: [renewalName(standing), registration.title, lastDay] },
+    ...(due.length > 1
+      ? digestOf(due)
+      : {
+          title: titleOf(first, today),
+          body: explainStanding(first.standing),
+          link: renewLink(first.registration.id),
+        }),
+    userId: first.registration.userId,
+    topic: 'reminders',
+    needs: due.map(({ registration, standing }) => ({
+      kind: 'renewal',
+      key: datedKey(registration.id, standing.lastDay),
+      about: registration.title,
+      task: renewalPhrase(standing),
+      lastDay: standing.lastDay,
+    })),
   };
 }
 
@@ -85,48 +95,24 @@ export async function remindOwners(work: Work, due: DueReminder[]): Promise<void
   await notifyAll(work, notices);
 }
 
-/** The last days, nearest first, of the terms in one digest that the owner has still done nothing about. */
-async function lastDaysLeftIn({ db, now }: Work, settled: Matter, digestId: string): Promise<Day[]> {
+/** Of the terms that owners were reminded of, those that they have still done nothing about. */
+export async function findUnrenewed({ db, now }: Work, keys: string[]): Promise<string[]> {
   const reminded = await db
-    .selectFrom('renewalReminders')
-    .innerJoin('renewalSchedules', 'renewalSchedules.matterId', 'renewalReminders.matterId')
-    .innerJoin('matters', 'matters.id', 'renewalReminders.matterId')
-    .select([...REGISTRATION_COLUMNS, 'renewalReminders.dueOn', underWay.as('underWay')])
-    .where('renewalSchedules.userId', '=', settled.userId)
-    .where('sentAt', '=', db.selectFrom('notifications').select('createdAt').where('id', '=', digestId))
-    .where('matters.id', '!=', settled.id)
+    .selectFrom('renewalSchedules')
+    .innerJoin('matters', 'matters.id', 'matterId')
+    .select([...REGISTRATION_COLUMNS, underWay.as('underWay')])
+    .where(sql<boolean>`matter_id = any (${recordIdsIn(keys)})`)
     .where('isMuted', '=', false)
     .execute();
-  return reminded
-    .flatMap((registration) => {
-      const standing = nextToOrder(registration, registration.underWay, dayInIndia(now));
-      return standing?.dueOn === registration.dueOn ? [standing.lastDay] : [];
-    })
-    .sort();
+  return reminded.flatMap((registration) => {
+    const standing = nextToOrder(registration, registration.underWay, dayInIndia(now));
+    return standing ? datedKey(registration.id, standing.lastDay) : [];
+  });
 }
 
-async function settleDigests(work: Work, settled: Matter): Promise<void> {
-  const digests = await work.db
-    .selectFrom('notifications')
-    .select('id')
-    .where((where) => where.and({ userId: settled.userId, link: RENEWALS_LINK, smsOwed: true }))
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  for (const { id } of digests) {
-    const left = await lastDaysLeftIn(work, settled, id);
-    await work.db
-      .updateTable('notifications')
-      .set(left[0] ? { sms: toJson(digestSms(left.length, left[0])) } : { smsOwed: false })
-      .where('id', '=', id)
-      .execute();
-  }
-}
-
-/** The owner has acted, so a reminder that they never opened must not follow by SMS. */
-export async function settleReminders(work: Work, registration: Matter): Promise<void> {
-  await settleDigests(work, registration);
-  await markAllRead(work, registration.userId, renewLink(registration.id));
+/** The owner has acted, so its reminders count as read. */
+export function settleReminders(work: Work, registration: Matter): Promise<void> {
+  return markAllRead(work, registration.userId, renewLink(registration.id));
 }
 
 export function expertReminder(renewal: Matter, due: DueReminder, today: Day): Notice | undefined {
@@ -134,8 +120,8 @@ export function expertReminder(renewal: Matter, due: DueReminder, today: Day): N
   return {
     userId: renewal.expertId,
     topic: 'reminders',
-    title: reminderTitle(named(due), today),
-    body: `The client has paid, and it is not filed yet. File it by ${formatDay(due.standing.lastDay)}.`,
+    title: titleOf(due, today),
+    body: phrase('reminders.renewal.toFile', { day: due.standing.lastDay }),
     link: matterLink(renewal.id),
     onceKey: `renewal:${renewal.id}:${due.reminder.sendOn}`,
     mail: true,

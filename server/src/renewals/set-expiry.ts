@@ -1,8 +1,10 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
 import type { renewalsApi } from '@mohar/domain/renewals/contract';
-import { describeEdits } from '@mohar/domain/renewals/particulars';
-import { dateFault } from '@mohar/domain/renewals/registration';
+import { describeEdits, registrationOf } from '@mohar/domain/renewals/particulars';
+import { dateFault, hasYearlyFees } from '@mohar/domain/renewals/registration';
+import { RIGHTS } from '@mohar/domain/rights/rights';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { announceCorrection } from '../matters/announce-correction';
 import { changeMatter } from '../matters/change-matter';
 import type { Matter } from '../matters/find-matter';
@@ -17,19 +19,26 @@ export function setExpiry(
 ): Promise<Matter> {
   return inTransaction(work, async (work) => {
     const before = await lockRegistrationFor(work, actorId, matterId);
-    const { type, registeredOn } = before;
+    const { right, registeredOn } = before;
     const dates = {
       expiresOn: given.expiresOn ?? null,
-      paidUntil: type === 'patent' ? (given.paidUntil ?? null) : null,
+      paidUntil: hasYearlyFees(right) ? (given.paidUntil ?? null) : null,
     };
-    if (!dates.expiresOn && type !== 'copyright') throw invalidFields({ expiresOn: 'Enter the expiry date' });
-    const fault = dateFault({ type, registeredOn, ...dates });
+    if (!dates.expiresOn && RIGHTS[right].term) throw invalidFields({ expiresOn: 'Enter the expiry date' });
+    const fault = dateFault({ type: right, registeredOn, ...dates });
     if (fault) throw invalidFields(Object.fromEntries([fault]));
 
     const matter = await changeMatter(work, matterId, dates);
-    const edits = describeEdits(before, matter);
+    const edits = describeEdits(registrationOf(before), registrationOf(matter));
     if (edits.length === 0) throw conflict('nothing_changed', 'Change a date first');
-    await announceCorrection(work, { before, matter, title: 'Dates updated', edits, reason, actorId });
+    await announceCorrection(work, {
+      before,
+      matter,
+      title: phrase('matters.datesUpdated'),
+      edits,
+      reason,
+      actorId,
+    });
     return matter;
   });
 }

@@ -1,8 +1,10 @@
+import { type FeeBand, feeBandOf } from '@mohar/domain/catalogue/fee-bands';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { addYears, type Day, dayInIndia } from '@mohar/domain/india/dates';
+import { requireIntake } from '@mohar/domain/matters/intake-of';
 import { PATENT_YEARS } from '@mohar/domain/renewals/patent-years';
 import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
-import { feeBandOf } from '@mohar/domain/renewals/standing';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 
@@ -17,32 +19,23 @@ function yearsDue({ year: first, runsFrom }: RenewalIntake, today: Day): number[
 export async function requireOwedBand({ db, now }: Work, matter: Matter, packageId: string): Promise<void> {
   const offer = await db
     .selectFrom('packages')
-    .select(['govFeeInr', 'feeTier'])
-    .where((where) => where.and({ id: packageId, variant: 'unpaid_year' }))
+    .select('feeBand')
+    .where('id', '=', packageId)
     .executeTakeFirst();
-  if (!offer) return;
-  // An unpaid year's band is that of the yearly fee with the same government fee.
-  const yearlyFees = await db
-    .selectFrom('packages')
-    .select(['variant', 'govFeeInr'])
-    .where('grants', '=', 'renewal')
-    .where('feeTier', '=', offer.feeTier)
-    .execute();
-  const costs = (year: number, fee: number): boolean =>
-    yearlyFees.some(({ variant, govFeeInr }) => variant === feeBandOf(year) && govFeeInr === fee);
+  if (!offer?.feeBand) return;
   const bought = await db
     .selectFrom('orders')
-    .select('govFeeInr')
+    .select('feeBand')
     .where((where) => where.and({ matterId: matter.id, variant: 'unpaid_year', status: 'paid' }))
     .execute();
 
-  const owed = yearsDue(matter.intake as unknown as RenewalIntake, dayInIndia(now));
-  for (const { govFeeInr } of bought) {
-    const paid = owed.findIndex((year) => costs(year, govFeeInr));
-    // A fee that has since been revised paid for the earliest year.
-    owed.splice(Math.max(0, paid), 1);
-  }
-  if (owed.some((year) => costs(year, offer.govFeeInr))) return;
-  const advice = owed.length > 0 ? `Year ${owed[0]} is the next to pay.` : 'Every year that is due is paid.';
-  throw conflict('not_needed', `This fee fits no unpaid year of the patent. ${advice}`);
+  const owed = yearsDue(requireIntake(matter, 'renewal'), dayInIndia(now));
+  const firstOwedIn = (band: FeeBand | null): number => owed.findIndex((year) => feeBandOf(year) === band);
+  for (const { feeBand } of bought) owed.splice(Math.max(0, firstOwedIn(feeBand)), 1);
+  if (firstOwedIn(offer.feeBand) >= 0) return;
+  const [year] = owed;
+  throw conflict(
+    'not_needed',
+    year ? phrase('renewals.noYearFits', { year }) : phrase('renewals.noYearOwed'),
+  );
 }

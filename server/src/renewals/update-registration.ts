@@ -1,10 +1,9 @@
 import { conflict } from '@mohar/domain/contract/refusal';
 import { type Day, dayInIndia, formatDay } from '@mohar/domain/india/dates';
 import { ownerOf } from '@mohar/domain/intake/owner';
-import { type ChangeIntake, CHANGES } from '@mohar/domain/renewals/changes';
+import { ownerOnRecord, requireIntake } from '@mohar/domain/matters/intake-of';
 import { describeOwner } from '@mohar/domain/renewals/particulars';
 import { endOfPatentYear, PATENT_YEARS } from '@mohar/domain/renewals/patent-years';
-import type { RenewalIntake } from '@mohar/domain/renewals/purchases';
 import {
   extensionBy,
   renewalStanding,
@@ -12,6 +11,7 @@ import {
   retractionTo,
   termsBetween,
 } from '@mohar/domain/renewals/standing';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { addTimelineEntry, type TimelineEntry } from '../matters/add-timeline-entry';
 import { changeMatter } from '../matters/change-matter';
 import type { Matter } from '../matters/find-matter';
@@ -51,9 +51,9 @@ async function applyUpdate(
 
 export async function extendTerm(work: Work, completion: Completion): Promise<void> {
   const { matter, registration } = completion;
-  const bought = matter.intake as unknown as RenewalIntake;
+  const bought = requireIntake(matter, 'renewal');
   const term = renewalStanding(registration, dayInIndia(work.now));
-  const termsAhead = term ? termsBetween(registration.type, term.runsFrom, bought.runsFrom) : -1;
+  const termsAhead = term ? termsBetween(registration.right, term.runsFrom, bought.runsFrom) : -1;
   // The expert has already moved the date by hand, and it must not move twice.
   if (!term || termsAhead < 0) return;
   if (termsAhead > 0) {
@@ -64,8 +64,8 @@ export async function extendTerm(work: Work, completion: Completion): Promise<vo
   }
   if (term.year && restoresPatent(bought)) return restorePatent(work, completion, term.year);
   await applyUpdate(work, completion, extensionBy(term), {
-    title: term.year ? `Fee for year ${term.year} paid` : 'Renewed',
-    note: `From ${formatDay(term.runsFrom)} until ${formatDay(term.runsTo)}`,
+    title: term.year ? phrase('matters.yearPaid', { year: term.year }) : phrase('matters.renewed'),
+    note: phrase('matters.renewedTerm', { runsFrom: term.runsFrom, runsTo: term.runsTo }),
   });
 }
 
@@ -88,15 +88,17 @@ async function restorePatent(work: Work, completion: Completion, firstUnpaidYear
     work,
     completion,
     { paidUntil },
-    { title: 'Restored', note: `Fees paid until ${formatDay(paidUntil)}` },
+    { title: phrase('matters.restored'), note: phrase('matters.paidUntil', { paidUntil }) },
   );
 }
 
 export async function recordOwner(work: Work, completion: Completion): Promise<void> {
-  const change = completion.matter.intake as unknown as ChangeIntake;
-  const entry = { title: `${CHANGES[change.change]} recorded`, note: describeOwner(change) };
+  const change = requireIntake(completion.matter, 'maintenance');
+  const entry = { title: phrase(`matters.recorded.${change.change}`), note: describeOwner(change) };
   for (const registration of await lockClassesOf(work, completion.registration)) {
-    const intake = { ...(registration.intake as object), ...ownerOf(change) };
+    // A new name or address is the first owner's alone. Only a sale replaces them all.
+    const jointOwners = change.change === 'owner' ? undefined : ownerOnRecord(registration)?.jointOwners;
+    const intake = { ...registration.intake, ...ownerOf(change), jointOwners };
     await applyUpdate(work, { ...completion, registration }, { intake }, entry);
   }
 }
@@ -107,7 +109,7 @@ export async function undoUpdates(work: Work, { matter, registration, actorId }:
     .where('matterId', '=', matter.id)
     .returningAll()
     .execute();
-  const what = matter.kind === 'renewal' ? 'Renewal' : 'Change';
+  const what = matter.kind === 'renewal' ? 'renewal' : 'change';
   for (const { registrationId, position, former, eventId } of updates) {
     const later = await work.db
       .selectFrom('registrationUpdates')
@@ -116,8 +118,7 @@ export async function undoUpdates(work: Work, { matter, registration, actorId }:
       .where((where) => where.and({ registrationId, kind: matter.kind }))
       .where('position', '>', position)
       .executeTakeFirst();
-    if (later)
-      throw conflict('has_dependant', `A later ${what.toLowerCase()} builds on this. Take that back first.`);
+    if (later) throw conflict('has_dependant', `A later ${what} builds on this. Take that back first.`);
     const { expiresOn, paidUntil, intake } = former as Update;
     const runsFrom = expiresOn ?? paidUntil;
     const restored = await write(
@@ -125,6 +126,10 @@ export async function undoUpdates(work: Work, { matter, registration, actorId }:
       registrationId,
       runsFrom ? retractionTo(runsFrom, registration) : { intake },
     );
-    await addTimelineEntry(work, restored, { title: `${what} taken back`, undoesId: eventId, actorId });
+    await addTimelineEntry(work, restored, {
+      title: phrase('matters.workTakenBack', { kind: matter.kind }),
+      undoesId: eventId,
+      actorId,
+    });
   }
 }

@@ -1,15 +1,11 @@
+import { may } from '@mohar/domain/access/permissions';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
-import { FOLDER_LABELS } from '@mohar/domain/documents/folders';
 import type { requestsApi } from '@mohar/domain/requests/contract';
-import {
-  deliveryTitle,
-  ISSUED,
-  type IssuedPaper,
-  mayDetach,
-  takesIssuedPapers,
-} from '@mohar/domain/requests/rules';
+import { ISSUED, type IssuedPaper, mayDetach, takesIssuedPapers } from '@mohar/domain/requests/rules';
+import { typed } from '@mohar/domain/wording/compose';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { findUses } from '../documents/document-uses';
 import { type DocumentRow, requireAttachableDocument, toVaultDocument } from '../documents/find-documents';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
@@ -20,7 +16,7 @@ import type { Sendable } from '../platform/sendable';
 import type { Actor, Work } from '../platform/work';
 import { onLiveMatter } from './find-requests';
 import { tellOtherSide } from './follow-requests';
-import { asMatterDocuments, attachmentsOf } from './read-documents';
+import { asMatterDocuments, attachmentsOf, recordsDelivery } from './read-documents';
 
 async function deliver(
   work: Work,
@@ -29,17 +25,15 @@ async function deliver(
   document: DocumentRow,
   issued: IssuedPaper,
 ): Promise<DocumentRow> {
-  if (expert.role !== 'expert')
-    throw invalidFields({ issued: 'Only the expert adds certificates and receipts' });
-  if (!takesIssuedPapers(matter.status)) throw conflict('not_filed', 'Mark the matter as filed first');
+  if (!may(expert, 'prepare')) throw invalidFields({ issued: phrase('requests.refused.notExpert') });
+  if (!takesIssuedPapers(matter)) throw conflict('not_filed', phrase('requests.refused.notFiled'));
   const { folder } = ISSUED[issued];
-  const entry = { title: deliveryTitle(issued), documentId: document.id };
+  const entry = { title: phrase(`requests.added.${issued}`), documentId: document.id };
   const delivered = await attachmentsOf(work, matter.id)
     .innerJoin('timelineEvents as event', 'event.documentId', 'matterDocuments.documentId')
     .select('event.id')
-    .where((where) =>
-      where.and({ 'event.matterId': matter.id, 'event.title': entry.title, 'event.documentId': document.id }),
-    )
+    .where(recordsDelivery(issued))
+    .where((where) => where.and({ 'event.matterId': matter.id, 'event.documentId': document.id }))
     .executeTakeFirst();
   if (delivered) return document;
   await work.db.updateTable('documents').set({ folder }).where('id', '=', document.id).execute();
@@ -47,7 +41,7 @@ async function deliver(
   await addTimelineEntry(work, matter, { ...entry, actorId: expert.id });
   await tellOtherSide(work, matter, expert.id, {
     headline: entry.title,
-    detail: `It is in your vault, under ${FOLDER_LABELS[folder]}.`,
+    detail: phrase(`requests.kept.${issued}`),
     mail: true,
   });
   return { ...document, folder };
@@ -68,7 +62,10 @@ export function attachToMatter(
       .executeTakeFirst();
     if (!attached) {
       await attachDocument(work, matter, documentId);
-      await tellOtherSide(work, matter, actor.id, { headline: 'Document added', detail: document.name });
+      await tellOtherSide(work, matter, actor.id, {
+        headline: phrase('requests.documentAdded'),
+        detail: typed(document.name),
+      });
     }
     return toVaultDocument(document);
   });
@@ -86,7 +83,7 @@ export function detachFromMatter(
       .forUpdate('documents')
       .executeTakeFirstOrThrow(() => notFound('document'));
     if (!mayDetach(actor.role, matter, { ...document, id: documentId }))
-      throw conflict('not_detachable', 'This document stays on the matter');
+      throw conflict('not_detachable', phrase('requests.refused.stays'));
     await work.db
       .deleteFrom('matterDocuments')
       .where((where) => where.and({ matterId, documentId }))
@@ -99,8 +96,8 @@ export function detachFromMatter(
     }
     await addTimelineEntry(work, matter, {
       kind: 'correction',
-      title: 'Document removed',
-      note: 'It had been added by mistake.',
+      title: phrase('requests.documentRemoved'),
+      note: phrase('requests.addedByMistake'),
       actorId: actor.id,
     });
   });

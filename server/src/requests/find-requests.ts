@@ -1,5 +1,5 @@
-import { conflict, notFound } from '@mohar/domain/contract/refusal';
-import { takesDocuments } from '@mohar/domain/requests/rules';
+import { notFound } from '@mohar/domain/contract/refusal';
+import { requireOpenFile } from '@mohar/domain/matters/moves';
 import type { Selectable } from 'kysely';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
 import type { DocumentRequests } from '../platform/tables';
@@ -19,7 +19,7 @@ export function onLiveMatter<Result>(
 ): Promise<Result> {
   return inTransaction(work, async (work) => {
     const matter = await lockMatterFor(work, userId, matterId);
-    if (!takesDocuments(matter.status)) throw conflict('matter_closed', 'This matter is closed');
+    requireOpenFile(matter);
     return change(work, matter);
   });
 }

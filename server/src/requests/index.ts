@@ -1,13 +1,15 @@
 import { requestsApi } from '@mohar/domain/requests/contract';
 import { matterMoved } from '../matters/move-matter';
+import { keepChasing } from '../notifications/chase';
 import type { FeatureHost } from '../platform/feature-host';
 import { attachToMatter, detachFromMatter } from './attach-to-matter';
+import { requestChase } from './chase-requests';
 import { followMove } from './follow-requests';
 import { raiseRequest } from './raise-requests';
 import { listMatterDocuments } from './read-documents';
 import { answerRequest, cancelRequest, rejectAnswer } from './settle-request';
 
-export function registerRequests({ routes, hooks }: FeatureHost): void {
+export function registerRequests({ routes, hooks, jobs }: FeatureHost): void {
   routes.handle(requestsApi.raise, ({ work, actor, params, body }) =>
     raiseRequest(work, actor, params.matterId, body),
   );
@@ -28,5 +30,6 @@ export function registerRequests({ routes, hooks }: FeatureHost): void {
     detachFromMatter(work, actor, params.matterId, params.documentId),
   );
 
-  hooks.on(matterMoved, (work, { matter, actorId }) => followMove(work, matter, actorId));
+  hooks.on(matterMoved, followMove);
+  keepChasing({ jobs, hooks }, requestChase);
 }

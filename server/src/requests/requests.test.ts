@@ -3,6 +3,8 @@ import { VAULT_QUOTA_BYTES } from '@mohar/domain/documents/limits';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { requestsApi } from '@mohar/domain/requests/contract';
+import { typed } from '@mohar/domain/wording/compose';
+import { worded } from '@mohar/domain/wording/worded';
 import { download, samplePdf, upload } from '@mohar/test/support/documents';
 import { assignedMatter, filedMatter, registeredMatter } from '@mohar/test/support/matters';
 import { serverForFile } from '@mohar/test/support/server-for-file';
@@ -76,13 +78,13 @@ describe('requests', () => {
   test('raised and answered all at once, move the matter once each way', async () => {
     const matter = await assignedMatter(server);
     const wanted = ['authorisation', 'affidavit', 'udyam', 'consent'].map((paper) => ({
-      label: paper,
+      label: typed(paper),
       paper,
     }));
     const [requests] = await Promise.all(
       [1, 2].map(() => raiseRequests(server.beginWork(), matter.expert, matter.id, wanted)),
     );
-    expect((await matter.read()).requests.open).toMatchObject(wanted);
+    expect((await matter.read()).requests.open).toMatchObject(worded(wanted));
     await expect(raise(matter, 'Affidavit', 'On stamp paper')).rejects.toThrow('already open');
 
     const document = await upload(matter.owner);
@@ -162,7 +164,7 @@ describe('requests', () => {
       params: matter.params,
       body: { status: 'abandoned', reason: 'The client is back' },
     });
-    expect(await statusOf(matter)).toBe('in_review');
+    expect(await statusOf(matter)).toBe('info_needed');
   });
 
   test("take nobody else's document, request or matter", async () => {

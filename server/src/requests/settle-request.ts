@@ -1,26 +1,34 @@
 import { conflict, type Refusal } from '@mohar/domain/contract/refusal';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { requireAttachableDocument } from '../documents/find-documents';
 import { attachDocument } from '../matters/attach-document';
+import type { Matter } from '../matters/find-matter';
+import { announce, type Hook } from '../platform/hooks';
 import type { Actor, Work } from '../platform/work';
 import { findOpenRequests, onRequest, type RequestAddress, type RequestRow } from './find-requests';
 import { followRequests } from './follow-requests';
 import { alreadyOpen, asksTheSame } from './raise-requests';
 import { takeOutOfFiling } from './take-out-of-filing';
 
-const STANDINGS: Record<RequestRow['status'], string> = {
-  open: 'This request is still waiting for a document',
-  fulfilled: 'This request has already been answered',
-  cancelled: 'This request was cancelled',
-};
+export interface Settlement {
+  matter: Matter;
+  /** As it stood before. */
+  request: RequestRow;
+  outcome: 'answered' | 'sent_back';
+}
+
+export const requestSettled: Hook<Settlement> = { name: 'request.settled' };
 
 function tooLate({ status }: RequestRow): Refusal {
-  return conflict(`request_${status}`, STANDINGS[status]);
+  return conflict(`request_${status}`, phrase(`requests.refused.${status}`));
 }
 
 async function change(
   { db }: Work,
   { id }: RequestRow,
-  changes: Partial<Pick<RequestRow, 'status' | 'documentId' | 'furtherPageIds' | 'rejection' | 'answeredAt'>>,
+  changes: Partial<
+    Pick<RequestRow, 'status' | 'documentId' | 'furtherPageIds' | 'rejection' | 'answeredAt' | 'answeredFor'>
+  >,
 ): Promise<void> {
   await db.updateTable('documentRequests').set(changes).where('id', '=', id).execute();
 }
@@ -35,9 +43,9 @@ export function answerRequest(
   return onRequest(work, owner, address, async (work, matter, request) => {
     if (request.documentId === documentId) return;
     if (request.status !== 'open') throw tooLate(request);
-    for (const pageId of new Set([documentId, ...furtherPageIds])) {
+    for (const [page, pageId] of [...new Set([documentId, ...furtherPageIds])].entries()) {
       await requireAttachableDocument(work, owner, matter.userId, pageId);
-      await attachDocument(work, matter, pageId, { inFiling: true });
+      await attachDocument(work, matter, pageId, { inFiling: true, page });
     }
     await change(work, request, {
       status: 'fulfilled',
@@ -45,8 +53,13 @@ export function answerRequest(
       furtherPageIds,
       rejection: null,
       answeredAt: work.now,
+      answeredFor: request.answeredFor ?? matter.expertId,
     });
-    await followRequests(work, matter, owner.id, { headline: 'Document received', detail: request.label });
+    await announce(work, requestSettled, { matter, request, outcome: 'answered' });
+    await followRequests(work, matter, owner.id, {
+      headline: phrase('requests.received'),
+      detail: request.label,
+    });
   });
 }
 
@@ -66,13 +79,15 @@ export function rejectAnswer(
       furtherPageIds: [],
       rejection: reason,
       answeredAt: null,
+      answeredFor: null,
     });
     for (const pageId of [request.documentId, ...request.furtherPageIds])
       if (pageId) await takeOutOfFiling(work, matter, pageId);
+    await announce(work, requestSettled, { matter, request, outcome: 'sent_back' });
     await followRequests(work, matter, expert.id, {
-      headline: 'Document sent back',
-      detail: `${request.label}. ${reason}`,
-      mail: true,
+      headline: phrase('requests.sentBack'),
+      detail: phrase('requests.sentBackBecause', { label: request.label, reason }),
+      asksOwner: true,
     });
   });
 }
@@ -82,6 +97,9 @@ export function cancelRequest(work: Work, expert: Actor, address: RequestAddress
     if (request.status === 'cancelled') return;
     if (request.status !== 'open') throw tooLate(request);
     await change(work, request, { status: 'cancelled' });
-    await followRequests(work, matter, expert.id, { headline: 'Request cancelled', detail: request.label });
+    await followRequests(work, matter, expert.id, {
+      headline: phrase('requests.cancelled'),
+      detail: request.label,
+    });
   });
 }

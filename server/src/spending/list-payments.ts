@@ -4,30 +4,46 @@ import type { FeeBreakdown } from '@mohar/domain/invoices/gst';
 import type { Payment } from '@mohar/domain/spending/contract';
 import { firstDayOf } from '@mohar/domain/spending/financial-year';
 import { type NotNull, sql } from 'kysely';
+import { creditNotesOfOrder } from '../invoices/find-invoices';
+import { packageOfOrder, subjectOf } from '../orders/order-views';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
 
-export function listPayments(
+/** Each order with a paper in this year, once, placed by the first such paper. */
+export async function listPayments(
   { db }: Work,
   userId: string,
   year: number,
   page: PageQuery,
 ): Promise<Page<Sendable<Payment>>> {
+  const start = startOfDayInIndia(firstDayOf(year));
   const payments = db
-    .selectFrom('orders')
+    .selectFrom('invoices as paper')
+    .innerJoin('orders', 'orders.id', 'paper.orderId')
     .innerJoin('invoices as invoice', (join) =>
       join.onRef('invoice.orderId', '=', 'orders.id').on('invoice.kind', '=', 'invoice'),
     )
-    .leftJoin('invoices as note', (join) =>
-      join.onRef('note.orderId', '=', 'orders.id').on('note.kind', '=', 'credit_note'),
-    )
-    .select(['id', 'serviceType', 'title', 'packageName', 'link', 'paidAt', 'pspReference', 'refundedAt'])
-    .select(['invoice.serial as invoiceSerial', 'note.serial as creditNoteSerial'])
+    .select(['id', 'serviceType', 'title', packageOfOrder, 'link', 'paidAt', 'pspReference', 'refundedAt'])
+    .select(['subject', 'invoice.serial as invoiceSerial', 'refundedInr'])
+    .select(creditNotesOfOrder.as('creditNotes'))
+    .select(sql<number>`coalesce((invoice.particulars -> 'tdsInr')::int, 0)`.as('tdsInr'))
     .select(sql<FeeBreakdown>`invoice.particulars -> 'fees'`.as('fees'))
-    .where('orders.userId', '=', userId)
-    .where('paidAt', '>=', startOfDayInIndia(firstDayOf(year)))
-    .where('paidAt', '<', startOfDayInIndia(firstDayOf(year + 1)))
+    .where('paper.userId', '=', userId)
+    .where('paper.issuedAt', '>=', start)
+    .where('paper.issuedAt', '<', startOfDayInIndia(firstDayOf(year + 1)))
+    .where((where) => where('paper.kind', '=', 'invoice').or('invoice.issuedAt', '<', start))
     .$narrowType<{ paidAt: NotNull }>();
-  return readPage(payments, page, { by: ['paidAt', 'id'], direction: 'desc' });
+  const { items, next } = await readPage(payments, page, {
+    by: ['paper.issuedAt', 'paper.serial'],
+    direction: 'desc',
+  });
+  return {
+    items: items.map(({ subject, title, ...payment }) => ({
+      ...payment,
+      creditNoteSerial: payment.creditNotes.at(-1)?.serial ?? null,
+      title: subjectOf({ subject, title }),
+    })),
+    next,
+  };
 }

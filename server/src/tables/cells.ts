@@ -1,5 +1,8 @@
 import { invalidFields, Refusal } from '@mohar/domain/contract/refusal';
+import { toLatinDigits } from '@mohar/domain/india/digits';
 import { withoutNumberLabel } from '@mohar/domain/matters/numbers';
+import { lines } from '@mohar/domain/wording/compose';
+import { phrase, type Phrase, type Words } from '@mohar/domain/wording/phrase';
 import type { TableColumns } from './find-header';
 
 const NOTHING = /^([-–—]+|n\.?\/?a\.?|#n\/a|nil|none|null)$/i;
@@ -15,16 +18,15 @@ const GOODS_AFTER_CLASS = /(\d)\s*(\(\p{L}[^)\d]*\)|[:–-]\s*\p{L}\D*([,;\n]|$)
 export function numberIn(cell: string, column: string): string {
   const [, units, decimals = '', exponent] = WITH_EXPONENT.exec(cell) ?? [];
   if (decimals.length === Number(exponent)) return units + decimals;
-  if (exponent)
-    throw invalidFields({ [column]: 'The spreadsheet has rounded it. Format the column as text' });
-  if (FORMULA_ERROR.test(cell)) throw invalidFields({ [column]: 'Its formula has failed. Type the number' });
+  if (exponent) throw invalidFields({ [column]: phrase('tables.cell.rounded') });
+  if (FORMULA_ERROR.test(cell)) throw invalidFields({ [column]: phrase('tables.cell.formula') });
   const number = withoutNumberLabel(cell);
   if (GROUPED_NUMBER.test(number)) return number.replace(/\D/g, '');
   return SPREADSHEET_NUMBER.test(number) ? number.replace(/\.0+$|\D/g, '') : number;
 }
 
 export function classesIn(cell: string, column: string): string[] {
-  const classes = cell
+  const classes = toLatinDigits(cell)
     .replace(CLASS_WORD, ' ')
     .replace(GOODS_AFTER_CLASS, '$1 ')
     .replace(/[.,]0+\b/g, ' ')
@@ -33,12 +35,11 @@ export function classesIn(cell: string, column: string): string[] {
   // The Registry gives a mark in several classes the class 99, at times with the real ones after it.
   if (classes[0] === '99') {
     classes.shift();
-    if (classes.length === 0)
-      throw invalidFields({ [column]: '99 stands for several classes. List them, such as 9, 35' });
+    if (classes.length === 0) throw invalidFields({ [column]: phrase('tables.cell.severalClasses') });
   }
   if (/\d\s*([-–]|to)\s*\d/i.test(classes.join(' ')))
-    throw invalidFields({ [column]: 'List each class, such as 29, 30, 31' });
-  if (classes.length > 45) throw invalidFields({ [column]: 'There are only 45 classes' });
+    throw invalidFields({ [column]: phrase('tables.cell.classRange') });
+  if (classes.length > 45) throw invalidFields({ [column]: phrase('tables.cell.tooManyClasses') });
   return classes;
 }
 
@@ -47,11 +48,10 @@ export function withoutFillers<Key extends string>(
   cells: Record<Key, string>,
   markColumn: NoInfer<Key>,
 ): Record<Key, string> {
-  const emptied = Object.entries<string>(cells).map(([key, cell]) => [
-    key,
-    key !== markColumn && NOTHING.test(cell) ? '' : cell,
-  ]);
-  return Object.fromEntries(emptied);
+  const emptied = { ...cells };
+  for (const key in cells)
+    if (cells[key] && key !== markColumn && NOTHING.test(cells[key])) emptied[key] = '';
+  return emptied;
 }
 
 /** A line for each cell that a refusal names. Any other error is thrown again. */
@@ -59,12 +59,13 @@ export function describeFaults<Key extends string>(
   error: unknown,
   cells: Record<Key, string>,
   columns: TableColumns<Key>,
-): string {
+): Phrase {
   if (!(error instanceof Refusal)) throw error;
-  return (Object.entries(error.body.fields ?? {}) as [Key, string][])
-    .map(([column, message]) => {
-      const quoted = cells[column] && ` “${cells[column].slice(0, 40)}”`;
-      return `${columns[column].headers[0]}${quoted}: ${message}`;
-    })
-    .join('\n');
+  const faults = (Object.entries(error.phrased.fields ?? {}) as [Key, Words][]).map(([key, message]) => {
+    const [column] = columns[key].headers;
+    return cells[key]
+      ? phrase('tables.cell.fault', { column, cell: cells[key].slice(0, 40), message })
+      : phrase('tables.cell.blankFault', { column, message });
+  });
+  return lines(...faults);
 }

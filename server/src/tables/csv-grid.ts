@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { phrase } from '@mohar/domain/wording/phrase';
 import Papa from 'papaparse';
 import { byCompleteness, findHeader, HEADER_SEARCH_ROWS, type TableColumns } from './find-header';
 import type { Grid, GridRow } from './grid';
@@ -32,7 +33,7 @@ function* rowsAfter(text: string, dialect: Dialect, headerIndex: number): Genera
     const { data, errors, meta } = parseStart(rest, dialect, BATCH_ROWS);
     for (const [index, cells] of data.entries()) {
       if (errors[0]?.row === index) {
-        throw unreadableTable(`A quotation mark on line ${line} is not closed. Close it or remove it.`);
+        throw unreadableTable(phrase('tables.openQuote', { line }));
       }
       if (rowIndex++ > headerIndex) yield { line, cells };
       line += cells.join('').split('\n').length;
@@ -43,7 +44,7 @@ function* rowsAfter(text: string, dialect: Dialect, headerIndex: number): Genera
 
 export function csvGrid<Key extends string>(file: Uint8Array, columns: TableColumns<Key>): Grid<Key> {
   if (!isUtf8(file) || file.includes(0)) {
-    throw unreadableTable('This is not an XLSX or UTF-8 file. Save it as “Excel Workbook” or “CSV UTF-8”.');
+    throw unreadableTable(phrase('tables.notText'));
   }
   const text = new TextDecoder().decode(file).replace(/\r\n?/g, '\n');
   // Title rows mislead papaparse's own guess, so the separator is the one that reveals the header.
@@ -53,5 +54,5 @@ export function csvGrid<Key extends string>(file: Uint8Array, columns: TableColu
       header: findHeader(parseStart(text, candidate, HEADER_SEARCH_ROWS).data, columns),
     }))
     .reduce((best, other) => (byCompleteness(other.header, best.header) < 0 ? other : best));
-  return { header, body: rowsAfter(text, dialect, header.rowIndex) };
+  return { name: '', header, body: rowsAfter(text, dialect, header.rowIndex) };
 }

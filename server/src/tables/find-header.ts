@@ -1,4 +1,5 @@
 import type { Refusal } from '@mohar/domain/contract/refusal';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { monthFirstDates, unreadableTable } from './table-refusals';
 
 export interface TableColumn {
@@ -21,8 +22,8 @@ export interface Header<Key extends string> {
 /** How far down a header is looked for. */
 export const HEADER_SEARCH_ROWS = 50;
 
-// As in "Class(es)" and "Filed on (DD/MM/YYYY)".
-const HINT = /\((e?s|optional|required|[dmy ./-]+)\)/g;
+// As in "Class(es)", "Filed on (DD/MM/YYYY)" and "Status as on 31.03.2026".
+const HINT = /\((e?s|optional|required|if any|[dmy ./-]+)\)|(?<=^status\W+)as (on|of|at) .*\d.*/g;
 const MONTH_FIRST_HINT = /\(mm?\W?d/i;
 
 export function headerKey(cell: string): string {
@@ -63,15 +64,21 @@ export function findHeader<Key extends string>(
 
 export function headerFault({ cells, positions, missing }: Header<string>): Refusal | undefined {
   const names = missing.map((name) => `“${name}”`).join(', ');
-  if (positions.size === 0) return unreadableTable(`No header row was found. Add one that names ${names}.`);
-  if (missing.length > 0) return unreadableTable(`The header row lacks ${names}.`);
+  const found = {
+    headers: cells
+      .filter(headerKey)
+      .slice(0, 100)
+      .map((cell) => cell.slice(0, 100)),
+  };
+  if (positions.size === 0) return unreadableTable(phrase('tables.noHeader', { names }), found);
+  if (missing.length > 0) return unreadableTable(phrase('tables.headerLacks', { names }), found);
 
   const monthFirst = [...positions.values()].find((at) => MONTH_FIRST_HINT.test(cells[at] ?? ''));
-  if (monthFirst !== undefined) return monthFirstDates(`as “${cells[monthFirst]}” says`);
+  if (monthFirst !== undefined) return monthFirstDates('header', cells[monthFirst] ?? '');
 
   const keys = cells.map(headerKey);
   const doubled = [...positions.values()].find((at) => keys.lastIndexOf(keys[at] ?? '') !== at);
   return doubled === undefined
     ? undefined
-    : unreadableTable(`Two columns are named “${cells[doubled]}”. Rename or remove one.`);
+    : unreadableTable(phrase('tables.doubledColumn', { name: cells[doubled] ?? '' }));
 }

@@ -8,6 +8,8 @@ export interface GridRow {
 
 /** A file's cells, whatever its format. */
 export interface Grid<Key extends string> {
+  /** The sheet's name, or '' for a text file. */
+  name: string;
   header: Header<Key>;
   /** The rows below the header, parsed as they are asked for. */
   body: Iterable<GridRow>;

@@ -1,10 +1,16 @@
-import { notFound } from '@mohar/domain/contract/refusal';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { conflict, notFound } from '@mohar/domain/contract/refusal';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { findExpert } from '../experts/find-experts';
+import { findBar, lockDisputes } from '../experts/may-act';
+import type { Person } from '../platform/access/members';
+import { visibleTo } from '../platform/access/visible-to';
+import { whoIsTold } from '../platform/access/who-is-told';
 import { announce, type Hook } from '../platform/hooks';
 import { markStale } from '../platform/realtime';
 import type { DB, Threads } from '../platform/tables';
 import type { Work } from '../platform/work';
+import { titleSounds } from '@mohar/domain/similarity/title-sounds';
 
 /** Ties a client to an expert over one matter, watch or consultation. */
 export type Thread = Selectable<Threads>;
@@ -18,9 +24,30 @@ export interface Assignment {
 
 export const threadAssigned: Hook<Assignment> = { name: 'thread.assigned' };
 
-/** Call this after the write that names them, which waits for a removal that is under way. */
-async function requireNotRemoved(work: Work, expertId: string | null): Promise<void> {
-  if (expertId) await findExpert(work, expertId);
+/** Every way of giving an expert work ends here, after the write that names them, which waits out their removal. */
+export async function engage(
+  work: Work,
+  expertId: string,
+  threads: Pick<Thread, 'id' | 'clientId'>[],
+): Promise<void> {
+  const { name } = await findExpert(work, expertId);
+  const clientIds = [...new Set(threads.map(({ clientId }) => clientId))].sort();
+  await lockDisputes(work, clientIds);
+  const people = await whoIsTold(work, [expertId]);
+  await work.db
+    .insertInto('engagements')
+    .columns(['clientId', 'expertId'])
+    .expression(
+      sql`select * from unnest(${clientIds}::uuid[]) as client, unnest(${people}::uuid[]) as person order by 1, 2`,
+    )
+    .onConflict((known) => known.doNothing())
+    .execute();
+  const bar = await findBar(
+    work,
+    expertId,
+    threads.map(({ id }) => id),
+  );
+  if (bar) throw conflict(`barred_by_${bar}`, phrase(`assignment.barred.${bar}`, { name }));
 }
 
 export async function openThread(
@@ -30,10 +57,10 @@ export async function openThread(
   await markStale(work, [thread.clientId, thread.expertId], 'threads');
   const opened = await work.db
     .insertInto('threads')
-    .values({ ...thread, activeAt: work.now })
+    .values({ ...thread, titleSounds: titleSounds(thread.title), activeAt: work.now })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await requireNotRemoved(work, thread.expertId);
+  if (opened.expertId) await engage(work, opened.expertId, [opened]);
   return opened;
 }
 
@@ -57,32 +84,40 @@ export async function assignThreads(work: Work, threadIds: string[], expertId: s
       .where('id', 'in', theirs)
       .returningAll()
       .execute();
-    await requireNotRemoved(work, expertId);
     await markStale(work, [...threads.map(({ clientId }) => clientId), expertId, formerExpertId], 'threads');
     await announce(work, threadAssigned, { threads, expertId, formerExpertId });
+    await engage(work, expertId, threads);
   }
 }
 
 function selectThreadFor(
   { db }: Work,
-  userId: string,
+  person: Person,
   threadId: string,
 ): SelectQueryBuilder<DB, 'threads', Thread> {
-  return db
-    .selectFrom('threads')
-    .selectAll()
-    .where('id', '=', threadId)
-    .where((where) => where.or({ clientId: userId, expertId: userId }));
+  return db.selectFrom('threads').selectAll().where('id', '=', threadId).where(visibleTo(person, 'threads'));
 }
 
-/** The thread, for its client or its present expert. */
-export function findThreadFor(work: Work, userId: string, threadId: string): Promise<Thread> {
-  return selectThreadFor(work, userId, threadId).executeTakeFirstOrThrow(() => notFound('conversation'));
+/** The thread, for someone who can see it. */
+export function findThreadFor(work: Work, person: Person, threadId: string): Promise<Thread> {
+  return selectThreadFor(work, person, threadId).executeTakeFirstOrThrow(() => notFound('conversation'));
 }
 
 /** As `findThreadFor`, and nobody can change or reassign the thread until the transaction ends. */
-export function lockThreadFor(work: Work, userId: string, threadId: string): Promise<Thread> {
-  return selectThreadFor(work, userId, threadId)
+export function lockThreadFor(work: Work, person: Person, threadId: string): Promise<Thread> {
+  return selectThreadFor(work, person, threadId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('conversation'));
+}
+
+export async function renameThread(
+  { db }: Work,
+  threadId: string,
+  subject: { title: string; link?: string },
+): Promise<void> {
+  await db
+    .updateTable('threads')
+    .set({ ...subject, titleSounds: titleSounds(subject.title) })
+    .where('id', '=', threadId)
+    .execute();
 }

@@ -1,8 +1,12 @@
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { watchLink } from '@mohar/domain/watch/contract';
-import { describeScope } from '@mohar/domain/watch/wording';
-import { findExpert, leastLoadedExpert } from '../experts/find-experts';
+import { phrase } from '@mohar/domain/wording/phrase';
+import { anyoneOffers, chooseExpert, findExpert } from '../experts/find-experts';
+import { findBar } from '../experts/may-act';
+import { movedAwayNotice, requireUnassigned } from '../matters/assign-matter';
 import { notify } from '../notifications/notify';
+import { logChange } from '../platform/admin-log';
+import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
 import { assignThread } from '../threads/threads';
 import { lockWatchFor, markWatchStale, type WatchRow } from './find-watches';
@@ -15,16 +19,26 @@ async function handOver(work: Work, watch: WatchRow, expertId: string): Promise<
   await notify(work, {
     userId: expertId,
     topic: 'alerts',
-    title: `Watch assigned to you: ${watch.subject}`,
-    body: `${describeScope(watch)}. Log an alert when you find a conflict.`,
+    title: phrase('notices.watchAssigned.title', { subject: watch.subject }),
+    body: phrase('notices.watchAssigned.body'),
     link: watchLink(watch.id),
   });
 }
 
-export function assignWatch(work: Work, watchId: string, expertId: string): Promise<void> {
+export function assignWatch(
+  work: Work,
+  watchId: string,
+  expertId: string,
+  ifUnassigned?: boolean | null,
+): Promise<void> {
   return inTransaction(work, async (work) => {
     const expert = await findExpert(work, expertId);
-    await handOver(work, await lockWatchFor(work, null, watchId), expert.id);
+    const watch = await lockWatchFor(work, null, watchId);
+    if (ifUnassigned) await requireUnassigned(work, watch.expertId, expertId);
+    await handOver(work, watch, expertId);
+    await logChange(work, { expertId: watch.expertId }, { expertId });
+    if (watch.expertId && watch.expertId !== expertId)
+      await notify(work, movedAwayNotice({ id: watchId, title: watch.subject }, watch.expertId, expert));
   });
 }
 
@@ -34,12 +48,17 @@ export async function findWatchAnExpert(
   watch: WatchRow,
   familiarId?: string | null,
 ): Promise<void> {
-  const familiar = familiarId ? await findExpert(work, familiarId) : undefined;
-  const expert =
-    familiar?.takesNewWork && familiar.services.includes('watch')
-      ? familiar
-      : await leastLoadedExpert(work, 'watch');
+  const expert = await chooseExpert(work, 'watch', watch.threadId, familiarId);
   if (expert) await handOver(work, watch, expert.id);
+}
+
+/** Takes a watch from an expert who has acted for the other side of an alert. They are not told, since that would say why. */
+export async function moveWatchIfBarred(work: Work, watchId: string): Promise<void> {
+  const watch = await lockWatchFor(work, null, watchId);
+  if (!watch.expertId || !(await findBar(work, watch.expertId, [watch.threadId]))) return;
+  await work.db.updateTable('threads').set({ expertId: null }).where('id', '=', watch.threadId).execute();
+  await markStale(work, [watch.userId, watch.expertId], 'threads');
+  await findWatchAnExpert(work, { ...watch, expertId: null });
 }
 
 export async function assignWaitingWatches(work: Work): Promise<void> {
@@ -51,7 +70,7 @@ export async function assignWaitingWatches(work: Work): Promise<void> {
     .where('expertId', 'is', null)
     .where('endsOn', '>=', dayInIndia(work.now))
     .execute();
-  if (waiting.length === 0 || !(await leastLoadedExpert(work, 'watch'))) return;
+  if (waiting.length === 0 || !(await anyoneOffers(work, 'watch'))) return;
   for (const { id } of waiting) {
     await inTransaction(work, async (work) => {
       const watch = await lockWatchFor(work, null, id);

@@ -22,7 +22,7 @@ export async function markCorrectedAlertsUnread(work: Work, importId: string): P
   for (const alert of await findCorrectedAlerts(work, importId)) {
     await work.db
       .updateTable('alerts')
-      .set({ isUnread: true })
+      .set({ isUnread: true, readBy: [] })
       .where('id', '=', alert.id)
       .where('status', '<>', 'dismissed')
       .execute();

@@ -5,13 +5,16 @@ import type { Watch } from '@mohar/domain/watch/contract';
 import { type Expression, type RawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { expertCardOf } from '../experts/find-experts';
+import type { Person } from '../platform/access/members';
+import { visibleTo } from '../platform/access/visible-to';
 import { containing } from '../platform/database';
 import { readPage } from '../platform/paging';
 import { markStale } from '../platform/realtime';
 import type { Sendable } from '../platform/sendable';
 import type { DB, Watches } from '../platform/tables';
 import type { Work } from '../platform/work';
-import { ALERT_COLUMNS } from './alert-columns';
+import { alertColumns, isUnreadBy } from './alert-columns';
+import { soundsMatch } from '../platform/sound-search';
 
 export type WatchRow = Selectable<Watches> & { expertId: string | null };
 
@@ -20,6 +23,7 @@ interface WatchFilters extends PageQuery {
   expertId?: string | null;
   search?: string | null;
   unreadOnly?: boolean | null;
+  unassigned?: boolean | null;
 }
 
 const ALERTS_SHOWN = 3;
@@ -31,21 +35,21 @@ export const watchesMatter = sql<boolean>`(
     or matters.type::text = watches.kind::text and lower(matters.title) = lower(watches.subject)))`;
 
 /** A watch is open to its owner, its expert, and the expert of a matter on the same mark or work. */
-export function watchIsOpenTo(userId: string): RawBuilder<boolean> {
+export function watchIsOpenTo(person: Person): RawBuilder<boolean> {
   return sql`(
-    watches.user_id = ${userId} or threads.expert_id = ${userId}
-    or exists (select from matters where matters.expert_id = ${userId} and ${watchesMatter}))`;
+    ${visibleTo(person, 'threads')}
+    or exists (select from matters where ${visibleTo(person, 'matters', { side: 'firm' })} and ${watchesMatter}))`;
 }
 
 /** Naming the kind keeps PostgreSQL from reading all of the expert's other threads. */
 export function isWatchThreadOf(expert: string | Expression<string>): RawBuilder<boolean> {
-  return sql`(threads.kind = 'watch' and threads.expert_id = ${expert})`;
+  return sql`(threads.kind = 'watch' and ${visibleTo(expert, 'threads', { side: 'firm' })})`;
 }
 
-const alertCounts = sql<Watch['counts']>`(
+const alertCounts = (isUnread: RawBuilder<boolean>): RawBuilder<Watch['counts']> => sql`(
   select json_build_object(
     'new', count(*) filter (where status = 'new'), 'escalated', count(*) filter (where status = 'escalated'),
-    'dismissed', count(*) filter (where status = 'dismissed'), 'unread', count(*) filter (where is_unread))
+    'dismissed', count(*) filter (where status = 'dismissed'), 'unread', count(*) filter (where ${isUnread}))
   from alerts where watch_id = watches.id)`;
 
 function selectWatches({ db }: Work): SelectQueryBuilder<DB, 'watches' | 'threads', object> {
@@ -54,6 +58,7 @@ function selectWatches({ db }: Work): SelectQueryBuilder<DB, 'watches' | 'thread
 
 function selectShown(work: Work): SelectQueryBuilder<DB, 'watches' | 'threads' | 'users', Sendable<Watch>> {
   const today = dayInIndia(work.now);
+  const isUnread = isUnreadBy(work.caller?.id);
   return selectWatches(work)
     .innerJoin('users', 'users.id', 'watches.userId')
     .select([
@@ -63,6 +68,7 @@ function selectShown(work: Work): SelectQueryBuilder<DB, 'watches' | 'threads' |
       'classes',
       'threadId',
       'ownerName',
+      'logoDocumentId',
       'endsOn',
       'watches.createdAt',
     ])
@@ -71,14 +77,14 @@ function selectShown(work: Work): SelectQueryBuilder<DB, 'watches' | 'threads' |
       sql<boolean>`ends_on >= ${today}`.as('active'),
       sql<Day>`${today}::date`.as('today'),
       expertCardOf(watch.ref('threads.expertId')).as('expert'),
-      alertCounts.as('counts'),
+      alertCounts(isUnread).as('counts'),
       jsonArrayFrom(
         watch
           .selectFrom('alerts')
-          .select(ALERT_COLUMNS)
+          .select(alertColumns(work))
           .whereRef('alerts.watchId', '=', 'watches.id')
           .where('alerts.status', '<>', 'dismissed')
-          .orderBy('isUnread', 'desc')
+          .orderBy(isUnread, 'desc')
           .orderBy('foundAt', 'desc')
           .orderBy('similarity', 'desc')
           .limit(ALERTS_SHOWN),
@@ -88,19 +94,25 @@ function selectShown(work: Work): SelectQueryBuilder<DB, 'watches' | 'threads' |
 
 export function listWatches(
   work: Work,
-  { clientId, expertId, search, unreadOnly, ...page }: WatchFilters,
+  { clientId, expertId, search, unreadOnly, unassigned, ...page }: WatchFilters,
 ): Promise<Page<Sendable<Watch>>> {
   let query = selectShown(work);
-  if (clientId) query = query.where('watches.userId', '=', clientId);
+  if (clientId) query = query.where(visibleTo(clientId, 'watches'));
   if (expertId) query = query.where(isWatchThreadOf(expertId));
+  if (unassigned)
+    query = query
+      .where(sql<boolean>`threads.kind = 'watch' and threads.expert_id is null`)
+      .where('endsOn', '>=', dayInIndia(work.now));
   if (unreadOnly)
-    query = query.where(sql<boolean>`exists (select from alerts where watch_id = watches.id and is_unread)`);
-  if (search)
     query = query.where(
-      clientId ? sql`subject` : sql`subject || ' ' || users.name`,
-      'ilike',
-      containing(search),
+      sql<boolean>`exists (select from alerts where watch_id = watches.id and ${isUnreadBy(work.caller?.id)})`,
     );
+  if (search) {
+    const text = clientId ? sql`subject` : sql`subject || ' ' || users.name`;
+    query = query.where(
+      sql<boolean>`(${text} ilike ${containing(search)} or ${soundsMatch('watches.subjectSounds', search)})`,
+    );
+  }
   return readPage(query, page, { by: ['watches.activeAt', 'watches.id'], direction: 'desc' });
 }
 
@@ -113,23 +125,23 @@ export function readWatch(work: Work, userId: string, watchId: string): Promise<
 
 function selectRow(
   work: Work,
-  userId: string | null,
+  person: Person | null,
   watchId: string,
 ): SelectQueryBuilder<DB, 'watches' | 'threads', WatchRow> {
   const row = selectWatches(work)
     .selectAll('watches')
     .select('threads.expertId')
     .where('watches.id', '=', watchId);
-  return userId ? row.where(watchIsOpenTo(userId)) : row;
+  return person ? row.where(watchIsOpenTo(person)) : row;
 }
 
 export function findWatchFor(work: Work, userId: string, watchId: string): Promise<WatchRow> {
   return selectRow(work, userId, watchId).executeTakeFirstOrThrow(() => notFound('watch'));
 }
 
-/** A null `userId` skips the access check: for the admin and refunds. Lock a watch before its thread. */
-export function lockWatchFor(work: Work, userId: string | null, watchId: string): Promise<WatchRow> {
-  return selectRow(work, userId, watchId)
+/** A null `person` skips the access check: for the admin and refunds. Lock a watch before its thread. */
+export function lockWatchFor(work: Work, person: Person | null, watchId: string): Promise<WatchRow> {
+  return selectRow(work, person, watchId)
     .forNoKeyUpdate('watches')
     .executeTakeFirstOrThrow(() => notFound('watch'));
 }

@@ -1,43 +1,40 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
-import { dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { dayInIndia } from '@mohar/domain/india/dates';
 import { compareMarks } from '@mohar/domain/similarity/compare-marks';
 import type { alertsApi } from '@mohar/domain/watch/alerts-contract';
-import { distinctClasses } from '@mohar/domain/watch/contract';
+import { phrase } from '@mohar/domain/wording/phrase';
 import { notifyAll } from '../notifications/notify';
+import { asAccount } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';
 import { findAlertFor } from './find-alerts';
-import { findWatchFor, type WatchRow } from './find-watches';
+import { findWatchFor, lockWatchFor, type WatchRow } from './find-watches';
+import { checkFinding } from './journal-facts';
 import { alertNotices } from './notices';
 import { CONFLICT_COLUMNS, conflictWith, type NewAlert, raiseAlerts } from './raise-alerts';
 
 function record(work: Work, watch: WatchRow, alert: NewAlert): Promise<{ id: string }> {
   const today = dayInIndia(work.now);
   if (watch.endsOn < today)
-    throw conflict(
-      'watch_ended',
-      `This watch ended on ${formatDay(watch.endsOn)}. The client has to renew it first.`,
-    );
+    throw conflict('watch_ended', phrase('watch.endedForExpert', { endsOn: watch.endsOn }));
   return inTransaction(work, async (work) => {
     const [id] = await raiseAlerts(work, [alert]);
-    if (!id) throw invalidFields({ applicationNo: 'This watch already has an alert about this application' });
-    await notifyAll(work, alertNotices([await findAlertFor(work, watch.userId, id)], today));
+    if (!id) throw invalidFields({ applicationNo: phrase('alerts.repeated') });
+    await notifyAll(work, alertNotices([await findAlertFor(work, asAccount(watch.userId), id)], today));
     return { id };
   });
 }
 
 /** For a conflict that an expert found anywhere. */
-export async function logAlert(
+export function logAlert(
   work: Work,
   expertId: string,
   body: InputOf<typeof alertsApi.log>['body'],
 ): Promise<{ id: string }> {
-  const watch = await findWatchFor(work, expertId, body.watchId);
-  return record(work, watch, {
-    ...body,
-    classes: distinctClasses(body.classes ?? []),
-    reasons: [],
-    loggedBy: expertId,
+  return inTransaction(work, async (work) => {
+    const watch = await lockWatchFor(work, expertId, body.watchId);
+    const facts = await checkFinding(work, watch, body);
+    return record(work, watch, { ...facts, watchId: watch.id, reasons: [], loggedBy: expertId });
   });
 }
 

@@ -1,20 +1,26 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Page } from '@mohar/domain/contract/paging';
 import { dayInIndia } from '@mohar/domain/india/dates';
-import { type MarkMatch, matchMarks } from '@mohar/domain/similarity/match-marks';
-import type { Mark } from '@mohar/domain/similarity/prepare-mark';
 import { earliestOpposable, isPastOpposition } from '@mohar/domain/watch/opposition';
 import { raisesAlert } from '@mohar/domain/watch/raises-alert';
 import { sql } from 'kysely';
 import { notifyAll } from '../notifications/notify';
-import { reviseNotices } from '../notifications/revise-notices';
+import { withdrawOutdated } from '../notifications/withdraw-outdated';
 import { enqueue, type Job } from '../platform/jobs';
 import { readPage } from '../platform/paging';
 import type { Work } from '../platform/work';
 import { correctedBy } from '../register/corrigenda';
+import { joinAlertsToJournal } from './correct-alert';
 import { findCorrectedAlerts } from './corrected-alerts';
 import { selectAlerts } from './find-alerts';
-import type { WatchRow } from './find-watches';
+import {
+  type Entry,
+  findConflicts,
+  type Match,
+  selectEntries,
+  selectWatched,
+  type Watched,
+} from './find-conflicts';
+import { noteConcerns } from './note-concerns';
 import { alertNotices, corrigendumNotices, NOTICE_COLUMNS } from './notices';
 import { CONFLICT_COLUMNS, conflictWith, raiseAlerts } from './raise-alerts';
 
@@ -26,9 +32,6 @@ interface Run {
   scope: NewEntries | 'catch_up';
   cursor?: string;
 }
-
-type Watched = Mark & Pick<WatchRow, 'id' | 'userId' | 'ownerName'>;
-type Entry = Mark & { id: string };
 
 export const matchJob: Job<Run> = { name: 'watch.match' };
 
@@ -47,8 +50,10 @@ export function queueMatching(work: Work, scope: NewEntries): Promise<void> {
 }
 
 /** Waits behind the runs under way, so that one pass over the open entries serves every watch added meanwhile. */
-export async function queueCatchUp(work: Work, watchId: string): Promise<void> {
-  await work.db.updateTable('watches').set({ caughtUpBy: null }).where('id', '=', watchId).execute();
+export async function queueCatchUp(work: Work, watchIds: string | string[] | 'all'): Promise<void> {
+  const waiting = work.db.updateTable('watches').set({ caughtUpBy: null });
+  const chosen = sql<string>`any(${[watchIds].flat()})`;
+  await (watchIds === 'all' ? waiting : waiting.where('id', '=', chosen)).execute();
   await enqueue(
     work,
     matchJob,
@@ -61,30 +66,25 @@ async function claimWaitingWatches({ db }: Work, runId: string): Promise<void> {
   await db.updateTable('watches').set({ caughtUpBy: runId }).where('caughtUpBy', 'is', null).execute();
 }
 
-function readWatches({ db, now }: Work, { scope, runId }: Run): Promise<Watched[]> {
-  const active = db
-    .selectFrom('watches')
-    .select(['id', 'userId', 'ownerName', 'subject as text', 'classes'])
+function readWatches(work: Work, { scope, runId }: Run): Promise<Watched[]> {
+  const active = selectWatched(work)
     .where('kind', '=', 'trademark')
-    .where('endsOn', '>=', dayInIndia(now));
+    .where('endsOn', '>=', dayInIndia(work.now));
   return (scope === 'catch_up' ? active.where('caughtUpBy', '=', runId) : active).execute();
 }
 
-function readEntries({ db, now }: Work, { scope, cursor }: Run): Promise<Page<Entry>> {
-  const worded = db
-    .selectFrom('registerEntries')
-    .select(['id', 'mark as text', 'classes'])
-    .where('mark', '<>', '');
+function readEntries(work: Work, { scope, cursor }: Run): Promise<Page<Entry>> {
+  const entries = selectEntries(work);
   const page = { cursor, limit: ENTRIES_PER_JOB };
-  const isOpen = sql<boolean>`published_on >= ${earliestOpposable(dayInIndia(now))}`;
+  const isOpen = sql<boolean>`published_on >= ${earliestOpposable(dayInIndia(work.now))}`;
   if (scope === 'catch_up')
-    return readPage(worded.where(isOpen), page, { by: ['publishedOn', 'id'], direction: 'asc' });
+    return readPage(entries.where(isOpen), page, { by: ['publishedOn', 'id'], direction: 'asc' });
   const chosen =
     'importId' in scope
       ? sql<boolean>`(import_id = ${scope.importId} or application_no = any (${correctedBy(scope.importId)}) and ${isOpen})
-          and (read_from_picture or ${!scope.onlyLogos})`
+          and (picture_id is not null or ${!scope.onlyLogos})`
       : sql<boolean>`id = any (${scope.entryIds})`;
-  return readPage(worded.where(chosen), page, { by: ['id'], direction: 'asc' });
+  return readPage(entries.where(chosen), page, { by: ['id'], direction: 'asc' });
 }
 
 /** The users who have this `register_entries` row among their own matters. */
@@ -94,8 +94,7 @@ const holders = sql<string[]>`array(
 
 const isFromList = sql<boolean>`exists (select from register_imports where id = import_id and source = 'csv')`;
 
-async function storeMatches(work: Work, runId: string, matches: MarkMatch<Watched, Entry>[]): Promise<void> {
-  if (matches.length === 0) return;
+async function storeMatches(work: Work, runId: string, matches: Match[]): Promise<void> {
   const entries = await work.db
     .selectFrom('registerEntries')
     .select([...CONFLICT_COLUMNS, 'proprietor', 'status', holders.as('holders'), isFromList.as('isFromList')])
@@ -128,7 +127,7 @@ async function tellOwners(work: Work, runId: string): Promise<void> {
     ...notice,
     onceKey: `alerts:${runId}`,
   }));
-  await reviseNotices(work, notices);
+  await withdrawOutdated(work, notices);
   while (notices.length > 0) await notifyAll(work, notices.splice(0, ROWS_PER_WRITE));
   const corrections = corrigendumNotices(await findCorrectedAlerts(work, runId));
   await notifyAll(
@@ -139,16 +138,13 @@ async function tellOwners(work: Work, runId: string): Promise<void> {
 
 /** Matches one page of entries and queues the next, so a crash repeats one page at most. Safe to run twice. */
 export async function matchNextEntries(work: Work, run: Run, stopping: AbortSignal): Promise<void> {
+  if (!run.cursor) await joinAlertsToJournal(work);
   if (run.scope === 'catch_up' && !run.cursor) await claimWaitingWatches(work, run.runId);
   const watches = await readWatches(work, run);
   const { items, next } = watches.length > 0 ? await readEntries(work, run) : { items: [], next: null };
-  const found: MarkMatch<Watched, Entry>[] = [];
-  for (const matches of matchMarks(watches, items)) {
-    found.push(...matches);
-    if (found.length >= ROWS_PER_WRITE) await storeMatches(work, run.runId, found.splice(0));
-    await letOthersRun(undefined, { signal: stopping });
-  }
-  await storeMatches(work, run.runId, found);
+  const { matches, lookalikes } = await findConflicts(work, watches, items, stopping);
+  while (matches.length > 0) await storeMatches(work, run.runId, matches.splice(0, ROWS_PER_WRITE));
+  await noteConcerns(work, watches, items, lookalikes);
   if (next) await enqueue(work, matchJob, { ...run, cursor: next }, ONE_AT_A_TIME);
   else await tellOwners(work, run.runId);
 }

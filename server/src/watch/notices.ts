@@ -1,10 +1,11 @@
-import { type Day, formatDay } from '@mohar/domain/india/dates';
-import { counted } from '@mohar/domain/wording/counted';
+import { type Day, daysBetween } from '@mohar/domain/india/dates';
+import { datedKey } from '@mohar/domain/notifications/needs';
 import { alertLink, WATCHES_LINK, watchLink } from '@mohar/domain/watch/contract';
-import { timeToOppose } from '@mohar/domain/watch/wording';
+import { phrase } from '@mohar/domain/wording/phrase';
 import type { Notice } from '../notifications/notify';
 import type { AlertRow } from './find-alerts';
 import type { WatchRow } from './find-watches';
+import { nameFound } from '@mohar/domain/watch/wording';
 
 export const NOTICE_COLUMNS = [
   'alerts.id',
@@ -34,18 +35,16 @@ function linkTo([first, ...others]: Some<Told>): string {
 export function alertNotices(alerts: readonly Told[], today: Day): Notice[] {
   return byOwner(alerts).map((own) => {
     const [{ userId, subject, conflictingName }] = own;
-    const isOne = own.length === 1;
-    const [lastDay] = own.flatMap(({ opposeBy }) => (opposeBy && opposeBy >= today ? opposeBy : [])).sort();
-    const deadline = lastDay
-      ? ` The ${isOne ? 'last day' : 'nearest deadline'} to oppose is ${formatDay(lastDay)}.`
-      : '';
+    const name = nameFound(conflictingName);
+    const found = { count: own.length, name, subject };
+    const [day] = own.flatMap(({ opposeBy }) => (opposeBy && opposeBy >= today ? opposeBy : [])).sort();
     return {
       userId,
       topic: 'alerts',
-      title: isOne ? `Watch alert: ${conflictingName}` : counted(own.length, 'new watch alert'),
-      body: `${isOne ? '' : 'The closest: '}“${conflictingName}” may conflict with “${subject}”.${deadline}`,
+      title: phrase('notices.alert.title', { count: own.length, name }),
+      body: day ? phrase('notices.alert.opposable', { ...found, day }) : phrase('notices.alert.body', found),
       link: linkTo(own),
-      mail: true,
+      needs: own.map((alert) => ({ kind: 'alert', key: alert.id, about: alert.subject })),
     };
   });
 }
@@ -53,34 +52,33 @@ export function alertNotices(alerts: readonly Told[], today: Day): Notice[] {
 /** One for each owner, and one for each of their experts. */
 export function corrigendumNotices(alerts: readonly CorrectedAlert[]): Notice[] {
   const forExperts = alerts.flatMap((alert) => (alert.expertId ? { ...alert, userId: alert.expertId } : []));
-  return byOwner([...alerts, ...forExperts]).map(([{ id, userId, subject, conflictingName }, ...others]) => {
-    const more =
-      others.length > 0 ? ` It has corrections for ${counted(others.length, 'other alert')} too.` : '';
-    return {
-      userId,
-      topic: 'alerts',
-      title: `Correction in the Journal: ${conflictingName}`,
-      body: `The Journal has corrected this application, which may conflict with “${subject}”.${more}`,
-      link: alertLink(id),
-      mail: true,
-    };
-  });
+  return byOwner([...alerts, ...forExperts]).map(([{ id, userId, subject, conflictingName }, ...others]) => ({
+    userId,
+    topic: 'alerts',
+    title: phrase('notices.corrigendum.title', { name: nameFound(conflictingName) }),
+    body: phrase('notices.corrigendum.body', { subject, others: others.length }),
+    link: alertLink(id),
+    mail: true,
+  }));
 }
 
 /** One for each owner. Give the alerts in order of their last day. */
 export function oppositionReminders(alerts: readonly (Told & { opposeBy: Day })[], today: Day): Notice[] {
   return byOwner(alerts).map((own) => {
-    const [{ userId, conflictingName, opposeBy }, ...others] = own;
-    const more =
-      others.length > 0 ? ` Time is also running out on ${counted(others.length, 'other alert')}.` : '';
+    const [{ userId, conflictingName: name, opposeBy: day }, ...others] = own;
     return {
       userId,
       topic: 'reminders',
-      title: `${timeToOppose(opposeBy, today)}: ${conflictingName}`,
-      body: `The last day is ${formatDay(opposeBy)}, and it cannot be extended.${more} Dismiss an alert to stop its reminders.`,
+      title: phrase('reminders.opposition.title', { days: daysBetween(today, day), name: nameFound(name) }),
+      body: phrase('reminders.opposition.body', { day, others: others.length }),
       link: linkTo(own),
-      mail: true,
-      sms: { template: 'reminder', values: ['any opposition', conflictingName, formatDay(opposeBy)] },
+      needs: own.map(({ id, conflictingName, opposeBy }) => ({
+        kind: 'opposition',
+        key: datedKey(id, opposeBy),
+        about: conflictingName,
+        task: phrase('reminders.opposition.task'),
+        lastDay: opposeBy,
+      })),
     };
   });
 }
@@ -90,21 +88,25 @@ export function termReminders(
   watches: readonly Pick<WatchRow, 'id' | 'userId' | 'subject' | 'endsOn'>[],
   today: Day,
 ): Notice[] {
-  return byOwner(watches).map(([{ id, userId, subject, endsOn }, ...others]) => {
-    const hasEnded = endsOn < today;
-    const advice = hasEnded
-      ? 'Its alerts stay, but no new ones come until you renew it.'
-      : 'Renew it, and the new term starts when this one ends.';
+  return byOwner(watches).map((own) => {
+    const [{ id, userId, subject, endsOn }, ...others] = own;
+    const standing = endsOn < today ? 'ended' : 'ending';
+    const ending = own
+      .filter((watch) => watch.endsOn >= today)
+      .map((watch) => ({
+        kind: 'watch_term' as const,
+        key: datedKey(watch.id, watch.endsOn),
+        about: watch.subject,
+        task: phrase('reminders.watch.task'),
+        lastDay: watch.endsOn,
+      }));
     return {
       userId,
       topic: 'reminders',
-      title: `Your watch on “${subject}” ${hasEnded ? 'ended' : 'ends'} on ${formatDay(endsOn)}`,
-      body: others.length > 0 ? `${advice} You have ${others.length} more to renew.` : advice,
+      title: phrase(`reminders.watch.${standing}.title`, { subject, day: endsOn }),
+      body: phrase(`reminders.watch.${standing}.body`, { others: others.length }),
       link: others.length > 0 ? WATCHES_LINK : watchLink(id),
-      mail: true,
-      sms: hasEnded
-        ? undefined
-        : { template: 'reminder', values: ['Watch renewal', subject, formatDay(endsOn)] },
+      needs: ending.length > 0 ? ending : [{ kind: 'period_over', key: id, about: subject }],
     };
   });
 }

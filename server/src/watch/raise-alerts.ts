@@ -8,12 +8,13 @@ import { toJson } from '../platform/database';
 import { broadcast } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
 import type { RegisterEntry } from '../register/search-register';
+import type { Phrase } from '@mohar/domain/wording/phrase';
 
 interface Conflict {
   conflictingName: string;
-  source: string;
+  source: Phrase;
   classes: readonly number[];
-  entryId?: string;
+  entryId?: string | null;
   applicationNo?: string | null;
   advertisedOn?: Day | null;
 }
@@ -21,7 +22,7 @@ interface Conflict {
 export interface NewAlert extends Conflict {
   watchId: string;
   similarity: number;
-  reasons: string[];
+  reasons: Phrase[];
   note?: string | null;
   runId?: string;
   loggedBy?: string;
@@ -48,20 +49,23 @@ export function conflictWith(entry: Pick<RegisterEntry, (typeof CONFLICT_COLUMNS
   };
 }
 
+export function datesToOppose(
+  { now }: Work,
+  advertisedOn: Day | null = null,
+): Record<'opposeBy' | 'remindOn', Day | null> {
+  const opposeBy = advertisedOn && lastDayToOppose(advertisedOn);
+  return {
+    opposeBy,
+    remindOn: opposeBy && reminderAfter(dayInIndia(now), opposeBy, OPPOSITION_REMINDER_DAYS),
+  };
+}
+
 /**
  * Stores alerts, sends each live and returns the ids of those that were new. A watch hears of an application once,
  * and again only each time that it is advertised.
  */
 export function raiseAlerts(work: Work, alerts: readonly NewAlert[]): Promise<string[]> {
-  const today = dayInIndia(work.now);
-  const dated = alerts.map((alert) => {
-    const opposeBy = alert.advertisedOn && lastDayToOppose(alert.advertisedOn);
-    return {
-      ...alert,
-      opposeBy,
-      remindOn: opposeBy && reminderAfter(today, opposeBy, OPPOSITION_REMINDER_DAYS),
-    };
-  });
+  const dated = alerts.map((alert) => ({ ...alert, ...datesToOppose(work, alert.advertisedOn) }));
   return inTransaction(work, async (work) => {
     const { rows } = await sql<{ id: string; to: string[] }>`
       with added as (
@@ -69,11 +73,12 @@ export function raiseAlerts(work: Work, alerts: readonly NewAlert[]): Promise<st
           watch_id, entry_id, run_id, logged_by, conflicting_name, source, similarity, reasons, note,
           application_no, classes, advertised_on, oppose_by, remind_on, found_at)
         select given.*, ${work.now} from jsonb_to_recordset(${toJson(dated)}) as given (
-          "watchId" uuid, "entryId" uuid, "runId" uuid, "loggedBy" uuid, "conflictingName" text, source text,
-          similarity float8, reasons text[], note text, "applicationNo" text, classes smallint[],
+          "watchId" uuid, "entryId" uuid, "runId" uuid, "loggedBy" uuid, "conflictingName" text, source jsonb,
+          similarity float8, reasons jsonb[], note text, "applicationNo" text, classes smallint[],
           "advertisedOn" date, "opposeBy" date, "remindOn" date)
         where "advertisedOn" is not null
-          or not exists (select from alerts where watch_id = "watchId" and application_no = "applicationNo")
+          or not exists (
+            select from alerts where watch_id = "watchId" and application_no = "applicationNo" and withdrawn_at is null)
         on conflict do nothing
         returning id, watch_id
       ), alerted as (

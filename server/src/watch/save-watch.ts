@@ -1,37 +1,46 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import { addDays, dayInIndia } from '@mohar/domain/india/dates';
+import { titleSounds } from '@mohar/domain/similarity/title-sounds';
 import { distinctClasses, type watchesApi, type WatchKind, watchLink } from '@mohar/domain/watch/contract';
 import { watchKindOf } from '@mohar/domain/watch/matter-part';
 import { canRename, RENAMING_DAYS } from '@mohar/domain/watch/term';
+import { phrase, say } from '@mohar/domain/wording/phrase';
 import { findMatterFor } from '../matters/find-matter';
+import { asAccount } from '../platform/access/members';
 import { violates } from '../platform/database';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
-import { openThread } from '../threads/threads';
+import { openThread, renameThread } from '../threads/threads';
 import { findWatchAnExpert } from './assign-watch';
 import { lockWatchFor, markWatchStale, type WatchRow } from './find-watches';
 import { queueCatchUp } from './match-entries';
+import { rescoreWatch } from './rescore-alerts';
 import { spendTerm } from './terms';
+import { requireOwnPicture } from './watched-logo';
 
-type Particulars = InputOf<typeof watchesApi.change>['body'];
+type Particulars = Pick<
+  InputOf<typeof watchesApi.add>['body'],
+  'subject' | 'classes' | 'ownerName' | 'logoDocumentId'
+>;
 
 function columnsOf(
   kind: WatchKind,
-  { subject, classes, ownerName = null }: Particulars,
-): Pick<WatchRow, keyof Particulars> {
+  { subject, classes, ownerName = null, logoDocumentId = null }: Particulars,
+): Pick<WatchRow, keyof Particulars> & { subjectSounds: string } {
+  const named = { subject, subjectSounds: titleSounds(subject) };
   return kind === 'trademark'
-    ? { subject, classes: distinctClasses(classes), ownerName }
-    : { subject, classes: [], ownerName: null };
+    ? { ...named, classes: distinctClasses(classes), ownerName, logoDocumentId }
+    : { ...named, classes: [], ownerName: null, logoDocumentId: null };
 }
 
 function threadTitle(subject: string): string {
-  return `Watch: ${subject}`;
+  return say('watch.thread', { subject });
 }
 
 function refuseRepeat(error: unknown): never {
   if (!violates(error, 'watches_once')) throw error;
-  throw invalidFields({ subject: 'You already have a watch on this. Open that one to change or renew it.' });
+  throw invalidFields({ subject: phrase('watch.repeated') });
 }
 
 /** Returns the watch's id. */
@@ -42,9 +51,9 @@ export function addWatch(
 ): Promise<string> {
   return inTransaction(work, async (work) => {
     const { kind, matterId, subject } = body;
-    const matter = matterId ? await findMatterFor(work, userId, matterId) : undefined;
-    if (matter && watchKindOf(matter) !== kind)
-      throw invalidFields({ kind: 'This does not match the matter that you started from' });
+    const matter = matterId ? await findMatterFor(work, asAccount(userId), matterId) : undefined;
+    if (matter && watchKindOf(matter) !== kind) throw invalidFields({ kind: phrase('watch.wrongKind') });
+    await requireOwnPicture(work, userId, body.logoDocumentId);
     const id = crypto.randomUUID();
     const thread = await openThread(work, {
       kind: 'watch',
@@ -79,33 +88,31 @@ export function addWatch(
 async function followRenaming(work: Work, watch: WatchRow, subject: string): Promise<void> {
   if (!canRename(dayInIndia(watch.createdAt), dayInIndia(work.now)))
     throw invalidFields({
-      subject: `This can be corrected only in the first ${RENAMING_DAYS} days. Add a new watch instead.`,
+      subject: phrase('watch.renameTooLate', { days: RENAMING_DAYS }),
     });
-  await work.db
-    .updateTable('threads')
-    .set({ title: threadTitle(subject) })
-    .where('id', '=', watch.threadId)
-    .execute();
+  await renameThread(work, watch.threadId, { title: threadTitle(subject) });
   await markStale(work, [watch.userId, watch.expertId], 'threads');
-  // Their scores and reasons were about the old words. Those that still apply are found again.
-  await work.db
-    .deleteFrom('alerts')
-    .where((where) => where.and({ watchId: watch.id, status: 'new' }))
-    .where('runId', 'is not', null)
-    .where('opposeBy', '>=', dayInIndia(work.now))
-    .execute();
 }
 
-export function changeWatch(work: Work, userId: string, watchId: string, body: Particulars): Promise<void> {
+export function changeWatch(
+  work: Work,
+  userId: string,
+  watchId: string,
+  edited: Partial<Particulars>,
+): Promise<void> {
   return inTransaction(work, async (work) => {
     const watch = await lockWatchFor(work, userId, watchId);
-    if (body.subject !== watch.subject) await followRenaming(work, watch, body.subject);
+    const body = { ...watch, ...edited };
+    const isRenamed = body.subject !== watch.subject;
+    if (isRenamed) await followRenaming(work, watch, body.subject);
+    await requireOwnPicture(work, watch.userId, edited.logoDocumentId);
     await work.db
       .updateTable('watches')
       .set(columnsOf(watch.kind, body))
       .where('id', '=', watchId)
       .execute()
       .catch(refuseRepeat);
+    if (isRenamed) await rescoreWatch(work, watchId);
     await queueCatchUp(work, watchId);
     await markWatchStale(work, watch);
   });

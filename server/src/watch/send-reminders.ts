@@ -6,7 +6,7 @@ import { type NotNull, sql } from 'kysely';
 import { notifyAll } from '../notifications/notify';
 import { toJson } from '../platform/database';
 import { inBatches, takeLock, type Work } from '../platform/work';
-import { ALERT_COLUMNS } from './alert-columns';
+import { alertColumns } from './alert-columns';
 import { selectAlerts } from './find-alerts';
 import { oppositionReminders, termReminders } from './notices';
 
@@ -26,7 +26,7 @@ async function reschedule(
 
 async function remindToOppose(work: Work, userIds: string[], today: Day): Promise<void> {
   const due = await selectAlerts(work)
-    .select([...ALERT_COLUMNS, 'userId', 'subject'])
+    .select([...alertColumns(work), 'userId', 'subject'])
     .where('alerts.remindOn', '<=', lastMorning(work.now))
     .where('userId', 'in', userIds)
     .orderBy('opposeBy')

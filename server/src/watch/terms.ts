@@ -1,11 +1,13 @@
 import { conflict } from '@mohar/domain/contract/refusal';
-import { addDays, dayInIndia, formatDay } from '@mohar/domain/india/dates';
+import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { reminderAfter } from '@mohar/domain/notifications/reminder-days';
 import { watchLink } from '@mohar/domain/watch/contract';
 import { canRenew, endOfTerms, TERM_REMINDER_DAYS } from '@mohar/domain/watch/term';
+import type { Person } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';
 import { lockWatchFor, markWatchStale, type WatchRow } from './find-watches';
 import { queueCatchUp } from './match-entries';
+import { phrase } from '@mohar/domain/wording/phrase';
 
 export async function countUnspentTerms({ db }: Work, userId: string): Promise<{ terms: number }> {
   return db
@@ -52,24 +54,22 @@ export async function spendTerm(work: Work, watch: WatchRow, orderId?: string): 
     .set({ watchId: watch.id, spentOn: today })
     .where('orderId', '=', orderId ?? oldest)
     .returning('orderId')
-    .executeTakeFirstOrThrow(() =>
-      conflict('no_watch_order', 'Buy a Watch package first. Each covers one mark or work.'),
-    );
+    .executeTakeFirstOrThrow(() => conflict('no_watch_order', phrase('watch.buyFirst')));
   await recountTerm(work, watch);
   if (watch.endsOn < today) await queueCatchUp(work, watch.id);
 }
 
-export async function lockRenewable(work: Work, userId: string, watchId: string): Promise<WatchRow> {
-  const watch = await lockWatchFor(work, userId, watchId);
+export async function lockRenewable(work: Work, person: Person, watchId: string): Promise<WatchRow> {
+  const watch = await lockWatchFor(work, person, watchId);
   if (!canRenew(watch, dayInIndia(work.now)))
-    throw conflict('already_paid', `This watch is already paid for until ${formatDay(watch.endsOn)}.`, {
+    throw conflict('already_paid', phrase('watch.alreadyPaid', { endsOn: watch.endsOn }), {
       link: watchLink(watchId),
     });
   return watch;
 }
 
-export function renewWatch(work: Work, userId: string, watchId: string, orderId?: string): Promise<void> {
+export function renewWatch(work: Work, person: Person, watchId: string, orderId?: string): Promise<void> {
   return inTransaction(work, async (work) =>
-    spendTerm(work, await lockRenewable(work, userId, watchId), orderId),
+    spendTerm(work, await lockRenewable(work, person, watchId), orderId),
   );
 }

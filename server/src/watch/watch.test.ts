@@ -7,6 +7,7 @@ import { overviewApi } from '@mohar/domain/overview/contract';
 import { registerApi } from '@mohar/domain/register/contract';
 import { alertEvents, alertsApi } from '@mohar/domain/watch/alerts-contract';
 import { OPPOSITION_PACKAGE, WATCH_PACKAGE, watchesApi } from '@mohar/domain/watch/contract';
+import { word } from '@mohar/domain/wording/phrase';
 import { samplePng, upload } from '@mohar/test/support/documents';
 import { SAMPLE_OWNER } from '@mohar/test/support/intakes';
 import { assignedMatter, filedMatter } from '@mohar/test/support/matters';
@@ -32,8 +33,8 @@ const onHome = async (owner) => (await owner.call(overviewApi.home)).watch;
 
 async function told({ id }, topic) {
   const notices = server.db.selectFrom('notifications').select('title').orderBy('createdAt');
-  return (await notices.where((where) => where.and({ userId: id, topic })).execute()).map(
-    ({ title }) => title,
+  return (await notices.where((where) => where.and({ userId: id, topic })).execute()).map(({ title }) =>
+    word(title),
   );
 }
 

@@ -1,4 +1,5 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
+import { TERMS_VERSION } from '@mohar/domain/accounts/terms';
 import { calendarApi } from '@mohar/domain/docket/contract';
 import { newsApi } from '@mohar/domain/news/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
@@ -27,6 +28,11 @@ export const ACCOUNT_RULES = [
   signedIn(accountsApi.me),
 
   signedIn(profileApi.update, { body: profile }),
+  applicant(profileApi.chooseLanguage, { body: { language: 'en' } }),
+  signedIn(profileApi.acceptTerms, { body: { version: TERMS_VERSION } }),
+  signedIn(profileApi.proveByPassword, { body: { currentPassword } }),
+  signedIn(profileApi.sendProofCode, { body: { via: 'phone' } }),
+  signedIn(profileApi.proveByCode, ({ proofs }) => ({ body: proofs.presentPhone })),
   signedIn(profileApi.sendPhoneCode, { body: { address: newPhone() } }),
   signedIn(profileApi.changePhone, ({ proofs }) => ({ body: proofs.nextPhone })),
   signedIn(profileApi.sendEmailCode, { body: { address: newEmail() } }),
@@ -53,7 +59,7 @@ export const ACCOUNT_RULES = [
   either(calendarApi.revoke),
   anyone(calendarApi.feed, ({ calendarToken }) => ({ params: { token: calendarToken } })),
 
-  either(newsApi.list),
+  anyone(newsApi.list),
   anyone(newsApi.article),
 
   anyone(privacyApi.operator),

@@ -1,5 +1,7 @@
 import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { classesApi } from '@mohar/domain/classes/contract';
+import { nameListsApi } from '@mohar/domain/grounds/contract';
+import { conflictsApi } from '@mohar/domain/conflicts/contract';
 import { consoleApi } from '@mohar/domain/console/contract';
 import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { docketApi } from '@mohar/domain/docket/contract';
@@ -8,12 +10,14 @@ import { invoicesApi } from '@mohar/domain/invoices/contract';
 import { journalApi } from '@mohar/domain/journal/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { newsApi } from '@mohar/domain/news/contract';
+import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
+import { deskApi } from '@mohar/domain/operations/desk-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { watchesApi } from '@mohar/domain/watch/contract';
 import { SAMPLE_POST } from '../../support/news';
 import { newEmail, newPhone } from '../../support/server';
-import { admin, type Facts, linkHolder } from '../rule';
+import { admin, applicant, type Facts, linkHolder } from '../rule';
 
 const person = { name: 'Kiran Shah', state: 'Gujarat', phone: newPhone(), email: newEmail() };
 const practice = { credential: 'advocate', credentialNo: 'G/77/2019', services: ['trademark'] };
@@ -42,11 +46,26 @@ export const ADMIN_RULES = [
   admin(classesApi.vocabulary),
   admin(classesApi.importTerms, { file: new File(['class,term\n30,masala tea'], 'terms.csv') }),
   admin(classesApi.removeImportedTerms),
+  admin(nameListsApi.status),
+  admin(nameListsApi.import, { params: { list: 'drug-names' }, file: new File(['abacavir'], 'drugs.txt') }),
+  admin(nameListsApi.remove, { params: { list: 'drug-names' } }),
 
-  admin(expertsApi.list),
+  admin(expertsApi.list, ({ threadId }) => ({ query: { threadId } })),
   admin(expertsApi.add, { body: { ...person, ...practice } }),
   admin(expertsApi.change, { body: practice }),
   admin(consoleApi.handOver, ({ spareExpertId }) => ({ body: { toExpertId: spareExpertId } })),
+  admin(conflictsApi.misassigned),
+  admin(conflictsApi.list),
+  admin(conflictsApi.decide, { body: { decision: 'declined' } }),
+  applicant(conflictsApi.ask),
+  applicant(conflictsApi.askByNumber, {
+    body: {
+      applicationNo: '5550001',
+      opposedMark: 'Rival',
+      proprietor: 'Rival Foods',
+      advertisedOn: '2020-01-06',
+    },
+  }),
   admin(mattersApi.listAll, byExpert),
   admin(mattersApi.assign, toSpareExpert),
   admin(watchesApi.listAll, byExpert),
@@ -61,6 +80,7 @@ export const ADMIN_RULES = [
   admin(ordersApi.listAll, ({ userId }) => ({ query: { userId } })),
   admin(ordersApi.refund, { body: { reason: 'Asked for' } }),
   admin(ordersApi.listRefunds),
+  admin(invoicesApi.list, ({ orderId }) => ({ query: { orderId } })),
   admin(invoicesApi.export, ({ today, inDays }) => ({ query: { from: inDays(-7), to: today } })),
 
   admin(journalApi.import, { file: new File(['Application No,Mark,Class\n5123456,Lotus,3'], 'entries.csv') }),
@@ -75,6 +95,10 @@ export const ADMIN_RULES = [
   admin(newsApi.previewLink),
   linkHolder(newsApi.preview),
 
+  admin(deskApi.attention),
+  admin(deskApi.figures, ({ inDays }) => ({ query: { from: inDays(-30) } })),
+  admin(deskApi.setUp),
+  admin(deskApi.sendTest, { body: { channel: 'sms' } }),
   admin(operationsApi.findUsers),
   admin(operationsApi.replaceNumber, { body: { phone: newPhone() } }),
   admin(operationsApi.addAdmin, { body: person }),
@@ -82,4 +106,6 @@ export const ADMIN_RULES = [
   admin(operationsApi.actions),
   admin(operationsApi.failedJobs),
   admin(operationsApi.retryJob),
+  admin(notificationsApi.undelivered),
+  admin(notificationsApi.retryUndelivered, { body: {} }),
 ];

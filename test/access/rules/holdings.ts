@@ -1,3 +1,4 @@
+import { clientsApi } from '@mohar/domain/clients/contract';
 import { documentsApi } from '@mohar/domain/documents/contract';
 import { portfolioApi } from '@mohar/domain/portfolio/contract';
 import { renewalsApi } from '@mohar/domain/renewals/contract';
@@ -39,7 +40,7 @@ export const HOLDING_RULES = [
 
   applicant(renewalsApi.list),
   applicant(renewalsApi.add, { body: details }),
-  applicant(renewalsApi.correct, onRegistration(details)),
+  either(renewalsApi.correct, { body: details }, { stoppedBy: 'with_expert' }),
   applicant(renewalsApi.remove, onRegistration()),
   applicant(renewalsApi.mute, onRegistration({ isMuted: true })),
   expert(renewalsApi.setExpiry, ({ renewedId, inDays }) => ({
@@ -48,6 +49,22 @@ export const HOLDING_RULES = [
   })),
 
   anyone(portfolioApi.template),
-  applicant(portfolioApi.preview, portfolio),
-  applicant(portfolioApi.import, portfolio),
+  either(portfolioApi.preview, { ...portfolio, query: { choices: '{}' } }),
+  either(portfolioApi.import, { ...portfolio, query: { choices: '{}' } }),
+  either(portfolioApi.imports),
+  applicant(portfolioApi.undo),
+  expert(portfolioApi.undo, ({ firmImportId }) => ({ params: { portfolioImportId: firmImportId } })),
+  either(portfolioApi.reportLink, ({ userId }) => ({ params: { clientId: userId, format: 'xlsx' } })),
+  linkHolder(portfolioApi.report, ({ userId }) => ({
+    params: { clientId: userId, format: 'xlsx', readerId: userId },
+  })),
+
+  expert(clientsApi.list),
+  expert(clientsApi.add, { body: { name: 'Lobo Labs' } }),
+  expert(clientsApi.inviteAll),
+  expert(clientsApi.get),
+  expert(clientsApi.change, { body: { name: 'Lobo Looms', phone: '6100000009' } }),
+  expert(clientsApi.invite, { body: {} }, { stoppedBy: 'no_number' }),
+  expert(clientsApi.matters),
+  expert(clientsApi.addMatter, { body: details }),
 ];

@@ -4,8 +4,11 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { requestsApi } from '@mohar/domain/requests/contract';
+import { quotesApi } from '@mohar/domain/docket/quotes';
+import { abroadApi } from '@mohar/domain/abroad/contract';
+import { MADRID } from '../../support/abroad';
 import { sampleTrademark } from '../../support/intakes';
-import { applicant, either, expert, linkHolder } from '../rule';
+import { admin, applicant, either, expert, linkHolder } from '../rule';
 
 const reason = 'Entered by mistake';
 const authorisation = { params: { printout: 'authorisation' } };
@@ -54,6 +57,13 @@ export const MATTER_RULES = [
   expert(paperworkApi.printoutLink, { params: { printout: 'filing_sheet' } }),
   linkHolder(paperworkApi.printout, authorisation),
   expert(paperworkApi.filingSheet),
+  expert(
+    paperworkApi.attachStamp,
+    ({ patentId, documentId }) => ({ params: { matterId: patentId }, body: { documentId } }),
+    { stoppedBy: 'nothing_to_sign' },
+  ),
+  admin(paperworkApi.stampValues),
+  admin(paperworkApi.setStampValue, { body: { state: 'Goa', valueInr: 10_000 } }),
   expert(paperworkApi.amend, ({ logoId }) => ({
     body: { intake: sampleTrademark({ logoDocumentId: logoId }) },
   })),
@@ -69,9 +79,10 @@ export const MATTER_RULES = [
   })),
 
   either(docketApi.list),
-  expert(docketApi.recordStep, ({ objectedId, deadlineId, documentId, today }) => ({
+  either(docketApi.hearings),
+  expert(docketApi.recordStep, ({ objectedId, deadlineId, documentId, stepId, today }) => ({
     params: { matterId: objectedId },
-    body: { step: 'reply_filed', happenedOn: today, deadlineId, documentId },
+    body: { step: 'reply_filed', happenedOn: today, deadlineId, documentId, oppositionId: stepId },
   })),
   expert(docketApi.correctStep, ({ objectedId, documentId, inDays }) => ({
     params: { matterId: objectedId },
@@ -99,6 +110,33 @@ export const MATTER_RULES = [
     params: { matterId: objectedId },
     body: { packageId: packages.reply },
   })),
+  applicant(quotesApi.ask, ({ objectedId }) => ({
+    params: { matterId: objectedId },
+    body: { subject: 'Appeal', particulars: 'If it is refused' },
+  })),
+  expert(quotesApi.price, ({ objectedId }) => ({
+    params: { matterId: objectedId },
+    body: { name: 'Filing in Nepal', priceInr: 2_500_000, govFeeInr: 0, note: 'One class' },
+  })),
+  applicant(quotesApi.drop, ({ objectedId }) => ({ params: { matterId: objectedId } })),
+  expert(quotesApi.decline, ({ objectedId }) => ({ params: { matterId: objectedId }, body: { reason } })),
+  applicant(abroadApi.askForQuote, ({ objectedId }) => ({
+    params: { matterId: objectedId },
+    body: { countries: ['Kenya'], particulars: 'From next spring' },
+  })),
+  applicant(abroadApi.setReminders, ({ objectedId }) => ({
+    params: { matterId: objectedId },
+    body: { isWanted: false },
+  })),
+  either(abroadApi.addFiling, ({ objectedId }) => ({
+    params: { matterId: objectedId },
+    body: { ...MADRID, number: '1900002' },
+  })),
+  either(abroadApi.correctFiling, ({ objectedId }) => ({
+    params: { matterId: objectedId },
+    body: { ...MADRID, countries: ['Kenya'], revision: 1 },
+  })),
+  either(abroadApi.removeFiling, ({ objectedId }) => ({ params: { matterId: objectedId } })),
   either(docketApi.dropOffer, ({ objectedId }) => ({ params: { matterId: objectedId } })),
 
   expert(consoleApi.queue),
@@ -106,6 +144,7 @@ export const MATTER_RULES = [
   expert(consoleApi.counts),
   expert(consoleApi.exportLink, { body: { view: 'queue' } }),
   linkHolder(consoleApi.export, { params: { view: 'queue' } }),
+  linkHolder(consoleApi.exportSearch, { params: { view: 'queue', search: 'UmFv' } }),
   expert(consoleApi.notes),
   expert(consoleApi.addNote, { body: { body: 'Ask about the label' } }),
   expert(consoleApi.editNote, { body: { body: 'Ask about the label' } }),

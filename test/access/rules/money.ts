@@ -3,21 +3,24 @@ import { type GrantKind } from '@mohar/domain/catalogue/kinds';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
 import { ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
+import { transfersApi } from '@mohar/domain/transfers/contract';
 import { SAMPLE_OWNER, sampleCopyright, samplePatent, sampleTrademark } from '../../support/intakes';
 import { DAYS_TO_EXPIRY } from '../records';
-import { anyone, applicant, applicantOrAdmin, either, type Facts, linkHolder } from '../rule';
+import { admin, anyone, applicant, applicantOrAdmin, type Facts, linkHolder } from '../rule';
+import { noticeFor } from '../../support/copies';
 
 type Purchase = [offer: keyof Facts['packages'], intake: (facts: Facts) => object];
 
 // The contract leaves an order's intake to the feature that sells it, so each has its samples here.
 const PURCHASES: Record<GrantKind, Purchase[]> = {
   filing: [
-    ['mark', ({ logoId }) => sampleTrademark({ logoDocumentId: logoId })],
+    ['mark', ({ ownLogoId }) => sampleTrademark({ logoDocumentId: ownLogoId })],
     ['work', ({ documentId }) => sampleCopyright(documentId)],
     [
       'patent',
       ({ provisionalId, documentId }) =>
         samplePatent({
+          title: 'Folding solar collector',
           specification: 'complete',
           provisionalMatterId: provisionalId,
           drawingDocumentIds: [documentId],
@@ -28,6 +31,7 @@ const PURCHASES: Record<GrantKind, Purchase[]> = {
   opposition: [
     ['opposition', ({ alertId }) => ({ alertId, niceClass: 30, grounds: 'Too close', ...SAMPLE_OWNER })],
   ],
+  notice: [['notice', ({ copyId }) => noticeFor(copyId)]],
   renewal: [
     ['renewal', ({ registrationId, inDays }) => ({ registrationId, runsFrom: inDays(DAYS_TO_EXPIRY) })],
   ],
@@ -54,10 +58,11 @@ const PURCHASES: Record<GrantKind, Purchase[]> = {
 const AT_THE_FIELD = { refusedWith: 400 };
 
 const unpaid = ({ unpaidOrderId }: Facts) => ({ params: { orderId: unpaidOrderId } });
+const utr = '123456789012';
 const invoice = { params: { kind: 'invoice' } };
 
 export const MONEY_RULES = [
-  either(catalogueApi.list),
+  anyone(catalogueApi.list),
   ...[ordersApi.quote, ordersApi.place].flatMap((endpoint) =>
     Object.values(PURCHASES)
       .flat()
@@ -71,14 +76,45 @@ export const MONEY_RULES = [
         ),
       ),
   ),
+  applicant(ordersApi.quoteBasket, ({ packages }) => ({
+    body: { items: [{ draftId: crypto.randomUUID(), packageId: packages.watch, intake: {} }] },
+  })),
+  applicant(ordersApi.placeBasket, ({ packages, matterId }) => ({
+    body: { items: [{ draftId: crypto.randomUUID(), packageId: packages.watch, intake: { matterId } }] },
+  })),
   applicant(ordersApi.get),
   applicant(ordersApi.startPayment, (facts) => ({ ...unpaid(facts), body: { window: 'popup' } })),
   applicant(ordersApi.lookUp, unpaid),
   applicant(ordersApi.cancel, unpaid),
   anyone(paymentsApi.confirm, { body: { outcome: 'paid' } }, { stoppedBy: 'bad_signature' }),
   anyone(paymentsApi.returnPage, { params: { window: 'popup', draftId: crypto.randomUUID() } }),
+  anyone(paymentsApi.returnByPost, { params: { window: 'popup', draftId: crypto.randomUUID() } }),
+  linkHolder(paymentsApi.launchPage, unpaid),
+  admin(
+    ordersApi.settleRefund,
+    { body: { refund: 'none', bankReference: 'N123' } },
+    { stoppedBy: 'not_stuck' },
+  ),
+  applicant(transfersApi.ways),
+  applicant(transfersApi.open, unpaid),
+  applicant(transfersApi.get, unpaid),
+  applicant(transfersApi.report, (facts) => ({ ...unpaid(facts), body: { utr, tdsInr: 100 } })),
+  applicant(transfersApi.proformaLink, unpaid),
+  linkHolder(transfersApi.proforma, unpaid),
+  admin(transfersApi.list),
+  admin(transfersApi.confirm, (facts) => ({ ...unpaid(facts), body: { utr, receivedInr: 100, hold: true } })),
+  admin(transfersApi.deny, (facts) => ({ ...unpaid(facts), body: { utr: '999999999999' } }), {
+    stoppedBy: 'changed',
+  }),
+  admin(ordersApi.listHeld),
+  admin(
+    ordersApi.settleHeld,
+    ({ heldReference, orderId }) => ({ body: { reference: heldReference, hold: 'applied', orderId } }),
+    { stoppedBy: 'paid_twice' },
+  ),
   applicantOrAdmin(invoicesApi.link, invoice),
-  linkHolder(invoicesApi.file, invoice),
+  linkHolder(invoicesApi.file, { params: { kind: 'invoice', part: 1 } }),
+  linkHolder(invoicesApi.accountsCopy, { params: { kind: 'invoice', part: 1 } }),
   applicant(spendingApi.list),
   applicant(spendingApi.packLink, { body: { year: 2026 } }),
   linkHolder(spendingApi.pack, { params: { year: 2026 } }),

@@ -6,6 +6,14 @@ import type { Corrigendum } from '../../register/corrigenda';
 export interface ReadEntry extends NewRegisterEntry {
   /** A JPEG. */
   picture?: Buffer;
+  isInternational?: boolean;
+}
+
+/** A number that the back pages list as registered, or as renewed. */
+export interface Listed {
+  kind: 'certificate' | 'renewal';
+  applicationNo: string;
+  journalNo: number | null;
 }
 
 /** A stretch of a file. Positions count from 1: the pages of a PDF, or the lines of a table. */
@@ -15,6 +23,7 @@ export interface Batch {
   total: number;
   entries: ReadEntry[];
   corrigenda?: Corrigendum[];
+  listed?: Listed[];
   remarks: Remark[];
 }
 

@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import type { PDFPageProxy } from 'unpdf/pdfjs';
+import { drawArea } from './draw-area';
 import type { Area } from './layout';
 import { type PdfFile, pdfjs } from './pdf-file';
 
@@ -125,5 +126,5 @@ export async function cutPicture(file: PdfFile, { from, to }: Area): Promise<Buf
       page.cleanup();
     }
   }
-  return undefined;
+  return drawArea(file, { from, to });
 }

@@ -26,6 +26,7 @@ export interface Advertisement {
   goods: string;
   journalNo: number | null;
   publishedOn: Day | null;
+  isInternational: boolean;
   /** Where a logo would be printed. */
   markArea: Area;
   /** A second application number stands on its pages. */

@@ -30,7 +30,7 @@ const WORD_GAP = 0.15;
 const OVERPRINT = 0.1;
 const PARAGRAPH_GAP = 1.3;
 // Shares of the page's height.
-const FOOTER_FROM = 0.92;
+export const FOOTER_FROM = 0.92;
 const FULL_FROM = 0.85;
 
 /** What a glyph with no Unicode meaning extracts as. */

@@ -7,6 +7,7 @@ import { fstatSync, readSync } from 'node:fs';
 import { KB, MB } from '@mohar/domain/files/sizes';
 import { getResolvedPDFJS } from 'unpdf';
 import type { PDFDocumentProxy, PDFPageProxy } from 'unpdf/pdfjs';
+import type { PdfSource } from '../../pictures/draw-pdf-page';
 import { unreadableFile } from './batch';
 import { type PageText, pageTextOf } from './page-text';
 
@@ -29,10 +30,10 @@ export class PdfFile {
   private bytesHeld = 0;
   private cleanedAt = 0;
 
-  private constructor(private readonly descriptor: number) {}
+  private constructor(readonly source: PdfSource) {}
 
-  static async open(descriptor: number): Promise<PdfFile> {
-    const file = new PdfFile(descriptor);
+  static async open(source: PdfSource): Promise<PdfFile> {
+    const file = new PdfFile(source);
     await file.load().catch(({ name }: Error) => {
       throw unreadableFile(
         name === 'PasswordException'
@@ -88,10 +89,15 @@ export class PdfFile {
   }
 
   private async load(): Promise<void> {
-    const range = new pdfjs.PDFDataRangeTransport(fstatSync(this.descriptor).size, null);
+    const { source } = this;
+    const range = new pdfjs.PDFDataRangeTransport(
+      typeof source === 'number' ? fstatSync(source).size : source.length,
+      null,
+    );
     range.requestDataRange = (begin, end): void => {
       const bytes = new Uint8Array(end - begin);
-      this.bytesHeld += readSync(this.descriptor, bytes, { position: begin });
+      if (typeof source === 'number') this.bytesHeld += readSync(source, bytes, { position: begin });
+      else bytes.set(source.subarray(begin, end));
       // PDF.js starts to listen for a range only after asking for it.
       queueMicrotask(() => range.onDataRange(begin, bytes));
     };

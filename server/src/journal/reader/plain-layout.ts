@@ -27,8 +27,9 @@ const HEADING = new RegExp(
   'i',
 );
 const NUMBER_AND_DAY = new RegExp(String.raw`^(\d(?: ?\d){3,8}) (${PRINTED_DAY})$`);
+// The Journal's typeface joins "ti" into one glyph, which is lost in extraction.
 const NOTE_UNDER_MARK = new RegExp(
-  `^(${anyOf('Priority claimed', 'Series trade mark')}|(re-?)?advertised ?(before|under|as)|(certification|collective) (trade ?)?mark)`,
+  `^(${anyOf('Priority claimed', 'Series trade mark')}|(re-?)?adver.{0,3}sed ?(before|under|as)|(cer.{0,5}ca.{0,3}on|collec.{0,3}ve) (trade ?)?mark)`,
   'i',
 );
 const INTERNATIONAL_NUMBER = /^\W*International ?Reg\w* ?No/i;
@@ -143,6 +144,7 @@ function read(pages: Pages): Advertisement | null {
     journalNo: Number(journalNo) || null,
     publishedOn: parseDay(publishedOn),
     markArea: { from: { page: first.number, y: 0 }, to: numberLine },
+    isInternational: findLine(lines, INTERNATIONAL_NUMBER) !== undefined,
     holdsAnother: findLine(below, NUMBER_AND_DAY) !== undefined,
   };
 }

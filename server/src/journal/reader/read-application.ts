@@ -7,7 +7,7 @@ import { type PageText, textOf } from './page-text';
 import type { PdfFile } from './pdf-file';
 import { isGarbled, tidyText } from './tidy-text';
 
-export type Findings = Pick<Batch, 'entries' | 'corrigenda' | 'remarks'>;
+export type Findings = Pick<Batch, 'entries' | 'corrigenda' | 'listed' | 'remarks'>;
 
 const APPLICATION_WORDING =
   /Proposed to be Used|Used Since|Address for service in India\/|Proprietor\/Applicant|Advertised Trade Mark/;
@@ -31,7 +31,9 @@ export async function judgeStrayPage(file: PdfFile, { number, lines }: PageText)
 
 function doubtsAbout(entry: ReadEntry, printed: Advertisement): string[] {
   return [
-    !entry.mark && !entry.picture && 'neither words nor a picture were found for its mark',
+    !entry.mark &&
+      !entry.picture &&
+      'neither words nor a picture were found for its mark, whose picture may be damaged or too large',
     isGarbled(printed.mark) && 'its mark did not extract cleanly',
     printed.mark.length > MAX_MARK_LENGTH && `its mark was cut to ${MAX_MARK_LENGTH} characters`,
     entry.classes.length === 0 && 'its classes were not found',

@@ -6,6 +6,7 @@ import type { Pages, PictureCheck, Section } from './layout';
 import { PdfFile } from './pdf-file';
 import { plainLayout } from './plain-layout';
 import { type Findings, judgeStrayPage, readApplication } from './read-application';
+import { backPagesSection, readBackPages } from './read-back-pages';
 import { corrigendaSection, readCorrigenda } from './read-corrigenda';
 import { tableLayout } from './table-layout';
 
@@ -17,7 +18,7 @@ interface Group {
 }
 
 const LAYOUTS = [tableLayout, plainLayout];
-const SECTIONS = [...LAYOUTS, corrigendaSection];
+const SECTIONS = [...LAYOUTS, corrigendaSection, backPagesSection];
 const BATCH_PAGES = 100;
 
 async function* groupsAfter(file: PdfFile, readTo: number): AsyncGenerator<Group> {
@@ -57,7 +58,7 @@ async function readGroup(file: PdfFile, { lastPage, pages, section }: Group): Pr
   try {
     const layout = LAYOUTS.find((known) => known === section);
     if (layout) return await readApplication(file, layout, pages);
-    const corrigenda = section ? readCorrigenda(pages) : [];
+    const corrigenda = section === corrigendaSection ? readCorrigenda(pages) : [];
     if (!corrigenda) return remarked('unread', 'It holds corrigenda in a form that could not be read');
     if (corrigenda.length === 0)
       return { entries: [], remarks: await Promise.all(pages.map((page) => judgeStrayPage(file, page))) };
@@ -77,16 +78,17 @@ export async function* readJournal(descriptor: number, readTo: number): AsyncGen
       throw unreadableFile(
         `Max ${MAX_JOURNAL_PAGES.toLocaleString('en-IN')} pages. Import the issue in its parts.`,
       );
-    let found: Required<Findings> = { entries: [], corrigenda: [], remarks: [] };
+    let found: Required<Findings> = { entries: [], corrigenda: [], listed: [], remarks: [] };
     for await (const group of groupsAfter(file, readTo)) {
       const { entries, corrigenda = [], remarks } = await readGroup(file, group);
       found.entries.push(...entries);
       found.corrigenda.push(...corrigenda);
+      if (group.pages && entries.length === 0) found.listed = found.listed.concat(readBackPages(group.pages));
       found.remarks.push(...remarks);
       if (group.lastPage - readTo < BATCH_PAGES && group.lastPage < total) continue;
       readTo = group.lastPage;
       yield { ...found, readTo, total };
-      found = { entries: [], corrigenda: [], remarks: [] };
+      found = { entries: [], corrigenda: [], listed: [], remarks: [] };
     }
   } finally {
     await file.close();

@@ -9,7 +9,9 @@ import {
   MAX_REGISTER_TABLE_BYTES,
   MAX_REGISTER_TABLE_ROWS,
 } from '@mohar/domain/journal/limits';
+import { remembering } from '@mohar/domain/similarity/remembering';
 import { distinctClasses } from '@mohar/domain/watch/contract';
+import { word } from '@mohar/domain/wording/phrase';
 import { PORTFOLIO_COLUMNS } from '../../portfolio/columns';
 import { readDate, refuseMonthFirst } from '../../portfolio/read-dates';
 import { classesIn, describeFaults, numberIn, withoutFillers } from '../../tables/cells';
@@ -42,6 +44,7 @@ const COLUMNS = {
       'Mark name',
       'Brand',
       'Brand name',
+      'Name',
     ],
   },
   classes: { headers: PORTFOLIO_COLUMNS.niceClass.headers },
@@ -88,45 +91,67 @@ const BATCH_ROWS = 500;
 // As in "Cl.9;", "Class 9:" and "[CLASS : 9]".
 const CLASS_IN_GOODS = /(?<=\bcl(?:ass)?[ .:]{0,3})\d{1,2}(?= ?[:\]])|(?<=\bCl\.)\d{1,2}(?=;)/gi;
 
-const checkedCells = shape({
-  applicationNo: digits('Give the application number in figures', /^\d{1,9}$/),
+const APPLICATION_NO = /^\d{1,9}$/;
+/** A mark that its field would leave as it is. */
+const TIDY_MARK = /^[!-~]+( [!-~]+)*$/;
+
+const identity = shape({
+  applicationNo: digits('Give the application number in figures', APPLICATION_NO),
   mark: optional(line('Give the mark', MAX_MARK_LENGTH)),
-  filedOn: optional(day()),
+});
+const filing = shape({ filedOn: optional(day()) });
+const advertisement = shape({
   journalNo: optional(wholeNumber('Give the Journal’s number in figures', 1, 99_999)),
   publishedOn: optional(day()),
 });
-
 const oneClass = shape({ classes: niceClassField });
 
-function classesOf({ classes: declared, goods }: Cells, now: Date): number[] {
-  const cell = declared === '99' ? [declared, ...(goods.match(CLASS_IN_GOODS) ?? [])].join(' ') : declared;
-  const [first = '', ...rest] = classesIn(cell, 'classes');
-  return distinctClasses(
-    [first, ...rest].map((classes) => parseInput(oneClass, { classes }, { now }).classes),
-  );
+function identityIn({ applicationNo, mark }: Cells, now: Date): Pick<ReadEntry, 'applicationNo' | 'mark'> {
+  const isTidy = APPLICATION_NO.test(applicationNo) && mark.length <= MAX_MARK_LENGTH && TIDY_MARK.test(mark);
+  const checked = isTidy
+    ? { applicationNo, mark }
+    : parseInput(
+        identity,
+        { applicationNo: numberIn(applicationNo.replace(/^IRDI\W*/i, ''), 'applicationNo'), mark },
+        { now },
+      );
+  return { applicationNo: String(Number(checked.applicationNo)), mark: checked.mark ?? '' };
 }
 
-function entryIn(cells: Cells, now: Date): ReadEntry {
+/** A register repeats a few classes and dates in thousands of rows, so each is checked once. */
+function entryReader(now: Date): (cells: Cells) => ReadEntry {
   const today = dayInIndia(now);
-  const checked = parseInput(
-    checkedCells,
-    {
-      applicationNo: numberIn(cells.applicationNo.replace(/^IRDI\W*/i, ''), 'applicationNo'),
-      mark: cells.mark,
-      filedOn: readDate(cells.filedOn, 'filedOn', today),
-      journalNo: numberIn(cells.journalNo, 'journalNo'),
-      publishedOn: readDate(cells.publishedOn, 'filedOn', today),
-    },
-    { now },
+  const filingIn = remembering((cell) =>
+    parseInput(filing, { filedOn: readDate(cell, 'filedOn', today) }, { now }),
   );
-  return {
-    ...cells,
-    ...checked,
-    applicationNo: String(Number(checked.applicationNo)),
-    mark: checked.mark ?? '',
-    classes: classesOf(cells, now),
-    // Without its date an advertisement has no last day to oppose, so the Journal's own entry stays apart.
-    journalNo: checked.publishedOn ? checked.journalNo : null,
+  const advertisementIn = remembering((number) =>
+    remembering((date) => {
+      const cells = {
+        journalNo: numberIn(number, 'journalNo'),
+        publishedOn: readDate(date, 'filedOn', today),
+      };
+      const { journalNo, publishedOn } = parseInput(advertisement, cells, { now });
+      // Without its date an advertisement has no last day to oppose, so the Journal's own entry stays apart.
+      return { journalNo: publishedOn ? journalNo : null, publishedOn };
+    }),
+  );
+  const classesOf = remembering((cell) => {
+    const [first = '', ...rest] = classesIn(cell, 'classes');
+    return distinctClasses(
+      [first, ...rest].map((classes) => parseInput(oneClass, { classes }, { now }).classes),
+    );
+  });
+  return (cells) => {
+    const { classes, goods } = cells;
+    return {
+      ...cells,
+      ...identityIn(cells, now),
+      ...filingIn(cells.filedOn),
+      ...advertisementIn(cells.journalNo)(cells.publishedOn),
+      classes: classesOf(
+        classes === '99' ? [classes, ...(goods.match(CLASS_IN_GOODS) ?? [])].join(' ') : classes,
+      ),
+    };
   };
 }
 
@@ -158,15 +183,16 @@ export async function* readRegisterTable(
     })),
   );
 
+  const entryIn = entryReader(now);
   let batch: Batch = { readTo, total, entries: [], remarks: [] };
   for (const { line: position, cells } of rows.filter((row) => row.line > readTo)) {
     try {
-      batch.entries.push(entryIn(withoutFillers(cells, 'mark'), now));
+      batch.entries.push(entryIn(withoutFillers(cells, 'mark')));
     } catch (error) {
       batch.remarks.push({
         position,
         kind: 'unread',
-        reason: describeFaults(error, cells, COLUMNS).replaceAll('\n', '; '),
+        reason: word(describeFaults(error, cells, COLUMNS)).replaceAll('\n', '; '),
       });
     }
     if (position - batch.readTo < BATCH_ROWS && position < total) continue;

@@ -155,6 +155,7 @@ function read(pages: Pages): Advertisement | null {
     journalNo: Number(JOURNAL_NO.exec(textOf(head))?.[1]) || null,
     publishedOn: dayIn(columnOf(head, first.width / 2, Infinity)),
     markArea: { from: markLabel ?? end, to: end },
+    isInternational: textOf(head).includes('IRDI'),
     holdsAnother: findLine(lines, JOURNAL_NO) !== undefined,
   };
 }

@@ -1,0 +1,62 @@
+export const CHEMICALS: Record<number, string> = {
+  1: `
+Chemicals for industrial use: chemicals, industrial chemicals, speciality chemicals, fine chemicals, chemical products, chemical preparations, chemical intermediates, dye intermediates, petrochemicals, organic chemicals, inorganic chemicals, rasayan, रसायन, केमिकल, chemical substances, chemical compounds, chemical compositions, chemical additives, active chemical ingredients, rubber chemicals, paper chemicals, oilfield chemicals, botanical extracts for manufacturing, soap base, aroma chemicals, esters, amines, fatty acids, industrial minerals, graphite, dolomite
+Fertilizers: fertiliser, khaad, khad, urvarak, urea, DAP, NPK, potash, superphosphate, biofertilizer, liquid fertilizer, water soluble fertilizer, chemical fertilizer, खाद, उर्वरक
+Manure and compost: manure, compost, vermicompost, organic manure, gobar khad, jaivik khad, kechua khad, cow dung manure, neem cake, bone meal, humus, jeevamrut
+Plant nutrients and growth promoters: plant growth regulator, micronutrients, biostimulants, humic acid, seaweed extract, plant food, crop nutrition, plant tonic, zinc sulphate, foliar spray, agrochemicals, agricultural chemicals, agri inputs, chemicals for horticulture and forestry, rooting hormone, flowering booster, mycorrhiza, bio inoculants, chelated nutrients, boron, panchagavya, soil improver, seaweed, crop tonic, growth booster, yield enhancer, fulvic acid, PGR, khet ki dawa
+Soil conditioners and growing media: potting mix, potting soil, cocopeat, coco peat, coir pith, garden soil, perlite, hydroponic nutrients
+Adhesives for industrial use: adhesives, glue, industrial glue, tile adhesive, wood adhesive, epoxy adhesive, solvent cement, hot melt adhesive, bonding agent, shoe adhesive, rubber solution, guar gum, instant glue, super glue, gum for industry, white glue, contact adhesive
+Construction chemicals: waterproofing chemicals, waterproofing compound, concrete admixtures, curing compound, cement additives, hardener, damp proofing chemicals, epoxy grout, release agent, crack filler, seelan rodhak, floor hardener
+Unprocessed resins and plastics: epoxy resin, polyester resin, synthetic resin, artificial resin, PVC resin, polymers, raw plastics, polyethylene, polypropylene, polyurethane, silicones, plastic granules, PVC compound, plasticizers, cellulose, wood pulp
+Acids, alkalis and industrial salts: acid, sulphuric acid, hydrochloric acid, nitric acid, citric acid, acetic acid, tezaab, caustic soda, soda ash, alum, phitkari, borax, sodium silicate, calcium carbonate, chloride, sulphate, nitrate, phosphate, oxide, hydrogen peroxide, ammonia, sulphur, industrial salt, silica, bentonite, china clay
+Essential oils for industrial use: industrial essential oils
+Industrial solvents: solvents, acetone, methanol, ethyl alcohol, toluene, glycerine, glycol, formaldehyde, surfactants, emulsifiers, industrial degreaser, industrial detergents
+Industrial gases: oxygen gas, nitrogen, argon, carbon dioxide, hydrogen, acetylene, helium, dry ice, refrigerant gas
+Water treatment chemicals: boiler chemicals, antiscalant, descaling chemicals, chlorine, swimming pool chemicals, flocculants, activated carbon, ion exchange resin, filtering media, distilled water, battery water, chlorine tablets, RO chemicals, bleaching powder, pond conditioner
+Laboratory reagents: lab chemicals, reagents, catalysts, enzymes, microbial cultures, biological preparations for science, chemical test paper, photographic chemicals, sensitised film, photosensitive plates, x ray film, litmus paper, culture media, bacteria for industry
+Chemical additives for making food: food preservatives, food additives, artificial sweeteners, pectin, lecithin, industrial starch, antioxidants for manufacturing
+Coolants and vehicle fluids: coolant, radiator coolant, antifreeze, brake fluid, transmission fluid, diesel exhaust fluid, chemical fuel additives, tyre sealant
+Chemicals for treating textiles, leather and metal: textile auxiliaries, leather chemicals, tanning agents, sizing agents, electroplating chemicals, soldering flux, welding flux, foundry chemicals, defoamer, wetting agent, fire retardant, fire extinguishing powder, silica gel, desiccants`,
+  2: `
+Paints: wall paint, emulsion paint, enamel paint, exterior paint, interior paint, spray paint, texture paint, automotive paint, cement paint, waterproof paint, road marking paint, distemper, whitewash, limewash, rang, rang rogan, पेंट, रंग, acrylic paint, oil paint, chalk paint, marine paint, bituminous paint, enamels, colours, putai ka rang, deco paint, fabric paint, metallic paint, roof coating
+Primers and undercoats: primer, wall primer, red oxide, undercoat, wall putty, putty, sealer
+Varnishes and wood finishes: varnish, lacquer, wood polish, wood stain, melamine polish, PU polish, wood preservative, shellac, glazes
+Protective coatings: coatings, epoxy coating, industrial coatings, heat reflective coating, anti rust coating, anti corrosion compound, rust preventive, coating powder, floor coating
+Thinners for paint: thinner, turpentine, tarpin, paint binder, paint drier, stainers
+Dyes and pigments: dyes, dyestuffs, pigments, colorants, reactive dyes, textile dyes, natural dyes, acid dyes, indigo, mordants, colour masterbatch, titanium dioxide, carbon black, metallic powder, gulal, holi colours, rangoli colours, गुलाल, optical brighteners, leather dyes, glitter pigment, mica powder, abir
+Food colours: food colouring, edible colour, food dyes, caramel colour
+Printing inks and toners: ink, printer ink, toner, toner cartridge, ink cartridge, screen printing ink, offset ink, sublimation ink, marking ink, tattoo ink
+Raw natural resins: rosin, lac, gum resin`,
+  3: `
+Soaps: bath soap, toilet soap, handmade soap, herbal soap, goat milk soap, liquid soap, sabun, nahane ka sabun, hand wash, body wash, shower gel, bath salts, bath bombs, bubble bath, intimate wash, साबुन
+Cosmetics: makeup, make up, beauty products, cosmetic preparations, cosmetic kits, lipstick, lip balm, lip gloss, lip tint, kajal, surma, eyeliner, mascara, eye shadow, eyebrow pencil, foundation, compact powder, concealer, blush, highlighter, makeup remover, false eyelashes, sindoor, kumkum, bindi, alta, काजल, सिंदूर, बिंदी, lip liner, lip oil, BB cream, makeup primer, setting spray, bronzer, contour palette, kohl, body glitter, cosmetic products, beauty preparations, decorative cosmetics, cosmeceuticals
+Nail care preparations: nail polish, nail paint, nail enamel, nail polish remover, press on nails, false nails, nail art stickers
+Skin care preparations: skincare, skin care, face wash, face cream, cream, cold cream, night cream, eye cream, foot cream, fairness cream, anti ageing cream, moisturiser, moisturizer, lotion, body lotion, body butter, serum, face serum, sunscreen, sunblock, sun tan lotion, face pack, sheet mask, beauty mask, facial kit, scrub, cleanser, cleansing milk, skin toner, ubtan, multani mitti, aloe vera gel, rose water, gulab jal, petroleum jelly, bleach cream, क्रीम, face mist, face oil, face gel, face mask, clay mask, peel off mask, de tan pack, tan removal, kumkumadi, under eye gel, hand cream, stretch mark cream, crack heel cream, vitamin C serum, exfoliator, micellar water, body care, lip care, pimple patch, whitening cream, cosmetic creams, herbal cosmetics, ayurvedic skincare, rose mist, cheek tint, tint, niacinamide, retinol, glycerine soap, shea butter, foot care, body polish, gora karne ki cream
+Hair care preparations: hair care, haircare, hair oil, amla oil, onion oil, bhringraj oil, baalon ka tel, kesh tel, shampoo, conditioner, hair serum, hair mask, hair gel, hair wax, hair spray, hair lotion, शैम्पू, बालों का तेल, hair tonic, hair fall control, anti dandruff, hair growth oil, shikakai, reetha, pomade, styling mousse, dry shampoo, curl cream, hair products, rosemary oil, hair cream, hair pack, leave in conditioner, kali mehendi
+Hair colour and henna: hair dye, hair colour, henna, mehendi, mehndi, mehendi cone, मेहंदी
+Perfumes and deodorants: perfume, perfumery, fragrances, scent, attar, ittar, itra, cologne, eau de toilette, toilet water, body mist, body spray, deodorant, deo, antiperspirant, इत्र, underarm roll on, oud, musk, eau de parfum, solid perfume, khushboo
+Essential oils for cosmetic use: essential oils, aroma oil, ethereal oils, lavender oil, sandalwood oil, lemongrass oil, mentha oil, massage oil, body oil, aromatics
+Incense: agarbatti, incense sticks, incense cones, dhoop, dhoop batti, sambrani, loban, guggal, bakhoor, joss sticks, havan samagri, pooja samagri, puja items, pooja items, pooja products, puja products, pooja goods, pooja articles, pooja material, pooja essentials, pooja saman, puja saman, puja samagri, camphor for pooja, kapoor, chandan tika, अगरबत्ती, धूप, पूजा सामग्री, pooja kit, camphor, havan cups, vibhuti, ashtagandha, gangajal, roli, sage sticks
+Room fragrances: room freshener, air freshener, car perfume, reed diffuser, potpourri, fragrance sachets, room spray
+Toothpaste and mouthwash: toothpaste, tooth powder, dant manjan, manjan, dentifrices, mouthwash, teeth whitening strips, breath spray, oral care, मंजन
+Shaving and grooming preparations: shaving cream, shaving foam, aftershave, beard oil, beard wax, grooming products, hair removal cream, wax strips, depilatories
+Toiletries: personal care products, talcum powder, talc, baby powder, baby oil, baby lotion, baby care products, wet wipes, baby wipes, cotton buds, pet shampoo, non medicated toilet preparations
+Laundry detergents: detergent, washing powder, detergent cake, liquid detergent, kapde dhone ka sabun, fabric softener, fabric conditioner, bleach, bleaching preparations, stain remover, laundry starch, neel, fabric whitener, डिटर्जेंट, washing soap, detergent pods, dhulai powder, fabric wash
+Household cleaning preparations: cleaner, cleaning products, cleaning liquid, housekeeping chemicals, dishwash, dishwash bar, dishwashing liquid, floor cleaner, toilet cleaner, glass cleaner, drain cleaner, phenyl, scouring powder, car shampoo, फिनाइल, degreaser, descaler, tile cleaner, kitchen cleaner, surface cleaner, bathroom cleaner, vegetable wash, bartan bar, sneaker cleaner, white phenyl, home care products
+Polishes and abrasives: polish, shoe polish, car polish, car wax, furniture polish, metal polish, polishing preparations, abrasives, sandpaper, emery paper, regmal, pumice stone`,
+  4: `
+Lubricants: lubricating oil, lube, engine oil, motor oil, gear oil, hydraulic oil, cutting oil, transformer oil, industrial oil, base oil, machine oil, chain lube, grease, industrial grease, graphite lubricant, इंजन ऑयल, ग्रीस, coolant oil, compressor oil, spindle oil, fork oil, penetrating oil, mineral oil, industrial oils and greases
+Fuels: petrol, diesel, kerosene, mitti ka tel, gasoline, petroleum, crude oil, furnace oil, motor spirit, aviation fuel, biodiesel, biofuel, ethanol fuel, indhan, पेट्रोल, डीजल, hydrogen fuel, naphtha, pyrolysis oil, chafing fuel, lighter fluid, non chemical fuel additives
+Fuel gas: LPG, CNG, LNG, cooking gas, natural gas, biogas, gobar gas, propane, butane, gas agency, rasoi gas
+Solid fuels: coal, koyla, charcoal, coke, lignite, firewood, briquettes, biomass pellets, wood pellets, cow dung cakes, uple, firelighters, barbecue charcoal, कोयला, kande, gobar kande, havan wood, samidha, hookah coal, bio coal, jalau lakdi
+Candles: scented candles, soy wax candles, jar candles, tealights, birthday candles, mombatti, wax melts, मोमबत्ती, aroma candles, pillar candles, wax diyas, floating candles
+Wicks and lamp oil: wicks, cotton wicks, diya batti, ghee batti, phool batti, lamp oil, pooja oil, deepam oil, illuminants
+Industrial wax: wax, paraffin wax, beeswax, dust binding compositions
+Electrical energy: electricity, solar energy, wind energy, renewable energy`,
+  13: `
+Fireworks: crackers, firecrackers, fire crackers, green crackers, patakha, patake, atishbazi, sparklers, phuljhadi, flower pot crackers, ground chakkar, sky shots, rockets, pyrotechnics, signal flares, पटाखे, आतिशबाजी, anar, chakri, sutli bomb, roll caps, smoke bombs, colour matches
+Firearms: guns, rifles, pistols, revolvers, shotguns, air guns, air rifles, bandook, weapons, arms, holsters, gun cases, बंदूक
+Ammunition: bullets, gun cartridges, kartoos, air gun pellets, projectiles, missiles, grenades
+Explosives: detonators, dynamite, gunpowder, barood, blasting explosives, detonating fuse
+Sprays for personal defence: pepper spray, tear gas`,
+};

@@ -1,0 +1,21 @@
+export const input = {
+  'input.tooLong': 'Use at most {max, number} characters',
+  'input.tooMany': 'Give at most {max, number}',
+  'input.yesOrNo': 'Choose yes or no',
+  'input.oneOf': 'Choose one of: {options}',
+  'input.id': 'Not a valid id',
+  'input.day': 'Enter a date',
+  'input.day.shortYear': 'Write the year in full, as DD/MM/YYYY',
+  'input.day.unreal': 'Enter a real date as DD/MM/YYYY',
+  'input.instant': 'Give a time such as 2027-03-05T10:30:00+05:30',
+  'input.mobileNumber': 'Enter a 10-digit Indian mobile number',
+  'input.emailAddress': 'Enter an e-mail address like name@example.com',
+  'input.notList': 'Must be a list',
+  'input.notObject': 'Must be an object',
+  'input.unknownField': 'Unknown field',
+  'input.tooDeep': 'Nested too deeply',
+  'input.check': 'Check your entries',
+
+  'input.cursor': 'Not a valid cursor',
+  'input.pageSize': 'Ask for 1 to 100 rows',
+} as const;

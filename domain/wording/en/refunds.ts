@@ -1,0 +1,6 @@
+export const refunds = {
+  'refunds.part':
+    'Part of your payment for {title} is refunded, and the work goes on. The money goes back to the card or account that paid. Reason: {reason}',
+  'refunds.netTotal': 'Total after refunds',
+  'refunds.openCreditNote': 'Open credit note {serial}',
+} as const;

@@ -1,0 +1,20 @@
+export const quotes = {
+  'quotes.decline': 'Decline request',
+  'quotes.decline.message': 'The client is told at once, with your reason.',
+  'quotes.decline.missing': 'Tell the client why, and what they can do instead',
+  'quotes.decline.send': 'Tell the client',
+  'quotes.price': 'Give a price',
+  'quotes.price.message':
+    'The client can pay for it from this matter for {days} days. You are told when they do.',
+  'quotes.price.send': 'Send the quote',
+  'quotes.name': 'Name on the invoice',
+  'quotes.total': 'Price (₹)',
+  'quotes.total.hint': 'Including GST and government fees',
+  'quotes.total.tooLow': 'The price includes the government fee, so it cannot be lower',
+  'quotes.govFee': 'Government fees in it (₹)',
+  'quotes.amount.invalid': 'Enter an amount in rupees',
+  'quotes.note': 'What it covers',
+  'quotes.note.missing': 'Say what the price covers, and what it leaves out',
+  'quotes.chase.title': 'A client is waiting for your price: {matter}',
+  'quotes.chase.body': 'They asked on {day, date}. Give a price, or decline the request.',
+} as const;

@@ -1,0 +1,17 @@
+export const screens = {
+  'screens.AmendParticulars': 'Amend particulars',
+  'screens.AssignedWatches': 'Watches',
+  'screens.Availability': 'Hours',
+  'screens.Clients': 'Clients',
+  'screens.Client': 'Client',
+  'screens.Console': 'Console',
+  'screens.Drafting': 'Drafting',
+  'screens.FilingSheet': 'Filing sheet',
+  'screens.Hearings': 'Hearings',
+  'screens.ImportClients': 'Import the firm’s sheet',
+  'screens.Inbox': 'Inbox',
+  'screens.LogAlert': 'Log an alert',
+  'screens.LogoReview': 'Logo review',
+  'screens.Tasks': 'Tasks',
+  'screens.Team': 'Team',
+} as const;

@@ -1,0 +1,28 @@
+export const tables = {
+  'tables.choose': 'Choose a CSV or XLSX file',
+  'tables.empty': 'This file is empty.',
+  'tables.noRows': 'This file has no rows below its header.',
+  'tables.notText': 'This is not an XLSX or UTF-8 file. Save it as “Excel Workbook” or “CSV UTF-8”.',
+  'tables.damaged': 'This file is damaged or is not an XLSX workbook. Save it again as XLSX or CSV.',
+  'tables.tooManyBytes': 'Max {megabytes, number} MB. This file is larger.',
+  'tables.tooManyRows': 'Max {rows, number} rows. This file has more.',
+  'tables.holdsTooMuch': 'This workbook holds too much. Copy only the rows needed to a new one.',
+  'tables.strayCells': 'A sheet has cells far outside the table. Copy only the table to a new workbook.',
+  'tables.twoSheets': 'The sheets “{first}” and “{second}” both hold rows. Keep one.',
+  'tables.noHeader': 'No header row was found. Add one that names {names}.',
+  'tables.headerLacks': 'The header row lacks {names}.',
+  'tables.doubledColumn': 'Two columns are named “{name}”. Rename or remove one.',
+  'tables.openQuote': 'A quotation mark on line {line} is not closed. Close it or remove it.',
+  'tables.tooManyCells':
+    'Line {line} has more cells than the header. Put quotation marks around text that holds the separator.',
+  'tables.monthFirst':
+    'The dates in this file are month first, {proof, select, header {as “{text}” says} line {such as {text} on line {line}} other {such as {text}}}. Save them day first (DD/MM/YYYY) or as YYYY-MM-DD.',
+  'tables.cell.fault': '{column} “{cell}”: {message}',
+  'tables.cell.blankFault': '{column}: {message}',
+  'tables.cell.rounded': 'The spreadsheet has rounded it. Format the column as text',
+  'tables.cell.formula': 'Its formula has failed. Type the number',
+  'tables.cell.daySerial': 'The spreadsheet has made it a number. Format the column as dates',
+  'tables.cell.severalClasses': '99 stands for several classes. List them, such as 9, 35',
+  'tables.cell.classRange': 'List each class, such as 29, 30, 31',
+  'tables.cell.tooManyClasses': 'There are only 45 classes',
+} as const;

@@ -1,0 +1,97 @@
+export const tracking = {
+  'tracking.status.registered': 'Registered',
+  'tracking.status.pending': 'Pending, stage not known',
+  'tracking.status.new_application': 'New Application',
+  'tracking.status.vienna_codification': 'Send To Vienna Codification',
+  'tracking.status.formalities_passed': 'Formalities Chk Pass',
+  'tracking.status.formalities_failed': 'Formalities Chk Fail',
+  'tracking.status.sent_back_to_edp': 'Send Back to EDP',
+  'tracking.status.sent_to_pras': 'Send to PRAS',
+  'tracking.status.marked_for_exam': 'Marked for Exam',
+  'tracking.status.exam_report_issued': 'Exam Report Issued',
+  'tracking.status.objected': 'Objected',
+  'tracking.status.reply_filed': 'Objected, and the reply is filed',
+  'tracking.status.show_cause_hearing': 'Ready for Show Cause Hearing',
+  'tracking.status.accepted': 'Accepted',
+  'tracking.status.advertised': 'Accepted & Advertised',
+  'tracking.status.advertised_before_acceptance': 'Advertised bef acc',
+  'tracking.status.opposed': 'Opposed',
+  'tracking.status.counter_statement_filed': 'Opposed, and the counter-statement is filed',
+  'tracking.status.rectification_filed': 'Rectification Filed',
+  'tracking.status.refused': 'Refused',
+  'tracking.status.abandoned': 'Abandoned',
+  'tracking.status.withdrawn': 'Withdrawn',
+  'tracking.status.invalid': 'Invalid',
+  'tracking.status.removed': 'Removed',
+  'tracking.status.cancelled': 'Cancelled',
+  'tracking.meaning':
+    '{status, select, registered {Choose another status if it is still pending, or has ended.} pending {Look up its status on IP India’s site, since some stages have a deadline.} new_application {The office has received it.} vienna_codification {The Registry is classifying the logo.} formalities_passed {The papers are in order, and it waits for an examiner.} formalities_failed {Something in the papers must be put right within a month.} sent_back_to_edp {The Registry is correcting its own entry of the details.} sent_to_pras {The Registry is recording a change to the application.} marked_for_exam {It is with an examiner.} exam_report_issued {The examiner’s report must be answered in time.} objected {The examiner’s report must be answered in time.} reply_filed {It waits for the examiner to read the reply.} show_cause_hearing {The office will hear the case before it decides.} accepted {It waits to be advertised in the Journal.} advertised {Anyone may oppose it for four months.} advertised_before_acceptance {Anyone may oppose it for four months.} opposed {Someone has opposed it, and must be answered in time.} counter_statement_filed {Evidence and a hearing come next.} rectification_filed {Someone has asked for it to be removed. Their notice must be answered in time.} refused {A review or an appeal is possible for a short time.} abandoned {A review or an appeal is possible for a short time.} other {It has ended, and is kept only as a record.}}',
+  'tracking.date':
+    '{paper, select, formalities {Date of the formalities notice} objection {Date of the examination report} hearing {Date of the hearing} journal {Date of the Journal} opposition {Date the opposition was sent to you} expiry {Expiry date} other {Date of the order}}',
+  'tracking.dateHint': 'Leave it empty if you do not know. We never guess it.',
+  'tracking.missing.title':
+    '{paper, select, hearing {We do not know when the hearing is} expiry {We do not know when this expires} other {A deadline may be running, and we cannot count it}}',
+  'tracking.missing':
+    '{paper, select, formalities {The time to correct the papers runs from the formalities notice.} objection {The time to reply runs from the examination report.} hearing {The hearing notice gives the day.} journal {The time to oppose runs from the Journal’s date.} opposition {The time for the counter-statement runs from the notice of opposition.} expiry {The register shows it under “Valid upto”.} other {The time for a review or an appeal runs from the order.}} There are no reminders until that date is entered.',
+  'tracking.missing.enter': 'Enter the date',
+  'tracking.missing.short': 'Date missing',
+  'tracking.asEntered': 'The date was entered, and not counted by Mohar',
+  'tracking.nextAction': 'Next action',
+  'tracking.statusChanged': 'A later status was entered',
+  'tracking.field.status': 'Status on the register',
+  'tracking.field.noticeOn': 'Date of the notice',
+  'tracking.field.hearingOn': 'Date of the hearing',
+  'tracking.field.dueOn': 'Next due date',
+  'tracking.field.nextAction': 'What is due then',
+  'tracking.field.reference': 'File reference',
+  'tracking.locarno.wrong':
+    'Enter a Locarno class, like 09-01 or 09. If a spreadsheet has changed it, format that column as text',
+  'tracking.beforeFiling': 'This cannot be before the filing date',
+  'tracking.keptByExpert':
+    '{side, select, client {Your expert keeps this record now. Ask them to correct it.} other {Work on this has been recorded in Mohar, so make the change on the matter itself.}}',
+  'tracking.notWithdrawn':
+    'We are not handling this, so there is nothing to withdraw. You can remove it instead.',
+  'tracking.nature': '{nature} · Tracked only',
+  'tracking.title': 'Tracked from what you entered',
+  'tracking.message':
+    'We are not handling this application, and the office does not write to us about it. Update its status when you hear anything, and we will remind you of each deadline.',
+  'tracking.update': 'Update the status',
+  'tracking.update.title': '{status, select, registered {Correct the details} other {Update the details}}',
+  'tracking.update.hint': 'Change the status, a number or a date that was entered',
+  'tracking.takeOver': 'Take over my application',
+  'tracking.takeOver.message':
+    'One of our experts becomes your agent on record.{due, plural, =0 {} other { You pay for that and for the work that is due together.}}',
+  'tracking.takeOver.undated':
+    'One of our experts can become your agent on record. Enter the missing date first if you can, so that the work that is due is included.',
+  'tracking.takeOver.notTracked': 'We already handle this application.',
+  'tracking.takeOver.notPending':
+    'Only a pending trademark application can be taken over here. Ask an expert about this one.',
+  'tracking.takeOver.first':
+    'We can do this once we are your agent. Choose “Take over my application” first.',
+  'tracking.takeOver.done': 'Taken over by the firm',
+  'tracking.takeOver.noExpert':
+    'None of our experts can take this application on just now. Please contact us.',
+  'tracking.takeOver.authorisation':
+    'It makes your expert the agent on record. Print it, sign it and upload a scan or a photo.',
+  'tracking.takeOver.undone': 'No longer handled by the firm',
+  'tracking.takeOver.undone.note':
+    'The take-over was refunded. Its deadlines are yours to meet, and we go on reminding you.',
+  'tracking.takeOver.task': 'File the change of agent',
+  'tracking.takeOver.basis': 'Form TM-M, with the client’s authorisation',
+  'tracking.takeOver.ifMissed': 'The Registry goes on writing to the former agent.',
+  'tracking.add': '{status, select, registered {Add a registration} other {Track an application}}',
+  'tracking.add.subtitle': 'One that was filed elsewhere, at any stage',
+  'tracking.add.card': 'From the register',
+  'tracking.add.hint': 'Tracking and reminders are free, and rely on what you enter',
+  'tracking.add.save': '{status, select, registered {Save registration} other {Track this application}}',
+  'tracking.add.many': 'Import many from a spreadsheet',
+  'tracking.add.prompt': 'Already filed? Track it here, free',
+  'tracking.reference': 'File reference {reference}',
+  'tracking.removed': 'Removed from Mohar',
+  'tracking.hasRenewals': 'Work has been ordered on this registration, so it must stay registered',
+  'tracking.correct': 'Correct the details',
+  'tracking.remove': 'Remove from Mohar',
+  'tracking.remove.title': 'Remove {title}?',
+  'tracking.remove.message':
+    'Its reminders and chat are deleted from Mohar. The government’s register does not change.',
+} as const;

@@ -1,0 +1,27 @@
+export const devices = {
+  'devices.unnamed': 'बिना नाम का डिवाइस',
+  'devices.browser': '{system} पर {browser}',
+  'devices.current': 'यही डिवाइस',
+  'devices.signedIn': '{at, date} को साइन इन किया',
+  'devices.lastUsed': 'आख़िरी बार {at, date} को इस्तेमाल हुआ',
+  'devices.advice': 'जो डिवाइस खो गया हो या जिसे आप न पहचानते हों, उसे साइन आउट कर दें।',
+  'devices.none.title': 'कोई डिवाइस नहीं',
+  'devices.none.message': 'आप जिस भी डिवाइस पर साइन इन करेंगे, वह यहाँ दिखेगा।',
+
+  'devices.one.label': '“{name}” को साइन आउट करें',
+  'devices.one.title': '“{name}” को साइन आउट करें?',
+  'devices.one.message': 'उस पर सूचनाएँ आनी बंद हो जाएँगी, और दोबारा साइन इन करने के लिए कोड या आपका पासवर्ड लगेगा।',
+  'devices.one.done': 'डिवाइस साइन आउट हो गया',
+  'devices.others.label': 'बाक़ी सब साइन आउट करें',
+  'devices.others.title': 'बाक़ी सभी डिवाइस साइन आउट करें?',
+  'devices.others.confirm': 'साइन आउट करें',
+  'devices.others.done': 'बाक़ी डिवाइस साइन आउट हो गए',
+
+  'devices.signOut': 'साइन आउट',
+  'devices.signOut.title': 'साइन आउट करें?',
+  'devices.signOut.safe': 'जब आप लौटेंगे, तो सब कुछ आपके खाते में ही मिलेगा।',
+  'devices.signOut.deleting': 'आपके कहे मुताबिक़ आपका खाता मिटा दिया जाएगा।',
+  'devices.signOut.loses': 'साइन आउट करने पर इस डिवाइस से यह सब मिट जाएगा: {unsent}। इसे वापस नहीं लाया जा सकेगा।',
+  'devices.signOut.drafts': '{count, number} ड्राफ़्ट',
+  'devices.signOut.outbox': '{count, plural, one {# बिना भेजा मैसेज} other {# बिना भेजे मैसेज}}',
+};

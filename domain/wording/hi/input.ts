@@ -1,0 +1,21 @@
+export const input = {
+  'input.tooLong': 'ज़्यादा से ज़्यादा {max, number} अक्षर लिखें',
+  'input.tooMany': 'ज़्यादा से ज़्यादा {max, number} दें',
+  'input.yesOrNo': 'हाँ या नहीं चुनें',
+  'input.oneOf': 'इनमें से एक चुनें: {options}',
+  'input.id': 'यह आईडी सही नहीं है',
+  'input.day': 'तारीख़ लिखें',
+  'input.day.shortYear': 'साल पूरा लिखें, इस तरह: DD/MM/YYYY',
+  'input.day.unreal': 'सही तारीख़ लिखें, इस तरह: DD/MM/YYYY',
+  'input.instant': 'समय इस तरह लिखें: 2027-03-05T10:30:00+05:30',
+  'input.mobileNumber': '10 अंकों का भारतीय मोबाइल नंबर लिखें',
+  'input.emailAddress': 'ई-मेल पता इस तरह लिखें: name@example.com',
+  'input.notList': 'यहाँ सूची होनी चाहिए',
+  'input.notObject': 'यहाँ ऑब्जेक्ट होना चाहिए',
+  'input.unknownField': 'यह फ़ील्ड पहचाना नहीं गया',
+  'input.tooDeep': 'इसमें एक के अंदर एक बहुत ज़्यादा हिस्से हैं',
+  'input.check': 'अपनी भरी हुई जानकारी जाँच लें',
+
+  'input.cursor': 'यह कर्सर सही नहीं है',
+  'input.pageSize': '1 से 100 तक लाइनें माँगें',
+};

@@ -1,0 +1,28 @@
+export const tables = {
+  'tables.choose': 'CSV या XLSX फ़ाइल चुनें',
+  'tables.empty': 'यह फ़ाइल ख़ाली है।',
+  'tables.noRows': 'इस फ़ाइल में कॉलम के नामों के नीचे कोई लाइन नहीं है।',
+  'tables.notText': 'यह XLSX या UTF-8 फ़ाइल नहीं है। इसे “Excel Workbook” या “CSV UTF-8” चुनकर सेव करें।',
+  'tables.damaged': 'यह फ़ाइल ख़राब है या XLSX फ़ाइल नहीं है। इसे XLSX या CSV में दोबारा सेव करें।',
+  'tables.tooManyBytes': 'ज़्यादा से ज़्यादा {megabytes, number} MB की फ़ाइल चलेगी। यह उससे बड़ी है।',
+  'tables.tooManyRows': 'ज़्यादा से ज़्यादा {rows, number} लाइनें हो सकती हैं। इस फ़ाइल में इससे ज़्यादा हैं।',
+  'tables.holdsTooMuch': 'इस एक्सेल फ़ाइल में बहुत ज़्यादा डेटा है। सिर्फ़ ज़रूरी लाइनें नई फ़ाइल में कॉपी करें।',
+  'tables.strayCells': 'एक शीट में टेबल से बहुत दूर भी कुछ लिखा है। सिर्फ़ टेबल को नई एक्सेल फ़ाइल में कॉपी करें।',
+  'tables.twoSheets': '“{first}” और “{second}”, दोनों शीट में लाइनें हैं। एक ही शीट रखें।',
+  'tables.noHeader': 'कॉलम के नामों वाली लाइन नहीं मिली। सबसे ऊपर एक लाइन जोड़ें, जिसमें ये नाम हों: {names}।',
+  'tables.headerLacks': 'कॉलम के नामों वाली लाइन में ये नाम नहीं हैं: {names}।',
+  'tables.doubledColumn': 'दो कॉलम का नाम “{name}” है। एक का नाम बदलें या उसे हटाएँ।',
+  'tables.openQuote': 'लाइन {line} में " का एक निशान खुला रह गया है। उसे बंद करें या हटाएँ।',
+  'tables.tooManyCells':
+    'लाइन {line} में कॉलम से ज़्यादा ख़ाने हैं। जिस टेक्स्ट में कॉमा जैसा ख़ाने अलग करने वाला निशान हो, उसके दोनों तरफ़ " लगाएँ।',
+  'tables.monthFirst':
+    'इस फ़ाइल की तारीख़ों में महीना पहले लिखा है, {proof, select, header {जैसा “{text}” से पता चलता है} line {जैसे लाइन {line} में {text}} other {जैसे {text}}}। इन्हें दिन पहले लिखकर (DD/MM/YYYY) या YYYY-MM-DD में सेव करें।',
+  'tables.cell.fault': '{column} “{cell}”: {message}',
+  'tables.cell.blankFault': '{column}: {message}',
+  'tables.cell.rounded': 'स्प्रेडशीट ने इस नंबर को राउंड कर दिया है। कॉलम का फ़ॉर्मैट Text रखें',
+  'tables.cell.formula': 'इसका फ़ॉर्मूला नहीं चला। नंबर ख़ुद लिखें',
+  'tables.cell.daySerial': 'स्प्रेडशीट ने इसे नंबर बना दिया है। कॉलम का फ़ॉर्मैट Date रखें',
+  'tables.cell.severalClasses': '99 का मतलब है कई क्लास। उन्हें अलग-अलग लिखें, जैसे 9, 35',
+  'tables.cell.classRange': 'हर क्लास अलग लिखें, जैसे 29, 30, 31',
+  'tables.cell.tooManyClasses': 'कुल 45 क्लास ही होती हैं',
+};

@@ -1,5 +1,0 @@
-import type { AppRoute } from '@/lib/navigation/screens';
-
-export const docketRoutes: AppRoute[] = [
-  { name: 'Deadlines', path: '/deadlines', title: 'Deadlines', roles: ['applicant', 'expert'] },
-];

@@ -1,0 +1,1 @@
+export const COPY_LOOK = { icon: 'shield-outline', tone: 'pink' } as const;

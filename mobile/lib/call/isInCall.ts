@@ -1,3 +1,0 @@
-import { createStore } from '../store';
-
-export const isInCall = createStore(false);

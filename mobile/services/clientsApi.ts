@@ -1,0 +1,4 @@
+import { clientsApi } from '@mohar/domain/clients/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const clientsService = serviceFor(clientsApi);

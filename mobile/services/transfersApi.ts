@@ -1,0 +1,4 @@
+import { transfersApi } from '@mohar/domain/transfers/contract';
+import { serviceFor } from '@/lib/api/service';
+
+export const transfersService = serviceFor(transfersApi);

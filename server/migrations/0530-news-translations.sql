@@ -1,0 +1,1 @@
+alter table news_posts add translations jsonb not null default '{}';

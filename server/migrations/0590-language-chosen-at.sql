@@ -1,0 +1,1 @@
+alter table users add column language_chosen_at timestamptz;
