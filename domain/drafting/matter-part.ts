@@ -29,3 +29,11 @@ export type Version = InferType<typeof version>;
 
 /** What this feature adds to the reply for Matter detail, newest first. A client gets only those that were sent. */
 export const versionsOnMatter = reply.list(version);
+
+/** Such a draft has a card of its own, so the owner's short lists leave it out. */
+export function awaitsApproval({ versions }: { versions: Version[] }, documentId?: string): boolean {
+  return versions.some(
+    ({ status, isLive, document }) =>
+      isLive && status === 'pending' && document && document.id === documentId,
+  );
+}

@@ -3,7 +3,7 @@ import { say } from '../support/chat';
 import { docketedMatter, goToDay } from '../support/docket';
 import { assignedMatter } from '../support/matters';
 import { expectAccessible } from './accessibility';
-import { button, field } from './controls';
+import { button, field, pressFolded } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
@@ -37,7 +37,7 @@ test('an objection starts a deadline, which the owner pays to cover and the expe
   await button(phone, 'Add for ₹2,499.00').click();
   await payAtCheckout(phone);
   await expect(phone.getByRole('group', { name: REPLY })).toContainText('Covered by your package');
-  await button(phone, /^Withdraw/).click();
+  await pressFolded(phone, /^Withdraw/);
   await expect(phone.getByRole('dialog')).toContainText(REPLY);
 
   await phone.goto('/deadlines');

@@ -118,7 +118,7 @@ test('journey 22: a shopkeeper checks a name, files, pays, answers a request and
 
   await test.step('answers a request', async () => {
     await desk.getByRole('button', { name: /^Request \d papers/ }).click();
-    await reads(hi('requests.open.holdsFiling'));
+    await reads(hi('requests.open.client', { count: 3 }));
     expect(await newSms()).toEqual([NEEDS_YOU]);
     const uploads = page.getByRole('button', { name: hi('uploads.wanted', { label: '' }).trim() });
     for (const left of [2, 1, 0]) {

@@ -25,6 +25,7 @@ test('a mark that the Registry abandons keeps its expert, and a won review reope
   await press(desk, SAVE);
   await expect(phone.getByText('that can still be contested').first()).toBeVisible();
   await expect(phone.getByRole('group', { name: 'Appeal to the High Court' })).toBeVisible();
+  await button(phone, 'More you can do').click();
   await expect(button(phone, /^Withdraw/)).toBeVisible();
 
   await press(desk, 'Record “Review requested”');

@@ -2,7 +2,7 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import type { Page } from '@playwright/test';
 import { filedMatter, paidMatter, registeredMatter } from '../support/matters';
 import { expectAccessible } from './accessibility';
-import { button } from './controls';
+import { button, pressFolded } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 
 const TM_BANNER = 'You may now use ™ with this mark';
@@ -97,7 +97,7 @@ test('an owner finds a mark, withdraws it, and starts it again in another class'
   await cards.click();
   await expect(shown(page, TM_BANNER)).toBeVisible();
   await expectAccessible(page);
-  await button(page, /^Withdraw/).click();
+  await pressFolded(page, /^Withdraw/);
   await expect(page.getByRole('dialog')).toContainText('The Registry’s deadlines keep running');
   await button(page.getByRole('dialog'), 'Withdraw').click();
   await expect(timeline(page).first()).toContainText('Withdrawn');

@@ -1,5 +1,6 @@
 import { filedMatter } from '../support/matters';
 import { fillFields } from './fill-intake';
+import { pressFolded } from './controls';
 import { expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
@@ -10,7 +11,7 @@ test('a client asks for a quote, the expert prices it, and it is paid like any p
   const { owner, expert, params, read } = await filedMatter(server);
   const path = `/matters/${params.matterId}`;
   const phone = await openAs(owner, path);
-  await phone.getByRole('button', { name: 'Ask for a quote' }).click();
+  await pressFolded(phone, /^Ask for a quote/);
   await fillFields(phone, { 'What you need': 'Filing in Nepal', Details: 'The same mark, for tea' });
   await phone.getByRole('button', { name: 'Send the request' }).click();
   await expect(phone.getByText('Your expert is working out a price')).toBeVisible();

@@ -3,7 +3,7 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import type { Page } from '@playwright/test';
 import { completeWork, outsideRegistration } from '../support/renewals';
 import { expectAccessible } from './accessibility';
-import { button } from './controls';
+import { button, pressFolded } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
@@ -76,7 +76,7 @@ test('a renewal and a change of address are bought and fulfilled', async ({ serv
   await button(desk, 'Save and tell the client').click();
   await expect(shown(page, new RegExp(`^The mark is valid until ${formatDay(inDays(3800))}`))).toBeVisible();
 
-  await button(page, /^Change name, address or owner/).click();
+  await pressFolded(page, /^Change name, address or owner/);
   await page.getByRole('radio', { name: /^Change of address/ }).click();
   await button(page, /^Applicant type/).click();
   await page.getByRole('radio', { name: /^Individual/ }).click();
@@ -132,11 +132,11 @@ test('a portfolio is imported, and its renewals are found', async ({ server, ope
   await cards.last().click();
   await page.getByRole('switch', { name: /Reminders/ }).click();
   await expect(shown(page, /^Off. It can lapse/)).toBeVisible();
-  await button(page, /^Correct the details/).click();
+  await pressFolded(page, /^Correct the details/);
   await field(page, 'Expiry date').fill(typed(inDays(800)));
   await button(page, 'Save').click();
   await expect(shown(page, new RegExp(`^The mark is valid until ${formatDay(inDays(800))}`))).toBeVisible();
-  await button(page, /^Remove from Mohar/).click();
+  await pressFolded(page, /^Remove from Mohar/);
   await button(page, 'Remove').click();
   await expect(cards).toHaveCount(2);
 

@@ -32,6 +32,7 @@ test('a matter leads with its stage, and an objection is explained in plain word
   const story = phone.getByRole('group', { name: 'Where it stands' });
   await expect(story).toContainText('The examiner has raised an objection');
   await expect(button(story, 'Add for ₹2,499.00')).toBeInViewport();
+  await press(phone, 'The earlier mark that is cited');
   await expect(phone.getByText('KAAPI KUTTY')).toBeVisible();
   await expect(phone.getByText(/buyers could confuse them/)).toBeVisible();
   await expect(phone.getByText('You may now use ™ with this mark')).toBeVisible();

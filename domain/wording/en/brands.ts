@@ -8,7 +8,6 @@ export const brands = {
     '{marks, plural, one {# mark} other {# marks}}{classes, plural, =0 {} one { in # class} other { in # classes}}',
   'brands.more': '{count, plural, one {# more mark} other {# more marks}}',
   'brands.open': 'See the whole brand',
-  'brands.open.hint': 'Its marks, gaps, watches and next dates',
   'brands.title': 'Brand',
   'brands.number': 'No. {number}',
   'brands.figure.registered': 'Registered',

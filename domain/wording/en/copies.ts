@@ -143,5 +143,4 @@ export const copies = {
   'drafting.paper.takedown': 'Takedown notice',
   'drafting.paper.legal_notice': 'Legal notice',
   'copies.folded.title': 'The copy and payments',
-  'copies.folded.hint': 'What was reported, and what was paid',
 } as const;

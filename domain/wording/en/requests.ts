@@ -49,7 +49,6 @@ export const requests = {
   'requests.documents': 'Documents',
   'requests.open.expert': 'Waiting for {count, plural, one {a document} other {# documents}}',
   'requests.open.client': 'Your expert needs {count, plural, one {a document} other {# documents}}',
-  'requests.open.holdsFiling': 'Filing waits until everything is sent',
   'requests.cancel.question': 'Cancel this request?',
   'requests.cancel.message': 'The client is told that “{label}” is no longer needed.',
   'requests.cancel': 'Cancel request',

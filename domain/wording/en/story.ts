@@ -54,7 +54,6 @@ export const story = {
   'story.objection.ground': '{ground} ({provision})',
   'story.objection.cited':
     '{count, plural, one {The earlier mark that is cited} other {The # earlier marks that are cited}}',
-  'story.objection.more': '{count, plural, one {One more cited mark} other {# more cited marks}}',
   'story.cited.number': 'No. {number}',
   'story.cited.class': '{niceClass, select, 99 {Several classes} other {Class {niceClass}}}',
   'story.oppositions.title': '{count, plural, one {Who opposes it} other {# oppositions}}',
@@ -64,7 +63,8 @@ export const story = {
   'story.oppositions.ended': 'Ended',
   'story.hearing.join': 'Open the hearing link',
   'story.folded.title': 'Application and payments',
-  'story.folded.hint': 'What was filed, and what was paid',
+  'story.folded.entered': 'Details on record',
+  'story.folded.actions': 'More you can do',
   'story.field.hearingTime': 'Time',
   'story.field.hearingPlace': 'Place',
   'story.needs.title': 'Needs you',

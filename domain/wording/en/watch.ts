@@ -41,8 +41,9 @@ export const watch = {
   'watch.add.done': 'Your watch has started',
   'watch.newAlerts': '{count, plural, one {# new alert} other {# new alerts}}',
   'watch.invite':
-    '{kind, select, copyright {Hear when someone comes close to this work, while there is time to act.} other {Hear when someone comes close to this mark, while there is time to act.}}',
+    '{kind, select, copyright {We tell you if someone copies it} other {We tell you if someone files one like it}}',
   'watch.this': '{kind, select, copyright {Watch this work} other {Watch this mark}}',
+  'watch.onSubject': 'Watch on {subject}',
   'watch.activeCount': '{count, plural, one {# active watch} other {# active watches}}',
   'watch.renewNamed': 'Renew the watch on {subject}',
   'watch.on': 'Watch on {subject}',

@@ -7,7 +7,6 @@ export const brands = {
   'brands.size': '{classes, plural, =0 {} other {# क्लास में }}{marks, plural, other {# मार्क}}',
   'brands.more': '{count, plural, other {# और मार्क}}',
   'brands.open': 'पूरा ब्रांड देखें',
-  'brands.open.hint': 'इसके मार्क, कमियाँ, निगरानी और अगली तारीख़ें',
   'brands.title': 'ब्रांड',
   'brands.number': 'नंबर {number}',
   'brands.figure.registered': 'रजिस्टर्ड',

@@ -132,5 +132,4 @@ export const copies = {
   'drafting.paper.takedown': 'हटाने का नोटिस',
   'drafting.paper.legal_notice': 'क़ानूनी नोटिस',
   'copies.folded.title': 'नक़ल और पेमेंट',
-  'copies.folded.hint': 'क्या शिकायत थी, और कितना पेमेंट हुआ',
 };

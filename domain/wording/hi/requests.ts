@@ -34,7 +34,6 @@ export const requests = {
   'requests.documents': 'दस्तावेज़',
   'requests.open.expert': '{count, plural, one {एक दस्तावेज़} other {# दस्तावेज़ों}} का इंतज़ार है',
   'requests.open.client': 'आपके एक्सपर्ट को {count, plural, one {एक दस्तावेज़} other {# दस्तावेज़}} चाहिए',
-  'requests.open.holdsFiling': 'सब कुछ भेजने के बाद ही फ़ाइलिंग होगी',
   'requests.cancel.question': 'यह माँग रद्द करें?',
   'requests.cancel.message': 'क्लाइंट को बता दिया जाएगा कि अब “{label}” की ज़रूरत नहीं है।',
   'requests.cancel': 'माँग रद्द करें',

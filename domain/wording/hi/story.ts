@@ -45,7 +45,6 @@ export const story = {
   'story.objection.ground': '{ground} ({provision})',
   'story.objection.cited':
     '{count, plural, one {पहले का वह मार्क जिसका हवाला दिया गया है} other {पहले के वे # मार्क जिनका हवाला दिया गया है}}',
-  'story.objection.more': '{count, plural, one {हवाले का एक और मार्क} other {हवाले के # और मार्क}}',
   'story.cited.number': 'नं. {number}',
   'story.cited.class': '{niceClass, select, 99 {कई क्लास} other {क्लास {niceClass}}}',
   'story.oppositions.title': '{count, plural, one {विरोध कौन कर रहा है} other {# विरोध}}',
@@ -55,7 +54,8 @@ export const story = {
   'story.oppositions.ended': 'ख़त्म',
   'story.hearing.join': 'सुनवाई का लिंक खोलें',
   'story.folded.title': 'आवेदन और पेमेंट',
-  'story.folded.hint': 'क्या फ़ाइल हुआ, और कितना पेमेंट हुआ',
+  'story.folded.entered': 'दर्ज ब्योरा',
+  'story.folded.actions': 'आप और क्या कर सकते हैं',
   'story.field.hearingTime': 'समय',
   'story.field.hearingPlace': 'जगह',
   'story.needs.title': 'आपको करना है',

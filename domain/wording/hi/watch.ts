@@ -40,8 +40,9 @@ export const watch = {
   'watch.add.done': 'आपकी निगरानी शुरू हो गई है',
   'watch.newAlerts': '{count, plural, one {# नया अलर्ट} other {# नए अलर्ट}}',
   'watch.invite':
-    '{kind, select, copyright {कोई इस रचना से मिलता-जुलता कुछ लाए, तो समय रहते ख़बर पाएँ।} other {कोई इस मार्क से मिलता-जुलता कुछ लाए, तो समय रहते ख़बर पाएँ।}}',
+    '{kind, select, copyright {कोई इसकी नक़ल करे, तो हम आपको बताएँगे} other {कोई ऐसा ही मार्क फ़ाइल करे, तो हम आपको बताएँगे}}',
   'watch.this': '{kind, select, copyright {इस रचना की निगरानी कराएँ} other {इस मार्क की निगरानी कराएँ}}',
+  'watch.onSubject': 'निगरानी: {subject}',
   'watch.activeCount': '{count, plural, one {# निगरानी चालू} other {# निगरानियाँ चालू}}',
   'watch.renewNamed': '{subject} की निगरानी रिन्यू करें',
   'watch.on': '{subject} की निगरानी',

@@ -39,7 +39,8 @@ test('a link filters the list, which opens the matter and its whole timeline', a
   expect(fakeServer.requests(mattersApi.list).map(({ query }) => query)).toContainEqual({ status: 'filed' });
   await expectText('You may now use ™ with this mark');
   expect(screen.getByLabelText('Examination, in progress')).toBeOnTheScreen();
-  await press('Show earlier');
+  expect(screen.queryByText('Entry 3')).toBeNull();
+  await press('View all of the timeline');
   await expectText('The first entry');
 });
 

@@ -1,10 +1,10 @@
+import { nameFiling } from '@mohar/domain/abroad/foreign-filing';
 import { type PriorityStanding, priorityStanding } from '@mohar/domain/abroad/standing';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { ListRow, RowGroup } from '@/components/common';
+import { MatterRow } from '@/components/matters/MatterRows';
 import { navigate } from '@/lib/navigation/navigate';
-import { ThreatNotice } from './FilingStanding';
 
 function hintFor({ option, filings }: MatterDetail['abroad'], standing: PriorityStanding): string {
   if (standing === 'open' && option) return say('abroad.row.open', { lastDay: option.lastDay });
@@ -15,20 +15,16 @@ function hintFor({ option, filings }: MatterDetail['abroad'], standing: Priority
 export function MatterAbroad({ matter }: { matter: MatterDetail }): ReactNode {
   const standing = priorityStanding(matter);
   if (!standing) return null;
+  const atRisk = matter.abroad.filings.find(({ threat }) => threat);
   return (
-    <>
-      {matter.abroad.filings.map((filing) => (
-        <ThreatNotice key={filing.id} filing={filing} />
-      ))}
-      <RowGroup>
-        <ListRow
-          icon="earth-outline"
-          tone="violet"
-          title={say('abroad.title')}
-          hint={hintFor(matter.abroad, standing)}
-          onPress={() => navigate('Abroad', { matterId: matter.id })}
-        />
-      </RowGroup>
-    </>
+    <MatterRow
+      icon={atRisk ? 'warning' : 'earth-outline'}
+      tone={atRisk ? 'amber' : 'violet'}
+      title={say('abroad.title')}
+      hint={
+        atRisk ? say('abroad.threat.title', { filing: nameFiling(atRisk) }) : hintFor(matter.abroad, standing)
+      }
+      onPress={() => navigate('Abroad', { matterId: matter.id })}
+    />
   );
 }

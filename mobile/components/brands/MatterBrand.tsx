@@ -2,13 +2,25 @@ import { brandsApi } from '@mohar/domain/brands/contract';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { ListRow, RowGroup } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
+import { MatterRow } from '@/components/matters/MatterRows';
 import { useRegroupMark } from '@/hooks/useBrands';
 import { navigate } from '@/lib/navigation/navigate';
 
 /** Leads an owner from a mark to its brand. */
-export function MatterBrand({
+export function MatterBrand({ matter: { id: matterId, brandKey } }: { matter: MatterDetail }): ReactNode {
+  if (!brandKey) return null;
+  return (
+    <MatterRow
+      icon="grid-outline"
+      tone="orange"
+      title={say('brands.open')}
+      onPress={() => navigate('Brand', { matterId })}
+    />
+  );
+}
+
+export function MoveToBrand({
   matter: { id: matterId, brandKey, brandName },
 }: {
   matter: MatterDetail;
@@ -18,21 +30,12 @@ export function MatterBrand({
   if (!brandKey) return null;
   return (
     <>
-      <RowGroup>
-        <ListRow
-          icon="grid-outline"
-          tone="orange"
-          title={say('brands.open')}
-          hint={say('brands.open.hint')}
-          onPress={() => navigate('Brand', { matterId })}
-        />
-        <ListRow
-          icon="git-merge-outline"
-          tone="grey"
-          title={say('brands.regroup')}
-          onPress={() => setMoving(true)}
-        />
-      </RowGroup>
+      <MatterRow
+        icon="git-merge-outline"
+        tone="grey"
+        title={say('brands.regroup')}
+        onPress={() => setMoving(true)}
+      />
       {isMoving && (
         <FormSheet
           title={say('brands.regroup')}

@@ -4,26 +4,11 @@ import { rupeesToPaise } from '@mohar/domain/india/money';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { say, word } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { AppText, Button, confirm, ListRow, Row, RowGroup, SectionCard } from '@/components/common';
+import { AppText, Button, confirm, Row, SectionCard } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
 import { useIsStaff, useMay } from '@/hooks/useAccess';
 import { useAskForQuote, useDeclineQuoteRequest, useDropQuoteRequest, useGiveQuote } from '@/hooks/useDocket';
-import type { DocketPartProps, DocketSheetProps } from './tasks';
-
-export function AskForQuote({ matter, onStart }: DocketPartProps): ReactNode {
-  if (!useMay('buy') || !takesQuotes(matter)) return null;
-  return (
-    <RowGroup>
-      <ListRow
-        icon="pricetag-outline"
-        tone="violet"
-        title={say('quotes.ask')}
-        hint={say('quotes.ask.hint')}
-        onPress={() => onStart({ to: 'ask_for_quote' })}
-      />
-    </RowGroup>
-  );
-}
+import type { DocketSheetProps } from './tasks';
 
 interface AnswerProps extends DocketSheetProps {
   quoteRequestId: string;

@@ -42,16 +42,16 @@ export function ExpertContact({ matter }: { matter: MatterDetail }): ReactNode {
       <Row gap="sm" wrap>
         <Button
           label={say('matters.expert.chat')}
-          icon="chatbubbles-outline"
           variant="outlined"
+          compact
           onPress={chat}
           style={styles.button}
         />
         {(expert || isOnRequest) && (
           <Button
             label={say('matters.expert.call')}
-            icon="videocam-outline"
             variant="outlined"
+            compact
             // A finished matter includes no calls.
             onPress={() => (isEngaged(matter) ? navigate('BookCall', { matterId }) : navigate('Calls'))}
             style={styles.button}

@@ -1,3 +1,4 @@
+import { awaitsApproval } from '@mohar/domain/drafting/matter-part';
 import { formatDay, formatInstant } from '@mohar/domain/india/dates';
 import type { TimelineEvent } from '@mohar/domain/matters/contract';
 import { type MatterDetail, RECENT_EVENTS } from '@mohar/domain/overview/contract';
@@ -15,6 +16,7 @@ import {
   Stack,
 } from '@/components/common';
 import { radius, space } from '@/constants/layout';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useWholeTimeline } from '@/hooks/useMatters';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import { navigate } from '@/lib/navigation/navigate';
@@ -26,35 +28,46 @@ const EVENT_ICONS: Record<TimelineEvent['kind'], IconName> = {
   entry: 'document-text',
 };
 
+const LATEST_SHOWN = 3;
+
 export function MatterTimeline({ matter }: { matter: MatterDetail }): ReactNode {
-  const [wantsAll, setWantsAll] = useState(false);
-  const whole = useWholeTimeline(matter.id, wantsAll);
-  const hasWhole = wantsAll && whole.data !== undefined;
-  const events = hasWhole ? whole.items : matter.timeline;
+  const isStaff = useIsStaff();
+  const [isOpen, setOpen] = useState(false);
+  const mayHaveMore = matter.timeline.length === RECENT_EVENTS;
+  const whole = useWholeTimeline(matter.id, isOpen && mayHaveMore);
+  const all = mayHaveMore && whole.data ? whole.items : matter.timeline;
+  const latest = matter.timeline.filter(({ document }) => isStaff || !awaitsApproval(matter, document?.id));
+  const events = isOpen ? all : latest.slice(0, LATEST_SHOWN);
   const standing = events.find(({ toStatus }) => toStatus !== null);
+  const toggle = isOpen
+    ? { label: say('requests.documents.fewer') }
+    : { label: say('matters.timeline.all'), 'aria-label': say('matters.timeline.whole') };
   return (
-    <SectionCard title={say('matters.timeline')} icon="time-outline" tone="violet">
+    <SectionCard
+      title={say('matters.timeline')}
+      icon="time-outline"
+      tone="violet"
+      action={{ ...toggle, onPress: () => setOpen(!isOpen) }}
+    >
       <View role="list" aria-label={say('matters.timeline')}>
         {events.map((event, index) => (
           <EventRow
             key={event.id}
             event={event}
+            isBrief={!isOpen && !isStaff}
             isCurrent={event === standing}
             isLast={index === events.length - 1}
           />
         ))}
       </View>
-      {wantsAll && whole.error ? (
-        <ErrorState error={whole.error} onRetry={whole.refetch} />
-      ) : (
-        (hasWhole ? whole.hasMore : events.length === RECENT_EVENTS) && (
-          <Button
-            label={say('matters.timeline.earlier')}
-            variant="text"
-            loading={wantsAll && (whole.isPending || whole.isLoadingMore)}
-            onPress={() => (wantsAll ? whole.loadMore() : setWantsAll(true))}
-          />
-        )
+      {isOpen && whole.error && <ErrorState error={whole.error} onRetry={whole.refetch} />}
+      {isOpen && mayHaveMore && !whole.error && (whole.isPending || whole.hasMore) && (
+        <Button
+          label={say('matters.timeline.earlier')}
+          variant="text"
+          loading={whole.isPending || whole.isLoadingMore}
+          onPress={whole.loadMore}
+        />
       )}
     </SectionCard>
   );
@@ -62,10 +75,13 @@ export function MatterTimeline({ matter }: { matter: MatterDetail }): ReactNode 
 
 function EventRow({
   event,
+  isBrief,
   isCurrent,
   isLast,
 }: {
   event: TimelineEvent;
+  /** Leaves out who did it, and the paper, which Documents lists too. */
+  isBrief: boolean;
   isCurrent: boolean;
   isLast: boolean;
 }): ReactNode {
@@ -76,7 +92,7 @@ function EventRow({
   const struck = isTakenBack && styles.struck;
   const byline = [
     isTakenBack && say('matters.timeline.takenBack'),
-    actorName && say('matters.timeline.by', { name: actorName }),
+    !isBrief && actorName && say('matters.timeline.by', { name: actorName }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -104,12 +120,18 @@ function EventRow({
           <AppText variant="caption">{happenedOn ? formatDay(happenedOn) : formatInstant(at)}</AppText>
         </Row>
         {note ? (
-          <AppText variant="small" color={isTakenBack ? 'muted' : 'body'} selectable style={struck}>
+          <AppText
+            variant="small"
+            color={isTakenBack ? 'muted' : 'body'}
+            selectable
+            numberOfLines={isBrief ? 2 : undefined}
+            style={struck}
+          >
             {note}
           </AppText>
         ) : null}
         {byline ? <AppText variant="caption">{byline}</AppText> : null}
-        {document && (
+        {document && !isBrief && (
           <Button
             label={document.name}
             icon="document-attach-outline"

@@ -4,12 +4,14 @@ import { stageName } from '@mohar/domain/matters/stage';
 import { isUnderWay } from '@mohar/domain/matters/status';
 import type { Story } from '@mohar/domain/overview/story';
 import type { StoryAction, Waiting } from '@mohar/domain/overview/waiting';
+import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ExplainWords } from '@/components/account/ExplainWords';
 import { AppText, Button, Card, ListRow, Row, SideIcon, Stack } from '@/components/common';
 import { DeadlineDetail } from '@/components/docket/DeadlineDetail';
+import { Objection } from '@/components/docket/Objection';
 import type { DocketPartProps } from '@/components/docket/tasks';
 import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
@@ -37,7 +39,13 @@ export function StoryCard({ matter, story, onStart }: DocketPartProps & { story:
     reader === 'owner' && completeSpecification
       ? { label: say('story.fileCompletion'), onPress: completeSpecification }
       : action && (mayFile || action.to !== 'move') && { label: action.label, onPress: () => take(action) };
-  const mainButton = main && <Button {...main} style={isWide && styles.wideButton} />;
+  // The certificate gives way to whatever is due.
+  const isDue =
+    next?.party === 'owner' || canBeRenewed(nextToOrder(matter, matter.renewals.underWay, matter.today));
+  const isAside = reader === 'owner' && matter.status === 'registered' && action !== next?.action && isDue;
+  const mainButton = main && (
+    <Button {...main} variant={isAside ? 'outlined' : 'primary'} style={isWide && styles.wideButton} />
+  );
   const showsNext = next && !next.hasCard;
   const belongsToNext =
     showsNext &&
@@ -90,6 +98,7 @@ export function StoryCard({ matter, story, onStart }: DocketPartProps & { story:
           {say('story.nothingToDo')}
         </AppText>
       )}
+      <Objection matter={matter} stage={story.stage} />
       {reader === 'owner' && (
         <View style={styles.glossary}>
           <ExplainWords

@@ -3,7 +3,8 @@ import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { meaningOf } from '@mohar/domain/portfolio/register-status';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { confirm, ListRow, RowGroup, toast } from '@/components/common';
+import { confirm, toast } from '@/components/common';
+import { MatterRow } from '@/components/matters/MatterRows';
 import { useIsStaff } from '@/hooks/useAccess';
 import { useRemoveRegistration } from '@/hooks/useRenewals';
 import { goBack } from '@/lib/navigation/navigate';
@@ -34,27 +35,25 @@ export function EntryActions({ matter }: { matter: MatterDetail }): ReactNode {
 
   return (
     <>
-      <RowGroup>
-        <ListRow
-          icon="create-outline"
-          tone="blue"
-          title={say('tracking.correct')}
-          hint={
-            portfolio.reference
-              ? say('tracking.reference', { reference: portfolio.reference })
-              : say('tracking.update.hint')
-          }
-          onPress={() => setIsEditing(true)}
+      <MatterRow
+        icon="create-outline"
+        tone="blue"
+        title={say('tracking.correct')}
+        hint={
+          portfolio.reference
+            ? say('tracking.reference', { reference: portfolio.reference })
+            : say('tracking.update.hint')
+        }
+        onPress={() => setIsEditing(true)}
+      />
+      {isTracked && related.length === 0 && (
+        <MatterRow
+          icon="trash-outline"
+          title={say('tracking.remove')}
+          danger
+          onPress={() => askToRemove().catch(toast.error)}
         />
-        {isTracked && related.length === 0 && (
-          <ListRow
-            icon="trash-outline"
-            title={say('tracking.remove')}
-            danger
-            onPress={() => askToRemove().catch(toast.error)}
-          />
-        )}
-      </RowGroup>
+      )}
       {isEditing && <EntrySheet matter={matter} onClose={() => setIsEditing(false)} />}
     </>
   );

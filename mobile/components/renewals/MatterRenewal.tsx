@@ -16,7 +16,7 @@ import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
 import { DueRenewals } from './DueRenewals';
 import { ExpiryControl } from './ExpiryControl';
-import { RegistrationActions } from './RegistrationActions';
+import { ReminderSwitch } from './ReminderSwitch';
 import { RenewalStatus } from './RenewalStatus';
 
 interface Props {
@@ -69,23 +69,21 @@ function KeepInForce({ matter }: Props): ReactNode {
   // The Particulars card shows the owner of what was filed through Mohar.
   const owner = matter.orderId ? null : ownerOnRecord(matter);
   return (
-    <>
-      <SectionCard {...TRACK_LOOKS.renewal} title={say('renewals.keep')}>
-        <RenewalStatus matter={matter} />
-        {paidUntil && (
-          <Facts facts={[{ label: say('matters.field.paidUntil'), value: formatDay(paidUntil) }]} />
-        )}
-        {owner && <Facts facts={[{ label: say('renewals.ownerOnRegister'), value: describeOwner(owner) }]} />}
-        {mayFile && <ExpiryControl matter={matter} />}
-        {!isExpert && canBeRenewed(standing) && (
-          <Button
-            label={renewLabel(standing)}
-            icon="refresh"
-            onPress={() => navigate('Renew', { matterId: matter.id })}
-          />
-        )}
-      </SectionCard>
-      {!isExpert && <RegistrationActions matter={matter} />}
-    </>
+    <SectionCard {...TRACK_LOOKS.renewal} title={say('renewals.keep')}>
+      <RenewalStatus matter={matter} />
+      {paidUntil && (
+        <Facts facts={[{ label: say('matters.field.paidUntil'), value: formatDay(paidUntil) }]} />
+      )}
+      {owner && <Facts facts={[{ label: say('renewals.ownerOnRegister'), value: describeOwner(owner) }]} />}
+      {mayFile && <ExpiryControl matter={matter} />}
+      {!isExpert && canBeRenewed(standing) && (
+        <Button
+          label={renewLabel(standing)}
+          icon="refresh"
+          onPress={() => navigate('Renew', { matterId: matter.id })}
+        />
+      )}
+      {!isExpert && <ReminderSwitch matter={matter} />}
+    </SectionCard>
   );
 }

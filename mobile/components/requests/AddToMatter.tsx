@@ -59,12 +59,7 @@ export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
             onPress={() => begin(paper)}
           />
         ))}
-      <Button
-        label={say('vault.add')}
-        icon="add"
-        variant={isExpert ? 'text' : 'outlined'}
-        onPress={() => begin()}
-      />
+      <Button label={say('vault.add')} icon="add" variant="text" onPress={() => begin()} />
       {requesting && <RaiseRequestSheet matterId={matter.id} onClose={() => setRequesting(false)} />}
       {adding && (
         <FileSourceSheet

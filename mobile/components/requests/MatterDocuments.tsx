@@ -1,11 +1,15 @@
+import { awaitsApproval } from '@mohar/domain/drafting/matter-part';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { AppText, SectionCard } from '@/components/common';
 import { DocumentRows } from '@/components/files';
+import { useIsStaff } from '@/hooks/useAccess';
 import { useMatterDocuments } from '@/hooks/useRequests';
 import { AddToMatter } from './AddToMatter';
 import { MatterDocumentRow } from './MatterDocumentRow';
+
+const SHOWN_TO_OWNER = 3;
 
 function AllDocuments({ matter }: { matter: MatterDetail }): ReactNode {
   const documents = useMatterDocuments(matter.id);
@@ -20,7 +24,11 @@ function AllDocuments({ matter }: { matter: MatterDetail }): ReactNode {
 
 export function MatterDocuments({ matter }: { matter: MatterDetail }): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
-  const { documents, documentCount } = matter.requests;
+  const isStaff = useIsStaff();
+  const { documentCount } = matter.requests;
+  const documents = isStaff
+    ? matter.requests.documents
+    : matter.requests.documents.filter(({ id }) => !awaitsApproval(matter, id)).slice(0, SHOWN_TO_OWNER);
   const toggle = {
     label: showsAll
       ? say('requests.documents.fewer')

@@ -16,7 +16,6 @@ export function MatterRequests({ matter }: { matter: MatterDetail }): ReactNode 
       icon="document-attach-outline"
       tone="orange"
       title={say(isExpert ? 'requests.open.expert' : 'requests.open.client', { count: open.length })}
-      hint={matter.status === 'info_needed' ? say('requests.open.holdsFiling') : undefined}
     >
       {open.map((request) => (
         <Fragment key={request.id}>

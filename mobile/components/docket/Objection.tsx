@@ -4,13 +4,12 @@ import type { Stage } from '@mohar/domain/matters/stage';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { Accordion, AppText, SectionCard, SplitRow, Stack, StatusChip } from '@/components/common';
+import { Accordion, AppText, SplitRow, Stack, StatusChip } from '@/components/common';
 import { radius, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { nameCopiedStatus } from '@/lib/renewals/statusOptions';
 
 const UNDER_OBJECTION: Stage[] = ['objected', 'replied', 'hearing', 'heard'];
-const MARKS_SHOWN = 3;
 
 function CitedMarkRow({ cited }: { cited: CitedMark }): ReactNode {
   const styles = useStyles();
@@ -41,13 +40,16 @@ function CitedMarkRow({ cited }: { cited: CitedMark }): ReactNode {
 }
 
 /** The latest report's grounds and cited marks, in plain words. */
-export function ObjectionCard({ matter, stage }: { matter: MatterDetail; stage: Stage }): ReactNode {
+export function Objection({ matter, stage }: { matter: MatterDetail; stage: Stage }): ReactNode {
   const report = matter.docket.steps.find(({ step }) => step.endsWith('examination_report'))?.details;
   const grounds = report?.grounds ?? [];
   const marks = (report?.citedMarks ?? []).map((cited, index) => <CitedMarkRow key={index} cited={cited} />);
   if (!UNDER_OBJECTION.includes(stage) || grounds.length + marks.length === 0) return null;
   return (
-    <SectionCard title={say('story.objection.title')} icon="reader-outline" tone="orange">
+    <Stack gap="sm">
+      <AppText variant="overline" heading>
+        {say('story.objection.title')}
+      </AppText>
       {grounds.map((ground) => (
         <Stack key={ground} gap="xxs">
           <AppText variant="strong">{nameObjection(ground)}</AppText>
@@ -57,19 +59,9 @@ export function ObjectionCard({ matter, stage }: { matter: MatterDetail; stage: 
         </Stack>
       ))}
       {marks.length > 0 && (
-        <Stack gap="sm">
-          <AppText variant="overline" heading>
-            {say('story.objection.cited', { count: marks.length })}
-          </AppText>
-          {marks.slice(0, MARKS_SHOWN)}
-          {marks.length > MARKS_SHOWN && (
-            <Accordion title={say('story.objection.more', { count: marks.length - MARKS_SHOWN })}>
-              {marks.slice(MARKS_SHOWN)}
-            </Accordion>
-          )}
-        </Stack>
+        <Accordion title={say('story.objection.cited', { count: marks.length })}>{marks}</Accordion>
       )}
-    </SectionCard>
+    </Stack>
   );
 }
 

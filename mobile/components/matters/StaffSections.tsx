@@ -1,0 +1,89 @@
+import { awaitsFiling } from '@mohar/domain/matters/status';
+import type { Story } from '@mohar/domain/overview/story';
+import type { ReactNode } from 'react';
+import { MatterTogether } from '@/components/brands/MatterTogether';
+import { NextCall } from '@/components/calls/NextCall';
+import { Columns } from '@/components/common';
+import { PrivateNotes } from '@/components/console/PrivateNotes';
+import { MatterCopy } from '@/components/copies/MatterCopy';
+import { AddOnOffers } from '@/components/docket/AddOnOffers';
+import { MatterDeadlines } from '@/components/docket/MatterDeadlines';
+import { OppositionsCard } from '@/components/docket/OppositionsCard';
+import { QuoteRequests } from '@/components/docket/Quotes';
+import type { DocketPartProps } from '@/components/docket/tasks';
+import { DraftsWaiting, MatterDrafts } from '@/components/drafting/MatterDrafts';
+import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
+import { MatterAmendment, MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
+import { EntryActions } from '@/components/portfolio/EntryActions';
+import { MatterTracking, MissingDateNotice } from '@/components/portfolio/MatterTracking';
+import { MatterRenewal } from '@/components/renewals/MatterRenewal';
+import { MatterDocuments } from '@/components/requests/MatterDocuments';
+import { MatterRequests } from '@/components/requests/MatterRequests';
+import { MatterTasks } from '@/components/team/MatterTasks';
+import { MatterOpposition } from '@/components/watch/MatterOpposition';
+import { useResponsive } from '@/hooks/useResponsive';
+import { ClientContact } from './Contacts';
+import { ExpertControls } from './ExpertControls';
+import { MatterLinks } from './MatterLinks';
+import { MatterOrders } from './MatterOrders';
+import { MatterParticulars } from './MatterParticulars';
+import { MatterTimeline } from './MatterTimeline';
+import { StoryCard } from './StoryCard';
+
+export function StaffSections(told: DocketPartProps & { story: Story }): ReactNode {
+  const { matter, story } = told;
+  const { isDesktop } = useResponsive();
+  const isUnfiled = awaitsFiling(matter.status);
+  const controls = (
+    <>
+      <ExpertControls {...told} />
+      <ClientContact matter={matter} />
+    </>
+  );
+  const application = (
+    <>
+      <MatterParticulars matter={matter} />
+      <MatterPaperwork matter={matter} />
+      <MatterNameCheck matter={matter} />
+    </>
+  );
+  return (
+    <Columns
+      main={
+        <>
+          <MissingDateNotice matter={matter} />
+          <StoryCard {...told} />
+          <MatterTracking matter={matter} />
+          <MatterRequests matter={matter} />
+          <MatterAmendment matter={matter} />
+          <DraftsWaiting matter={matter} />
+          <AddOnOffers matter={matter} />
+          <QuoteRequests matter={matter} />
+          <OppositionsCard matter={matter} stage={story.stage} />
+          <MatterDeadlines {...told} />
+          <MatterTogether matter={matter} />
+          <NextCall call={matter.nextCall} />
+          <MatterRenewal matter={matter} />
+          {!isDesktop && controls}
+          <MatterOpposition matter={matter} />
+          <MatterCopy matter={matter} />
+          {isUnfiled && application}
+          {matter.expert && <MatterTasks id={matter.id} expertId={matter.expert.id} />}
+          <PrivateNotes matterId={matter.id} />
+          <MatterTimeline matter={matter} />
+        </>
+      }
+      side={
+        <>
+          {isDesktop && controls}
+          <MatterDrafts matter={matter} />
+          <MatterDocuments matter={matter} />
+          <MatterLinks matter={matter} rows={<EntryActions matter={matter} />}>
+            {!isUnfiled && application}
+            <MatterOrders matter={matter} />
+          </MatterLinks>
+        </>
+      }
+    />
+  );
+}
