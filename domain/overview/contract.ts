@@ -26,7 +26,7 @@ import { evidence } from '../copies/contract';
 export const HOME_MATTERS = 4;
 export const RECENT_EVENTS = 20;
 
-export const HOME_NEEDS = 5;
+export const HOME_NEEDS = 12;
 
 const OWNER_NEEDS = [
   'date',

@@ -53,6 +53,7 @@ export const screens: Record<RoutedScreen, () => { default: ComponentType }> = {
   Matters: () => require('./(main)/MattersScreen'),
   More: () => require('./(main)/MoreScreen'),
   MyData: () => require('./(main)/MyDataScreen'),
+  DeleteAccount: () => require('./(main)/DeleteAccountScreen'),
   NameCheck: () => require('./(main)/NameCheckScreen'),
   News: () => require('./(main)/NewsScreen'),
   NotFound: () => require('./(main)/NotFoundScreen'),

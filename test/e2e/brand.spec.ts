@@ -130,7 +130,7 @@ test('a brand form outlasts a restart, trims to a small budget, and names what i
 
 test('a single filing is asked nothing about joint owners or priority', async ({ server, openAs }) => {
   const page = await openAs(await server.applicant());
-  await press(page, 'File a trademark');
+  await page.getByRole('button', { name: /^Trademark/ }).click();
   await page.getByRole('radio').filter({ hasText: '₹5,799.00' }).click();
   await fillTrademarkIntake(page);
   await expect(page.getByRole('checkbox', { name: /outside India|filed abroad/ })).toHaveCount(0);

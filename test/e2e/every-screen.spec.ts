@@ -9,7 +9,7 @@ import { layoutFaults } from './layout-faults';
 const SHARED =
   '/calls /chat /deadlines /check-name /classes /news /notifications /more /more/profile /more/password /more/devices /more/notifications /help /packages /what-to-protect /contact /legal/privacy /nowhere';
 const OWNER =
-  '/ /matters /matters/track /vault /packages/trademark /book-call /renewals /renewals/add /renewals/import /watch /watch/add /watch/oppose /copies /copies/report /spending /more/my-data /more/people /more/accounts';
+  '/ /matters /matters/track /vault /packages/trademark /book-call /renewals /renewals/add /renewals/import /watch /watch/add /watch/oppose /copies /copies/report /spending /more/delete-account /more/people /more/accounts';
 const EXPERT =
   '/console /clients /clients/import /console/hours /tasks /team /console/watches /console/log-alert /console/logos /calls /chat /deadlines';
 

@@ -179,6 +179,6 @@ test('journey 22: a shopkeeper checks a name, files, pays, answers a request and
     await page.goto('/vault');
     await reads('IMG_0.PNG');
     await openTab(hi('screens.More'));
-    await reads(hi('common.language.hint'));
+    await reads(hi('myData.delete'));
   });
 });

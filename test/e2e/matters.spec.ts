@@ -106,5 +106,5 @@ test('an owner finds a mark, withdraws it, and starts it again in another class'
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Pick up where you left off' })).toBeVisible();
   await expect(shown(page, 'Kaapi Katte')).toBeVisible();
-  await expect(shown(page, 'Nothing in progress')).toBeVisible();
+  await expect(shown(page, 'No filing is under way just now.')).toBeVisible();
 });

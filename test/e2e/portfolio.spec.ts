@@ -52,7 +52,8 @@ test('an owner tracks an objected application, is asked for its date, and has it
 }) => {
   const expert = await server.expert();
   const page = await openAs(await server.applicant(), '/');
-  await button(page, /^Already filed/).click();
+  await button(page, 'More services').click();
+  await button(page, /^Track an application/).click();
   await field(page, 'Application number').fill('6123456');
   await button(page, /^Status on the register/).click();
   await page.getByRole('radio', { name: /^Objected The/ }).click();

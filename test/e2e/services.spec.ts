@@ -62,6 +62,7 @@ test('every tile on Home leads to something that can be bought and fulfilled', a
   for (const service of SERVICE_TYPES) {
     const tile = service === 'design' ? 'Register a design' : trackName(service);
     const taps = [new RegExp(`^${tile} `), ...WAYS_TO_BUY[service]];
+    if (service === 'design') await page.getByRole('button', { name: 'More services' }).click();
     for (const name of taps) await page.getByRole('button', { name, exact: true }).click();
     const offers = page.getByRole('radio').or(page.getByRole('button')).filter({ hasText: '₹' });
     await expect(offers.first()).toBeEnabled();

@@ -7,7 +7,6 @@ export const common = {
   'common.days': '{days, plural, one {# day} other {# days}}',
   'common.sentences': '{first} {second}',
   'common.language': 'Language',
-  'common.language.hint': 'For the app, and for your notifications, e-mail and SMS',
   'common.commas': '{first}, {second}',
   'common.and': '{first} and {second}',
   'common.or': '{first} or {second}',

@@ -1,6 +1,4 @@
 export const myData = {
-  'myData.hint': 'Download your documents and records',
-  'myData.subtitle': 'Take a copy, or delete it',
   'myData.readNotice': 'Read the privacy notice',
   'myData.copy.title': 'Take a copy',
   'myData.copy.message':
@@ -12,7 +10,6 @@ export const myData = {
     'Your data in Mohar, as it stood on {at, date}, {at, time}, Indian time.\n\ndocuments/  Every file in your vault, by folder.\ninvoices/   Your invoices and credit notes.\nrecords/    Your profile, matters, orders, chats, calls and the rest, as JSON. Any text editor opens these.\n\nIn the records, amounts are in paise (100 to the rupee), and times that end in Z are UTC, 5 hours 30 minutes\nbehind India. Records point to each other by id: a matterId is the id of an entry in matters.json.\n\nThe privacy notice, under Help in the app, says why we hold this data and who receives it.\n',
 
   'myData.delete': 'Delete my account',
-  'myData.delete.title': 'Delete your account',
   'myData.delete.withdrawFirst':
     'Withdraw your {count, plural, one {active matter} other {# active matters}} first',
   'myData.delete.whileActive': 'An account cannot be deleted while we are working on something for it.',

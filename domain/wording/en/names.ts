@@ -142,8 +142,6 @@ export const names = {
   'names.preview.class': 'The wrong class',
   'names.preview.classHint': 'Government fees are not refunded after a mistake',
   'names.saved': 'Saved with the order on {at, date}',
-  'names.home.title': 'Have a name in mind?',
-  'names.home.message': 'See its class and its risks before you pay. It is free.',
   'names.amended': 'The mark or what it covers has changed since. Check again for today’s result.',
   'names.form.subtitle': 'Free, before you file',
   'names.form.name': 'Brand name',

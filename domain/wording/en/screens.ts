@@ -18,6 +18,7 @@ export const screens = {
   'screens.Copies': 'Copies',
   'screens.Copy': 'Reported copy',
   'screens.Deadlines': 'Deadlines',
+  'screens.DeleteAccount': 'Delete your account',
   'screens.Devices': 'Devices',
   'screens.Disclosure': 'Describe your invention',
   'screens.Document': 'Document',

@@ -69,7 +69,6 @@ export const story = {
   'story.field.hearingPlace': 'Place',
   'story.needs.title': 'Needs you',
   'story.needs.more': '{count, plural, one {One more matter needs you} other {# more matters need you}}',
-  'story.needs.count': '{count, plural, one {# matter needs} other {# matters need}} something from you.',
   'story.needs.date': 'Enter the missing date for no. {what}, so that we can warn you of its deadline',
   'story.needs.request': 'Send your expert a document: {what}',
   'story.needs.amendment': '{what, select, other {Check and approve your expert’s changes}}',

@@ -85,7 +85,6 @@ export const tracking = {
   'tracking.add.hint': 'Tracking and reminders are free, and rely on what you enter',
   'tracking.add.save': '{status, select, registered {Save registration} other {Track this application}}',
   'tracking.add.many': 'Import many from a spreadsheet',
-  'tracking.add.prompt': 'Already filed? Track it here, free',
   'tracking.reference': 'File reference {reference}',
   'tracking.removed': 'Removed from Mohar',
   'tracking.hasRenewals': 'Work has been ordered on this registration, so it must stay registered',

@@ -7,7 +7,6 @@ export const common = {
   'common.days': '{days, plural, other {# दिन}}',
   'common.sentences': '{first} {second}',
   'common.language': 'भाषा',
-  'common.language.hint': 'ऐप, सूचनाएँ, ई-मेल और SMS इसी भाषा में मिलेंगे',
   'common.commas': '{first}, {second}',
   'common.and': '{first} और {second}',
   'common.or': '{first} या {second}',

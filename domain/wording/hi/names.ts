@@ -141,8 +141,6 @@ export const names = {
   'names.preview.class': 'ग़लत क्लास',
   'names.preview.classHint': 'ग़लती होने पर सरकारी फ़ीस वापस नहीं मिलती',
   'names.saved': '{at, date} को ऑर्डर के साथ सेव हुई',
-  'names.home.title': 'कोई नाम सोचा है?',
-  'names.home.message': 'पेमेंट से पहले उसकी क्लास और जोखिम देख लें। यह मुफ़्त है।',
   'names.amended': 'तब से मार्क या उसका सामान बदल गया है। आज का नतीजा देखने के लिए फिर जाँचें।',
   'names.form.subtitle': 'फ़ाइल करने से पहले, मुफ़्त',
   'names.form.name': 'ब्रांड का नाम',

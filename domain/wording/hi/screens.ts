@@ -17,6 +17,7 @@ export const screens = {
   'screens.Copies': 'नक़ल',
   'screens.Copy': 'नक़ल की रिपोर्ट',
   'screens.Deadlines': 'आख़िरी तारीख़ें',
+  'screens.DeleteAccount': 'अपना खाता मिटाएँ',
   'screens.Devices': 'डिवाइस',
   'screens.Disclosure': 'अपने आविष्कार के बारे में बताएँ',
   'screens.Document': 'दस्तावेज़',

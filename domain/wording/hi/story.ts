@@ -60,7 +60,6 @@ export const story = {
   'story.field.hearingPlace': 'जगह',
   'story.needs.title': 'आपको करना है',
   'story.needs.more': '{count, plural, one {एक और केस में आपकी ज़रूरत है} other {# और केस में आपकी ज़रूरत है}}',
-  'story.needs.count': '{count, plural, one {# केस} other {# केस}} में आपको कुछ करना है।',
   'story.needs.date': 'नं. {what} में जो तारीख़ नहीं भरी है, उसे भरें, ताकि हम उसकी आख़िरी तारीख़ याद दिला सकें',
   'story.needs.request': 'अपने एक्सपर्ट को दस्तावेज़ भेजें: {what}',
   'story.needs.amendment': '{what, select, other {अपने एक्सपर्ट के बदलाव देखें और मंज़ूरी दें}}',

@@ -82,7 +82,6 @@ export const tracking = {
   'tracking.add.hint': 'ट्रैकिंग और रिमाइंडर मुफ़्त हैं, और आपकी भरी जानकारी पर चलते हैं',
   'tracking.add.save': '{status, select, registered {रजिस्ट्रेशन सेव करें} other {यह आवेदन ट्रैक करें}}',
   'tracking.add.many': 'स्प्रेडशीट से कई एक साथ इम्पोर्ट करें',
-  'tracking.add.prompt': 'फ़ाइल कर चुके हैं? यहाँ मुफ़्त ट्रैक करें',
   'tracking.reference': 'फ़ाइल रेफ़रेंस {reference}',
   'tracking.removed': 'मोहर से हटाया गया',
   'tracking.hasRenewals': 'इस रजिस्ट्रेशन पर काम का ऑर्डर हो चुका है, इसलिए इसकी स्थिति रजिस्टर्ड ही रहेगी',

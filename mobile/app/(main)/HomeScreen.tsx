@@ -1,67 +1,100 @@
+import type { HomeOverview } from '@mohar/domain/overview/contract';
+import { greetingAt } from '@mohar/domain/overview/greeting';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AskForEmail } from '@/components/account/AskForEmail';
 import { NextCall } from '@/components/calls/NextCall';
-import { Columns, QueryState, Screen } from '@/components/common';
+import { Columns, Grid, ListRow, QueryState, RowGroup, Screen } from '@/components/common';
 import { HomeDeadlines } from '@/components/docket/HomeDeadlines';
 import { ActiveMatters } from '@/components/home/ActiveMatters';
 import { FirstFiling } from '@/components/home/FirstFiling';
-import { Greeting } from '@/components/home/Greeting';
-import { MoreHelp } from '@/components/home/MoreHelp';
 import { NeedsYou } from '@/components/home/NeedsYou';
-import { PortfolioFigures } from '@/components/home/PortfolioFigures';
 import { ServiceTiles } from '@/components/home/ServiceTiles';
 import { SmsReminderNotice } from '@/components/home/SmsReminderNotice';
+import { Standing } from '@/components/home/Standing';
 import { UnfinishedDrafts } from '@/components/home/UnfinishedDrafts';
-import { HomeNameCheck } from '@/components/nameCheck/HomeNameCheck';
-import { DueRenewals } from '@/components/renewals/DueRenewals';
+import { NextRenewalTile } from '@/components/renewals/NextRenewalTile';
+import { UnreadAlertsTile } from '@/components/watch/UnreadAlertsTile';
 import { useHome } from '@/hooks/useMatters';
+import { useNow } from '@/hooks/useNow';
 import { useResponsive } from '@/hooks/useResponsive';
-
-const FEW_MATTERS = 3;
+import { useUser } from '@/hooks/useSession';
+import { navigate } from '@/lib/navigation/navigate';
 
 export default function HomeScreen(): ReactNode {
   const query = useHome();
   const home = query.data;
-  const figures = home && (home.hasPaid || home.counts.all > 0) && <PortfolioFigures home={home} />;
-  // On a phone, totals would push a newcomer's only matter off the screen.
-  const figuresLead = useResponsive().isWide || (home?.counts.all ?? 0) > FEW_MATTERS;
+  const { name } = useUser();
+  const now = useNow();
   return (
     <Screen
       title={say('screens.Home')}
-      subtitle={say('menu.hint.Home')}
-      overlap={<Greeting home={home} />}
+      subtitle={greetingAt(now, name)}
+      overlap={home && <Lead home={home} />}
       onRefresh={query.refetch}
     >
-      {home && <NeedsYou home={home} />}
-      {home && <AskForEmail hasPaid={home.hasPaid} />}
-      {figuresLead && figures}
+      {home?.nextCall && <NextCall call={home.nextCall} />}
+      {/* Drafts are on the device, so they show even when the server cannot be reached. */}
+      <UnfinishedDrafts />
+      {home && home.counts.all > 0 ? (
+        <Portfolio home={home} />
+      ) : (
+        <>
+          <QueryState query={query}>{(loaded) => loaded.hasPaid && <Figures home={loaded} />}</QueryState>
+          <ServiceTiles />
+        </>
+      )}
       <SmsReminderNotice />
-      <Columns
-        main={
-          <>
-            {home && <NextCall call={home.nextCall} />}
-            {home && <HomeDeadlines home={home} />}
-            {/* The renewal tile already shows a single renewal. */}
-            {home && home.renewals.due.count > 1 && (
-              <DueRenewals title={say('home.toRenew')} shown={3} list={home.renewals.due} />
-            )}
-            {/* Drafts are on the device, so they show even when the server cannot be reached. */}
-            <UnfinishedDrafts />
-            <QueryState query={query}>
-              {(loaded) => (loaded.counts.all === 0 ? <FirstFiling /> : <ActiveMatters home={loaded} />)}
-            </QueryState>
-          </>
-        }
-        side={
-          <>
-            {!figuresLead && figures}
-            <ServiceTiles />
-            <MoreHelp />
-            <HomeNameCheck />
-          </>
-        }
-      />
+      {home?.hasPaid && <AskForEmail />}
     </Screen>
+  );
+}
+
+function Lead({ home }: { home: HomeOverview }): ReactNode {
+  if (home.needs.count > 0) return <NeedsYou home={home} />;
+  return home.counts.all === 0 ? <FirstFiling /> : <Standing counts={home.counts} />;
+}
+
+function Figures({ home }: { home: HomeOverview }): ReactNode {
+  return (
+    <Grid minWidth={130}>
+      <NextRenewalTile home={home} />
+      <UnreadAlertsTile home={home} />
+    </Grid>
+  );
+}
+
+function Portfolio({ home }: { home: HomeOverview }): ReactNode {
+  const { isDesktop } = useResponsive();
+  const work = (
+    <>
+      <ActiveMatters home={home} />
+      <HomeDeadlines home={home} />
+    </>
+  );
+  const services = (
+    <>
+      <Figures home={home} />
+      <ServiceTiles />
+      <RowGroup>
+        <ListRow
+          icon="search"
+          tone="blue"
+          title={say('screens.NameCheck')}
+          hint={say('home.checkName')}
+          onPress={() => navigate('NameCheck')}
+        />
+      </RowGroup>
+    </>
+  );
+  // On a phone, “Needs you” has already named the matters that count.
+  const servicesLead = home.matters.length === 0 || (home.needs.count > 0 && !isDesktop);
+  return servicesLead ? (
+    <>
+      {services}
+      {work}
+    </>
+  ) : (
+    <Columns main={work} side={services} />
   );
 }

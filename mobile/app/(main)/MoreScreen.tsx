@@ -2,58 +2,81 @@ import { may } from '@mohar/domain/access/permissions';
 import { RELEASE } from '@mohar/domain/contract/release';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { AppText, Columns, ListRow, RowGroup, Screen, SectionCard } from '@/components/common';
+import {
+  ActionTile,
+  AppText,
+  Card,
+  Columns,
+  Grid,
+  ListRow,
+  RowGroup,
+  Screen,
+  SplitRow,
+} from '@/components/common';
 import { IdentityCard } from '@/components/shell/IdentityCard';
 import { LanguageSwitch } from '@/components/shell/LanguageSwitch';
+import { useAccounts } from '@/hooks/usePeople';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
-import { canOpen, type MenuGroup, moreMenuFor } from '@/lib/navigation/menu';
+import { type MenuEntry, moreMenuFor } from '@/lib/navigation/menu';
 import { navigate } from '@/lib/navigation/navigate';
 
 export default function MoreScreen(): ReactNode {
   const { role } = useUser();
-  const { isWide } = useResponsive();
+  const entries = useEntriesOfUse();
+  const places = entries.filter(({ group }) => group !== 'account');
+  const settings = entries.filter(({ group }) => group === 'account');
   const signOut = useSignOut();
-  const groups = moreMenuFor(role, isWide);
   return (
     <Screen title={say('screens.More')} subtitle={say('menu.hint.More')} overlap={<IdentityCard />}>
       <Columns
         main={
           <>
             {may({ role }, 'chooseLanguage') && (
-              <SectionCard
-                icon="language-outline"
-                title={say('common.language')}
-                hint={say('common.language.hint')}
-              >
-                <LanguageSwitch />
-              </SectionCard>
+              <Card>
+                <SplitRow minWidth={80} end={<LanguageSwitch />}>
+                  <AppText variant="strong" grow>
+                    {say('common.language')}
+                  </AppText>
+                </SplitRow>
+              </Card>
             )}
-            <MenuGroups groups={groups.filter(({ id }) => id !== 'support')} />
+            {places.length > 0 && (
+              <Grid minWidth={88} maxColumns={5}>
+                {places.map(({ screen, label, icon, tone }) => (
+                  <ActionTile
+                    key={screen}
+                    icon={icon}
+                    tone={tone}
+                    label={label}
+                    onPress={() => navigate(screen)}
+                  />
+                ))}
+              </Grid>
+            )}
+            <RowGroup>
+              {settings.map(({ screen, label, icon, tone }) => (
+                <ListRow
+                  key={screen}
+                  icon={icon}
+                  tone={tone}
+                  title={label}
+                  onPress={() => navigate(screen)}
+                />
+              ))}
+            </RowGroup>
           </>
         }
         side={
           <>
-            <MenuGroups groups={groups.filter(({ id }) => id === 'support')} />
-            {canOpen('MyData', role) && (
-              <RowGroup>
-                <ListRow
-                  icon="download-outline"
-                  tone="blue"
-                  title={say('screens.MyData')}
-                  hint={say('myData.hint')}
-                  onPress={() => navigate('MyData')}
-                />
-              </RowGroup>
-            )}
             <RowGroup>
               <ListRow icon="log-out-outline" title={say('devices.signOut')} onPress={signOut} danger />
               {may({ role }, 'deleteAccount') && (
                 <ListRow
                   icon="trash-outline"
                   title={say('myData.delete')}
-                  onPress={() => navigate('MyData')}
+                  onPress={() => navigate('DeleteAccount')}
                   danger
                 />
               )}
@@ -68,19 +91,13 @@ export default function MoreScreen(): ReactNode {
   );
 }
 
-function MenuGroups({ groups }: { groups: MenuGroup[] }): ReactNode {
-  return groups.map(({ title, entries }) => (
-    <RowGroup key={title} title={title}>
-      {entries.map(({ screen, label, hint, icon, tone }) => (
-        <ListRow
-          key={screen}
-          icon={icon}
-          tone={tone}
-          title={label}
-          hint={hint}
-          onPress={() => navigate(screen)}
-        />
-      ))}
-    </RowGroup>
-  ));
+function useEntriesOfUse(): MenuEntry[] {
+  const { isWide } = useResponsive();
+  const { role, email } = useUser();
+  const { accounts = [], invitations = [] } = useAccounts().data ?? {};
+  const isOfUse: Partial<Record<MenuEntry['screen'], boolean>> = {
+    Accounts: accounts.length + invitations.length > 1,
+    Password: email !== null,
+  };
+  return moreMenuFor(role, isWide).filter(({ screen }) => isOfUse[screen] ?? true);
 }

@@ -136,6 +136,7 @@ test('the export goes to the share sheet, and deleting needs a tick and then sig
     ),
   );
   expect(String(disk.get(shareAsync.mock.lastCall[0]))).toContain('/api/exports/1');
+  await press('Delete my account');
   await expectText('We cancel your upcoming call.');
 
   await press('Delete my account');

@@ -1,22 +1,24 @@
 import { type ReactNode, useState } from 'react';
-import { Notice } from '@/components/common';
+import { ListRow, RowGroup } from '@/components/common';
 import { useUser } from '@/hooks/useSession';
 import { ContactSheet } from './ContactSheet';
 import { say } from '@mohar/domain/wording/phrase';
 
-export function AskForEmail({ hasPaid }: { hasPaid: boolean }): ReactNode {
+export function AskForEmail(): ReactNode {
   const { email } = useUser();
   const [adding, setAdding] = useState(false);
-  if (email || !hasPaid) return null;
+  if (email) return null;
   return (
     <>
-      <Notice
-        tone="orange"
-        icon="mail-outline"
-        title={say('profile.email.add.title')}
-        message={say('profile.email.use')}
-        action={{ label: say('profile.email.add'), onPress: () => setAdding(true) }}
-      />
+      <RowGroup>
+        <ListRow
+          icon="mail-outline"
+          tone="orange"
+          title={say('profile.email.add.title')}
+          hint={say('profile.email.use')}
+          onPress={() => setAdding(true)}
+        />
+      </RowGroup>
       {adding && <ContactSheet kind="email" onClose={() => setAdding(false)} />}
     </>
   );

@@ -9,20 +9,18 @@ import { DocketCard } from './DocketCard';
 export function HomeDeadlines({ home: { docket, needs } }: { home: HomeOverview }): ReactNode {
   const today = useDocketDay(docket.today);
   // “Needs you” has the others.
-  const coming = docket.nearest.filter(
+  const next = docket.nearest.find(
     ({ matter, title }) =>
       !needs.items.some(({ matterId, what }) => matterId === matter.id && what === title),
   );
-  if (coming.length === 0) return null;
+  if (!next) return null;
   return (
     <Stack>
       <SectionHeading
         title={say('home.comingUp')}
         action={{ label: say('home.allDeadlines'), onPress: () => navigate('Deadlines') }}
       />
-      {coming.map((entry) => (
-        <DocketCard key={entry.id} entry={entry} today={today} asCard />
-      ))}
+      <DocketCard entry={next} today={today} asCard />
     </Stack>
   );
 }

@@ -3,34 +3,28 @@ import type { HomeOverview } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { GroupCard } from '@/components/brands/GroupCard';
-import { EmptyState, Grid, SectionHeading, Stack } from '@/components/common';
+import { SectionHeading, Stack } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
 import { LeadingMatter } from './LeadingMatter';
 
-export function ActiveMatters({ home: { matters } }: { home: HomeOverview }): ReactNode {
-  const [leading, ...others] = groupByBrand(matters);
+const CARDS_SHOWN = 2;
+
+export function ActiveMatters({ home: { matters, counts } }: { home: HomeOverview }): ReactNode {
+  const groups = groupByBrand(matters).slice(0, CARDS_SHOWN);
+  if (groups.length === 0) return null;
+  const viewAll = {
+    label: say('home.active.allOf', { count: counts.active }),
+    onPress: () => navigate('Matters', { status: 'active' }),
+  };
   return (
     <Stack>
       <SectionHeading
         title={say('home.active')}
-        action={{ label: say('home.active.all'), onPress: () => navigate('Matters') }}
+        action={counts.active > groups.flat().length ? viewAll : undefined}
       />
-      {leading ? (
-        <GroupCard group={leading} Alone={LeadingMatter} />
-      ) : (
-        <EmptyState
-          icon="checkmark-done-outline"
-          title={say('home.active.none')}
-          message={say('home.active.none.hint')}
-        />
-      )}
-      {others.length > 0 && (
-        <Grid minWidth={360} maxColumns={2}>
-          {others.map((group) => (
-            <GroupCard key={group[0].id} group={group} />
-          ))}
-        </Grid>
-      )}
+      {groups.map((group, index) => (
+        <GroupCard key={group[0].id} group={group} Alone={index === 0 ? LeadingMatter : undefined} />
+      ))}
     </Stack>
   );
 }

@@ -1,65 +1,28 @@
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText, Button, NavyCard, Row, Stack } from '@/components/common';
-import { radius, space } from '@/constants/layout';
+import { AppText, Button, Row, Stack } from '@/components/common';
 import { useResponsive } from '@/hooks/useResponsive';
-import { makeStyles } from '@/hooks/useTheme';
 import { navigate } from '@/lib/navigation/navigate';
 
-const STEPS = ['package', 'details', 'filing'] as const;
-
 export function FirstFiling(): ReactNode {
-  const styles = useStyles();
-  const { isWide } = useResponsive();
+  const Buttons = useResponsive().isWide ? Row : Stack;
   return (
     <>
-      <NavyCard style={styles.card}>
-        <AppText variant="title" color="onHeader" heading>
+      <Stack gap="xs">
+        <AppText variant="heading" weight="bold" color="link" heading>
           {say('home.first')}
         </AppText>
-        {STEPS.map((step, index) => (
-          <Row key={step}>
-            <View style={styles.number}>
-              <AppText variant="strong" color="onHeader" maxFontSizeMultiplier={1.3}>
-                {index + 1}
-              </AppText>
-            </View>
-            <Stack gap="xxs" grow>
-              <AppText variant="strong" color="onHeader">
-                {say(`home.first.${step}`)}
-              </AppText>
-              <AppText variant="caption" color="onHeaderMuted">
-                {say(`home.first.${step}.hint`)}
-              </AppText>
-            </Stack>
-          </Row>
-        ))}
+        <AppText color="body">{say('home.first.how')}</AppText>
+      </Stack>
+      <Buttons gap="xs">
         <Button
-          label={say('home.first.start')}
+          label={say('screens.NameCheck')}
+          icon="search"
           variant="accent"
-          compact={isWide}
-          onPress={() => navigate('Packages', { service: 'trademark' })}
+          onPress={() => navigate('NameCheck')}
         />
-      </NavyCard>
-      <Button label={say('guide.unsure')} variant="outlined" onPress={() => navigate('Guide')} />
-      <Button
-        label={say('tracking.add.prompt')}
-        variant="outlined"
-        onPress={() => navigate('TrackApplication')}
-      />
+        <Button label={say('guide.unsure')} variant="text" onPress={() => navigate('Guide')} />
+      </Buttons>
     </>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  card: { padding: 20, gap: space.lg },
-  number: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.headerControl,
-  },
-}));

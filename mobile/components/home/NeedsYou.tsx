@@ -1,7 +1,7 @@
 import { timeLeft } from '@mohar/domain/docket/wording';
 import type { HomeOverview, OwnerNeed } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import {
   AppText,
   Button,
@@ -9,13 +9,14 @@ import {
   Icon,
   type IconName,
   Row,
-  SectionCard,
   SideIcon,
   Stack,
   Touchable,
 } from '@/components/common';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import { navigate } from '@/lib/navigation/navigate';
+
+const SHOWN_AT_FIRST = 3;
 
 const ICONS: Partial<Record<OwnerNeed, IconName>> = {
   request: 'document-attach-outline',
@@ -26,15 +27,19 @@ const ICONS: Partial<Record<OwnerNeed, IconName>> = {
 
 export function NeedsYou({ home: { needs, docket } }: { home: HomeOverview }): ReactNode {
   const today = useDocketDay(docket.today);
-  if (needs.count === 0) return null;
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const shown = isUnfolded ? needs.items : needs.items.slice(0, SHOWN_AT_FIRST);
   return (
-    <SectionCard title={say('story.needs.title')} tone="orange" stripe>
-      {needs.items.map(({ matterId, title, niceClass, kind, what, dueOn }, index) => (
+    <>
+      <AppText variant="heading" weight="bold" color="link" heading>
+        {say('story.needs.title')}
+      </AppText>
+      {shown.map(({ matterId, title, niceClass, kind, what, dueOn }, index) => (
         <Fragment key={matterId}>
           {index > 0 && <Divider />}
           <Touchable onPress={() => navigate('Matter', { matterId })}>
             <Row>
-              <SideIcon icon={ICONS[kind] ?? 'create-outline'} tone="orange" size={44} />
+              <SideIcon icon={ICONS[kind] ?? 'create-outline'} tone="orange" size={40} solid={index === 0} />
               <Stack gap="xxs" grow>
                 <AppText variant="strong">{say(`story.needs.${kind}`, { what: what ?? '' })}</AppText>
                 <AppText variant="caption">
@@ -51,13 +56,13 @@ export function NeedsYou({ home: { needs, docket } }: { home: HomeOverview }): R
           </Touchable>
         </Fragment>
       ))}
-      {needs.count > needs.items.length && (
+      {needs.count > shown.length && (
         <Button
-          label={say('story.needs.more', { count: needs.count - needs.items.length })}
+          label={say('story.needs.more', { count: needs.count - shown.length })}
           variant="text"
-          onPress={() => navigate('Matters')}
+          onPress={() => (isUnfolded ? navigate('Matters') : setIsUnfolded(true))}
         />
       )}
-    </SectionCard>
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import type { ServiceType } from '@mohar/domain/catalogue/kinds';
 import { trackName } from '@mohar/domain/matters/wording';
 import { say } from '@mohar/domain/wording/phrase';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ActionTile, Grid, SectionHeading, Stack } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
+import { MoreServicesSheet } from './MoreServicesSheet';
 
 const TILES: ServiceType[] = ['trademark', 'copyright', 'patent', 'watch', 'renewal', 'consult'];
 
@@ -16,10 +17,14 @@ function openService(service: ServiceType): void {
 }
 
 export function ServiceTiles(): ReactNode {
+  const [showsMore, setShowsMore] = useState(false);
   return (
     <Stack>
-      <SectionHeading title={say('home.services')} />
-      <Grid minWidth={96} maxColumns={3}>
+      <SectionHeading
+        title={say('home.services')}
+        action={{ label: say('home.services.more'), onPress: () => setShowsMore(true) }}
+      />
+      <Grid minWidth={88}>
         {TILES.map((service) => (
           <ActionTile
             key={service}
@@ -30,6 +35,7 @@ export function ServiceTiles(): ReactNode {
           />
         ))}
       </Grid>
+      {showsMore && <MoreServicesSheet onClose={() => setShowsMore(false)} />}
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/colors';
 import type { ScreenName, ScreenParams } from './screens';
 
-const GROUPS = ['general', 'portfolio', 'practice', 'explore', 'account', 'support'] as const;
+const GROUPS = ['general', 'portfolio', 'practice', 'explore', 'account'] as const;
 
 type Destination = { [Name in ScreenName]: undefined extends ScreenParams[Name] ? Name : never }[ScreenName];
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
@@ -14,14 +14,12 @@ type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline`
 export interface MenuEntry {
   screen: Destination;
   label: string;
-  hint: string;
   icon: WithOutline<IconName>;
   tone: Tone;
   group: (typeof GROUPS)[number];
 }
 
 export interface MenuGroup {
-  id: MenuEntry['group'];
   title: string;
   entries: MenuEntry[];
 }
@@ -43,8 +41,8 @@ const ROWS = {
     ['Spending', 'wallet', 'teal'],
   ],
   practice: [
-    ['Clients', 'business', 'teal'],
     ['Inbox', 'file-tray-full', 'orange'],
+    ['Clients', 'business', 'teal'],
     ['Tasks', 'checkbox', 'teal'],
     ['Hearings', 'people', 'pink'],
     ['AssignedWatches', 'eye', 'amber'],
@@ -58,6 +56,7 @@ const ROWS = {
   ],
   account: [
     ['More', 'person-circle', 'green'],
+    ['Help', 'help-buoy', 'violet'],
     ['Profile', 'person', 'blue'],
     ['Team', 'people', 'blue'],
     ['People', 'people', 'pink'],
@@ -65,8 +64,8 @@ const ROWS = {
     ['NotificationSettings', 'notifications', 'orange'],
     ['Password', 'key', 'violet'],
     ['Devices', 'phone-portrait', 'teal'],
+    ['MyData', 'download', 'blue'],
   ],
-  support: [['Help', 'help-buoy', 'violet']],
 } satisfies Record<MenuEntry['group'], [Destination, MenuEntry['icon'], Tone][]>;
 
 const TABS: Record<Role, Destination[]> = {
@@ -83,25 +82,24 @@ const MENU = GROUPS.flatMap((group) =>
   ROWS[group].map(([screen, icon, tone]) => ({ screen, icon, tone, group })),
 );
 
-export function menuEntryOf(screen: string): Omit<MenuEntry, 'label' | 'hint'> | undefined {
+export function menuEntryOf(screen: string): Omit<MenuEntry, 'label'> | undefined {
   return MENU.find((entry) => entry.screen === screen);
 }
 
-export function canOpen(screen: ScreenName, role: Role): boolean {
+function canOpen(screen: ScreenName, role: Role): boolean {
   return routesFor(role).some(({ name }) => name === screen);
 }
 
 function entriesFor(role: Role): MenuEntry[] {
   return MENU.filter(({ screen }) => canOpen(screen, role)).map((entry) => ({
     ...entry,
+    group: entry.group === 'portfolio' && isStaff({ role }) ? 'practice' : entry.group,
     label: say(`screens.${entry.screen}`),
-    hint: say(`menu.hint.${entry.screen}`),
   }));
 }
 
 function grouped(entries: MenuEntry[]): MenuGroup[] {
   return GROUPS.map((id) => ({
-    id,
     title: say(`menu.${id}`),
     entries: entries.filter(({ group }) => group === id),
   })).filter((group) => group.entries.length > 0);
@@ -116,13 +114,14 @@ export function tabsFor(role: Role): MenuEntry[] {
   return TABS[role].flatMap((tab) => entries.filter(({ screen }) => screen === tab));
 }
 
-/** Settings and help stay behind More, so that the sidebar fits a laptop's screen. */
-function inSidebar({ screen, group }: Pick<MenuEntry, 'screen' | 'group'>): boolean {
-  return screen === 'More' || (group !== 'account' && group !== 'support');
+/** Settings, and what staff seldom open, stay behind More, so that the sidebar fits a laptop's screen. */
+function inSidebar({ screen, group }: Pick<MenuEntry, 'screen' | 'group'>, role: Role): boolean {
+  if (isStaff({ role }) && (group === 'explore' || screen === 'Availability')) return false;
+  return screen === 'More' || group !== 'account';
 }
 
 export function sidebarMenuFor(role: Role): MenuGroup[] {
-  return grouped(entriesFor(role).filter(inSidebar));
+  return grouped(entriesFor(role).filter((entry) => inSidebar(entry, role)));
 }
 
 const COPY_SCREENS: string[] = ['Copy', 'ReportCopy', 'OrderNotice'];
@@ -131,7 +130,7 @@ const WATCH_SCREENS: string[] = ['Watch', 'Alert', 'Oppose', 'OpposeByNumber', '
 /** The sidebar entry that a screen belongs under: its own, or the one whose path leads to it. */
 export function sectionOf(screen: string, role: Role): string | undefined {
   const own = menuEntryOf(screen);
-  if (own) return inSidebar(own) ? screen : 'More';
+  if (own) return inSidebar(own, role) ? screen : 'More';
   if (WATCH_SCREENS.includes(screen)) return isStaff({ role }) ? 'AssignedWatches' : 'Watches';
   if (COPY_SCREENS.includes(screen)) return 'Copies';
   if (screen === 'BookCall') return 'Calls';
@@ -141,8 +140,8 @@ export function sectionOf(screen: string, role: Role): string | undefined {
 }
 
 /** Whatever the tabs, or the sidebar, leave out. */
-export function moreMenuFor(role: Role, hasSidebar: boolean): MenuGroup[] {
-  return grouped(
-    entriesFor(role).filter((entry) => !(hasSidebar ? inSidebar(entry) : isTab(entry.screen, role))),
+export function moreMenuFor(role: Role, hasSidebar: boolean): MenuEntry[] {
+  return entriesFor(role).filter(
+    (entry) => !(hasSidebar ? inSidebar(entry, role) : isTab(entry.screen, role)),
   );
 }

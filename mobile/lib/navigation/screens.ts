@@ -76,6 +76,7 @@ export type ScreenParams = {
   Help: undefined;
   Legal: { document: string };
   MyData: undefined;
+  DeleteAccount: undefined;
 
   Console: { search?: string; view?: string } | undefined;
   Availability: undefined;

@@ -3,7 +3,6 @@ import { assignment } from './assignment';
 import { clients } from './clients';
 import { drafting } from './drafting';
 import { inbox } from './inbox';
-import { menu } from './menu';
 import { orders } from './orders';
 import { quotes } from './quotes';
 import { refunds } from './refunds';
@@ -20,7 +19,6 @@ export const staff = {
   ...clients,
   ...drafting,
   ...inbox,
-  ...menu,
   ...orders,
   ...quotes,
   ...refunds,
