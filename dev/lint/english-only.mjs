@@ -29,6 +29,7 @@ export const ENGLISH_ONLY = Object.values({
 
   forProgramsAndLogs: [
     'domain/consultations/room-contract.ts',
+    'domain/docket/calendar-contract.ts',
     'mobile/lib/offline/{migrations,records}.ts',
     'server/src/files/encryption.ts',
     'server/src/news/article-frame.ts',
@@ -41,7 +42,7 @@ export const ENGLISH_ONLY = Object.values({
     'mobile/components/docket/{DeadlineSheets,DocketHistory,OfferSheet,StepFields,StepSheets}.tsx',
     'mobile/components/matters/{CorrectionSheet,MoveSheet,TakeBackSheet}.tsx',
     'mobile/components/renewals/ExpiryControl.tsx',
-    'server/src/docket/{change-deadline,record-step}.ts',
+    'server/src/docket/{add-deadline,change-deadline,record-step,write-step}.ts',
     'server/src/matters/{advance-matter,correct-matter,take-back-move}.ts',
     'server/src/renewals/{follow-matters,set-expiry,update-registration}.ts',
   ],

@@ -7,7 +7,7 @@ import {
   startOfDayInIndia,
 } from '../india/dates';
 import { say } from '../wording/phrase';
-import type { Leave } from './contract';
+import type { Leave } from './availability-contract';
 import { DAY_MINUTES, type Span } from './hours';
 
 export const NOTICE_CHOICES = [

@@ -1,8 +1,8 @@
+import { NOTICE_SENT } from '../docket/dependants';
 import type { Step } from '../docket/steps';
 import { isNotice, isWithOffice } from '../matters/status';
 import type { MatterDetail } from '../overview/contract';
 
-const SENT: Step[] = ['takedown_sent', 'notice_sent'];
 export const SETBACKS: Step[] = ['notice_ignored', 'notice_rejected', 'listing_restored'];
 
 /** `unanswered` needs nobody to record it: the time to answer has simply run out. */
@@ -14,7 +14,7 @@ export function setbackOf({ kind, status, docket }: MatterDetail): 'unanswered' 
     ({ party, rule }) => party === 'other_side' || rule === 'missing_date',
   );
   const isUndecided = docket.steps.every(
-    ({ step }) => SENT.includes(step) || (kind === 'takedown' && step === 'notice_answered'),
+    ({ step }) => NOTICE_SENT.includes(step) || (kind === 'takedown' && step === 'notice_answered'),
   );
   return isUndecided && !isAwaited ? 'unanswered' : null;
 }
@@ -30,7 +30,7 @@ const AFTER: Partial<Record<Step, Step[]>> = {
 /** What the expert usually records next on a notice, likeliest first. */
 export function usuallyNextOnNotice(matter: MatterDetail): Step[] {
   const [latest] = matter.docket.steps;
-  if (!latest) return SENT;
+  if (!latest) return NOTICE_SENT;
   if (setbackOf(matter) === 'unanswered')
     return ['notice_ignored', 'listing_removed', 'copy_stopped', 'notice_answered'];
   return AFTER[latest.step] ?? ['copy_stopped', 'suit_filed'];

@@ -2,7 +2,7 @@ import { isLost } from '../matters/status';
 import type { DatedStep } from './count-deadlines';
 import { type Step, STEPS } from './steps';
 
-const SENT: Step[] = ['takedown_sent', 'notice_sent'];
+export const NOTICE_SENT: Step[] = ['takedown_sent', 'notice_sent'];
 
 /** What each step answers or carries on from. Any one of them will do. */
 export const BUILDS_ON: Partial<Record<Step, Step[]>> = {
@@ -25,14 +25,14 @@ export const BUILDS_ON: Partial<Record<Step, Step[]>> = {
   review_dismissed: ['review_filed'],
   appeal_allowed: ['appeal_filed'],
   appeal_dismissed: ['appeal_filed'],
-  notice_answered: SENT,
-  notice_ignored: SENT,
-  notice_rejected: SENT,
-  listing_removed: SENT,
+  notice_answered: NOTICE_SENT,
+  notice_ignored: NOTICE_SENT,
+  notice_rejected: NOTICE_SENT,
+  listing_removed: NOTICE_SENT,
   listing_restored: ['listing_removed'],
-  suit_filed: SENT,
-  court_order_served: SENT,
-  copy_stopped: SENT,
+  suit_filed: NOTICE_SENT,
+  court_order_served: NOTICE_SENT,
+  copy_stopped: NOTICE_SENT,
 };
 
 function buildsOn(later: DatedStep, earlier: DatedStep): boolean {

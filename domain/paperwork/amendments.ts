@@ -5,7 +5,6 @@ import { RIGHTS } from '../rights/rights';
 import { phrase, type Phrase, say, type Words } from '../wording/phrase';
 
 export const AMENDMENT_STATUSES = ['pending', 'approved', 'change_asked'] as const;
-export type AmendmentStatus = (typeof AMENDMENT_STATUSES)[number];
 
 /** `from` is null for a particular that was added, and `to` for one that was removed. */
 export interface Change {

@@ -1,4 +1,4 @@
-import type { availabilityApi } from '@mohar/domain/consultations/contract';
+import type { availabilityApi } from '@mohar/domain/consultations/availability-contract';
 import { availabilityService } from '@/services/consultationsApi';
 import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './useApi';
 

@@ -1,4 +1,5 @@
-import type { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import type { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import type { docketApi } from '@mohar/domain/docket/contract';
 import type { DocketFilters } from '@mohar/domain/docket/filters';
 import type { quotesApi } from '@mohar/domain/docket/quotes';
 import { say } from '@mohar/domain/wording/phrase';

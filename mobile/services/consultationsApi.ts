@@ -1,4 +1,5 @@
-import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { roomApi } from '@mohar/domain/consultations/room-contract';
 import { serviceFor } from '@/lib/api/service';
 

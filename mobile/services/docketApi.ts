@@ -1,4 +1,5 @@
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { quotesApi } from '@mohar/domain/docket/quotes';
 import { serviceFor } from '@/lib/api/service';
 

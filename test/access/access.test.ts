@@ -4,7 +4,7 @@ import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
 import { pathOf } from '@mohar/domain/contract/endpoint';
 import { SOCKET_SIGNED_OUT } from '@mohar/domain/contract/socket';
 import { accountsApi } from '@mohar/domain/accounts/contract';
-import { calendarApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
 import { MINUTE_MS } from '@mohar/domain/india/dates';
 import { privacyApi } from '@mohar/domain/privacy/contract';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';

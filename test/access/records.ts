@@ -1,7 +1,9 @@
 import { consoleApi } from '@mohar/domain/console/contract';
-import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { roomApi } from '@mohar/domain/consultations/room-contract';
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { PROOF_OF_USE } from '@mohar/domain/drafting/evidence';
 import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';

@@ -1,5 +1,6 @@
 import { consoleApi } from '@mohar/domain/console/contract';
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { documentsApi } from '@mohar/domain/documents/contract';
 import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { invoicesApi } from '@mohar/domain/invoices/contract';

@@ -1,4 +1,5 @@
-import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { DAY_MINUTES, WEEKDAYS, withSpans } from '@mohar/domain/consultations/hours';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { addDays, addMilliseconds, dayInIndia, MINUTE_MS } from '@mohar/domain/india/dates';

@@ -1,4 +1,4 @@
-import type { Availability } from '@mohar/domain/consultations/contract';
+import type { Availability } from '@mohar/domain/consultations/availability-contract';
 import { NOTICE_CHOICES } from '@mohar/domain/consultations/hours-wording';
 import { counted } from '@mohar/domain/wording/counted';
 import type { ReactNode } from 'react';

@@ -1,4 +1,5 @@
-import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { USUAL_SCHEDULE } from '@mohar/domain/consultations/hours';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { conflict } from '@mohar/domain/contract/refusal';

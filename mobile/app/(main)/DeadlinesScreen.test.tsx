@@ -1,5 +1,6 @@
 import { consoleApi } from '@mohar/domain/console/contract';
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';

@@ -1,4 +1,4 @@
-import { availabilityApi, type Leave } from '@mohar/domain/consultations/contract';
+import { availabilityApi, type Leave } from '@mohar/domain/consultations/availability-contract';
 import { describeLeave } from '@mohar/domain/consultations/hours-wording';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { dayInIndia } from '@mohar/domain/india/dates';

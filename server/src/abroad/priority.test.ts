@@ -1,7 +1,8 @@
 import { abroadApi } from '@mohar/domain/abroad/contract';
 import { priorityStanding } from '@mohar/domain/abroad/standing';
 import { consoleApi } from '@mohar/domain/console/contract';
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { docketedMatter, goToDay, newsFor } from '@mohar/test/support/docket';

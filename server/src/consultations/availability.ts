@@ -1,4 +1,4 @@
-import type { Availability, availabilityApi } from '@mohar/domain/consultations/contract';
+import type { Availability, availabilityApi } from '@mohar/domain/consultations/availability-contract';
 import { type Schedule, USUAL_SCHEDULE, WEEKDAYS } from '@mohar/domain/consultations/hours';
 import { isWithinHours } from '@mohar/domain/consultations/slots';
 import type { InputOf } from '@mohar/domain/contract/endpoint';

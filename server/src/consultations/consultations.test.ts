@@ -1,5 +1,6 @@
 import { chatApi } from '@mohar/domain/chat/contract';
-import { availabilityApi, consultationEvents, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationEvents, consultationsApi } from '@mohar/domain/consultations/contract';
 import { formatTime } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';

@@ -1,4 +1,5 @@
-import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { memberLeft } from '../accounts/memberships';
 import { matterMoved } from '../matters/move-matter';

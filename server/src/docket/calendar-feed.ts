@@ -1,9 +1,10 @@
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
 import { inLanguage } from '@mohar/domain/wording/current-language';
 import { say, word } from '@mohar/domain/wording/phrase';
 import { pathOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
-import { calendarApi, type DocketEntry } from '@mohar/domain/docket/contract';
+import type { DocketEntry } from '@mohar/domain/docket/contract';
 import { describeBasis, explainDeadline, readerOf } from '@mohar/domain/docket/wording';
 import { addDays } from '@mohar/domain/india/dates';
 import { matterLink } from '@mohar/domain/matters/status';

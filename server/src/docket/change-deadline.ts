@@ -1,12 +1,10 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
 import type { docketApi } from '@mohar/domain/docket/contract';
-import { MAX_PER_MATTER } from '@mohar/domain/docket/matter-part';
 import { nextReminderDay } from '@mohar/domain/docket/reminders';
 import { describeDue } from '@mohar/domain/docket/wording';
 import { dayInIndia } from '@mohar/domain/india/dates';
-import { requireOpenFile } from '@mohar/domain/matters/moves';
-import { lines, linesIfAny, typed } from '@mohar/domain/wording/compose';
+import { lines, typed } from '@mohar/domain/wording/compose';
 import { phrase, word, type Phrase } from '@mohar/domain/wording/phrase';
 import type { Updateable } from 'kysely';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
@@ -14,9 +12,7 @@ import { lockMatterFor, type Matter } from '../matters/find-matter';
 import type { Deadlines } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
-import { tellOfChange } from './notices';
 import { lockDocket, recountDocket } from './recount-docket';
-import { keepSummaries } from '../matters/keep-summaries';
 
 type Params = InputOf<typeof docketApi.reopenDeadline>['params'];
 
@@ -106,53 +102,5 @@ export function reopenDeadline(work: Work, actorId: string, params: Params): Pro
       headline: phrase('docket.deadlineReopened'),
       body: describeDue(deadline),
     };
-  });
-}
-
-export function addDeadline(
-  work: Work,
-  actorId: string,
-  { params: { matterId }, body }: InputOf<typeof docketApi.addDeadline>,
-): Promise<void> {
-  return inTransaction(work, async (work) => {
-    const matter = await lockMatterFor(work, actorId, matterId);
-    requireOpenFile(matter);
-    const added = await work.db
-      .selectFrom('deadlines')
-      .select(['title', 'dueOn', 'closedAt'])
-      .where('matterId', '=', matterId)
-      .where('key', 'is', null)
-      .execute();
-    if (
-      added.some(
-        ({ title, dueOn, closedAt }) => word(title) === body.title && dueOn === body.dueOn && !closedAt,
-      )
-    )
-      return;
-    if (added.length >= MAX_PER_MATTER)
-      throw conflict('too_many', `A matter takes at most ${MAX_PER_MATTER} added deadlines`);
-
-    const words = { title: typed(body.title), ifMissed: linesIfAny(body.ifMissed) };
-    const remindOn = nextReminderDay({ ...body, rule: null }, dayInIndia(work.now));
-    const deadline = await work.db
-      .insertInto('deadlines')
-      .values({
-        ...words,
-        matterId,
-        ownerId: matter.userId,
-        party: body.party,
-        countedOn: body.dueOn,
-        remindOn,
-      })
-      .returningAll()
-      .$castTo<DeadlineRow>()
-      .executeTakeFirstOrThrow();
-    await addTimelineEntry(work, matter, {
-      title: phrase('docket.deadlineAdded'),
-      note: describeDue(deadline),
-      actorId,
-    });
-    await keepSummaries(work, [matterId]);
-    await tellOfChange(work, matter, { actorId }, { fresh: [deadline], gone: [] });
   });
 }

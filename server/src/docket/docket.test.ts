@@ -1,4 +1,5 @@
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';

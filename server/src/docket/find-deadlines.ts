@@ -15,6 +15,10 @@ export function isRunning(today: Day | Expression<Day>): RawBuilder<boolean> {
   return sql`(deadlines.closed_at is null and (not deadlines.lapses or deadlines.due_on >= ${today}))`;
 }
 
+/** Not counted by a rule, nor kept for an order or a filing abroad. */
+export const standsAlone = sql<boolean>`(deadlines.key is null
+  and deadlines.order_id is null and deadlines.foreign_filing_id is null)`;
+
 /** An option concerns the firm only once its client has asked about it. */
 export const concernsFirm = sql<boolean>`(not deadlines.is_option
   or exists (select from abroad_plans where abroad_plans.matter_id = deadlines.matter_id))`;

@@ -7,6 +7,7 @@ import { phrase } from '@mohar/domain/wording/phrase';
 import type { Matter } from '../matters/find-matter';
 import type { MatterMove } from '../matters/move-matter';
 import type { Work } from '../platform/work';
+import { standsAlone } from './find-deadlines';
 import { readSteps } from './read-facts';
 import { recountDocket } from './recount-docket';
 import { standsInTheWay, strikeStep } from './take-back-step';
@@ -48,8 +49,6 @@ async function followClosing({ db, now }: Work, matter: Matter): Promise<void> {
         : { closedAt: null, outcome: null, remindOn: dayInIndia(now) },
     )
     .where((where) => where.and({ matterId: matter.id, closedByHand: false }))
-    .where('key', 'is', null)
-    .where('foreignFilingId', 'is', null)
-    .where('orderId', 'is', null)
+    .where(standsAlone)
     .execute();
 }

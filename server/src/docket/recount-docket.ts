@@ -111,7 +111,7 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
   if (counted.length === 0) return { fresh: abroad.fresh, gone };
 
   const rows = allotCover(counted, await readCredits(work, matter.id)).map((deadline) =>
-    rowOf(matter, deadline, dayInIndia(work.now)),
+    deadlineRowOf(matter, deadline, dayInIndia(work.now)),
   );
   const replacements = Object.keys(rows[0] ?? {}).map((column) => [column, sql.ref(`excluded.${column}`)]);
   const saved = await work.db
@@ -150,7 +150,7 @@ async function removeBaseless(work: Work, matter: Matter, baseless: DeadlineRow[
   return gone;
 }
 
-export function rowOf(
+export function deadlineRowOf(
   { id: matterId, userId: ownerId, isTracked, isBilledOutside }: Matter,
   { stored, wasPutOff, isCovered, ...counted }: Recounted,
   today: Day,

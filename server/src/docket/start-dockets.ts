@@ -10,7 +10,7 @@ import { inTurns } from '../platform/in-turns';
 import { insertRows } from '../platform/insert-rows';
 import type { Work } from '../platform/work';
 import { recordFacts } from './read-facts';
-import { rowOf } from './recount-docket';
+import { deadlineRowOf } from './recount-docket';
 
 /** The first count for matters just added, which have no family, orders or deadlines to read. It tells nobody. */
 export async function startDockets(
@@ -23,7 +23,7 @@ export async function startDockets(
       const counted = countDeadlines({ ...recordFacts(matter, []), steps, closedByHand: {} })
         .filter((deadline) => isNear(deadline, today))
         .map((deadline) => ({ ...deadline, closedAt: deadline.outcome ? work.now : null }));
-      return allotCover(counted, []).map((deadline) => rowOf(matter, deadline, today));
+      return allotCover(counted, []).map((deadline) => deadlineRowOf(matter, deadline, today));
     });
     await insertRows(work, 'deadlines', rows);
     const ids = some.map(({ matter }) => matter.id);

@@ -1,4 +1,3 @@
-import { notFound } from '@mohar/domain/contract/refusal';
 import { draftingApi } from '@mohar/domain/drafting/contract';
 import { EVIDENCE_FILE_NAMES } from '@mohar/domain/drafting/evidence';
 import { firstDraftName } from '@mohar/domain/drafting/manuscripts';
@@ -6,10 +5,9 @@ import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import { documentUsesWanted } from '../documents/document-uses';
 import { FileStore } from '../files/file-store';
 import { fileHeaders } from '../files/send-file';
-import { findMatterFor, type Matter } from '../matters/find-matter';
+import { findMatter, findMatterFor } from '../matters/find-matter';
 import { keepChasing } from '../notifications/chase';
 import type { FeatureHost } from '../platform/feature-host';
-import type { Work } from '../platform/work';
 import { requireAnnexures } from './annexures';
 import { answerVersion, sendVersion, withdrawVersion } from './approve-versions';
 import { disclosureChase } from './chase-disclosures';
@@ -19,14 +17,6 @@ import { readWording, setAuthority, setClause } from './firm-wording';
 import { addVersion, findUsesAsVersions, readVersionText, removeVersion } from './keep-versions';
 import { readCaseFile } from './read-case-file';
 import { readDesk, requireBrief, writeFirstDraft } from './write-first-draft';
-
-function findLinkedMatter({ db }: Work, matterId: string): Promise<Matter> {
-  return db
-    .selectFrom('matters')
-    .selectAll()
-    .where('id', '=', matterId)
-    .executeTakeFirstOrThrow(() => notFound('matter'));
-}
 
 export function registerDrafting(host: FeatureHost): void {
   const { routes, links, hooks } = host;
@@ -43,7 +33,7 @@ export function registerDrafting(host: FeatureHost): void {
     return links.make(draftingApi.firstDraft, { params, query }, work);
   });
   routes.handle(draftingApi.firstDraft, async ({ work, params: { matterId, frame }, query, reply }) => {
-    const matter = await findLinkedMatter(work, matterId);
+    const matter = await findMatter(work, matterId);
     const brief = await requireBrief(work, await readCaseFile(work, matter, firm), frame, query);
     const docx = await writeFirstDraft(frame, brief);
     reply.headers(fileHeaders(firstDraftName(frame, matter.title), MIME_TYPES.docx));
@@ -75,7 +65,7 @@ export function registerDrafting(host: FeatureHost): void {
   });
   routes.handle(draftingApi.evidence, async ({ work, params, query, reply }) => {
     const bind = query.of === 'copy' ? bindAnnexures : bindEvidence;
-    const pdf = await bind(work, files, await findLinkedMatter(work, params.matterId));
+    const pdf = await bind(work, files, await findMatter(work, params.matterId));
     reply.headers(fileHeaders(EVIDENCE_FILE_NAMES[query.of], MIME_TYPES.pdf));
     return pdf;
   });

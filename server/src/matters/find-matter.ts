@@ -51,7 +51,12 @@ export function lockMatterFor(work: Work, person: Person, matterId: string): Pro
   return takeMatter(selectMatterFor(work, person, matterId).forNoKeyUpdate());
 }
 
-/** With no access check: for the admin, jobs and hooks. */
+/** With no access check: for the admin, jobs, hooks and signed links. */
+export function findMatter(work: Work, matterId: string): Promise<Matter> {
+  return takeMatter(selectMatter(work, matterId));
+}
+
+/** The same, locked. */
 export function lockMatter(work: Work, matterId: string): Promise<Matter> {
   return takeMatter(selectMatter(work, matterId).forNoKeyUpdate());
 }

@@ -10,7 +10,7 @@ import { listRefunds } from '../orders/manage-refunds';
 import type { Actor, Work } from '../platform/work';
 import { registerCoverage } from '../register/register-coverage';
 import { listTransfers } from '../transfers/find-transfers';
-import { listReviews } from '../watch/conflict-reviews';
+import { listReviews } from '../watch/decide-reviews';
 import { listWatches } from '../watch/find-watches';
 import { listFailedJobs } from './failed-jobs';
 

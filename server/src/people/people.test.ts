@@ -5,7 +5,7 @@ import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { pathOf } from '@mohar/domain/contract/endpoint';
 import { connectionEvents } from '@mohar/domain/contract/socket';
-import { calendarApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
 import { documentsApi } from '@mohar/domain/documents/contract';
 import { DAY_MS } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';

@@ -1,6 +1,5 @@
-import { FIRM_FIELDS, type ImportChoices, type SheetField } from '@mohar/domain/portfolio/contract';
-import { headerKey, type TableColumn, type TableColumns } from '../tables/find-header';
-import { writeCsv } from '../tables/write-csv';
+import type { SheetField } from '@mohar/domain/portfolio/contract';
+import type { TableColumns } from '../tables/find-header';
 import { DOCKET_COLUMNS } from './docket-columns';
 import { dateHeaders, named, numberHeaders } from './header-forms';
 
@@ -196,52 +195,3 @@ export const PORTFOLIO_COLUMNS = {
 } satisfies TableColumns<SheetField | 'patentNo' | 'copyrightNo' | 'designNo' | 'ofMark' | 'ofDesign'>;
 
 export type PortfolioColumn = keyof typeof PORTFOLIO_COLUMNS;
-
-/** A column that a person has named is read as that and nothing else. */
-export function columnsAsChosen(chosen: ImportChoices['columns']): TableColumns<PortfolioColumn> {
-  const taken = new Set(chosen?.map(({ header }) => headerKey(header)));
-  const columns = Object.entries<TableColumn>(PORTFOLIO_COLUMNS).map(([key, { headers, optional }]) => {
-    const own = (chosen ?? []).filter(
-      ({ field }) => field === key || (field === 'applicationNo' && key === 'registrationNo'),
-    );
-    const usual = headers.filter((header) => !taken.has(headerKey(header)));
-    const [first, last] = [
-      own.filter(({ field }) => field === key),
-      own.filter(({ field }) => field !== key),
-    ];
-    return [
-      key,
-      {
-        optional,
-        headers: [...first.map(({ header }) => header), ...usual, ...last.map(({ header }) => header)],
-      },
-    ];
-  });
-  return Object.fromEntries(columns);
-}
-
-const IN_TEMPLATE = [
-  'title',
-  'type',
-  'registrationNo',
-  'niceClass',
-  'filedOn',
-  'registeredOn',
-  'expiresOn',
-  'paidUntil',
-  'status',
-  'noticeOn',
-  'hearingOn',
-  'nextAction',
-  'dueOn',
-  'reference',
-] as const;
-
-/** It has no sample row, since one left in would be imported. */
-export function portfolioTemplate(forFirm: boolean): string {
-  const fields = [...(forFirm ? FIRM_FIELDS : []), ...IN_TEMPLATE];
-  return writeCsv(
-    fields.map((field) => PORTFOLIO_COLUMNS[field].headers[0]),
-    [],
-  );
-}

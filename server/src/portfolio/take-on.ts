@@ -1,4 +1,5 @@
 import { phrase } from '@mohar/domain/wording/phrase';
+import { standsAlone } from '../docket/find-deadlines';
 import { recountDocket } from '../docket/recount-docket';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { assignMatter } from '../matters/assign-matter';
@@ -18,9 +19,7 @@ async function setTracked(work: Work, matter: Matter, isTracked: boolean): Promi
     .updateTable('deadlines')
     .set({ party })
     .where((where) => where.and({ matterId: matter.id, party: from }))
-    .where('key', 'is', null)
-    .where('foreignFilingId', 'is', null)
-    .where('orderId', 'is', null)
+    .where(standsAlone)
     .execute();
   await recountDocket(work, matter, { actorId: null });
 }

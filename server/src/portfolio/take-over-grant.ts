@@ -4,7 +4,6 @@ import { shortNoticeWarning } from '@mohar/domain/docket/add-ons';
 import { addOnFor } from '@mohar/domain/docket/cover';
 import { addOnIntake } from '@mohar/domain/docket/contract';
 import { QUOTED } from '@mohar/domain/docket/quotes';
-import { nextReminderDay } from '@mohar/domain/docket/reminders';
 import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { matterLink } from '@mohar/domain/matters/status';
 import { naturePhrase, recordPhrases } from '@mohar/domain/matters/wording';
@@ -12,6 +11,7 @@ import { canBeTakenOver } from '@mohar/domain/portfolio/take-over';
 import { phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import { findPackage } from '../catalogue/find-packages';
+import { addFirmDeadline } from '../docket/add-deadline';
 import { addOnGrant } from '../docket/add-on-grant';
 import { findRunning } from '../docket/find-deadlines';
 import { chooseExpert } from '../experts/find-experts';
@@ -71,20 +71,11 @@ async function takeOver(work: Work, order: OrderRow): Promise<Matter> {
   );
   const usual = addDays(today, DAYS_TO_RECORD_AGENT);
   const dueOn = due && due.dueOn < usual ? due.dueOn : usual;
-  await work.db
-    .insertInto('deadlines')
-    .values({
-      matterId: matter.id,
-      ownerId: matter.userId,
-      title: AGENT_TASK,
-      basis: phrase('tracking.takeOver.basis'),
-      ifMissed: phrase('tracking.takeOver.ifMissed'),
-      party: 'expert',
-      isMinor: true,
-      countedOn: dueOn,
-      remindOn: nextReminderDay({ dueOn, party: 'expert', rule: null }, today),
-    })
-    .execute();
+  await addFirmDeadline(work, matter, dueOn, {
+    title: AGENT_TASK,
+    basis: phrase('tracking.takeOver.basis'),
+    ifMissed: phrase('tracking.takeOver.ifMissed'),
+  });
   await takeOn(work, matter, expertId, { isBilledOutside: false });
   await raiseRequests(work, { id: expertId }, matter.id, [
     {

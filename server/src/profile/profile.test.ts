@@ -1,6 +1,6 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { TERMS_VERSION } from '@mohar/domain/accounts/terms';
-import { calendarApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { profileApi } from '@mohar/domain/profile/contract';
 import { newEmail, newPhone } from '@mohar/test/support/server';

@@ -1,5 +1,5 @@
 import { consoleApi } from '@mohar/domain/console/contract';
-import { availabilityApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
 import { expertsApi } from '@mohar/domain/experts/contract';
 import { newsApi } from '@mohar/domain/news/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';

@@ -1,6 +1,7 @@
 import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
 import { consoleApi } from '@mohar/domain/console/contract';
-import { calendarApi, docketApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';

@@ -12,7 +12,7 @@ import {
 } from '@mohar/domain/watch/opposition';
 import { phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
-import { addStep } from '../docket/record-step';
+import { addStep } from '../docket/write-step';
 import { abandonRefundedMatter, openMatter } from '../matters/open-matter';
 import type { Grant } from '../orders/grant';
 import { asAccount } from '../platform/access/members';

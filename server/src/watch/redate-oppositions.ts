@@ -3,7 +3,7 @@ import { lastDayToOppose } from '@mohar/domain/watch/opposition';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import { readSteps } from '../docket/read-facts';
-import { redate } from '../docket/record-step';
+import { redateStep } from '../docket/write-step';
 import { lockMatterFor } from '../matters/find-matter';
 import { asAccount } from '../platform/access/members';
 import { toJson } from '../platform/database';
@@ -38,6 +38,6 @@ export async function redateOppositions(work: Work, before: AlertRow, advertised
     );
     if (!counted) continue;
     const matter = await lockMatterFor(work, asAccount(before.userId), id);
-    await redate(work, matter, null, counted, { step: counted.step, happenedOn: advertisedOn });
+    await redateStep(work, matter, null, counted, { step: counted.step, happenedOn: advertisedOn });
   }
 }

@@ -1,6 +1,6 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { TERMS_VERSION } from '@mohar/domain/accounts/terms';
-import { calendarApi } from '@mohar/domain/docket/contract';
+import { calendarApi } from '@mohar/domain/docket/calendar-contract';
 import { newsApi } from '@mohar/domain/news/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { privacyApi } from '@mohar/domain/privacy/contract';

@@ -1,5 +1,6 @@
 import { chatApi, chatEvents } from '@mohar/domain/chat/contract';
-import { availabilityApi, consultationsApi } from '@mohar/domain/consultations/contract';
+import { availabilityApi } from '@mohar/domain/consultations/availability-contract';
+import { consultationsApi } from '@mohar/domain/consultations/contract';
 import { WEEKDAYS, withSpans } from '@mohar/domain/consultations/hours';
 import { roomApi, roomEvents } from '@mohar/domain/consultations/room-contract';
 import { applicant, either, expert, type Facts } from '../rule';

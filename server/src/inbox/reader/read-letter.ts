@@ -3,7 +3,8 @@ import { addYears } from '@mohar/domain/india/dates';
 import { chooseHearing, chooseOwnDate, chooseSealing, withSense } from './choose-dates';
 import { type SensedDate, senseDates } from './date-senses';
 import { chooseNumber, findOtherApplication, findRegistrationNo } from './find-numbers';
-import { judgeKind, judgeRight } from './judge-paper';
+import { judgeKind } from './judge-kind';
+import { judgeRight } from './judge-right';
 import { agreed, type PaperText } from './paper-text';
 import { citationsStart, readCited, readGrounds } from './read-objections';
 import {

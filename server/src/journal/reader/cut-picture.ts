@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import type { PDFPageProxy } from 'unpdf/pdfjs';
+import type { Box } from '../../pictures/pixels';
 import { drawArea } from './draw-area';
 import type { Area } from './layout';
 import { type PdfFile, pdfjs } from './pdf-file';
@@ -11,13 +12,6 @@ interface Pixels {
   height: number;
   kind: number;
   data: Uint8Array;
-}
-
-interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
 }
 
 interface Placed extends Box {
