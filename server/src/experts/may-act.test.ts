@@ -18,7 +18,9 @@ import { dropIn, savedMail, waitingFor } from '@mohar/test/support/papers';
 import { newEmail } from '@mohar/test/support/server';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { advertise, watching } from '@mohar/test/support/watch';
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
+import { clientsBehind } from './may-act';
 
 const server = await serverForFile();
 const admin = await server.admin({ email: newEmail() });
@@ -181,6 +183,22 @@ test("an application filed elsewhere in a client's name waits too, unless the ad
   await expect(assign(matterId, meera)).rejects.toMatchObject(refusedAs('barred_by_conflict'));
   await decide('namesake');
   expect(await assign(matterId, meera)).toMatchObject({ status: 'in_review' });
+});
+
+test.each([
+  ['Rao Foods Pvt. Ltd.', 'RAO FOODS (P) LTD', true],
+  ['Rao Foods (P.) Ltd.', 'RAO FOODS PRIVATE LIMITED', true],
+  ['Rao Foods P. Ltd.', 'Rao Foods (P) Limited', true],
+  ['Rao Foods', 'RAO FOODS (OPC) PRIVATE LIMITED', true],
+  ['Rao Foods Pvt. Ltd.', 'RAO FOODS PRIV ATE LIMI TED', true],
+  ['Asha Rao', 'MISS ASHA RAO SOLE PROPRIETOR OF NYM', true],
+  ['Rao Foods Pvt. Ltd.', 'P RAO FOODS LTD', false],
+])('the conflict check takes %s for %s: %s', async (ownerName, printed, isClient) => {
+  const { owner } = await paidMatter(server, { intake: { ownerName } });
+  const behind = clientsBehind(sql.lit(null), sql.val(printed)).as('behind');
+  expect(await server.db.selectFrom(behind).select('clientId').execute()).toEqual(
+    isClient ? [{ clientId: owner.id }] : [],
+  );
 });
 
 test.each([

@@ -19,7 +19,7 @@ export function clientsBehind(
   right: Right = 'trademark',
 ): RawBuilder<{ clientId: string; threadId: string | null }> {
   const names = sql`array(
-    select party_key(part) from regexp_split_to_table(${proprietor}, 'trading as|t/a|proprietor of|[,;]', 'i') as part)`;
+    select party_key(part) from regexp_split_to_table(${proprietor}, 'trading as|t/a|(sole )?proprietor of|[,;]', 'i') as part)`;
   return sql`(
     select user_id as client_id, case when status <> 'registered' then thread_id end as thread_id from matters
     where type = ${sql.lit(right)} and kind = 'application' and ${applicationNo} in (application_no, registration_no)
