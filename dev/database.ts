@@ -13,14 +13,14 @@ function urlOf(database: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: `/${database}` }).href;
 }
 
-async function run(connectionString: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
+export async function runSql<Row extends object>(databaseUrl: string, statements: string): Promise<Row[]> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query<Row>(statements).finally(() => client.end())).rows;
 }
 
 async function createDatabase(name: string, template = 'template0'): Promise<void> {
-  await run(
+  await runSql(
     urlOf('postgres'),
     `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
   ).catch((error: unknown) => {
@@ -30,7 +30,7 @@ async function createDatabase(name: string, template = 'template0'): Promise<voi
 
 export async function createDatabaseIfMissing(): Promise<void> {
   try {
-    await run(DATABASE_URL, 'select');
+    await runSql(DATABASE_URL, 'select');
   } catch (error) {
     if ((error as pg.DatabaseError).code !== NO_SUCH_DATABASE) throw databaseUnreachable(error);
     await createDatabase(decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1)));
@@ -43,9 +43,15 @@ export interface ThrowAwayDatabase {
   drop(): Promise<void>;
 }
 
-/** A database on the same server: empty, or a copy of the one named `template`. */
+async function dropWithCopies(name: string): Promise<void> {
+  const named = `select datname from pg_database where starts_with(datname, '${name}')`;
+  for (const { datname } of await runSql<{ datname: string }>(urlOf('postgres'), named))
+    await runSql(urlOf('postgres'), `drop database if exists ${datname} with (force)`);
+}
+
+/** A database on the same server: empty, or a copy of the throw-away one named `template`, which it cannot outlast. */
 export async function createThrowAwayDatabase(template?: string): Promise<ThrowAwayDatabase> {
-  const name = `mohar_scratch_${randomBytes(6).toString('hex')}`;
+  const name = `${template ?? 'mohar_scratch'}_${randomBytes(6).toString('hex')}`;
   await createDatabase(name, template);
-  return { name, url: urlOf(name), drop: () => run(urlOf('postgres'), `drop database ${name} with (force)`) };
+  return { name, url: urlOf(name), drop: () => dropWithCopies(name) };
 }

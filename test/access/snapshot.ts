@@ -1,6 +1,51 @@
 import { sql } from 'kysely';
 import type { TestServer } from '../support/server';
 
+// Each table notes that it was written to, so only those are compared and put back.
+const SAVE_EVERY_TABLE = `
+  create schema saved;
+  create table saved.tables as
+    select table_name::text as name, string_agg(quote_ident(column_name), ', ') as columns
+    from information_schema.columns join information_schema.tables using (table_schema, table_name)
+    where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER'
+      and table_name <> 'worker_heartbeats'
+    group by table_name;
+  create table saved.written (name text);
+
+  create function saved.note_write() returns trigger language plpgsql as $$ begin
+    insert into saved.written values (tg_table_name);
+    return null;
+  end $$;
+
+  do $$ declare kept saved.tables; begin
+    for kept in table saved.tables loop
+      execute format('create table saved.%1$I as table %1$I;
+        create trigger note_write after insert or update or delete or truncate on %1$I
+        execute function saved.note_write()', kept.name);
+    end loop;
+  end $$;
+
+  create function saved.changes() returns setof text language plpgsql as $$ declare written text; begin
+    for written in select distinct name from saved.written loop
+      return query execute format('select $1 || line
+        from (select t::text as line from %1$I t) present
+        full join (select t::text as line from saved.%1$I t) past using (line)
+        where present.line is null or past.line is null', written) using written || ' ';
+    end loop;
+  end $$;
+
+  -- As a replica, it fires no trigger and follows no foreign key.
+  create procedure saved.restore() language plpgsql set session_replication_role = replica
+  as $$ declare kept saved.tables; begin
+    for kept in
+      with written as (delete from saved.written returning name)
+      select * from saved.tables where name in (table written)
+    loop
+      execute format('delete from %1$I; insert into %1$I (%2$s) overriding system value select %2$s from saved.%1$I',
+        kept.name, kept.columns);
+    end loop;
+  end $$`;
+
 /** Remembers every row and the time, so that each try starts from the same state and its changes can be listed. */
 export async function takeSnapshot({ db, clock, inbox, settle }: TestServer) {
   const run = async <Row>(text: string) => (await sql.raw<Row>(text).execute(db)).rows;
@@ -13,37 +58,7 @@ export async function takeSnapshot({ db, clock, inbox, settle }: TestServer) {
   await finishJobs();
   const takenAt = clock.now();
   const messagesSent = inbox.messages.length;
-  const tables = await run<{ name: string; columns: string }>(`
-    select table_name as name, string_agg(quote_ident(column_name), ', ') as columns
-    from information_schema.columns join information_schema.tables using (table_schema, table_name)
-    where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER'
-      and table_name <> 'worker_heartbeats'
-    group by table_name`);
-  const each = (separator: string, write: (name: string, columns: string) => string) =>
-    tables.map(({ name, columns }) => write(name, columns)).join(separator);
-  const guarded = await run<{ name: string }>(
-    `select distinct event_object_table as name from information_schema.triggers where trigger_schema = 'public'`,
-  );
-  const triggers = (verb: string) =>
-    guarded.map(({ name }) => `alter table ${name} ${verb} trigger user;`).join('');
-
-  // Foreign keys are checked when a statement ends, so one statement can fill the tables in any order.
-  await run(`
-    create schema saved;
-    ${each('', (name) => `create table saved.${name} as table ${name};`)}
-    create view saved.present as ${each(' union all ', (name) => `select '${name} ' || t::text as line from ${name} t`)};
-    create table saved.past as table saved.present;
-    create function saved.changes() returns setof text language plpgsql as $$ begin
-      return query select line from saved.present a full join saved.past b using (line)
-        where a.line is null or b.line is null;
-    end $$;
-    create procedure saved.restore() language plpgsql as $$ begin
-      ${triggers('disable')}
-      with ${each(', ', (name) => `no_${name} as (delete from ${name})`)} delete from saved.past where false;
-      with ${each(', ', (name, columns) => `old_${name} as (insert into ${name} (${columns}) overriding system value select ${columns} from saved.${name})`)}
-        delete from saved.past where false;
-      ${triggers('enable')}
-    end $$`);
+  await run(SAVE_EVERY_TABLE);
 
   /** Each row that has come, gone or changed, and each SMS, mail and push sent. */
   async function changes() {

@@ -3,6 +3,7 @@ import { type Intake, packageNeededBy } from '@mohar/domain/intake/intake';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import type { Right } from '@mohar/domain/rights/names';
+import { findMatter } from '@mohar/server/src/matters/find-matter';
 import type { Person } from './client';
 import { sampleDesign, uploadViews } from './designs';
 import { upload } from './documents';
@@ -62,7 +63,7 @@ export async function paidMatter(server: TestServer, options: MatterOptions = {}
   const params = { matterId };
   /** Matter detail as it is now. */
   const read = (viewer = owner) => viewer.call(overviewApi.matter, { params });
-  const { id, threadId } = await read();
+  const { id, threadId } = await findMatter(server.beginWork(), matterId);
   return { id, threadId, orderId, params, owner, read };
 }
 

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
-import { createThrowAwayDatabase, type ThrowAwayDatabase } from '@mohar/dev/database';
+import type { ThrowAwayDatabase } from '@mohar/dev/database';
 import { localSettings } from '@mohar/dev/settings';
 import { createStandIns } from '@mohar/dev/stand-ins/index';
 import { MovableClock } from '@mohar/dev/stand-ins/movable-clock';
@@ -12,11 +12,13 @@ import { hashToken } from '@mohar/server/src/accounts/tokens';
 import { addUser } from '@mohar/server/src/accounts/users';
 import { buildServer, type Server } from '@mohar/server/src/build-server';
 import { addExpert } from '@mohar/server/src/experts/save-expert';
+import { prepare } from '@mohar/server/src/platform/prepared';
 import type { Settings } from '@mohar/server/src/platform/settings';
 import type { Ports } from '@mohar/server/src/ports/index';
 import { sql } from 'kysely';
 import { Client, Person } from './client';
 import { MemoryStorage } from './memory-storage';
+import { copyTemplateDatabase } from './template-database';
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -34,6 +36,14 @@ export function newEmail() {
   return `person${randomInt(1e9)}@example.com`;
 }
 
+const findBusyJob = prepare((db) =>
+  db
+    .selectFrom(sql<{ id: string }>`graphile_worker.jobs`.as('jobs'))
+    .select('id')
+    .where(sql<boolean>`locked_at is not null or (run_at <= now() and attempts < max_attempts)`)
+    .limit(sql.lit(1)),
+);
+
 export interface TestServerOptions {
   settings?: Partial<Settings>;
   ports?: Partial<Ports>;
@@ -47,7 +57,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** The real server on a throw-away database, with stand-ins. Jobs run by themselves; sweeps only when asked. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { existing } = options;
-  const database = existing?.database ?? (await createThrowAwayDatabase(process.env.TEMPLATE_DATABASE));
+  const database = existing?.database ?? (await copyTemplateDatabase());
   const standIns = createStandIns();
   const clock = new MovableClock();
   if (existing) clock.set(existing.now);
@@ -100,8 +110,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   /** Waits until no job is due or running. A failed job that is waiting to be retried does not count. */
   async function settle() {
-    const busy = sql`select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
-    while ((await busy.execute(db)).rows.length > 0) await setTimeout(15);
+    while ((await findBusyJob(first.beginWork(), {})).length > 0) await setTimeout(15);
   }
 
   return {

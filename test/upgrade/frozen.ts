@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { createThrowAwayDatabase } from '@mohar/dev/database';
+import { createThrowAwayDatabase, runSql } from '@mohar/dev/database';
 import { fingerprintRules } from '@mohar/server/compile';
 import { DERIVATIONS } from '@mohar/server/src/derivations';
 import { rebuildChanged } from '@mohar/server/src/platform/derivations';
 import { unzipSync } from 'fflate';
-import pg from 'pg';
 import { Person } from '../support/client';
 import { startTestServer } from '../support/server';
 import facts from './0.1.0/facts.json' with { type: 'json' };
@@ -16,12 +15,6 @@ const read = (name: string) => readFileSync(new URL(`0.1.0/${name}`, import.meta
 
 export const frozenFiles = () => Object.entries(unzipSync(read('files.zip')));
 export const frozenAnswers = () => JSON.parse(gunzipSync(read('answers.json.gz')).toString());
-
-export async function runSql(databaseUrl: string, statements: string) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  return (await client.query(statements).finally(() => client.end())).rows;
-}
 
 /** Every row, by table. */
 export async function readEveryRow(databaseUrl: string): Promise<Record<string, object[]>> {

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promis
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { createThrowAwayDatabase } from '@mohar/dev/database';
+import { createThrowAwayDatabase, runSql } from '@mohar/dev/database';
 import { DEMO_PEOPLE } from '@mohar/dev/demo/logins';
 import { addPeople } from '@mohar/dev/demo/people';
 import { localSettings } from '@mohar/dev/settings';
@@ -17,7 +17,7 @@ import { bytesOf, download, samplePdf, upload } from '../support/documents';
 import { startSmsGateway, startSmtpServer } from '../support/gateways';
 import { productionEnvironment, runNode, runScript } from '../support/production';
 import { freePort, startTestServer } from '../support/server';
-import { facts, frozenDatabase, runSql } from './frozen';
+import { facts, frozenDatabase } from './frozen';
 
 const ROOT = join(import.meta.dirname, '../..');
 const PATIENCE = { timeout: 120_000 };

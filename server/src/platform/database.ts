@@ -23,8 +23,11 @@ export function keepPlanOf(text: string): void {
 // pg keeps a statement only if it has a name, and Kysely gives none.
 function namingStatements(client: pg.PoolClient): PostgresPoolClient {
   return {
-    query: (text: string, values: unknown[]): unknown =>
-      client.query({ text, values, name: statementNames.get(text) }),
+    query(text: string, values: unknown[]): unknown {
+      const name = statementNames.get(text);
+      // pg copies an object slowly, and plain text not at all.
+      return client.query(name ? { text, name } : text, values);
+    },
     release: (destroy) => client.release(destroy),
   } as PostgresPoolClient;
 }
