@@ -24,6 +24,11 @@ function typedText(message: Words, tidy: (typed: string) => string): yup.StringS
     .required(message);
 }
 
+/** What the API page shows for a field. */
+function example(value: string): yup.SchemaMetadata {
+  return { jsonSchema: { examples: [value] } };
+}
+
 function tooLong({ max }: { max: number }): Words {
   return phrase('input.tooLong', { max });
 }
@@ -95,16 +100,19 @@ export function id(message: Words = phrase('input.id')): yup.StringSchema<string
 }
 
 export function day(message: Words = phrase('input.day')): yup.StringSchema<Day> {
-  return typedText(message, (typed) => parseDay(typed) ?? typed).test(
-    'day',
-    ({ value }) =>
-      phrase(SHORT_YEAR.test(toLatinDigits(String(value))) ? 'input.day.shortYear' : 'input.day.unreal'),
-    (value) => !value || (parseDay(value) === value && value >= '1850' && value < '2200'),
-  );
+  return typedText(message, (typed) => parseDay(typed) ?? typed)
+    .meta(example('2027-03-05'))
+    .test(
+      'day',
+      ({ value }) =>
+        phrase(SHORT_YEAR.test(toLatinDigits(String(value))) ? 'input.day.shortYear' : 'input.day.unreal'),
+      (value) => !value || (parseDay(value) === value && value >= '1850' && value < '2200'),
+    );
 }
 
 export function instant(message: Words = phrase('input.instant')): yup.StringSchema<string> {
   return typedText(message, (typed) => typed)
+    .meta(example('2027-03-05T14:30:00+05:30'))
     .datetime({ allowOffset: true, message })
     .test(
       'instant',
@@ -115,14 +123,17 @@ export function instant(message: Words = phrase('input.instant')): yup.StringSch
 
 export function mobileNumber(): yup.StringSchema<string> {
   const message = phrase('input.mobileNumber');
-  return typedText(message, (typed) => parseMobileNumber(typed) ?? typed).matches(/^\+91[6-9]\d{9}$/, {
-    message,
-  });
+  return typedText(message, (typed) => parseMobileNumber(typed) ?? typed)
+    .meta(example('+919876543210'))
+    .matches(/^\+91[6-9]\d{9}$/, {
+      message,
+    });
 }
 
 export function emailAddress(): yup.StringSchema<string> {
   const message = phrase('input.emailAddress');
   return typedText(message, (typed) => typed.toLowerCase())
+    .meta(example('name@example.com'))
     .max(254, message)
     .email(message)
     .matches(/\.[a-z]{2,}$/, { message });

@@ -15,8 +15,19 @@ const UPLOAD = {
   },
 };
 
-function jsonSchemaOf(schema: Schema): ReturnType<typeof convertSchema> {
-  return convertSchema(schema, { context: { now: new Date() } });
+type JsonSchema = ReturnType<typeof convertSchema>;
+
+/** yup gives every object a default, which the page would show as its example, and free-form JSON no type. */
+function tidy(schema: JsonSchema): JsonSchema {
+  if (schema.properties) delete schema.default;
+  if (schema.type?.length === 0) delete schema.type;
+  for (const inner of [...Object.values(schema.properties ?? {}), schema.items].flat())
+    if (typeof inner === 'object') tidy(inner);
+  return schema;
+}
+
+function jsonSchemaOf(schema: Schema): JsonSchema {
+  return tidy(convertSchema(schema, { context: { now: new Date() } }));
 }
 
 function contentOf(schema: Endpoint['response']): object {
