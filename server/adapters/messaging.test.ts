@@ -161,6 +161,18 @@ test('a subject cannot add a header, and a silent mail server times out', async 
   );
 });
 
+test('a mail password is sent only over TLS, unless the address says otherwise', async () => {
+  const url = smtp.url.replace('//', '//firm:secret@');
+  const send = (url) =>
+    createSmtpMail({ url, from: 'a@mohar.example', timeoutMs: 5000 }).send({
+      to: 'b@example.com',
+      subject: 'Hello',
+      text: 'Hi',
+    });
+  await expect(send(url)).rejects.toThrow(/STARTTLS/);
+  await expect(send(`${url}?requireTLS=false`)).resolves.toBeUndefined();
+});
+
 test('refused mail shows among failed jobs until the admin retries it, which is logged', async () => {
   const [admin, { user }] = [await server.admin(), await server.applicant({ email: newEmail() })];
   smtp.answers.push(451);

@@ -12,10 +12,13 @@ export function createSmtpMail({
   timeoutMs: number;
 }): Mail {
   const timeouts = { connectionTimeout: timeoutMs, greetingTimeout: timeoutMs, socketTimeout: timeoutMs };
+  const { password, searchParams } = new URL(url);
+  // Otherwise the password would go in the clear to any server that does not offer STARTTLS.
+  const tls = password && !searchParams.has('requireTLS') ? { requireTLS: true } : {};
   return {
     async send({ to, ...message }) {
       let isHandedOver = false;
-      const transport = createTransport({ url, ...timeouts }).use('stream', (mail, done) => {
+      const transport = createTransport({ url, ...tls, ...timeouts }).use('stream', (mail, done) => {
         mail.message.processFunc((source) => source.once('end', () => (isHandedOver = true)));
         done();
       });

@@ -52,6 +52,7 @@ test.each([
   [{ SELLER_GSTIN: '27AAAAA0000A1Z2', SELLER_STATE: 'Kerala' }, 'SELLER_GSTIN', /SELLER_STATE/],
   [{ SELLER_ADDRESS: 'Office' }, 'SELLER_ADDRESS', /PIN code.*quotes/],
   [{ PUBLIC_URL: 'https://firm.example/mohar' }, 'PUBLIC_URL', /no path/],
+  [{ BANK_UPI_ID: 'firm@bank' }, 'BANK_ACCOUNT_NUMBER', /other bank details/],
   [{ PUSH_MODULE: 'nowhere.mjs' }, 'PUSH_MODULE', /exists/],
   [{ SMS_URL: '' }, 'SMS_URL', /gateway's address/],
   [{ SMS_BODY: 'to={mobile}&text={text}' }, 'SMS_URL', /\{mobile\}/],

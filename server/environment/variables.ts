@@ -88,7 +88,14 @@ export const serverVariables = databaseVariables
       'a GSTIN of the state in SELLER_STATE',
       (gstin, { parent }) => !gstinField().isValidSync(gstin) || stateOfGstin(gstin) === parent.SELLER_STATE,
     ),
-    BANK_ACCOUNT_NUMBER: optional(digits('an account number of 9 to 18 digits', /^\d{9,18}$/)),
+    BANK_ACCOUNT_NUMBER: digits('an account number of 9 to 18 digits', /^\d{9,18}$/)
+      .optional()
+      .test(
+        'whole',
+        'the account number, since other bank details are set',
+        (number, { parent }) =>
+          Boolean(number) || !(parent.BANK_ACCOUNT_NAME || parent.BANK_IFSC || parent.BANK_UPI_ID),
+      ),
     BANK_ACCOUNT_NAME: neededWith('BANK_ACCOUNT_NUMBER', line('the name on the account')),
     BANK_IFSC: neededWith(
       'BANK_ACCOUNT_NUMBER',
