@@ -19,6 +19,7 @@ export interface Particulars {
   discreetName?: string;
   sac: string;
   fees: FeeBreakdown;
+  /** Several, with commas between, where it was paid in parts. */
   pspReference: string | null;
   /** Tax deducted at source: the part of this paper's total that passes through no bank. */
   tdsInr?: number;

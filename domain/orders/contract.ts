@@ -219,7 +219,14 @@ export const ordersApi = {
       payableInr: optional(paiseField),
       ...pageQuery,
     }),
-    response: reply.page(shape({ ...adminFields, clientName: reply.text })),
+    response: reply.page(
+      shape({
+        ...adminFields,
+        clientName: reply.text,
+        /** The references of all its instalments. */
+        paidBy: reply.text.nullable(),
+      }),
+    ),
   }),
   refund: endpoint({
     method: 'POST',
@@ -248,7 +255,8 @@ export const ordersApi = {
   settleRefund: endpoint({
     method: 'POST',
     path: '/admin/refunds/settlements',
-    summary: 'Send a failed refund again or, with `bankReference`, record that it was paid by hand',
+    summary:
+      'Settle a refund: send a failed one again or, with `bankReference`, record that it was paid by hand',
     roles: WHO_MAY.keepBooks,
     body: shape({
       refund: line(phrase('refunds.desk.id')),

@@ -40,7 +40,12 @@ const transfer = shape({
 });
 export type Transfer = InferType<typeof transfer>;
 
-const transferForStaff = shape({ ...transferFields, payer: reply.text });
+const transferForStaff = shape({
+  ...transferFields,
+  payer: reply.text,
+  /** Of all the money that paid for it, or is held for it. */
+  utrs: reply.list(reply.text),
+});
 export type TransferForStaff = InferType<typeof transferForStaff>;
 
 /** 12 digits for UPI and IMPS, 16 characters for NEFT and 22 for RTGS. */
@@ -118,7 +123,7 @@ export const transfersApi = {
     method: 'POST',
     path: '/admin/transfers/:orderId/confirmation',
     summary:
-      'Record money that has reached the bank, once for each UTR. `hold` accepts an amount that does not add up',
+      'Record money that has reached the bank, once for each UTR. `hold` accepts an amount that does not add up. `excessInr` is a part of it to be returned',
     roles: WHO_MAY.keepBooks,
     params,
     body: shape({
@@ -126,8 +131,17 @@ export const transfersApi = {
       receivedInr: paiseField.min(1),
       tdsInr: optional(paiseField),
       hold: optional(yesOrNo()),
+      excessInr: optional(paiseField),
     }),
     response: transferForStaff,
+  }),
+  correctUtr: endpoint({
+    method: 'POST',
+    path: '/admin/transfers/corrections',
+    summary: 'Correct a mistyped UTR. Papers already issued stay as they are',
+    roles: WHO_MAY.keepBooks,
+    body: shape({ mistypedUtr: utrField, utr: utrField }),
+    response: reply.nothing,
   }),
   deny: endpoint({
     method: 'POST',

@@ -2,12 +2,15 @@ import { invalidFields } from '@mohar/domain/contract/refusal';
 import { addDays, addYears, type Day, dayInIndia, startOfDayInIndia } from '@mohar/domain/india/dates';
 import { TAX_HEADS } from '@mohar/domain/invoices/gst';
 import { INVOICE_LABELS, stateWithCode } from '@mohar/domain/invoices/invoice';
+import { sql } from 'kysely';
+import { referencesOfOrder } from '../orders/order-views';
 import type { Work } from '../platform/work';
 import { type CsvCell, tabulate } from '../tables/write-csv';
 import { type InvoiceRow, selectInvoices } from './find-invoices';
 import { readInBatches } from './read-in-batches';
 
-type Facts = InvoiceRow & InvoiceRow['particulars'];
+/** `paidBy` follows a corrected UTR, for as long as the order is kept. */
+type Facts = InvoiceRow & InvoiceRow['particulars'] & { paidBy?: string | null };
 export type Column = (invoice: Facts) => CsvCell;
 
 /** Rupees, negative on a credit note, so that a column's sum is the period's net figure. */
@@ -34,7 +37,7 @@ const COLUMNS: Record<string, Column> = {
   'Government fee': amount((fees) => fees.govFeeInr),
   Total: amount((fees) => fees.amountInr),
   'Against invoice': ({ reverses }) => reverses?.serial,
-  'Payment reference': ({ pspReference }) => pspReference,
+  'Payment reference': ({ paidBy, pspReference }) => paidBy ?? pspReference,
   Order: ({ orderId }) => orderId,
 };
 
@@ -49,6 +52,7 @@ type InvoiceQuery = ReturnType<typeof selectInvoices>;
 
 export function selectIssuedIn(work: Work, { from, to }: Period): InvoiceQuery {
   return selectInvoices(work)
+    .select(sql`(select ${referencesOfOrder} from orders where orders.id = invoices.order_id)`.as('paidBy'))
     .where('issuedAt', '>=', startOfDayInIndia(from))
     .where('issuedAt', '<', startOfDayInIndia(addDays(to, 1)));
 }

@@ -10,13 +10,21 @@ import { financialYearAt } from '@mohar/domain/spending/financial-year';
 import { word } from '@mohar/domain/wording/phrase';
 import { readBuyer } from '../orders/buyer';
 import type { OrderRow } from '../orders/grant';
-import { discreetName, subjectOf } from '../orders/order-views';
+import { discreetName, referencesOfOrder, subjectOf } from '../orders/order-views';
 import { tdsInRefund, tdsOn } from '../orders/tds';
 import { toJson } from '../platform/database';
 import { enqueue } from '../platform/jobs';
 import { takeLock, type Work } from '../platform/work';
 import { readInvoice, selectInvoices } from './find-invoices';
 import { mailInvoiceJob } from './mail-invoice';
+
+function readPayment({ db }: Work, { id }: OrderRow): Promise<Pick<Particulars, 'pspReference'>> {
+  return db
+    .selectFrom('orders')
+    .select(referencesOfOrder.as('pspReference'))
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
 
 export async function issueInvoice(work: Work, seller: Seller, order: OrderRow): Promise<void> {
   const { buyer, placeOfSupply } = await readBuyer(work, order.userId, order.billing as Billing | null);
@@ -29,7 +37,7 @@ export async function issueInvoice(work: Work, seller: Seller, order: OrderRow):
     discreetName: discreetName(order),
     sac: SERVICE_ACCOUNTING_CODES[order.grants],
     fees: splitPrice(order, seller, placeOfSupply),
-    pspReference: order.pspReference,
+    ...(await readPayment(work, order)),
     tdsInr: await tdsOn(work, order),
   });
 }
@@ -44,7 +52,15 @@ export async function issueCreditNote(work: Work, order: OrderRow, share: Price)
   const credited = earlier.map((note) => note.particulars.fees);
   const fees = splitRefund(share, particulars.fees, credited);
   const tdsInr = await tdsInRefund(work, order, share.amountInr);
-  await issue(work, 'credit_note', order, { ...particulars, fees, tdsInr, reverses }, earlier.length + 1);
+  // Its UTR may have been corrected since.
+  const payment = await readPayment(work, order);
+  await issue(
+    work,
+    'credit_note',
+    order,
+    { ...particulars, ...payment, fees, tdsInr, reverses },
+    earlier.length + 1,
+  );
 }
 
 async function issue(

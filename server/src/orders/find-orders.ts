@@ -12,7 +12,7 @@ import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import { type Actor, takeLock, type Work } from '../platform/work';
 import type { OrderRow } from './grant';
-import { orderForStaff } from './order-views';
+import { orderForStaff, referencesOfOrder } from './order-views';
 
 export const ACCEPTS_PAYMENT = sql<boolean>`(status = 'pending' or status = 'failed' and setback = 'timed_out')`;
 
@@ -68,12 +68,13 @@ export async function listOrders(
   { db }: Work,
   staff: Actor,
   query: InputOf<typeof ordersApi.listAll>['query'],
-): Promise<Page<Sendable<OrderForAdmin> & { clientName: string }>> {
+): Promise<Page<Sendable<OrderForAdmin> & { clientName: string; paidBy: string | null }>> {
   const { search } = query;
   let orders = db
     .selectFrom('orders')
     .selectAll()
-    .select(sql<string>`(select name from users where users.id = user_id)`.as('clientName'));
+    .select(sql<string>`(select name from users where users.id = user_id)`.as('clientName'))
+    .select(referencesOfOrder.as('paidBy'));
   if (search) {
     const transfer = referenceOf(
       toLatinDigits(search)
@@ -97,7 +98,11 @@ export async function listOrders(
   if (query.pspReference) orders = orders.where('pspReference', '=', query.pspReference);
   const { items, next } = await readPage(orders, query, { by: ['createdAt', 'id'], direction: 'desc' });
   return {
-    items: items.map((order) => ({ ...orderForStaff(order, staff), clientName: order.clientName })),
+    items: items.map((order) => ({
+      ...orderForStaff(order, staff),
+      clientName: order.clientName,
+      paidBy: order.paidBy,
+    })),
     next,
   };
 }

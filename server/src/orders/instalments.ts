@@ -20,17 +20,20 @@ function isHeldFrom(userId: Expression<string | null> | string): RawBuilder<bool
     where named.id = case when part.is_transfer then part.named_order::uuid end)`;
 }
 
-/** What a client's held transfers come to, with the tax deducted from them. */
-export function heldFrom(userId: Expression<string | null>): RawBuilder<number> {
-  return sql`(select coalesce(sum(part.amount_inr + part.tds_inr), 0)::bigint
-    from payment_results as part where ${isHeldFrom(userId)})`;
+/** What a client's held transfers come to, with the tax deducted from them: all, or those sent for one basket. */
+export function heldFrom(
+  userId: Expression<string | null>,
+  basketId?: Expression<string>,
+): RawBuilder<number> {
+  return sql`(select coalesce(sum(part.amount_inr + part.tds_inr), 0)::bigint from payment_results as part
+    where ${isHeldFrom(userId)} ${basketId ? sql`and part.named_order = ${basketId}::text` : sql``})`;
 }
 
 export function tdsIn(instalments: Instalment[]): number {
   return instalments.reduce((sum, { tdsInr }) => sum + tdsInr, 0);
 }
 
-/** What makes up the price: this charge alone, or else with every transfer held from the buyer. Null if neither does. */
+/** What makes up the price: this charge alone, with the transfers held for its basket, or with all held from the buyer. */
 export async function findInstalments(
   work: Work,
   order: OrderRow,
@@ -40,15 +43,18 @@ export async function findInstalments(
   if (charge.amountInr + charge.tdsInr === price) return [charge];
   const others = await work.db
     .selectFrom('paymentResults as part')
-    .select(['reference', 'amountInr', 'tdsInr'])
+    .select(['reference', 'amountInr', 'tdsInr', 'namedOrder'])
     .where(isHeldFrom(order.userId))
     .where('reference', '<>', charge.reference)
     .forNoKeyUpdate()
     // A colleague who is settling one holds it, and may be waiting for this order.
     .skipLocked()
     .execute();
-  const all: Instalments = [charge, ...others];
-  return totalOf(all) + tdsIn(all) === price ? all : null;
+  const candidates: Instalments[] = [
+    [charge, ...others.filter(({ namedOrder }) => namedOrder === order.basketId)],
+    [charge, ...others],
+  ];
+  return candidates.find((parts) => totalOf(parts) + tdsIn(parts) === price) ?? null;
 }
 
 /** Pays the basket under the first one's reference, and marks the others as spent on it. */

@@ -20,7 +20,7 @@ export async function listRefunds(
     .selectFrom('refunds')
     .innerJoin('paymentResults as charge', 'charge.reference', 'refunds.reference')
     .select(['id', 'charge.reference', 'refunds.orderId', 'refunds.amountInr', 'cause', 'state', 'note'])
-    .select(['receivedAt', 'refundedAt', payerOf(sql.ref('refunds.orderId'))])
+    .select(['receivedAt', 'refundedAt', 'isTransfer', payerOf(sql.ref('refunds.orderId'))])
     .select(
       sql<boolean>`cause = 'order_refunded'
         and refunds.amount_inr < (select amount_inr from orders where orders.id = refunds.order_id)`.as(
@@ -38,9 +38,12 @@ export async function listRefunds(
     direction: 'desc',
   });
   return {
-    items: items.map(({ isPart, ...refund }) => ({
+    items: items.map(({ isPart, isTransfer, ...refund }) => ({
       ...refund,
-      explanation: say(isPart ? 'refunds.inPart' : `orders.cause.${refund.cause}`),
+      explanation:
+        isTransfer && refund.cause === 'wrong_amount'
+          ? say('refunds.staff.excess')
+          : say(isPart ? 'refunds.inPart' : `orders.cause.${refund.cause}`),
     })),
     next,
   };

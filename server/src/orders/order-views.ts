@@ -24,6 +24,11 @@ export function packageOf({
 /** The same, for a query that joins `orders`. */
 export const packageOfOrder = sql<Words>`coalesce(package_label, to_jsonb(package_name))`.as('packageName');
 
+/** For a query on `orders`: the references of all that paid for it, oldest first. */
+export const referencesOfOrder = sql<string | null>`coalesce((
+  select string_agg(part.reference || ', ', '' order by part.received_at, part.reference) from payment_results as part
+  where part.order_id = basket_id and part.hold = 'applied' and part.reference <> psp_reference), '') || psp_reference`;
+
 function sharedFields(order: OrderRow): Sendable<Omit<Order, 'invoiceUrl'>> {
   return {
     id: order.id,

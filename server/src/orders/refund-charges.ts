@@ -43,29 +43,31 @@ export async function oweRefund(
   const most = charge.isTransfer ? due : Math.min(due, charge.amountInr);
   const earlier = await db.selectFrom('refunds').selectAll().where('reference', '=', reference).execute();
   const amountInr = earlier
-    .filter((refund) => !(isOutside(refund.cause) && refund.state === 'failed'))
+    .filter(({ state, cause }) => state !== 'replaced' && !(isOutside(cause) && state === 'failed'))
+    // An excess was never part of the price.
+    .filter((refund) => !(cause === 'order_refunded' && refund.cause === 'wrong_amount'))
     .reduce((left, refund) => left - refund.amountInr, most);
   if (amountInr <= 0) return;
-  const refund = {
-    id: newProviderId(),
-    reference,
-    orderId: orderId ?? charge.orderId,
-    amountInr,
-    cause,
-    createdAt: now,
-  };
-  if (charge.isTransfer) {
-    await db
-      .insertInto('refunds')
-      .values({ ...refund, state: 'by_hand' })
-      .execute();
-    return tellStaffOfRefund(work, 'by_hand', refund);
-  }
+  const refund = { reference, orderId: orderId ?? charge.orderId, amountInr, cause };
+  if (charge.isTransfer) return oweByHand(work, refund);
+  const id = newProviderId();
   await db
     .insertInto('refunds')
-    .values({ ...refund, state: 'owed', askAt: addMilliseconds(now, DAY_MS) })
+    .values({ ...refund, id, state: 'owed', createdAt: now, askAt: addMilliseconds(now, DAY_MS) })
     .execute();
-  await enqueue(work, refundJob, { reference, id: refund.id });
+  await enqueue(work, refundJob, { reference, id });
+}
+
+/** Only the firm's bank can send a transfer back. */
+export async function oweByHand(
+  work: Work,
+  refund: { reference: string; orderId: string | null; amountInr: number; cause: RefundCause },
+): Promise<void> {
+  await work.db
+    .insertInto('refunds')
+    .values({ ...refund, id: newProviderId(), state: 'by_hand', createdAt: work.now })
+    .execute();
+  await tellStaffOfRefund(work, 'by_hand', refund);
 }
 
 /** Follows pending refunds. And a job gives up after about a day, but money that is owed must not be given up on. */

@@ -118,7 +118,7 @@ test('a pending refund stays owed, is reported when it fails, and can be sent ag
 
   const again = () => admin.call(ordersApi.settleRefund, { body: { refund: failed.id } });
   await again();
-  await expect(again()).rejects.toThrow('not waiting');
+  await expect(again()).rejects.toThrow('already been dealt with');
   await server.sweep();
   expect([await owed(), returned()]).toEqual([[], 579_900]);
 });

@@ -5,7 +5,7 @@ import type { Payment } from '@mohar/domain/spending/contract';
 import { firstDayOf } from '@mohar/domain/spending/financial-year';
 import { type NotNull, sql } from 'kysely';
 import { creditNotesOfOrder } from '../invoices/find-invoices';
-import { packageOfOrder, subjectOf } from '../orders/order-views';
+import { packageOfOrder, referencesOfOrder, subjectOf } from '../orders/order-views';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
@@ -24,9 +24,9 @@ export async function listPayments(
     .innerJoin('invoices as invoice', (join) =>
       join.onRef('invoice.orderId', '=', 'orders.id').on('invoice.kind', '=', 'invoice'),
     )
-    .select(['id', 'serviceType', 'title', packageOfOrder, 'link', 'paidAt', 'pspReference', 'refundedAt'])
+    .select(['id', 'serviceType', 'title', packageOfOrder, 'link', 'paidAt', 'refundedAt'])
     .select(['subject', 'invoice.serial as invoiceSerial', 'refundedInr'])
-    .select(creditNotesOfOrder.as('creditNotes'))
+    .select([creditNotesOfOrder.as('creditNotes'), referencesOfOrder.as('pspReference')])
     .select(sql<number>`coalesce((invoice.particulars -> 'tdsInr')::int, 0)`.as('tdsInr'))
     .select(sql<FeeBreakdown>`invoice.particulars -> 'fees'`.as('fees'))
     .where('paper.userId', '=', userId)

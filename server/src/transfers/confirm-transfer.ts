@@ -8,6 +8,7 @@ import { notify } from '../notifications/notify';
 import { lockOrder } from '../orders/find-orders';
 import type { Grants, OrderRow } from '../orders/grant';
 import { applyInstalments, findInstalments, tdsIn } from '../orders/instalments';
+import { oweByHand } from '../orders/refund-charges';
 import { logChange } from '../platform/admin-log';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
@@ -46,7 +47,7 @@ function decide(work: Work, orderId: string, entered: object, judge: Judge): Pro
 }
 
 /** False for a repeat. While money is only held, entering its UTR again for the same order corrects its figures. */
-async function recordCharge({ db, now }: Work, charge: Charge): Promise<boolean> {
+async function recordCharge({ db, now }: Work, charge: Charge, hasExcess: boolean): Promise<boolean> {
   const { reference, namedOrder, amountInr, tdsInr } = charge;
   const isNew = await db
     .insertInto('paymentResults')
@@ -62,9 +63,10 @@ async function recordCharge({ db, now }: Work, charge: Charge): Promise<boolean>
     .forNoKeyUpdate()
     .skipLocked()
     .executeTakeFirst();
-  const isOwn = known?.namedOrder === namedOrder && known.hold !== 'refunded';
-  if (isOwn && known.amountInr === amountInr && known.tdsInr === tdsInr) return false;
-  if (known?.hold !== 'held') throw conflict('utr_used', say('transfers.utr.used'));
+  const isOwn = known?.namedOrder === namedOrder && known.hold !== 'refunded' && known.hold !== 'kept';
+  if (isOwn && known.amountInr === amountInr && known.tdsInr === tdsInr)
+    return hasExcess && known.hold === 'held';
+  if (known?.hold !== 'held' && known?.hold !== 'kept') throw conflict('utr_used', say('transfers.utr.used'));
   if (!isOwn) throw conflict('utr_used', say('transfers.utr.held'));
   await db.updateTable('paymentResults').set(charge).where('reference', '=', reference).execute();
   return true;
@@ -77,15 +79,16 @@ export function confirmTransfer(
   orderId: string,
   { utr, receivedInr, ...found }: InputOf<typeof transfersApi.confirm>['body'],
 ): Promise<TransferRow> {
-  const [reference, tdsInr] = [referenceOf(utr), found.tdsInr ?? 0];
+  const [reference, tdsInr, excessInr] = [referenceOf(utr), found.tdsInr ?? 0, found.excessInr ?? 0];
+  if (excessInr >= receivedInr) throw invalidFields({ excessInr: say('transfers.excess.tooMuch') });
   const charge = { reference, namedOrder: orderId, amountInr: receivedInr, tdsInr };
   return decide(work, orderId, { reference, receivedInr }, async (work, transfer, order) => {
     const isPaid = transfer.state === 'confirmed';
     const paidUnder = { state: 'confirmed', utr: transfer.utr ?? '' } as const;
     if (isPaid && transfer.utr !== utr && !found.hold)
       throw conflict('changed', say('transfers.confirmedAs', paidUnder));
-    if (!(await recordCharge(work, charge))) return null;
-    const instalments = await findInstalments(work, order, charge);
+    if (!(await recordCharge(work, charge, excessInr > 0))) return null;
+    const instalments = await findInstalments(work, order, { ...charge, amountInr: receivedInr - excessInr });
     const allTds = tdsIn(instalments ?? [charge]);
     requireLawfulTds(allTds, transfer);
     if (!instalments && !found.hold) {
@@ -100,6 +103,7 @@ export function confirmTransfer(
       .set({ hold: null, orderId })
       .where('reference', '=', reference)
       .execute();
+    if (excessInr) await oweByHand(work, { reference, orderId, amountInr: excessInr, cause: 'wrong_amount' });
     return { state: 'confirmed', utr, tdsInr: allTds };
   });
 }

@@ -4,6 +4,7 @@ import { notFound } from '@mohar/domain/contract/refusal';
 import { addDays, type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { toLatinDigits } from '@mohar/domain/india/digits';
 import type { TransferForStaff, transfersApi } from '@mohar/domain/transfers/contract';
+import { referenceOf } from '@mohar/domain/transfers/reference';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { ACCEPTS_PAYMENT } from '../orders/find-orders';
 import { heldFrom } from '../orders/instalments';
@@ -19,6 +20,7 @@ function selectTransfers({
   db,
 }: Work): SelectQueryBuilder<DB, 'transfers' | 'orders' | 'users', TransferRow> {
   const price = sql<number>`(select sum(amount_inr) from orders where basket_id = transfers.order_id)`;
+  const payerId = sql.ref<string>('orders.userId');
   return db
     .selectFrom('transfers')
     .innerJoin('orders', 'orders.id', 'transfers.orderId')
@@ -27,8 +29,14 @@ function selectTransfers({
     .select(sql<string>`coalesce(orders.billing ->> 'name', users.name)`.as('payer'))
     .select(price.as('amountInr'))
     .select(
-      sql<number>`coalesce((select held from (select ${heldFrom(sql.ref('orders.userId'))} as held) as earlier
-        where ${ACCEPTS_PAYMENT} and held < ${price}), 0)`.as('heldInr'),
+      sql<number>`(select coalesce(max(held), 0)
+        from (values (${heldFrom(payerId)}), (${heldFrom(payerId, sql.ref('orders.id'))})) as earlier (held)
+        where ${ACCEPTS_PAYMENT} and held < ${price})`.as('heldInr'),
+    )
+    .select(
+      sql<string[]>`array(select replace(reference, ${referenceOf('')}, '') from payment_results as part
+        where is_transfer and (part.order_id = orders.id or hold = 'held' and named_order = orders.id::text)
+        order by received_at, reference)`.as('utrs'),
     );
 }
 

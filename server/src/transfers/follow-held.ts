@@ -3,14 +3,14 @@ import type { SettledPayment } from '../orders/hooks';
 import { markStale } from '../platform/realtime';
 import type { Work } from '../platform/work';
 
-/** Held money that has been applied or returned leaves no transfer waiting under its UTR. */
+/** Held money that has been settled leaves no transfer waiting under its UTR. */
 export async function followHeldPayment(
   work: Work,
-  { reference, hold, orderId, tdsInr }: SettledPayment,
+  { reference, orderId, tdsInr }: SettledPayment,
 ): Promise<void> {
   const { db } = work;
   const utr = utrIn(reference);
-  if (!utr || hold === 'kept') return;
+  if (!utr) return;
   const released = await db
     .updateTable('transfers')
     .from('orders')

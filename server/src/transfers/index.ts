@@ -9,6 +9,7 @@ import type { FeatureHost } from '../platform/feature-host';
 import type { Sendable } from '../platform/sendable';
 import type { Work } from '../platform/work';
 import { confirmTransfer, denyTransfer } from './confirm-transfer';
+import { correctUtr } from './correct-utr';
 import { findNearDeadline, findTransfer, listTransfers, type TransferRow } from './find-transfers';
 import { followHeldPayment } from './follow-held';
 import { renderProforma } from './render-proforma';
@@ -22,7 +23,10 @@ export function registerTransfers(
     if (!settings.bank) throw conflict('no_transfers', phrase('transfers.notTaken'));
     return settings.bank;
   }
-  async function forBuyer(work: Work, { payer, ...transfer }: TransferRow): Promise<Sendable<Transfer>> {
+  async function forBuyer(
+    work: Work,
+    { payer, utrs, ...transfer }: TransferRow,
+  ): Promise<Sendable<Transfer>> {
     return { ...transfer, bank: requireBank(), nearDueOn: await findNearDeadline(work, transfer.orderId) };
   }
 
@@ -56,6 +60,7 @@ export function registerTransfers(
   routes.handle(transfersApi.confirm, ({ work, params, body }) =>
     confirmTransfer(work, grants, params.orderId, body),
   );
+  routes.handle(transfersApi.correctUtr, ({ work, body }) => correctUtr(work, body));
   routes.handle(transfersApi.deny, ({ work, params, body }) => denyTransfer(work, params.orderId, body.utr));
   hooks.on(heldPaymentSettled, followHeldPayment);
 }

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { addDays, DAY_MS, dayInIndia } from '@mohar/domain/india/dates';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
@@ -11,6 +12,7 @@ import { buy, orderBody, pay, placeOrder, refund } from '@mohar/test/support/ord
 import { textOf } from '@mohar/test/support/pdf';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { accountsStaff } from '@mohar/test/support/teams';
+import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 
 const server = await serverForFile();
@@ -111,14 +113,20 @@ test('money for a cancelled order is held, and pays for the corrected one with i
   expect((await asha.call(transfersApi.get, { params })).transfer).toBeNull();
 });
 
-test('once a short transfer has been returned, the client can send the right one', async () => {
-  const { asha, params, utr, confirm, read } = await awaited();
-  await confirm({ receivedInr: 100_000, hold: true });
-  await admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${utr}`, hold: 'refunded' } });
-  await asha.call(transfersApi.report, { params, body: { utr: `${utr}2` } });
-  await confirm({ utr: `${utr}2` });
-  expect((await read()).status).toBe('paid');
-});
+test.each(['refunded', 'kept'])(
+  'once a short transfer is %s, the client can send the right one',
+  async (hold) => {
+    const { asha, params, utr, confirm, read } = await awaited();
+    await confirm({ receivedInr: 100_000, hold: true });
+    await admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${utr}`, hold } });
+    await expect(confirm({ receivedInr: 100_000, hold: true })).rejects.toThrow(
+      /already been recorded|among the held/,
+    );
+    await asha.call(transfersApi.report, { params, body: { utr: `${utr}2` } });
+    await confirm({ utr: `${utr}2` });
+    expect((await read()).status).toBe('paid');
+  },
+);
 
 const heldFor = async ({ orderId }) =>
   (await admin.call(ordersApi.listHeld)).items.filter(({ namedOrder }) => namedOrder === orderId);
@@ -134,10 +142,11 @@ test('two short transfers pay one order, with the TDS of both, and both come bac
   await expect(confirm({ ...rest, tdsInr: 0 })).rejects.toThrow('₹799.00 is due');
   await Promise.all([confirm(rest), confirm(rest)]);
 
-  expect(await pdfAt((await read()).invoiceUrl)).toMatch(/₹110.00.*₹5,689.00/s);
+  const paidBy = `UTR ${utr}, UTR ${rest.utr}`;
+  expect(await pdfAt((await read()).invoiceUrl)).toMatch(new RegExp(`${paidBy}.*₹110.00.*₹5,689.00`, 's'));
   expect(await heldFor(params)).toEqual([]);
   const found = await admin.call(ordersApi.listAll, { query: { search: `utr: ${utr}` } });
-  expect(found.items).toMatchObject([{ id: params.orderId, status: 'paid' }]);
+  expect(found.items).toMatchObject([{ id: params.orderId, status: 'paid', paidBy }]);
   await refund(server, params.orderId);
   expect((await admin.call(ordersApi.listRefunds)).items[0].amountInr).toBe(568_900);
   const stalePart = { params, body: { reason: 'Agreed', amountInr: 100 } };
@@ -165,6 +174,84 @@ test('a held transfer’s figures can be corrected, until it is settled', async 
   await admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${returned.utr}`, hold: 'refunded' } });
   for (const { confirm } of [forgotten, returned])
     await expect(confirm(short)).rejects.toThrow('already been recorded');
+});
+
+test('unrelated money that is held from the client does not stop two parts from paying', async () => {
+  const { asha, params, utr, confirm } = await awaited();
+  const other = { orderId: (await placeOrder(server, asha, WATCH_PACKAGE)).id };
+  await asha.call(transfersApi.open, { params: other });
+  await admin.call(transfersApi.confirm, {
+    params: other,
+    body: { utr: `${utr}9`, receivedInr: 900_000, hold: true },
+  });
+  expect((await confirm({ receivedInr: 500_000, hold: true })).heldInr).toBe(500_000);
+  expect((await confirm({ utr: `${utr}2`, receivedInr: 79_900 })).state).toBe('confirmed');
+  expect([await heldFor(params), await heldFor(other)]).toMatchObject([[], [{ amountInr: 900_000 }]]);
+});
+
+/** Marks an order's refunds as paid, and gives their amounts. */
+async function payByHand({ orderId }) {
+  const { items } = await admin.call(ordersApi.listRefunds, { query: { owed: true } });
+  const owed = items.filter((refund) => refund.orderId === orderId);
+  for (const { id } of owed)
+    await admin.call(ordersApi.settleRefund, { body: { refund: id, bankReference: 'N1' } });
+  return owed.map(({ amountInr }) => amountInr);
+}
+
+test('too much money pays the order, and the excess goes back once, apart from any refund', async () => {
+  const { params, confirm } = await awaited();
+  await confirm({ receivedInr: 580_000, hold: true });
+  await expect(confirm({ receivedInr: 580_000, excessInr: 200 })).rejects.toThrow('is due');
+  await Promise.all([1, 2].map(() => confirm({ receivedInr: 580_000, excessInr: 100 })));
+  expect(await payByHand(params)).toEqual([100]);
+  await refund(server, params.orderId);
+  expect(await payByHand(params)).toEqual([579_900]);
+});
+
+test('a refund that is marked paid takes nothing from the next, and an old shortfall is made up', async () => {
+  const { params, confirm } = await awaited();
+  await confirm({ receivedInr: 568_900, tdsInr: 11_000 });
+  await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
+  expect(await payByHand(params)).toEqual([10_000]);
+  await refund(server, params.orderId);
+  expect(await payByHand(params)).toEqual([558_900]);
+
+  await server.db
+    .updateTable('refunds')
+    .set({ amountInr: 548_900 })
+    .where('amountInr', '=', 558_900)
+    .execute();
+  const repair = await readFile(new URL('../../migrations/0640-short-refunds.sql', import.meta.url), 'utf8');
+  expect((await sql.raw(repair).execute(server.db)).numAffectedRows).toBe(1n);
+  expect(await payByHand(params)).toEqual([10_000]);
+});
+
+test('a mistyped UTR is corrected, held or spent, after which only the mistyped one can pay', async () => {
+  const [{ asha, params, utr, confirm, read }, other] = [await awaited(), await awaited()];
+  const correct = (from, to) =>
+    admin.call(transfersApi.correctUtr, { body: { mistypedUtr: utr + from, utr: utr + to } });
+  await confirm({ utr: `${utr}X`, receivedInr: 500_000, hold: true });
+  await correct('X', '1');
+  expect((await confirm({ utr: `${utr}Y`, receivedInr: 79_900 })).utrs).toEqual([`${utr}1`, `${utr}Y`]);
+  await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
+
+  await expect(correct('Y', '1')).rejects.toThrow('already been recorded');
+  await Promise.all([correct('Y', '2'), correct('Y', '2')]);
+  await expect(correct('Y', '3')).rejects.toThrow('has changed');
+  expect((await read()).pspReference).toBe(`UTR ${utr}2`);
+  expect((await asha.call(transfersApi.get, { params })).transfer.utr).toBe(`${utr}2`);
+  await refund(server, params.orderId);
+  expect(await payByHand(params)).toEqual([569_900, 10_000]);
+  const note = await admin.call(invoicesApi.link, {
+    params: { ...params, kind: 'credit_note' },
+    query: { part: 2 },
+  });
+  expect(await pdfAt(note.url)).toContain(`${utr}2`);
+  const today = dayInIndia(server.clock.now());
+  const sheet = await admin.fetch(invoicesApi.export, { query: { from: today, to: today } });
+  expect(await sheet.text()).not.toContain(`${utr}Y`);
+  await expect(other.confirm({ utr: `${utr}2` })).rejects.toThrow('already been recorded');
+  expect((await other.confirm({ utr: `${utr}Y` })).state).toBe('confirmed');
 });
 
 test('a line pasted from a bank statement finds its transfer', async () => {

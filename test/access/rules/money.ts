@@ -106,6 +106,9 @@ export const MONEY_RULES = [
   admin(transfersApi.deny, (facts) => ({ ...unpaid(facts), body: { utr: '999999999999' } }), {
     stoppedBy: 'changed',
   }),
+  admin(transfersApi.correctUtr, () => ({ body: { mistypedUtr: '999999999998', utr: '999999999997' } }), {
+    stoppedBy: 'changed',
+  }),
   admin(ordersApi.listHeld),
   admin(
     ordersApi.settleHeld,

@@ -3,10 +3,11 @@ export const refunds = {
     '{amount, number, currency} of this order has been refunded so far. Open it again if you still want to refund more.',
   'refunds.tooMuch': 'Only {left, number, currency} of this order is left to refund',
   'refunds.inPart': 'Part of the order was refunded.',
+  'refunds.staff.excess': 'The client sent more than the price.',
   'refunds.govFee':
     'The government fee in this refund must be from {least, number, currency} to {most, number, currency}',
   'refunds.notStuck':
-    'This refund is not waiting for that. A failed refund can be sent again or paid by hand, and a transfer’s only by hand.',
+    'This refund has already been dealt with, or can be paid only by hand. Look for it under All refunds.',
   'refunds.staff.accountsCopy': 'Copy for the supplier’s accounts',
   'refunds.staff.title':
     '{event, select, failed {A refund has failed} by_hand {A refund must be paid by hand} chargeback {A payment has been charged back} other {A refund was made outside Mohar}}',
