@@ -12,13 +12,13 @@ export async function openSection(page: Page, section: string, tab?: string) {
   if (tab) await page.getByRole('tab', { name: tab }).click();
 }
 
-/** Takes a row's action, whether it has a button or waits behind More. */
+/** Takes a row's action, whether it has a button or waits in the row's sheet. */
 export async function act(page: Page, text: string, action: string) {
   const found = row(page, text).first();
   await found.waitFor();
   const own = found.getByRole('button', { name: `${action}:` });
   if (await own.isVisible()) return own.click();
-  await found.getByRole('button', { name: 'More for' }).click();
+  await found.getByRole('button', { name: /^(More for|Open:)/ }).click();
   await button(page.getByRole('dialog'), action).click();
 }
 

@@ -155,16 +155,29 @@ test('accounts staff join two short transfers, spend a third on another order, a
   await asha.call(transfersApi.open, { params });
   const page = await openAs(clerk, '/desk/transfers?search=asha', DESKTOP);
   await act(page, 'Asha Rao', 'Confirm');
-  await page.getByRole('checkbox', { name: 'Hold the money' }).click();
-  await submit(page, 'Confirm', { 'Amount received': '150', UTR: '4000 0000 0001' });
-  await act(page, '₹1,849.00', 'Correct the amount or TDS');
-  await submit(page, 'Save', { 'Amount received': 'Rs 1,500/-' });
-  await act(page, '₹499.00', 'Paid again');
-  await submit(page, 'Confirm', { 'Amount received': '499', UTR: '400000000002' });
-  await expect(page.getByText('The order is paid')).toBeVisible();
-  await act(page, 'Confirmed', 'Paid again');
-  await submit(page, 'Confirm', { 'Amount received': '1999', UTR: '400000000003' });
-  await expect(page.getByText('It is under Held charges')).toBeVisible();
+  await fillFields(page, { 'Amount received': '150', UTR: '4000 0000 0010' });
+  await press(page, 'Confirm');
+  await submit(page, 'Hold the money');
+  await act(page, '₹1,849.00', 'Correct the amount or tax');
+  await field(page, 'Amount received').fill('Rs 1,500/-');
+  await press(page, 'Save');
+  await submit(page, 'Hold the money');
+  await act(page, '₹499.00', 'Enter the rest');
+  await fillFields(page, { 'Amount received': '5000', UTR: '400000000002' });
+  await press(page, 'Confirm');
+  await press(page, 'Check again');
+  await field(page, 'Amount received').fill('500');
+  await press(page, 'Confirm');
+  await expect(page.getByText('This is ₹1.00 too much')).toBeVisible();
+  await submit(page, 'Accept it');
+  await act(page, 'Confirmed', 'Correct the UTR 400000000010');
+  await submitCutOff(page, transfersApi.correctUtr.path, 'Save', { UTR: '400000000001' });
+  await expect(row(page, 'Asha Rao')).toContainText('400000000001 400000000002');
+  await act(page, 'Confirmed', 'Enter a second payment');
+  await submit(page, 'Hold the money', { 'Amount received': '1999', UTR: '400000000003' });
+  await openSection(page, 'Refunds');
+  await act(page, '₹1.00', 'Mark paid');
+  await submit(page, 'Record', { 'Bank’s reference': 'N123' });
 
   const { id: orderId } = await placeOrder(server, asha, WATCH_PACKAGE);
   await openSection(page, 'Held charges');
@@ -247,8 +260,8 @@ test('an admin decides a conflict, builds a team, and lets an expert go', async 
   await expect(row(page, 'Meera Iyer')).toHaveCount(0);
 
   server.standIns.ports.sms.send = () => Promise.reject(new Error('No credit'));
-  await openSection(page, 'Accounts');
-  await act(page, 'Bela Shah', 'Replace number');
+  await openSection(page, 'People');
+  await act(page, 'Bela Shah', 'Replace a lost number');
   await submit(page, 'Replace', { 'New mobile number': '98111 00002' });
   await server.settle();
   await openSection(page, 'Failures', 'Failed jobs');
@@ -258,7 +271,7 @@ test('an admin decides a conflict, builds a team, and lets an expert go', async 
   await expect(page.getByText('No job has failed')).toBeVisible();
 
   await openSection(page, 'Admin log');
-  await expect(row(page, 'Replace a lost mobile number')).toContainText(/Bela Shah.*Phone: \+919811100002/);
+  await expect(row(page, 'Replace a lost mobile number')).toContainText(/Bela Shah.*Phone: \+91 98111 00002/);
   expect(await page.getByRole('main').innerText()).not.toMatch(MACHINE_TALK);
 });
 

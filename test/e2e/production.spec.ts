@@ -160,7 +160,6 @@ test('journey 20: with no payments module, a firm adds an expert, takes a transf
   expect(JSON.parse(gateway.requests.at(-1).body)).toMatchObject({ to: '+919123456789', value: 'ThisTest' });
   expect(smtp.received).toMatchObject([{ to: ['ops@example.com'] }]);
 
-  await press(desk, 'Open Staff');
   await press(desk, 'Add an expert');
   await fillPerson(desk, 'Meera Iyer', '9811122233');
   await chip(desk, 'Credential', 'Advocate').click();

@@ -23,10 +23,10 @@ function replaceNumber({ id, name }: User): void {
 
 export function AccountsScreen(): ReactNode {
   return (
-    <DeskPage subtitle="Find anyone, and replace a lost number">
+    <DeskPage subtitle="Find a client or colleague, and replace a lost number">
       <Records
         from={operationsApi.findUsers}
-        searchBy="Name, business, mobile number or e-mail address"
+        searchBy="Name, number or e-mail"
         columns={{
           Name: ({ name, businessName }) => [name, businessName],
           Contact: contactOf,
@@ -37,7 +37,6 @@ export function AccountsScreen(): ReactNode {
           Joined: ({ createdAt }) => dayAndTime(createdAt)[0],
         }}
         actions={(user) => [
-          { label: 'Replace number', onPress: () => replaceNumber(user) },
           user.role === 'applicant' && {
             label: 'Find their matters',
             onPress: () => goTo('assignments', { show: 'all', search: user.name }),
@@ -46,7 +45,9 @@ export function AccountsScreen(): ReactNode {
             label: 'Find their orders',
             onPress: () => goTo('orders', { search: user.name }),
           },
+          { label: 'Replace a lost number', onPress: () => replaceNumber(user) },
         ]}
+        isSettled={() => true}
         empty={['Nobody yet', 'People appear here once they sign up.']}
       />
     </DeskPage>

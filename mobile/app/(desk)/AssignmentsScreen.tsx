@@ -29,7 +29,10 @@ function Matters({ unassigned }: { unassigned?: boolean }): ReactNode {
         Client: ({ clientName }) => clientName,
         Opened: ({ createdAt }) => dayAndTime(createdAt),
         Status: (matter) => <MatterStatusChip matter={matter} />,
-        Expert: ({ expertName, isTracked }) => [expertName ?? 'Nobody', isTracked && 'Only tracked'],
+        Expert: ({ expertName, isTracked }) => [
+          expertName ?? 'Nobody',
+          isTracked && 'The firm is not acting',
+        ],
       }}
       actions={(matter) => [assignAction('matters', matter)]}
       empty={[

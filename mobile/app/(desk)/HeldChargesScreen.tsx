@@ -5,7 +5,14 @@ import { formatRupees, ordersApi } from '@/components/desk/kit';
 import { pickFrom } from '@/components/desk/Picker';
 import { askFor, type Field } from '@/components/desk/RecordForm';
 import { Records } from '@/components/desk/Records';
-import { dayAndTime, inWords } from '@/components/desk/words';
+import { dayAndTime } from '@/components/desk/words';
+
+const TABS = { held: 'To settle', kept: 'Set aside', applied: 'Paid an order', refunded: 'Refunded' };
+
+const OUTCOMES: Record<string, string> = {
+  applied: 'The order is paid',
+  refunded: 'Follow the money under Refunds',
+};
 
 const SETTLEMENTS: Record<string, string> = {
   applied: 'Pay an order',
@@ -54,26 +61,20 @@ function settle({ reference, clientName, amountInr, tdsInr }: HeldPayment): void
     },
     values: { reference },
     submitLabel: 'Settle',
-    done: 'The charge is settled',
+    done: ({ hold }) => OUTCOMES[hold] ?? 'The money is set aside',
   });
 }
 
 export function HeldChargesScreen(): ReactNode {
   return (
     <DeskPage subtitle="Money that arrived and could not pay for an order">
-      {(['held', 'kept', 'applied', 'refunded'] as const).map((hold) => (
-        <Tab
-          key={hold}
-          name={hold}
-          label={hold === 'kept' ? 'Set aside' : inWords(hold)}
-          counts={hold === 'held' ? hold : undefined}
-        >
+      {(Object.keys(TABS) as HeldPayment['hold'][]).map((hold) => (
+        <Tab key={hold} name={hold} label={TABS[hold]} counts={hold === 'held' ? hold : undefined}>
           <Records
             from={ordersApi.listHeld}
             query={{ hold }}
             columns={{
-              Payment: ({ reference }) => reference,
-              Client: ({ clientName }) => clientName ?? 'Unknown',
+              From: ({ clientName, reference }) => [clientName ?? 'Unknown payer', reference],
               Received: ({ receivedAt }) => dayAndTime(receivedAt),
               Amount: ({ amountInr, tdsInr }) => [
                 formatRupees(amountInr),

@@ -14,7 +14,7 @@ export function LogScreen(): ReactNode {
           Action: (entry) => [describeAction(entry), describeSubject(entry)],
           By: ({ adminName }) => adminName,
           When: ({ at }) => dayAndTime(at),
-          Change: (entry) => describeChange(entry).join('\n') || 'None on record',
+          Change: (entry) => describeChange(entry).join('\n') || null,
         }}
         empty={['Nothing has been changed yet', 'Every change made at this desk is listed here.']}
       />

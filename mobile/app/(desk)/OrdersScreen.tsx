@@ -23,7 +23,12 @@ import { dayAndTime, inWords } from '@/components/desk/words';
 
 type Order = RowOf<typeof ordersApi.listAll>;
 
-const TONES = { paid: 'green', pending: 'amber', failed: 'grey', refunded: 'violet' } as const;
+const STATUSES = {
+  paid: { label: 'Paid', tone: 'green' },
+  pending: { label: 'Not paid yet', tone: 'amber' },
+  failed: { label: 'Closed unpaid', tone: 'grey' },
+  refunded: { label: 'Refunded', tone: 'violet' },
+} as const;
 const REASON = { label: 'Reason', hint: 'The client sees this on the credit note.' };
 const ISSUED = 'The credit note is issued. Follow the money under Refunds';
 
@@ -74,10 +79,13 @@ function OrderSheet({ order }: { order: Order }): ReactNode {
       <Facts
         facts={[
           { label: 'Client', value: order.clientName },
-          { label: 'Payment reference', value: order.pspReference },
+          { label: 'Payment reference', value: order.paidBy },
           { label: 'Price', value: formatRupees(order.amountInr) },
-          { label: 'Government fee within it', value: formatRupees(order.govFeeInr) },
-          { label: 'Reason for the refund', value: order.refundReason, wide: true },
+          {
+            label: 'Government fee within it',
+            value: order.govFeeInr ? formatRupees(order.govFeeInr) : null,
+          },
+          { label: 'Reason for the latest refund', value: order.refundReason, wide: true },
         ]}
       />
       <QueryState query={papers}>
@@ -102,8 +110,8 @@ function OrderSheet({ order }: { order: Order }): ReactNode {
 
 export function OrdersScreen(): ReactNode {
   return (
-    <DeskPage subtitle="What clients have bought. Refunds start here">
-      {([undefined, 'paid', 'pending', 'refunded', 'failed'] as const).map((status) => (
+    <DeskPage subtitle="Open an order to see its invoice or refund it">
+      {([undefined, 'paid', 'refunded'] as const).map((status) => (
         <Tab key={status ?? 'all'} name={status ?? 'all'} label={inWords(status ?? 'all')}>
           <Records
             from={ordersApi.listAll}
@@ -117,14 +125,16 @@ export function OrdersScreen(): ReactNode {
                 formatRupees(amountInr),
                 refundedInr > 0 && `${formatRupees(refundedInr)} refunded`,
               ],
-              Status: (order) => <StatusChip label={inWords(order.status)} tone={TONES[order.status]} />,
+              // An order that only ran out of time still takes its transfer.
+              Status: ({ status, setback }) => (
+                <StatusChip {...STATUSES[setback === 'timed_out' ? 'pending' : status]} />
+              ),
             }}
             actions={(order) => [
               order.paidAt !== null && {
                 label: 'Open',
                 onPress: () => openSheet(<OrderSheet order={order} />),
               },
-              ...refundsOf(order),
             ]}
             empty={['No orders here', 'An order appears as soon as a client starts to pay.']}
           />

@@ -16,7 +16,7 @@ import { askFor, type Field } from '@/components/desk/RecordForm';
 import { Records } from '@/components/desk/Records';
 import { change } from '@/components/desk/requests';
 import { translationFields } from '@/components/desk/translationFields';
-import { inWords, serviceName } from '@/components/desk/words';
+import { serviceName } from '@/components/desk/words';
 
 const tierName = (tier: string): string =>
   tier === 'small' ? 'Individuals, startups and small enterprises' : 'Other applicants';
@@ -32,10 +32,13 @@ const TEXTS = {
   exclusions: { label: 'Leaves out', hint: 'One to a line.' },
 };
 
+const { name: NAME, ...DESCRIPTION } = TEXTS;
+
 const FIELDS = {
-  ...TEXTS,
+  name: NAME,
   priceInr: { label: 'Price', hint: 'With the government fee and GST.' },
   govFeeInr: 'Government fee',
+  ...DESCRIPTION,
   grants: {
     label: 'What it buys',
     among: ({ serviceType }) =>
@@ -74,7 +77,7 @@ function edit(offer: Package): void {
     params: { packageId: offer.id },
     title: offer.name,
     message:
-      'Orders already placed keep their terms. English that you change replaces its translation, unless you change that too.',
+      'Orders already placed keep their terms. If you reword some English, reword its Hindi too, or Hindi readers will see the English.',
     fields: FIELDS,
     values: offer,
     onlyEdited: true,
@@ -104,7 +107,6 @@ export function PackagesScreen(): ReactNode {
             query={{ service, limit: 100 }}
             columns={{
               Package: ({ name, audience }) => [name, audience],
-              Buys: ({ grants, variant }) => [inWords(grants), inWords(variant)],
               Price: ({ priceInr, govFeeInr }) => [
                 formatRupees(priceInr),
                 govFeeInr > 0 && `${formatRupees(govFeeInr)} government fee`,

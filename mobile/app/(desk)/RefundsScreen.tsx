@@ -10,7 +10,7 @@ import { dayAndTime } from '@/components/desk/words';
 const STATES = {
   owed: { label: 'Sending', tone: 'blue' },
   pending: { label: 'With the provider', tone: 'blue' },
-  by_hand: { label: 'Pay by hand', tone: 'amber' },
+  by_hand: { label: 'Pay from your bank', tone: 'amber' },
   failed: { label: 'Failed', tone: 'red' },
   done: { label: 'Refunded', tone: 'green' },
   replaced: { label: 'Replaced', tone: 'grey' },
@@ -18,7 +18,7 @@ const STATES = {
 
 function recordPayment({ id, clientName, amountInr }: Refund): void {
   askFor(ordersApi.settleRefund, {
-    title: 'Record a refund paid by hand',
+    title: 'Mark this refund as paid',
     message: `First send ${formatRupees(amountInr)} to ${clientName ?? 'the payer'} from your bank.`,
     fields: { bankReference: { label: 'Bank’s reference', required: true } },
     values: { refund: id },
@@ -57,7 +57,7 @@ function Refunds({ owed }: { owed?: boolean }): ReactNode {
 
 export function RefundsScreen(): ReactNode {
   return (
-    <DeskPage subtitle="Money on its way back. You pay a transfer’s refund from your bank">
+    <DeskPage subtitle="Money on its way back to clients">
       <Tab name="owed" label="Owed" counts="refunds">
         <Refunds owed />
       </Tab>

@@ -1,7 +1,14 @@
 import { formatDay } from '@mohar/domain/india/dates';
 import type { ReactNode } from 'react';
 import { DeskPage, Tab } from '@/components/desk/DeskPage';
-import { describeCredential, expertsApi, staffApi, StatusChip, useUser } from '@/components/desk/kit';
+import {
+  describeCredential,
+  expertsApi,
+  SERVICE_LOOKS,
+  staffApi,
+  StatusChip,
+  useUser,
+} from '@/components/desk/kit';
 import { Records } from '@/components/desk/Records';
 import {
   addExpert,
@@ -34,7 +41,9 @@ export function StaffScreen(): ReactNode {
             Expert: (expert) => [expert.name, describeCredential(expert)],
             Contact: contactOf,
             Services: ({ services, takesNewWork }) => [
-              serviceNames(services),
+              services.length === Object.keys(SERVICE_LOOKS).length
+                ? 'Every service'
+                : serviceNames(services),
               !takesNewWork && 'Takes no new work',
             ],
             Matters: ({ activeMatters }) => activeMatters,
@@ -42,7 +51,7 @@ export function StaffScreen(): ReactNode {
           actions={(expert) => [
             { label: 'Edit', onPress: () => editExpert(expert) },
             { label: 'Hand over all work', onPress: () => handOver(expert) },
-            { label: 'Remove', onPress: () => removeStaff(expert) },
+            expert.activeMatters === 0 && { label: 'Remove', onPress: () => removeStaff(expert) },
           ]}
           empty={['No experts yet', 'Add one for every service before the first client pays.']}
         />

@@ -9,21 +9,23 @@ import {
   formatRupees,
   Grid,
   type IconName,
+  ListRow,
   Notice,
   Pills,
   QueryState,
   Row,
+  RowGroup,
   SectionHeading,
   useMay,
 } from '@/components/desk/kit';
 import { useAttention, useReply } from '@/components/desk/requests';
-import { type DeskScreen, goTo } from '@/components/desk/sections';
+import { type DeskScreen, goTo, SECTIONS } from '@/components/desk/sections';
 import { setUpSteps } from '@/components/desk/setUpSteps';
 
 type Tile = [kind: keyof Attention, label: string, icon: IconName, screen: DeskScreen, tab?: string];
 
 const TILES: Tile[] = [
-  ['unassigned', 'Unassigned matters', 'briefcase', 'assignments'],
+  ['unassigned', 'Unassigned matters', 'briefcase', 'assignments', 'unassigned'],
   ['overdue', 'Overdue deadlines', 'alarm', 'assignments', 'overdue'],
   ['conflicts', 'Conflicts to decide', 'git-compare', 'conflicts'],
   ['transfers', 'Transfers to confirm', 'swap-horizontal', 'transfers'],
@@ -31,10 +33,6 @@ const TILES: Tile[] = [
   ['refunds', 'Refunds owed', 'arrow-undo', 'refunds'],
   ['undelivered', 'Undelivered reminders', 'mail-unread', 'failures'],
   ['journals', 'Missing Journal issues', 'newspaper', 'imports'],
-];
-
-/** Shown only when there are some. */
-const RARE_TILES: Tile[] = [
   ['unwatched', 'Unassigned watches', 'eye', 'assignments', 'unwatched'],
   ['misassigned', 'Work to reassign', 'shuffle', 'conflicts', 'misassigned'],
   ['failedJobs', 'Failed jobs', 'construct', 'failures', 'jobs'],
@@ -46,48 +44,50 @@ const PERIODS = [
   { value: 365, label: 'A year' },
 ];
 
-function hintOf(kind: keyof Attention, { count, amountInr, since }: Pile): string {
-  if (kind === 'journals') return since ? `Latest: ${formatDay(since)}` : 'None is imported yet';
-  if (count === 0) return 'Nothing waits';
-  if (amountInr > 0) return `${formatRupees(amountInr)}${count < MOST_COUNTED ? '' : ' or more'}`;
-  return since ? `Since ${formatDay(since)}` : 'Open the list';
+function hintOf(kind: keyof Attention, { count, amountInr, since }: Pile): string | undefined {
+  if (kind === 'journals') return since ? `Your latest is of ${formatDay(since)}` : 'None is imported yet';
+  if (amountInr > 0) return `Worth ${formatRupees(amountInr)}${count < MOST_COUNTED ? '' : ' or more'}`;
+  return since ? `Since ${formatDay(since)}` : undefined;
 }
 
 function Tiles({ attention }: { attention: Attention }): ReactNode {
+  const tiles = TILES.flatMap(([kind, label, icon, screen, show]) => {
+    const pile = attention[kind];
+    if (!pile?.count) return [];
+    return (
+      <FigureTile
+        key={kind}
+        label={label}
+        icon={icon}
+        tone={SECTIONS.find((section) => section.screen === screen)?.tone}
+        value={pile.count === MOST_COUNTED ? `${MOST_COUNTED}+` : pile.count}
+        hint={hintOf(kind, pile)}
+        onPress={() => goTo(screen, { show })}
+      />
+    );
+  });
+  if (tiles.length === 0) return <Notice tone="green" title="Nothing is waiting for you" />;
   return (
-    <Grid minWidth={160} maxColumns={4}>
-      {[...TILES, ...RARE_TILES.filter(([kind]) => attention[kind]?.count)].map(
-        ([kind, label, icon, screen, show]) => {
-          const pile = attention[kind];
-          return (
-            pile && (
-              <FigureTile
-                key={kind}
-                label={label}
-                icon={pile.count ? icon : 'checkmark'}
-                tone={pile.count ? 'orange' : 'green'}
-                value={pile.count === MOST_COUNTED ? `${MOST_COUNTED}+` : pile.count}
-                hint={hintOf(kind, pile)}
-                onPress={() => goTo(screen, { show })}
-              />
-            )
-          );
-        },
-      )}
+    <Grid minWidth={150} maxColumns={4}>
+      {tiles}
     </Grid>
   );
 }
 
 function SetUpNotice(): ReactNode {
   const { data } = useReply(deskApi.setUp);
-  const left = data ? setUpSteps(data).filter(({ isDone, isOptional }) => !isDone && !isOptional) : [];
+  const left = data ? setUpSteps(data).filter(({ standing }) => standing === 'due') : [];
   return (
     left.length > 0 && (
-      <Notice
-        title={`${counted(left.length, 'step')} left to set up`}
-        message={left.map(({ title }) => title).join(' · ')}
-        action={{ label: 'Open the checklist', onPress: () => goTo('set-up') }}
-      />
+      <RowGroup>
+        <ListRow
+          icon="checkmark-done-circle"
+          tone="orange"
+          title={`${counted(left.length, 'step')} left to set up`}
+          hint={left[0]?.title}
+          onPress={() => goTo('set-up')}
+        />
+      </RowGroup>
     )
   );
 }
@@ -100,8 +100,8 @@ export function TodayScreen(): ReactNode {
   const figures = useReply(deskApi.figures, { query: { from: addDays(today, 1 - days) } });
   return (
     <DeskPage subtitle="What needs attention, and how the firm is doing">
-      <QueryState query={attention}>{(data) => <Tiles attention={data} />}</QueryState>
       {isAdmin && <SetUpNotice />}
+      <QueryState query={attention}>{(data) => <Tiles attention={data} />}</QueryState>
       <Row justify="space-between" wrap>
         <SectionHeading title="Figures" />
         <Pills label="Period" options={PERIODS} value={days} onChange={setDays} wrap />
@@ -111,9 +111,11 @@ export function TodayScreen(): ReactNode {
           <>
             <Grid minWidth={420} gap="lg">
               <RevenueChart revenue={revenue} />
-              {filing && <FilingChart {...filing} />}
+              {filing && filing.medianHours !== null && (
+                <FilingChart bands={filing.bands} medianHours={filing.medianHours} />
+              )}
             </Grid>
-            {loads && <LoadChart loads={loads} />}
+            {loads && loads.length > 0 && <LoadChart loads={loads} />}
           </>
         )}
       </QueryState>

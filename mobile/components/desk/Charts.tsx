@@ -93,7 +93,6 @@ export function LoadChart({ loads }: { loads: NonNullable<Figures['loads']> }): 
           </Svg>
         </Stack>
       ))}
-      {loads.length === 0 && <AppText color="muted">Add an expert under Staff.</AppText>}
     </SectionCard>
   );
 }
@@ -105,7 +104,7 @@ const BAND_NAMES = [
 ];
 const BANDS_IN_TIME = HOUR_BANDS.indexOf(PROMISED_HOURS) + 1;
 
-export function FilingChart({ bands, medianHours }: NonNullable<Figures['filing']>): ReactNode {
+export function FilingChart({ bands, medianHours }: { bands: number[]; medianHours: number }): ReactNode {
   const { colors, tones } = useTheme();
   const across = (bandsBefore: number): string => `${(100 * bandsBefore) / bands.length}%`;
   const lettering = {
@@ -120,11 +119,7 @@ export function FilingChart({ bands, medianHours }: NonNullable<Figures['filing'
       title="Hours from payment to filing"
       icon="stopwatch"
       tone="orange"
-      hint={
-        medianHours === null
-          ? 'No trademark was filed in this period'
-          : `${sum(bands.slice(0, BANDS_IN_TIME))} of ${counted(sum(bands), 'trademark')} in time. The median is ${counted(Math.round(medianHours), 'hour')}`
-      }
+      hint={`${sum(bands.slice(0, BANDS_IN_TIME))} of ${counted(sum(bands), 'trademark')} filed in time, typically in ${counted(Math.round(medianHours), 'hour')}`}
     >
       <View role="img" aria-label={bands.map((count, at) => `${BAND_NAMES[at]} hours: ${count}`).join(', ')}>
         <Svg aria-hidden width="100%" height={PLOT.height}>

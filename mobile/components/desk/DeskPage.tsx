@@ -1,6 +1,6 @@
 import type { Attention } from '@mohar/domain/operations/desk-contract';
 import { useRoute } from '@react-navigation/native';
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode, useState } from 'react';
 import { type Action, Button, CountedTabs, navigationRef, Screen, useResponsive } from './kit';
 import { useAttention } from './requests';
 import { type DeskParams, SECTIONS } from './sections';
@@ -38,7 +38,11 @@ export function DeskPage({ subtitle, action, children }: Props): ReactNode {
   const tabs = Children.toArray(children).flatMap((child) =>
     isValidElement<TabProps>(child) && child.type === Tab ? child.props : [],
   );
-  const open = tabs.find(({ name }) => name === show) ?? tabs[0];
+  // Chosen once, so that settling a tab's last row does not lead away from it.
+  const [firstWaiting] = useState(
+    () => tabs.find(({ counts }) => counts && attention?.[counts]?.count)?.name,
+  );
+  const open = tabs.find(({ name }) => name === (show ?? firstWaiting)) ?? tabs[0];
   const mainAction = open?.action ?? action;
   const button = mainAction && <Button icon="add" {...mainAction} variant="accent" compact={isWide} />;
   return (

@@ -24,6 +24,8 @@ export interface TableProps<Item> {
   columns: Record<string, (item: Item) => Cell>;
   /** The first gets a button, and the rest wait behind another. */
   actions?: (item: Item) => (Action | false)[];
+  /** A row that needs nothing has all its actions behind More. */
+  isSettled?: (item: Item) => boolean;
 }
 
 function alignmentOf(heading: string = ''): 'left' | 'right' {
@@ -74,12 +76,16 @@ function RowActions({
   name,
   actions,
   keepsRoom,
+  isSettled,
 }: {
   name: string;
   actions: (Action | false)[];
   keepsRoom: boolean;
+  isSettled?: boolean;
 }): ReactNode {
-  const [first, ...rest] = actions.filter((action) => action !== false);
+  const offered = actions.filter((action) => action !== false);
+  const first = isSettled ? undefined : offered[0];
+  const rest = offered.filter((action) => action !== first);
   return (
     <Row gap="xs" justify="flex-end">
       {first && <Button {...first} aria-label={`${first.label}: ${name}`} variant="outlined" compact />}
@@ -99,14 +105,23 @@ type Filled<Item> = TableProps<Item> & { items: Item[] };
 
 const HEADING_WIDTH = 84;
 
-function Cards<Item>({ items, columns, actions }: Filled<Item>): ReactNode {
+function Cards<Item>({ items, columns, actions, isSettled }: Filled<Item>): ReactNode {
   const headings = Object.keys(columns).slice(1);
   return items.map((item, row) => {
     const [first = null, ...rest] = Object.values(columns).map((cellOf) => cellOf(item));
     const offered = actions?.(item) ?? [];
+    const isQuiet = isSettled?.(item);
+    const buttons = offered.some(Boolean) && (
+      <RowActions name={String([first].flat()[0])} actions={offered} keepsRoom={false} isSettled={isQuiet} />
+    );
     return (
       <Card key={row}>
-        <CellContent cell={first} leads />
+        <Row>
+          <Stack grow>
+            <CellContent cell={first} leads />
+          </Stack>
+          {isQuiet && buttons}
+        </Row>
         {rest.map(
           (cell, at) =>
             cell !== null && (
@@ -120,16 +135,14 @@ function Cards<Item>({ items, columns, actions }: Filled<Item>): ReactNode {
               </Row>
             ),
         )}
-        {offered.some(Boolean) && (
-          <RowActions name={String([first].flat()[0])} actions={offered} keepsRoom={false} />
-        )}
+        {!isQuiet && buttons}
       </Card>
     );
   });
 }
 
 /** A real table, so that columns size themselves and screen readers can follow them. */
-function Rows<Item>({ items, columns, actions }: Filled<Item>): ReactNode {
+function Rows<Item>({ items, columns, actions, isSettled }: Filled<Item>): ReactNode {
   const { colors } = useTheme();
   const headings = Object.keys(columns);
   const anyHasMore = items.some((item) => (actions?.(item).filter(Boolean).length ?? 0) > 1);
@@ -168,6 +181,7 @@ function Rows<Item>({ items, columns, actions }: Filled<Item>): ReactNode {
                           name={String(cells.flat()[0])}
                           actions={actions(item)}
                           keepsRoom={anyHasMore}
+                          isSettled={isSettled?.(item)}
                         />
                       </div>
                     </td>

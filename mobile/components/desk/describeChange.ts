@@ -1,4 +1,5 @@
 import { formatDay, formatInstant } from '@mohar/domain/india/dates';
+import { formatMobileNumber } from '@mohar/domain/india/phone';
 import type { operationsApi } from '@mohar/domain/operations/contract';
 import { formatRupees } from './kit';
 import type { RowOf } from './requests';
@@ -8,7 +9,29 @@ type Entry = RowOf<typeof operationsApi.actions>;
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const LONGEST_VALUE = 120;
-const UNHELPFUL_FIELDS = ['id', 'refund', 'createdAt', 'askAt', 'access', 'hasPassword', 'link', 'sha256'];
+const UNHELPFUL_FIELDS = [
+  'id',
+  'refund',
+  'createdAt',
+  'askAt',
+  'access',
+  'hasPassword',
+  'link',
+  'sha256',
+  'utrs',
+  'hasBegun',
+];
+/** Stored names that the desk calls something else. */
+const DESK_WORDS: Record<string, string> = {
+  active: 'onSale',
+  hold: 'money',
+  kept: 'set aside',
+  reported: 'to confirm',
+};
+
+function deskWord(stored: string): string {
+  return Object.hasOwn(DESK_WORDS, stored) ? String(DESK_WORDS[stored]) : stored;
+}
 
 /** The API's summary, up to where it turns to the API's own terms. */
 export function describeAction({ action }: Entry): string {
@@ -39,7 +62,8 @@ function describeValue(field: string, value: unknown, names: Entry['names']): st
   if (UUID.test(text)) return names[text] ?? '';
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return formatDay(text);
   if (field.endsWith('At')) return formatInstant(text);
-  if (/^[a-z_]+$/.test(text)) return text.replaceAll('_', ' ');
+  if (field === 'phone') return formatMobileNumber(text);
+  if (/^[a-z_]+$/.test(text)) return deskWord(text).replaceAll('_', ' ');
   return text.length > LONGEST_VALUE ? `${text.slice(0, LONGEST_VALUE)}…` : text;
 }
 
@@ -50,7 +74,7 @@ export function describeChange({ before, after, names }: Entry): string[] {
     .filter((field) => !UNHELPFUL_FIELDS.includes(field))
     .flatMap((field) => {
       const [from, to] = [was?.[field], now?.[field]].map((value) => describeValue(field, value, names));
-      const label = inWords(field.replace(/(Inr|Id|Html)$/, ''));
+      const label = inWords(deskWord(field).replace(/(Inr|Id|Html)$/, ''));
       if (!from && !to) return [];
       if (!after) return `${label}: ${from}`;
       return from ? `${label}: ${to || 'none'} (was ${from})` : `${label}: ${to}`;

@@ -1,25 +1,32 @@
 import { formatInstant } from '@mohar/domain/india/dates';
 import { deskApi, type SetUp } from '@mohar/domain/operations/desk-contract';
-import { type Action, call, counted } from './kit';
+import { type Action, call } from './kit';
 import { change } from './requests';
 import { goTo } from './sections';
+import { addExpert } from './staffForms';
 import { serviceNames } from './words';
 
-interface Step {
+export type Standing = 'due' | 'optional' | 'done';
+
+export interface Step {
   title: string;
-  hint: string;
-  isDone: boolean;
-  isOptional?: boolean;
+  standing: Standing;
+  hint?: string;
   action?: Action;
+}
+
+/** A step that is done needs neither its hint nor its button. */
+function unless(isDone: boolean, step: Step): Step {
+  return isDone ? { title: step.title, standing: 'done' } : step;
 }
 
 function testStep(channel: 'sms' | 'mail', name: string, testedAt: string | null): Step {
   return {
     title: `Check that an ${name} arrives`,
+    standing: testedAt ? 'done' : 'due',
     hint: testedAt
       ? `Your provider accepted a test on ${formatInstant(testedAt)}. See that it reached you.`
       : 'The test goes to you alone.',
-    isDone: testedAt !== null,
     action: {
       label: `Send a test ${name}`,
       onPress: () =>
@@ -28,54 +35,51 @@ function testStep(channel: 'sms' | 'mail', name: string, testedAt: string | null
   };
 }
 
-function settingStep(title: string, isDone: boolean, isOptional: boolean, settings: string): Step {
-  return {
-    title,
-    isDone,
-    isOptional,
-    hint: isDone ? 'This is set on the server.' : `Whoever runs the server sets ${settings}.`,
-  };
+function settingStep(title: string, standing: Standing, what: string): Step {
+  return { title, standing, hint: `Ask whoever runs your server to add ${what}.` };
 }
 
 export function setUpSteps(setUp: SetUp): Step[] {
-  const { servicesWithoutExpert: unstaffed, servicesWithoutPackage: unsold, journalIssues, testedAt } = setUp;
-  const { takesTransfers, hasGateway, smsFaults } = setUp;
+  const { servicesWithoutExpert: unstaffed, servicesWithoutPackage: unsold, hasGateway, testedAt } = setUp;
   return [
-    {
+    unless(unstaffed.length === 0, {
       title: 'Add an expert for every service',
-      hint:
-        unstaffed.length > 0
-          ? `Nobody takes new work for: ${serviceNames(unstaffed)}.`
-          : 'Every service has one.',
-      isDone: unstaffed.length === 0,
-      action: { label: 'Open Staff', onPress: () => goTo('staff') },
-    },
+      standing: 'due',
+      hint: `Nobody takes new work for: ${serviceNames(unstaffed)}.`,
+      action: { label: 'Add an expert', onPress: addExpert },
+    }),
+    unless(
+      setUp.takesTransfers,
+      settingStep(
+        'Take bank transfers',
+        hasGateway ? 'optional' : 'due',
+        'your bank account’s name, number and IFSC',
+      ),
+    ),
+    testStep('sms', 'SMS', testedAt.sms),
+    testStep('mail', 'e-mail', testedAt.mail),
+    unless(setUp.smsFaults.length === 0, {
+      title: 'Register the SMS templates',
+      standing: 'due',
+      hint: setUp.smsFaults.join('\n'),
+    }),
+    unless(setUp.journalIssues > 0, {
+      title: 'Import the Trade Marks Journal',
+      standing: 'due',
+      hint: 'Watches and name checks know only what you import.',
+      action: { label: 'Open Imports', onPress: () => goTo('imports') },
+    }),
     {
-      title: 'Put packages on sale',
+      title: 'Set your own prices',
+      standing: 'optional',
       hint:
         unsold.length > 0
           ? `Nothing is on sale for: ${serviceNames(unsold)}.`
-          : 'Every service has some. Check their prices and government fees.',
-      isDone: unsold.length === 0,
-      isOptional: true,
+          : 'Every service has packages on sale. Check their prices and government fees.',
       action: { label: 'Open Packages', onPress: () => goTo('packages') },
     },
-    {
-      title: 'Import the Journal',
-      hint: `${counted(journalIssues, 'issue')} so far. Watches and name checks know only what you import.`,
-      isDone: journalIssues > 0,
-      action: { label: 'Open Imports', onPress: () => goTo('imports') },
-    },
-    testStep('sms', 'SMS', testedAt.sms),
-    testStep('mail', 'e-mail', testedAt.mail),
-    {
-      title: 'Register the SMS templates',
-      hint: smsFaults.join('\n') || 'Each has an id.',
-      isDone: smsFaults.length === 0,
-    },
-    settingStep('Take bank transfers', takesTransfers, hasGateway, 'the account’s name, number and IFSC'),
-    settingStep('Take cards and UPI', hasGateway, true, 'a payments module'),
-    settingStep('Send push notifications', setUp.hasPush, true, 'a push module'),
-    settingStep('Connect calls on mobile networks', setUp.hasRelay, true, 'a relay'),
+    unless(hasGateway, settingStep('Take cards and UPI', 'optional', 'a payments module')),
+    unless(setUp.hasPush, settingStep('Send push notifications', 'optional', 'a push module')),
+    unless(setUp.hasRelay, settingStep('Connect calls on mobile networks', 'optional', 'a call relay')),
   ];
 }

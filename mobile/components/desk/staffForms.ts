@@ -15,10 +15,12 @@ const PERSON = {
 };
 
 const PRACTICE = {
-  credential: { label: 'Credential', hint: 'An agent gets only the filings of their own office.' },
+  credential: {
+    label: 'Credential',
+    hint: 'Trade marks agents get no patents, and patent agents no trademarks.',
+  },
   credentialNo: 'Enrolment or agent number',
   services: { label: 'Services', wordOption: serviceName },
-  takesNewWork: 'Takes new work',
 };
 
 const ADDING = {
@@ -45,7 +47,7 @@ export function editExpert(expert: Expert): void {
   askFor(expertsApi.change, {
     params: { expertId: expert.id },
     title: expert.name,
-    fields: PRACTICE,
+    fields: { ...PRACTICE, takesNewWork: 'Takes new work' },
     values: expert,
     onlyEdited: true,
     done: 'Saved',
@@ -56,7 +58,8 @@ export function handOver({ id: expertId, name }: Expert): void {
   askFor(consoleApi.handOver, {
     params: { expertId },
     title: `Hand over ${name}’s work`,
-    message: 'Their matters, watches and calls move, and they get no new work.',
+    message:
+      'Their matters, watches and calls move, and they get no new work. If they are leaving, you can remove them afterwards.',
     fields: { toExpertId: pickExpert('Successor', { except: expertId }) },
     submitLabel: 'Hand over',
     done: ({ matters, otherThreads, left }) =>
