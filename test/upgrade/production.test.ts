@@ -104,7 +104,7 @@ test.skipIf(!which.sync('pg_dump', { nothrow: true }))(
   PATIENCE,
   async () => {
     const guide = await readFile(join(ROOT, 'docs/operators-guide.md'), 'utf8');
-    const [backUp, restore] = guide.split('## Backup and restore')[1].match(/(?<=```sh\n).*?(?=```)/gs);
+    const [backUp, restore] = guide.split('## Back up and restore')[1].match(/(?<=```sh\n).*?(?=```)/gs);
     const [disk, link, newDisk] = ['disk', 'link to disk', 'new disk'].map((name) => join(folder, name));
     await mkdir(disk);
     await symlink(disk, link);
