@@ -51,6 +51,7 @@ const setUp = shape({
   hasGateway: reply.flag,
   hasPush: reply.flag,
   hasRelay: reply.flag,
+  hasPhone: reply.flag,
   journalIssues: reply.number,
   smsFaults: reply.list(reply.text),
   /** When a gateway last accepted a test. */

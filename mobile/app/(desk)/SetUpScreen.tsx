@@ -21,7 +21,7 @@ function Group({ standing, steps }: { standing: Standing; steps: Step[] }): Reac
       const variant = standing !== 'due' ? 'text' : at === 0 ? 'primary' : 'outlined';
       const button = action && <Button {...action} variant={variant} compact />;
       return (
-        <Stack key={title} gap={0}>
+        <Stack key={title} gap="xxs">
           <ListRow title={title} hint={hint} {...look} trailing={isWide && button} />
           {!isWide && button && (
             <Row justify="flex-end" style={{ paddingBottom: space.md }}>

@@ -56,6 +56,7 @@ export function setUpSteps(setUp: SetUp): Step[] {
         'your bank account’s name, number and IFSC',
       ),
     ),
+    unless(setUp.hasPhone, settingStep('Give clients a number to ring', 'due', 'your office’s phone number')),
     testStep('sms', 'SMS', testedAt.sms),
     testStep('mail', 'e-mail', testedAt.mail),
     unless(setUp.smsFaults.length === 0, {

@@ -41,6 +41,7 @@ export async function readSetUp(work: Work, ports: Ports, settings: Settings): P
     hasGateway: ports.payments !== undefined,
     hasPush: ports.push !== undefined,
     hasRelay: settings.relay !== null,
+    hasPhone: settings.grievance.phone !== null,
     journalIssues: (await registerCoverage(work.db)).journalIssues,
     smsFaults: ports.sms.setupFaults ?? [],
     testedAt: { sms: await findLastTest(work, 'sms'), mail: await findLastTest(work, 'mail') },
