@@ -1,23 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { join, sep } from 'node:path';
+import { join } from 'node:path';
 import { compile } from './compile';
+import { finishWebBuild } from './finish-web-build';
 import { precompress } from './precompress';
 
 const dist = join(import.meta.dirname, 'dist');
 const web = join(dist, 'web');
-
-/** The fonts that `loadEntryFonts` waits for. Named in the page, they arrive beside the script and not after it. */
-const ENTRY_FONT = /Poppins_(400Regular|600SemiBold)\.\w+\.ttf$/;
-
-async function preloadEntryFonts(): Promise<void> {
-  const page = join(web, 'index.html');
-  const links = (await readdir(web, { recursive: true }))
-    .filter((file) => ENTRY_FONT.test(file))
-    .map((file) => `<link rel="preload" as="font" href="/${file.replaceAll(sep, '/')}" crossorigin>`);
-  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`));
-}
 
 await rm(dist, { recursive: true, force: true });
 await compile('main.ts', dist);
@@ -40,5 +30,5 @@ execFileSync(
   },
 );
 
-await preloadEntryFonts();
+await finishWebBuild(web);
 await precompress(web);

@@ -1,8 +1,8 @@
 import type { Formatters } from 'intl-messageformat';
 import { dayInIndia, formatDay, formatTime } from '../india/dates';
-import { formatRupees } from '../india/money';
+import { formatCount, formatRupees } from '../india/money';
 
-const formatCount = (count: number): string => count.toLocaleString('en-IN');
+const pluralRules: Record<string, Intl.PluralRules> = {};
 const formatDayOf = (dayOrInstant: string): string => formatDay(dayInIndia(dayOrInstant));
 
 /** Mohar's own rupees and Indian dates, since a phone's Intl data and time zone vary. */
@@ -11,5 +11,6 @@ export const formatters: Formatters = {
     ({ format: options?.style === 'currency' ? formatRupees : formatCount }) as Intl.NumberFormat,
   getDateTimeFormat: (_language, options) =>
     ({ format: options?.hour ? formatTime : formatDayOf }) as unknown as Intl.DateTimeFormat,
-  getPluralRules: (language, options) => new Intl.PluralRules(language, options),
+  getPluralRules: (language, options) =>
+    (pluralRules[`${language} ${options?.type}`] ??= new Intl.PluralRules(language, options)),
 };

@@ -1,5 +1,6 @@
+import { type MessageFormatElement, parse } from '@formatjs/icu-messageformat-parser';
 import type { GetICUArgs } from '@schummar/icu-type-parser';
-import { IntlMessageFormat } from 'intl-messageformat';
+import { formatToParts, IntlMessageFormat } from 'intl-messageformat';
 import { currentLanguage, messageFor } from './current-language';
 import type { ENGLISH } from './en';
 import { formatters } from './formatters';
@@ -31,7 +32,8 @@ export function phrase<Id extends MessageId>(id: Id, ...[values]: ValuesIfAny<Id
   return values ? { id, values: values as Phrase['values'] } : { id };
 }
 
-const compiled = new Map<string, IntlMessageFormat>();
+// An IntlMessageFormat would look its locale up for each message, which is slow, and our formatters need none.
+const parsed = new Map<string, MessageFormatElement[]>();
 
 export function word(words: Words): string {
   if (typeof words === 'string') return words;
@@ -39,17 +41,22 @@ export function word(words: Words): string {
   const language = currentLanguage();
   const translation = translations?.[language];
   if (translation) return translation;
-  if (!values) return messageFor(id);
-  const key = `${language} ${id}`;
-  const message =
-    compiled.get(key) ??
-    new IntlMessageFormat(messageFor(id), `${language}-IN`, {}, { formatters, ignoreTag: true });
-  compiled.set(key, message);
+  const text = messageFor(id);
+  if (!values) return text;
+  const message = parsed.get(text) ?? parse(text, { ignoreTag: true });
+  parsed.set(text, message);
   const worded = Object.entries(values).map(([name, value]) => [
     name,
     typeof value === 'object' ? word(value) : value,
   ]);
-  return String(message.format(Object.fromEntries(worded)));
+  const parts = formatToParts(
+    message,
+    language,
+    formatters,
+    IntlMessageFormat.formats,
+    Object.fromEntries(worded),
+  );
+  return parts.map(({ value }) => value).join('');
 }
 
 /** For text that is shown now and never stored. On the server it is English, so give owners a `phrase`. */

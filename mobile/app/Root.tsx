@@ -3,7 +3,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { GestureRoot } from '@/components/common/overlay/Gestures';
-import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
+import { AfterFirstPaint } from '@/components/shell/AfterFirstPaint';
+import { InShownLanguage } from '@/components/shell/InShownLanguage';
 import { Splash } from '@/components/shell/Splash';
 import { ToastHost } from '@/components/shell/ToastHost';
 import { SessionContext } from '@/hooks/useSession';
@@ -12,18 +13,19 @@ import { accessKey, currentSession, restoreSession } from '@/lib/api/session';
 import { keepLanguageInStep, restoreLanguage } from '@/lib/language/choice';
 import { loadEntryFonts } from '@/lib/loadFonts';
 import { nextStartPath } from '@/lib/navigation/position';
+import { keepLatestRelease } from '@/lib/offline/releases';
 import { letTabletTurn } from '@/lib/orientation';
 import '@/lib/pluralRules';
 import type { PushGateway } from '@/lib/pushGateway';
 import { useStore } from '@/lib/store';
+import { fromDeferred, loadDeferred } from './fromDeferred';
 import { ThemeProvider } from './providers/ThemeProvider';
 import { UpdateGate } from './providers/UpdateGate';
 import { SignedOutApp } from './SignedOutApp';
-import { InShownLanguage } from '@/components/shell/InShownLanguage';
 
 void SplashScreen.preventAutoHideAsync();
 
-const SignedInApp = lazyWithRetry(async () => (await import('./deferred')).signedInApp(), <Splash />);
+const SignedInApp = fromDeferred(({ signedInApp }) => signedInApp(), <Splash />);
 
 /** Android can close the app and keep its code running, and the next launch brings a link of its own. */
 function forgetLaunchLink(): void {
@@ -31,17 +33,24 @@ function forgetLaunchLink(): void {
   clearInitialURL();
 }
 
+async function restoreAccount(): Promise<void> {
+  // A stored session that cannot be read leaves the user signed out.
+  await Promise.allSettled([restoreSession()]);
+  if (currentSession.get()) void Promise.allSettled([loadDeferred()]);
+  await restoreLanguage();
+}
+
+function ReleaseSync(): null {
+  useEffect(() => void Promise.allSettled([keepLatestRelease()]), []);
+  return null;
+}
+
 export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode {
   const session = useStore(currentSession);
   const [started, setStarted] = useState(false);
 
   useEffect(() => {
-    // A stored session that cannot be read leaves the user signed out.
-    void Promise.allSettled([
-      restoreSession().finally(restoreLanguage),
-      loadEntryFonts(),
-      letTabletTurn(),
-    ]).then(() => {
+    void Promise.allSettled([restoreAccount(), loadEntryFonts(), letTabletTurn()]).then(() => {
       setStarted(true);
       SplashScreen.hide();
     });
@@ -64,9 +73,12 @@ export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode 
               )}
             </SessionContext>
           </UpdateGate>
-          <InShownLanguage>
-            <ToastHost />
-          </InShownLanguage>
+          <AfterFirstPaint>
+            <InShownLanguage>
+              <ToastHost />
+            </InShownLanguage>
+            <ReleaseSync />
+          </AfterFirstPaint>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureRoot>

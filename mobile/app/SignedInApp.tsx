@@ -1,5 +1,6 @@
 import { may } from '@mohar/domain/access/permissions';
 import type { Session } from '@mohar/domain/accounts/fields';
+import type { Role } from '@mohar/domain/accounts/roles';
 import type { ReactNode } from 'react';
 import { NewTermsPrompt } from '@/components/account/NewTerms';
 import { PurchaseSync } from '@/components/checkout/PurchaseSync';
@@ -8,6 +9,8 @@ import { PhotoRecovery } from '@/components/files/PhotoRecovery';
 import { ResumeFiling } from '@/components/nameCheck/ResumeFiling';
 import { NewsSync } from '@/components/news/NewsSync';
 import { OfflineCopies } from '@/components/offline/OfflineCopies';
+import { AfterFirstPaint } from '@/components/shell/AfterFirstPaint';
+import { InShownLanguage } from '@/components/shell/InShownLanguage';
 import { Overlays } from '@/components/shell/Overlays';
 import { AlertSync } from '@/components/watch/AlertSync';
 import type { PushGateway } from '@/lib/pushGateway';
@@ -17,9 +20,7 @@ import { MainNavigator } from './navigators/MainNavigator';
 import { NavigationRoot } from './navigators/NavigationRoot';
 import { AccountDataProvider } from './providers/AccountDataProvider';
 import { DatabaseGate } from './providers/DatabaseGate';
-import { PaperTheme } from './providers/PaperTheme';
 import { PushProvider } from './providers/PushProvider';
-import { InShownLanguage } from '@/components/shell/InShownLanguage';
 
 export default function SignedInApp({
   session,
@@ -29,43 +30,48 @@ export default function SignedInApp({
   pushGateway?: PushGateway;
 }): ReactNode {
   const { role, deletionRequestedAt } = session.user;
+  if (!may({ role }, 'openApp')) return <AdminScreen session={session} />;
   return (
-    <PaperTheme>
-      {!may({ role }, 'openApp') ? (
-        <AdminScreen session={session} />
-      ) : (
-        <DatabaseGate>
-          <AccountDataProvider session={session}>
-            {deletionRequestedAt ? (
+    <DatabaseGate>
+      <AccountDataProvider session={session}>
+        {deletionRequestedAt ? (
+          <Overlays>
+            <InShownLanguage>
+              <DeletionPendingScreen requestedAt={deletionRequestedAt} />
+            </InShownLanguage>
+          </Overlays>
+        ) : (
+          <NavigationRoot role={role}>
+            <PushProvider gateway={pushGateway}>
               <Overlays>
-                <InShownLanguage>
-                  <DeletionPendingScreen requestedAt={deletionRequestedAt} />
-                </InShownLanguage>
+                <MainNavigator role={role} />
+                <AfterFirstPaint>
+                  <WorkOutOfSight role={role} />
+                </AfterFirstPaint>
+                <NewTermsPrompt />
               </Overlays>
-            ) : (
-              <NavigationRoot role={role}>
-                <PushProvider gateway={pushGateway}>
-                  <Overlays>
-                    <MainNavigator role={role} />
-                    {may({ role }, 'buy') && <PurchaseSync />}
-                    {may({ role }, 'followWork') && (
-                      <>
-                        <ChatSync />
-                        <AlertSync />
-                        <NewsSync />
-                        <OfflineCopies />
-                        <PhotoRecovery />
-                      </>
-                    )}
-                    <ResumeFiling />
-                    <NewTermsPrompt />
-                  </Overlays>
-                </PushProvider>
-              </NavigationRoot>
-            )}
-          </AccountDataProvider>
-        </DatabaseGate>
+            </PushProvider>
+          </NavigationRoot>
+        )}
+      </AccountDataProvider>
+    </DatabaseGate>
+  );
+}
+
+function WorkOutOfSight({ role }: { role: Role }): ReactNode {
+  return (
+    <>
+      {may({ role }, 'buy') && <PurchaseSync />}
+      {may({ role }, 'followWork') && (
+        <>
+          <ChatSync />
+          <AlertSync />
+          <NewsSync />
+          <OfflineCopies />
+          <PhotoRecovery />
+        </>
       )}
-    </PaperTheme>
+      <ResumeFiling />
+    </>
   );
 }

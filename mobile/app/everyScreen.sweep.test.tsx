@@ -3,13 +3,12 @@ import { Dimensions, Platform } from 'react-native';
 import { ErrorState } from '@/components/common/States';
 import { http } from '@/lib/api/client';
 import { createDraft } from '@/lib/drafts/drafts';
-import { ENTRY_PATHS } from '@/lib/navigation/linking';
 import { navigationRef, resetToPath } from '@/lib/navigation/navigate';
 import { fetchCatalogue } from '@/services/catalogueApi';
 import { startDemoServer } from '@mohar/test/screens/demoServer';
 import { renderApp } from '@mohar/test/screens/index';
 import { sampleTrademark } from '@mohar/test/support/intakes';
-import { routesFor } from '@/lib/navigation/routes';
+import { ENTRY_PATHS, routesFor } from '@/lib/navigation/routes';
 
 jest.mock('expo-audio', () => ({}));
 

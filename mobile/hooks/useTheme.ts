@@ -8,13 +8,14 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds a style sheet once for each theme, and returns the hook that picks between them. */
+/** A hook that gives the style sheet for the theme being shown, built once. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const light = StyleSheet.create<Styles>(build(THEMES.light));
-  const dark = StyleSheet.create<Styles>(build(THEMES.dark));
+  const sheets: Partial<Record<'light' | 'dark', Styles>> = {};
+  const sheetFor = (theme: Theme): Styles =>
+    (sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create<Styles>(build(theme)));
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return sheetFor(useTheme());
   };
 }

@@ -1,34 +1,72 @@
+import { cp, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { RELEASE_HEADER } from '@mohar/domain/contract/release';
+import { finishWebBuild } from '@mohar/server/finish-web-build';
 import { twoInThread } from '../support/chat';
-import { field } from './controls';
+import { WEB_ROOT } from '../support/export-web';
+import { field, press } from './controls';
 import { expect, test } from './fixtures';
+import { offlineCopyMade } from './offline-copy';
 
-test('a page left open through an upgrade is offered a reload, and keeps what was typed', async ({
+async function buildNextRelease(webRoot: string) {
+  await cp(WEB_ROOT, webRoot, { recursive: true, filter: (file) => !file.endsWith('service-worker.js') });
+  const page = join(webRoot, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('<body>', '<body data-release="next">'));
+  await finishWebBuild(webRoot);
+  return { webRoot };
+}
+
+test('the web app can be installed, takes a release when that interrupts nothing, and opens with no network', async ({
+  server,
+  openAs,
+}, testInfo) => {
+  const first = await server.addServer();
+  const { client, threadId } = await twoInThread(server);
+  const page = await openAs(client.via(first), `/chat/${threadId}`, { serviceWorkers: 'allow' });
+  const nextRelease = page.locator('[data-release=next]');
+  await offlineCopyMade(page);
+  const browser = await page.context().newCDPSession(page);
+  const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
+  expect(installabilityErrors.map(({ errorId }) => errorId)).toEqual(['in-incognito']);
+
+  await field(page, 'Message').fill('Half a thought');
+  await first.close();
+  const settings = await buildNextRelease(testInfo.outputPath('next'));
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  const second = await server.addServer({ port: first.port, settings });
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+    .toBe('installed');
+  await page.waitForTimeout(6500);
+  await expect(nextRelease).toHaveCount(0);
+  await press(page, 'Back');
+  await expect(nextRelease).toHaveCount(1);
+
+  await page.goto('/prices');
+  await expect(nextRelease).toHaveCount(0);
+
+  await second.close();
+  await page.context().setOffline(true);
+  await page.goto(`/chat/${threadId}`);
+  await expect(field(page, 'Message')).toHaveValue('Half a thought');
+  await page.goto('/more');
+  await page.getByRole('radio', { name: 'हिन्दी' }).click();
+  await expect(page.getByRole('link', { name: 'होम' })).toBeVisible();
+});
+
+test('a page that is too old for the server asks for a reload, and keeps what was typed', async ({
   server,
   openAs,
 }) => {
   const { client, threadId } = await twoInThread(server);
   const page = await openAs(client, `/chat/${threadId}`);
-  const reload = page.getByRole('button', { name: 'Reload' });
   await field(page, 'Message').fill('Half a thought');
-  await expect(reload).toBeHidden();
-
-  async function upgradeAndReload(answer: Parameters<typeof page.route>[1], words: string) {
-    await page.route('**/api/**', answer);
-    await page.evaluate(() => dispatchEvent(new Event('online')));
-    await expect(page.getByText(words)).toBeVisible();
-    await page.unrouteAll({ behavior: 'wait' });
-    await Promise.all([page.waitForEvent('load'), reload.click()]);
-    await expect(field(page, 'Message')).toHaveValue('Half a thought');
-    await expect(reload).toBeHidden();
-  }
-
-  await upgradeAndReload(async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, headers: { ...response.headers(), [RELEASE_HEADER]: '9.0.0' } });
-  }, 'A new version of Mohar is ready.');
-  await upgradeAndReload(
-    (route) => route.continue({ headers: { ...route.request().headers(), [RELEASE_HEADER]: '0.0.1' } }),
-    'Mohar has been updated',
+  await page.route('**/api/**', (route) =>
+    route.continue({ headers: { ...route.request().headers(), [RELEASE_HEADER]: '0.0.1' } }),
   );
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByText('Mohar has been updated')).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
+  await Promise.all([page.waitForEvent('load'), press(page, 'Reload')]);
+  await expect(field(page, 'Message')).toHaveValue('Half a thought');
 });

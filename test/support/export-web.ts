@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { runExpo } from '@mohar/dev/expo';
+import { finishWebBuild } from '@mohar/server/finish-web-build';
 
 export const WEB_ROOT = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 
@@ -15,4 +16,5 @@ export default async function exportWeb() {
   );
   const [code] = await once(expo, 'exit');
   if (code !== 0) throw new Error('The web build failed');
+  await finishWebBuild(WEB_ROOT);
 }

@@ -18,7 +18,6 @@ export const upgrade = {
   'upgrade.updateWhy':
     'This version is too old to reach your account. Your drafts and unsent messages are safe on this device, and will be there after you update.',
   'upgrade.openStore': '{platform, select, ios {Open the App Store} other {Open Google Play}}',
-  'upgrade.newVersion': 'A new version of Mohar is ready.',
   'upgrade.reloadTitle': 'Mohar has been updated',
   'upgrade.reloadWhy': 'Reload this page to carry on. Your drafts and unsent messages are safe.',
   'upgrade.reload': 'Reload',

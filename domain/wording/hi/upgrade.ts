@@ -17,7 +17,6 @@ export const upgrade = {
   'upgrade.updateWhy':
     'यह वर्ज़न इतना पुराना है कि इससे आपका खाता नहीं खुल सकता। आपके ड्राफ़्ट और बिना भेजे मैसेज इस डिवाइस में सुरक्षित हैं, और अपडेट के बाद भी मिलेंगे।',
   'upgrade.openStore': '{platform, select, ios {App Store खोलें} other {Google Play खोलें}}',
-  'upgrade.newVersion': 'मोहर का नया वर्ज़न आ गया है।',
   'upgrade.reloadTitle': 'मोहर ऐप अपडेट हो गया है',
   'upgrade.reloadWhy': 'आगे बढ़ने के लिए यह पेज रीलोड करें। आपके ड्राफ़्ट और बिना भेजे मैसेज सुरक्षित हैं।',
   'upgrade.reload': 'रीलोड करें',

@@ -1,8 +1,8 @@
+import { say } from '@mohar/domain/wording/phrase';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
 import type { AppRoute } from '@/lib/navigation/screens';
-import { say } from '@mohar/domain/wording/phrase';
+import { fromDeferred } from '../fromDeferred';
 
 export const RootStack = createNativeStackNavigator();
 
@@ -14,8 +14,7 @@ export function screenFor(route: AppRoute): {
   component: ComponentType;
   options: { title: string };
 } {
-  const component =
-    components.get(route) ?? lazyWithRetry(async () => (await import('../deferred')).screens[route.name]());
+  const component = components.get(route) ?? fromDeferred(({ screens }) => screens[route.name]());
   components.set(route, component);
   return { name: route.name, component, options: { title: say(`screens.${route.name}`) } };
 }

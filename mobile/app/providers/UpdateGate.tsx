@@ -1,5 +1,4 @@
 import { say } from '@mohar/domain/wording/phrase';
-import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
@@ -7,6 +6,7 @@ import { EntryLayout } from '@/components/auth/EntryLayout';
 import { Button } from '@/components/common/Button';
 import { appAge } from '@/lib/api/appAge';
 import { useStore } from '@/lib/store';
+import { restartApp } from '@/lib/unfinishedWork';
 import { InShownLanguage } from '@/components/shell/InShownLanguage';
 
 function storeAddress(): string {
@@ -29,7 +29,7 @@ export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
 function UpdateNeeded(): ReactNode {
   return Platform.OS === 'web' ? (
     <EntryLayout title={say('upgrade.reloadTitle')} subtitle={say('upgrade.reloadWhy')}>
-      <Button label={say('upgrade.reload')} onPress={() => reloadAppAsync()} />
+      <Button label={say('upgrade.reload')} onPress={restartApp} />
     </EntryLayout>
   ) : (
     <EntryLayout title={say('upgrade.updateTitle')} subtitle={say('upgrade.updateWhy')}>

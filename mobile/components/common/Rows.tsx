@@ -94,7 +94,7 @@ export function SwitchRow({
   'aria-label': spokenLabel,
   ...words
 }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   return (
     <View style={styles.row}>
       {/* Widens the target for a thumb. Keyboards and screen readers use the switch itself. */}
@@ -112,6 +112,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={disabled}
         color={colors.accent}
+        theme={{ dark }}
       />
     </View>
   );

@@ -1,22 +1,22 @@
-import { reloadAppAsync } from 'expo';
 import { Component, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
 import { online, onReconnect } from '@/lib/api/connectivity';
 import { OfflineError } from '@/lib/api/errors';
-import { loadOtherFonts } from '@/lib/loadFonts';
 import { goBack, navigationRef } from '@/lib/navigation/navigate';
+import { restartApp } from '@/lib/unfinishedWork';
 import { Button } from '../common/Button';
 import { EmptyState, ErrorState, LoadingState } from '../common/States';
 import { say } from '@mohar/domain/wording/phrase';
 
 /**
  * Loads a screen's code when it is first shown, and catches its crashes. React.lazy would remember a failed
- * download for good, and holds every first showing back by 300 ms.
+ * download for good, and holds every first showing back by 300 ms. `atHand` gives code that needs no waiting for.
  */
 export function lazyWithRetry<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
   placeholder?: ReactNode,
+  atHand?: () => { default: ComponentType<Props> } | undefined,
 ): ComponentType<Props> {
   let Loaded: ComponentType<Props> | undefined;
 
@@ -40,7 +40,7 @@ export function lazyWithRetry<Props extends object>(
 
     fetchCode = async (): Promise<void> => {
       try {
-        [{ default: Loaded }] = await Promise.all([load(), loadOtherFonts()]);
+        Loaded = (await load()).default;
         this.setState({ failed: false });
       } catch (error) {
         if (online.get()) console.error(error);
@@ -50,6 +50,7 @@ export function lazyWithRetry<Props extends object>(
 
     render(): ReactNode {
       if (this.state.failed) return <Failure isOnline={online.get()} onRetry={this.fetchCode} />;
+      Loaded ??= atHand?.()?.default;
       if (Loaded) return <Loaded {...this.props} />;
       return (
         placeholder ?? (
@@ -70,7 +71,7 @@ function Failure({ isOnline, onRetry }: { isOnline: boolean; onRetry: () => Prom
           icon="construct-outline"
           title={say('shell.crashed.title')}
           message={say('shell.crashed.message')}
-          action={{ label: say('shell.crashed.restart'), onPress: () => reloadAppAsync() }}
+          action={{ label: say('shell.crashed.restart'), onPress: restartApp }}
         />
       ) : (
         <ErrorState error={new OfflineError()} onRetry={onRetry} />

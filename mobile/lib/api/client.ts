@@ -7,6 +7,7 @@ import { APP_TOO_OLD, KEEPS_REPLIES_HEADER, RELEASE, RELEASE_HEADER } from '@moh
 import { currentLanguage } from '@mohar/domain/wording/current-language';
 import { phrase } from '@mohar/domain/wording/phrase';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { beginWork } from '../unfinishedWork';
 import { serverAddress } from './address';
 import { noteServerRelease } from './appAge';
 import { online } from './connectivity';
@@ -82,7 +83,7 @@ export async function call<E extends Endpoint>(endpoint: E, ...rest: CallArgumen
     { params?: object; query?: object; body?: unknown }?,
     AxiosRequestConfig?,
   ];
-  const response = await http.request<ReplyOf<E>>({
+  const request = http.request<ReplyOf<E>>({
     method: endpoint.method,
     url: pathOf(endpoint, input),
     data: input?.body,
@@ -92,5 +93,5 @@ export async function call<E extends Endpoint>(endpoint: E, ...rest: CallArgumen
     timeout: endpoint.upload ? 0 : TIMEOUT_MS,
     ...config,
   });
-  return response.data;
+  return (await (endpoint.method === 'GET' ? request : request.finally(beginWork()))).data;
 }

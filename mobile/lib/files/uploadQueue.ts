@@ -5,6 +5,7 @@ import { OfflineError } from '../api/errors';
 import { storageKey } from '../api/session';
 import { newId } from '../newId';
 import { createStore, type Store } from '../store';
+import { beginWork } from '../unfinishedWork';
 import type { FileFacts } from './pickedFile';
 import type { UploadOptions } from './uploadFile';
 
@@ -37,6 +38,7 @@ export function createUploadQueue(): UploadQueue {
     const id = newId();
     const accountId = storageKey();
     const stop = new AbortController();
+    const endWork = beginWork();
     const change = (changes: Partial<Upload>): void =>
       uploads.set(uploads.get().map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
     let resumptions = 0;
@@ -47,6 +49,7 @@ export function createUploadQueue(): UploadQueue {
 
     function leave(): void {
       stopResuming();
+      endWork();
       uploads.set(uploads.get().filter((upload) => upload.id !== id));
     }
 
@@ -57,7 +60,7 @@ export function createUploadQueue(): UploadQueue {
 
     async function run(): Promise<void> {
       // A file that was still waiting at sign-out must not go to the next account's vault.
-      if (stop.signal.aborted || storageKey() !== accountId) return;
+      if (stop.signal.aborted || storageKey() !== accountId) return leave();
       change({ progress: 0 });
       try {
         await send({ signal: stop.signal, onProgress: (progress) => change({ progress }) });

@@ -1,11 +1,10 @@
 import type { Role } from '@mohar/domain/accounts/roles';
 import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
-import { routesFor } from './routes';
+import { ENTRY_PATHS, routesFor } from './routes';
 import { isTab, tabsFor } from './menu';
 import type { AppRoute } from './screens';
 
 export const TABS_ROUTE = 'Tabs';
-export const ENTRY_PATHS = { SignIn: '/sign-in', SignUp: '/sign-up', ResetPassword: '/reset-password' };
 
 type Linking = LinkingOptions<ParamListBase>;
 type LinkState = NonNullable<ReturnType<typeof getStateFromPath>>;

@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { storageKey } from '../api/session';
+import { beginWork } from '../unfinishedWork';
 import { migrate } from './migrations';
 
 export const ACCOUNT_TABLES = [
@@ -25,7 +26,7 @@ async function openAndMigrate(): Promise<SQLiteDatabase> {
 /** Runs work in the order asked, so an earlier keystroke's save never overwrites a later one. */
 export function withDatabase<Result>(work: (database: SQLiteDatabase) => Promise<Result>): Promise<Result> {
   const result = queue.then(() => (opening ??= openAndMigrate())).then(work);
-  queue = Promise.allSettled([result]);
+  queue = Promise.allSettled([result]).then(beginWork());
   return result;
 }
 

@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
 /** Apple wants it as JSON, under a name with no extension to tell that by. */
 const APPLE_ASSOCIATION = 'apple-app-site-association';

@@ -13,7 +13,6 @@ import { ButtonsAtEnd } from '../Button';
 import { AccountBar } from './AccountBar';
 import { OfflineBar } from './OfflineBar';
 import { PageColumn } from './PageColumn';
-import { ReloadBar } from './ReloadBar';
 import type { BannerProps } from './ScreenBanner';
 import { ScreenKeys } from './ScreenKeys';
 import { TitleRow, useIsTab } from './TitleRow';
@@ -48,7 +47,6 @@ export function ScreenFrame({ footer, narrow, children, ...title }: ScreenFrameP
       <View style={[!isWide && styles.header, !underTopBar && { paddingTop: insets.top }]}>
         {isFocused && <CallBar />}
         {isFocused && <OfflineBar />}
-        {isFocused && <ReloadBar />}
         {isFocused && session && may(session.user, 'joinAccounts') && <AccountBar />}
         {!isWide && (
           <PageColumn style={styles.titleRow}>

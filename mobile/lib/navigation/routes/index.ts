@@ -48,6 +48,10 @@ const ROUTES = [
   watchRoutes,
 ].flat();
 
+export const ENTRY_PATHS = { SignIn: '/sign-in', SignUp: '/sign-up', ResetPassword: '/reset-password' };
+export const DESK_PATH = '/desk';
+export const APP_PATHS = [...Object.values(ENTRY_PATHS), DESK_PATH, ...ROUTES.map(({ path }) => path)];
+
 /** The screens that a role can open. With no role, those that need no sign-in. */
 export function routesFor(role: Role | undefined): AppRoute[] {
   return ROUTES.filter(

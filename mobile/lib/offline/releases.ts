@@ -1,0 +1,2 @@
+/** A phone gets each release from its store. */
+export async function keepLatestRelease(): Promise<void> {}
