@@ -277,7 +277,7 @@ test('a push shows as a toast that opens its link and marks it read', async () =
   act(() => pushGateway.onReceive.mock.lastCall[0]({ ...notification, notificationId: 'n1', opened: false }));
   await press(/Kesar is filed/);
 
-  expect(await screen.findByLabelText('News by push')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('News on your phone')).toBeOnTheScreen();
   expect(fakeServer.requests(notificationsApi.markRead)).toMatchObject([
     { params: { notificationId: 'n1' } },
   ]);

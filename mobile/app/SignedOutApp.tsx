@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { OverlayHost } from '@/components/common/overlay/Overlay';
+import { useWaitForServer } from '@/hooks/useWaitForServer';
 import { createQueryClient } from '@/lib/api/queries';
 import { ResetPasswordScreen } from './(auth)/ResetPasswordScreen';
 import { SignInScreen } from './(auth)/SignInScreen';
@@ -38,6 +39,7 @@ function VisitorsNavigator(): ReactNode {
 }
 
 export function SignedOutApp(): ReactNode {
+  useWaitForServer();
   return (
     <NavigationRoot role={undefined}>
       <OverlayHost>

@@ -12,6 +12,7 @@ import { useAppForm } from './useAppForm';
 import { requireOnline } from '@/lib/api/connectivity';
 import { type Draft, saveDraft } from '@/lib/drafts/drafts';
 import { splitByClass } from '@/lib/drafts/splitByClass';
+import { failedUploads } from '@/lib/files/keptFiles';
 import { isKept } from '@/lib/files/pickedFile';
 import { type IntakeSectionProps } from '@/lib/intake/intakeForm';
 import { navigate } from '@/lib/navigation/navigate';
@@ -61,6 +62,8 @@ export function useDraftIntake(draft: Draft, type: Right): IntakeSectionProps & 
         ({ documentId }) => documentId === unsent.keptId,
       );
       if (waiting) form.fieldsShown.get(waiting.field)?.();
+      const failure = failedUploads.get(unsent.keptId);
+      if (failure) return toast.error(failure, say('uploads.failed', { name: unsent.name }));
       return toast.info(say('intake.uploading'), say('intake.uploading.message'));
     }
     await save();

@@ -102,7 +102,7 @@ test.each(LANGUAGE_CODES)(
 
 test('a template that is not registered yet is named, and nothing goes in its place', async () => {
   const sent = gateway.requests.length;
-  expect(sms.setupFaults).toHaveLength(4);
+  expect(sms.setupFaults).toHaveLength(6);
   await expect(sms.send({ ...reminder, template: 'missed' })).rejects.toThrow(
     /SMS_TEMPLATE_MISSED is not set.*was missed/,
   );

@@ -136,6 +136,8 @@ export const smsVariables = object({
   SMS_TEMPLATE_MOVED: line('the DLT id of the changed-number template'),
   SMS_TEMPLATE_DEADLINES: optional(line('the DLT id of the template for several deadlines')),
   SMS_TEMPLATE_MISSED: optional(line('the DLT id of the missed-deadline template')),
+  SMS_TEMPLATE_REQUEST: optional(line('the DLT id of the template that asks for a document')),
+  SMS_TEMPLATE_OBJECTION: optional(line('the DLT id of the official-notice template')),
   SMS_TEMPLATE_ATTENTION: optional(line('the DLT id of the attention template')),
   SMS_TEMPLATE_PORTFOLIO: optional(line('the DLT id of the template that invites a client')),
   ...Object.fromEntries(

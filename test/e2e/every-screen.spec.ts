@@ -93,7 +93,7 @@ test('every screen is accessible, fits with large text in English and Hindi, and
     `/copies/${copy.id}/notice`,
   ];
   expect.soft(await faultsOn(phone, ownersPaths)).toEqual([]);
-  await enlargeText(phone, 1.5);
+  await enlargeText(phone, 2);
   expect.soft(await faultsOn(phone, ownersPaths, layoutFaults)).toEqual([]);
   await phone.goto('/more');
   await phone.getByRole('radio', { name: 'हिन्दी' }).click();

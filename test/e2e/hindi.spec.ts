@@ -12,7 +12,6 @@ import { enterCard } from './pay';
 
 const PHONE = '+919876543210';
 const MARK = 'रसमंजरी';
-const NEEDS_YOU = 'मोहर: Rasamanjari पर आपका ध्यान ज़रूरी है। ऐप खोलें।';
 // Ahead of the browser's own clock, so that the server's day is the one shown.
 const YEAR = new Date().getFullYear() + 2;
 
@@ -119,7 +118,7 @@ test('journey 22: a shopkeeper checks a name, files, pays, answers a request and
   await test.step('answers a request', async () => {
     await desk.getByRole('button', { name: /^Request \d papers/ }).click();
     await reads(hi('requests.open.client', { count: 3 }));
-    expect(await newSms()).toEqual([NEEDS_YOU]);
+    expect(await newSms()).toEqual([hi('sms.request', { title: 'Rasamanjari' })]);
     const uploads = page.getByRole('button', { name: hi('uploads.wanted', { label: '' }).trim() });
     for (const left of [2, 1, 0]) {
       await uploads.first().click();
@@ -158,7 +157,7 @@ test('journey 22: a shopkeeper checks a name, files, pays, answers a request and
     await press(desk, 'Save and tell the client');
     await expect(desk.getByRole('list', { name: 'Timeline' })).toContainText('Examination report issued');
 
-    expect(await newSms()).toEqual([NEEDS_YOU]);
+    expect(await newSms()).toEqual([hi('sms.objection', { title: 'Rasamanjari' })]);
     await openTab(hi('screens.Home'));
     await reads(`9 मार्च ${YEAR}`);
     await button(page, new RegExp(MARK)).first().click();

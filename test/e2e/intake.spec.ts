@@ -145,9 +145,18 @@ test('a copyright goes from intake to certificate', async ({ server, openAs }) =
   await button(page, 'Review and pay').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Add a copy of the work' })).toBeInViewport();
 
+  const uploads = /\/api\/documents\?.*folder=/;
+  const json = { code: 'vault_full', message: 'The vault is full' };
+  await page.route(uploads, (route) => route.fulfill({ status: 413, json }), { times: 1 });
+  await chooseFile(page, button(page, 'Upload Work file'), sampleMp3({ name: 'long.mp3' }));
+  await expect(page.getByText(json.message)).toBeVisible();
+  await button(page, 'Review and pay').click();
+  await expect(page.getByText('long.mp3 was not uploaded.')).toBeVisible();
+  await button(page, /^(Remove|Cancel) long.mp3/).click();
+
   // On a slow connection, Checkout opens by itself once the upload is done.
   const slowUpload = new Promise<() => Promise<void>>((arrive) => {
-    void page.route(/\/api\/documents\?.*folder=/, (route) => arrive(() => route.continue()), { times: 1 });
+    void page.route(uploads, (route) => arrive(() => route.continue()), { times: 1 });
   });
   await chooseFile(page, button(page, 'Upload Work file'), sampleMp3({ name: 'raga.mp3' }));
   const finishUpload = await slowUpload;

@@ -29,7 +29,7 @@ test('a notification arrives live, opens its link, and obeys the settings', asyn
 
   await tell(server, asha.id, 'Kesar is filed');
   await page.getByRole('alert').getByText('Kesar is filed').click();
-  await page.getByRole('switch', { name: 'News by push' }).click();
+  await page.getByRole('switch', { name: 'News on your phone' }).click();
   await expect
     .poll(async () => (await asha.call(notificationsApi.preferences)).topics)
     .toContainEqual(expect.objectContaining({ topic: 'news', push: false }));

@@ -55,6 +55,11 @@ test('a new user signs in by SMS code and lands on the link they followed', asyn
 test('signing up by e-mail, signing in with the password, and resetting it', async ({ page, server }) => {
   await page.goto('/sign-up');
   await field(page, 'E-mail address').fill(' Asha@Example.com ');
+  await page.context().setOffline(true);
+  await press(page, 'Send code');
+  await expect(page.getByRole('alert')).toHaveText('Connect to continue');
+  await page.context().setOffline(false);
+  await expect(page.getByRole('alert')).toContainText('You are back online');
   await press(page, 'Send code');
   await enterCode(page, server, EMAIL);
   await field(page, 'New password').fill('first password');
@@ -74,8 +79,8 @@ test('signing up by e-mail, signing in with the password, and resetting it', asy
   await expect(page.getByRole('alert')).toHaveText('The e-mail address or password is not right');
 
   server.clock.advance(60_000);
-  await press(page, 'Forgot it?');
-  await field(page, 'E-mail address').fill(EMAIL);
+  await press(page, 'Forgot your password?');
+  await expect(page).toHaveURL(/\/reset-password$/);
   await press(page, 'Send code');
   await enterCode(page, server, EMAIL);
   await field(page, 'New password').fill('second password');
@@ -83,7 +88,17 @@ test('signing up by e-mail, signing in with the password, and resetting it', asy
   await signOut(page);
 
   await press(page, 'Use e-mail instead');
+  server.clock.advance(60_000);
+  await press(page, 'Sign up with e-mail');
+  await expect(page).toHaveURL(/\/sign-up$/);
+  await expect(field(page, 'E-mail address')).toBeEmpty();
   await field(page, 'E-mail address').fill(EMAIL);
+  await press(page, 'Send code');
+  await enterCode(page, server, EMAIL);
+  await field(page, 'New password').fill('third password');
+  await press(page, 'Continue');
+  await expect(page.getByRole('button', { name: 'Reset your password' })).toBeVisible();
+  await press(page, 'Sign in');
   await field(page, 'Password').fill('second password');
   await press(page, 'Sign in');
   await page.getByRole('link', { name: 'More' }).click();

@@ -131,10 +131,11 @@ test('uploads can be dropped, cancelled and retried, and documents renamed, move
   await expectAccessible(page);
   await button(page, 'Dismiss').click();
   expect(server.storage.objects.size).toBe(2);
+  await chooseFile(page, button(page, 'Upload'), lease);
 
   await page.getByRole('textbox', { name: 'Search your vault' }).fill('दुकान');
   await expect(button(page, /^Label.png/)).toBeHidden();
-  await button(page, /^दुकान lease.pdf/).click();
+  await button(page, /^दुकान lease.pdf Open your copy/).click();
   await button(page, 'Move to another folder').click();
   await page.getByRole('radio', { name: 'Agreements' }).click();
   await inDialog(page, 'Move').click();
@@ -146,6 +147,7 @@ test('uploads can be dropped, cancelled and retried, and documents renamed, move
   await button(page, 'Delete').click();
   await inDialog(page, 'Delete').click();
   await expect(page.getByText('No documents found')).toBeVisible();
+  await expect(page.getByText('Already in your vault')).toBeHidden();
   await server.sweep();
   expect(server.storage.objects.size).toBe(1);
 });

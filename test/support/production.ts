@@ -64,6 +64,8 @@ export function productionEnvironment(given: {
     SMS_TEMPLATE_MOVED: '104',
     SMS_TEMPLATE_DEADLINES: '105',
     SMS_TEMPLATE_MISSED: '106',
+    SMS_TEMPLATE_REQUEST: '111',
+    SMS_TEMPLATE_OBJECTION: '112',
     SMS_TEMPLATE_ATTENTION: '107',
   };
 }

@@ -6,7 +6,7 @@ export const menu = {
   'menu.account': 'Account',
 
   'menu.hint.Renewals': 'Keep your rights in force',
-  'menu.hint.News': 'IP news and insights',
+  'menu.hint.News': 'Trademarks, copyright and patents',
   'menu.hint.More': 'Account, settings and help',
   'menu.hint.Profile': 'Name and contact details',
   'menu.hint.Password': 'For signing in by e-mail',

@@ -4,6 +4,7 @@ export const signIn = {
   'signIn.expired.title': 'दोबारा साइन इन करें',
   'signIn.expired.subtitle': 'आप साइन आउट हो चुके हैं। आपके ड्राफ़्ट और बिना भेजे मैसेज सुरक्षित रखे हैं।',
   'signIn.bySms': 'SMS वाले कोड से साइन इन करें',
+  'signIn.byNumber': 'सिर्फ़ नंबर से साइन इन करें',
   'signIn.byEmail': 'ई-मेल से साइन इन करें',
   'signIn.signUp': 'ई-मेल से खाता बनाएँ',
   'signIn.back': 'साइन इन पर वापस जाएँ',

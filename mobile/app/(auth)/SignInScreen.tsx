@@ -1,21 +1,22 @@
 import { say } from '@mohar/domain/wording/phrase';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
-import { EntryAlternative, EntryLink } from '@/components/auth/EntryButtons';
+import { EntryLink } from '@/components/auth/EntryButtons';
 import { LookAround } from '@/components/auth/LookAround';
 import { PasswordStep } from '@/components/auth/PasswordStep';
 import { PhoneSteps } from '@/components/auth/PhoneSteps';
 import { useBackButton } from '@/hooks/useBackButton';
 import { lastEnding } from '@/lib/api/session';
+import { signInAddress } from '@/lib/api/signInAddress';
 import { forgetWaitingFiling } from '@/lib/nameCheck/waitingFiling';
 import { goBack, navigate } from '@/lib/navigation/navigate';
 import type { ScreenParams } from '@/lib/navigation/screens';
 import { useStore } from '@/lib/store';
-import { useLastingState } from '@/hooks/useLastingState';
 
 export function SignInScreen(): ReactNode {
-  const [byPassword, setByPassword] = useLastingState('signIn.byPassword', false);
-  useBackButton(byPassword, () => setByPassword(false));
+  const address = useStore(signInAddress);
+  const byPassword = address !== null;
+  useBackButton(byPassword, () => signInAddress.set(null));
   const navigation = useNavigation();
   const { key, params } = useRoute();
   const isFirst = navigation.getState()?.routes[0]?.key === key;
@@ -29,12 +30,12 @@ export function SignInScreen(): ReactNode {
   const words = isToFile ? 'door.file' : greeting;
   const Steps = byPassword ? PasswordStep : PhoneSteps;
   return (
-    <Steps title={say(`${words}.title`)} subtitle={say(`${words}.subtitle`)}>
-      <EntryAlternative
+    <Steps key={address} title={say(`${words}.title`)} subtitle={say(`${words}.subtitle`)}>
+      <EntryLink
         label={byPassword ? say('signIn.bySms') : say('signIn.byEmail')}
-        onPress={() => setByPassword(!byPassword)}
+        onPress={() => signInAddress.set(byPassword ? null : '')}
       />
-      <EntryLink label={say('signIn.signUp')} onPress={() => navigate('SignUp')} />
+      {byPassword && <EntryLink label={say('signIn.signUp')} onPress={() => navigate('SignUp')} />}
       {isFirst ? <LookAround /> : <EntryLink label={say('door.back')} onPress={goBack} />}
     </Steps>
   );

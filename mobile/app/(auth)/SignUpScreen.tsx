@@ -2,9 +2,16 @@ import { type ReactNode } from 'react';
 import { EmailSteps } from '@/components/auth/EmailSteps';
 import { EntryLink } from '@/components/auth/EntryButtons';
 import { PhoneSteps } from '@/components/auth/PhoneSteps';
+import { signInAddress } from '@/lib/api/signInAddress';
+import { goBack } from '@/lib/navigation/navigate';
 import { accountsService } from '@/services/accountsApi';
 import { useLastingState } from '@/hooks/useLastingState';
 import { say } from '@mohar/domain/wording/phrase';
+
+function signInByNumber(): void {
+  signInAddress.set(null);
+  goBack();
+}
 
 export function SignUpScreen(): ReactNode {
   const [emailTicket, setEmailTicket] = useLastingState<string | undefined>('signUp.ticket', undefined);
@@ -15,6 +22,7 @@ export function SignUpScreen(): ReactNode {
       emailTicket={emailTicket}
     >
       <EntryLink label={say('signIn.startAgain')} onPress={() => setEmailTicket(undefined)} />
+      <EntryLink label={say('signIn.byNumber')} onPress={signInByNumber} />
     </PhoneSteps>
   ) : (
     <EmailSteps

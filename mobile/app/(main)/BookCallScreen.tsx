@@ -14,8 +14,8 @@ import {
   Card,
   IconSquare,
   QueryState,
-  Row,
   Screen,
+  SplitRow,
   Stack,
   StatusChip,
 } from '@/components/common';
@@ -92,7 +92,7 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
 
 function Host({ expert }: { expert?: ExpertCard | null }): ReactNode {
   return (
-    <Row>
+    <SplitRow minWidth={160} end={<StatusChip label={expert ? say('calls.book.included') : say('calls.book.paid')} tone="green" />}>
       {expert ? (
         <Avatar name={expert.name} size={48} />
       ) : (
@@ -104,7 +104,6 @@ function Host({ expert }: { expert?: ExpertCard | null }): ReactNode {
           {expert ? describeCredential(expert) : say('calls.book.anyExpert')}
         </AppText>
       </Stack>
-      <StatusChip label={expert ? say('calls.book.included') : say('calls.book.paid')} tone="green" />
-    </Row>
+    </SplitRow>
   );
 }

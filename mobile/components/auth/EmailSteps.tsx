@@ -1,13 +1,15 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useBackButton } from '@/hooks/useBackButton';
 import { type CodePurpose, useCodeSentTo } from '@/hooks/useCodeSentTo';
-import { goBack } from '@/lib/navigation/navigate';
+import { isRefusal } from '@/lib/api/errors';
+import { signInAddress } from '@/lib/api/signInAddress';
+import { goBack, replace } from '@/lib/navigation/navigate';
 import { CodeField, EmailField, PasswordField } from '../form/TextFields';
 import { useAppForm } from '@/hooks/useAppForm';
-import { EntryLink, EntrySubmit } from './EntryButtons';
+import { EntryAlternative, EntryLink, EntrySubmit } from './EntryButtons';
 import { EntryLayout } from './EntryLayout';
 import { ResendCode } from './ResendCode';
 import { say } from '@mohar/domain/wording/phrase';
@@ -30,6 +32,7 @@ export function EmailSteps(props: Props): ReactNode {
   useBackButton(sentTo !== null, changeAddress);
   const form = useAppForm({
     schema: accountsApi.sendSignUpEmailCode.body,
+    defaultValues: { email: signInAddress.get() ?? '' },
     onSubmit: async (body) => {
       await sendCode({ body });
       setSentTo(body.email);
@@ -47,6 +50,7 @@ export function EmailSteps(props: Props): ReactNode {
 }
 
 function ConfirmStep({
+  purpose,
   email,
   describeSent,
   submitLabel,
@@ -54,11 +58,38 @@ function ConfirmStep({
   onConfirm,
   onLeave,
 }: Props & { email: string; onLeave: () => void }): ReactNode {
+  const [refusal, setRefusal] = useState<string>();
   const form = useAppForm({
     schema: accountsApi.verifySignUpEmail.body,
     defaultValues: { email },
-    onSubmit: (body) => onConfirm(body).then(onLeave),
+    onSubmit: (body) => 
+      onConfirm(body).then(onLeave, (error: unknown) => {
+        if (!isRefusal(error) || !error.body.fields?.email) throw error;
+        setRefusal(error.body.fields.email);
+      }),
   });
+
+  function leaveWith(address: string | null, goOn: () => void): void {
+    onLeave();
+    signInAddress.set(address);
+    goOn();
+  }
+
+  // The address has an account when signing up, or none when resetting. Its code is spent, so only another way helps.
+  if (refusal) {
+    return (
+      <EntryLayout title={say('screens.SignIn')} subtitle={refusal}>
+        {purpose === 'reset' ? (
+          <EntryAlternative label={say('signIn.bySms')} onPress={() => leaveWith(null, goBack)} />
+        ) : (
+          <>
+            <EntryAlternative label={say('signIn.submit')} onPress={() => leaveWith(email, goBack)} />
+            <EntryLink label={say('signIn.reset.title')} onPress={() => leaveWith(email, () => replace('ResetPassword'))} />
+          </>
+        )}
+      </EntryLayout>
+    );
+  }
   return (
     <EntryLayout title={say('signIn.code.checkEmail')} subtitle={describeSent(email)}>
       <CodeField form={form} name="code" label={say('account.proof.code')} autoFocus />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/layout';
 import { startSession } from '@/lib/api/session';
+import { signInAddress } from '@/lib/api/signInAddress';
 import { deviceName } from '@/lib/deviceName';
 import { navigate } from '@/lib/navigation/navigate';
 import { accountsService } from '@/services/accountsApi';
@@ -23,9 +24,15 @@ export function PasswordStep({
 }): ReactNode {
   const form = useAppForm({
     schema: accountsApi.signInWithPassword.body,
-    defaultValues: { device: deviceName() },
+    defaultValues: { email: signInAddress.get() ?? '', device: deviceName() },
     onSubmit: async (body) => startSession(await accountsService.signInWithPassword({ body })),
   });
+
+  function resetPassword(): void {
+    signInAddress.set(String(form.getValues('email')));
+    navigate('ResetPassword');
+  }
+
   return (
     <EntryLayout {...words}>
       <EmailField form={form} name="email" label={say('profile.email')} />
@@ -38,7 +45,7 @@ export function PasswordStep({
       <Button
         label={say('signIn.forgot')}
         variant="text"
-        onPress={() => navigate('ResetPassword')}
+        onPress={resetPassword}
         style={styles.forgot}
       />
       <EntrySubmit form={form} label={say('signIn.submit')} />

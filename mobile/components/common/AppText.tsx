@@ -19,6 +19,9 @@ export interface AppTextProps extends TextProps {
   heading?: boolean | 1;
 }
 
+/** A figure is large to begin with, and cannot wrap. */
+const MAX_FIGURE_SCALE = 1.4;
+
 /** In Poppins a danda looks like 1 or l, so “2026।” would read as 20261. */
 function withDandasApart(text: string): string {
   return text.replace(/(\w)।/g, '$1\u00A0।');
@@ -39,7 +42,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors, tones } = useTheme();
   const usualColor = variant === 'caption' || variant === 'overline' ? 'muted' : 'text';
-  const maxScale = maxFontSizeMultiplier ?? MAX_TEXT_SCALE;
+  const maxScale = maxFontSizeMultiplier ?? (variant === 'figure' ? MAX_FIGURE_SCALE : MAX_TEXT_SCALE);
   return (
     <Text
       maxFontSizeMultiplier={maxScale}

@@ -4,7 +4,7 @@ import type { FileKind } from '@mohar/domain/files/file-kinds';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useOnline } from '@/hooks/useOnline';
-import { discardKeptFile, uploadKeptFile } from '@/lib/files/keptFiles';
+import { discardKeptFile, failedUploads, uploadKeptFile } from '@/lib/files/keptFiles';
 import type { KeptFile } from '@/lib/files/pickedFile';
 import type { Destination } from '@/lib/files/uploadFile';
 import { UploadRow } from './UploadRow';
@@ -45,6 +45,10 @@ export function KeptUploadRow({ file, kinds, folder, threadId, onSettled }: Prop
       setProgress(0);
     };
   }, [isOnline, attempt]);
+  useEffect(() => {
+    if (error) failedUploads.set(file.keptId, error);
+    return () => void failedUploads.delete(file.keptId);
+  }, [error, file.keptId]);
 
   return (
     <UploadRow

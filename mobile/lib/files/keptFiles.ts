@@ -7,6 +7,9 @@ import { readBytes, withAddress } from './deviceFiles';
 import type { KeptFile, PickedFile } from './pickedFile';
 import { askVault, sendBytes, sha256Of, type UploadOptions } from './uploadFile';
 
+/** Why each kept file's last try failed, by its id, so that nobody is told to wait for one that has stopped. */
+export const failedUploads = new Map<string, unknown>();
+
 export async function keepFile({ uri, ...facts }: PickedFile): Promise<KeptFile> {
   const bytes = await readBytes(uri);
   const kept = { ...facts, keptId: newId(), sha256: await sha256Of(bytes) };

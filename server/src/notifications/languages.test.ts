@@ -107,6 +107,8 @@ test.each([
   ['reminder', 2, [LONGEST, LONGEST, '30 Sep 2027']],
   ['deadlines', 2, ['1000', LONGEST, '30 Sep 2027']],
   ['missed', 2, [LONGEST, LONGEST, '30 Sep 2027']],
+  ['request', 2, [LONGEST]],
+  ['objection', 2, [LONGEST]],
   ['attention', 2, [LONGEST, LONGEST]],
   ['call', 2, [LONGEST, '1130am']],
   ['portfolio', 2, [LONGEST]],

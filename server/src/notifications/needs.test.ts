@@ -31,6 +31,8 @@ function follow({ user }) {
   };
 }
 
+const REQUEST = 'sms: Mohar: your expert needs a document from you for KaapiKatte. Open the app to send it.';
+const OBJECTION = 'sms: Mohar: an official notice has come for KaapiKatte. The time to answer is short, so open the app today.';
 const attention = (what, title = 'KaapiKatte') =>
   `sms: Mohar: ${title} needs your attention. Open the app to see the ${what} waiting for you.`;
 const request = ({ expert, params }, label = 'PAN card') =>
@@ -48,10 +50,10 @@ describe('an owner with only a mobile number', () => {
     const matter = await assignedMatter(server);
     const sent = follow(matter.owner);
     const raised = await request(matter);
-    expect(await sent()).toEqual([attention('request')]);
+    expect(await sent()).toEqual([REQUEST]);
     for (const day of [1, 2, 3, 4, 6, 7, 8, 13, 14, 21])
       expect(await sent(day), `day ${day}`).toEqual(
-        [1, 3, 7, 14, 21].includes(day) ? [attention('request')] : [],
+        [1, 3, 7, 14, 21].includes(day) ? [REQUEST] : [],
       );
     await cancel(matter, raised);
     expect(await sent(28)).toEqual([]);
@@ -78,7 +80,7 @@ describe('an owner with only a mobile number', () => {
     const { owner, expert, params, move } = await docketedMatter(server);
     const sent = follow(owner);
     await move('objected');
-    expect(await sent()).toEqual([attention('notice')]);
+    expect(await sent()).toEqual([OBJECTION]);
     const { id: packageId } = await server.db
       .selectFrom('packages')
       .select('id')
@@ -134,12 +136,12 @@ test('each kind goes once a day, between 8 am and 9 pm, and not at all if settle
   expect([await sent(), await sent(1, '07:55'), await sent(1, '08:00')]).toEqual([
     [],
     [],
-    [attention('request')],
+    [REQUEST],
   ]);
   await request(matter, 'Udyam certificate');
   expect([await sent(1, '20:00'), await sent(2), await toSettled()]).toEqual([
     [],
-    [attention('request')],
+    [REQUEST],
     [],
   ]);
 });

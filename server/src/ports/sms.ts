@@ -9,6 +9,8 @@ export const SMS_TEMPLATES = [
   'reminder',
   'deadlines',
   'missed',
+  'request',
+  'objection',
   'attention',
   'call',
   'portfolio',

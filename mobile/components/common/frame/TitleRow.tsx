@@ -59,7 +59,7 @@ export function TitleRow({ title, subtitle, icon, actions, onBack }: TitleProps)
           color="onHeader"
           heading={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={actions && !isWide ? 1.15 : 1.4}
         >
           {title}
         </AppText>
