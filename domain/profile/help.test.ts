@@ -7,9 +7,7 @@ import { findHelp, helpTopics } from './help';
 beforeAll(() => loadLanguage('hi'));
 
 const found = (language, search) =>
-  inLanguage(language, () =>
-    findHelp('applicant', search).map(([question]) => question),
-  );
+  inLanguage(language, () => findHelp('applicant', search).map(([question]) => question));
 
 test.each([
   ['en', 'What does “objected” mean?', 'Objected'],

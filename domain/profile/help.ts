@@ -7,15 +7,68 @@ import { wordsOf } from '../wording/search';
 import { glossary } from './glossary';
 
 const QUESTIONS = {
-  choosing: ['help.whichRight', 'help.nameOrLogo', 'help.design', 'help.jointOwners', 'help.highRisk', 'help.tracking', 'help.takeOver', 'help.abroad'],
-  filing: ['help.afterPaying', 'help.howLong', 'help.request', 'help.authorisation', 'help.approving', 'help.call', 'help.symbols', 'help.letter', 'help.objected', 'help.brand'],
-  watching: ['help.reminders', 'help.notInPackage', 'help.renewing', 'help.watchLogo', 'help.alert', 'help.copied'],
-  payments: ['help.governmentFees', 'help.unpaid', 'transfers.help', 'quotes.help', 'help.invoice', 'help.cancelling'],
-  account: ['help.language', 'help.partners', 'help.code', 'help.password', 'help.email', 'help.newNumber', 'help.lostPhone', 'help.offline', 'help.reachUs', 'help.download', 'help.deleting'],
+  choosing: [
+    'help.whichRight',
+    'help.nameOrLogo',
+    'help.design',
+    'help.jointOwners',
+    'help.highRisk',
+    'help.tracking',
+    'help.takeOver',
+    'help.abroad',
+  ],
+  filing: [
+    'help.afterPaying',
+    'help.howLong',
+    'help.request',
+    'help.authorisation',
+    'help.approving',
+    'help.call',
+    'help.symbols',
+    'help.letter',
+    'help.objected',
+    'help.brand',
+  ],
+  watching: [
+    'help.reminders',
+    'help.notInPackage',
+    'help.renewing',
+    'help.watchLogo',
+    'help.alert',
+    'help.copied',
+  ],
+  payments: [
+    'help.governmentFees',
+    'help.unpaid',
+    'transfers.help',
+    'quotes.help',
+    'help.invoice',
+    'help.cancelling',
+  ],
+  account: [
+    'help.language',
+    'help.partners',
+    'help.code',
+    'help.password',
+    'help.email',
+    'help.newNumber',
+    'help.lostPhone',
+    'help.offline',
+    'help.reachUs',
+    'help.download',
+    'help.deleting',
+  ],
 } as const;
 
 type Question = (typeof QUESTIONS)[keyof typeof QUESTIONS][number];
-const FOR_STAFF: Question[] = ['help.code', 'help.password', 'help.email', 'help.newNumber', 'help.lostPhone', 'help.offline'];
+const FOR_STAFF: Question[] = [
+  'help.code',
+  'help.password',
+  'help.email',
+  'help.newNumber',
+  'help.lostPhone',
+  'help.offline',
+];
 
 export type HelpTopicId = keyof typeof QUESTIONS | 'glossary';
 export type HelpAnswer<Text = string> = [question: Text, answer: Text];
@@ -26,7 +79,10 @@ interface HelpTopic<Text> {
   answers: HelpAnswer<Text>[];
 }
 
-function topic(id: keyof typeof QUESTIONS, questions: readonly Question[] = QUESTIONS[id]): HelpTopic<Phrase> {
+function topic(
+  id: keyof typeof QUESTIONS,
+  questions: readonly Question[] = QUESTIONS[id],
+): HelpTopic<Phrase> {
   return {
     id,
     title: phrase(`help.topic.${id}`),
@@ -54,7 +110,11 @@ function worded([question, answer]: HelpAnswer<Phrase>): HelpAnswer {
 }
 
 export function helpTopics(role: Role): HelpTopic<string>[] {
-  return topicsFor(role).map(({ id, title, answers }) => ({ id, title: word(title), answers: answers.map(worded) }));
+  return topicsFor(role).map(({ id, title, answers }) => ({
+    id,
+    title: word(title),
+    answers: answers.map(worded),
+  }));
 }
 
 /** Many who read another language type in English. */

@@ -1,7 +1,9 @@
 export const help = {
   'help.search': 'Search help',
-  'help.search.fillers': 'what,whats,how,why,when,where,is,are,do,does,can,get,i,me,my,a,an,the,to,of,for,want,please,mean,means,meaning,kya,hai,kaise,kab,kahan,mera,meri,mujhe,ka,ki,ke,ko,se,kare,karen,karna,karo,ho,hoga,gaya,gaye,gayi,chahiye,milega,lagega',
-  'help.search.synonyms': 'code,otp;not,nahi,nahin;come,aaya,received,arrived;sign,login,signin,logout;invoice,bill,receipt,rasid;money,paisa,paise;left,deducted,debited,kat,kata;refund,wapas,vapas;cost,price,charges,kharcha,kimat,fees;delete,close,deactivate,band,hatana,mitana;account,khata;cancel,radd;change,update,badalna,badle,badlo;forgot,bhul,bhool;lost,stolen,kho,chori;expert,lawyer,advocate,vakil;talk,speak,baat;objected,objection,aapatti;document,kagaz,kagaj,papers;copying,fake,duplicate,nakal,nakli;long,time,samay,kitna,kitne,din;reach,contact,support,helpline,customer,care,complaint,shikayat;authorisation,authorization,poa;language,bhasha,english;connection,offline,internet;name,naam',
+  'help.search.fillers':
+    'what,whats,how,why,when,where,is,are,do,does,can,get,i,me,my,a,an,the,to,of,for,want,please,mean,means,meaning,kya,hai,kaise,kab,kahan,mera,meri,mujhe,ka,ki,ke,ko,se,kare,karen,karna,karo,ho,hoga,gaya,gaye,gayi,chahiye,milega,lagega',
+  'help.search.synonyms':
+    'code,otp;not,nahi,nahin;come,aaya,received,arrived;sign,login,signin,logout;invoice,bill,receipt,rasid;money,paisa,paise;left,deducted,debited,kat,kata;refund,wapas,vapas;cost,price,charges,kharcha,kimat,fees;delete,close,deactivate,band,hatana,mitana;account,khata;cancel,radd;change,update,badalna,badle,badlo;forgot,bhul,bhool;lost,stolen,kho,chori;expert,lawyer,advocate,vakil;talk,speak,baat;objected,objection,aapatti;document,kagaz,kagaj,papers;copying,fake,duplicate,nakal,nakli;long,time,samay,kitna,kitne,din;reach,contact,support,helpline,customer,care,complaint,shikayat;authorisation,authorization,poa;language,bhasha,english;connection,offline,internet;name,naam',
   'help.none.title': 'No answer found',
   'help.none.message': 'Try other words, or write to us.',
   'help.expert.title': 'A question about your matter?',
@@ -38,16 +40,20 @@ export const help = {
   'help.afterPaying.answer':
     'Your matter opens at once and is given to an expert. They check your details, ask for any papers that are needed and then file. You are told of each step, and can chat with them throughout.',
   'help.howLong.question': 'How long does registration take?',
-  'help.howLong.answer': 'Your expert files as soon as they have your papers. The government office then works at its own pace, which means months and often more than a year. Your matter always shows where it stands and what comes next.',
+  'help.howLong.answer':
+    'Your expert files as soon as they have your papers. The government office then works at its own pace, which means months and often more than a year. Your matter always shows where it stands and what comes next.',
   'help.request.question': 'How do I send a document that my expert asked for?',
-  'help.request.answer': 'Open it under “Needs you” on Home. Upload a file, or photograph each page with your phone, and then send it.',
+  'help.request.answer':
+    'Open it under “Needs you” on Home. Upload a file, or photograph each page with your phone, and then send it.',
   'help.authorisation.question': 'Why must I sign an authorisation?',
-  'help.authorisation.answer': 'It lets your expert deal with the government office for you, and you stay the owner. Your matter has it filled in, and says whether it needs stamp paper. Print it, sign it and send a photograph.',
+  'help.authorisation.answer':
+    'It lets your expert deal with the government office for you, and you stay the owner. Your matter has it filled in, and says whether it needs stamp paper. Print it, sign it and send a photograph.',
   'help.approving.question': 'What does approving a draft mean?',
   'help.approving.answer':
     'It tells your expert to go ahead with that exact file. It is not a legal signature. If something is wrong, choose Ask for changes. To keep a deadline, your expert may file without your answer.',
   'help.call.question': 'How do I talk to my expert?',
-  'help.call.answer': 'Write to them in Chat at any time, or open your matter and book a video call. Neither costs extra while the matter is active.',
+  'help.call.answer':
+    'Write to them in Chat at any time, or open your matter and book a video call. Neither costs extra while the matter is active.',
   'help.symbols.question': 'When can I use ™ and ®?',
   'help.symbols.answer':
     'Your matter shows ™ once the application is filed. Use ® only after the mark is registered, and only while the registration is in force.',
@@ -72,9 +78,11 @@ export const help = {
   'help.notInPackage.answer':
     'That step is not paid for yet, and its time is running. Add it now on the deadline’s card, or ask your expert there.',
   'help.reminders.question': 'How will I hear of a deadline if I have no e-mail?',
-  'help.reminders.answer': 'Everything appears under the bell in the app. If notifications cannot reach your phone either, we send an SMS whenever you need to act.',
+  'help.reminders.answer':
+    'Everything appears under the bell in the app. If notifications cannot reach your phone either, we send an SMS whenever you need to act.',
   'help.renewing.question': 'When and how do I renew?',
-  'help.renewing.answer': 'A trademark is renewed every 10 years, a design once, and a patent by a yearly fee. Copyright needs no renewal. We remind you in good time. Choose “Renewal” on Home to see each date and to pay.',
+  'help.renewing.answer':
+    'A trademark is renewed every 10 years, a design once, and a patent by a yearly fee. Copyright needs no renewal. We remind you in good time. Choose “Renewal” on Home to see each date and to pay.',
   'help.watchLogo.question': 'Does a watch cover my logo?',
   'help.watchLogo.answer':
     'Yes. Open the watch, choose Edit and add your logo. We compare its emblem with every logo advertised in your own and related classes, whatever name that carries.',
@@ -87,7 +95,8 @@ export const help = {
 
   'help.topic.payments': 'Payments',
   'help.governmentFees.question': 'What does it cost, and are government fees included?',
-  'help.governmentFees.answer': 'Choose a service on Home to see its prices. Each includes the government fee shown and any GST. The package also lists what it does not cover.',
+  'help.governmentFees.answer':
+    'Choose a service on Home to see its prices. Each includes the government fee shown and any GST. The package also lists what it does not cover.',
   'help.unpaid.question': 'Money left my account, but the order is not paid',
   'help.unpaid.answer':
     'Do not pay again. We keep checking with the payment provider and complete the order when it confirms. If you are charged twice, the second charge is refunded automatically.',
@@ -106,7 +115,8 @@ export const help = {
   'help.partners.answer':
     'Yes, each with their own mobile number. Open More, then People, invite them and send them the code. A partner can do all but delete the account or remove you, and an accountant sees only Spending. You can remove either at any time, or make a partner the owner.',
   'help.code.question': 'My code has not come',
-  'help.code.answer': 'Check the number and your signal, wait a minute, and choose “Send a new code”. Use the newest code that you get, and never tell it to anyone.',
+  'help.code.answer':
+    'Check the number and your signal, wait a minute, and choose “Send a new code”. Use the newest code that you get, and never tell it to anyone.',
   'help.password.question': 'How do I set, change or reset my password?',
   'help.password.answer':
     'Open More, then Password. You need an e-mail address on your profile first. If you forgot your password, choose “Forgot your password?” when signing in by e-mail, or sign in with a code by SMS.',
@@ -123,7 +133,8 @@ export const help = {
   'help.offline.answer':
     'You can read the matters, document list and news headlines that were last loaded. Drafts and chat messages wait on your device. Payments, uploads and calls need a connection.',
   'help.reachUs.question': 'How do I reach you, or make a complaint?',
-  'help.reachUs.answer': 'For anything about a matter, write to your expert in Chat. For anything else, use the details under “Questions and complaints” on this screen.',
+  'help.reachUs.answer':
+    'For anything about a matter, write to your expert in Chat. For anything else, use the details under “Questions and complaints” on this screen.',
 
   'help.download.question': 'How do I download my data?',
   'help.download.answer':

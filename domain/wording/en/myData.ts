@@ -1,7 +1,8 @@
 export const myData = {
   'myData.readNotice': 'Read the privacy notice',
   'myData.copy.title': 'Take a copy',
-  'myData.copy.message': 'You get one ZIP file with your documents, invoices, matters, chats and profile. A large vault is best downloaded on Wi-Fi.',
+  'myData.copy.message':
+    'You get one ZIP file with your documents, invoices, matters, chats and profile. A large vault is best downloaded on Wi-Fi.',
   'myData.download': 'Download my data',
   'myData.download.first': 'Download my data first',
   'myData.download.started': 'Your download has started',

@@ -7,7 +7,8 @@ export const sms = {
   'sms.missed':
     'Mohar: {task} for {title} was due by {day} and was missed. Open the app now to see what can be done.',
   'sms.request': 'Mohar: your expert needs a document from you for {title}. Open the app to send it.',
-  'sms.objection': 'Mohar: an official notice has come for {title}. The time to answer is short, so open the app today.',
+  'sms.objection':
+    'Mohar: an official notice has come for {title}. The time to answer is short, so open the app today.',
   'sms.attention': 'Mohar: {title} needs your attention. Open the app to see the {waiting} waiting for you.',
   'sms.call': 'Your Mohar call with {name} starts at {time}. Join it from the app.',
   'sms.portfolio':

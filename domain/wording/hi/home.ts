@@ -12,7 +12,7 @@ export const home = {
   'home.first.how':
     'पहले अपने ब्रांड का नाम मुफ़्त में जाँचें। फिर एक्सपर्ट उसे आपके लिए फ़ाइल कर देंगे, आपको किसी ऑफ़िस नहीं जाना होगा।',
   'home.step': 'चरण {position, number} / {count, number}',
-  'home.portfolio': 'आपका पोर्टफ़ोलियो',
+  'home.portfolio': 'आपका काम',
   'home.services': 'सेवाएँ',
   'home.services.more': 'और सेवाएँ',
   'home.services.track': 'कहीं और फ़ाइल किए आवेदन पर मुफ़्त में नज़र रखें',

@@ -92,7 +92,10 @@ export default function BookCallScreen({ route }: ScreenProps<'BookCall'>): Reac
 
 function Host({ expert }: { expert?: ExpertCard | null }): ReactNode {
   return (
-    <SplitRow minWidth={160} end={<StatusChip label={expert ? say('calls.book.included') : say('calls.book.paid')} tone="green" />}>
+    <SplitRow
+      minWidth={160}
+      end={<StatusChip label={expert ? say('calls.book.included') : say('calls.book.paid')} tone="green" />}
+    >
       {expert ? (
         <Avatar name={expert.name} size={48} />
       ) : (

@@ -86,7 +86,9 @@ export default function HelpScreen(): ReactNode {
 
 function FoundAnswers({ answers }: { answers: HelpAnswer[] }): ReactNode {
   if (answers.length > 0) return <RowGroup>{accordionsOf(answers)}</RowGroup>;
-  return <EmptyState icon="search-outline" title={say('help.none.title')} message={say('help.none.message')} />;
+  return (
+    <EmptyState icon="search-outline" title={say('help.none.title')} message={say('help.none.message')} />
+  );
 }
 
 function Topics(): ReactNode {

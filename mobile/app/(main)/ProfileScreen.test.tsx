@@ -50,6 +50,9 @@ test('a number that has an account is explained, and another can be tried', asyn
   await press('Send a code to +91 98765 43210');
   await type('6-digit code', '654321');
   await press('Continue');
+  await type('New mobile number', '98765 43210');
+  await press('Send code');
+  await expectText(/already uses this one/);
   await type('New mobile number', '07012345678');
   await press('Send code');
   await type('6-digit code', '123 456');
@@ -115,6 +118,7 @@ test('help, and the terms when signed out, name the operator and its grievance c
   fakeServer.on(privacyApi.operator, { name: 'Seal LLP', address: 'Pune', grievance });
   await renderApp({ path: '/help' });
   await expectText('Write to R. Nair');
+  await press('Payments');
   await press(/Where is my invoice/);
   await expectText(/^Under Spending/);
   screen.unmount();

@@ -27,7 +27,7 @@ import type { ScreenProps } from '@/lib/navigation/screens';
 import { useLastingState } from '@/hooks/useLastingState';
 import { createUploadQueue } from '@/lib/files/uploadQueue';
 
-function whenEmpty(folder: Folder | undefined, search: string, onUpload: () => void): EmptyStateProps {
+function whenEmpty(folder: Folder | undefined, search: string): EmptyStateProps {
   if (search) {
     return {
       icon: 'search-outline',
@@ -37,19 +37,16 @@ function whenEmpty(folder: Folder | undefined, search: string, onUpload: () => v
         : say('vault.noMatch.anywhere', { search }),
     };
   }
-  const action = { label: say('vault.add'), onPress: onUpload };
   if (folder)
     return {
       icon: FOLDER_LOOKS[folder].icon,
       title: say('vault.emptyFolder', { folder: say(`vault.folder.${folder}`) }),
       message: say(`vault.folder.${folder}.hint`),
-      action,
     };
   return {
     icon: 'folder-open-outline',
     title: say('vault.empty'),
     message: say('vault.empty.message'),
-    action,
   };
 }
 
@@ -121,7 +118,7 @@ export default function VaultScreen({ route, navigation }: ScreenProps<'Vault'>)
             ) : null}
           </>
         }
-        empty={whenEmpty(folder, search, chooseFiles)}
+        empty={whenEmpty(folder, search)}
         renderItem={(document) => (
           <Card style={styles.row}>
             <DocumentRow

@@ -15,7 +15,7 @@ export function AskForEmail(): ReactNode {
           icon="mail-outline"
           tone="orange"
           title={say('profile.email.add.title')}
-          hint={say('profile.email.use')}
+          hint={say('profile.email.hint')}
           onPress={() => setAdding(true)}
         />
       </RowGroup>

@@ -1,3 +1,4 @@
+import { invalidFields } from '@mohar/domain/contract/refusal';
 import { type ContactKind, formatContact } from '@mohar/domain/profile/contacts';
 import { profileApi } from '@mohar/domain/profile/contract';
 import { type ReactNode, useState } from 'react';
@@ -9,7 +10,7 @@ import { useUser } from '@/hooks/useSession';
 import { isRefusal } from '@/lib/api/errors';
 import { profileService } from '@/services/profileApi';
 import { IdentitySheet } from './IdentitySheet';
-import { say } from '@mohar/domain/wording/phrase';
+import { phrase, say } from '@mohar/domain/wording/phrase';
 
 const STEPS = {
   phone: { sendCode: profileService.sendPhoneCode, confirmation: profileApi.changePhone.body },
@@ -19,7 +20,8 @@ const STEPS = {
 /** Confirms who is asking, takes a new number or address, and then the code sent to it. */
 export function ContactSheet({ kind, onClose }: { kind: ContactKind; onClose: () => void }): ReactNode {
   const { sendCode, confirmation } = STEPS[kind];
-  const title = say(useUser()[kind] ? `profile.${kind}.change.title` : 'profile.email.add.title');
+  const present = useUser()[kind];
+  const title = say(present ? `profile.${kind}.change.title` : 'profile.email.add.title');
   const change = useChangeContact(kind);
   const [address, setAddress] = useState<string | null>(null);
   const [proof, setProof] = useState('');
@@ -38,6 +40,7 @@ export function ContactSheet({ kind, onClose }: { kind: ContactKind; onClose: ()
   const addressForm = useAppForm({
     schema: sendCode.endpoint.body,
     onSubmit: async (body) => {
+      if (body.address === present) throw invalidFields({ address: phrase('profile.contact.unchanged') });
       await sendCode({ body });
       codeForm.reset({ ...body, code: '' });
       setAddress(body.address);

@@ -62,7 +62,7 @@ function ConfirmStep({
   const form = useAppForm({
     schema: accountsApi.verifySignUpEmail.body,
     defaultValues: { email },
-    onSubmit: (body) => 
+    onSubmit: (body) =>
       onConfirm(body).then(onLeave, (error: unknown) => {
         if (!isRefusal(error) || !error.body.fields?.email) throw error;
         setRefusal(error.body.fields.email);
@@ -84,7 +84,10 @@ function ConfirmStep({
         ) : (
           <>
             <EntryAlternative label={say('signIn.submit')} onPress={() => leaveWith(email, goBack)} />
-            <EntryLink label={say('signIn.reset.title')} onPress={() => leaveWith(email, () => replace('ResetPassword'))} />
+            <EntryLink
+              label={say('signIn.reset.title')}
+              onPress={() => leaveWith(email, () => replace('ResetPassword'))}
+            />
           </>
         )}
       </EntryLayout>

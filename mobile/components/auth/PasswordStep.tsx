@@ -42,12 +42,7 @@ export function PasswordStep({
         label={say('screens.Password')}
         onSubmitEditing={form.submit}
       />
-      <Button
-        label={say('signIn.forgot')}
-        variant="text"
-        onPress={resetPassword}
-        style={styles.forgot}
-      />
+      <Button label={say('signIn.forgot')} variant="text" onPress={resetPassword} style={styles.forgot} />
       <EntrySubmit form={form} label={say('signIn.submit')} />
       {children}
     </EntryLayout>

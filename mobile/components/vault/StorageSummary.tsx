@@ -21,7 +21,6 @@ export function StorageSummary({
   return (
     <Stack>
       <SplitRow
-        minWidth={140}
         end={
           <Button
             label={say('vault.upload')}

@@ -26,7 +26,8 @@ function ofWaiting(needs: WaitingNeed[]): SmsContent | undefined {
   const [first] = needs;
   if (!first) return undefined;
   // A slot takes only Latin letters, so what matters most is said in a template's own words.
-  if (first.kind === 'request' || first.kind === 'objection') return { template: first.kind, values: [first.about] };
+  if (first.kind === 'request' || first.kind === 'objection')
+    return { template: first.kind, values: [first.about] };
   const count = new Set(needs.map(({ key }) => key)).size;
   return { template: 'attention', values: [first.about, say(`notices.sms.${first.kind}`, { count })] };
 }

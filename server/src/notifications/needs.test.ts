@@ -32,7 +32,8 @@ function follow({ user }) {
 }
 
 const REQUEST = 'sms: Mohar: your expert needs a document from you for KaapiKatte. Open the app to send it.';
-const OBJECTION = 'sms: Mohar: an official notice has come for KaapiKatte. The time to answer is short, so open the app today.';
+const OBJECTION =
+  'sms: Mohar: an official notice has come for KaapiKatte. The time to answer is short, so open the app today.';
 const attention = (what, title = 'KaapiKatte') =>
   `sms: Mohar: ${title} needs your attention. Open the app to see the ${what} waiting for you.`;
 const request = ({ expert, params }, label = 'PAN card') =>
@@ -52,9 +53,7 @@ describe('an owner with only a mobile number', () => {
     const raised = await request(matter);
     expect(await sent()).toEqual([REQUEST]);
     for (const day of [1, 2, 3, 4, 6, 7, 8, 13, 14, 21])
-      expect(await sent(day), `day ${day}`).toEqual(
-        [1, 3, 7, 14, 21].includes(day) ? [REQUEST] : [],
-      );
+      expect(await sent(day), `day ${day}`).toEqual([1, 3, 7, 14, 21].includes(day) ? [REQUEST] : []);
     await cancel(matter, raised);
     expect(await sent(28)).toEqual([]);
   });
@@ -133,17 +132,9 @@ test('each kind goes once a day, between 8 am and 9 pm, and not at all if settle
   goToDay(server, START, '21:00');
   await request(matter);
   await cancel(settled, await request(settled));
-  expect([await sent(), await sent(1, '07:55'), await sent(1, '08:00')]).toEqual([
-    [],
-    [],
-    [REQUEST],
-  ]);
+  expect([await sent(), await sent(1, '07:55'), await sent(1, '08:00')]).toEqual([[], [], [REQUEST]]);
   await request(matter, 'Udyam certificate');
-  expect([await sent(1, '20:00'), await sent(2), await toSettled()]).toEqual([
-    [],
-    [REQUEST],
-    [],
-  ]);
+  expect([await sent(1, '20:00'), await sent(2), await toSettled()]).toEqual([[], [REQUEST], []]);
 });
 
 test('one mark in 20 classes falls due with one SMS and one mail, which lists them all', async () => {
