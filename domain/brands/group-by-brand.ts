@@ -3,9 +3,13 @@ import { matterLink } from '../matters/status';
 
 export type Group<Matter> = [Matter, ...Matter[]];
 
-/** Each brand takes the place of its first matter. Anything that is not a mark stands alone. */
+/**
+ * Each brand takes the place of its first matter. Anything that is not a mark stands alone.
+ * When `matters` is only the start of a list, its brands are completed from `whole`.
+ */
 export function groupByBrand<Matter extends Pick<MatterSummary, 'id' | 'brandKey'>>(
   matters: readonly Matter[],
+  whole: readonly Matter[] = [],
 ): Group<Matter>[] {
   const groups = new Map<string, Group<Matter>>();
   for (const matter of matters) {
@@ -14,6 +18,9 @@ export function groupByBrand<Matter extends Pick<MatterSummary, 'id' | 'brandKey
     if (group) group.push(matter);
     else groups.set(key, [matter]);
   }
+  const listed = new Set(matters.map(({ id }) => id));
+  for (const matter of whole)
+    if (matter.brandKey && !listed.has(matter.id)) groups.get(matter.brandKey)?.push(matter);
   return [...groups.values()];
 }
 

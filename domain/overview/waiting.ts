@@ -3,6 +3,7 @@ import { recording, type Update } from '../docket/likely-next';
 import type { Party } from '../docket/rule';
 import { RULES } from '../docket/rules';
 import { awaitsPayment, isPastHearing, type Reader } from '../docket/wording';
+import { nameVersion, versionLink } from '../drafting/manuscripts';
 import { intakeOf, noticeOrdered } from '../matters/intake-of';
 import { awaitsFiling, isNotice, matterLink } from '../matters/status';
 import { say } from '../wording/phrase';
@@ -49,14 +50,21 @@ const amendment: Source = ({ paperwork, status }, reader) => {
   return [{ party, task: say(`story.waits.amendment.${answer}`, { reader }), hasCard: true }];
 };
 
-const versions: Source = ({ versions }, reader) =>
-  (['pending', 'change_asked'] as const)
-    .filter((answer) => versions.some(({ status, isLive }) => isLive && status === answer))
-    .map((answer) => ({
-      party: answer === 'pending' ? 'owner' : 'expert',
-      task: say(`drafting.waits.${answer}`, { reader }),
-      hasCard: true,
-    }));
+const versions: Source = ({ id, versions }, reader) =>
+  (['pending', 'change_asked'] as const).flatMap((answer): Waiting[] => {
+    const waiting = versions.filter(({ status, isLive }) => isLive && status === answer);
+    if (reader === 'owner' && answer === 'pending')
+      return waiting.map((version) => ({
+        party: 'owner',
+        task: say('drafting.waits.yours', { version: nameVersion(version) }),
+        action: { to: 'open', label: say('drafting.card.read'), link: versionLink(id, version.id) },
+      }));
+    if (waiting.length === 0) return [];
+    const party = answer === 'pending' ? 'owner' : 'expert';
+    return [
+      { party, task: say(`drafting.waits.${answer}`, { reader }), hasCard: reader === 'expert' || undefined },
+    ];
+  });
 
 const description: Source = ({ awaitsDescription }, reader) =>
   awaitsDescription

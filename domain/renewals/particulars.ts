@@ -1,4 +1,4 @@
-import { describeAddress, type KnownOwner, PATENT_APPLICANTS, postalAddressOf } from '../intake/owner';
+import { describeAddress, type KnownOwner, PATENT_APPLICANTS } from '../intake/owner';
 import { recordOf, showValue } from '../matters/record';
 import { recordPhrases } from '../matters/wording';
 import { meaningOf } from '../portfolio/register-status';
@@ -55,8 +55,8 @@ export function changeParticulars(intake: ChangeIntake): Particular[] {
   );
 }
 
-export function describeOwner(owner: KnownOwner): string {
-  return `${owner.ownerName}, ${postalAddressOf(owner)}`;
+export function describeOwner(owner: KnownOwner): Phrase {
+  return phrase('owners.withAddress', { name: owner.ownerName, address: describeAddress(owner) });
 }
 
 type Stored = Omit<Registration, 'filedOn' | 'progress'> &

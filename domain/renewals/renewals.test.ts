@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { inLanguage, loadLanguage } from '../wording/current-language';
+import { describeOwner } from './particulars';
+import { word } from '../wording/phrase';
 import { addDays, addYears } from '../india/dates';
 import { RIGHTS } from '../rights/rights';
 import { worded } from '../wording/worded';
@@ -178,4 +181,17 @@ describe('a registration number typed by hand', () => {
   test('loses its label and spaces, and keeps the office’s letters', () => {
     expect(['Regn. No. 512 3456', 'sr-54321/2027'].map(read)).toEqual(['5123456', 'SR-54321/2027']);
   });
+});
+
+test('an owner’s state is named in the reader’s language', async () => {
+  await loadLanguage('hi');
+  const owner = describeOwner({
+    ownerName: 'Asha Rao',
+    address: '14 MG Road',
+    city: 'Mysuru',
+    state: 'Karnataka',
+    pin: '570001',
+  });
+  expect(word(owner)).toBe('Asha Rao, 14 MG Road, Mysuru, Karnataka 570001');
+  expect(inLanguage('hi', () => word(owner))).toBe('Asha Rao, 14 MG Road, Mysuru, कर्नाटक 570001');
 });

@@ -1,4 +1,5 @@
-import type { MatterFilters, mattersApi } from '@mohar/domain/matters/contract';
+import { type Group, groupByBrand } from '@mohar/domain/brands/group-by-brand';
+import type { MatterFilters, mattersApi, MatterSummary } from '@mohar/domain/matters/contract';
 import { matterFits } from '@mohar/domain/matters/filters';
 import type { overviewApi } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
@@ -10,7 +11,7 @@ import {
   useApiQuery,
   usePagedQuery,
 } from '@/hooks/useApi';
-import { useListOrCopy, useOfflineMatches } from '@/hooks/useWholeList';
+import { useListOrCopy, useOfflineMatches, useWholeList } from '@/hooks/useWholeList';
 import { mattersService } from '@/services/mattersApi';
 import { overviewService } from '@/services/overviewApi';
 
@@ -23,6 +24,16 @@ export const useMatter = (matterId: string): ApiQuery<typeof overviewApi.matter>
 
 export const useMatters = (query: MatterFilters): PagedQuery<typeof mattersApi.list> =>
   useListOrCopy(mattersService.list, query, matterFits);
+
+/** The list by brand. Marks on pages that are not loaded yet come from the device's copy. */
+export function useMattersByBrand(
+  query: MatterFilters,
+): Omit<PagedQuery<typeof mattersApi.list>, 'items'> & { items: Group<MatterSummary>[] } {
+  const matters = useMatters(query);
+  const whole = useWholeList(mattersService.list);
+  const fitting = matters.hasMore ? whole?.filter((matter) => matterFits(matter, query)) : undefined;
+  return { ...matters, items: groupByBrand(matters.items, fitting) };
+}
 
 export function useMatterCounts(
   search: string | undefined,

@@ -34,8 +34,15 @@ async function report(page: Page) {
     samplePng({ name: 'Seller.png' }),
   );
   await expect(button(page, /^Remove \w+\.png/)).toHaveCount(2);
+  await page.context().setOffline(true);
+  await press(page, 'Keep it and see my choices');
+  await expect(page.getByText('Connect to continue').first()).toBeVisible();
+  await page.context().setOffline(false);
+  await page.reload();
+  await expect(field(page, 'What they are doing')).toHaveValue(SIGHTING.account);
   await expectAccessible(page);
   await press(page, 'Keep it and see my choices');
+  await press(page, 'How do we show that it is unchanged?');
   await expect(page.getByText(/^SHA-256: \w{64}$/)).toHaveCount(2);
 }
 

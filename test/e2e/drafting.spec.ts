@@ -75,12 +75,15 @@ test('journey 19: a dropped-in examination report becomes a draft, which is chan
   await press(phone, 'Ask for changes');
   await field(phone, 'What should change?').fill('Say that katte means a platform.');
   await press(phone, 'Send to your expert');
+  await expect(phone.getByRole('dialog')).toBeHidden();
+  await phone.goBack();
+  await expect(phone.getByText('Your expert is looking at the changes that you asked for.')).toBeVisible();
 
   await expect(desk.getByText('Say that katte means a platform.').filter({ visible: true })).toBeVisible();
   await press(desk, 'Add a version');
   await send(await wordFile(`${reply}\nKatte means a platform.`), 'It now explains the name.');
 
-  await phone.goBack();
+  await expect(button(phone, 'Read the draft')).toBeInViewport();
   await press(phone, 'Read the draft');
   await expect(phone.getByText(/Katte means a platform\.$/)).toBeVisible();
   await press(phone, 'Approve');

@@ -165,6 +165,7 @@ test('journey 22: a shopkeeper checks a name, files, pays, answers a request and
       hi('steps.examination_report'),
     );
     await expect(page.getByRole('group', { name: hi('story.title') })).toContainText('आपत्ति');
+    await press(page, hi('story.objection.cited', { count: 1 }));
     await reads('4012345');
     await press(page, hi('glossary.explain'));
     await reads(hi('glossary.examination.meaning'));

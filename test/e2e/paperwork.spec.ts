@@ -49,6 +49,7 @@ test('an expert amends the particulars, collects the signed papers and copies th
   await expectAccessible(phone);
   await press(phone, 'Approve');
   await expect(change).toBeHidden();
+  await desk.getByRole('button', { name: 'View all of the timeline' }).click();
   await expect(desk.getByRole('list', { name: 'Timeline' }).getByRole('listitem')).toContainText([
     'Amendment approved',
     'Particulars amended',

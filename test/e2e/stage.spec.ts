@@ -26,7 +26,7 @@ test('a matter leads with its stage, and an objection is explained in plain word
   await expect(button(desk, 'Record “Reply filed”')).toBeInViewport();
   await expect(button(desk, 'Mark as registered')).toBeHidden();
 
-  const need = button(phone, /Pay so that your expert can go ahead/);
+  const need = button(phone, /Pay for the step “Reply to examination report”/);
   await expect(need).toBeInViewport();
   await need.click();
   const story = phone.getByRole('group', { name: 'Where it stands' });

@@ -16,7 +16,9 @@ export const copies = {
   'copies.report.alertHint':
     'Keep the proof before it disappears. A takedown notice or a letter may stop them.',
   'copies.report.this': 'Report this copy',
+  'copies.report.inUse': 'Already on sale? Report the copy',
   'copies.report.submit': 'Keep it and see my choices',
+  'copies.report.begun': 'You began this report earlier and have not sent it. Carry on where you left off.',
   'copies.yours': 'What is yours',
   'copies.right.option':
     '{right, select, trademark {A name or logo} copyright {A creative work} other {A product’s look}}',
@@ -51,6 +53,7 @@ export const copies = {
   'copies.evidence.gone': 'One of these files is no longer in your vault. Remove it and add it again.',
   'copies.evidence.tooMany': 'A report keeps at most {most, number} files.',
   'copies.evidence.hint': 'Each file’s fingerprint shows that it has not changed since it reached Mohar.',
+  'copies.evidence.unchanged': 'How do we show that it is unchanged?',
   'copies.evidence.received': 'Received on {at, date} at {at, time}',
   'copies.evidence.sha256': 'SHA-256: {sha256}',
   'copies.evidence.added':

@@ -22,7 +22,6 @@ export const drafting = {
 
   'drafting.title': 'Drafting',
   'drafting.card.title': 'Drafts',
-  'drafting.card.waiting': 'A draft for you to approve',
   'drafting.card.read': 'Read the draft',
   'drafting.closed.title': 'This matter is closed',
   'drafting.closed.message': 'Its earlier drafts stay on the matter.',
@@ -62,7 +61,8 @@ export const drafting = {
   'drafting.chase.title': 'A draft still needs your approval: {matter}',
   'drafting.chase.body': 'Your expert sent it on {day, date}. Approve it, or ask for changes.',
   'drafting.waits.pending':
-    '{reader, select, owner {Read and approve your expert’s draft.} other {Your client has a draft to approve. You can file without waiting.}}',
+    '{reader, select, other {Your client has a draft to approve. You can file without waiting.}}',
+  'drafting.waits.yours': 'Please read and approve “{version}”.',
   'drafting.waits.change_asked':
     '{reader, select, owner {Your expert is looking at the changes that you asked for.} other {Your client asked for changes to your draft.}}',
   'drafting.waits.description':

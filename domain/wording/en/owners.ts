@@ -68,6 +68,7 @@ export const owners = {
   'owners.address.placeholder': 'Building, street and area',
   'owners.address.missing': 'Enter the building, street and area',
   'owners.address.inIndia': '{address}, {city}, {state} {pin}',
+  'owners.withAddress': '{name}, {address}',
   'owners.city': 'City or town',
   'owners.city.missing': 'Enter the city, town or village',
   'owners.pin': 'PIN code',

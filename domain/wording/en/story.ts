@@ -75,7 +75,7 @@ export const story = {
   'story.needs.version': '{what, select, other {Read and approve your expert’s draft}}',
   'story.needs.description': '{what, select, other {Describe your invention for your expert}}',
   'story.needs.offer': 'Pay for or decline an add-on: {what}',
-  'story.needs.payment': 'Pay so that your expert can go ahead: {what}',
+  'story.needs.payment': 'Pay for the step “{what}”, so that your expert can do it',
   'story.needs.deadline': '{what}',
   'story.needs.by': 'By {day, date} · {left}',
   'story.upload.unsent': 'Not sent yet',

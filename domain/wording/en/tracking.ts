@@ -55,6 +55,7 @@ export const tracking = {
   'tracking.title': 'Tracked from what you entered',
   'tracking.message':
     'We are not handling this application, and the office does not write to us about it. Update its status when you hear anything, and we will remind you of each deadline.',
+  'tracking.byQuote': 'If you want help with it, one of our experts can do the work for a fixed price.',
   'tracking.update': 'Update the status',
   'tracking.update.title': '{status, select, registered {Correct the details} other {Update the details}}',
   'tracking.update.hint': 'Change the status, a number or a date that was entered',

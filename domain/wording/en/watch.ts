@@ -41,9 +41,8 @@ export const watch = {
   'watch.add.done': 'Your watch has started',
   'watch.newAlerts': '{count, plural, one {# new alert} other {# new alerts}}',
   'watch.invite':
-    '{kind, select, copyright {We tell you if someone copies it} other {We tell you if someone files one like it}}',
+    '{kind, select, copyright {We will warn you of copies} other {We will warn you of lookalikes}}',
   'watch.this': '{kind, select, copyright {Watch this work} other {Watch this mark}}',
-  'watch.onSubject': 'Watch on {subject}',
   'watch.activeCount': '{count, plural, one {# active watch} other {# active watches}}',
   'watch.renewNamed': 'Renew the watch on {subject}',
   'watch.on': 'Watch on {subject}',

@@ -15,7 +15,9 @@ export const copies = {
   'copies.report.alert': 'क्या वे इसे अभी से बेच या दिखा रहे हैं?',
   'copies.report.alertHint': 'सबूत ग़ायब होने से पहले उसे रख लें। हटाने के नोटिस या एक चिट्ठी से वे रुक सकते हैं।',
   'copies.report.this': 'यह नक़ल दर्ज करें',
+  'copies.report.inUse': 'पहले से बिक रहा है? नक़ल दर्ज करें',
   'copies.report.submit': 'सेव करें और रास्ते देखें',
+  'copies.report.begun': 'आपने यह रिपोर्ट पहले शुरू की थी, पर भेजी नहीं है। जहाँ छोड़ा था, वहीं से आगे बढ़ें।',
   'copies.yours': 'आपकी चीज़',
   'copies.right.option':
     '{right, select, trademark {नाम या लोगो} copyright {कोई रचना} other {प्रोडक्ट की बनावट}}',
@@ -50,6 +52,7 @@ export const copies = {
   'copies.evidence.gone': 'इनमें से एक फ़ाइल अब आपकी तिजोरी में नहीं है। उसे हटाकर फिर से जोड़ें।',
   'copies.evidence.tooMany': 'एक रिपोर्ट में ज़्यादा से ज़्यादा {most, number} फ़ाइलें रह सकती हैं।',
   'copies.evidence.hint': 'हर फ़ाइल के डिजिटल फ़िंगरप्रिंट से पता चलता है कि मोहर तक पहुँचने के बाद वह बदली नहीं है।',
+  'copies.evidence.unchanged': 'कैसे साबित होगा कि यह बदला नहीं गया?',
   'copies.evidence.received': '{at, date} को {at, time} मिली',
   'copies.evidence.sha256': 'SHA-256: {sha256}',
   'copies.evidence.added': '{count, plural, one {एक और सबूत जोड़ा गया} other {सबूत की # और फ़ाइलें जोड़ी गईं}}',

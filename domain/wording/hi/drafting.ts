@@ -22,7 +22,6 @@ export const drafting = {
 
   'drafting.title': 'ड्राफ़्टिंग',
   'drafting.card.title': 'ड्राफ़्ट',
-  'drafting.card.waiting': 'इस ड्राफ़्ट पर आपकी मंज़ूरी चाहिए',
   'drafting.card.read': 'ड्राफ़्ट पढ़ें',
   'drafting.closed.title': 'यह केस बंद हो चुका है',
   'drafting.closed.message': 'पुराने ड्राफ़्ट केस में बने रहेंगे।',
@@ -61,7 +60,8 @@ export const drafting = {
   'drafting.chase.title': 'एक ड्राफ़्ट पर आपकी मंज़ूरी अब भी बाक़ी है: {matter}',
   'drafting.chase.body': 'आपके एक्सपर्ट ने इसे {day, date} को भेजा था। मंज़ूरी दें, या बदलाव माँगें।',
   'drafting.waits.pending':
-    '{reader, select, owner {अपने एक्सपर्ट का ड्राफ़्ट पढ़ें और मंज़ूरी दें।} other {आपके क्लाइंट को एक ड्राफ़्ट पर मंज़ूरी देनी है। आप बिना इंतज़ार किए फ़ाइल कर सकते हैं।}}',
+    '{reader, select, other {आपके क्लाइंट को एक ड्राफ़्ट पर मंज़ूरी देनी है। आप बिना इंतज़ार किए फ़ाइल कर सकते हैं।}}',
+  'drafting.waits.yours': 'कृपया “{version}” पढ़ें और मंज़ूरी दें।',
   'drafting.waits.change_asked':
     '{reader, select, owner {आपने जो बदलाव माँगे हैं, आपके एक्सपर्ट उन्हें देख रहे हैं।} other {आपके क्लाइंट ने ड्राफ़्ट में बदलाव माँगे हैं।}}',
   'drafting.waits.description':

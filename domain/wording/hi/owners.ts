@@ -67,6 +67,7 @@ export const owners = {
   'owners.address.placeholder': 'मकान, गली और इलाक़ा',
   'owners.address.missing': 'मकान, गली और इलाक़ा लिखें',
   'owners.address.inIndia': '{address}, {city}, {state} {pin}',
+  'owners.withAddress': '{name}, {address}',
   'owners.city': 'शहर या क़स्बा',
   'owners.city.missing': 'शहर, क़स्बा या गाँव लिखें',
   'owners.pin': 'पिन कोड',

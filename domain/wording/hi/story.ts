@@ -66,7 +66,7 @@ export const story = {
   'story.needs.version': '{what, select, other {अपने एक्सपर्ट का ड्राफ़्ट पढ़ें और मंज़ूरी दें}}',
   'story.needs.description': '{what, select, other {अपने एक्सपर्ट को अपने आविष्कार के बारे में बताएँ}}',
   'story.needs.offer': 'ऐड-ऑन का पेमेंट करें या मना करें: {what}',
-  'story.needs.payment': 'पेमेंट करें, ताकि आपके एक्सपर्ट यह काम कर सकें: {what}',
+  'story.needs.payment': '“{what}” का पेमेंट करें, ताकि आपके एक्सपर्ट यह काम कर सकें',
   'story.needs.deadline': '{what}',
   'story.needs.by': '{day, date} तक · {left}',
   'story.upload.unsent': 'अभी भेजा नहीं गया',

@@ -42,7 +42,6 @@ export const watch = {
   'watch.invite':
     '{kind, select, copyright {कोई इसकी नक़ल करे, तो हम आपको बताएँगे} other {कोई ऐसा ही मार्क फ़ाइल करे, तो हम आपको बताएँगे}}',
   'watch.this': '{kind, select, copyright {इस रचना की निगरानी कराएँ} other {इस मार्क की निगरानी कराएँ}}',
-  'watch.onSubject': 'निगरानी: {subject}',
   'watch.activeCount': '{count, plural, one {# निगरानी चालू} other {# निगरानियाँ चालू}}',
   'watch.renewNamed': '{subject} की निगरानी रिन्यू करें',
   'watch.on': '{subject} की निगरानी',

@@ -37,16 +37,15 @@ export default function AlertScreen({ route: { params } }: ScreenProps<'Alert'>)
                 {alert.oppositions.map((matter) => (
                   <MatterCard key={matter.id} matter={matter} />
                 ))}
-                <OppositionOffer alert={alert} />
-                {!alert.isWithdrawn && (
-                  <ReportCopyOffer from={{ alertId: alert.id }} leads={!alert.opposeBy} />
-                )}
                 <AlertReasons alert={alert} />
+                <OppositionOffer alert={alert} />
+                {!alert.opposeBy && <ReportCopyOffer alert={alert} />}
               </>
             }
             side={
               <>
                 <AlertFacts alert={alert} />
+                {alert.opposeBy && <ReportCopyOffer alert={alert} />}
                 <LoggedAlertControls alert={alert} />
               </>
             }

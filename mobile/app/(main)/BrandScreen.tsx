@@ -7,7 +7,7 @@ import { BrandAbroad } from '@/components/abroad/BrandAbroad';
 import { BrandGaps } from '@/components/brands/BrandGaps';
 import { BrandDates, BrandWatches } from '@/components/brands/BrandUpkeep';
 import { ClassCards } from '@/components/brands/ClassCards';
-import { AppText, Columns, Grid, QueryState, Screen, Stack } from '@/components/common';
+import { AppText, Columns, Grid, hasUsableData, QueryState, Screen, Stack } from '@/components/common';
 import { useBrand } from '@/hooks/useBrands';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
@@ -33,7 +33,7 @@ function Figures({ brand: { marks, gaps } }: { brand: Brand }): ReactNode {
 
 export default function BrandScreen({ route }: ScreenProps<'Brand'>): ReactNode {
   const query = useBrand(route.params.matterId);
-  const { data } = query;
+  const data = hasUsableData(query) ? query.data : undefined;
   return (
     <Screen
       title={data?.name ?? say('brands.title')}

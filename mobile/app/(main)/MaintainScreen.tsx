@@ -2,7 +2,7 @@ import { canBeMaintained, changesOnSale } from '@mohar/domain/renewals/changes';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { QueryState } from '@/components/common';
-import { AskExpertBanner } from '@/components/renewals/AskExpertBanner';
+import { QuoteBanner } from '@/components/renewals/QuoteBanner';
 import { ChangeForm } from '@/components/renewals/ChangeForm';
 import { RegistrationScreen } from '@/components/renewals/RegistrationScreen';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -23,7 +23,7 @@ export default function MaintainScreen({ route }: ScreenProps<'Maintain'>): Reac
             canBeMaintained(matter, matter.today) ? (
               <ChangeForm matter={matter} catalogue={packages} />
             ) : (
-              <AskExpertBanner matter={matter} />
+              <QuoteBanner matter={matter} />
             )
           }
         </QueryState>

@@ -1,4 +1,3 @@
-import { groupByBrand } from '@mohar/domain/brands/group-by-brand';
 import {
   isUnderWay,
   MATTER_STATUSES,
@@ -20,7 +19,8 @@ import {
   SearchBar,
 } from '@/components/common';
 import { ReportButton } from '@/components/portfolio/ReportButton';
-import { useMatterCounts, useMatters } from '@/hooks/useMatters';
+import { useMatterCounts, useMattersByBrand } from '@/hooks/useMatters';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
 import { navigate } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
@@ -38,10 +38,11 @@ export default function MattersScreen({
   navigation,
 }: ScreenProps<'Matters'>): ReactNode {
   const user = useUser();
+  const { isDesktop } = useResponsive();
   const search = filters?.search || undefined;
   const type = MATTER_TYPES.find((known) => known === filters?.type);
   const status = STATUS_FILTERS.find((known) => known === filters?.status);
-  const matters = useMatters({ search, type, status });
+  const matters = useMattersByBrand({ search, type, status });
   const counts = useMatterCounts(search).data?.counts;
   const isFiltered = Boolean(search || type || status);
   const hasChoices = isFiltered || counts?.length !== 0;
@@ -59,7 +60,11 @@ export default function MattersScreen({
   })).filter(({ value, count }) => count || [undefined, 'active', status].includes(value));
   const types = [
     { value: undefined, label: say('matters.allTypes') },
-    ...MATTER_TYPES.map((value) => ({ value, label: trackName(value), count: countOf(value, status) })),
+    ...MATTER_TYPES.filter((value) => value === type || countOf(value, undefined)).map((value) => ({
+      value,
+      label: trackName(value),
+      count: countOf(value, status),
+    })),
   ];
   const noMatters: EmptyStateProps = {
     icon: 'briefcase-outline',
@@ -77,11 +82,24 @@ export default function MattersScreen({
     },
   };
 
+  const otherJobs = (
+    <Row gap="xs" justify="space-between" wrap>
+      <Button
+        label={say('tracking.add', { status: 'filed' })}
+        icon="add"
+        variant="text"
+        compact
+        onPress={() => navigate('TrackApplication')}
+      />
+      {hasChoices && <ReportButton clientId={user.access?.accountId ?? user.id} variant="text" />}
+    </Row>
+  );
+
   return (
     <ListScreen
       title={say('screens.Matters')}
       subtitle={say('matters.subtitle')}
-      query={{ ...matters, items: groupByBrand(matters.items) }}
+      query={matters}
       keyOf={([{ id }]) => id}
       tabs={
         hasChoices && (
@@ -95,31 +113,24 @@ export default function MattersScreen({
       }
       header={
         <>
-          <Row gap="sm" wrap>
-            <Button
-              label={say('tracking.add', { status: 'filed' })}
-              icon="add"
-              variant="outlined"
-              compact
-              onPress={() => navigate('TrackApplication')}
-            />
-            {hasChoices && <ReportButton clientId={user.access?.accountId ?? user.id} />}
-          </Row>
           {hasChoices && (
-            <>
-              <SearchBar
-                label={say('matters.search')}
-                value={search}
-                onSearch={(text) => navigation.setParams({ search: text || undefined })}
-              />
-              <Pills
-                label={say('matters.field.right')}
-                options={types}
-                value={type}
-                onChange={(value) => navigation.setParams({ type: value })}
-              />
-            </>
+            <SearchBar
+              label={say('matters.search')}
+              value={search}
+              onSearch={(text) => navigation.setParams({ search: text || undefined })}
+            >
+              {isDesktop && otherJobs}
+            </SearchBar>
           )}
+          {(type || types.length > 2) && (
+            <Pills
+              label={say('matters.field.right')}
+              options={types}
+              value={type}
+              onChange={(value) => navigation.setParams({ type: value })}
+            />
+          )}
+          {!(isDesktop && hasChoices) && otherJobs}
         </>
       }
       empty={isFiltered ? noMatch : noMatters}

@@ -74,9 +74,10 @@ test("a patent's yearly fee is priced by who owns it", async () => {
   );
 });
 
-test('a change that no package covers leads to the expert', async () => {
+test('a change that no package covers leads to a quote', async () => {
   await renderApp({ path: `/matters/${patent.id}/maintain` });
-  await expectText('Ask your expert');
+  await press('Ask for a quote');
+  await expectText('Send the request');
 });
 
 test.each([

@@ -1,7 +1,6 @@
 import { RENEWAL_GROUPS, type RenewalGroup } from '@mohar/domain/renewals/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button, CountedTabs, type EmptyStateProps, ListScreen, Row, SearchBar } from '@/components/common';
 import { RegistrationCard } from '@/components/renewals/RegistrationCard';
 import { useRegistrations } from '@/hooks/useRenewals';
@@ -44,21 +43,20 @@ export default function RenewalsScreen(): ReactNode {
     message: say('renewals.noMatch.hint'),
   };
   const waysToAdd = (
-    <Row gap="sm" wrap>
+    <Row gap="xs" justify="space-between" wrap>
       <Button
         label={say('tracking.add', { status: 'registered' })}
         icon="add"
-        compact={isDesktop}
+        variant={hasChoices ? 'text' : 'primary'}
+        compact
         onPress={() => navigate('AddRegistration')}
-        style={!isDesktop && styles.way}
       />
       <Button
         label={say('renewals.import')}
         icon="cloud-upload-outline"
-        variant="outlined"
-        compact={isDesktop}
+        variant="text"
+        compact
         onPress={() => navigate('ImportPortfolio')}
-        style={!isDesktop && styles.way}
       />
     </Row>
   );
@@ -75,12 +73,12 @@ export default function RenewalsScreen(): ReactNode {
       }
       header={
         <>
-          {!(isDesktop && hasChoices) && waysToAdd}
           {hasChoices && (
             <SearchBar label={say('matters.search')} value={search} onSearch={setSearch}>
               {isDesktop && waysToAdd}
             </SearchBar>
           )}
+          {!(isDesktop && hasChoices) && waysToAdd}
         </>
       }
       groupOf={group ? undefined : (registration) => say(`renewals.group.${registration.group}`)}
@@ -89,5 +87,3 @@ export default function RenewalsScreen(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ way: { flexGrow: 1 } });

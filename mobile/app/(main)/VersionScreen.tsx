@@ -1,7 +1,7 @@
 import { nameManuscript } from '@mohar/domain/drafting/manuscripts';
 import { say, word } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { QueryState, Screen } from '@/components/common';
+import { hasUsableData, QueryState, Screen } from '@/components/common';
 import { NothingHere } from '@/components/drafting/NothingHere';
 import { ClientAnswers, FirmActions } from '@/components/drafting/VersionActions';
 import { VersionCards } from '@/components/drafting/VersionCards';
@@ -13,7 +13,7 @@ export default function VersionScreen({ route: { params } }: ScreenProps<'Versio
   const { matterId, versionId } = params;
   const isStaff = useIsStaff();
   const query = useMatter(matterId);
-  const matter = query.data;
+  const matter = hasUsableData(query) ? query.data : undefined;
   const version = matter?.versions.find(({ id }) => id === versionId);
 
   function actions(): ReactNode {

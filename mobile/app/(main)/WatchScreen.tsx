@@ -1,7 +1,6 @@
 import { ALERT_STATUSES, type AlertStatus } from '@mohar/domain/watch/contract';
 import { type ReactNode, useState } from 'react';
 import { Card, CountedTabs, hasUsableData, IconButton, ListScreen, Notice } from '@/components/common';
-import { ReportCopyOffer } from '@/components/copies/ReportCopyOffer';
 import { CoverageNotice } from '@/components/register/CoverageNotice';
 import { AlertRow } from '@/components/watch/AlertRow';
 import { WatchSummary } from '@/components/watch/WatchSummary';
@@ -48,16 +47,13 @@ export default function WatchScreen({ route: { params } }: ScreenProps<'Watch'>)
       query={alerts}
       onRefresh={() => Promise.all([detail.refetch(), alerts.refetch()])}
       header={
-        <>
-          {watch?.active === false ? (
-            <Notice tone="amber" title={say('watch.ended')} message={say('watch.ended.hint')} />
-          ) : (
-            watch?.kind === 'trademark' &&
-            status === 'new' &&
-            watch.counts.new === 0 && <CoverageNotice coverage={coverage} />
-          )}
-          {watch && <ReportCopyOffer from={{ watchId: watch.id }} />}
-        </>
+        watch?.active === false ? (
+          <Notice tone="amber" title={say('watch.ended')} message={say('watch.ended.hint')} />
+        ) : (
+          watch?.kind === 'trademark' &&
+          status === 'new' &&
+          watch.counts.new === 0 && <CoverageNotice coverage={coverage} />
+        )
       }
       empty={{
         icon: 'eye-outline',

@@ -1,34 +1,20 @@
+import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { HelpBanner, ListRow, RowGroup } from '@/components/common';
+import { AppText, Button, SectionCard } from '@/components/common';
 import { useMay } from '@/hooks/useAccess';
 import { navigate } from '@/lib/navigation/navigate';
 import { COPY_LOOK } from './looks';
 
-interface Props {
-  from: { matterId: string } | { watchId: string } | { alertId: string };
-  /** It is the screen's main offer. */
-  leads?: boolean;
-}
-
-export function ReportCopyOffer({ from, leads }: Props): ReactNode {
-  const onPress = (): void => navigate('ReportCopy', from);
-  if (!useMay('instruct')) return null;
-  return leads ? (
-    <HelpBanner
-      icon={COPY_LOOK.icon}
-      title={say('copies.report.alert')}
-      message={say('copies.report.alertHint')}
-      action={{ label: say('copies.report.this'), onPress }}
-    />
-  ) : (
-    <RowGroup>
-      <ListRow
-        {...COPY_LOOK}
-        title={say('copies.report')}
-        hint={say('copies.report.hint')}
-        onPress={onPress}
-      />
-    </RowGroup>
+/** An application in the Journal is usually opposed instead, so there the offer is only a link. */
+export function ReportCopyOffer({ alert }: { alert: AlertDetail }): ReactNode {
+  const onPress = (): void => navigate('ReportCopy', { alertId: alert.id });
+  if (!useMay('instruct') || alert.isWithdrawn) return null;
+  if (alert.opposeBy) return <Button label={say('copies.report.inUse')} variant="text" onPress={onPress} />;
+  return (
+    <SectionCard {...COPY_LOOK} title={say('copies.report.alert')}>
+      <AppText color="body">{say('copies.report.alertHint')}</AppText>
+      <Button label={say('copies.report.this')} variant="outlined" compact onPress={onPress} />
+    </SectionCard>
   );
 }

@@ -1,19 +1,23 @@
 import { MAX_EVIDENCE } from '@mohar/domain/copies/contract';
 import type { VaultDocument } from '@mohar/domain/documents/contract';
 import { say } from '@mohar/domain/wording/phrase';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { IconButton, Stack } from '@/components/common';
 import { DocumentRow, UploadCard } from '@/components/files';
 import { FieldFrame, useField } from '@/components/form';
 import { type FileChoice, isKept } from '@/lib/files/pickedFile';
 import type { UploadQueue } from '@/lib/files/uploadQueue';
-import { createStore, useStore } from '@/lib/store';
+import { type Store, useStore } from '@/lib/store';
 import type { ReportForm } from './reportForm';
 
-export function ScreenshotsField({ form, queue }: { form: ReportForm; queue: UploadQueue }): ReactNode {
+interface Props {
+  form: ReportForm;
+  queue: UploadQueue;
+  gathered: Store<VaultDocument[]>;
+}
+
+export function ScreenshotsField({ form, queue, gathered }: Props): ReactNode {
   const { onChange, error, anchor } = useField(form, 'documentIds');
-  // A store, because files that were picked together arrive between renders.
-  const [gathered] = useState(() => createStore<VaultDocument[]>([]));
   const files = useStore(gathered);
   const label = say('copies.evidence.field');
   const allBut = (file: VaultDocument): VaultDocument[] => gathered.get().filter(({ id }) => id !== file.id);

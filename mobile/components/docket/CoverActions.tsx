@@ -10,12 +10,15 @@ import { navigate } from '@/lib/navigation/navigate';
 interface Props {
   deadline: Deadline;
   matter: Pick<DocketEntry['matter'], 'id' | 'threadId' | 'title' | 'type'>;
+  /** An add-on that the expert has offered is bought from the offer's own card. */
+  offered?: { packageId: string }[];
 }
 
 /** The owner's ways forward from a deadline that their package does not cover. */
-export function CoverActions({ deadline, matter }: Props): ReactNode {
+export function CoverActions({ deadline, matter, offered = [] }: Props): ReactNode {
   const startPurchase = useStartPurchase();
   const offer = pickAddOn(useCatalogue().data ?? [], deadline, matter);
+  if (offered.some(({ packageId }) => packageId === offer?.id)) return null;
   return (
     <Row gap="sm" wrap>
       {offer && (
@@ -28,7 +31,7 @@ export function CoverActions({ deadline, matter }: Props): ReactNode {
       )}
       <Button
         label={say('docket.askExpert')}
-        variant="outlined"
+        variant={offer ? 'text' : 'outlined'}
         compact
         onPress={() => navigate('Thread', { threadId: matter.threadId })}
       />

@@ -78,7 +78,7 @@ export function DeadlineDetail({
         </Row>
       )}
       {reader === 'owner' && deadline.isCovered === false && !isOver && !mainAction && (
-        <CoverActions deadline={deadline} matter={matter} />
+        <CoverActions deadline={deadline} matter={matter} offered={matter.docket.offers} />
       )}
     </Stack>
   );

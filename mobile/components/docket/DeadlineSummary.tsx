@@ -41,7 +41,7 @@ export function DeadlineSummary({ deadline, today, subject, lastDay, trailing }:
             <AppText variant="caption" weight="semibold" tone={tone}>
               {when}
             </AppText>
-            {who && ` · ${who}`}
+            {who && `${reader === 'owner' ? '\n' : ' · '}${who}`}
           </AppText>
         </Stack>
         {(cover !== null || deadline.isEstimate) && (

@@ -8,14 +8,13 @@ import { AppText, Button, SectionCard } from '@/components/common';
 import { useIsStaff } from '@/hooks/useAccess';
 import { navigate } from '@/lib/navigation/navigate';
 import { DisclosureCard } from './DisclosureCard';
-import { PaperMeaning } from './PaperMeaning';
 import { VersionRow } from './VersionRow';
 
-/** What waits for this reader. */
+/** What waits for this reader. An owner's draft to approve is in the story instead. */
 export function DraftsWaiting({ matter }: { matter: MatterDetail }): ReactNode {
   const isStaff = useIsStaff();
   const waiting = matter.versions.filter(
-    ({ status, isLive }) => isLive && status === (isStaff ? 'change_asked' : 'pending'),
+    ({ status, isLive }) => isStaff && isLive && status === 'change_asked',
   );
   return (
     <>
@@ -25,14 +24,13 @@ export function DraftsWaiting({ matter }: { matter: MatterDetail }): ReactNode {
           stripe
           icon="reader-outline"
           tone="orange"
-          title={say(isStaff ? 'drafting.card.changeAsked' : 'drafting.card.waiting')}
+          title={say('drafting.card.changeAsked')}
           hint={word(nameVersion(version))}
         >
-          <PaperMeaning manuscript={version.manuscript} />
-          <AppText color="body">{version.askedChange ?? version.summary}</AppText>
+          <AppText color="body">{version.askedChange}</AppText>
           <Button
             label={say('drafting.card.read')}
-            variant={isStaff ? 'outlined' : 'primary'}
+            variant="outlined"
             onPress={() => navigate('Version', { matterId: matter.id, versionId: version.id })}
           />
         </SectionCard>

@@ -132,7 +132,7 @@ function Stepper({ steps }: { steps: Step[] }): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   reference: { flex: 1 },
   steps: { flexDirection: 'row', marginHorizontal: -space.sm },
-  step: { flexGrow: 1, minWidth: 52, gap: space.xs },
+  step: { flexGrow: 1, minWidth: 40, gap: space.xs },
   evenStep: { flexBasis: 0 },
   track: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   line: { flex: 1, height: 2, backgroundColor: colors.divider },

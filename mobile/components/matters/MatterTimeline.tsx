@@ -13,6 +13,7 @@ import {
   type IconName,
   Row,
   SectionCard,
+  SplitRow,
   Stack,
 } from '@/components/common';
 import { radius, space } from '@/constants/layout';
@@ -38,6 +39,7 @@ export function MatterTimeline({ matter }: { matter: MatterDetail }): ReactNode 
   const all = mayHaveMore && whole.data ? whole.items : matter.timeline;
   const latest = matter.timeline.filter(({ document }) => isStaff || !awaitsApproval(matter, document?.id));
   const events = isOpen ? all : latest.slice(0, LATEST_SHOWN);
+  const isBrief = !isOpen && !isStaff;
   const standing = events.find(({ toStatus }) => toStatus !== null);
   const toggle = isOpen
     ? { label: say('requests.documents.fewer') }
@@ -53,8 +55,8 @@ export function MatterTimeline({ matter }: { matter: MatterDetail }): ReactNode 
         {events.map((event, index) => (
           <EventRow
             key={event.id}
-            event={event}
-            isBrief={!isOpen && !isStaff}
+            event={isBrief && index > 0 ? { ...event, note: null } : event}
+            isBrief={isBrief}
             isCurrent={event === standing}
             isLast={index === events.length - 1}
           />
@@ -113,18 +115,25 @@ function EventRow({
         {!isLast && <View style={styles.line} />}
       </Stack>
       <Stack gap="xxs" grow style={!isLast && styles.spaced}>
-        <Row justify="space-between" wrap style={styles.heading}>
-          <AppText variant="strong" color={isTakenBack ? 'muted' : 'text'} style={struck}>
+        <SplitRow
+          align="flex-start"
+          gap="xs"
+          end={
+            <AppText variant="caption">
+              {happenedOn ? formatDay(happenedOn) : formatInstant(at, isBrief ? 'D MMM YYYY' : undefined)}
+            </AppText>
+          }
+        >
+          <AppText variant="strong" color={isTakenBack ? 'muted' : 'text'} grow style={struck}>
             {title}
           </AppText>
-          <AppText variant="caption">{happenedOn ? formatDay(happenedOn) : formatInstant(at)}</AppText>
-        </Row>
+        </SplitRow>
         {note ? (
           <AppText
             variant="small"
             color={isTakenBack ? 'muted' : 'body'}
             selectable
-            numberOfLines={isBrief ? 2 : undefined}
+            numberOfLines={isBrief ? 3 : undefined}
             style={struck}
           >
             {note}
@@ -160,7 +169,6 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   core: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.accentBright },
   line: { flex: 1, width: 2, marginBottom: space.xxs, backgroundColor: colors.divider },
   attachment: { marginTop: space.xs },
-  heading: { rowGap: 0 },
   spaced: { paddingBottom: space.lg },
   struck: { textDecorationLine: 'line-through' },
 }));

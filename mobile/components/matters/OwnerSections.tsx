@@ -16,7 +16,7 @@ import { ReadALetter } from '@/components/inbox/ReadALetter';
 import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
 import { MatterAmendment, MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
 import { MatterTracking, MissingDateNotice } from '@/components/portfolio/MatterTracking';
-import { MatterRenewal } from '@/components/renewals/MatterRenewal';
+import { awaitsRenewal, MatterRenewal } from '@/components/renewals/MatterRenewal';
 import { MatterDocuments } from '@/components/requests/MatterDocuments';
 import { MatterRequests } from '@/components/requests/MatterRequests';
 import { MatterOpposition } from '@/components/watch/MatterOpposition';
@@ -34,8 +34,9 @@ export function OwnerSections(told: DocketPartProps & { story: Story }): ReactNo
   const { matter, story } = told;
   const { isDesktop } = useResponsive();
   const symbol = symbolNotice(matter, matter.today);
+  const isRenewable = awaitsRenewal(matter);
   // The symbol is the news only until something else happens.
-  const isSymbolNews = story.stage === 'filed' || story.stage === 'registered';
+  const isSymbolNews = story.stage === 'filed' || (story.stage === 'registered' && !isRenewable);
   const isUnfiled = awaitsFiling(matter.status);
   const expert = (
     <>
@@ -43,7 +44,7 @@ export function OwnerSections(told: DocketPartProps & { story: Story }): ReactNo
       <ExpertContact matter={matter} />
     </>
   );
-  // Open for as long as a mistake in it can still be put right.
+  // Unfolded for as long as a mistake in it can still be put right.
   const application = (
     <>
       <MatterCopy matter={matter} />
@@ -64,12 +65,13 @@ export function OwnerSections(told: DocketPartProps & { story: Story }): ReactNo
           <AddOnOffers matter={matter} />
           <QuoteRequests matter={matter} />
           <OppositionsCard matter={matter} stage={story.stage} />
+          {isRenewable && <MatterRenewal matter={matter} />}
           {symbol && isSymbolNews && (
             <HelpBanner icon={symbol.symbol} title={symbol.title} message={symbol.message} />
           )}
           <MatterDeadlines {...told} />
           {symbol && !isSymbolNews && <Notice icon={symbol.symbol} message={symbol.title} />}
-          <MatterRenewal matter={matter} />
+          {!isRenewable && <MatterRenewal matter={matter} />}
           {!isDesktop && expert}
           {matter.isTracked && <ReadALetter matterId={matter.id} />}
           <MatterOpposition matter={matter} />

@@ -6,8 +6,10 @@ import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
 import { MatterRow } from './MatterRows';
 
-export function RelatedMatters({ matter: { related } }: { matter: MatterDetail }): ReactNode {
-  return related.map((other) => (
+export function RelatedMatters({ matter: { related, type, parentId } }: { matter: MatterDetail }): ReactNode {
+  // A renewal's own card opens its registration.
+  const others = related.filter(({ id }) => type !== 'renewal' || id !== parentId);
+  return others.map((other) => (
     <MatterRow
       key={other.id}
       {...TRACK_LOOKS[trackOf(other)]}

@@ -4,7 +4,6 @@ import { stageName } from '@mohar/domain/matters/stage';
 import { isUnderWay } from '@mohar/domain/matters/status';
 import type { Story } from '@mohar/domain/overview/story';
 import type { StoryAction, Waiting } from '@mohar/domain/overview/waiting';
-import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { AppText, Button, Card, ListRow, Row, SideIcon, Stack } from '@/componen
 import { DeadlineDetail } from '@/components/docket/DeadlineDetail';
 import { Objection } from '@/components/docket/Objection';
 import type { DocketPartProps } from '@/components/docket/tasks';
+import { awaitsRenewal } from '@/components/renewals/MatterRenewal';
 import { radius, space } from '@/constants/layout';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
@@ -36,12 +36,11 @@ export function StoryCard({ matter, story, onStart }: DocketPartProps & { story:
   const isTold = ({ deadline, hasCard }: Waiting): boolean => !deadline && !hasCard;
 
   const main =
-    reader === 'owner' && completeSpecification
+    reader === 'owner' && completeSpecification && !next?.action
       ? { label: say('story.fileCompletion'), onPress: completeSpecification }
       : action && (mayFile || action.to !== 'move') && { label: action.label, onPress: () => take(action) };
   // The certificate gives way to whatever is due.
-  const isDue =
-    next?.party === 'owner' || canBeRenewed(nextToOrder(matter, matter.renewals.underWay, matter.today));
+  const isDue = next?.party === 'owner' || awaitsRenewal(matter);
   const isAside = reader === 'owner' && matter.status === 'registered' && action !== next?.action && isDue;
   const mainButton = main && (
     <Button {...main} variant={isAside ? 'outlined' : 'primary'} style={isWide && styles.wideButton} />
@@ -84,9 +83,9 @@ export function StoryCard({ matter, story, onStart }: DocketPartProps & { story:
         </View>
       )}
       {!belongsToNext && mainButton}
-      {later.filter(isTold).map(({ task, action: own }) => (
+      {later.filter(isTold).map(({ task, action: own }, place) => (
         <ListRow
-          key={task}
+          key={place}
           icon="time-outline"
           tone="amber"
           title={task}

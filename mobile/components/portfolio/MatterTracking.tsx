@@ -5,6 +5,7 @@ import { takeOverPackages } from '@mohar/domain/portfolio/take-over';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { AppText, Button, Divider, Notice, PriceRows, SectionCard } from '@/components/common';
+import { AskForQuoteSheet } from '@/components/docket/Quotes';
 import { useIsStaff } from '@/hooks/useAccess';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
@@ -98,6 +99,8 @@ export function TrackedAction({ matter }: Props): ReactNode {
 function TrackedCard({ matter }: Props): ReactNode {
   const { offers, start } = useTakeOver(matter);
   const isUndated = matter.portfolio.missingDate !== null;
+  const hasAsked = matter.docket.quoteRequests.length + matter.docket.offers.length > 0;
+  const [isAsking, setAsking] = useState(false);
   return (
     <SectionCard title={say('tracking.title')} icon="eye-outline" tone="amber" stripe>
       <AppText variant="small" color="body">
@@ -116,6 +119,15 @@ function TrackedCard({ matter }: Props): ReactNode {
           {isUndated && <Button label={say('tracking.takeOver')} variant="outlined" onPress={start} />}
         </>
       )}
+      {!start && !hasAsked && (
+        <>
+          <AppText variant="small" color="body">
+            {say('tracking.byQuote')}
+          </AppText>
+          <Button label={say('quotes.ask')} variant="outlined" onPress={() => setAsking(true)} />
+        </>
+      )}
+      {isAsking && <AskForQuoteSheet matter={matter} onClose={() => setAsking(false)} />}
     </SectionCard>
   );
 }

@@ -4,17 +4,17 @@ import { Button, Sheet } from '@/components/common';
 import { portfolioReport } from '@/hooks/usePortfolio';
 import { SHARE_ICON, shareFile } from '@/lib/files/linkedFiles';
 
-export function ReportButton({ clientId }: { clientId: string }): ReactNode {
+export function ReportButton({
+  clientId,
+  variant = 'outlined',
+}: {
+  clientId: string;
+  variant?: 'outlined' | 'text';
+}): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
-        label={say('portfolio.report')}
-        icon="document-text-outline"
-        variant="outlined"
-        compact
-        onPress={() => setIsOpen(true)}
-      />
+      <Button label={say('portfolio.report')} variant={variant} compact onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={say('portfolio.report')} onClose={() => setIsOpen(false)}>
           {(['pdf', 'xlsx'] as const).map((format) => (

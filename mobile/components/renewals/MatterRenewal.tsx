@@ -7,7 +7,7 @@ import { changeParticulars, describeOwner, renewalParticulars } from '@mohar/dom
 import { isRegistration } from '@mohar/domain/renewals/registration';
 import { canBeRenewed, nextToOrder } from '@mohar/domain/renewals/standing';
 import { renewLabel } from '@mohar/domain/renewals/wording';
-import { say } from '@mohar/domain/wording/phrase';
+import { say, word } from '@mohar/domain/wording/phrase';
 import { worded } from '@mohar/domain/wording/worded';
 import type { ReactNode } from 'react';
 import { Button, Facts, SectionCard } from '@/components/common';
@@ -21,6 +21,10 @@ import { RenewalStatus } from './RenewalStatus';
 
 interface Props {
   matter: MatterDetail;
+}
+
+export function awaitsRenewal(matter: MatterDetail): boolean {
+  return isRegistration(matter) && canBeRenewed(nextToOrder(matter, matter.renewals.underWay, matter.today));
 }
 
 export function MatterRenewal({ matter }: Props): ReactNode {
@@ -74,7 +78,9 @@ function KeepInForce({ matter }: Props): ReactNode {
       {paidUntil && (
         <Facts facts={[{ label: say('matters.field.paidUntil'), value: formatDay(paidUntil) }]} />
       )}
-      {owner && <Facts facts={[{ label: say('renewals.ownerOnRegister'), value: describeOwner(owner) }]} />}
+      {owner && (
+        <Facts facts={[{ label: say('renewals.ownerOnRegister'), value: word(describeOwner(owner)) }]} />
+      )}
       {mayFile && <ExpiryControl matter={matter} />}
       {!isExpert && canBeRenewed(standing) && (
         <Button

@@ -12,7 +12,7 @@ import { Button, Pills, QueryState, SectionCard, Stack, toast } from '@/componen
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { optionsOf } from '@/lib/intake/options';
-import { AskExpertBanner } from './AskExpertBanner';
+import { QuoteBanner } from './QuoteBanner';
 
 /** The one package whose government fee is right for today. */
 export function RenewalOffer({
@@ -31,7 +31,7 @@ export function RenewalOffer({
   );
   const feeTier = applicantType && feeTierOf(applicantType);
   const offer = variant && pickPackage(catalogue.data ?? [], { grants: 'renewal', variant, feeTier });
-  if (!offer) return <QueryState query={catalogue}>{() => <AskExpertBanner matter={matter} />}</QueryState>;
+  if (!offer) return <QueryState query={catalogue}>{() => <QuoteBanner matter={matter} />}</QueryState>;
 
   const buy = (): Promise<void> =>
     startPurchase({

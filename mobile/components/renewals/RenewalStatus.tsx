@@ -19,7 +19,7 @@ export function RenewalStatus({ matter }: { matter: MatterDetail }): ReactNode {
     <>
       <RenewalsUnderWay matter={matter} />
       <AppText color="body">{word(explainStanding(standing))}</AppText>
-      <RenewalPeriods standing={standing} today={today} />
+      {standing.period !== 'not_open' && <RenewalPeriods standing={standing} today={today} />}
       {builtUp && <Notice message={builtUp} />}
     </>
   );

@@ -16,12 +16,13 @@ interface Props {
 }
 
 export function AlertChips({ alert, today }: Props): ReactNode {
+  const styles = useStyles();
   const { status, opposeBy } = alert;
   if (alert.isWithdrawn) return <StatusChip label={say('alerts.withdrawn')} tone="grey" />;
   if (alert.isOpposed)
     return <StatusChip label={say('alerts.opposed')} tone="blue" icon="hand-left-outline" />;
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={styles.chips}>
       <StatusChip label={say(`alerts.status.${status}`)} tone={ALERT_TONES[status]} />
       {opposeBy && status !== 'dismissed' ? (
         <StatusChip label={timeToOppose(opposeBy, today)} tone={oppositionTone(opposeBy, today)} />
@@ -90,6 +91,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  chips: { maxWidth: '100%' },
   score: {
     minWidth: 52,
     minHeight: 52,

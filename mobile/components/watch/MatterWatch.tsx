@@ -27,7 +27,7 @@ export function MatterWatch({ matter }: { matter: MatterDetail }): ReactNode {
     <MatterRow
       key={watch.id}
       {...SERVICE_LOOKS.watch}
-      title={say('watch.onSubject', { subject: watch.subject })}
+      title={say('watch.on', { subject: watch.subject })}
       hint={[
         describeTerm(watch, today),
         watch.newAlerts > 0 && say('watch.newAlerts', { count: watch.newAlerts }),

@@ -2,9 +2,10 @@ import type { AlertDetail } from '@mohar/domain/watch/alerts-contract';
 import { classesToOppose, mayBeCancelled } from '@mohar/domain/watch/opposition';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { Button, HelpBanner, Notice } from '@/components/common';
+import { AppText, Button, Notice, SectionCard } from '@/components/common';
 import { useMay } from '@/hooks/useAccess';
 import { useOppositionPackage } from '@/hooks/useAlerts';
+import { TRACK_LOOKS } from '@/lib/matters/looks';
 import { navigate } from '@/lib/navigation/navigate';
 import { CancelledAdvertisement } from './CancelledAdvertisement';
 
@@ -37,11 +38,11 @@ export function OppositionOffer({ alert }: { alert: AlertDetail }): ReactNode {
   }
   const label = alert.isOpposed ? say('opposing.anotherClass') : say('opposing.this');
   return (
-    <HelpBanner
-      icon="hand-left-outline"
-      title={say('opposing.offer.title', { opposeBy })}
-      message={canBuy ? say('opposing.offer.priced', { price: offer.priceInr }) : say('opposing.offer.fixed')}
-      action={canBuy ? { label, onPress: oppose } : undefined}
-    />
+    <SectionCard {...TRACK_LOOKS.opposition} title={say('opposing.offer.title', { opposeBy })}>
+      <AppText color="body">
+        {canBuy ? say('opposing.offer.priced', { price: offer.priceInr }) : say('opposing.offer.fixed')}
+      </AppText>
+      {canBuy && <Button label={label} variant="outlined" compact onPress={oppose} />}
+    </SectionCard>
   );
 }

@@ -13,9 +13,8 @@ export function RenewWatchButton({ watch, onlyWhenDue }: { watch: Watch; onlyWhe
   return (
     <Button
       label={say('watch.renew')}
-      icon="refresh"
       aria-label={say('watch.renewNamed', { subject: watch.subject })}
-      variant={isDue ? 'accent' : 'outlined'}
+      variant={isDue ? 'accent' : 'text'}
       compact
       onPress={renew}
     />

@@ -3,7 +3,7 @@ import { type Watch, watchesApi } from '@mohar/domain/watch/contract';
 import { dayInIndia } from '@mohar/domain/india/dates';
 import { canRename } from '@mohar/domain/watch/term';
 import { type ReactNode, useState } from 'react';
-import { AppText, Button, Row } from '@/components/common';
+import { AppText, Button, Divider, Row } from '@/components/common';
 import { FormSheet } from '@/components/form';
 import { useUser } from '@/hooks/useSession';
 import { useChangeWatch } from '@/hooks/useWatches';
@@ -32,23 +32,25 @@ export function WatchSummary({ watch }: { watch: Watch }): ReactNode {
             : say('watch.noExpert')}
         </AppText>
       )}
-      <Row wrap gap="sm">
+      <Divider />
+      <Row wrap gap="xs">
         {(isOwner || worksAt(user, expert?.id)) && (
           <Button
             label={say('watch.chat')}
-            icon="chatbubbles-outline"
-            variant="outlined"
+            variant="text"
             compact
             onPress={() => navigate('Thread', { threadId })}
           />
         )}
         {isOwner && (kind === 'trademark' || renamable) && (
+          <Button label={say('watch.edit')} variant="text" compact onPress={() => setEditing(watch)} />
+        )}
+        {isOwner && (
           <Button
-            label={say('watch.edit')}
-            icon="create-outline"
-            variant="outlined"
+            label={say('copies.report')}
+            variant="text"
             compact
-            onPress={() => setEditing(watch)}
+            onPress={() => navigate('ReportCopy', { watchId: watch.id })}
           />
         )}
         {isOwner ? <RenewWatchButton watch={watch} /> : <LogAlertButton watch={watch} />}

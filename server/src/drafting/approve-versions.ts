@@ -105,6 +105,13 @@ export function answerVersion(
   return onLiveMatter(work, client.id, address.matterId, async (work, matter) => {
     const version = await findVersion(work, address);
     const status = approves ? 'approved' : 'change_asked';
+    const given = await work.db
+      .selectFrom('manuscriptApprovals')
+      .select(['status', 'askedChange'])
+      .where('versionId', '=', version.id)
+      .executeTakeFirst();
+    // The same answer comes again when its reply was lost, or from a second device.
+    if (given?.status === status && given.askedChange === (askedChange ?? null)) return;
     await work.db
       .updateTable('manuscriptApprovals as approval')
       .from('matters')

@@ -82,6 +82,7 @@ test('the record keeps who approved which file, and each version needs its own a
   expect(await codeOf(answer(partner, first))).toBe('version_closed');
 
   await answer(partner, second);
+  await answer(matter.owner, second);
   expect((await matter.read()).versions[0]).toMatchObject({
     answeredBy: 'Kiran Shetty',
     sha256: hash('sha256', await bytesOf(file)),
