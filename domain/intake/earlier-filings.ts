@@ -6,6 +6,7 @@ import type { Overlap } from '../rights/definition';
 import { RIGHTS } from '../rights/rights';
 import { phrase, type Phrase } from '../wording/phrase';
 import { type Intake, provisionalOf, titleOf } from './intake';
+import { ownersOf } from './owner';
 
 /** One of the buyer's applications for the same kind of right. */
 export interface EarlierFiling {
@@ -22,9 +23,14 @@ function overlapsOf(intake: Intake, earlier: EarlierFiling[]): (EarlierFiling & 
   });
 }
 
+/** Each of two founders names themselves first. */
+function shareAnOwner(one: Intake, other: Intake): boolean {
+  return ownersOf(one).some((a) => ownersOf(other).some((b) => isSamePerson(a.ownerName, b.ownerName)));
+}
+
 export function refuseRepeat(intake: Intake, earlier: EarlierFiling[]): void {
   const first = overlapsOf(intake, earlier).find(
-    (filing) => filing.isRepeat && isSamePerson(filing.intake.ownerName, intake.ownerName),
+    (filing) => filing.isRepeat && shareAnOwner(filing.intake, intake),
   );
   if (first) throw conflict('already_paid', first.message, { link: matterLink(first.id) });
 }

@@ -23,6 +23,10 @@ export const transfers = {
     'A deadline falls on {dueOn, date}. Tell your expert that you have paid, so that we check it in time.',
   'transfers.discard':
     'You may have sent a bank transfer for this. Discarding cancels its order, so no work will start, and we will have to return the money.',
+  'transfers.alreadySent':
+    'We are already checking a bank transfer from this account for “{title}”. There is no need to pay for the same thing again.',
+  'transfers.locked':
+    'These details cannot change while we check your transfer. If something is wrong, tell your expert in chat once it is confirmed.',
 
   'transfers.utr.enter': '{isGiven, select, true {Correct the UTR} other {Enter the UTR}}',
   'transfers.utr.label': 'UTR',

@@ -7,11 +7,13 @@ import type {
   PurchaseRequest,
   Quote,
 } from '@mohar/domain/orders/contract';
+import { linesIfAny } from '@mohar/domain/wording/compose';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
 import { totalOf } from './basket';
 import { checkPurchase, type PricedPurchase, type Shop } from './check-purchase';
 import { packageOf } from './order-views';
+import { findSentOrders, querySentTransfer, type SentOrder } from './sent-transfers';
 
 async function readLastBilling({ db }: Work, userId: string): Promise<Billing | null> {
   const lastBilled = await db
@@ -26,15 +28,13 @@ async function readLastBilling({ db }: Work, userId: string): Promise<Billing | 
   return lastBilled?.billing ?? null;
 }
 
-function quoteOf(
-  { title, subject, summary, fees, offer, pending, warning, companionId }: PricedPurchase,
-  lastBilling: Billing | null,
-): Sendable<Quote> {
+function quoteOf(purchase: PricedPurchase, lastBilling: Billing | null, sent: SentOrder[]): Sendable<Quote> {
+  const { title, subject, summary, fees, offer, pending, warning, companionId } = purchase;
   return {
     title: subject ?? title,
     packageName: pending ? packageOf(pending) : packageLabel(offer),
     summary,
-    warning: warning ?? null,
+    warning: linesIfAny(querySentTransfer(purchase, sent), warning),
     fees,
     exclusions: packageTerms(offer, 'exclusions'),
     companionId: companionId ?? null,
@@ -49,7 +49,11 @@ export function quotePurchase(
   request: PurchaseRequest,
 ): Promise<Sendable<Quote>> {
   return inTransaction(work, async (work) =>
-    quoteOf(await checkPurchase(work, shop, userId, request), await readLastBilling(work, userId)),
+    quoteOf(
+      await checkPurchase(work, shop, userId, request),
+      await readLastBilling(work, userId),
+      await findSentOrders(work, userId),
+    ),
   );
 }
 
@@ -60,6 +64,7 @@ export async function quoteBasket(
   request: BasketRequest,
 ): Promise<Sendable<BasketQuote>> {
   const lastBilling = await readLastBilling(work, userId);
+  const sent = await findSentOrders(work, userId);
   const priced: PricedPurchase[] = [];
   const items: Sendable<BasketQuote>['items'] = [];
   for (const item of request.items) {
@@ -69,7 +74,7 @@ export async function quoteBasket(
         checkPurchase(work, shop, userId, { ...item, billing: request.billing }, priced),
       );
       priced.push(purchase);
-      items.push({ draftId, quote: quoteOf(purchase, lastBilling), refusal: null });
+      items.push({ draftId, quote: quoteOf(purchase, lastBilling, sent), refusal: null });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       items.push({ draftId, quote: null, refusal: error.phrased });
