@@ -6,11 +6,11 @@ import { RIGHTS } from '@mohar/domain/rights/rights';
 import { say } from '@mohar/domain/wording/phrase';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { AnyObjectSchema } from 'yup';
-import { discardParts } from '@/lib/drafts/brandDrafts';
+import { editDraft } from '@/lib/drafts/brandDrafts';
 import { toast } from '@/lib/toast';
 import { useAppForm } from './useAppForm';
 import { requireOnline } from '@/lib/api/connectivity';
-import { type Draft, saveDraft } from '@/lib/drafts/drafts';
+import type { Draft } from '@/lib/drafts/drafts';
 import { splitByClass } from '@/lib/drafts/splitByClass';
 import { failedUploads } from '@/lib/files/keptFiles';
 import { isKept } from '@/lib/files/pickedFile';
@@ -44,7 +44,7 @@ export function useDraftIntake(draft: Draft, type: Right): IntakeSectionProps & 
   function save(): Promise<void> {
     const intake = structuredClone(form.getValues());
     const title = titleOf(intake as Intake)?.trim() || null;
-    const saving = saveDraft(draft.id, { intake, title, files: files.chosen.get() });
+    const saving = editDraft(draft, { intake, title, files: files.chosen.get() });
     const report = (outcome: SaveState) => () => latestSave.current === saving && setSaveState(outcome);
     latestSave.current = saving;
     setSaveState('saving');
@@ -80,7 +80,6 @@ export function useDraftIntake(draft: Draft, type: Right): IntakeSectionProps & 
 
   const onChange = useEffectEvent((wasTyped: boolean) => {
     void save();
-    if (draft.isBrand && wasTyped) discardParts(draft.id).catch(toast.error);
     const chosen = files.chosen.get();
     // Someone who edits on, or drops a file, is no longer waiting for Checkout.
     if (wasTyped || chosen.length !== awaitedFiles.current) awaitedFiles.current = null;

@@ -147,6 +147,23 @@ test('offers the package that fits, keeps the draft, and opens no page at a pric
   expect(openAuthSessionAsync).not.toHaveBeenCalled();
 });
 
+test('when no payment page has opened, nobody is told that they may have paid', async () => {
+  fakeServer.on(ordersApi.startPayment, () => {
+    throw conflict('provider_down', 'The payment page could not be opened.');
+  });
+  await renderApp({ path: '/packages/consult' });
+  await press(/30-minute consultation/, 'radio');
+  await press('Pay ₹1,299.00');
+  await screen.findByText('The payment page could not be opened.');
+  await waitFor(() => expect(fakeServer.requests(ordersApi.get)).not.toEqual([]));
+  await screen.findByRole('button', { name: 'Pay ₹1,299.00' });
+  expect(screen.queryByText(/If you have just paid/)).toBeNull();
+
+  fakeServer.setReachable(false);
+  await press('Pay ₹1,299.00');
+  expect(await screen.findByText('Your draft is saved on this device.')).toBeOnTheScreen();
+});
+
 test('a package tapped before the draft has loaded still changes that draft', async () => {
   const { id } = await createDraft(SMALL, { title: 'Kaveri', intake: { markText: 'Kaveri' } });
   const slowList = jest.spyOn(draftStore, 'list').mockReturnValue(new Promise(() => {}));

@@ -6,12 +6,26 @@ import { EmptyState, LoadingState, Screen } from '@/components/common';
 import { ChosenPackage } from '@/components/intake/ChosenPackage';
 import { DraftIntake } from '@/components/intake/DraftIntake';
 import { useDraft } from '@/hooks/useDrafts';
+import { useIsTransferSent } from '@/hooks/useTransfers';
+import { openCheckout } from '@/lib/drafts/draftActions';
 import { resetTo } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 
 export default function IntakeScreen({ route }: ScreenProps<'Intake'>): ReactNode {
   const draft = useDraft(route.params.draftId);
+  const isTransferSent = useIsTransferSent(draft);
 
+  if (draft && isTransferSent)
+    return (
+      <Screen narrow title={say('common.details')}>
+        <EmptyState
+          icon="lock-closed"
+          title={draft.title ?? draft.packageName}
+          message={say('transfers.locked')}
+          action={{ label: say('transfers.showDetails'), onPress: () => openCheckout(draft) }}
+        />
+      </Screen>
+    );
   if (draft?.isBrand)
     return <BrandIntake key={`${draft.id} ${draft.feeTier} ${draft.paidParts}`} draft={draft} />;
   if (draft?.grants === 'filing' && isRight(draft.service)) {

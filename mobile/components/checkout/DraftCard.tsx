@@ -16,10 +16,9 @@ import {
 } from '@/components/common';
 import { usePackageNames } from '@/hooks/useCatalogue';
 import { useTransfer } from '@/hooks/useTransfers';
-import { askToDiscard, openDraft } from '@/lib/drafts/draftActions';
+import { askToDiscard, openCheckout, openDraft } from '@/lib/drafts/draftActions';
 import type { Draft } from '@/lib/drafts/drafts';
 import { changedSinceOrder } from '@/lib/drafts/purchaseOf';
-import { navigate } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { NearDeadline } from './NearDeadline';
 
@@ -28,7 +27,6 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
   const packageNameOf = usePackageNames();
   const transfer = useTransfer(draft);
   const awaitsPayment = transfer !== null || (draft.orderId !== null && !changedSinceOrder(draft));
-  const checkout = draft.isBrand ? 'BrandCheckout' : 'Checkout';
   return (
     <Card aria-label={say('checkout.draft.named', { title })}>
       <SplitRow
@@ -72,7 +70,7 @@ export function DraftCard({ draft }: { draft: Draft }): ReactNode {
               aria-label={say('checkout.draft.continue', { title })}
               variant="outlined"
               compact
-              onPress={() => (awaitsPayment ? navigate(checkout, { draftId: draft.id }) : openDraft(draft))}
+              onPress={() => (awaitsPayment ? openCheckout(draft) : openDraft(draft))}
             />
           </Row>
         }

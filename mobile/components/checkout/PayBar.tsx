@@ -61,7 +61,8 @@ export function PayBar({
   }
   if (transfer && !isChoosing)
     return <TransferBar transfer={transfer} onOtherWay={hasOtherWay ? () => setChoosing(true) : undefined} />;
-  const attempted = changedSinceOrder(draft) ? undefined : order;
+  const wasTried = draft.triedOrderId === draft.orderId || order?.setback === 'unfulfillable';
+  const attempted = wasTried && !changedSinceOrder(draft) ? order : undefined;
   const isRetry = attempted?.setback && acceptsPayment(attempted);
   return (
     <>

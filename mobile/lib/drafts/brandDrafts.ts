@@ -37,6 +37,15 @@ export async function discardParts(wholeId: string): Promise<void> {
   for (const part of await draftStore.list()) if (part.partOf === wholeId) await discardPart(part);
 }
 
+/** Any change to a brand form ends the applications that were made from it, and their order. */
+export async function editDraft(
+  draft: Draft,
+  changes: Pick<Draft, 'intake'> & Partial<Draft>,
+): Promise<void> {
+  const isOutdated = draft.isBrand && contentsOf([draft]) !== contentsOf([{ ...draft, ...changes }]);
+  await Promise.all([saveDraft(draft.id, changes), isOutdated && discardParts(draft.id)]);
+}
+
 function contentsOf(parts: { packageId: string; intake: object }[]): string {
   return parts
     .map(({ packageId, intake }) => hashKey([packageId, intake]))

@@ -5,9 +5,8 @@ import { currentSession } from '../api/session';
 import { confirm } from '../confirm';
 import { goBack, navigate, replace } from '../navigation/navigate';
 import { openScreens } from '../navigation/position';
-import { discardParts } from './brandDrafts';
-import { cancellationStore } from './cancellations';
-import { choiceOf, discardDraft, type Draft, saveDraft } from './drafts';
+import { discardPart, discardParts, editDraft } from './brandDrafts';
+import { choiceOf, type Draft } from './drafts';
 
 function screenOf({ grants }: Draft): 'Intake' | 'Checkout' {
   return grants === 'filing' ? 'Intake' : 'Checkout';
@@ -17,20 +16,25 @@ export function openDraft(draft: Draft): void {
   navigate(screenOf(draft), { draftId: draft.id });
 }
 
+export function openCheckout({ id, isBrand }: Draft): void {
+  navigate(isBrand ? 'BrandCheckout' : 'Checkout', { draftId: id });
+}
+
 /** Goes back to the draft's own screen, or opens it in this one's place when a link led here. */
 export function returnToDraft(draft: Draft): void {
   if (openScreens.get().at(-2) === screenOf(draft)) goBack();
   else replace(screenOf(draft), { draftId: draft.id });
 }
 
-export function choosePackage({ id, intake, feeTier }: Draft, offer: Package): Promise<void> {
+export function choosePackage(draft: Draft, offer: Package): Promise<void> {
+  const { intake, feeTier } = draft;
   const user = currentSession.get()?.user;
   const answers = user && offer.feeTier !== feeTier ? answersForFeeTier(intake, offer.feeTier, user) : intake;
-  return saveDraft(id, { ...choiceOf(offer), intake: answers });
+  return editDraft(draft, { ...choiceOf(offer), intake: answers });
 }
 
-export async function askToDiscard({ id, orderId }: Draft, hasTransfer: boolean): Promise<boolean> {
-  const consequence = orderId ? 'checkout.discard.withOrder' : 'checkout.discard.message';
+export async function askToDiscard(draft: Draft, hasTransfer: boolean): Promise<boolean> {
+  const consequence = draft.orderId ? 'checkout.discard.withOrder' : 'checkout.discard.message';
   const agreed = await confirm({
     title: say('intake.draft.discard.question'),
     message: say(hasTransfer ? 'transfers.discard' : consequence),
@@ -40,8 +44,7 @@ export async function askToDiscard({ id, orderId }: Draft, hasTransfer: boolean)
     destructive: true,
   });
   if (!agreed) return false;
-  if (orderId) await cancellationStore.put(orderId, orderId);
-  await discardParts(id);
-  await discardDraft(id);
+  await discardParts(draft.id);
+  await discardPart(draft);
   return true;
 }

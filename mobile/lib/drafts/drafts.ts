@@ -29,6 +29,8 @@ export interface Draft extends ChosenPackage {
   orderId: string | null;
   /** What that order was placed for, to tell whether the draft has changed since. */
   orderedTerms: string | null;
+  /** The order for which a payment page last opened. Only that one may just have been paid. */
+  triedOrderId?: string;
   /** Its intake is a brand form, which stands for several applications. */
   isBrand?: boolean;
   /** For a brand form: how many of its applications have been paid for, and so unticked. */

@@ -40,6 +40,8 @@ export async function payForDraft(
 ): Promise<void> {
   const params = await orderAsShown(drafts, shownAmountInr);
   const { pageUrl } = await ordersService.startPayment({ params, body: { window: paymentWindow.kind } });
+  if (paymentWindow.isClosed?.()) return;
+  await Promise.all(drafts.map(({ id }) => saveDraft(id, { triedOrderId: params.orderId })));
   await paymentWindow.show(pageUrl);
   // Only a short cut: the server keeps asking the provider by itself.
   await Promise.allSettled([ordersService.lookUp({ params })]);

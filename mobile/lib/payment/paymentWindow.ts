@@ -5,4 +5,6 @@ export interface PaymentWindow {
   /** Resolves when the payer is back, which says nothing of whether they paid. */
   show: (pageUrl: string) => Promise<unknown>;
   close: () => void;
+  /** A popup can be closed while it is still blank. */
+  isClosed?: () => boolean;
 }

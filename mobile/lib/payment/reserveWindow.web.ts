@@ -46,5 +46,6 @@ export function reserveWindow(): PaymentWindow {
       await closingOf(popup);
     },
     close: () => popup.close(),
+    isClosed: () => popup.closed,
   };
 }
