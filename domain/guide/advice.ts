@@ -1,5 +1,9 @@
 import type { Package } from '../catalogue/contract';
-import { type ServiceType, SOLD_DIRECTLY, type Variant } from '../catalogue/kinds';
+import type { ServiceType, Variant } from '../catalogue/kinds';
+import { fitsFee } from '../catalogue/pick-package';
+import { soldDirectly } from '../catalogue/price-list';
+import { likelyFeeTier } from '../intake/needed-package';
+import type { KnownOwner } from '../intake/owner';
 import type { Answer } from './questions';
 
 export type Verdict = 'urgent' | 'advised' | 'doubtful' | 'extra' | 'impossible';
@@ -49,10 +53,15 @@ export function countFilings(advice: Advice[]): number {
 }
 
 /** Null when the firm has nothing on sale for it. */
-export function lowestPrice({ service, variant }: Advice, catalogue: Package[]): number | null {
-  const prices = catalogue
-    .filter(({ serviceType, grants }) => serviceType === service && SOLD_DIRECTLY.includes(grants))
-    .filter((offer) => !variant || offer.variant === variant)
+export function lowestPrice(
+  { service, variant }: Advice,
+  catalogue: Package[],
+  recentOwners: KnownOwner[],
+): number | null {
+  if (!service) return null;
+  const feeTier = likelyFeeTier(service, recentOwners);
+  const prices = soldDirectly(service, catalogue)
+    .filter((offer) => fitsFee(offer, { variant, feeTier }))
     .map(({ priceInr }) => priceInr);
   return prices.length > 0 ? Math.min(...prices) : null;
 }

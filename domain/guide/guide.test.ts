@@ -48,9 +48,20 @@ test('the price is the lowest of the packages that fit', () => {
     { serviceType: 'copyright', grants: 'filing', variant: 'work', priceInr: 300 },
     { serviceType: 'copyright', grants: 'filing', variant: 'goods_artwork', priceInr: 500 },
   ];
-  expect(adviseOn(['logo', 'work']).map((advice) => lowestPrice(advice, catalogue))).toEqual([
+  expect(adviseOn(['logo', 'work']).map((advice) => lowestPrice(advice, catalogue, []))).toEqual([
     null,
     300,
     500,
   ]);
+});
+
+test('a company that has filed before is told its own price', () => {
+  const mark = { serviceType: 'trademark', grants: 'filing', variant: 'mark' };
+  const catalogue = [
+    { ...mark, feeTier: 'small', priceInr: 100 },
+    { ...mark, feeTier: 'other', priceInr: 200 },
+  ];
+  const [advice] = adviseOn(['logo']);
+  expect(lowestPrice(advice, catalogue, [])).toBe(100);
+  expect(lowestPrice(advice, catalogue, [{ applicantType: 'other' }])).toBe(200);
 });

@@ -1,6 +1,6 @@
-import type { FeeTier, Variant } from '../catalogue/kinds';
+import type { FeeTier, ServiceType, Variant } from '../catalogue/kinds';
 import { phrase, type Phrase } from '../wording/phrase';
-import type { ApplicantType } from './owner';
+import type { ApplicantType, KnownOwner } from './owner';
 
 export interface NeededPackage {
   variant: Variant<'filing'>;
@@ -26,7 +26,18 @@ export function feeTierOf(applicantType: ApplicantType): FeeTier {
 export function feeBasisOf(
   applicantType: ApplicantType,
   isJoint: boolean = false,
-): Omit<NeededPackage, 'variant'> {
+): { feeTier: FeeTier; reason: Phrase } {
   if (isJoint) return { feeTier: 'other', reason: phrase('owners.jointFee') };
   return { feeTier: feeTierOf(applicantType), reason: FEE_REASONS[applicantType] };
+}
+
+/** The fee that the first of these owners would pay, passing over any whose type is not known. */
+export function likelyFeeTier(
+  service: ServiceType,
+  owners: Partial<KnownOwner>[],
+  otherwise?: FeeTier | null,
+): FeeTier {
+  const { applicantType, jointOwners } = owners.find((owner) => owner.applicantType) ?? {};
+  if (!applicantType) return otherwise ?? 'small';
+  return feeBasisOf(applicantType, service === 'trademark' && Boolean(jointOwners?.length)).feeTier;
 }

@@ -6,9 +6,12 @@ import { groundWarning } from '../grounds/warning';
 import { coverage } from '../register/contract';
 import type { PhrasedIn } from '../wording/worded';
 
+/** The gravest first. */
+export const RISK_LEVELS = ['high', 'medium', 'unknown', 'lower'] as const;
+
 const risk = shape({
   /** `unknown` when nothing was found and no other marks could be searched. */
-  level: reply.oneOf(['high', 'medium', 'lower', 'unknown']),
+  level: reply.oneOf(RISK_LEVELS),
   title: reply.text,
   /** The gravest first. */
   reasons: reply.list(reply.text),

@@ -1,4 +1,4 @@
-import { feeTierOf } from '@mohar/domain/intake/needed-package';
+import { likelyFeeTier } from '@mohar/domain/intake/needed-package';
 import { useQueryClient } from '@tanstack/react-query';
 import { queryKeyOf } from '@/lib/api/queries';
 import { openDraft } from '@/lib/drafts/draftActions';
@@ -36,7 +36,7 @@ export function useFileName(): (filing: DraftContent) => Promise<void> {
     const last = await queryClient
       .ensureQueryData({ queryKey: queryKeyOf(lastOwner.endpoint), queryFn: () => lastOwner() })
       .catch(() => null);
-    const feeTier = feeTierOf(last?.owner?.applicantType ?? 'individual');
+    const feeTier = likelyFeeTier('trademark', last?.recent ?? []);
     await startPurchase({ ...filing, offer: { grants: 'filing', variant: 'mark', feeTier } });
   };
 }

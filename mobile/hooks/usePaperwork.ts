@@ -1,10 +1,11 @@
 import type { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { paperworkService } from '@/services/paperworkApi';
+import { useMay } from './useAccess';
 import { type ApiMutation, type ApiQuery, useApiMutation, useApiQuery } from './useApi';
 
 export const useLastOwner = (): ApiQuery<typeof paperworkApi.lastOwner> =>
-  useApiQuery(paperworkService.lastOwner);
+  useApiQuery(paperworkService.lastOwner, undefined, { enabled: useMay('instruct') });
 
 export const useFilingSheet = (matterId: string): ApiQuery<typeof paperworkApi.filingSheet> =>
   // Never from the device's cache, or a value could be copied from before an amendment.

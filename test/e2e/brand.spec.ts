@@ -110,6 +110,7 @@ test('a brand form outlasts a restart, trims to a small budget, and names what i
   const { owner } = await paidMatter(server);
   const page = await openAs(owner, '/packages/trademark');
   await describeBrand(page);
+  await press(page, 'On a small budget?');
   await press(page, 'Keep only the name in class 30');
   await expect(total(page)).toContainText(/1 application.*₹5,799.00/);
 

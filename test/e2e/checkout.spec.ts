@@ -27,7 +27,10 @@ test('check 4: paying by test card makes a submitted matter, and Spending shows 
   openAs,
 }) => {
   const page = await openAs(await server.applicant(), '/packages/trademark');
-  await expect(page.getByRole('radio').first()).toContainText('₹4,500.00 government fees included');
+  await expect(page.getByRole('radio', { name: '₹' })).toHaveText([
+    /₹5,799.00₹4,500.00 government fees included/,
+    /₹9,999.00/,
+  ]);
   await expectAccessible(page);
   await reachCheckout(page);
   await expect(page.getByRole('main')).toContainText(

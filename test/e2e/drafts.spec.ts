@@ -52,15 +52,17 @@ test('the business owns a company package, after a filing as an individual or a 
   const owner = await server.applicant({ businessName: 'Rao Foods LLP' });
   await paidMatter(server, { owner });
   const page = await openAs(owner, '/packages/trademark');
+  await choose(page, 'Other company');
   await choose(page, COMPANY);
   await expect(field(page, 'City or town')).toHaveValue('Bengaluru');
   await expect(field(page, 'Legal name')).toHaveValue('Rao Foods LLP');
   await field(page, 'Mark text').fill('Kaveri');
-  for (const [price, name] of [
-    [INDIVIDUAL, 'Asha Rao'],
-    [COMPANY, 'Rao Foods LLP'],
+  for (const [kind, price, name] of [
+    ['One person', INDIVIDUAL, 'Asha Rao'],
+    ['Other company', COMPANY, 'Rao Foods LLP'],
   ] as const) {
     await press(page, 'Change package');
+    await choose(page, kind);
     await choose(page, price);
     await expect(field(page, 'Legal name')).toHaveValue(name);
     await expect(field(page, 'Mark text')).toHaveValue('Kaveri');

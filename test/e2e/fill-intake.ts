@@ -36,8 +36,7 @@ export async function fillTrademarkIntake(page: Page, changes = {}) {
     'Goods or services': intake.description,
     Class: String(intake.niceClass),
   });
-  // By key, since the name check can arrive above it between a click's press and release.
-  await chip(page, 'Use of the mark', 'Proposed to be used').press('Space');
+  await chip(page, 'Use of the mark', 'Proposed to be used').click();
   await fillOwner(page, intake);
 }
 

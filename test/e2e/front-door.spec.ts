@@ -36,12 +36,18 @@ test('a visitor reads classes, news, the firm’s details and prices, then signs
   await expect(shown(page, '₹4,500.00 government fees included')).toBeVisible();
   await expect(shown(page, 'Not included')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('radio', { name: 'Copyright' }).click();
+  await page.getByRole('radio', { name: 'Patent' }).click();
+  await page.getByRole('radio', { name: 'Any other company' }).click();
+  await press(page, 'What you may need later');
+  await button(page, /^One more month to reply.*₹4,000/).click();
+  await expect(page.getByRole('dialog')).toContainText('The reply itself');
+  await page.keyboard.press('Escape');
   await press(page, 'Get started');
   await askForCode(page);
   await enterCode(page, server, '+919876543210');
   await giveProfile(page);
-  await expect(page.getByRole('heading', { name: 'Copyright packages' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Patent packages' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: '₹' })).toHaveText([/for companies/, /for companies/]);
 });
 
 test('what a visitor typed outlasts going back, and a restart while the code is read', async ({
@@ -84,7 +90,10 @@ test('prices need none of the app’s script, and do not flash before a client',
   await page.goto('/');
   await expect(page.getByText('from ₹5,799.00')).toBeInViewport();
   await page.getByRole('link', { name: 'See every price' }).click();
-  await expect(shown(page, '₹4,500.00 government fees included')).toBeVisible();
+  const prices = page.locator('#trademark b:visible');
+  await expect(prices).toHaveText(['₹5,799.00', '₹9,999.00']);
+  await page.getByLabel('Other company or joint owners').check();
+  await expect(prices).toHaveText(['₹10,299.00', '₹14,499.00']);
 
   const clients = await openAs(await server.applicant(), '/prices');
   await clients.route('**/*.js', (route) => route.abort());

@@ -67,6 +67,34 @@ test('check 2: class 46 shows "Class must be 1–45" and blocks checkout', async
   await expect(payButton(page)).toContainText('₹9,999.00');
 });
 
+test('no field moves when the classes, the name check or the logo check arrive', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs(await server.applicant(), '/packages/trademark');
+  let answer = () => {};
+  const answering = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(/\/api\/.*(class|check)/, (route) => answering.then(() => route.continue()));
+  await choosePackage(page, '₹5,799.00');
+  await chooseFile(page, button(page, 'Upload Logo'), samplePng());
+  await fillFields(page, {
+    'Mark text': 'AMUL',
+    'Goods or services': 'milk, a café and an online store',
+    Class: '29',
+  });
+  const waiting = page.getByText(/^(Checking the name|We are comparing your logo)/);
+  await expect(waiting).toHaveCount(2);
+  const top = async (name: string) => (await field(page, name).boundingBox())!.y;
+  const length = async () => (await top('Legal name')) - (await top('Mark text'));
+  const before = await length();
+
+  answer();
+  await expect(waiting).toHaveCount(0, { timeout: 30_000 });
+  await expect(page.getByText('famous brand Amul')).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^Class 35/ })).toBeAttached();
+  expect(await length()).toBe(before);
+});
+
 test('check 3: a half-filled draft and its 25 MB file survive going offline and closing the browser', async ({
   server,
   launchOptions,
@@ -105,7 +133,7 @@ test('check 3: a half-filled draft and its 25 MB file survive going offline and 
   await expect(field(reopened, 'Goods or services')).toHaveValue('Masala tea and ');
   await expect(reopened.getByText('लोगो.png')).toBeVisible();
 
-  await chip(reopened, 'Use of the mark', 'Proposed to be used').press('Space');
+  await chip(reopened, 'Use of the mark', 'Proposed to be used').click();
   await fillOwner(reopened);
   await button(reopened, 'Review and pay').click();
   await expect(reopened.getByRole('alert').filter({ hasText: 'Connect to continue' })).toBeVisible();

@@ -73,6 +73,8 @@ function findFaults() {
     if (outgrowsLine(text)) faults.push(`${nameOf(text)} is taller than its line`);
     faults.push(...brokenWords(text).map((word) => `"${word}" is broken across lines`));
   }
+  if (shown('[role=button]').filter(({ innerText }) => innerText.includes('Explain these words')).length > 1)
+    faults.push('"Explain these words" is offered more than once');
   return [...new Set(faults)];
 }
 

@@ -13,8 +13,10 @@ test('Spending totals each financial year, follows a refund live, and hands over
   const asha = await server.applicant();
   const file = (markText: string) =>
     buy(server, asha, { grants: 'filing', variant: 'mark' }, sampleTrademark({ markText }));
-  server.clock.set('2025-03-31T23:00:00+05:30');
+  server.clock.set('2025-02-10T10:00:00+05:30');
   await file('Old Mark');
+  server.clock.set('2025-03-31T23:00:00+05:30');
+  await file('Last Minute');
   server.clock.reset();
   await file('Kaveri');
   const regretted = await file('Tunga');
@@ -27,8 +29,10 @@ test('Spending totals each financial year, follows a refund live, and hands over
   await expect(total).toContainText('₹5,799.00');
   await expect(page.getByRole('button', { name: /^Tunga/ })).toContainText('Refunded');
 
+  const chart = page.getByRole('img', { name: 'Spending by month' });
+  await expect(chart).toBeHidden();
   await page.getByRole('radio', { name: 'FY 2024–25' }).click();
-  await expect(page.getByRole('img', { name: 'Spending by month: March ₹5,799.00' })).toBeVisible();
+  await expect(chart).toHaveAccessibleName(/February ₹5,799.00.*March ₹5,799.00/);
   await page.getByRole('button', { name: 'Old Mark' }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),

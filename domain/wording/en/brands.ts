@@ -1,5 +1,6 @@
 export const brands = {
   'brands.mark': '{form, select, logo {Logo} other {Name}} in class {niceClass}',
+  'brands.bothMarks': 'Name and logo in class {niceClass}',
   'brands.markForm': '{form, select, logo {Logo} other {Name}}',
   'brands.logoMark': 'Trademark logo',
   'brands.class': 'Class {niceClass}',
@@ -72,7 +73,7 @@ export const brands = {
   'brands.total.noPackage': '{reason} No package on sale covers that just now.',
   'brands.total.offline': 'Connect to see the total',
   'brands.checkout.each': 'Each application',
-  'brands.checkout.refused': '{mark} is left out',
+  'brands.checkout.refused': '{marks} {count, plural, one {is} other {are}} left out',
   'brands.checkout.gone.message':
     'This draft was paid for, changed or discarded, or it was started on another device.',
   'brands.checkout.gone.action': 'See your matters',

@@ -113,12 +113,15 @@ export const checkout = {
   'checkout.gone.action': 'See your payments',
   'checkout.packages': 'Packages',
   'checkout.packages.title': '{service} packages',
+  'checkout.packages.owner': 'Who is the owner?',
+  'checkout.packages.owner.kind':
+    '{feeTier, select, small {One person, startup or MSME} other {{service, select, trademark {Other company or joint owners} other {Any other company}}}}',
   'checkout.packages.allIn': 'Prices include all taxes. Nothing is added at checkout.',
   'checkout.packages.renewal': 'Start from the registration',
   'checkout.packages.renewal.why':
     'Its dates decide the government fee, so we pick the right package for you.',
   'checkout.packages.renewal.choose': 'Choose what to renew',
-  'checkout.packages.later': 'Only if you need it later',
+  'checkout.packages.later': 'What you may need later',
   'checkout.packages.govFee': '{govFee, number, currency} government fees included',
   'checkout.packages.noGovFee': 'No government fee',
   'checkout.packages.none': 'No package on sale covers this. Ask your expert.',

@@ -14,8 +14,6 @@ export const door = {
   'door.prices.none': 'Not on sale just now',
   'door.prices.none.message': 'Please look again in a few days.',
   'door.prices.start': 'Get started',
-  'door.prices.toStart': 'To start with',
-  'door.prices.later': 'When it is needed',
   'door.contact': 'Contact and refunds',
   'door.contact.subtitle': 'Who runs Mohar, and how to reach us',
   'door.contact.reach': 'Reach us',

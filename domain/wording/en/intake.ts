@@ -45,7 +45,6 @@ export const intake = {
   'intake.goods': 'Goods or services',
   'intake.goods.placeholder': 'Such as: roasted coffee, tea and spices',
   'intake.goods.missing': 'Describe the goods or services in at least {least, number} characters',
-  'intake.class.hint': 'Classes 1 to 34 are goods, and 35 to 45 are services',
   'intake.class.wrong': 'Class must be 1–45',
   'intake.class.named': '{niceClass} · {title}',
   'intake.firstUse': 'First use',

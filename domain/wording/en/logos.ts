@@ -10,6 +10,9 @@ export const logos = {
     'We compare its emblem with every advertised logo, whatever name that carries. A watch started from a filing already has that filing’s logo.',
   'logos.check.title': 'Check your logo too',
   'logos.check.hint': 'A similar emblem can be objected to, even under another name',
+  'logos.check.running': 'We are comparing your logo with advertised ones…',
+  'logos.check.failed': 'The logo could not be checked just now. You can carry on.',
+  'logos.check.result': 'Logo check',
   'logos.check.onlyLettering':
     'We found only lettering and plain shapes in this logo, so it is the name that needs checking.',
   'logos.check.nothingToCompare':

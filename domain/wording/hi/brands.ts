@@ -1,5 +1,6 @@
 export const brands = {
   'brands.mark': 'क्लास {niceClass} में {form, select, logo {लोगो} other {नाम}}',
+  'brands.bothMarks': 'क्लास {niceClass} में नाम और लोगो',
   'brands.markForm': '{form, select, logo {लोगो} other {नाम}}',
   'brands.logoMark': 'ट्रेडमार्क का लोगो',
   'brands.class': 'क्लास {niceClass}',
@@ -69,7 +70,7 @@ export const brands = {
   'brands.total.noPackage': '{reason} इसके लिए अभी कोई पैकेज उपलब्ध नहीं है।',
   'brands.total.offline': 'कुल रक़म देखने के लिए इंटरनेट से जुड़ें',
   'brands.checkout.each': 'हर आवेदन',
-  'brands.checkout.refused': '{mark} शामिल नहीं है',
+  'brands.checkout.refused': '{marks} इसमें शामिल नहीं {count, plural, one {है} other {हैं}}',
   'brands.checkout.gone.message':
     'इस ड्राफ़्ट का पेमेंट हो चुका है, इसे बदला या हटाया गया है, या यह किसी दूसरे डिवाइस पर शुरू हुआ था।',
   'brands.checkout.gone.action': 'अपने केस देखें',

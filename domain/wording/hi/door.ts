@@ -14,8 +14,6 @@ export const door = {
   'door.prices.none': 'अभी उपलब्ध नहीं है',
   'door.prices.none.message': 'कुछ दिन बाद फिर देखें।',
   'door.prices.start': 'शुरू करें',
-  'door.prices.toStart': 'शुरुआत के लिए',
-  'door.prices.later': 'ज़रूरत पड़ने पर',
   'door.contact': 'संपर्क और रिफ़ंड',
   'door.contact.subtitle': 'मोहर कौन चलाता है, और हमसे बात कैसे करें',
   'door.contact.reach': 'हमसे संपर्क करें',

@@ -45,7 +45,6 @@ export const intake = {
   'intake.goods': 'सामान या सेवाएँ',
   'intake.goods.placeholder': 'जैसे: भुनी कॉफ़ी, चाय और मसाले',
   'intake.goods.missing': 'सामान या सेवाओं के बारे में कम से कम {least, number} अक्षरों में लिखें',
-  'intake.class.hint': 'क्लास 1 से 34 सामान की हैं, और 35 से 45 सेवाओं की',
   'intake.class.wrong': 'क्लास 1 से 45 तक होनी चाहिए',
   'intake.class.named': '{niceClass} · {title}',
   'intake.firstUse': 'पहला इस्तेमाल',

@@ -1,12 +1,17 @@
 import { documentsApi } from '@mohar/domain/documents/contract';
-import { notFound } from '@mohar/domain/contract/refusal';
+import { brandsApi } from '@mohar/domain/brands/contract';
+import { conflict, notFound } from '@mohar/domain/contract/refusal';
+import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
+import { transfersApi } from '@mohar/domain/transfers/contract';
 import { SAMPLE_OWNER, samplePatent, sampleTrademark } from '@mohar/test/support/intakes';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { currentSession } from '@/lib/api/session';
+import { choosePackage } from '@/lib/drafts/draftActions';
 import { createDraft, readDraft, saveDraft } from '@/lib/drafts/drafts';
+import { termsOf } from '@/lib/drafts/purchaseOf';
 import { goBack } from '@/lib/navigation/navigate';
 import { fileStore } from '@/lib/offline/files';
 import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
@@ -102,6 +107,55 @@ test("a patent's draft follows its inventors and its package", async () => {
   await expectSaved(id, { intake: { inventors: [{ name: 'Ravi Menon', nationality: 'Indian' }] } });
   await saveDraft(id, { variant: 'complete' });
   await expectSaved(id, { intake: { specification: 'complete' } });
+});
+
+describe('a draft with an unpaid order', () => {
+  const classes = [30, 43].map((niceClass) => ({
+    niceClass,
+    name: true,
+    description: 'Coffee of all kinds',
+  }));
+  const cancelled = () => fakeServer.requests(ordersApi.cancel).map(({ params }) => params.orderId);
+
+  async function openOrdered(isBrand) {
+    currentSession.set(sessionOf('applicant'));
+    for (const endpoint of [ordersApi.get, ordersApi.cancel])
+      fakeServer.on(endpoint, () => ({ id: ID, status: cancelled().length > 0 ? 'failed' : 'pending' }));
+    fakeServer.on(ordersApi.lookUp, () => Promise.reject(conflict('provider_down', 'Try later.')));
+    const brand =
+      isBrand && (await createDraft(TRADEMARK, { isBrand, intake: { ...sampleTrademark(), classes } }));
+    const ordered = await createDraft(TRADEMARK, { intake: sampleTrademark(), partOf: brand.id });
+    await saveDraft(ordered.id, { orderId: ID, orderedTerms: termsOf(ordered) });
+    await renderApp({ path: `/intake/${(brand || ordered).id}` });
+    return brand || ordered;
+  }
+
+  const changePackage = (draft) => act(() => choosePackage(draft, { ...TRADEMARK, id: 'defend' }));
+
+  test.each([
+    ['a brand’s typing', true, () => type('Mark text', 'Kaapi Kattey')],
+    ['a brand’s smaller budget', true, () => press('On a small budget?').then(() => press(/^Keep only/))],
+    ['a brand’s new owner', true, () => press('Add another owner')],
+    ['a brand’s new package', true, changePackage],
+    ['one mark’s typing', false, () => type('Mark text', 'Kaapi Kattey')],
+    ['one mark’s new package', false, changePackage],
+  ])('loses the order to %s, even with the provider down', async (_edit, isBrand, edit) => {
+    fakeServer.on(brandsApi.estimate, { offer: TRADEMARK });
+    const draft = await openOrdered(isBrand);
+    await screen.findByText('Draft saved on this device');
+    expect(cancelled()).toEqual([]);
+    await edit(draft);
+    await waitFor(() => expect(cancelled()).toContain(ID));
+  });
+
+  test.each([true, false])('cannot be edited once its transfer is sent (brand: %s)', async (isBrand) => {
+    fakeServer.on(transfersApi.ways, { gateway: true, transfer: true });
+    fakeServer.on(transfersApi.get, { transfer: { state: 'reported' } });
+    await openOrdered(isBrand);
+    expect(await screen.findByText(/cannot change while we check your transfer/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Mark text')).toBeNull();
+    expect(cancelled()).toEqual([]);
+  });
 });
 
 describe('the expert', () => {

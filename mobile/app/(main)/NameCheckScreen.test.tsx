@@ -52,7 +52,7 @@ test('a check waits for the suggested class, folds remote ones away and shares i
   expect(openBrowserAsync).toHaveBeenCalledWith(OFFICIAL_SEARCH_URL, expect.anything());
 
   expect(screen.queryByText(/^Class 21/)).toBeNull();
-  await press('Less likely (1)');
+  await press('Less likely classes (1)');
   expect(screen.getByText(/^Class 21/)).toBeOnTheScreen();
 
   await press('Share PDF');

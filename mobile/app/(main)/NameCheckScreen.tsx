@@ -1,6 +1,6 @@
 import { forgottenClasses } from '@mohar/domain/classes/forgotten-classes';
 import { niceClassField } from '@mohar/domain/intake/trademark';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button, Grid, Screen, SectionCard, Stack } from '@/components/common';
 import { TextField } from '@/components/form';
 import { LogoCheckCard } from '@/components/logos/LogoCheckCard';
@@ -12,11 +12,13 @@ import { ReportActions } from '@/components/nameCheck/ReportActions';
 import { WholeBrand } from '@/components/nameCheck/WholeBrand';
 import { useMay } from '@/hooks/useAccess';
 import { useNameCheckForm } from '@/hooks/useNameCheckForm';
+import type { FileChoice } from '@/lib/files/pickedFile';
 import type { ScreenProps } from '@/lib/navigation/screens';
 import { say } from '@mohar/domain/wording/phrase';
 
 export default function NameCheckScreen({ route: { params } }: ScreenProps<'NameCheck'>): ReactNode {
   const hasVault = useMay('instruct');
+  const [logo, setLogo] = useState<FileChoice | null>(null);
   const linkedClass = params?.niceClass;
   const { form, advice, description, niceClass, chooseClass, name, awaits, cancel } = useNameCheckForm(
     niceClassField.isValidSync(linkedClass) ? niceClassField.cast(linkedClass) : null,
@@ -87,9 +89,14 @@ export default function NameCheckScreen({ route: { params } }: ScreenProps<'Name
           </SectionCard>
         </Stack>
         <Stack gap="lg">
-          {name ? <CheckResult name={name} onChangeMark={rename} /> : <CheckPreview />}
-          {name && <WholeBrand name={name} advice={advice.data} />}
-          {hasVault && <LogoCheckCard niceClass={niceClass} />}
+          {name ? (
+            <CheckResult name={name} onChangeMark={rename}>
+              <WholeBrand name={name} advice={advice.data} logo={logo} />
+            </CheckResult>
+          ) : (
+            <CheckPreview />
+          )}
+          {hasVault && <LogoCheckCard niceClass={niceClass} logo={logo} onChange={setLogo} />}
         </Stack>
       </Grid>
       {awaits === 'class' && <ClassPicker value={null} onPick={chooseClass} onClose={cancel} />}

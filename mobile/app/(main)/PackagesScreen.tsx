@@ -1,6 +1,6 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
-import { SERVICE_TYPES, SOLD_DIRECTLY } from '@mohar/domain/catalogue/kinds';
-import { priceLists } from '@mohar/domain/catalogue/price-list';
+import { SERVICE_TYPES, type ServiceType } from '@mohar/domain/catalogue/kinds';
+import { atFeeTier, dependsOnOwner, soldDirectly } from '@mohar/domain/catalogue/price-list';
 import { trackName } from '@mohar/domain/matters/wording';
 import { isRight } from '@mohar/domain/rights/names';
 import { say } from '@mohar/domain/wording/phrase';
@@ -8,42 +8,40 @@ import { type ReactNode, useState } from 'react';
 import { ExplainWords } from '@/components/account/ExplainWords';
 import { BrandOffer } from '@/components/brands/BrandOffer';
 import { BegunDraftsSheet } from '@/components/checkout/BegunDraftsSheet';
-import { PackageCard } from '@/components/checkout/PackageCard';
+import { FeeTierSwitch } from '@/components/checkout/FeeTierSwitch';
 import { PriceList } from '@/components/checkout/PriceList';
-import { AppText, EmptyState, Grid, HelpBanner, QueryState, Screen, Stack, toast } from '@/components/common';
+import { AppText, HelpBanner, QueryState, Screen, toast } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDraft } from '@/hooks/useDrafts';
+import { useFeeTier } from '@/hooks/useFeeTier';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
 import { choosePackage, openDraft, returnToDraft } from '@/lib/drafts/draftActions';
 import { type Draft, draftStore, readDraft } from '@/lib/drafts/drafts';
-import { goBack, navigate } from '@/lib/navigation/navigate';
+import { navigate } from '@/lib/navigation/navigate';
 import type { ScreenProps } from '@/lib/navigation/screens';
 import NotFoundScreen from './NotFoundScreen';
 
-export default function PackagesScreen({ route: { params } }: ScreenProps<'Packages'>): ReactNode {
+function PackagePicker({ service, draftId }: { service: ServiceType; draftId?: string }): ReactNode {
   const catalogue = useCatalogue();
-  const draft = useDraft(params.draftId);
+  const draft = useDraft(draftId);
+  const choice = useFeeTier(service, draft);
   const startPurchase = useStartPurchase();
   const [asked, setAsked] = useState<{ offer: Package; drafts: Draft[] } | null>(null);
-  const service = SERVICE_TYPES.find((each) => each === params.service);
-  if (!service) return <NotFoundScreen />;
-
   const offers = catalogue.data?.filter(({ serviceType }) => serviceType === service) ?? [];
-  const direct = offers.filter(({ grants }) => SOLD_DIRECTLY.includes(grants));
-  const [first] = direct;
-  const isRenewal = service === 'renewal';
+  const direct = soldDirectly(service, offers);
+  const [first] = atFeeTier(direct, choice.feeTier);
 
   const carryOn = async (offer: Package, begun?: Draft): Promise<void> => {
     setAsked(null);
     if (!begun) return startPurchase({ offer });
     await choosePackage(begun, offer);
-    if (begun.id === params.draftId) returnToDraft(begun);
+    if (begun.id === draftId) returnToDraft(begun);
     else openDraft(begun);
   };
 
   const choose = async (offer: Package): Promise<void> => {
     // Read afresh, since a tap can come before the screen has its copy.
-    const begun = params.draftId ? await readDraft(params.draftId) : null;
+    const begun = draftId ? await readDraft(draftId) : null;
     if (begun?.service === service && begun.grants === offer.grants) return carryOn(offer, begun);
     const drafts = (await draftStore.list()).filter(
       ({ grants, variant, title, partOf }) =>
@@ -59,8 +57,9 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
       step={isRight(service) ? { current: 1, total: 3 } : undefined}
       narrow={!isRight(service)}
       onRefresh={catalogue.refetch}
+      overlap={dependsOnOwner(direct) && <FeeTierSwitch offers={direct} {...choice} />}
     >
-      {isRenewal && (
+      {service === 'renewal' && (
         <HelpBanner
           icon="refresh"
           title={say('checkout.packages.renewal')}
@@ -68,6 +67,19 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
           action={{ label: say('checkout.packages.renewal.choose'), onPress: () => navigate('Renewals') }}
         />
       )}
+      {service === 'trademark' && !draftId && first && (
+        <BrandOffer onStart={() => startPurchase({ offer: first, isBrand: true })} />
+      )}
+      <QueryState query={catalogue}>
+        {() => (
+          <PriceList
+            catalogue={offers}
+            choice={choice}
+            picking={{ chosenId: draft?.packageId, onPick: (offer) => choose(offer).catch(toast.error) }}
+          />
+        )}
+      </QueryState>
+      {offers.length > 0 && <AppText variant="caption">{say('checkout.packages.allIn')}</AppText>}
       {isRight(service) && (
         <ExplainWords
           texts={[
@@ -80,45 +92,6 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
           ]}
         />
       )}
-      <QueryState query={catalogue}>
-        {() => (
-          <>
-            {service === 'trademark' && !params.draftId && first && (
-              <BrandOffer onStart={() => startPurchase({ offer: first, isBrand: true })} />
-            )}
-            {direct.length > 0 && (
-              <Stack role="radiogroup" aria-label={say('checkout.packages')}>
-                <Grid minWidth={340} maxColumns={2} gap="lg">
-                  {direct.map((offer) => (
-                    <PackageCard
-                      key={offer.id}
-                      offer={offer}
-                      selected={offer.id === draft?.packageId}
-                      onPress={() => choose(offer).catch(toast.error)}
-                    />
-                  ))}
-                </Grid>
-              </Stack>
-            )}
-            {direct.length === 0 && !isRenewal && (
-              <EmptyState
-                icon="pricetags-outline"
-                title={say('door.prices.none')}
-                message={say('door.prices.none.message')}
-                action={{ label: say('common.goBack'), onPress: goBack }}
-              />
-            )}
-            {priceLists(service, offers).map((list) => (
-              <PriceList key={list.title} {...list} />
-            ))}
-            {offers.length > 0 && (
-              <AppText variant="caption" center>
-                {say('checkout.packages.allIn')}
-              </AppText>
-            )}
-          </>
-        )}
-      </QueryState>
       {asked && (
         <BegunDraftsSheet
           drafts={asked.drafts}
@@ -128,4 +101,9 @@ export default function PackagesScreen({ route: { params } }: ScreenProps<'Packa
       )}
     </Screen>
   );
+}
+
+export default function PackagesScreen({ route: { params } }: ScreenProps<'Packages'>): ReactNode {
+  const service = SERVICE_TYPES.find((each) => each === params.service);
+  return service ? <PackagePicker service={service} draftId={params.draftId} /> : <NotFoundScreen />;
 }

@@ -51,12 +51,14 @@ export default function SpendingScreen({
         header={
           latest && (
             <>
-              <Pills
-                label={say('spending.years')}
-                options={latest.years.map((value) => ({ value, label: financialYearLabel(value) }))}
-                value={chosenYear ?? latest.year}
-                onChange={(year) => navigation.setParams({ year: String(year), orderId: undefined })}
-              />
+              {(latest.years.length > 1 || chosenYear !== undefined) && (
+                <Pills
+                  label={say('spending.years')}
+                  options={latest.years.map((value) => ({ value, label: financialYearLabel(value) }))}
+                  value={chosenYear ?? latest.year}
+                  onChange={(year) => navigation.setParams({ year: String(year), orderId: undefined })}
+                />
+              )}
               {summary && spending.items.length > 0 && (
                 <>
                   <YearSummary summary={summary} />

@@ -1,21 +1,12 @@
-import { formatRupees } from '@mohar/domain/india/money';
 import { feeRows } from '@mohar/domain/invoices/gst';
 import type { BasketQuote } from '@mohar/domain/orders/contract';
+import { listed } from '@mohar/domain/wording/compose';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { BillingCard } from '@/components/checkout/BillingCard';
 import { PackageTerms } from '@/components/checkout/PackageCard';
-import {
-  AppText,
-  Divider,
-  Facts,
-  Notice,
-  PriceRows,
-  SectionCard,
-  SplitRow,
-  Stack,
-} from '@/components/common';
-import { LiveRisk } from '@/components/nameCheck/LiveRisk';
+import { AppText, Divider, Facts, Notice, PriceRows, SectionCard, Stack } from '@/components/common';
+import { RiskWarning } from '@/components/nameCheck/LiveRisk';
 import { nameOfPart } from '@/lib/drafts/brandDrafts';
 import { returnToDraft } from '@/lib/drafts/draftActions';
 import type { Draft } from '@/lib/drafts/drafts';
@@ -29,11 +20,22 @@ interface Props {
   locked: boolean;
 }
 
+function classesOf(parts: Draft[]): { title: string; goods: string }[] {
+  const classes = new Map<number, { title: string; goods: string }>();
+  for (const part of parts) {
+    const niceClass = Number(part.intake.niceClass);
+    const title = classes.has(niceClass) ? say('brands.bothMarks', { niceClass }) : nameOfPart(part);
+    classes.set(niceClass, { title, goods: String(part.intake.description) });
+  }
+  return [...classes.values()];
+}
+
 /** A brand's applications for a last look, with what they have in common said once. */
 export function BrandOrder({ brand, parts, basket, locked }: Props): ReactNode {
   const quotes = parts.map((part) => ({ part, ...basket.items.find(({ draftId }) => draftId === part.id) }));
   const priced = quotes.flatMap(({ part, quote }) => (quote ? { part, ...quote } : []));
   const [first] = priced;
+  const warning = [...new Set(priced.flatMap((each) => each.warning?.split('\n') ?? []))].join('\n');
   const edit = {
     label: say('checkout.edit'),
     'aria-label': say('checkout.editDetails'),
@@ -43,22 +45,24 @@ export function BrandOrder({ brand, parts, basket, locked }: Props): ReactNode {
     priced.every(({ summary }) => summary.some((fact) => fact.label === label && fact.value === value));
   return (
     <>
-      {quotes.map(
-        ({ part, refusal }) =>
-          refusal && (
-            <Notice
-              key={part.id}
-              tone="amber"
-              title={say('brands.checkout.refused', { mark: nameOfPart(part) })}
-              message={refusal.message}
-              action={locked ? undefined : edit}
-            />
-          ),
-      )}
+      {[...new Set(quotes.flatMap(({ refusal }) => refusal?.message ?? []))].map((message) => {
+        const marks = quotes.flatMap(({ part, refusal }) =>
+          refusal?.message === message ? nameOfPart(part) : [],
+        );
+        return (
+          <Notice
+            key={message}
+            tone="amber"
+            title={say('brands.checkout.refused', { marks: listed(marks), count: marks.length })}
+            message={message}
+            action={locked ? undefined : edit}
+          />
+        );
+      })}
       {first && (
         <>
-          <LiveRisk typed={first.part.intake} onlyWarns />
-          {first.warning ? <Notice tone="amber" message={first.warning} /> : null}
+          <RiskWarning typed={priced.map(({ part }) => part.intake)} />
+          {warning ? <Notice tone="amber" title={say('checkout.warning')} message={warning} /> : null}
           <SectionCard
             {...SERVICE_LOOKS.trademark}
             title={say('brands.total', { count: priced.length })}
@@ -66,17 +70,11 @@ export function BrandOrder({ brand, parts, basket, locked }: Props): ReactNode {
             action={locked ? undefined : edit}
             stripe
           >
-            {priced.map(({ part, fees }) => (
-              <SplitRow
-                key={part.id}
-                align="flex-start"
-                end={<AppText weight="medium">{formatRupees(fees.amountInr)}</AppText>}
-              >
-                <Stack gap="xxs" grow>
-                  <AppText variant="strong">{nameOfPart(part)}</AppText>
-                  <AppText variant="caption">{String(part.intake.description)}</AppText>
-                </Stack>
-              </SplitRow>
+            {classesOf(priced.map(({ part }) => part)).map(({ title, goods }) => (
+              <Stack key={title} gap="xxs">
+                <AppText variant="strong">{title}</AppText>
+                <AppText variant="caption">{goods}</AppText>
+              </Stack>
             ))}
             <PriceRows rows={[]} total={{ label: say('basket.total'), paise: basket.amountInr }} />
             <Divider />

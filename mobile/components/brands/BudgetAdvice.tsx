@@ -1,7 +1,8 @@
 import { tickedIn } from '@mohar/domain/brands/brand-form';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { Notice } from '@/components/common';
+import { Fold } from '@/components/checkout/Fold';
+import { AppText, Button } from '@/components/common';
 import { type BrandFormProps, useClassRows } from './useClassRows';
 
 export function BudgetAdvice({ form, price }: BrandFormProps & { price: number }): ReactNode {
@@ -14,15 +15,14 @@ export function BudgetAdvice({ form, price }: BrandFormProps & { price: number }
   }
 
   return (
-    <Notice
-      tone="teal"
-      icon="bulb-outline"
-      title={say('brands.budget')}
-      message={say('brands.budget.advice', { form: first.form, price })}
-      action={{
-        label: say('brands.budget.keep', { form: first.form, niceClass: first.row.niceClass }),
-        onPress: keepFirst,
-      }}
-    />
+    <Fold title={say('brands.budget')}>
+      <AppText color="body">{say('brands.budget.advice', { form: first.form, price })}</AppText>
+      <Button
+        label={say('brands.budget.keep', { form: first.form, niceClass: first.row.niceClass })}
+        variant="outlined"
+        compact
+        onPress={keepFirst}
+      />
+    </Fold>
   );
 }

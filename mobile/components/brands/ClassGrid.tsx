@@ -7,6 +7,7 @@ import { AppText, Button, Notice, SectionCard } from '@/components/common';
 import { TextField } from '@/components/form';
 import { EnglishHint } from '@/components/intake/EnglishHint';
 import { ClassPicker } from '@/components/nameCheck/ClassPicker';
+import { LiveRisk } from '@/components/nameCheck/LiveRisk';
 import { type LiveAdvice, useClassAdvice } from '@/hooks/useClasses';
 import { useOnline } from '@/hooks/useOnline';
 import { ClassRowFields } from './ClassRowFields';
@@ -22,7 +23,8 @@ export function ClassGrid({ form }: BrandFormProps): ReactNode {
   const { control } = form;
   const { fields, append, replace } = useFieldArray({ control, name: 'classes' });
   const rows = useClassRows(form);
-  const advice = useClassAdvice(useWatch({ control, name: 'business' }) ?? '');
+  const [markText, business] = useWatch({ control, name: ['markText', 'business'] });
+  const advice = useClassAdvice(business ?? '');
   const isOnline = useOnline();
   const [isPicking, setPicking] = useState(false);
   const settled = advice.isLooking ? undefined : advice.data;
@@ -89,6 +91,10 @@ export function ClassGrid({ form }: BrandFormProps): ReactNode {
       ) : (
         <AppText variant="caption">{say('brands.form.grid.full', { most: MAX_BRAND_CLASSES })}</AppText>
       )}
+      <LiveRisk
+        typed={rows.filter(({ name, logo }) => name || logo).map((row) => ({ ...row, markText }))}
+        onChangeMark={(text) => form.setValue('markText', text, { shouldValidate: true })}
+      />
       {isPicking && <ClassPicker value={null} onPick={addClass} onClose={() => setPicking(false)} />}
     </SectionCard>
   );

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AppText, Divider, Icon, Row, SplitRow, Stack, Touchable } from '@/components/common';
 import { TextField, useField } from '@/components/form';
-import { LiveRisk } from '@/components/nameCheck/LiveRisk';
 import { radius, space } from '@/constants/layout';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
 import type { BrandFormProps } from './useClassRows';
@@ -39,9 +38,9 @@ function TickBox({ form, index, niceClass, markForm }: Props & { markForm: MarkF
 
 export function ClassRowFields(row: Props): ReactNode {
   const { form, index, niceClass } = row;
-  const [markText, description, ...ticks] = useWatch({
+  const ticks = useWatch({
     control: form.control,
-    name: ['markText', `classes.${index}.description`, `classes.${index}.name`, `classes.${index}.logo`],
+    name: [`classes.${index}.name`, `classes.${index}.logo`],
   });
   return (
     <>
@@ -62,15 +61,12 @@ export function ClassRowFields(row: Props): ReactNode {
         </Stack>
       </SplitRow>
       {ticks.some(Boolean) && (
-        <>
-          <TextField
-            form={form}
-            name={`classes.${index}.description`}
-            label={say('brands.form.goods', { niceClass })}
-            multiline
-          />
-          <LiveRisk typed={{ markText, niceClass, description }} onlyWarns />
-        </>
+        <TextField
+          form={form}
+          name={`classes.${index}.description`}
+          label={say('brands.form.goods', { niceClass })}
+          multiline
+        />
       )}
     </>
   );

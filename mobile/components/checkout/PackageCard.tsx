@@ -9,10 +9,12 @@ import { useTheme } from '@/hooks/useTheme';
 
 export function PackageCard({
   offer,
+  audience = offer.audience,
   selected,
   onPress,
 }: {
   offer: Package;
+  audience?: string | null;
   selected: boolean;
   onPress: () => unknown;
 }): ReactNode {
@@ -20,7 +22,7 @@ export function PackageCard({
     <ChoiceCard
       {...SERVICE_LOOKS[offer.serviceType]}
       title={offer.name}
-      description={offer.audience}
+      description={audience}
       trailing={formatRupees(offer.priceInr)}
       tag={governmentFeeNote(offer.govFeeInr)}
       selected={selected}

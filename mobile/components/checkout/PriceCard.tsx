@@ -2,34 +2,36 @@ import type { Package } from '@mohar/domain/catalogue/contract';
 import { governmentFeeNote } from '@mohar/domain/catalogue/wording';
 import { formatRupees } from '@mohar/domain/india/money';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Card, Divider, Row, SideIcon, Stack } from '@/components/common';
+import { type Action, AppText, Button, Row, SectionCard, StatusChip } from '@/components/common';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 import { PackageTerms } from './PackageCard';
 
-/** A package to read about, where PackageCard is one to choose. */
-export function PriceCard({ offer }: { offer: Package }): ReactNode {
+interface Props {
+  offer: Package;
+  action?: Action;
+}
+
+export function PriceAndTerms({ offer, action }: Props): ReactNode {
   return (
-    <Card style={styles.card}>
-      <Row align="flex-start">
-        <SideIcon {...SERVICE_LOOKS[offer.serviceType]} size={44} />
-        <Stack gap="xxs" grow>
-          <AppText variant="strong">{offer.name}</AppText>
-          <AppText variant="small" color="body">
-            {offer.audience}
-          </AppText>
-        </Stack>
-      </Row>
-      <Stack gap="xxs">
-        <AppText variant="heading" color="link">
+    <>
+      <Row wrap gap="sm" justify="space-between">
+        <AppText variant="title" weight="bold" color="link">
           {formatRupees(offer.priceInr)}
         </AppText>
-        <AppText variant="caption">{governmentFeeNote(offer.govFeeInr)}</AppText>
-      </Stack>
-      <Divider />
+        <StatusChip label={governmentFeeNote(offer.govFeeInr)} tone={SERVICE_LOOKS[offer.serviceType].tone} />
+      </Row>
+      {action && <Button {...action} />}
       <PackageTerms offer={offer} />
-    </Card>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+/** A package to read about, where PackageCard is one to choose. */
+export function PriceCard({ audience, ...props }: Props & { audience: string | null }): ReactNode {
+  const { serviceType, name } = props.offer;
+  return (
+    <SectionCard {...SERVICE_LOOKS[serviceType]} title={name} hint={audience ?? undefined} stripe>
+      <PriceAndTerms {...props} />
+    </SectionCard>
+  );
+}

@@ -3,7 +3,7 @@ import type { Quote } from '@mohar/domain/orders/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { AppText, Facts, Notice, PriceRows, SectionCard } from '@/components/common';
-import { LiveRisk } from '@/components/nameCheck/LiveRisk';
+import { RiskWarning } from '@/components/nameCheck/LiveRisk';
 import { returnToDraft } from '@/lib/drafts/draftActions';
 import type { Draft } from '@/lib/drafts/drafts';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
@@ -30,7 +30,7 @@ export function QuoteCards({
   };
   return (
     <>
-      {draft.grants === 'filing' && <LiveRisk typed={draft.intake} onlyWarns />}
+      {draft.grants === 'filing' && <RiskWarning typed={[draft.intake]} />}
       {warning ? <Notice tone="amber" title={say('checkout.warning')} message={warning} /> : null}
       <SectionCard
         {...SERVICE_LOOKS[draft.service]}

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { type Action, Button, ErrorState, Notice } from '@/components/common';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { returnToDraft } from '@/lib/drafts/draftActions';
-import type { Draft } from '@/lib/drafts/drafts';
+import { choiceOf, type Draft, saveDraft } from '@/lib/drafts/drafts';
 import { goBack, replace, resetToPath } from '@/lib/navigation/navigate';
 import { OfficeReview } from './OfficeReview';
-import { PackageSwitch } from './PackageSwitch';
+import { PriceCard } from './PriceCard';
 
 function editDetails(draft: Draft): Action {
   return { label: say('checkout.editDetails'), onPress: () => returnToDraft(draft) };
@@ -53,7 +53,16 @@ export function QuoteRefusal({
         action={wayOut(draft, refusal.body, Boolean(fitting))}
       />
       {draft.grants === 'filing' && details?.link ? <Button {...editDetails(draft)} variant="text" /> : null}
-      {fitting && <PackageSwitch draftId={draft.id} offer={fitting} />}
+      {fitting && (
+        <PriceCard
+          offer={fitting}
+          audience={fitting.audience}
+          action={{
+            label: say('checkout.switchPackage'),
+            onPress: () => saveDraft(draft.id, choiceOf(fitting)),
+          }}
+        />
+      )}
     </>
   );
 }

@@ -28,8 +28,9 @@ export function Pills<const Value>({
   wrap,
 }: ChoiceProps<Value> & { wrap?: boolean }): ReactNode {
   const styles = useStyles();
+  const { isWide } = useResponsive();
   // A mouse has no easy way to scroll sideways.
-  const wraps = useResponsive().isWide || wrap;
+  const wraps = wrap ?? isWide;
   // Signing in loads no medium weight.
   const weight = use(EntryLookContext) ? 'semibold' : undefined;
   const pills = (
@@ -61,7 +62,7 @@ export function Pills<const Value>({
   ) : (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >

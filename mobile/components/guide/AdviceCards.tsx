@@ -15,6 +15,7 @@ import {
 import type { Tone } from '@/constants/colors';
 import { useMayShop } from '@/hooks/useAccess';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useLastOwner } from '@/hooks/usePaperwork';
 import { navigate, openPath } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
 
@@ -36,7 +37,7 @@ function actionFor({ name, service }: Advice): Action | undefined {
 
 function AdviceCard({ advice, leads }: { advice: Advice; leads: boolean }): ReactNode {
   const { name, verdict, service } = advice;
-  const price = lowestPrice(advice, useCatalogue().data ?? []);
+  const price = lowestPrice(advice, useCatalogue().data ?? [], useLastOwner().data?.recent ?? []);
   const action = useMayShop() ? actionFor(advice) : undefined;
   const isName = name === 'name' || name === 'plain_name';
   const title = say(`guide.advice.${name}`);

@@ -6,8 +6,9 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice, SectionCard } from '@/components/common';
 import { ChipsField, DateField, TextField } from '@/components/form';
-import { LogoCheck } from '@/components/logos/LogoCheck';
-import { IntakeNameCheck } from '@/components/nameCheck/IntakeNameCheck';
+import { LogoFinding } from '@/components/logos/LogoCheck';
+import { ClassStrip } from '@/components/nameCheck/ClassStrip';
+import { LiveRisk } from '@/components/nameCheck/LiveRisk';
 import { useNow } from '@/hooks/useNow';
 import type { IntakeForm, IntakeSectionProps } from '@/lib/intake/intakeForm';
 import { optionsOf } from '@/lib/intake/options';
@@ -64,7 +65,7 @@ export function MarkCard({
         prompt={say('intake.logo.add')}
         hint={logoHint}
         kinds={IMAGE_KINDS}
-        below={(documentId) => <LogoCheck documentId={documentId} classes={niceClass ? [niceClass] : []} />}
+        below={(documentId) => <LogoFinding documentId={documentId} classes={niceClass ? [niceClass] : []} />}
         optional
       />
     </SectionCard>
@@ -99,15 +100,16 @@ function GoodsCard({ form }: { form: IntakeForm }): ReactNode {
         label={say('common.class')}
         placeholder="1–45"
         inputMode="numeric"
-        hint={chosen ? undefined : say('intake.class.hint')}
       />
-      <IntakeNameCheck
-        mark={markText ?? ''}
+      <ClassStrip
         niceClass={chosen}
         description={description ?? ''}
-        onChangeMark={(text) => form.setValue('markText', text, AS_IF_TYPED)}
         onChangeClass={(niceClass) => form.setValue('niceClass', niceClass, AS_IF_TYPED)}
         onChangeDescription={(text) => form.setValue('description', text, AS_IF_TYPED)}
+      />
+      <LiveRisk
+        typed={[{ markText, niceClass: chosen, description }]}
+        onChangeMark={(text) => form.setValue('markText', text, AS_IF_TYPED)}
       />
     </SectionCard>
   );

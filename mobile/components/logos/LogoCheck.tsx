@@ -3,10 +3,12 @@ import type { LogoCheck as Check } from '@mohar/domain/logos/contract';
 import { ALERT_LIKENESS } from '@mohar/domain/logos/match';
 import { formatSimilarity } from '@mohar/domain/watch/wording';
 import { say } from '@mohar/domain/wording/phrase';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Notice, QueryState, Row, Stack, StatusChip } from '@/components/common';
+import { AppText, Notice, QueryState, Row, Sheet, Stack, StatusChip } from '@/components/common';
+import { Finding } from '@/components/nameCheck/Finding';
 import { EntryPicture } from '@/components/register/EntryPicture';
+import type { Tone } from '@/constants/colors';
 import { useLogoCheck } from '@/hooks/useLogos';
 import { Outlined } from './Outlined';
 
@@ -43,24 +45,58 @@ function Lookalike({ logo }: { logo: Check['lookalikes'][number] }): ReactNode {
   );
 }
 
-function Verdict({ check: { hasEmblem, compared, lookalikes } }: { check: Check }): ReactNode {
-  if (!hasEmblem) return <Notice message={say('logos.check.onlyLettering')} />;
-  if (compared === 0) return <Notice message={say('logos.check.nothingToCompare')} />;
-  if (lookalikes.length === 0) return <Notice message={say('logos.check.none', { count: compared })} />;
+function verdictOn({ hasEmblem, compared, lookalikes }: Check): { message: string; tone: Tone } {
+  if (!hasEmblem) return { tone: 'blue', message: say('logos.check.onlyLettering') };
+  if (compared === 0) return { tone: 'blue', message: say('logos.check.nothingToCompare') };
+  return lookalikes.length === 0
+    ? { tone: 'blue', message: say('logos.check.none', { count: compared }) }
+    : { tone: 'amber', message: say('logos.check.found', { count: lookalikes.length }) };
+}
+
+function Result({ check }: { check: Check }): ReactNode {
   return (
     <Stack>
-      <Notice tone="amber" message={say('logos.check.found', { count: lookalikes.length })} />
-      {lookalikes.map((logo) => (
+      <Notice {...verdictOn(check)} />
+      {check.lookalikes.map((logo) => (
         <Lookalike key={logo.id} logo={logo} />
       ))}
     </Stack>
   );
 }
 
-/** Advertised logos that look like a picture in the vault. With no classes, all are searched. */
-export function LogoCheck({ documentId, classes }: { documentId: string; classes: number[] }): ReactNode {
+interface Props {
+  documentId: string;
+  /** With none, all are searched. */
+  classes: number[];
+}
+
+/** Advertised logos that look like a picture in the vault. */
+export function LogoCheck({ documentId, classes }: Props): ReactNode {
   const check = useLogoCheck(documentId, classes);
-  return <QueryState query={check}>{(found) => <Verdict check={found} />}</QueryState>;
+  return <QueryState query={check}>{(found) => <Result check={found} />}</QueryState>;
+}
+
+/** The same, inside a form. */
+export function LogoFinding({ documentId, classes }: Props): ReactNode {
+  const { data: check, error } = useLogoCheck(documentId, classes);
+  const [isOpen, setOpen] = useState(false);
+  if (!check)
+    return (
+      <Finding
+        icon="image-outline"
+        message={error ? say('logos.check.failed') : say('logos.check.running')}
+      />
+    );
+  return (
+    <>
+      <Finding icon="image-outline" {...verdictOn(check)} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={say('logos.check.result')} onClose={() => setOpen(false)}>
+          <Result check={check} />
+        </Sheet>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ picture: { width: 96, height: 72 } });

@@ -1,13 +1,18 @@
 import { IMAGE_KINDS } from '@mohar/domain/files/file-kinds';
 import { say } from '@mohar/domain/wording/phrase';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { SectionCard } from '@/components/common';
 import { UploadCard } from '@/components/files';
 import { type FileChoice, isKept } from '@/lib/files/pickedFile';
 import { LogoCheck } from './LogoCheck';
 
-export function LogoCheckCard({ niceClass }: { niceClass: number | null }): ReactNode {
-  const [logo, setLogo] = useState<FileChoice | null>(null);
+interface Props {
+  niceClass: number | null;
+  logo: FileChoice | null;
+  onChange: (logo: FileChoice | null) => void;
+}
+
+export function LogoCheckCard({ niceClass, logo, onChange }: Props): ReactNode {
   return (
     <SectionCard
       icon="image-outline"
@@ -22,7 +27,7 @@ export function LogoCheckCard({ niceClass }: { niceClass: number | null }): Reac
         kinds={IMAGE_KINDS}
         folder="applications"
         value={logo}
-        onChange={setLogo}
+        onChange={onChange}
       />
       {logo && !isKept(logo) && <LogoCheck documentId={logo.id} classes={niceClass ? [niceClass] : []} />}
     </SectionCard>

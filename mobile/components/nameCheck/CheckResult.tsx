@@ -1,12 +1,12 @@
 import type { NameToCheck } from '@mohar/domain/name-check/contract';
 import { say } from '@mohar/domain/wording/phrase';
-import { type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, QueryState, RowGroup } from '@/components/common';
 import { RevealContext } from '../common/frame/ScrollArea';
 import { space } from '@/constants/layout';
 import { useNameCheck } from '@/hooks/useNameCheck';
-import { CompareNames } from './CompareNames';
+import { CompareButton, CompareNames } from './CompareNames';
 import { ReportCards } from './ReportCards';
 
 export function CheckPreview(): ReactNode {
@@ -37,11 +37,14 @@ export function CheckPreview(): ReactNode {
 export function CheckResult({
   name,
   onChangeMark,
+  children,
 }: {
   name: NameToCheck;
   onChangeMark: (markText: string) => void;
+  children: ReactNode;
 }): ReactNode {
   const query = useNameCheck(name);
+  const [isComparing, setComparing] = useState(false);
   const reveal = use(RevealContext);
   const view = useRef<View>(null);
   const scrollHere = useEffectEvent(() => view.current && reveal(view.current));
@@ -57,9 +60,18 @@ export function CheckResult({
     >
       <QueryState query={query}>
         {(report) => (
-          <ReportCards report={report} wayOn={<CompareNames name={name} onChoose={onChangeMark} />} />
+          <ReportCards report={report} wayOn={<CompareButton onPress={() => setComparing(true)} />}>
+            {children}
+          </ReportCards>
         )}
       </QueryState>
+      {query.error && !query.data && children}
+      <CompareNames
+        name={name}
+        isOpen={isComparing}
+        onChoose={onChangeMark}
+        onClose={() => setComparing(false)}
+      />
     </View>
   );
 }

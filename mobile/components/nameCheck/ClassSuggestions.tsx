@@ -1,5 +1,6 @@
 import type { ClassSuggestion } from '@mohar/domain/classes/contract';
 import { classLabel, classSummary } from '@mohar/domain/classes/nice-classes';
+import { listed } from '@mohar/domain/wording/compose';
 import { Fragment, type ReactNode, useState } from 'react';
 import { Accordion, AppText, Button, ChoiceCard, Stack } from '@/components/common';
 import type { LiveAdvice } from '@/hooks/useClasses';
@@ -9,8 +10,7 @@ import { ClassPicker } from './ClassPicker';
 import { WordingChips } from './WordingChips';
 import { say, word } from '@mohar/domain/wording/phrase';
 
-interface Props {
-  advice: LiveAdvice;
+export interface ClassAnswers {
   description: string;
   niceClass: number | null;
   onChangeClass: (niceClass: number) => void;
@@ -21,14 +21,28 @@ type Choice = Omit<ClassSuggestion, 'fit' | 'title'> & { fit: ClassSuggestion['f
 
 function tagOf({ fit, matchedWords }: Choice): string {
   const label = say(`classes.fit.${fit}`);
-  return matchedWords.length > 0 ? `${label}: ${matchedWords.join(', ')}` : label;
+  const words = matchedWords.map((each) => `“${each}”`);
+  return words.length > 0 ? say('classes.fit.for', { fit: label, words: listed(words) }) : label;
 }
 
-function whyNoSuggestions({ data, error, isLooking }: LiveAdvice): string {
+export function whyNoSuggestions({ data, error, isLooking }: LiveAdvice): string {
   if (error instanceof OfflineError) return say('classes.offline');
   if (error) return say('classes.failed', { problem: messageOf(error) });
   if (isLooking) return say('classes.looking');
   return data ? say('classes.unrecognised') : say('classes.prompt');
+}
+
+/** The chosen class is always shown, whether or not it was suggested. */
+export function sortChoices(
+  { data }: LiveAdvice,
+  niceClass: number | null,
+): { shown: Choice[]; folded: Choice[] } {
+  const suggestions = data?.suggestions ?? [];
+  const folded = suggestions.filter((each) => each.fit === 'remote' && each.niceClass !== niceClass);
+  const shown: Choice[] = suggestions.filter((each) => !folded.includes(each));
+  if (niceClass && !shown.some((each) => each.niceClass === niceClass))
+    shown.unshift({ niceClass, fit: 'own', matchedWords: [], wordings: [], wordingSources: [] });
+  return { shown, folded };
 }
 
 export function ClassSuggestions({
@@ -37,15 +51,9 @@ export function ClassSuggestions({
   niceClass,
   onChangeClass,
   onChangeDescription,
-}: Props): ReactNode {
+}: ClassAnswers & { advice: LiveAdvice }): ReactNode {
   const [browsing, setBrowsing] = useState(false);
-  const suggestions = advice.data?.suggestions ?? [];
-  const folded = suggestions.filter((each) => each.fit === 'remote' && each.niceClass !== niceClass);
-  const shown: Choice[] = suggestions.filter((each) => !folded.includes(each));
-  const own: Choice[] =
-    niceClass && !shown.some((each) => each.niceClass === niceClass)
-      ? [{ niceClass, fit: 'own', matchedWords: [], wordings: [], wordingSources: [] }]
-      : [];
+  const { shown, folded } = sortChoices(advice, niceClass);
 
   function pick(picked: number): void {
     setBrowsing(false);
@@ -75,9 +83,9 @@ export function ClassSuggestions({
 
   return (
     <Stack>
-      {own.length + suggestions.length > 0 && (
+      {shown.length + folded.length > 0 && (
         <Stack role="radiogroup" aria-label={say('classes.suggestions')}>
-          {[...own, ...shown].map(renderChoice)}
+          {shown.map(renderChoice)}
           {folded.length > 0 && (
             <Accordion title={say('classes.lessLikely', { count: folded.length })}>
               {folded.map(renderChoice)}
@@ -85,7 +93,7 @@ export function ClassSuggestions({
           )}
         </Stack>
       )}
-      {suggestions.length === 0 && (
+      {!advice.data?.suggestions.length && (
         <AppText variant="small" color="muted" aria-live="polite">
           {whyNoSuggestions(advice)}
         </AppText>

@@ -35,60 +35,59 @@ function AddName({ taken, onAdd }: { taken: string[]; onAdd: (markText: string) 
   );
 }
 
-/** The way on from a risky name. Names that were tried stay when the sheet is closed. */
-export function CompareNames({
-  name,
-  onChoose,
-}: {
+export function CompareButton({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <Button
+      label={say('names.compare.open')}
+      icon="git-compare-outline"
+      variant="outlined"
+      compact
+      onPress={onPress}
+    />
+  );
+}
+
+interface Props {
   name: NameToCheck;
+  isOpen: boolean;
   onChoose: (markText: string) => void;
-}): ReactNode {
-  const [isOpen, setOpen] = useState(false);
+  onClose: () => void;
+}
+
+/** The way on from a risky name. Names that were tried stay when the sheet is closed. */
+export function CompareNames({ name, isOpen, onChoose, onClose }: Props): ReactNode {
   const [tried, setTried] = useState<string[]>([]);
   const others = tried.filter((each) => each !== name.markText);
 
   function choose(markText: string): void {
-    setOpen(false);
+    onClose();
     onChoose(markText);
   }
 
+  if (!isOpen) return null;
   return (
-    <>
-      <Button
-        label={say('names.compare.open')}
-        icon="git-compare-outline"
-        variant="outlined"
-        compact
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title={say('names.compare.title')} onClose={() => setOpen(false)}>
-          <AppText variant="small" color="body">
-            {say('names.compare.hint', { most: MOST_COMPARED, niceClass: name.niceClass })}
-          </AppText>
-          {others.length + 1 < MOST_COMPARED ? (
-            <AddName
-              taken={[name.markText, ...others]}
-              onAdd={(markText) => setTried([markText, ...others])}
-            />
-          ) : (
-            <Notice message={say('names.compare.full')} />
-          )}
-          <Grid maxColumns={3}>
-            {others.map((markText) => (
-              <ComparedName
-                key={markText}
-                name={{ ...name, markText }}
-                actions={{
-                  choose: () => choose(markText),
-                  remove: () => setTried(others.filter((each) => each !== markText)),
-                }}
-              />
-            ))}
-            <ComparedName name={name} />
-          </Grid>
-        </Sheet>
+    <Sheet title={say('names.compare.title')} onClose={onClose}>
+      <AppText variant="small" color="body">
+        {say('names.compare.hint', { most: MOST_COMPARED, niceClass: name.niceClass })}
+      </AppText>
+      {others.length + 1 < MOST_COMPARED ? (
+        <AddName taken={[name.markText, ...others]} onAdd={(markText) => setTried([markText, ...others])} />
+      ) : (
+        <Notice message={say('names.compare.full')} />
       )}
-    </>
+      <Grid maxColumns={3}>
+        {others.map((markText) => (
+          <ComparedName
+            key={markText}
+            name={{ ...name, markText }}
+            actions={{
+              choose: () => choose(markText),
+              remove: () => setTried(others.filter((each) => each !== markText)),
+            }}
+          />
+        ))}
+        <ComparedName name={name} />
+      </Grid>
+    </Sheet>
   );
 }

@@ -46,7 +46,7 @@ export function MatterNameCheck({ matter }: { matter: MatterDetail }): ReactNode
         <OrderReportSheet matterId={id} markText={nameCheck.markText} onClose={close} />
       )}
       {reading === 'fresh' && (
-        <FreshReportSheet name={{ markText, niceClass, description, matterId: id }} onClose={close} />
+        <FreshReportSheet names={[{ markText, niceClass, description, matterId: id }]} onClose={close} />
       )}
     </SectionCard>
   );

@@ -23,7 +23,15 @@ function Warning({ warning }: { warning: GroundWarning }): ReactNode {
   );
 }
 
-export function ReportCards({ report, wayOn }: { report: NameReport; wayOn?: ReactNode }): ReactNode {
+interface Props {
+  report: NameReport;
+  /** Offered when the risk is high. */
+  wayOn?: ReactNode;
+  /** Shown under the summary. */
+  children?: ReactNode;
+}
+
+export function ReportCards({ report, wayOn, children }: Props): ReactNode {
   const { checkedAt, warnings, similarMarks } = report;
   // As of the day of the check, which for a saved report may be long past.
   const { fallsShort, ...searched } = describeCoverage(report.coverage, dayInIndia(checkedAt));
@@ -36,15 +44,16 @@ export function ReportCards({ report, wayOn }: { report: NameReport; wayOn?: Rea
       >
         <RiskNotice report={report} />
         {report.risk.level === 'high' && wayOn}
-        <AppText variant="caption">{say('names.report.caveat')}</AppText>
       </SectionCard>
-      <SectionCard title={say('names.report.groundsTitle')} icon="hand-left-outline" tone="amber">
-        {warnings.map((warning) => (
-          <Warning key={warning.explanation} warning={warning} />
-        ))}
-        {warnings.length === 0 && <AppText color="body">{say('names.report.noGrounds')}</AppText>}
-      </SectionCard>
-      {similarMarks && (
+      {children}
+      {warnings.length > 0 && (
+        <SectionCard title={say('names.report.groundsTitle')} icon="hand-left-outline" tone="amber">
+          {warnings.map((warning) => (
+            <Warning key={warning.explanation} warning={warning} />
+          ))}
+        </SectionCard>
+      )}
+      {similarMarks && similarMarks.length > 0 && (
         <SectionCard
           title={say('names.report.marksTitle')}
           hint={say('names.report.marksProvision')}
@@ -52,11 +61,16 @@ export function ReportCards({ report, wayOn }: { report: NameReport; wayOn?: Rea
           tone="violet"
         >
           <SimilarMarks marks={similarMarks} />
-          {similarMarks.length === 0 && <AppText color="body">{say('names.report.noMarks')}</AppText>}
         </SectionCard>
       )}
       <SectionCard title={say('names.report.coverageTitle')} icon="library-outline" tone="blue">
         <Notice tone={fallsShort ? 'amber' : 'blue'} {...searched} />
+        {warnings.length === 0 && (
+          <AppText variant="small" color="body">
+            {say('names.report.noGrounds')}
+          </AppText>
+        )}
+        <AppText variant="caption">{say('names.report.caveat')}</AppText>
         <Button
           label={say('names.report.official')}
           icon="open-outline"

@@ -48,7 +48,7 @@ export function MemberCard({ member: { id, name, phone, role } }: { member: Memb
           <Button
             label={say('people.remove')}
             aria-label={say('people.remove.named', { name })}
-            variant="dangerOutlined"
+            variant="text"
             compact
             loading={remove.isPending}
             onPress={() => void ask('remove').then((agreed) => agreed && remove.mutate({ params }))}

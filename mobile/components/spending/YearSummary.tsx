@@ -23,7 +23,7 @@ export function YearSummary({ summary }: { summary: SpendingSummary }): ReactNod
           {say('spending.orders', { count: orderCount, from: year, to: year + 1 })}
         </AppText>
       </Stack>
-      <MonthlyChart months={months} />
+      {months.filter((month) => month.totalInr > 0).length > 1 && <MonthlyChart months={months} />}
     </Card>
   );
   const tiles = [

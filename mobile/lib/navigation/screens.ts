@@ -5,7 +5,7 @@ export type ScreenParams = {
   SignIn: { next?: string; to?: 'file' } | undefined;
   SignUp: undefined;
   ResetPassword: undefined;
-  Prices: undefined;
+  Prices: { feeTier?: string } | undefined;
   Contact: undefined;
   Guide: { answers?: string; at?: string } | undefined;
 
@@ -15,7 +15,7 @@ export type ScreenParams = {
   Chat: { threadId?: string; at?: string } | undefined;
   More: undefined;
 
-  Packages: { service: string; draftId?: string };
+  Packages: { service: string; draftId?: string; feeTier?: string };
   Brand: { matterId: string };
   BrandCheckout: { draftId: string };
   Intake: { draftId: string };

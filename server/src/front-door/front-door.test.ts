@@ -34,7 +34,7 @@ test('the price page needs no script, and holds every package, the firm and its 
   const page = await read('/prices');
   const { items } = await server.stranger.call(catalogueApi.list, { query: { limit: 100 } });
   expect(page).not.toContain('<script');
-  expect(page.match(/<h4>/g)).toHaveLength(items.length);
+  expect(page.match(/<\/h3><b>/g)).toHaveLength(items.length);
   const { seller } = server.settings;
   for (const words of [
     ...items.flatMap((offer) => [offer.name, formatRupees(offer.priceInr), ...offer.exclusions]),
@@ -55,8 +55,8 @@ test('both pages follow the browser’s language, and link to the other', async 
     expect(page).toContain('हर क़ीमत में सरकारी फ़ीस');
     expect(page).toContain('href="/prices?lang=en">English');
   }
-  expect(await read('/prices?lang=hi')).toContain('<h4>ट्रेडमार्क फ़ाइलिंग</h4>');
-  expect(await read('/prices?lang=xx&lang=hi')).toContain('<h4>Trademark filing</h4>');
+  expect(await read('/prices?lang=hi')).toContain('<h3>ट्रेडमार्क फ़ाइलिंग</h3>');
+  expect(await read('/prices?lang=xx&lang=hi')).toContain('<h3>Trademark filing</h3>');
   expect(await (await fetch(`${server.url}/prices?lang=en`, { headers })).text()).toContain('lang="en-IN"');
 });
 

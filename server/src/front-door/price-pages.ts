@@ -1,6 +1,12 @@
 import type { Package } from '@mohar/domain/catalogue/contract';
-import { SERVICE_TYPES, type ServiceType, SOLD_DIRECTLY } from '@mohar/domain/catalogue/kinds';
-import { everyPrice } from '@mohar/domain/catalogue/price-list';
+import { FEE_TIERS, SERVICE_TYPES, type ServiceType } from '@mohar/domain/catalogue/kinds';
+import {
+  audienceOfTier,
+  dependsOnOwner,
+  ownAudience,
+  soldDirectly,
+  soldLater,
+} from '@mohar/domain/catalogue/price-list';
 import { governmentFeeNote, wordPackage } from '@mohar/domain/catalogue/wording';
 import { formatRupees } from '@mohar/domain/india/money';
 import { trackName } from '@mohar/domain/matters/wording';
@@ -35,22 +41,43 @@ function banner(title: string, more: string = ''): string {
   return `<header><p class="brand">${say('common.mohar')}</p>${text('h1', title)}${text('p', say('door.prices.note'))}${more}</header>`;
 }
 
-function packageCard({ name, audience, priceInr, govFeeInr, inclusions, exclusions }: Package): string {
-  return `<article><div class="price">${text('h4', name)}${text('b', formatRupees(priceInr))}</div>
-${text('p', audience)}${text('strong', governmentFeeNote(govFeeInr))}${list(inclusions, 'in')}
-${exclusions.length > 0 ? text('h5', say('checkout.notIncluded')) + list(exclusions, 'out') : ''}</article>`;
+function packageCard(offer: Package, audience: string | null): string {
+  const { name, feeTier, priceInr, govFeeInr, inclusions, exclusions } = offer;
+  return `<article class="${feeTier ?? ''}"><div class="price">${text('h3', name)}${text('b', formatRupees(priceInr))}</div>
+${audience ? text('p', audience) : ''}${text('strong', governmentFeeNote(govFeeInr))}${list(inclusions, 'in')}
+${exclusions.length > 0 ? text('h4', say('checkout.notIncluded')) + list(exclusions, 'out') : ''}</article>`;
+}
+
+/** The styles alone hide whatever follows it for the other kind of owner. */
+function feeTierSwitch(service: ServiceType, offers: Package[]): string {
+  if (!dependsOnOwner(offers)) return '';
+  const sides = FEE_TIERS.map(
+    (feeTier, at) => `<label><input type="radio" name="owner" value="${feeTier}" ${at === 0 ? 'checked' : ''}>
+${escapeHtml(say('checkout.packages.owner.kind', { feeTier, service }))}</label>`,
+  );
+  const audiences = FEE_TIERS.map(
+    (feeTier) => `<p class="${feeTier}">${escapeHtml(audienceOfTier(offers, feeTier) ?? '')}</p>`,
+  );
+  return `<form><fieldset>${text('legend', say('checkout.packages.owner'))}${sides.join('')}</fieldset></form><div>${audiences.join('')}</div>`;
 }
 
 function serviceSection(service: ServiceType, catalogue: Package[]): string {
-  const lists = everyPrice(service, catalogue).map(
-    ({ title, offers }) =>
-      `${text('h3', title)}<div class="cards">${offers.map(wordPackage).map(packageCard).join('')}</div>`,
+  const direct = soldDirectly(service, catalogue);
+  const cards = direct.map((offer) => packageCard(offer, ownAudience(offer, direct)));
+  const folds = soldLater(service, catalogue).map(
+    ({
+      title,
+      offers,
+    }) => `<details>${text('summary', title)}${dependsOnOwner(direct) ? '' : feeTierSwitch(service, offers)}
+<div class="cards">${offers.map((offer) => packageCard(offer, offer.audience)).join('')}</div></details>`,
   );
-  return `<section id="${service}">${text('h2', trackName(service))}${lists.join('')}</section>`;
+  return `<section id="${service}">${text('h2', trackName(service))}${feeTierSwitch(service, direct)}
+<div class="cards">${cards.join('')}</div>${folds.join('')}</section>`;
 }
 
 /** Every package, the firm and its refund terms, as a whole page. */
-export function pricesPage(catalogue: Package[], operator: Operator, webUrl: string): string {
+export function pricesPage(offers: Package[], operator: Operator, webUrl: string): string {
+  const catalogue = offers.map(wordPackage);
   const services = SERVICE_TYPES.filter((each) => catalogue.some(({ serviceType }) => serviceType === each));
   const links = [
     link(`${webUrl}/check-name`, say('door.checkName'), 'main'),
@@ -81,9 +108,7 @@ ${text('p', word(howToComplain(operator)))}${text('h3', word(REFUND_TERMS.headin
 /** Each service's lowest price, to read while the app's script loads. */
 export function openingPrices(catalogue: Package[]): string {
   const rows = SERVICE_TYPES.map((service) => {
-    const prices = catalogue
-      .filter(({ serviceType, grants }) => serviceType === service && SOLD_DIRECTLY.includes(grants))
-      .map(({ priceInr }) => priceInr);
+    const prices = soldDirectly(service, catalogue).map(({ priceInr }) => priceInr);
     if (prices.length === 0) return '';
     const from = say('door.prices.from', { price: Math.min(...prices) });
     return `<p class="price">${text('strong', trackName(service))}${text('b', from)}</p>`;
