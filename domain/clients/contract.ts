@@ -26,8 +26,9 @@ const client = shape({
   id: reply.id,
   name: reply.text,
   businessName: reply.text.nullable(),
-  /** As the firm entered them. */
+  /** The account's own, once they have joined. */
   phone: reply.text.nullable(),
+  /** As the firm entered it. */
   email: reply.text.nullable(),
   standing,
   /** These two count what the caller can see. */

@@ -15,8 +15,8 @@ export const docketFilterFields = {
   period: optional(choice(DOCKET_PERIODS)),
   /** Matters on this person's own desk, and those where they have an open task. For staff only. */
   personId: optional(id()),
-  /** Words of the client's name or business name. */
-  client: optional(line('Enter the client’s name', 100)),
+  /** Words of the client's name, or a matter's title, number or reference. */
+  client: optional(line('Enter a mark, client or number', 100)),
   kind: optional(choice(DATE_KINDS)),
   from: optional(day()),
   to: optional(day()).test(

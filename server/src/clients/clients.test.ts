@@ -6,6 +6,7 @@ import { overviewApi } from '@mohar/domain/overview/contract';
 import { portfolioApi } from '@mohar/domain/portfolio/contract';
 import { renewalsApi } from '@mohar/domain/renewals/contract';
 import { say } from '@mohar/test/support/chat';
+import { assignedMatter, filedMatter } from '@mohar/test/support/matters';
 import { textOf } from '@mohar/test/support/pdf';
 import { signUpAs, trackedApplication } from '@mohar/test/support/portfolio';
 import { serverForFile } from '@mohar/test/support/server-for-file';
@@ -14,7 +15,7 @@ import { readSheet } from 'read-excel-file/node';
 import { beforeEach, expect, test } from 'vitest';
 
 const server = await serverForFile();
-const HEADER = 'Client,Contact,Trademark,Application No,Class,Status,Exam report date,Valid upto,Attorney';
+const HEADER = 'Client,Contact,Trademark,Application No,Class,Status,Exam report date,Valid upto,Attorney,Contact person';
 
 const sheet = (rows, choices = {}, update = true) => ({
   file: new File([[HEADER, ...rows].join('\n')], 'firm.csv'),
@@ -71,7 +72,7 @@ test('a client hears nothing until invited, and then proving the number opens ex
   ]);
 });
 
-test('a number in another name is queried first, and shows that person nothing unless confirmed', async () => {
+test('a number in another name is queried first, and shows that person nothing until they are invited', async () => {
   const [expert, stranger] = [await server.expert(), await server.applicant({ name: 'Vikram Sethi' })];
   const rows = [
     `Bose Looms,${stranger.user.phone},Bose Silk,5200001,24,Accepted,,,`,
@@ -85,13 +86,15 @@ test('a number in another name is queried first, and shows that person nothing u
     portfolioApi.import,
     sheet(rows, { otherClient: [questions[0].key], sameClient: [questions[1].key] }),
   );
-  expect(await titles(stranger)).toEqual(['Sethi Rod']);
+  expect(await titles(stranger)).toEqual([]);
   expect(await expert.call(portfolioApi.import, sheet(rows))).toMatchObject({
     counts: { known: 2 },
     questions: [],
   });
 
-  const [bose] = await clientsOf(expert);
+  const [bose, sethi] = await clientsOf(expert);
+  await expert.call(clientsApi.invite, inviting(sethi, { isSameClient: true }));
+  expect(await titles(stranger)).toEqual(['Sethi Rod']);
   expect(bose.phone).toBeNull();
   await expert.call(clientsApi.change, {
     params: { clientId: bose.id },
@@ -101,6 +104,57 @@ test('a number in another name is queried first, and shows that person nothing u
   expect((await expert.refusal(clientsApi.invite, inviting(bose))).code).toBe('other_name');
   await expert.call(clientsApi.invite, inviting(bose, { isSameClient: true }));
   expect(await titles(stranger)).toEqual(['Bose Silk', 'Sethi Rod']);
+});
+
+test('an import shows marks at once only to the firm’s own client, under their own name and number', async () => {
+  const expert = await server.expert();
+  const [newcomer, contact, client] = await Promise.all(
+    ['Nila Sen', 'Suresh Jain', 'Om Vora'].map((name) => server.applicant({ name })),
+  );
+  await assignedMatter(server, { expert, owner: contact });
+  const { applicationNo } = await filedMatter(server, { expert, owner: client });
+  const rows = [
+    `Nila Sen,${newcomer.user.phone},Nila Blue,5210001,2,Accepted,,,`,
+    `Ganga Mills,${contact.user.phone},Ganga Atta,5210002,30,Accepted,,,,Suresh Jain`,
+    `Om Vora,${client.user.phone},Om Oil,5210003,29,Accepted,,,`,
+    `Om Vora,,Kaapi Katte,${applicationNo},30,Formalities Chk Pass,,,`,
+  ];
+  expect(await expert.call(portfolioApi.import, sheet(rows))).toMatchObject({ questions: [], newClients: 2 });
+  const seen = () => Promise.all([newcomer, contact, client].map(titles));
+  expect(await seen()).toEqual([[], ['Kaapi Katte'], ['Kaapi Katte', 'Om Oil']]);
+
+  expect(await expert.call(clientsApi.inviteAll)).toEqual({ invited: 1, heldBack: 1 });
+  const [ganga] = await clientsOf(expert);
+  await expert.call(clientsApi.invite, inviting(ganga, { isSameClient: true }));
+  // Whoever signed up for a company is not thereby every client of that name.
+  await expert.call(portfolioApi.import, sheet([...rows, 'Suresh Jain,,Jain Ghee,5210004,29,Accepted,,,']));
+  expect(await seen()).toEqual([['Nila Blue'], ['Ganga Atta', 'Kaapi Katte'], ['Kaapi Katte', 'Om Oil']]);
+});
+
+test('staff get every client’s number, and each of their searches takes a number as it is written', async () => {
+  const { expert, owner } = await assignedMatter(server);
+  const file = new File(
+    ['Client,Mobile,Trademark,Application No,Class,Status,Exam report date,Our ref\n' + 'Pine Inks,6100000071,Pine Blue,9335554,2,Objected,05/01/2027,TM/771'],
+    'firm.csv',
+  );
+  await expert.call(portfolioApi.import, { file });
+  for (const search of ['No. 9335554', 'tm/771', 'inks blue']) {
+    const found = [
+      await expert.call(consoleApi.queue, { query: { search } }),
+      await expert.call(clientsApi.list, { query: { search } }),
+      await expert.call(docketApi.list, { query: { client: search } }),
+    ];
+    expect(found.map(({ items }) => items.length)).toEqual([1, 1, 1]);
+  }
+  const [{ matter }] = (await expert.call(docketApi.list)).items;
+  expect((await expert.call(overviewApi.matter, { params: { matterId: matter.id } })).client).toMatchObject({
+    phone: '+916100000071',
+    hasJoined: false,
+  });
+  const { phone } = owner.user;
+  expect((await expert.call(clientsApi.list, { query: { search: phone.slice(3) } })).items).toMatchObject([
+    { id: owner.id, phone },
+  ]);
 });
 
 test('undoing an import forgets the answers and numbers that it brought', async () => {

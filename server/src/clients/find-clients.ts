@@ -10,6 +10,7 @@ import { addMilliseconds, DAY_MS } from '@mohar/domain/india/dates';
 import { parseMobileNumber } from '@mohar/domain/india/phone';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { CARD_COLUMNS } from '../matters/find-matter';
+import { matchesStaffSearch } from '../matters/staff-search';
 import { actsFor } from '../platform/access/members';
 import { visibleTo } from '../platform/access/visible-to';
 import { holds } from '../platform/database';
@@ -18,6 +19,8 @@ import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
 import { missingDate, needsDate } from '../portfolio/matter-part';
+
+const phone = sql<string | null>`case when is_unclaimed then firm_clients.phone else users.phone end`;
 
 export function invitationStands(now: Date): RawBuilder<boolean> {
   return sql`invited_at > ${addMilliseconds(now, -INVITATION_DAYS * DAY_MS)}`;
@@ -58,7 +61,7 @@ function described(
   const count = (test: RawBuilder<unknown>): RawBuilder<number> =>
     sql`(select count(*)::int from matters where matters.user_id = users.id and ${onDesks(staff)} and ${test})`;
   return clients
-    .select(['users.id', 'name', 'businessName', 'firmClients.phone', 'firmClients.email'])
+    .select(['users.id', 'name', 'businessName', phone.as('phone'), 'firmClients.email'])
     .select([standingAt(now).as('standing'), count(sql`true`).as('matters'), count(needsDate).as('undated')]);
 }
 
@@ -75,12 +78,9 @@ export async function listClients(
 ): Promise<ReplyOf<typeof clientsApi.list>> {
   let clients = clientsOf(work, staff);
   if (search) {
-    const ofMatter = hasMatterThat(
-      staff,
-      holds(sql`concat_ws(' ', title, application_no, registration_no, reference)`, search),
-    );
+    const ofMatter = hasMatterThat(staff, matchesStaffSearch(search));
     clients = clients.where(
-      sql<boolean>`(${holds(sql`concat_ws(' ', name, business_name)`, search)} or firm_clients.phone = ${parseMobileNumber(search)} or ${ofMatter})`,
+      sql<boolean>`(${holds(sql`concat_ws(' ', name, business_name)`, search)} or ${phone} = ${parseMobileNumber(search)} or ${ofMatter})`,
     );
   }
   const is = (wanted: ClientStanding | 'undated'): RawBuilder<boolean> =>

@@ -8,7 +8,7 @@ import { notify } from '../notifications/notify';
 import { enqueueAll, type Job } from '../platform/jobs';
 import { markStale } from '../platform/realtime';
 import { type Actor, inTransaction, type Work } from '../platform/work';
-import { findKnownClients, type KnownClient, lockFirmClients } from '../portfolio/firm-clients';
+import { findKnownClients, goesBy, type KnownClient, lockFirmClients } from '../portfolio/firm-clients';
 import { hintAt } from '../portfolio/match-clients';
 import { clientsOf, findClient, invitationStands } from './find-clients';
 import { handPortfolioOver } from './hand-portfolio-over';
@@ -45,7 +45,7 @@ async function findInvitees(work: Work, clients: ReturnType<typeof clientsOf>): 
 }
 
 function isInAnotherName({ names, account }: Invitee): boolean {
-  return account !== undefined && !(account.canHold && account.names.some((key) => names.includes(key)));
+  return account !== undefined && !(account.canHold && goesBy(account, names));
 }
 
 async function invite(work: Work, firm: Firm, invitees: Invitee[]): Promise<void> {

@@ -7,9 +7,9 @@ import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { type Compilable, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { offerStands } from '../docket/find-offers';
 import { CARD_COLUMNS, type MatterCardRow, matterIsEngaged } from '../matters/find-matter';
-import { matterMatches } from '../matters/list-matters';
+import { matchesStaffSearch } from '../matters/staff-search';
 import { actsFor, type Person, readAccess } from '../platform/access/members';
-import { containing, type Database } from '../platform/database';
+import { type Database } from '../platform/database';
 import { cutToPage, type Ordering, pageOf, type Positioned, selectPage } from '../platform/paging';
 import { given, prepare, runCompiled, viewer, viewerAtOneDesk } from '../platform/prepared';
 import type { DB, QueuePlaces } from '../platform/tables';
@@ -67,13 +67,7 @@ function selectAssigned(
     .where(actsFor(desks, 'firm', 'place.expertId'))
     .where('holdsAfter', '<', today)
     .where('holdsUntil', '>=', today);
-  if (search) {
-    const words = search.split(' ').map(containing);
-    const names = sql`(select concat_ws(' ', name, business_name) from users where id = matters.user_id)`;
-    assigned = assigned.where(sql<boolean>`(
-      ${matterMatches(search)} or concat_ws(' ', matters.title, ${names}) ilike all(${words}::text[])
-    )`);
-  }
+  if (search) assigned = assigned.where(matchesStaffSearch(search));
   return selectFromQueue(db, sql`${assigned}`);
 }
 

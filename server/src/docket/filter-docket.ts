@@ -2,7 +2,7 @@ import { type DateKind, type DocketFilters, PERIOD_ENDS } from '@mohar/domain/do
 import { RULE_NAMES, RULES } from '@mohar/domain/docket/rules';
 import { addDays, type Day } from '@mohar/domain/india/dates';
 import { type RawBuilder, sql } from 'kysely';
-import { containing } from '../platform/database';
+import { matchesStaffSearch } from '../matters/staff-search';
 import { assigneeId } from '../teams/find-tasks';
 
 const HEARINGS = RULE_NAMES.filter((name) => RULES[name].metBy === 'hearing_held');
@@ -27,9 +27,7 @@ export function passesFilters(
     from && sql`entry.due_on >= ${from}`,
     to && sql`entry.due_on <= ${to}`,
     kind && KINDS[kind],
-    client &&
-      sql`(select concat_ws(' ', name, business_name) from users where id = matters.user_id)
-        ilike all (${client.split(' ').map(containing)}::text[])`,
+    client && matchesStaffSearch(client),
     personId &&
       sql`(matters.expert_id = ${personId} or exists (
         select from tasks where matter_id = matters.id and done_at is null and ${assigneeId} = ${personId}))`,

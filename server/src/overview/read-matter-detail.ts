@@ -33,7 +33,10 @@ import { selectWatchOnMatter } from '../watch/matter-part';
 const selectClient: MatterPart<MatterDetail['client']> = ({ selectFrom }) =>
   jsonObjectFrom(
     selectFrom('users')
-      .select(['users.id', 'name', 'businessName', 'phone'])
+      .select(['users.id', 'name', 'businessName'])
+      .select(
+        sql<string>`coalesce(nullif(phone, ''), (select phone from firm_clients where user_id = users.id), '')`.as('phone'),
+      )
       .whereRef('users.id', '=', 'matters.userId'),
   ).$notNull();
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 import { findKnownNumbers } from '../renewals/known-numbers';
-import { findKnownClients, nameKeys } from './firm-clients';
+import { findKnownClients, goesBy, nameKeys } from './firm-clients';
 import type { Importer, Placing } from './place-entries';
 import type { Entry } from './read-portfolio.task';
 
@@ -10,7 +10,7 @@ import type { Entry } from './read-portfolio.task';
 export interface Held {
   /** The account's own matter, or one that the firm handles for anyone. What others merely track is their affair. */
   find(entry: Entry, userId: string): Matter | undefined;
-  /** A sheet with no numbers names a client who already has an account. */
+  /** A sheet may give only the name, or only the mobile number, of the account that has the matter. */
   isSameClient(matter: Matter, userId: string, entry: Entry): boolean;
   /** Staff update what lies on their desks, and what they imported for a colleague while it holds nobody else's work. */
   isWithinReach(matter: Matter): boolean;
@@ -45,7 +45,7 @@ export async function findHeld(
   const matters = placed.flatMap(({ entry, userId }) => find(entry, userId) ?? []);
   const ids = sql<string>`any(${matters.map(({ id }) => id)})`;
   const owners = await findKnownClients(work, { ids: [...new Set(matters.map(({ userId }) => userId))] });
-  const namesOf = new Map(owners.map(({ id, names }) => [id, names]));
+  const ownerOf = new Map(owners.map((owner) => [owner.id, owner]));
   const imported = await work.db
     .selectFrom('importedMatters')
     .innerJoin('portfolioImports', 'id', 'importId')
@@ -62,9 +62,12 @@ export async function findHeld(
 
   return {
     find,
-    isSameClient: (matter, userId, { client }) =>
-      matter.userId === userId ||
-      nameKeys(client?.name ?? null).some((key) => namesOf.get(matter.userId)?.includes(key)),
+    isSameClient(matter, userId, { client }) {
+      if (matter.userId === userId) return true;
+      const owner = ownerOf.get(matter.userId);
+      if (!owner || !client) return false;
+      return goesBy(owner, nameKeys(client.name)) || (owner.hasJoined && owner.phone === client.phone);
+    },
     isWithinReach: ({ id, expertId, isTracked }) =>
       !deskIds || isTracked || ownImports.has(id) || deskIds.some((deskId) => deskId === expertId),
     ordered: await work.db.selectFrom('matters').selectAll().where('parentId', '=', ids).execute(),

@@ -9,18 +9,24 @@ import { type Actor, takeLock, type Work } from '../platform/work';
 export interface KnownClient {
   id: string;
   name: string;
+  /** Keys of the names under which the firm has listed them. */
   names: string[];
+  /** Keys of the account's own names, which whoever holds it can change. */
+  ownNames: string[];
   phone: string | null;
   hasJoined: boolean;
   /** Staff, and anyone who has asked to be deleted, cannot be given a portfolio. */
   canHold: boolean;
-  isListed: boolean;
 }
 
 export function nameKeys(...names: (string | null)[]): string[] {
   return names
     .flatMap((name) => namesIn(name ?? ''))
     .map((key) => key.replace(/(?<=.)(private|limited|llp){1,3}$/, ''));
+}
+
+export function goesBy({ names, ownNames }: KnownClient, keys: string[]): boolean {
+  return keys.some((key) => names.includes(key) || ownNames.includes(key));
 }
 
 /** Keeps the firm's clients and their numbers as they are until the transaction ends. */
@@ -60,11 +66,11 @@ export async function findKnownClients(
   return found.map(({ id, name, businessName, names, isUnclaimed, phone, listedPhone, canHold }) => ({
     id,
     name,
-    names: [...new Set([...nameKeys(name, businessName), ...(names ?? [])])],
+    names: names ?? [],
+    ownNames: nameKeys(name, businessName),
     phone: isUnclaimed ? listedPhone : phone,
     hasJoined: !isUnclaimed,
     canHold,
-    isListed: names !== null,
   }));
 }
 
