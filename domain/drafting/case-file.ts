@@ -39,6 +39,8 @@ export interface CaseFile extends Pick<MatterNature, 'right' | 'kind'> {
   today: Day;
   firmName: string;
   agent: Filing['agent'];
+  /** The Registry's office that has the application in question, when the Journal has named it. */
+  office?: string;
   /** The client's own mark, also where the client is the opponent. */
   mark: {
     text: string;

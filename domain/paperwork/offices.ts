@@ -22,6 +22,12 @@ export function trademarkOfficeFor(state: IndianState): string {
   return Object.entries(TERRITORIES).find(([, states]) => states.includes(state))?.[0] ?? 'Kolkata';
 }
 
+/** Null when the words name none, as for the division that handles international applications. */
+export function trademarkOfficeIn(words: string): string | null {
+  const joined = words.replaceAll(' ', '').toLowerCase();
+  return [...Object.keys(TERRITORIES), 'Kolkata'].find((office) => joined.includes(office.toLowerCase())) ?? null;
+}
+
 /** The Patent Office has the same territories, but no branch at Ahmedabad. */
 export function patentOfficeFor(state: IndianState): string {
   const office = trademarkOfficeFor(state);

@@ -41,7 +41,8 @@ export function paragraphs(brief: Brief, ...names: Clause[]): Passage[] {
   return names.map((name) => numbered(clause(brief, name)));
 }
 
-function officeOf({ rival, owner, agent }: CaseFile): string {
+function officeOf({ office, rival, owner, agent }: CaseFile): string {
+  if (office) return office;
   // An opposition goes to the office of the application opposed.
   return owner && !rival
     ? trademarkOfficeFor(homeStateOf(owner, agent.state))

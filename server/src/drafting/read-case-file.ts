@@ -153,10 +153,10 @@ export async function readCaseFile(work: Work, matter: Matter, firm: Firm): Prom
     work,
     [own.number, opposed?.applicationNo].flatMap((number) => number ?? []),
   );
-  const goodsOf = (number?: string | null): string | undefined =>
-    entries.find(({ applicationNo, goods }) => applicationNo === number && goods)?.goods;
+  const printed = (field: 'goods' | 'office', number?: string | null): string | undefined =>
+    entries.find((entry) => entry.applicationNo === number && entry[field])?.[field] ?? undefined;
   const known = {
-    mark: { ...own, goods: own.goods ?? goodsOf(own.number) },
+    mark: { ...own, goods: own.goods ?? printed('goods', own.number) },
     owner: clientOf(matter, source),
   };
   const report = steps.findLast(({ step }) => step === 'examination_report');
@@ -168,12 +168,13 @@ export async function readCaseFile(work: Work, matter: Matter, firm: Firm): Prom
     kind: matter.kind,
     today,
     firmName: firm.name,
+    office: printed('office', opposed?.applicationNo ?? own.number),
     agent: await findAgent(work, matter, firm),
     report: report && (await readReport(work, known, report)),
     oppositions,
     rival: opposed && {
       ...opposed,
-      goods: goodsOf(opposed.applicationNo),
+      goods: printed('goods', opposed.applicationNo),
       oppositionNo: matter.applicationNo,
       hasFiledEvidence: steps.some(({ step }) => step === 'applicant_evidence'),
     },

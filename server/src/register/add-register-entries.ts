@@ -12,6 +12,7 @@ export interface NewRegisterEntry {
   filedOn?: Day | null;
   proprietor?: string;
   goods?: string;
+  office?: string | null;
   status?: string | null;
   /** With `publishedOn`, taken from the import when left out. */
   journalNo?: number | null;
@@ -38,16 +39,16 @@ async function addBatch(
   await lockRegister(db);
   const { rows } = await sql<{ added: boolean }>`
     insert into register_entries as known (
-      import_id, application_no, mark, read_from_picture, classes, filed_on, proprietor, goods, status,
+      import_id, application_no, mark, read_from_picture, classes, filed_on, proprietor, goods, office, status,
       journal_no, published_on, journal_page, picture_id, as_of)
     select
       file.id, "applicationNo", mark, coalesce("readFromPicture", false), array(select distinct unnest(classes) order by 1),
-      "filedOn", coalesce(proprietor, ''), coalesce(goods, ''), nullif(status, ''),
+      "filedOn", coalesce(proprietor, ''), coalesce(goods, ''), office, nullif(status, ''),
       coalesce("journalNo", file.journal_no), coalesce("publishedOn", file.published_on), "journalPage", "pictureId",
       coalesce(case file.source when 'journal' then coalesce("publishedOn", file.published_on) end, file.started_at)
     from jsonb_to_recordset(${toJson(entries)}) as given (
       "applicationNo" text, mark text, "readFromPicture" boolean, classes smallint[], "filedOn" date, proprietor text,
-      goods text, status text, "journalNo" integer, "publishedOn" date, "journalPage" integer, "pictureId" uuid)
+      goods text, office text, status text, "journalNo" integer, "publishedOn" date, "journalPage" integer, "pictureId" uuid)
     left join register_imports file on file.id = ${importId}
     on conflict (application_no, coalesce(journal_no, 0)) do update set
       import_id = case when ${IS_NEWLY_ADVERTISED} then excluded.import_id else known.import_id end,
@@ -59,6 +60,7 @@ async function addBatch(
         when excluded.classes @> known.classes then excluded.goods
         else concat_ws('; ', nullif(known.goods, ''), excluded.goods) end,
       proprietor = coalesce(nullif(excluded.proprietor, ''), known.proprietor),
+      office = coalesce(excluded.office, known.office),
       status = coalesce(excluded.status, known.status),
       filed_on = coalesce(excluded.filed_on, known.filed_on),
       published_on = coalesce(excluded.published_on, known.published_on),

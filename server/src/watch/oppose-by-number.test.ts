@@ -1,4 +1,5 @@
 import { conflictsApi } from '@mohar/domain/conflicts/contract';
+import { docketApi } from '@mohar/domain/docket/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { OPPOSITION_PACKAGE } from '@mohar/domain/watch/contract';
@@ -48,6 +49,26 @@ test('it needs no alert, is sold once and only in time, and its notice knows bot
   expect(notice).toContain(`“Kaapi Katte”, No. ${applicationNo}`);
   expect(notice).toContain('I, Asha Rao, verify');
   expect(notice).toContain('is pending. It is relied on for: Roasted coffee beans');
+  expect(notice).toContain('[[The appropriate office]]');
+});
+
+test('its affidavits go to the office that the Journal names, under rule 45 and then in reply under rule 47', async () => {
+  await advertise(server, [{ applicationNo: '5550004', mark: 'KAPI KATTA', office: 'Ahmedabad' }]);
+  const [owner, expert] = [await server.applicant(), await server.expert()];
+  const params = { matterId: (await oppose(owner, '5550004')).matterId! };
+  await (await server.admin()).call(mattersApi.assign, { params, body: { expertId: expert.id } });
+  await expert.call(mattersApi.move, { params, body: { to: 'filed', applicationNo: '1400001' } });
+  const { threadId } = await owner.call(overviewApi.matter, { params });
+  const record = (step) => expert.call(docketApi.recordStep, { params, body: { step, happenedOn: '2031-03-03' } });
+  const affidavit = async () => wordsOf(await firstDraft({ expert, params, threadId }, 'evidence_affidavit'));
+
+  await record('counter_statement_served');
+  expect(await affidavit()).toMatch(/Trade Marks, Ahmedabad.*in support of the opposition.*Rules 45 and 120/s);
+  await record('opponent_evidence');
+  await record('applicant_evidence');
+  const reply = await affidavit();
+  expect(reply).toMatch(/Affidavit in reply.*Rules 47 and 120.*each part of the Applicant’s evidence/s);
+  expect(reply).not.toContain('How the mark was chosen');
 });
 
 test('the opponent is asked once for an authorisation, which names the expert and the application opposed', async () => {

@@ -24,6 +24,7 @@ export interface Advertisement {
   filedOn: Day | null;
   proprietor: string;
   goods: string;
+  office: string | null;
   journalNo: number | null;
   publishedOn: Day | null;
   isInternational: boolean;

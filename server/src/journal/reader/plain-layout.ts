@@ -1,4 +1,5 @@
 import { parseDay } from '@mohar/domain/india/dates';
+import { trademarkOfficeIn } from '@mohar/domain/paperwork/offices';
 import {
   type Advertisement,
   anyOf,
@@ -84,14 +85,15 @@ function proprietorIn(below: Line[], pageWidth: number): string {
   return textOf(linesBefore(lines, address));
 }
 
-function goodsAndCondition(below: Line[]): Line[] {
+function officeLineIn(below: Line[]): Line | undefined {
   const isOffice = ({ text }: Line): boolean => OFFICE.test(text.replaceAll(' ', ''));
   // An address can end in a line that says only "MUMBAI" too.
   const use = findLine(below, USE);
-  if (!use) return linesAfter(below, below.findLast(isOffice));
-  const rest = linesAfter(below, use);
-  const office = rest.find(isOffice);
-  const lines = office ? linesAfter(rest, office) : rest;
+  return use ? linesAfter(below, use).find(isOffice) : below.findLast(isOffice);
+}
+
+function goodsAndCondition(below: Line[]): Line[] {
+  const lines = linesAfter(below, officeLineIn(below) ?? findLine(below, USE));
   const start = lines.findIndex(({ text }) => !ASSOCIATION.test(text));
   return start < 0 ? [] : lines.slice(start);
 }
@@ -141,6 +143,7 @@ function read(pages: Pages): Advertisement | null {
     ...classesAndGoods(Number(declaredClass), goodsIn(below, first.width)),
     filedOn: parseDay(filedOn),
     proprietor: proprietorIn(below, first.width),
+    office: trademarkOfficeIn(officeLineIn(below)?.text ?? ''),
     journalNo: Number(journalNo) || null,
     publishedOn: parseDay(publishedOn),
     markArea: { from: { page: first.number, y: 0 }, to: numberLine },

@@ -65,6 +65,7 @@ describe.each(['plain', 'table'] as const)('the %s layout', (layout) => {
         classes: [30],
         filedOn: '2025-03-04',
         goods: 'Tea, coffee and spices',
+        office: 'Delhi',
         journalNo: 2291,
         publishedOn: '2026-12-14',
         journalPage: 502,

@@ -1,4 +1,5 @@
 import { type Day, parseDay } from '@mohar/domain/india/dates';
+import { trademarkOfficeIn } from '@mohar/domain/paperwork/offices';
 import {
   type Advertisement,
   anyOf,
@@ -40,6 +41,7 @@ const HEAD = new RegExp(
 const PROPRIETOR = new RegExp(anyOf('Proprietor/Applicant'), 'i');
 const CLASS_ROW = new RegExp(`(?:^|/ ?)${anyOf('Class')}$`);
 const USED_SINCE = new RegExp(anyOf('Used Since', 'Jurisdiction'));
+const JURISDICTION = new RegExp(`(?:^|/ ?)${anyOf('Jurisdiction')}`);
 const MARK_LABEL = new RegExp(String.raw`${anyOf('Advertised Trade Mark')}\W*$`, 'i');
 const GOODS_START = /^Class ?\d{1,2} ?:/i;
 const USE = new RegExp(String.raw`^(Class ?\d+ ?: ?)?(${PRINTED_DAY}|Proposed to be Used)\W*$`, 'i');
@@ -152,6 +154,7 @@ function read(pages: Pages): Advertisement | null {
     ...classesAndGoodsIn(labels, values),
     filedOn: dayIn(columnOf(head, 0, first.width / 2)),
     proprietor: proprietorIn(labels, values),
+    office: trademarkOfficeIn(findLine(table, JURISDICTION)?.text ?? ''),
     journalNo: Number(JOURNAL_NO.exec(textOf(head))?.[1]) || null,
     publishedOn: dayIn(columnOf(head, first.width / 2, Infinity)),
     markArea: { from: markLabel ?? end, to: end },
