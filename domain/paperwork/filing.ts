@@ -16,6 +16,8 @@ export interface Filing<Kind extends Intake = Intake> {
   };
   /** The applications that a general authorisation names, this one included. Null when it is for this one alone. */
   authorised: Kind[] | null;
+  /** The applications that these owners ordered at one time, this one included. */
+  orderedTogether: Kind[];
   govFeePaise: number;
   provisional: { applicationNo: string | null; filedOn: string | null } | null;
 }

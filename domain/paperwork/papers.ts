@@ -1,15 +1,7 @@
-import type { Intake } from '../intake/intake';
 import { type ApplicantType, ownerOf } from '../intake/owner';
 import { intakeOf, type MatterWithIntake } from '../matters/intake-of';
+import { isNotice } from '../matters/status';
 import { RIGHTS } from '../rights/rights';
-import type { OppositionIntake } from '../watch/opposition';
-
-/** The particulars of a proceeding for which the firm collects papers. */
-export type PapersIntake = Intake | OppositionIntake;
-
-export function papersIntakeOf(matter: MatterWithIntake): PapersIntake | undefined {
-  return intakeOf(matter, 'application') ?? intakeOf(matter, 'opposition');
-}
 
 /** The papers that a filing can need. */
 export type Paper =
@@ -26,10 +18,12 @@ export type Paper =
 /** These speak of the owners and not of one mark, so one copy can serve all their applications. */
 const OWNERS_PAPERS: readonly Paper[] = ['authorisation', 'startup_certificate', 'udyam_certificate'];
 
-export function isShared(intake: PapersIntake, paper: Paper): boolean {
-  return (
-    Boolean('type' in intake && RIGHTS[intake.type].application.sharesPapers) && OWNERS_PAPERS.includes(paper)
-  );
+/** These speak of each mark by name, so one copy serves only the marks in use that were ordered together. */
+export const USE_PAPERS: readonly Paper[] = ['affidavit', 'proof_of_use'];
+
+export function isShared(matter: MatterWithIntake, paper: Paper): boolean {
+  const intake = intakeOf(matter, 'application');
+  return Boolean(intake && RIGHTS[intake.type].application.sharesPapers) && [...OWNERS_PAPERS, ...USE_PAPERS].includes(paper);
 }
 
 /** Mohar fills these in, to be signed and scanned. */
@@ -55,8 +49,9 @@ const FEE_PROOFS: Partial<Record<ApplicantType, Paper>> = {
   educational_institution: 'institution_proof',
 };
 
-function papersNeededBy(intake: PapersIntake): Paper[] {
-  if (!('type' in intake)) return ['authorisation'];
+export function papersNeededBy(matter: MatterWithIntake): Paper[] {
+  const intake = intakeOf(matter, 'application');
+  if (!intake) return matter.kind === 'application' || isNotice(matter.kind) ? [] : ['authorisation'];
   const { applicantType, jointOwners } = ownerOf(intake);
   const further = [
     ...RIGHTS[intake.type].application.papers(intake),
@@ -76,10 +71,10 @@ export type PaperProgress = 'not_requested' | 'requested' | 'received' | 'outdat
 
 /** `requests` leaves out cancelled ones, so a cancelled paper can be asked for again. */
 export function progressOfPapers(
-  intake: PapersIntake,
+  matter: MatterWithIntake,
   requests: PaperRequest[],
 ): { paper: Paper; progress: PaperProgress }[] {
-  return papersNeededBy(intake).map((paper) => {
+  return papersNeededBy(matter).map((paper) => {
     const asked = requests.filter((request) => request.paper === paper);
     if (asked.length === 0) return { paper, progress: 'not_requested' };
     if (asked.every((request) => request.namesFormerExpert)) return { paper, progress: 'outdated' };
@@ -87,8 +82,8 @@ export function progressOfPapers(
   });
 }
 
-export function unrequestedPapers(intake: PapersIntake, requests: PaperRequest[]): Paper[] {
-  return papersNeededBy(intake).filter(
+export function unrequestedPapers(matter: MatterWithIntake, requests: PaperRequest[]): Paper[] {
+  return papersNeededBy(matter).filter(
     (paper) => !requests.some((request) => request.paper === paper && !request.namesFormerExpert),
   );
 }

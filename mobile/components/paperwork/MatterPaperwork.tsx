@@ -1,7 +1,7 @@
 import { intakeOf } from '@mohar/domain/matters/intake-of';
 import { awaitsFiling, isActive } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
-import { papersIntakeOf } from '@mohar/domain/paperwork/papers';
+import { papersNeededBy } from '@mohar/domain/paperwork/papers';
 import { RIGHTS } from '@mohar/domain/rights/rights';
 import type { ReactNode } from 'react';
 import { useIsStaff } from '@/hooks/useAccess';
@@ -20,14 +20,14 @@ export function MatterAmendment({ matter }: { matter: MatterDetail }): ReactNode
 export function MatterPaperwork({ matter }: { matter: MatterDetail }): ReactNode {
   const PapersCard = useIsStaff() ? ExpertPapersCard : PapersAheadCard;
   const { status } = matter;
-  const intake = papersIntakeOf(matter);
-  if (!intake) return null;
-  const representation = 'type' in intake && RIGHTS[intake.type].application.representation?.(intake);
+  const intake = intakeOf(matter, 'application');
+  if (papersNeededBy(matter).length === 0) return null;
+  const representation = intake && RIGHTS[intake.type].application.representation?.(intake);
   return (
     <>
       {representation && <RepresentationCard matter={matter} {...representation} />}
-      {isActive(status) && <PapersCard matter={matter} intake={intake} />}
-      {'type' in intake && RIGHTS[intake.type].application.hasChecklist && <ChecklistCard matter={matter} />}
+      {isActive(status) && <PapersCard matter={matter} />}
+      {intake && RIGHTS[intake.type].application.hasChecklist && <ChecklistCard matter={matter} />}
     </>
   );
 }

@@ -3,7 +3,6 @@ import type { MatterDetail } from '@mohar/domain/overview/contract';
 import {
   isPaperToSign,
   type PaperProgress,
-  type PapersIntake,
   progressOfPapers,
   unrequestedPapers,
 } from '@mohar/domain/paperwork/papers';
@@ -24,15 +23,15 @@ const TONES: Record<PaperProgress, Tone> = {
 
 interface Props {
   matter: MatterDetail;
-  intake: PapersIntake;
 }
 
-export function ExpertPapersCard({ matter: { id: matterId, status, paperwork }, intake }: Props): ReactNode {
+export function ExpertPapersCard({ matter }: Props): ReactNode {
+  const { id: matterId, status, paperwork } = matter;
   const request = useRequestPapers();
-  const isApplication = 'type' in intake;
+  const isApplication = matter.kind === 'application';
   const mayAmend = useMay('file') && awaitsFiling(status) && isApplication;
-  const missing = unrequestedPapers(intake, paperwork.paperRequests).length;
-  const papers = progressOfPapers(intake, paperwork.paperRequests);
+  const missing = unrequestedPapers(matter, paperwork.paperRequests).length;
+  const papers = progressOfPapers(matter, paperwork.paperRequests);
   return (
     <SectionCard
       icon="documents-outline"
@@ -82,9 +81,11 @@ export function ExpertPapersCard({ matter: { id: matterId, status, paperwork }, 
 }
 
 /** Requested papers have cards of their own, so the applicant sees only what is still to come. */
-export function PapersAheadCard({ matter, intake }: Props): ReactNode {
-  const papers = unrequestedPapers(intake, matter.paperwork.paperRequests);
-  if (papers.length === 0 || !awaitsFiling(matter.status)) return null;
+export function PapersAheadCard({ matter }: Props): ReactNode {
+  const papers = unrequestedPapers(matter, matter.paperwork.paperRequests);
+  // The firm may be on record for a registration already, so the expert decides whether to ask.
+  const isCertain = matter.kind === 'application' || matter.kind === 'opposition';
+  if (!isCertain || papers.length === 0 || !awaitsFiling(matter.status)) return null;
   return (
     <SectionCard
       icon="documents-outline"

@@ -8,8 +8,9 @@ import { awaitsFiling } from '@mohar/domain/matters/status';
 import type { Filing } from '@mohar/domain/paperwork/filing';
 import { isShared } from '@mohar/domain/paperwork/papers';
 import { phrase } from '@mohar/domain/wording/phrase';
-import { sql } from 'kysely';
-import { statusIs } from '../matters/find-matter';
+import { type Expression, sql } from 'kysely';
+import { boughtWith } from '../matters/bought-together';
+import { matterIsUnderWay, statusIs } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 
 const RECENT_FILINGS = 50;
@@ -18,13 +19,22 @@ const RECENT_FILINGS = 50;
 export type Office = Pick<Filing['agent'], 'address' | 'state'>;
 
 /** This application, and the unfiled ones that its owners have with the same expert. */
-export async function findAuthorised({ db }: Work, matterId: string): Promise<Intake[]> {
+export function findAuthorised(work: Work, matterId: string): Promise<Intake[]> {
+  return findWithOthers(work, matterId, statusIs(awaitsFiling));
+}
+
+/** This application, and those that its owners ordered with it. */
+function findOrderedTogether(work: Work, matterId: string): Promise<Intake[]> {
+  return findWithOthers(work, matterId, sql`${boughtWith('own', 'matters')} and ${matterIsUnderWay}`);
+}
+
+async function findWithOthers({ db }: Work, matterId: string, isWanted: Expression<boolean>): Promise<Intake[]> {
   const matters = await db
     .selectFrom('matters as own')
     .innerJoin('matters', 'matters.userId', 'own.userId')
     .select(['matters.kind', 'matters.intake'])
     .where('own.id', '=', matterId)
-    .where(sql<boolean>`(matters.id = own.id or ${statusIs(awaitsFiling)})`)
+    .where(sql<boolean>`(matters.id = own.id or ${isWanted})`)
     .where(
       sql<boolean>`(matters.expert_id, matters."right", matters.kind, owners_key(matters.intake))
         = (own.expert_id, own."right", own.kind, owners_key(own.intake))`,
@@ -55,7 +65,8 @@ export async function findFiling(work: Work, matterId: string, { address, state 
   const intake = requireIntake(row, 'application');
   return {
     intake,
-    authorised: isShared(intake, 'authorisation') ? await findAuthorised(work, matterId) : null,
+    authorised: isShared(row, 'authorisation') ? await findAuthorised(work, matterId) : null,
+    orderedTogether: await findOrderedTogether(work, matterId),
     client: { phone: row.clientPhone, email: row.clientEmail },
     agent: { name, phone, email, credential: describeCredential(row), address, state },
     govFeePaise: row.govFeeInr ?? 0,

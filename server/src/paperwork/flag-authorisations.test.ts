@@ -16,8 +16,8 @@ test('an authorisation counts only while its expert has the matter, and both exp
   const assign = ({ id }) => admin.call(mattersApi.assign, { params, body: { expertId: id } });
   const told = async (person) => (await person.call(notificationsApi.list)).items.map(({ title }) => title);
   async function progress() {
-    const { intake, paperwork } = await read();
-    return progressOfPapers(intake, paperwork.paperRequests)[0].progress;
+    const detail = await read();
+    return progressOfPapers(detail, detail.paperwork.paperRequests)[0].progress;
   }
   async function getSigned(expert, meanwhile?) {
     await expert.call(paperworkApi.requestPapers, { params });

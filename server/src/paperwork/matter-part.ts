@@ -6,21 +6,19 @@ import { type ExpressionBuilder, type RawBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { MatterPart } from '../matters/screen-parts';
 import type { DB } from '../platform/tables';
-import { servesMatter } from './share-papers';
+import { coversRegistration, servesMatter } from './share-papers';
 
 export const namesFormerExpert = sql<boolean>`(
   paper = 'authorisation' and document_requests.status = 'fulfilled' and answered_for is distinct from matters.expert_id)`;
 
 export function paperRequestsOf(matter: ExpressionBuilder<DB, 'matters'>): RawBuilder<PaperRequest[]> {
-  return jsonArrayFrom(
-    matter
-      .selectFrom('documentRequests')
-      .select(['paper', sql<boolean>`document_requests.status = 'fulfilled'`.as('isAnswered')])
-      .select(namesFormerExpert.as('namesFormerExpert'))
-      .where(servesMatter)
-      .where('paper', 'is not', null)
-      .$narrowType<{ paper: string }>(),
-  );
+  const requests = matter
+    .selectFrom('documentRequests')
+    .select(['paper', sql<boolean>`document_requests.status = 'fulfilled'`.as('isAnswered')])
+    .select(namesFormerExpert.as('namesFormerExpert'))
+    .where('paper', 'is not', null)
+    .$narrowType<{ paper: string }>();
+  return jsonArrayFrom(requests.where(servesMatter).unionAll(requests.where(coversRegistration)));
 }
 
 export const selectPaperworkOnMatter: MatterPart<PaperworkOnMatter> = (matter) =>

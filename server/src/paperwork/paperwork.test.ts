@@ -64,8 +64,8 @@ describe('papers', () => {
     const { owner, expert, params, read } = await assignedMatter(server, { intake: STARTUP_IN_USE });
     const requestAll = () => expert.call(paperworkApi.requestPapers, { params });
     const progress = async () => {
-      const { intake, paperwork } = await read();
-      return progressOfPapers(intake, paperwork.paperRequests).map(({ progress }) => progress);
+      const detail = await read();
+      return progressOfPapers(detail, detail.paperwork.paperRequests).map(({ progress }) => progress);
     };
     await Promise.all([requestAll(), requestAll()]);
 
@@ -102,7 +102,7 @@ describe('papers', () => {
     expect(authorisation).toContain('the word mark “Kaapi Katte” in class 30');
     expect(authorisation).toContain('Asha Rao, Director For Kaapi Katte Foods Pvt Ltd');
     const affidavit = await printed(server, matter.owner, matter, 'affidavit');
-    expect(affidavit).toContain('first used the mark in India on 5 March 2021');
+    expect(affidavit).toContain('first used that mark in India on 5 March 2021');
     for (const paper of [authorisation, affidavit])
       expect(paper).toMatch(/^The space above is for the stamp/);
   });

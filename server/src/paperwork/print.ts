@@ -1,7 +1,7 @@
 import { may } from '@mohar/domain/access/permissions';
 import { notFound } from '@mohar/domain/contract/refusal';
 import { describeCredential } from '@mohar/domain/experts/contract';
-import { intakeOf } from '@mohar/domain/matters/intake-of';
+import { intakeOf, ownerOnRecord, requireIntake } from '@mohar/domain/matters/intake-of';
 import { describeNature } from '@mohar/domain/matters/wording';
 import type { Filing } from '@mohar/domain/paperwork/filing';
 import { isPaperToSign, type Printout } from '@mohar/domain/paperwork/papers';
@@ -15,7 +15,7 @@ import { renderPdf } from '../pdf/render-pdf';
 import type { Actor, Work } from '../platform/work';
 import { findFiling, type Office } from './find-filing';
 import { affidavit } from './printouts/affidavit';
-import { type Agent, authorisation, authorisationToOppose, changeOfAgent } from './printouts/authorisation';
+import { type Agent, authorisation, authorisationToMaintain, authorisationToOppose, changeOfAgent } from './printouts/authorisation';
 import { filingSheet } from './printouts/filing-sheet';
 import { noObjection } from './printouts/no-objection';
 import { type ReadDocument, representation } from './printouts/representation';
@@ -38,17 +38,32 @@ export interface Printer {
   files: FileStore;
 }
 
-/** For a matter that the firm did not apply for: an opposition, or an application that began elsewhere. */
+function nameRight(matter: Matter): string {
+  return `No. ${matter.registrationNo ?? matter.applicationNo}, “${matter.title}” (${describeNature(matter)})`;
+}
+
+/** For whatever is not an application that the firm made. */
 async function findOtherAuthorisation(work: Work, matter: Matter, office: Office): Promise<Wording | null> {
-  const { title, orderId, expertId, applicationNo } = matter;
-  const opposition = intakeOf(matter, 'opposition');
-  const expert =
-    (opposition || (!orderId && applicationNo)) && expertId && (await findExpert(work, expertId));
+  const { kind, orderId, expertId, applicationNo, parentId } = matter;
+  const expert = expertId && (await findExpert(work, expertId));
   if (!expert) return null;
   const agent: Agent = { ...expert, address: office.address, credential: describeCredential(expert) };
-  return opposition
-    ? authorisationToOppose(opposition, agent)
-    : changeOfAgent(`No. ${applicationNo}, “${title}” (${describeNature(matter)})`, agent);
+  if (kind === 'opposition') return authorisationToOppose(requireIntake(matter, kind), agent);
+  if (kind !== 'renewal' && kind !== 'maintenance')
+    return !orderId && applicationNo ? changeOfAgent(nameRight(matter), agent) : null;
+  const registration = await findMatter(work, parentId);
+  const change = intakeOf(matter, 'maintenance')?.change;
+  const purpose = change ? `Recording a new ${change === 'owner' ? 'owner' : 'name or address'} for` : 'Renewal of';
+  const owner = ownerOnRecord(matter) ?? ownerOnRecord(registration);
+  return authorisationToMaintain(`${purpose} ${nameRight(registration)}`, owner, agent);
+}
+
+function findMatter({ db }: Work, matterId: string | null): Promise<Matter> {
+  return db
+    .selectFrom('matters')
+    .selectAll()
+    .where('id', '=', matterId)
+    .executeTakeFirstOrThrow(() => notFound('paper'));
 }
 
 async function findWording(
@@ -57,11 +72,7 @@ async function findWording(
   printout: Printout,
   { office, files }: Printer,
 ): Promise<Wording & { footer: string }> {
-  const matter = await work.db
-    .selectFrom('matters')
-    .selectAll()
-    .where('id', '=', matterId)
-    .executeTakeFirstOrThrow(() => notFound('paper'));
+  const matter = await findMatter(work, matterId);
   const read: ReadDocument = async (documentId) => {
     const [document] = await findOwnDocuments(work, matter.userId, [documentId]);
     if (!document) throw notFound('document');

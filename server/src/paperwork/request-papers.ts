@@ -1,16 +1,16 @@
 import { notFound } from '@mohar/domain/contract/refusal';
 import { stateName } from '@mohar/domain/india/states';
 import { homeStateOf, ownersOf } from '@mohar/domain/intake/owner';
+import { ownerOnRecord } from '@mohar/domain/matters/intake-of';
 import {
   isShared,
-  type PapersIntake,
-  papersIntakeOf,
+  papersNeededBy,
   unrequestedPapers,
 } from '@mohar/domain/paperwork/papers';
 import { sentences } from '@mohar/domain/wording/compose';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
-import { lockMatterFor } from '../matters/find-matter';
+import { lockMatterFor, type Matter } from '../matters/find-matter';
 import { type Actor, inTransaction, takeLock, type Work } from '../platform/work';
 import { raiseRequests } from '../requests/raise-requests';
 import { findAuthorised, type Office } from './find-filing';
@@ -19,12 +19,13 @@ import { findStampValue } from './stamps';
 
 async function explainAuthorisation(
   work: Work,
-  matterId: string,
-  intake: PapersIntake,
+  matter: Matter,
   office: Office,
 ): Promise<Phrase> {
-  const authorised = isShared(intake, 'authorisation') ? await findAuthorised(work, matterId) : null;
-  const state = homeStateOf(intake, office.state);
+  const owner = ownerOnRecord(matter);
+  if (!owner) return phrase('paperwork.paper.authorisation.note');
+  const authorised = isShared(matter, 'authorisation') ? await findAuthorised(work, matter.id) : null;
+  const state = homeStateOf(owner, office.state);
   const value = await findStampValue(work, state);
   return sentences(
     value
@@ -32,7 +33,7 @@ async function explainAuthorisation(
       : phrase('paperwork.paper.authorisation.note'),
     authorised &&
       phrase('paperwork.authorisation.general', {
-        owners: ownersOf(intake).length,
+        owners: ownersOf(owner).length,
         count: authorised.length,
       }),
   );
@@ -41,8 +42,7 @@ async function explainAuthorisation(
 export function requestPapers(work: Work, expert: Actor, matterId: string, office: Office): Promise<void> {
   return inTransaction(work, async (work) => {
     const matter = await lockMatterFor(work, expert.id, matterId);
-    const intake = papersIntakeOf(matter);
-    if (!intake) throw notFound('application');
+    if (papersNeededBy(matter).length === 0) throw notFound('application');
     // Or two of one client's applications could each ask for the paper that serves both.
     await takeLock(work, `papers ${matter.userId}`);
     const { requests, owners } = await work.db
@@ -50,14 +50,14 @@ export function requestPapers(work: Work, expert: Actor, matterId: string, offic
       .select((row) => [paperRequestsOf(row).as('requests'), sql<string>`owners_key(intake)`.as('owners')])
       .where('id', '=', matterId)
       .executeTakeFirstOrThrow();
-    const papers = unrequestedPapers(intake, requests);
+    const papers = unrequestedPapers(matter, requests);
     if (papers.length === 0) return;
-    const howToSign = await explainAuthorisation(work, matterId, intake, office);
+    const howToSign = await explainAuthorisation(work, matter, office);
     const wanted = papers.map((paper) => ({
       paper,
       label: phrase(`paperwork.paper.${paper}`),
       note: paper === 'authorisation' ? howToSign : phrase(`paperwork.paper.${paper}.note`),
-      servesOwners: isShared(intake, paper) ? owners : null,
+      servesOwners: isShared(matter, paper) ? owners : null,
     }));
     await raiseRequests(work, expert, matterId, wanted);
   });

@@ -1,11 +1,14 @@
 import { mattersApi } from '@mohar/domain/matters/contract';
+import { overviewApi } from '@mohar/domain/overview/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { progressOfPapers } from '@mohar/domain/paperwork/papers';
 import { requestsApi } from '@mohar/domain/requests/contract';
 import { download, samplePdf, upload } from '@mohar/test/support/documents';
-import { CO_FOUNDER } from '@mohar/test/support/intakes';
+import { CO_FOUNDER, SAMPLE_OWNER } from '@mohar/test/support/intakes';
 import { assignedMatter } from '@mohar/test/support/matters';
+import { buy } from '@mohar/test/support/orders';
 import { printed } from '@mohar/test/support/paperwork';
+import { buyRenewal, outsideRegistration } from '@mohar/test/support/renewals';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { expect, test } from 'vitest';
 
@@ -15,8 +18,8 @@ const askFor = ({ expert, params }) => expert.call(paperworkApi.requestPapers, {
 const another = ({ owner, expert }, intake = {}) => assignedMatter(server, { owner, expert, intake });
 
 async function authorisationOf(matter) {
-  const { intake, paperwork } = await matter.read();
-  return progressOfPapers(intake, paperwork.paperRequests)[0]?.progress;
+  const detail = await matter.read();
+  return progressOfPapers(detail, detail.paperwork.paperRequests)[0]?.progress;
 }
 
 async function sign(matter) {
@@ -44,7 +47,53 @@ test('one authorisation names both applications, is asked for once, and leaves b
   expect((await second.read()).requests.documents).toEqual([]);
 });
 
-test('it serves later marks of the same owners with the same expert, and no others', async () => {
+test('the marks in use of one order share an affidavit and its proof, which serve no other mark', async () => {
+  const used = (firstUsedOn, niceClass) => ({ markText: 'Kaapi Katte', use: 'in_use', firstUsedOn, niceClass });
+  const first = await assignedMatter(server, { intake: used('2020-03-15', 30) });
+  const [second, proposed] = [await another(first, used('2022-06-01', 43)), await another(first, { markText: 'Kaapi Katte', niceClass: 35 })];
+  for (const matter of [first, second, proposed]) await askFor(matter);
+  expect((await second.read()).requests.open).toEqual([]);
+  const sworn = (await printed(server, first.owner, first, 'affidavit')).replace(/\s+/g, ' ');
+  expect(sworn).toMatch(/class 30.*15 March 2020.*class 43.*1 June 2022/);
+  expect(sworn).not.toContain('class 35');
+
+  for (let paper = 0; paper < 3; paper++) await sign(first);
+  const otherBrand = await another(first, { ...used('2021-01-04', 29), markText: 'Ragi Rani' });
+  const held = [second, proposed, otherBrand].map(async ({ read }) => (await read()).requests.documents.length);
+  expect(await Promise.all(held)).toEqual([3, 1, 1]);
+  await askFor(otherBrand);
+  expect((await otherBrand.read()).requests.open).toMatchObject([{ paper: 'affidavit' }, { paper: 'proof_of_use' }]);
+});
+
+test('a renewal or change gets an authorisation, unless the same owner has given one for that mark', async () => {
+  const mark = await assignedMatter(server);
+  const { owner, expert, admin } = mark;
+  await sign(mark);
+  await mark.move('filed', { applicationNo: '5770001' });
+  await mark.move('registered', { registrationNo: '5770001', registeredOn: (await mark.read()).today });
+  async function assigned({ matterId }) {
+    const params = { matterId };
+    await admin.call(mattersApi.assign, { params, body: { expertId: expert.id } });
+    return { id: matterId, params, expert, read: () => owner.call(overviewApi.matter, { params }) };
+  }
+  const change = (variant, details) =>
+    buy(server, owner, { grants: 'maintenance', variant }, { ...SAMPLE_OWNER, applicantType: 'individual', registrationId: mark.id, change: variant, ...details }).then(assigned);
+
+  expect(await authorisationOf(await change('name_or_address', { address: '4 Lake Road' }))).toBe('received');
+  const elsewhere = await outsideRegistration(server, { owner });
+  const renewal = await assigned(await buyRenewal(server, elsewhere));
+  const sale = await change('owner', { ownerName: 'Beta Foods' });
+  for (const [matter, words] of [
+    [renewal, new RegExp(`Renewal of No. ${elsewhere.body.registrationNo}`)],
+    [sale, /Beta Foods.*a new owner for No. 5770001/s],
+  ] as const) {
+    await askFor(matter);
+    expect(await authorisationOf(matter)).toBe('requested');
+    expect(await printed(server, owner, matter, 'authorisation')).toMatch(words);
+  }
+});
+
+test('an authorisation serves later marks of the same owners with the same expert, and no others', async () => {
   const first = await assignedMatter(server);
   await sign(first);
   expect(await authorisationOf(await another(first, { ownerName: 'ASHA RAO' }))).toBe('received');

@@ -1,3 +1,4 @@
+import { USE_PAPERS } from '@mohar/domain/paperwork/papers';
 import { sql } from 'kysely';
 import { attachDocument, isOnDocket } from '../matters/attach-document';
 import { markMatterStale } from '../matters/change-matter';
@@ -8,11 +9,17 @@ import type { Assignment } from '../threads/threads';
 
 // A paper about the owners is asked for on one application. Once sent, it is attached to each that it serves.
 
-/** For rows of `matters` and `document_requests`: the paper was asked of the same owners, for the same office. */
+/**
+ * For rows of `matters` and `document_requests`: the paper was asked of the same owners, for the same office. One
+ * about use serves only the marks in use that had been ordered with its own by then.
+ */
 const isOfSameOwners = sql<boolean>`(serves_owners = owners_key(matters.intake) and matters.kind = 'application' and exists (
   select from matters as holder
   where holder.id = document_requests.matter_id and (holder.user_id, holder."right") = (matters.user_id, matters."right")
-    and (document_requests.status = 'fulfilled' or holder.expert_id = matters.expert_id)))`;
+    and (document_requests.status = 'fulfilled' or holder.expert_id = matters.expert_id)
+    and (document_requests.paper not in (${sql.join(USE_PAPERS.map(sql.lit))}) or (matters.intake ->> 'use' = 'in_use'
+      and matters.created_at <= document_requests.raised_at
+      and coalesce(holder.lead_id, holder.id) = coalesce(matters.lead_id, matters.id)))))`;
 
 /** For the same rows: the request counts as this matter's. A paper signed by owners since replaced does not. */
 export const servesMatter = sql<boolean>`(document_requests.status <> 'cancelled' and (
@@ -20,6 +27,14 @@ export const servesMatter = sql<boolean>`(document_requests.status <> 'cancelled
   or (${isOfSameOwners} and (document_requests.status = 'open' or exists (
     select from matter_documents as attached
     where (attached.matter_id, attached.document_id) = (matters.id, document_requests.document_id))))))`;
+
+/** For the same rows: the authorisation given for an application also covers its renewals, but binds no later owner. */
+export const coversRegistration = sql<boolean>`(document_requests.paper = 'authorisation' and document_requests.status = 'fulfilled'
+  and matters.kind in ('renewal', 'maintenance')
+  and not exists (
+    select from matters as sale
+    where sale.parent_id = matters.parent_id and sale.intake ->> 'change' = 'owner' and sale.status <> 'abandoned')
+  and document_requests.document_id in (select document_id from matter_documents where matter_id = matters.parent_id))`;
 
 /** For a row of `matter_documents`. The wrong file may have been sent, such as the logo itself. */
 const isUsedOtherwise = sql<boolean>`(${isOnDocket}

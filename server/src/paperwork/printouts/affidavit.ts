@@ -6,8 +6,11 @@ import { describeMark } from '@mohar/domain/paperwork/sheets/trademark';
 import { BLANK } from '../../pdf/blocks';
 import { ownerSignature, type Wording } from './wording';
 
-export function affidavit({ intake, agent }: Filing): Wording | null {
-  if (intake.type !== 'trademark' || !intake.firstUsedOn) return null;
+export function affidavit({ intake, agent, orderedTogether }: Filing): Wording | null {
+  const marks = orderedTogether.flatMap((mark) =>
+    mark.type === 'trademark' && mark.firstUsedOn ? { ...mark, firstUsedOn: mark.firstUsedOn } : [],
+  );
+  if (intake.type !== 'trademark' || marks.length === 0) return null;
   const deponent = isOrganisation(intake.applicantType)
     ? `${intake.signatory ?? BLANK}, authorised to speak for the applicant, ${intake.ownerName}`
     : `${intake.ownerName}, the applicant`;
@@ -28,15 +31,17 @@ export function affidavit({ intake, agent }: Filing): Wording | null {
       {
         kind: 'clauses',
         items: [
-          `The applicant is${proprietor} of ${describeMark(intake)}, and seeks to register it for these goods or services:\n${intake.description}`,
-          `The applicant first used the mark in India on ${formatDay(intake.firstUsedOn, 'D MMMM YYYY')}, and has used it for all of those goods or services without a break since then.`,
+          ...marks.flatMap((mark) => [
+`The applicant is${proprietor} of ${describeMark(mark)}, and seeks to register it for these goods or services:\n${mark.description}`,
+          `The applicant first used that mark in India on ${formatDay(mark.firstUsedOn, 'D MMMM YYYY')}, and has used it for all of those goods or services without a break since then.`,
+]),
           "The documents filed with this affidavit are true copies from the applicant's records, and show that use.",
         ],
       },
       {
         kind: 'attestation',
         title: 'Verification',
-        statement: `What this affidavit states about ${describeMark(intake)} is true to my own knowledge and to the applicant's records, and I have concealed nothing material.`,
+        statement: `What this affidavit states about ${marks.length > 1 ? 'each mark that it names' : marks.map(describeMark).join()} is true to my own knowledge and to the applicant's records, and I have concealed nothing material.`,
         panels: [
           { title: 'Affirmed before me', lines: ["Notary's signature and seal"] },
           ownerSignature('Signature of the deponent', intake),

@@ -60,10 +60,7 @@ export function authorisation({ intake, agent, authorised }: Filing): Wording {
       {
         kind: 'facts',
         facts: [
-          ...owners.map((owner, index) => ({
-            label: isJoint ? `Applicant ${index + 1}` : 'Applicant',
-            value: `${owner.ownerName}\n${postalAddressOf(owner)}`,
-          })),
+          ...applicantFacts(owners),
           ...agentFacts(agent),
           { label: purposes.length > 1 ? 'Applications' : 'Application', value: purposes.join('\n') },
         ],
@@ -81,28 +78,39 @@ export function authorisation({ intake, agent, authorised }: Filing): Wording {
   };
 }
 
-/** For an application that began elsewhere. Mohar does not know the applicant as the register has them. */
-export function changeOfAgent(application: string, agent: Agent): Wording {
-  const facts = [
-    { label: 'Applicant', value: `Name: ${BLANK}\nAddress: ${BLANK}` },
-    ...agentFacts(agent),
-    { label: 'Application', value: application },
-  ];
+/** Without an owner, whom Mohar may not know as the register has them, those lines are filled in by hand. */
+function singleAuthorisation(subtitle: string, application: string, owner: KnownOwner | null, agent: Agent): Wording {
+  const scope = 'the application that it names';
+  const applicants = owner
+    ? applicantFacts(ownersOf(owner))
+    : [{ label: 'Applicant', value: `Name: ${BLANK}\nAddress: ${BLANK}` }];
+  const byHand: Block = {
+    kind: 'attestation',
+    title: 'Execution',
+    statement: `The applicant gives this authorisation to ${agent.name}, for ${scope}.`,
+    panels: [{ title: 'Signature of the applicant', lines: [`Name and post: ${BLANK}`] }],
+  };
   return {
     title: 'Authorisation of an agent',
-    subtitle: 'In place of the agent on record',
+    subtitle,
     head: 'stamp',
     blocks: [
-      { kind: 'facts', facts },
+      { kind: 'facts', facts: [...applicants, ...agentFacts(agent), { label: 'Application', value: application }] },
       { kind: 'clauses', items: FOR_ONE_APPLICATION },
-      {
-        kind: 'attestation',
-        title: 'Execution',
-        statement: `The applicant gives this authorisation to ${agent.name}, for the application that it names.`,
-        panels: [{ title: 'Signature of the applicant', lines: [`Name and post: ${BLANK}`] }],
-      },
+      // An order for a change does not always say whether the owner is a person or an organisation.
+      ...(owner?.applicantType ? executions(ownersOf(owner), agent.name, scope) : [byHand]),
     ],
   };
+}
+
+/** For an application that began elsewhere. */
+export function changeOfAgent(application: string, agent: Agent): Wording {
+  return singleAuthorisation('In place of the agent on record', application, null, agent);
+}
+
+/** For a renewal, or a change to the register. */
+export function authorisationToMaintain(request: string, owner: KnownOwner | null, agent: Agent): Wording {
+  return singleAuthorisation('For a right that is on the register', request, owner, agent);
 }
 
 export function authorisationToOppose(intake: OppositionIntake, agent: Agent): Wording {
@@ -130,6 +138,13 @@ export function authorisationToOppose(intake: OppositionIntake, agent: Agent): W
       },
     ],
   };
+}
+
+function applicantFacts(owners: KnownOwner[]): { label: string; value: string }[] {
+  return owners.map((owner, index) => ({
+    label: owners.length > 1 ? `Applicant ${index + 1}` : 'Applicant',
+    value: `${owner.ownerName}\n${postalAddressOf(owner)}`,
+  }));
 }
 
 function agentFacts(agent: Agent): { label: string; value: string }[] {
