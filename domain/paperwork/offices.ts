@@ -25,7 +25,9 @@ export function trademarkOfficeFor(state: IndianState): string {
 /** Null when the words name none, as for the division that handles international applications. */
 export function trademarkOfficeIn(words: string): string | null {
   const joined = words.replaceAll(' ', '').toLowerCase();
-  return [...Object.keys(TERRITORIES), 'Kolkata'].find((office) => joined.includes(office.toLowerCase())) ?? null;
+  return (
+    [...Object.keys(TERRITORIES), 'Kolkata'].find((office) => joined.includes(office.toLowerCase())) ?? null
+  );
 }
 
 /** The Patent Office has the same territories, but no branch at Ahmedabad. */

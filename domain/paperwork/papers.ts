@@ -23,7 +23,10 @@ export const USE_PAPERS: readonly Paper[] = ['affidavit', 'proof_of_use'];
 
 export function isShared(matter: MatterWithIntake, paper: Paper): boolean {
   const intake = intakeOf(matter, 'application');
-  return Boolean(intake && RIGHTS[intake.type].application.sharesPapers) && [...OWNERS_PAPERS, ...USE_PAPERS].includes(paper);
+  return (
+    Boolean(intake && RIGHTS[intake.type].application.sharesPapers) &&
+    [...OWNERS_PAPERS, ...USE_PAPERS].includes(paper)
+  );
 }
 
 /** Mohar fills these in, to be signed and scanned. */

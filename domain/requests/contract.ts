@@ -52,8 +52,9 @@ export const requestsApi = {
   answer: endpoint({
     method: 'POST',
     path: '/matters/:matterId/requests/:requestId/answer',
-    summary: 'Fulfil a request with a document from the vault, and any further pages of it',
-    roles: WHO_MAY.instruct,
+    summary:
+      'Fulfil a request with a document from the vault, and any further pages of it. Staff can add one that reached them another way',
+    roles: WHO_MAY.followWork,
     params: requestParams,
     body: shape({
       documentId: id(),

@@ -2,7 +2,7 @@ import type { inboxApi, InboxPile, Proposal } from '@mohar/domain/inbox/contract
 import { MAX_PAPERS_AT_ONCE } from '@mohar/domain/inbox/limits';
 import { say } from '@mohar/domain/wording/phrase';
 import { useRef, useState } from 'react';
-import { messageOf } from '@/lib/api/errors';
+import { messageOf, OfflineError } from '@/lib/api/errors';
 import type { PickedFile } from '@/lib/files/pickedFile';
 import { docketProposals, inboxService, sendPaper, type Tally } from '@/services/inboxApi';
 import {
@@ -45,6 +45,8 @@ export interface PaperSender {
   sending: number;
   /** A line for each file that was not added. */
   faults: string[];
+  /** Files that the connection failed, which can be sent again. */
+  cutOff: PickedFile[];
 }
 
 /** Sends files one after another, so that a weak connection finishes some of them. */
@@ -53,6 +55,7 @@ export function usePaperSender(): PaperSender {
   const queue = useRef<PickedFile[]>([]);
   const [sending, setSending] = useState(0);
   const [faults, setFaults] = useState<string[]>([]);
+  const [cutOff, setCutOff] = useState<PickedFile[]>([]);
   const report = (name: string, fault: string): void =>
     setFaults((earlier) => [...earlier, say('inbox.fileFault', { name, fault })]);
 
@@ -65,7 +68,10 @@ export function usePaperSender(): PaperSender {
         for (const name of skipped) report(name, say('inbox.notAPaper'));
         if (repeats > 0) report(file.name, say('inbox.alreadyHere', { count: repeats }));
       },
-      (error: unknown) => report(file.name, messageOf(error)),
+      (error: unknown) =>
+        error instanceof OfflineError
+          ? setCutOff((earlier) => [...earlier, file])
+          : report(file.name, messageOf(error)),
     );
     queue.current.shift();
     return sendNext();
@@ -75,10 +81,11 @@ export function usePaperSender(): PaperSender {
     if (queue.current.length >= MAX_PAPERS_AT_ONCE)
       return report(file.name, say('inbox.tooManyFiles', { most: MAX_PAPERS_AT_ONCE }));
     setSending(queue.current.push(file));
+    setCutOff((earlier) => earlier.filter((other) => other !== file));
     if (queue.current.length > 1) return;
     setFaults([]);
     void sendNext();
   }
 
-  return { send, sending, faults };
+  return { send, sending, faults, cutOff };
 }

@@ -1,6 +1,7 @@
 import type { requestsApi } from '@mohar/domain/requests/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { requestsService } from '@/services/requestsApi';
+import { useIsStaff } from './useAccess';
 import { type ApiMutation, type PagedQuery, useApiMutation, usePagedQuery } from './useApi';
 
 type Api = typeof requestsApi;
@@ -12,7 +13,8 @@ export function useRaiseRequest(): ApiMutation<Api['raise']> {
 }
 
 export function useAnswerRequest(): ApiMutation<Api['answer']> {
-  return useApiMutation(requestsService.answer, { invalidates, success: say('requests.answer.done') });
+  const success = say(useIsStaff() ? 'requests.received' : 'requests.answer.done');
+  return useApiMutation(requestsService.answer, { invalidates, success });
 }
 
 export function useRejectAnswer(): ApiMutation<Api['reject']> {

@@ -38,7 +38,8 @@ function show(type: ToastKind, title: string, message?: string, onOpen?: () => v
 }
 
 export const toast = {
-  success: (title: string, message?: string): void => show('success', title, message),
+  success: (title: string, message?: string, onPress?: () => void): void =>
+    show('success', title, message, onPress),
   info: (title: string, message?: string): void => show('info', title, message),
   error: (errorOrText: unknown, message?: string): void => show('error', messageOf(errorOrText), message),
   notification: (title: string, message: string, onOpen: () => void): void =>

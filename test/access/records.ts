@@ -60,9 +60,10 @@ export async function householdOf(server: TestServer, applicant: Person, expert:
   const requestId = await idOf('documentRequests', params);
   const documentId = await idOf('documents', { userId, name: `${word}.pdf` });
   const answered = await expert.call(requestsApi.raise, { params, body: { label: `${word}'s deed` } });
+  const { id: answerId } = await upload(applicant);
   await applicant.call(requestsApi.answer, {
     params: { matterId, requestId: answered.id },
-    body: { documentId: (await upload(applicant)).id },
+    body: { documentId: answerId },
   });
   await server.db
     .updateTable('documentRequests')
@@ -176,6 +177,7 @@ export async function householdOf(server: TestServer, applicant: Person, expert:
     ownLogoId: (await upload(applicant, samplePng())).id,
     requestId,
     answeredRequestId: answered.id,
+    answerId,
     amendmentId: await idOf('amendments', params),
     reportId: await idOf('nameReports', { userId }),
     noteId: await idOf('privateNotes', { matterId, authorId: expert.id }),

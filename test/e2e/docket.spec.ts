@@ -79,7 +79,7 @@ test('the console orders, filters, searches and exports, and keeps a private not
 
   const page = await openAs(expert, '/console');
   const rows = button(page, /Trademark · Class 30/);
-  await expect(rows).toHaveText([/=Monsoon.*2 days overdue/, /Tiffin Tales.*Waiting 3 days/, /Kaapi Katte/]);
+  await expect(rows).toHaveText([/=Monsoon.*2 days overdue/, /Tiffin Tales.*Paid 3 days/, /Kaapi Katte/]);
   await expectAccessible(page);
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -39,16 +39,17 @@ test('journey 17: a firm imports 1,800 marks, finds this week’s work, invites 
   await button(desk, 'Add 1,800 matters').click({ timeout: 30_000 });
   await expect(desk.getByText('docket.xlsx is imported')).toBeVisible({ timeout: 30_000 });
   await button(desk, 'See the clients').click();
-  await expect(desk.getByText(/^300 clients have not been invited/)).toBeVisible({ timeout: 30_000 });
+  await desk.getByRole('tab', { name: 'Not invited (300)' }).click({ timeout: 30_000 });
+  await expect(button(desk, 'Invite 300 clients')).toBeVisible();
   await server.sweep();
   expect(server.inbox.messages.filter(({ to }) => to.startsWith('+916100000'))).toEqual([]);
 
   const paralegal = await openAs(await paralegalOf(server, meera), '/deadlines');
-  await paralegal.getByRole('radio', { name: /^This week/ }).click();
+  await paralegal.getByRole('tab', { name: 'Next 7 days' }).click();
   await expect(paralegal.getByText(/ Mark \d+/)).toHaveText([/Rao Mark 1\b/]);
 
   const { name, phone } = sheetClient(0);
-  await desk.getByLabel('Search by client, mark, number or reference').fill(name);
+  await desk.getByLabel('Name, mark or number').fill(name);
   await button(desk, RegExp(name)).click();
   await button(desk, 'Invite to Mohar').click();
   await button(desk, 'Invite').click();

@@ -118,6 +118,16 @@ test('an expert gives a task and arranges cover, and a paralegal works the docke
   const paralegal = await openAs(dev, '/tasks');
   await paralegal.getByRole('checkbox', { name: 'Number the exhibits' }).click();
   await expect(shown(expert, 'For Dev Nair, from Meera Iyer')).toHaveCount(0);
+  await button(paralegal, /^The task is done/).click();
+  await press(expert, 'Change task');
+  await press(paralegal, 'Change task');
+  await field(paralegal, 'What is to be done').fill('Number and bind the exhibits');
+  await press(paralegal, 'Save task');
+  await expect(expert.getByText('Number and bind the exhibits')).toBeAttached();
+  await field(expert, 'Due on').fill(inDays(2));
+  await press(expert, 'Save task');
+  await expect(shown(paralegal, /^Due on \d/)).toBeVisible();
+  await expect(paralegal.getByRole('checkbox', { name: 'Number and bind the exhibits' })).toBeVisible();
 
   await expert.goto('/team');
   await press(expert, 'Arrange cover');
@@ -130,7 +140,7 @@ test('an expert gives a task and arranges cover, and a paralegal works the docke
 
   await paralegal.goto('/deadlines');
   await expect(shown(paralegal, 'File evidence')).toBeVisible();
-  await choose(paralegal, 'This week');
+  await paralegal.getByRole('tab', { name: 'Next 7 days' }).click();
   await expect(shown(paralegal, 'File evidence')).toHaveCount(0);
   await expect(shown(paralegal, 'Send samples')).toBeVisible();
   await matter.admin.call(staffApi.leaveTeam, { params: { expertId: matter.expert.id, personId: dev.id } });

@@ -1,5 +1,8 @@
+import type { Client } from '@mohar/domain/clients/contract';
+import { formatMobileNumber } from '@mohar/domain/india/phone';
 import { registrationDetails } from '@mohar/domain/renewals/registration';
 import { say } from '@mohar/domain/wording/phrase';
+import * as Linking from 'expo-linking';
 import { type ReactNode, useState } from 'react';
 import { ClientHeading } from '@/components/clients/ClientHeading';
 import { ClientInvitation } from '@/components/clients/Invitations';
@@ -10,6 +13,32 @@ import { ReportButton } from '@/components/portfolio/ReportButton';
 import { RegistrationFields } from '@/components/renewals/RegistrationFields';
 import { useAddClientMatter, useClient, useClientMatters } from '@/hooks/useClients';
 import type { ScreenProps } from '@/lib/navigation/screens';
+
+function WaysToReach({ phone, email }: Client): ReactNode {
+  if (!phone && !email) return null;
+  return (
+    <Row gap="xs" wrap>
+      {phone ? (
+        <Button
+          label={formatMobileNumber(phone)}
+          icon="call-outline"
+          variant="text"
+          compact
+          onPress={() => Linking.openURL(`tel:${phone}`)}
+        />
+      ) : null}
+      {email ? (
+        <Button
+          label={email}
+          icon="mail-outline"
+          variant="text"
+          compact
+          onPress={() => Linking.openURL(`mailto:${email}`)}
+        />
+      ) : null}
+    </Row>
+  );
+}
 
 export default function ClientScreen({ route: { params } }: ScreenProps<'Client'>): ReactNode {
   const { clientId } = params;
@@ -26,6 +55,7 @@ export default function ClientScreen({ route: { params } }: ScreenProps<'Client'
           client && (
             <Stack>
               <ClientHeading client={client} />
+              <WaysToReach {...client} />
               {client.standing !== 'joined' && <ClientInvitation client={client} />}
             </Stack>
           )

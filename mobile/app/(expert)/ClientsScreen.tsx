@@ -3,8 +3,8 @@ import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
 import { ClientHeading } from '@/components/clients/ClientHeading';
 import { ClientSheet } from '@/components/clients/ClientSheet';
-import { InviteAllNotice } from '@/components/clients/Invitations';
-import { Button, Card, CountedTabs, ListScreen, Row, SearchBar } from '@/components/common';
+import { InviteAllButton } from '@/components/clients/Invitations';
+import { AppText, Button, Card, CountedTabs, ListScreen, Row, SearchBar } from '@/components/common';
 import { useClients } from '@/hooks/useClients';
 import { useResponsive } from '@/hooks/useResponsive';
 import { navigate } from '@/lib/navigation/navigate';
@@ -36,6 +36,7 @@ export default function ClientsScreen(): ReactNode {
       <Button
         label={say('clients.import')}
         icon="cloud-upload-outline"
+        variant={hasChoices ? 'outlined' : 'primary'}
         compact
         onPress={() => navigate('ImportClients')}
       />
@@ -67,14 +68,25 @@ export default function ClientsScreen(): ReactNode {
         }
         header={
           <>
-            {!(isDesktop && hasChoices) && waysToAdd}
             {hasChoices && (
               <SearchBar label={say('clients.search')} value={search} onSearch={setSearch}>
                 {isDesktop && waysToAdd}
               </SearchBar>
             )}
-            {!search && counts && counts.invitable > 0 && <InviteAllNotice count={counts.invitable} />}
+            {standing === 'uninvited' ? (
+              <AppText variant="small" color="body">
+                {say('clients.inviteAll.notice')}
+              </AppText>
+            ) : (
+              !(isDesktop && hasChoices) && waysToAdd
+            )}
           </>
+        }
+        footer={
+          standing === 'uninvited' &&
+          !search &&
+          counts &&
+          counts.invitable > 0 && <InviteAllButton count={counts.invitable} />
         }
         empty={{
           icon: isFiltered ? 'search-outline' : 'people-outline',

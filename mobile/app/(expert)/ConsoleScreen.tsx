@@ -40,7 +40,7 @@ export default function ConsoleScreen({ route, navigation }: ScreenProps<'Consol
             value,
             label: VIEWS[value].label,
             count: counts.data?.[value],
-          }))}
+          })).filter(({ value, count }) => count !== 0 || value === view || value === 'queue')}
           value={view}
           onChange={(value) => navigation.setParams({ view: value })}
         />

@@ -2,8 +2,7 @@ import { formatDay } from '@mohar/domain/india/dates';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
 import { ListScreen } from '@/components/common';
-import { DocketCard } from '@/components/docket/DocketCard';
-import { HearingFacts } from '@/components/docket/HearingFacts';
+import { HearingCard } from '@/components/docket/HearingCard';
 import { useHearings } from '@/hooks/useDocket';
 import { useDocketDay } from '@/hooks/useDocketDay';
 
@@ -14,7 +13,6 @@ export default function HearingsScreen(): ReactNode {
     <ListScreen
       title={say('story.hearings.title')}
       subtitle={say('story.hearings.subtitle')}
-      columns={1}
       query={hearings}
       groupOf={({ dueOn }) => {
         const day = formatDay(dueOn, 'dddd D MMMM YYYY');
@@ -25,11 +23,7 @@ export default function HearingsScreen(): ReactNode {
         title: say('story.hearings.empty'),
         message: say('story.hearings.emptyHint'),
       }}
-      renderItem={(hearing) => (
-        <DocketCard entry={hearing} today={today}>
-          <HearingFacts details={hearing.details} />
-        </DocketCard>
-      )}
+      renderItem={(hearing) => <HearingCard hearing={hearing} today={today} />}
     />
   );
 }

@@ -33,11 +33,20 @@ export default function InboxScreen(): ReactNode {
     };
     if (count > 0 && !(await confirm(question))) return;
     const tally = await docket.mutateAsync(sure, { onError: inbox.refetch });
+    if (!Object.values(tally).some(Boolean)) return toast.info(say('inbox.docketedMeanwhile'));
     toast[tally.left > 0 ? 'info' : 'success'](say('inbox.docketed', tally));
   }
 
   return (
-    <DropZone prompt={say('inbox.dropHere')} multiple onDrop={sender.send} style={styles.fill}>
+    <DropZone
+      prompt={say('inbox.dropHere')}
+      multiple
+      onDrop={(file) => {
+        setPile('waiting');
+        sender.send(file);
+      }}
+      style={styles.fill}
+    >
       <View style={styles.panes}>
         <View style={styles.fill}>
           <Screen
@@ -70,7 +79,7 @@ export default function InboxScreen(): ReactNode {
               )
             }
           >
-            {!(open && isDesktop) && <AddPapers sender={sender} beingRead={beingRead} />}
+            {isWaiting && !(open && isDesktop) && <AddPapers sender={sender} beingRead={beingRead} />}
             <QueryState query={inbox}>
               {() =>
                 inbox.items.length > 0 ? (

@@ -1,8 +1,10 @@
 import { TASK_VIEWS, type TaskView } from '@mohar/domain/teams/tasks-contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card, CountedTabs, Divider, ListRow, ListScreen } from '@/components/common';
 import { TaskRow } from '@/components/team/TaskRow';
+import { space } from '@/constants/layout';
 import { useDocketDay } from '@/hooks/useDocketDay';
 import { useTasks } from '@/hooks/useTeam';
 import { navigate } from '@/lib/navigation/navigate';
@@ -20,9 +22,7 @@ export default function TasksScreen(): ReactNode {
     <ListScreen
       title={say('teams.tasks.title')}
       subtitle={say('teams.tasks.subtitle')}
-      header={
-        <CountedTabs label={say('teams.tasks.title')} options={views} value={view} onChange={setView} />
-      }
+      tabs={<CountedTabs label={say('teams.tasks.title')} options={views} value={view} onChange={setView} />}
       query={tasks}
       empty={{
         icon: 'checkbox-outline',
@@ -30,18 +30,23 @@ export default function TasksScreen(): ReactNode {
         message: say('teams.tasks.howToGive'),
       }}
       renderItem={(task) => (
-        <Card>
+        <Card style={styles.card}>
+          <View style={styles.task}>
+            <TaskRow task={task} today={today} />
+          </View>
+          <Divider />
           <ListRow
-            icon="briefcase-outline"
-            tone="violet"
             title={task.matter.title}
             hint={task.matter.clientName}
             onPress={() => navigate('Matter', { matterId: task.matter.id })}
           />
-          <Divider />
-          <TaskRow task={task} today={today} />
         </Card>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, paddingTop: space.md, paddingBottom: space.xs },
+  task: { flexGrow: 1, paddingBottom: space.md },
+});

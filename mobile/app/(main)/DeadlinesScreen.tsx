@@ -2,10 +2,10 @@ import type { DocketFilters } from '@mohar/domain/docket/filters';
 import { periodHeading } from '@mohar/domain/docket/wording';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { ListRow, ListScreen } from '@/components/common';
+import { IconButton, ListRow, ListScreen } from '@/components/common';
 import { CalendarSheet } from '@/components/docket/CalendarSheet';
 import { DocketCard } from '@/components/docket/DocketCard';
-import { DocketFilterBar } from '@/components/team/DocketFilterBar';
+import { DocketFilterBar, DocketPeriods } from '@/components/team/DocketFilterBar';
 import { useIsStaff } from '@/hooks/useAccess';
 import { useDocket } from '@/hooks/useDocket';
 import { useDocketDay } from '@/hooks/useDocketDay';
@@ -22,16 +22,30 @@ export default function DeadlinesScreen(): ReactNode {
         title={say('screens.Deadlines')}
         subtitle={say('docket.subtitle')}
         columns={1}
+        tabs={isStaff && <DocketPeriods filters={filters} onChange={setFilters} />}
         overlap={
-          <ListRow
-            icon="calendar-outline"
-            tone="blue"
-            title={say('docket.feed.prompt')}
-            hint={say('docket.feed.prompt.hint')}
-            onPress={() => setSubscribing(true)}
-          />
+          !isStaff && (
+            <ListRow
+              icon="calendar-outline"
+              tone="blue"
+              title={say('docket.feed.prompt')}
+              hint={say('docket.feed.prompt.hint')}
+              onPress={() => setSubscribing(true)}
+            />
+          )
         }
-        header={isStaff && <DocketFilterBar filters={filters} onChange={setFilters} />}
+        header={
+          isStaff && (
+            <DocketFilterBar filters={filters} onChange={setFilters}>
+              <IconButton
+                icon="calendar-outline"
+                label={say('docket.feed.prompt')}
+                variant="outlined"
+                onPress={() => setSubscribing(true)}
+              />
+            </DocketFilterBar>
+          )
+        }
         query={docket}
         groupOf={(entry) => periodHeading(entry, today)}
         empty={

@@ -195,6 +195,7 @@ test.each(['/console/watches', '/matters/matter'])(
       throw conflict('watch_ended', 'This watch has just ended');
     });
     await renderApp({ path, role: 'expert' });
+    if (path.startsWith('/matters')) await press('More actions');
     await press(/^Log an alert/);
     for (const [label, text] of Object.entries({
       'Conflicting name or title': 'Luxmi',

@@ -3,12 +3,12 @@ import { Refusal } from '@mohar/domain/contract/refusal';
 import { formatMobileNumber } from '@mohar/domain/india/phone';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { AppText, Button, confirm, Facts, Notice, Row, toast } from '@/components/common';
+import { AppText, Button, confirm, Row, toast } from '@/components/common';
 import { useInviteAllClients, useInviteClient } from '@/hooks/useClients';
 import { replace } from '@/lib/navigation/navigate';
 import { ClientSheet } from './ClientSheet';
 
-export function InviteAllNotice({ count }: { count: number }): ReactNode {
+export function InviteAllButton({ count }: { count: number }): ReactNode {
   const inviteAll = useInviteAllClients();
   const label = say('clients.inviteAll', { count });
 
@@ -22,16 +22,14 @@ export function InviteAllNotice({ count }: { count: number }): ReactNode {
       toast.success(say('clients.inviteAll.done', await inviteAll.mutateAsync()));
   }
 
-  return (
-    <Notice message={say('clients.inviteAll.notice', { count })} action={{ label, onPress: askToInvite }} />
-  );
+  return <Button label={label} icon="paper-plane-outline" onPress={askToInvite} />;
 }
 
 /** For a client who has not joined. */
 export function ClientInvitation({ client }: { client: Client }): ReactNode {
   const invite = useInviteClient();
   const [isEditing, setIsEditing] = useState(false);
-  const { id: clientId, name, email, standing } = client;
+  const { id: clientId, name, standing } = client;
   const phone = client.phone && formatMobileNumber(client.phone);
 
   async function send(isSameClient: boolean): Promise<void> {
@@ -61,12 +59,6 @@ export function ClientInvitation({ client }: { client: Client }): ReactNode {
 
   return (
     <>
-      <Facts
-        facts={[
-          { label: say('clients.phone'), value: phone },
-          { label: say('clients.email'), value: email },
-        ]}
-      />
       <AppText variant="small" color="body">
         {phone ? say('clients.explain', { standing }) : say('clients.needsNumber')}
       </AppText>

@@ -95,7 +95,7 @@ function NextDate({ matter: { deadline, hoursUnfiled, updatedAt }, today }: Prop
           variant={deadline ? 'caption' : 'label'}
           tone={hoursUnfiled >= FILING_TARGET_HOURS ? 'red' : 'grey'}
         >
-          {`Waiting ${describeWait(hoursUnfiled)} to be filed`}
+          {`Paid ${describeWait(hoursUnfiled)} ago, and still to be filed`}
         </AppText>
       )}
       {!deadline && hoursUnfiled === null && (

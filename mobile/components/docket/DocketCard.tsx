@@ -18,10 +18,9 @@ interface Props {
   today: Day;
   /** Keeps the phone's shape at a desk. */
   asCard?: boolean;
-  children?: ReactNode;
 }
 
-export function DocketCard({ entry, today, asCard, children }: Props): ReactNode {
+export function DocketCard({ entry, today, asCard }: Props): ReactNode {
   const { matter, renewBy } = entry;
   const isExpert = useIsStaff();
   const isLine = useResponsive().isDesktop && !asCard;
@@ -50,7 +49,6 @@ export function DocketCard({ entry, today, asCard, children }: Props): ReactNode
           {entry.basis}
         </AppText>
       ) : null}
-      {children}
       {!isExpert && entry.isCovered === false && !isPastHearing(entry, today) && (
         <CoverActions deadline={entry} matter={matter} />
       )}

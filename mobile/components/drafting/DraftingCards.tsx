@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Columns, Pills, SectionCard } from '@/components/common';
 import { UploadCard } from '@/components/files';
 import { useAddVersion } from '@/hooks/useDrafting';
+import { useResponsive } from '@/hooks/useResponsive';
 import { fileIdOf } from '@/lib/intake/intakeForm';
 import { EvidenceCard } from './EvidenceCard';
 import { FirstDraftCard } from './FirstDraftCard';
@@ -17,6 +18,7 @@ const WORD_OR_PDF = ['docx', 'pdf'] as const;
 export function DraftingCards({ matter, desk }: { matter: MatterDetail; desk: DraftingDesk }): ReactNode {
   const { id: matterId, versions } = matter;
   const add = useAddVersion();
+  const { isDesktop } = useResponsive();
   const papers = new Set<Manuscript>([
     ...desk.frames,
     ...versions.map(({ manuscript }) => manuscript),
@@ -32,7 +34,7 @@ export function DraftingCards({ matter, desk }: { matter: MatterDetail; desk: Dr
   const frame = desk.frames.find((each) => each === manuscript);
   // A renewal has a form to file and nothing to write.
   const leadsWithSheets = desk.frames.length === 0 && desk.sheets.length > 0;
-  const sheets = desk.sheets.length > 0 && <FormSheets sheets={desk.sheets} startsOpen={leadsWithSheets} />;
+  const isUploadAside = leadsWithSheets || (isDesktop && frame !== undefined);
   const upload = (
     <SectionCard
       icon="reader-outline"
@@ -88,15 +90,12 @@ export function DraftingCards({ matter, desk }: { matter: MatterDetail; desk: Dr
             {frame && (
               <FirstDraftCard matter={matter} desk={desk} frame={frame} oppositionId={oppositionId} />
             )}
-            {leadsWithSheets ? sheets : upload}
-          </>
-        }
-        side={
-          <>
+            {!isUploadAside && upload}
             {desk.evidence && <EvidenceCard matterId={matterId} {...desk.evidence} />}
-            {leadsWithSheets ? upload : sheets}
+            {desk.sheets.length > 0 && <FormSheets sheets={desk.sheets} startsOpen={leadsWithSheets} />}
           </>
         }
+        side={isUploadAside && upload}
       />
     </>
   );

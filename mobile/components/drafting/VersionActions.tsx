@@ -85,6 +85,7 @@ export function FirmActions({ params, version: { status, gaps } }: Props): React
 
   return (
     <>
+      {status === 'unsent' && !maySend && <Notice message={say('drafting.prepared.told')} />}
       <Grid minWidth={160}>
         {status === 'unsent' && (
           <Button label={say('drafting.remove.confirm')} variant="outlined" onPress={askToRemove} />

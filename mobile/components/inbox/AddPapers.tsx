@@ -14,7 +14,7 @@ import { pickOfTypes } from '@/lib/files/pickFiles';
 export function AddPapers({ sender, beingRead }: { sender: PaperSender; beingRead: number }): ReactNode {
   const styles = useStyles();
   const [isPhotographing, setIsPhotographing] = useState(false);
-  const { send, sending, faults } = sender;
+  const { send, sending, faults, cutOff } = sender;
 
   // Pickers disagree on the types of saved e-mails and pages, so the server alone judges a file.
   const pick = (): Promise<void> =>
@@ -49,6 +49,13 @@ export function AddPapers({ sender, beingRead }: { sender: PaperSender; beingRea
               : say('inbox.reading', { count: beingRead })
           }
           message={sending > 0 ? null : say('inbox.readingHint')}
+        />
+      )}
+      {sending === 0 && cutOff.length > 0 && (
+        <Notice
+          tone="amber"
+          message={say('inbox.cutOff', { count: cutOff.length })}
+          action={{ label: say('inbox.sendAgain'), onPress: () => cutOff.forEach(send) }}
         />
       )}
       {faults.length > 0 && (

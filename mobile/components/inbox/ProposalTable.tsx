@@ -15,7 +15,7 @@ interface Props {
   onOpen: (id: string) => void;
 }
 
-const COLUMN_SHARES = { matter: 3, step: 3, dated: 1.7, follows: 4.5, state: 1.8 };
+const COLUMN_SHARES = { matter: 3, step: 3, dated: 1.7, follows: 4.3, state: 2.1 };
 type Column = keyof typeof COLUMN_SHARES;
 const COLUMNS = Object.keys(COLUMN_SHARES) as Column[];
 
@@ -69,11 +69,17 @@ function cellsOf(proposal: Proposal): Record<Column, ReactNode> {
   };
 }
 
-function InColumns({ cellOf }: { cellOf: (column: Column) => ReactNode }): ReactNode {
+function InColumns({
+  columns,
+  cellOf,
+}: {
+  columns: Column[];
+  cellOf: (column: Column) => ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.columns}>
-      {COLUMNS.map((column) => (
+      {columns.map((column) => (
         <View key={column} style={[{ flex: COLUMN_SHARES[column] }, column === 'state' && styles.chipCell]}>
           {cellOf(column)}
         </View>
@@ -82,9 +88,9 @@ function InColumns({ cellOf }: { cellOf: (column: Column) => ReactNode }): React
   );
 }
 
-function ProposalCells({ proposal, hasColumns }: { proposal: Proposal; hasColumns: boolean }): ReactNode {
+function ProposalCells({ proposal, columns }: { proposal: Proposal; columns?: Column[] }): ReactNode {
   const cells = cellsOf(proposal);
-  if (hasColumns) return <InColumns cellOf={(column) => cells[column]} />;
+  if (columns) return <InColumns columns={columns} cellOf={(column) => cells[column]} />;
   return (
     <>
       <SplitRow end={cells.state} align="flex-start">
@@ -100,11 +106,14 @@ function ProposalCells({ proposal, hasColumns }: { proposal: Proposal; hasColumn
 
 export function ProposalTable({ proposals, hasColumns, openId, onOpen }: Props): ReactNode {
   const styles = useStyles();
+  const hasSequel = proposals.some(({ remark, follows }) => remark ?? follows.length > 0);
+  const columns = hasColumns ? COLUMNS.filter((column) => hasSequel || column !== 'follows') : undefined;
   return (
     <Card flush style={styles.table}>
-      {hasColumns && (
+      {columns && (
         <View style={[styles.row, styles.head]}>
           <InColumns
+            columns={columns}
             cellOf={(column) => <AppText variant="overline">{say(`inbox.column.${column}`)}</AppText>}
           />
         </View>
@@ -116,7 +125,7 @@ export function ProposalTable({ proposals, hasColumns, openId, onOpen }: Props):
           onPress={() => onOpen(proposal.id)}
           style={[styles.row, proposal.id === openId && styles.open]}
         >
-          <ProposalCells proposal={proposal} hasColumns={hasColumns} />
+          <ProposalCells proposal={proposal} columns={columns} />
         </Touchable>
       ))}
     </Card>

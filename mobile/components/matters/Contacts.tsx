@@ -1,10 +1,9 @@
 import { describeCredential } from '@mohar/domain/experts/contract';
-import { formatMobileNumber } from '@mohar/domain/india/phone';
 import { isEngaged } from '@mohar/domain/matters/status';
 import type { MatterDetail } from '@mohar/domain/overview/contract';
 import { say } from '@mohar/domain/wording/phrase';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Button, Card, IconSquare, Row } from '@/components/common';
 import { useAskForExpert } from '@/hooks/useMatters';
 import { navigate } from '@/lib/navigation/navigate';
@@ -30,10 +29,9 @@ export function ExpertContact({ matter }: { matter: MatterDetail }): ReactNode {
           <IconSquare icon="person-outline" tone="grey" size={48} round />
         )}
         {expert ? (
-          <Person part={say('matters.expert')} name={expert.name} hint={describeCredential(expert)} />
+          <Person name={expert.name} hint={describeCredential(expert)} />
         ) : (
           <Person
-            part={say('matters.expert')}
             name={isOnRequest ? say('matters.expert.onRequest') : say('matters.expert.awaited')}
             hint={isOnRequest ? say('matters.expert.onRequest.hint') : say('matters.expert.awaited.hint')}
           />
@@ -62,41 +60,11 @@ export function ExpertContact({ matter }: { matter: MatterDetail }): ReactNode {
   );
 }
 
-export function ClientContact({
-  matter: {
-    client,
-    together: { threadId },
-  },
-}: {
-  matter: MatterDetail;
-}): ReactNode {
-  return (
-    <Card>
-      <Row>
-        <Avatar name={client.name} size={48} />
-        <Person part={say('matters.client')} name={client.name} hint={client.businessName} />
-      </Row>
-      <Button
-        label={formatMobileNumber(client.phone)}
-        icon="call-outline"
-        variant="text"
-        onPress={() => Linking.openURL(`tel:${client.phone}`)}
-      />
-      <Button
-        label={say('matters.client.chat')}
-        icon="chatbubbles-outline"
-        variant="outlined"
-        onPress={() => navigate('Thread', { threadId })}
-      />
-    </Card>
-  );
-}
-
-function Person({ part, name, hint }: { part: string; name: string; hint: string | null }): ReactNode {
+function Person({ name, hint }: { name: string; hint: string | null }): ReactNode {
   return (
     <View style={styles.person}>
       <AppText variant="overline" heading>
-        {part}
+        {say('matters.expert')}
       </AppText>
       <AppText variant="subheading">{name}</AppText>
       {hint ? <AppText variant="caption">{hint}</AppText> : null}

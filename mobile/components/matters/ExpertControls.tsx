@@ -22,9 +22,11 @@ type Choice = DocketTask & { label: string };
 /** What else fits the stage comes first. The rest is folded away. */
 export function ExpertControls({ matter, story, onStart }: DocketPartProps & { story: Story }): ReactNode {
   const mayFile = useMay('file');
+  // While the firm's own paper is due, that is what comes next.
+  const isWorkDue = story.action?.to === 'record' && story.action.deadlineId !== undefined;
   const suggested = likelyNext(matter)
     .filter(({ label, to }) => label !== story.action?.label && (mayFile || to !== 'move'))
-    .slice(0, MOST_SUGGESTED);
+    .slice(0, isWorkDue ? 0 : MOST_SUGGESTED);
   const offered = [story.action, ...suggested].map((choice) => choice?.label);
   const filersOwn: (Choice | false)[] = [
     ...expertMoves(matter).map((status): Choice => ({
@@ -56,7 +58,7 @@ export function ExpertControls({ matter, story, onStart }: DocketPartProps & { s
   );
   if (folded.length + matter.docket.steps.length === 0) return null;
   return (
-    <SectionCard title={say('story.update.title')} hint={say('story.update.hint')} icon="flag-outline">
+    <SectionCard title={say('story.update.title')} icon="flag-outline">
       <Stack gap="sm">
         {suggested.map(buttonFor)}
         {stepsOpenTo(matter, matter.docket.steps).length > 0 && (
@@ -67,19 +69,18 @@ export function ExpertControls({ matter, story, onStart }: DocketPartProps & { s
             onPress={() => onStart({ to: 'record' })}
           />
         )}
-        {matter.watch.watches.some(({ endsOn }) => endsOn >= matter.today) && (
-          <Button
-            label={say('story.update.alert')}
-            icon="eye-outline"
-            variant="text"
-            onPress={() => navigate('LogAlert', { matterId: matter.id })}
-          />
-        )}
         <View>
           <Divider />
           {folded.length > 0 && (
             <Accordion title={say('story.update.more')}>
               {takesAddOns(matter) && <OfferButton matter={matter} onStart={onStart} />}
+              {matter.watch.watches.some(({ endsOn }) => endsOn >= matter.today) && (
+                <Button
+                  label={say('story.update.alert')}
+                  variant="outlined"
+                  onPress={() => navigate('LogAlert', { matterId: matter.id })}
+                />
+              )}
               {folded.map(buttonFor)}
             </Accordion>
           )}

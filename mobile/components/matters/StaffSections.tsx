@@ -3,6 +3,7 @@ import type { Story } from '@mohar/domain/overview/story';
 import type { ReactNode } from 'react';
 import { MatterTogether } from '@/components/brands/MatterTogether';
 import { NextCall } from '@/components/calls/NextCall';
+import { ClientContact } from '@/components/clients/ClientContact';
 import { Columns } from '@/components/common';
 import { PrivateNotes } from '@/components/console/PrivateNotes';
 import { MatterCopy } from '@/components/copies/MatterCopy';
@@ -22,7 +23,6 @@ import { MatterRequests } from '@/components/requests/MatterRequests';
 import { MatterTasks } from '@/components/team/MatterTasks';
 import { MatterOpposition } from '@/components/watch/MatterOpposition';
 import { useResponsive } from '@/hooks/useResponsive';
-import { ClientContact } from './Contacts';
 import { ExpertControls } from './ExpertControls';
 import { MatterLinks } from './MatterLinks';
 import { MatterOrders } from './MatterOrders';
@@ -36,8 +36,9 @@ export function StaffSections(told: DocketPartProps & { story: Story }): ReactNo
   const isUnfiled = awaitsFiling(matter.status);
   const controls = (
     <>
-      <ExpertControls {...told} />
       <ClientContact matter={matter} />
+      <ExpertControls {...told} />
+      <MatterDrafts matter={matter} />
     </>
   );
   const application = (
@@ -76,7 +77,6 @@ export function StaffSections(told: DocketPartProps & { story: Story }): ReactNo
       side={
         <>
           {isDesktop && controls}
-          <MatterDrafts matter={matter} />
           <MatterDocuments matter={matter} />
           <MatterLinks matter={matter} rows={<EntryActions matter={matter} />}>
             {!isUnfiled && application}

@@ -9,7 +9,6 @@ import { AskForQuoteSheet } from '@/components/docket/Quotes';
 import { useIsStaff } from '@/hooks/useAccess';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useStartPurchase } from '@/hooks/useStartPurchase';
-import { navigate } from '@/lib/navigation/navigate';
 import { EntrySheet } from './EntrySheet';
 
 interface Props {
@@ -47,12 +46,6 @@ export function MissingDateNotice({ matter }: Props): ReactNode {
 /** Says who looks after a matter that began elsewhere. */
 export function MatterTracking({ matter }: Props): ReactNode {
   const isStaff = useIsStaff();
-  const openClient = {
-    label: say('tracking.openClient'),
-    onPress: () => navigate('Client', { clientId: matter.client.id }),
-  };
-  if (!matter.portfolio.hasClientJoined)
-    return <Notice tone="amber" message={say('tracking.notJoined')} action={openClient} />;
   if (!matter.isTracked || matter.status === 'registered') return null;
   return isStaff ? (
     <Notice tone="amber" message={say('tracking.forExpert')} />

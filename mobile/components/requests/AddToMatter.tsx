@@ -13,6 +13,10 @@ import { RaiseRequestSheet } from './RaiseRequestSheet';
 
 const ICONS: Record<IssuedPaper, IconName> = { receipt: 'receipt-outline', certificate: 'ribbon-outline' };
 
+function isExpected(paper: IssuedPaper, { status }: MatterDetail): boolean {
+  return status === 'filed' || (paper === 'certificate') === (status === 'registered');
+}
+
 export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
   const isExpert = useIsStaff();
   const isOnline = useOnline();
@@ -50,7 +54,7 @@ export function AddToMatter({ matter }: { matter: MatterDetail }): ReactNode {
       )}
       {isExpert &&
         takesIssuedPapers(matter) &&
-        ISSUED_PAPERS.map((paper) => (
+        ISSUED_PAPERS.filter((paper) => isExpected(paper, matter)).map((paper) => (
           <Button
             key={paper}
             label={say(`requests.upload.${paper}`)}

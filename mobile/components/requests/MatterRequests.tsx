@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { Divider, SectionCard } from '@/components/common';
 import { EStamp } from '@/components/paperwork/EStamp';
 import { useIsStaff } from '@/hooks/useAccess';
+import { AwaitedRequest } from './AwaitedRequest';
 import { OpenRequest } from './OpenRequest';
 
 export function MatterRequests({ matter }: { matter: MatterDetail }): ReactNode {
@@ -21,7 +22,11 @@ export function MatterRequests({ matter }: { matter: MatterDetail }): ReactNode 
         <Fragment key={request.id}>
           <Divider />
           {request.paper === 'authorisation' && <EStamp matter={matter} />}
-          <OpenRequest key={request.rejection} matterId={matter.id} request={request} />
+          {isExpert ? (
+            <AwaitedRequest matter={matter} request={request} />
+          ) : (
+            <OpenRequest key={request.rejection} matterId={matter.id} request={request} />
+          )}
         </Fragment>
       ))}
     </SectionCard>

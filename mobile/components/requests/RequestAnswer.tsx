@@ -15,10 +15,12 @@ interface Props {
   /** One of a filing's standard papers, which is never a recording or an archive. */
   isPaper: boolean;
   params: { matterId: string; requestId: string };
+  /** Only for staff, whose uploads belong to the matter. */
+  threadId?: string;
 }
 
 /** Nothing goes until it is sent, so that a wrong file can be replaced and no paper arrives with pages missing. */
-export function RequestAnswer({ label, isPaper, params }: Props): ReactNode {
+export function RequestAnswer({ label, isPaper, params, threadId }: Props): ReactNode {
   const answer = useAnswerRequest();
   const [queue] = useState(createUploadQueue);
   const [gathered] = useState(() => createStore<VaultDocument[]>([]));
@@ -26,6 +28,9 @@ export function RequestAnswer({ label, isPaper, params }: Props): ReactNode {
   const pages = useStore(gathered);
   const [first, ...further] = pages.map(({ id }) => id);
   const isWhole = pages.length === 1 && !pages.some(({ mime }) => isImage(mime));
+  const sendLabel = isWhole
+    ? say('story.upload.send')
+    : say('requests.answer.sendPages', { count: pages.length });
   useConfirmLeavingWhile(pages.length > 0 && !answer.isSuccess);
 
   const send = (documentId: string, furtherPageIds?: string[]): Promise<unknown> =>
@@ -42,7 +47,13 @@ export function RequestAnswer({ label, isPaper, params }: Props): ReactNode {
         <DocumentRow
           key={page.id}
           document={page}
-          hint={isWhole ? say('story.upload.unsent') : say('requests.answer.pageUnsent', { page: index + 1 })}
+          hint={
+            threadId
+              ? say('requests.addForClient.unsaved', { page: isWhole ? 0 : index + 1 })
+              : isWhole
+                ? say('story.upload.unsent')
+                : say('requests.answer.pageUnsent', { page: index + 1 })
+          }
           trailing={
             <IconButton
               icon="close"
@@ -55,7 +66,12 @@ export function RequestAnswer({ label, isPaper, params }: Props): ReactNode {
       <UploadCard
         compact
         multiple
-        hint={first ? say('requests.answer.addPage') : say('requests.answer.hint')}
+        hint={
+          first
+            ? say('requests.answer.addPage')
+            : say(threadId ? 'requests.addForClient.hint' : 'requests.answer.hint')
+        }
+        threadId={threadId}
         label={label}
         folder="applications"
         kinds={isPaper ? ['pdf', ...IMAGE_KINDS] : undefined}
@@ -65,10 +81,8 @@ export function RequestAnswer({ label, isPaper, params }: Props): ReactNode {
       />
       {first ? (
         <Button
-          label={
-            isWhole ? say('story.upload.send') : say('requests.answer.sendPages', { count: pages.length })
-          }
-          icon="send"
+          label={threadId ? say('requests.addForClient.save') : sendLabel}
+          icon={threadId ? 'checkmark' : 'send'}
           variant="accent"
           disabled={isUploading}
           onPress={() => send(first, further)}

@@ -2,7 +2,7 @@ import { DATE_KINDS, DOCKET_PERIODS, type DocketFilters, docketFilters } from '@
 import { peopleAt } from '@mohar/domain/teams/people-at';
 import { say } from '@mohar/domain/wording/phrase';
 import { type ReactNode, useState } from 'react';
-import { IconButton, Pills, SearchBar, Stack } from '@/components/common';
+import { CountedTabs, IconButton, SearchBar } from '@/components/common';
 import { DateField, FormSheet, SelectField } from '@/components/form';
 import { useTeam } from '@/hooks/useTeam';
 
@@ -11,14 +11,28 @@ interface Props {
   onChange: (filters: DocketFilters) => void;
 }
 
-export function DocketFilterBar({ filters, onChange }: Props): ReactNode {
+export function DocketPeriods({ filters, onChange }: Props): ReactNode {
+  const { period = null, from, to } = filters;
+  return (
+    <CountedTabs
+      label={say('teams.docket.period')}
+      options={[
+        { value: null, label: say((from ?? to) ? 'teams.docket.chosenDays' : 'teams.docket.anyDay') },
+        ...DOCKET_PERIODS.map((value) => ({ value, label: say(`teams.docket.period.${value}`) })),
+      ]}
+      value={period}
+      onChange={(period) => onChange({ ...filters, period, from: null, to: null })}
+    />
+  );
+}
+
+export function DocketFilterBar({ filters, onChange, children }: Props & { children: ReactNode }): ReactNode {
   const [isChoosing, setIsChoosing] = useState(false);
   const people = peopleAt(useTeam().data?.desks ?? []).map(({ id, name }) => ({ value: id, label: name }));
-  const { period = null, personId = null, client, kind, from, to } = filters;
-  const periods = DOCKET_PERIODS.map((value) => ({ value, label: say(`teams.docket.period.${value}`) }));
+  const { personId, client, kind, from, to } = filters;
   const kinds = DATE_KINDS.map((value) => ({ value, label: say(`teams.docket.kind.${value}`) }));
   return (
-    <Stack gap="xs">
+    <>
       <SearchBar
         label={say('teams.docket.client')}
         value={client ?? undefined}
@@ -27,27 +41,12 @@ export function DocketFilterBar({ filters, onChange }: Props): ReactNode {
         <IconButton
           icon="options-outline"
           label={say('teams.docket.more')}
-          badge={[kind, from ?? to].filter(Boolean).length}
+          variant="outlined"
+          badge={[personId, kind, from ?? to].filter(Boolean).length}
           onPress={() => setIsChoosing(true)}
         />
+        {children}
       </SearchBar>
-      <Pills
-        label={say('teams.docket.period')}
-        options={[
-          { value: null, label: say((from ?? to) ? 'teams.docket.chosenDays' : 'teams.docket.anyDay') },
-          ...periods,
-        ]}
-        value={period}
-        onChange={(period) => onChange({ ...filters, period, from: null, to: null })}
-      />
-      {people.length > 1 && (
-        <Pills
-          label={say('teams.docket.person')}
-          options={[{ value: null, label: say('teams.docket.everyone') }, ...people]}
-          value={personId}
-          onChange={(personId) => onChange({ ...filters, personId })}
-        />
-      )}
       {isChoosing && (
         <FormSheet
           title={say('teams.docket.more')}
@@ -59,6 +58,15 @@ export function DocketFilterBar({ filters, onChange }: Props): ReactNode {
         >
           {(form) => (
             <>
+              {people.length > 1 && (
+                <SelectField
+                  form={form}
+                  name="personId"
+                  label={say('teams.docket.person')}
+                  options={people}
+                  optional
+                />
+              )}
               <SelectField
                 form={form}
                 name="kind"
@@ -72,6 +80,6 @@ export function DocketFilterBar({ filters, onChange }: Props): ReactNode {
           )}
         </FormSheet>
       )}
-    </Stack>
+    </>
   );
 }

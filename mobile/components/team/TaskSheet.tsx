@@ -1,10 +1,12 @@
 import { peopleAt } from '@mohar/domain/teams/people-at';
 import { type Task, tasksApi } from '@mohar/domain/teams/tasks-contract';
 import { say } from '@mohar/domain/wording/phrase';
-import type { ReactNode } from 'react';
-import { QueryState } from '@/components/common';
+import { type ReactNode, useState } from 'react';
+import { Button, confirm, QueryState } from '@/components/common';
 import { ChipsField, DateField, FormSheet, TextField } from '@/components/form';
-import { useChangeTask, useGiveTask, useTeam } from '@/hooks/useTeam';
+import { useUser } from '@/hooks/useSession';
+import { useChangeTask, useGiveTask, useRemoveTask, useTeam } from '@/hooks/useTeam';
+import { editedOf } from '@/lib/editedOf';
 
 interface Props {
   matter: Pick<Task['matter'], 'id' | 'expertId'>;
@@ -17,15 +19,33 @@ export function TaskSheet({ matter, task, onClose }: Props): ReactNode {
   const team = useTeam();
   const give = useGiveTask();
   const change = useChangeTask();
+  const remove = useRemoveTask();
+  const user = useUser();
+  const latest = task && { title: task.title, assigneeId: task.assignee.id, dueOn: task.dueOn };
+  const [opened] = useState(latest);
+
+  async function askToRemove({ id: taskId, title }: Task): Promise<void> {
+    const question = {
+      title: say('teams.task.delete.title'),
+      message: title,
+      confirmLabel: say('teams.task.delete'),
+    };
+    if (await confirm({ ...question, destructive: true }))
+      await remove.mutateAsync({ params: { taskId } }).then(onClose);
+  }
+
   return (
     <FormSheet
       title={say(task ? 'teams.task.change' : 'teams.task.give')}
       submitLabel={say('teams.task.save')}
       schema={tasksApi.change.body}
-      defaultValues={{ title: task?.title, assigneeId: task?.assignee.id, dueOn: task?.dueOn }}
+      defaultValues={opened}
       onSubmit={(body) =>
         task
-          ? change.mutateAsync({ params: { taskId: task.id }, body })
+          ? change.mutateAsync({
+              params: { taskId: task.id },
+              body: { ...body, ...latest, ...editedOf(body, opened) },
+            })
           : give.mutateAsync({ body: { ...body, matterId: matter.id } })
       }
       onClose={onClose}
@@ -46,6 +66,14 @@ export function TaskSheet({ matter, task, onClose }: Props): ReactNode {
             )}
           </QueryState>
           <DateField form={form} name="dueOn" label={say('teams.task.when')} optional />
+          {task?.givenBy.id === user.id && (
+            <Button
+              label={say('teams.task.delete')}
+              variant="dangerOutlined"
+              compact
+              onPress={() => askToRemove(task)}
+            />
+          )}
         </>
       )}
     </FormSheet>

@@ -15,7 +15,8 @@ import { readSheet } from 'read-excel-file/node';
 import { beforeEach, expect, test } from 'vitest';
 
 const server = await serverForFile();
-const HEADER = 'Client,Contact,Trademark,Application No,Class,Status,Exam report date,Valid upto,Attorney,Contact person';
+const HEADER =
+  'Client,Contact,Trademark,Application No,Class,Status,Exam report date,Valid upto,Attorney,Contact person';
 
 const sheet = (rows, choices = {}, update = true) => ({
   file: new File([[HEADER, ...rows].join('\n')], 'firm.csv'),
@@ -134,7 +135,10 @@ test('an import shows marks at once only to the firm’s own client, under their
 test('staff get every client’s number, and each of their searches takes a number as it is written', async () => {
   const { expert, owner } = await assignedMatter(server);
   const file = new File(
-    ['Client,Mobile,Trademark,Application No,Class,Status,Exam report date,Our ref\n' + 'Pine Inks,6100000071,Pine Blue,9335554,2,Objected,05/01/2027,TM/771'],
+    [
+      'Client,Mobile,Trademark,Application No,Class,Status,Exam report date,Our ref\n' +
+        'Pine Inks,6100000071,Pine Blue,9335554,2,Objected,05/01/2027,TM/771',
+    ],
     'firm.csv',
   );
   await expert.call(portfolioApi.import, { file });

@@ -12,6 +12,11 @@ import { DEADLINE_COLUMNS, matterOfEntry } from './find-deadlines';
 
 const HEARING_RULES = RULE_NAMES.filter((rule) => RULES[rule].metBy === 'hearing_held');
 
+/** From the first time that the notice gives. Hearings start between 8 and 8, so its am or pm is not needed. */
+const minutesAfterEight = sql`coalesce((
+  select (parts[1]::int + 4) % 12 * 60 + coalesce(parts[2]::int, 0)
+  from regexp_match(docket_steps.details ->> 'hearingTime', '([0-9]{1,2})[:.]?([0-9]{2})?') as parts), 720)`;
+
 export async function listHearings(
   { db, now }: Work,
   viewerId: string,
@@ -26,6 +31,9 @@ export async function listHearings(
     .where(visibleTo(viewerId, 'matters'))
     .where('rule', 'in', HEARING_RULES)
     .where('closedAt', 'is', null);
-  const found = await readPage(hearings, page, { by: ['dueOn', 'deadlines.id'], direction: 'asc' });
+  const found = await readPage(hearings, page, {
+    by: ['dueOn', minutesAfterEight, 'deadlines.id'],
+    direction: 'asc',
+  });
   return { ...found, today: dayInIndia(now) };
 }

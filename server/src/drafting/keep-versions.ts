@@ -1,4 +1,4 @@
-import { isStaff } from '@mohar/domain/access/permissions';
+import { isStaff, may } from '@mohar/domain/access/permissions';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
 import type { draftingApi } from '@mohar/domain/drafting/contract';
@@ -6,6 +6,7 @@ import {
   type Manuscript,
   MAX_VERSION_LETTERS,
   MAX_VERSIONS,
+  nameVersion,
   versionLink,
 } from '@mohar/domain/drafting/manuscripts';
 import { kindOfMime } from '@mohar/domain/files/file-kinds';
@@ -15,6 +16,7 @@ import type { DocumentUse } from '../documents/document-uses';
 import { type DocumentRow, requireReadableDocument } from '../documents/find-documents';
 import type { FileStore } from '../files/file-store';
 import { findMatterFor } from '../matters/find-matter';
+import { notify } from '../notifications/notify';
 import { isolated } from '../platform/isolated';
 import { markStale } from '../platform/realtime';
 import type { ApprovalStatus, ManuscriptVersions } from '../platform/tables';
@@ -71,7 +73,7 @@ async function requireOpposition({ db }: Work, matterId: string, id: string): Pr
 export async function addVersion(
   work: Work,
   files: FileStore,
-  actor: Pick<Actor, 'id'>,
+  actor: Pick<Actor, 'id' | 'role'>,
   matterId: string,
   { manuscript, documentId, oppositionId }: InputOf<typeof draftingApi.addVersion>['body'],
 ): Promise<{ versionId: string }> {
@@ -102,7 +104,7 @@ export async function addVersion(
     if (versions.length >= MAX_VERSIONS)
       throw conflict('too_many_versions', say('drafting.tooManyVersions', { most: MAX_VERSIONS }));
     await markStale(work, [matter.expertId], 'matters');
-    return work.db
+    const { versionId, number } = await work.db
       .insertInto('manuscriptVersions')
       .values({
         ...reading,
@@ -113,8 +115,19 @@ export async function addVersion(
         number: (latest?.number ?? 0) + 1,
         addedAt: work.now,
       })
-      .returning('id as versionId')
+      .returning(['id as versionId', 'number'])
       .executeTakeFirstOrThrow();
+    if (matter.expertId && !may(actor, 'file'))
+      await notify(work, {
+        userId: matter.expertId,
+        exceptId: actor.id,
+        topic: 'matters',
+        title: phrase('drafting.prepared.title', { matter: matter.title }),
+        body: phrase('drafting.prepared.body', { version: nameVersion({ manuscript, number }) }),
+        link: versionLink(matterId, versionId),
+        mail: true,
+      });
+    return { versionId };
   });
 }
 

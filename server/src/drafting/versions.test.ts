@@ -39,6 +39,7 @@ test('a version stays with the firm until it is sent, however long that takes', 
   const file = await wordFile('Our reply');
   const version = await addVersion({ ...matter, expert: await paralegalOf(server, expert) }, file);
   await expect(version.send()).rejects.toMatchObject({ status: 403 });
+  expect((await newsFor(expert)()).at(-1)).toMatch(/^A draft is ready on .* version 1 is waiting/);
   expect(await statuses(matter)).toEqual([]);
   await expect(owner.call(draftingApi.versionText, { params: version.params })).rejects.toMatchObject({
     status: 404,

@@ -81,17 +81,19 @@ async function carryOut(
     await attachToMatter(work, actor, matter.id, { documentId, issued: reports ? null : issued });
 }
 
+/** Null when someone else has settled it meanwhile. */
 async function docketOne(
   work: Work,
   files: FileStore,
   actor: Actor,
   seen: ProposalRow,
-): Promise<keyof Tally> {
+): Promise<keyof Tally | null> {
   // A copy that no document comes to hold is swept away.
   const copy = await copyForClient(work, files, seen);
   return inTransaction(work, async (work) => {
     const proposal = await findProposalFor(work, actor.id, seen.id);
-    if (proposal.revision !== seen.revision || proposal.outcome || !proposal.matterId) return 'left';
+    if (proposal.outcome) return null;
+    if (proposal.revision !== seen.revision || !proposal.matterId) return 'left';
     await lockMatterFor(work, actor.id, proposal.matterId);
     const circumstances = (await readCircumstances(work, actor, [proposal])).get(
       proposal.matterId,
@@ -104,7 +106,10 @@ async function docketOne(
     }
     await work.db
       .updateTable('inboxProposals')
-      .set({ outcome: state === 'ready' ? 'docketed' : 'repeat', settledAt: work.now })
+      .set({
+        ...(state === 'ready' ? { outcome: 'docketed', action } : { outcome: 'repeat' }),
+        settledAt: work.now,
+      })
       .where('id', '=', seen.id)
       .execute();
     return state === 'ready' ? 'docketed' : 'repeats';
@@ -124,7 +129,8 @@ export async function docketProposals(
     proposals.push({ ...(await findProposalFor(work, actor.id, id)), revision });
   for (const proposal of proposals.filter(({ outcome }) => !outcome)) {
     try {
-      tally[await docketOne(work, files, actor, proposal)]++;
+      const result = await docketOne(work, files, actor, proposal);
+      if (result) tally[result]++;
     } catch (error) {
       if (!(error instanceof Refusal) || error.status >= 429) throw error;
       await work.db

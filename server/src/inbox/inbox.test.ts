@@ -54,6 +54,7 @@ test('a report is docketed only when confirmed, once, with its paper, and the cl
 
   const tallies = await Promise.all([docketAll(expert, seen), docketAll(expert, seen)]);
   expect(tallies.map(({ docketed }) => docketed).sort()).toEqual([0, 1]);
+  expect(tallies.map(({ left }) => left)).toEqual([0, 0]);
   expect(await due()).toContain('2031-04-05 Reply to examination report');
   const [step] = (await docket()).steps;
   expect(step!.details).toMatchObject({

@@ -35,7 +35,9 @@ const selectClient: MatterPart<MatterDetail['client']> = ({ selectFrom }) =>
     selectFrom('users')
       .select(['users.id', 'name', 'businessName'])
       .select(
-        sql<string>`coalesce(nullif(phone, ''), (select phone from firm_clients where user_id = users.id), '')`.as('phone'),
+        sql<string>`coalesce(nullif(phone, ''), (select phone from firm_clients where user_id = users.id), '')`.as(
+          'phone',
+        ),
       )
       .whereRef('users.id', '=', 'matters.userId'),
   ).$notNull();

@@ -82,6 +82,19 @@ test('two opponents keep their own deadlines, and the mark stays opposed until b
   expect(stageName(await mark.card())).toBe('Opposed');
 });
 
+test('a day’s hearings are listed by the hour, however the notices write it', async () => {
+  goToDay(server, '2027-06-01');
+  const expert = await server.expert();
+  const times = ['9.45', '10:30 am to 1:30 pm', '12 noon', '02:00 PM', '1430 hrs', undefined];
+  for (const hearingTime of times.toReversed()) {
+    const mark = await docketedMatter(server, { expert });
+    await mark.record('hearing_fixed', '2027-06-01', { fixedFor: '2027-06-14', details: { hearingTime } });
+  }
+  const first = await expert.call(docketApi.hearings, { query: { limit: 3 } });
+  const rest = await expert.call(docketApi.hearings, { query: { cursor: first.next } });
+  expect([...first.items, ...rest.items].map(({ details }) => details.hearingTime)).toEqual(times);
+});
+
 test('a hearing is on the day list, keeps its note and time when corrected, and is never overdue for the owner', async () => {
   const mark = await filedMark();
   const details = { hearingTime: '11 am', hearingLink: 'https://hearings.example/4' };

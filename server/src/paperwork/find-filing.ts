@@ -28,7 +28,11 @@ function findOrderedTogether(work: Work, matterId: string): Promise<Intake[]> {
   return findWithOthers(work, matterId, sql`${boughtWith('own', 'matters')} and ${matterIsUnderWay}`);
 }
 
-async function findWithOthers({ db }: Work, matterId: string, isWanted: Expression<boolean>): Promise<Intake[]> {
+async function findWithOthers(
+  { db }: Work,
+  matterId: string,
+  isWanted: Expression<boolean>,
+): Promise<Intake[]> {
   const matters = await db
     .selectFrom('matters as own')
     .innerJoin('matters', 'matters.userId', 'own.userId')

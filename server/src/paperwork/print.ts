@@ -15,7 +15,13 @@ import { renderPdf } from '../pdf/render-pdf';
 import type { Actor, Work } from '../platform/work';
 import { findFiling, type Office } from './find-filing';
 import { affidavit } from './printouts/affidavit';
-import { type Agent, authorisation, authorisationToMaintain, authorisationToOppose, changeOfAgent } from './printouts/authorisation';
+import {
+  type Agent,
+  authorisation,
+  authorisationToMaintain,
+  authorisationToOppose,
+  changeOfAgent,
+} from './printouts/authorisation';
 import { filingSheet } from './printouts/filing-sheet';
 import { noObjection } from './printouts/no-objection';
 import { type ReadDocument, representation } from './printouts/representation';
@@ -53,7 +59,9 @@ async function findOtherAuthorisation(work: Work, matter: Matter, office: Office
     return !orderId && applicationNo ? changeOfAgent(nameRight(matter), agent) : null;
   const registration = await findMatter(work, parentId);
   const change = intakeOf(matter, 'maintenance')?.change;
-  const purpose = change ? `Recording a new ${change === 'owner' ? 'owner' : 'name or address'} for` : 'Renewal of';
+  const purpose = change
+    ? `Recording a new ${change === 'owner' ? 'owner' : 'name or address'} for`
+    : 'Renewal of';
   const owner = ownerOnRecord(matter) ?? ownerOnRecord(registration);
   return authorisationToMaintain(`${purpose} ${nameRight(registration)}`, owner, agent);
 }

@@ -2,11 +2,7 @@ import { notFound } from '@mohar/domain/contract/refusal';
 import { stateName } from '@mohar/domain/india/states';
 import { homeStateOf, ownersOf } from '@mohar/domain/intake/owner';
 import { ownerOnRecord } from '@mohar/domain/matters/intake-of';
-import {
-  isShared,
-  papersNeededBy,
-  unrequestedPapers,
-} from '@mohar/domain/paperwork/papers';
+import { isShared, papersNeededBy, unrequestedPapers } from '@mohar/domain/paperwork/papers';
 import { sentences } from '@mohar/domain/wording/compose';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
@@ -17,11 +13,7 @@ import { findAuthorised, type Office } from './find-filing';
 import { paperRequestsOf } from './matter-part';
 import { findStampValue } from './stamps';
 
-async function explainAuthorisation(
-  work: Work,
-  matter: Matter,
-  office: Office,
-): Promise<Phrase> {
+async function explainAuthorisation(work: Work, matter: Matter, office: Office): Promise<Phrase> {
   const owner = ownerOnRecord(matter);
   if (!owner) return phrase('paperwork.paper.authorisation.note');
   const authorised = isShared(matter, 'authorisation') ? await findAuthorised(work, matter.id) : null;

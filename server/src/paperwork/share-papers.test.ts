@@ -48,9 +48,17 @@ test('one authorisation names both applications, is asked for once, and leaves b
 });
 
 test('the marks in use of one order share an affidavit and its proof, which serve no other mark', async () => {
-  const used = (firstUsedOn, niceClass) => ({ markText: 'Kaapi Katte', use: 'in_use', firstUsedOn, niceClass });
+  const used = (firstUsedOn, niceClass) => ({
+    markText: 'Kaapi Katte',
+    use: 'in_use',
+    firstUsedOn,
+    niceClass,
+  });
   const first = await assignedMatter(server, { intake: used('2020-03-15', 30) });
-  const [second, proposed] = [await another(first, used('2022-06-01', 43)), await another(first, { markText: 'Kaapi Katte', niceClass: 35 })];
+  const [second, proposed] = [
+    await another(first, used('2022-06-01', 43)),
+    await another(first, { markText: 'Kaapi Katte', niceClass: 35 }),
+  ];
   for (const matter of [first, second, proposed]) await askFor(matter);
   expect((await second.read()).requests.open).toEqual([]);
   const sworn = (await printed(server, first.owner, first, 'affidavit')).replace(/\s+/g, ' ');
@@ -59,10 +67,15 @@ test('the marks in use of one order share an affidavit and its proof, which serv
 
   for (let paper = 0; paper < 3; paper++) await sign(first);
   const otherBrand = await another(first, { ...used('2021-01-04', 29), markText: 'Ragi Rani' });
-  const held = [second, proposed, otherBrand].map(async ({ read }) => (await read()).requests.documents.length);
+  const held = [second, proposed, otherBrand].map(
+    async ({ read }) => (await read()).requests.documents.length,
+  );
   expect(await Promise.all(held)).toEqual([3, 1, 1]);
   await askFor(otherBrand);
-  expect((await otherBrand.read()).requests.open).toMatchObject([{ paper: 'affidavit' }, { paper: 'proof_of_use' }]);
+  expect((await otherBrand.read()).requests.open).toMatchObject([
+    { paper: 'affidavit' },
+    { paper: 'proof_of_use' },
+  ]);
 });
 
 test('a renewal or change gets an authorisation, unless the same owner has given one for that mark', async () => {
@@ -77,9 +90,16 @@ test('a renewal or change gets an authorisation, unless the same owner has given
     return { id: matterId, params, expert, read: () => owner.call(overviewApi.matter, { params }) };
   }
   const change = (variant, details) =>
-    buy(server, owner, { grants: 'maintenance', variant }, { ...SAMPLE_OWNER, applicantType: 'individual', registrationId: mark.id, change: variant, ...details }).then(assigned);
+    buy(
+      server,
+      owner,
+      { grants: 'maintenance', variant },
+      { ...SAMPLE_OWNER, applicantType: 'individual', registrationId: mark.id, change: variant, ...details },
+    ).then(assigned);
 
-  expect(await authorisationOf(await change('name_or_address', { address: '4 Lake Road' }))).toBe('received');
+  const move = await change('name_or_address', { address: '4 Lake Road' });
+  expect(await authorisationOf(move)).toBe('received');
+  await owner.call(mattersApi.withdraw, { params: move.params, body: {} });
   const elsewhere = await outsideRegistration(server, { owner });
   const renewal = await assigned(await buyRenewal(server, elsewhere));
   const sale = await change('owner', { ownerName: 'Beta Foods' });

@@ -38,7 +38,9 @@ async function findServed({ db }: Work, accounts: KnownClient[], entries: Entry[
     .select('userId')
     .distinct()
     .where('userId', '=', sql<string>`any(${accounts.map(({ id }) => id)})`)
-    .where(sql<boolean>`(expert_id is not null or registration_no = ${numbers} or application_no = ${numbers})`)
+    .where(
+      sql<boolean>`(expert_id is not null or registration_no = ${numbers} or application_no = ${numbers})`,
+    )
     .execute();
   return new Set(served.map(({ userId }) => userId));
 }
@@ -78,7 +80,9 @@ export async function matchClients(
 
   /** No other client is listed under it, and any account that has it could take a portfolio. */
   function isFree(phone: string | null): boolean {
-    return phone !== null && (byPhone.get(phone) ?? []).every(({ hasJoined, canHold }) => hasJoined && canHold);
+    return (
+      phone !== null && (byPhone.get(phone) ?? []).every(({ hasJoined, canHold }) => hasJoined && canHold)
+    );
   }
 
   function adopt(client: MatchedClient, { name, phone, email }: ListedClient): MatchedClient {

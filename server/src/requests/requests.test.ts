@@ -8,6 +8,7 @@ import { worded } from '@mohar/domain/wording/worded';
 import { download, samplePdf, upload } from '@mohar/test/support/documents';
 import { assignedMatter, filedMatter, registeredMatter } from '@mohar/test/support/matters';
 import { serverForFile } from '@mohar/test/support/server-for-file';
+import { paralegalOf } from '@mohar/test/support/teams';
 import { describe, expect, test } from 'vitest';
 import { assignMatter } from '../matters/assign-matter';
 import { raiseRequests } from './raise-requests';
@@ -38,6 +39,31 @@ async function answer(matter, request, document) {
 }
 
 describe('requests', () => {
+  test('can be met by a paralegal with a paper that came by post, but never from the client’s vault', async () => {
+    const matter = await assignedMatter(server);
+    const [deed, paralegal] = [
+      await raise(matter, 'Partnership deed'),
+      await paralegalOf(server, matter.expert),
+    ];
+    const unshared = answering(matter, deed, await upload(matter.owner));
+    expect((await paralegal.refusal(requestsApi.answer, unshared)).status).toBe(404);
+    const posted = await upload(paralegal, samplePdf(), { threadId: matter.threadId });
+    for (let sent = 0; sent < 2; sent++)
+      await paralegal.call(requestsApi.answer, answering(matter, deed, posted));
+    expect(await matter.read()).toMatchObject({
+      status: 'in_review',
+      requests: { documents: [{ id: posted.id }] },
+    });
+
+    await paralegal.call(requestsApi.reject, {
+      params: at(matter, deed),
+      body: { reason: 'The wrong file' },
+    });
+    await paralegal.call(requestsApi.detach, detaching(matter, posted));
+    expect(await matter.read()).toMatchObject({ status: 'info_needed', requests: { documents: [] } });
+    await expect(download(matter.owner, posted.id)).rejects.toMatchObject({ status: 404 });
+  });
+
   test('hold a matter in info_needed until the last is answered or cancelled', async () => {
     const matter = await assignedMatter(server);
     const [pan, deed] = [

@@ -35,16 +35,16 @@ async function change(
 
 export function answerRequest(
   work: Work,
-  owner: Actor,
+  sender: Actor,
   address: RequestAddress,
   documentId: string,
   furtherPageIds: string[] = [],
 ): Promise<void> {
-  return onRequest(work, owner, address, async (work, matter, request) => {
+  return onRequest(work, sender, address, async (work, matter, request) => {
     if (request.documentId === documentId) return;
     if (request.status !== 'open') throw tooLate(request);
     for (const [page, pageId] of [...new Set([documentId, ...furtherPageIds])].entries()) {
-      await requireAttachableDocument(work, owner, matter.userId, pageId);
+      await requireAttachableDocument(work, sender, matter.userId, pageId);
       await attachDocument(work, matter, pageId, { inFiling: true, page });
     }
     await change(work, request, {
@@ -56,7 +56,7 @@ export function answerRequest(
       answeredFor: request.answeredFor ?? matter.expertId,
     });
     await announce(work, requestSettled, { matter, request, outcome: 'answered' });
-    await followRequests(work, matter, owner.id, {
+    await followRequests(work, matter, sender.id, {
       headline: phrase('requests.received'),
       detail: request.label,
     });

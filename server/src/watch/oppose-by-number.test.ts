@@ -59,11 +59,14 @@ test('its affidavits go to the office that the Journal names, under rule 45 and 
   await (await server.admin()).call(mattersApi.assign, { params, body: { expertId: expert.id } });
   await expert.call(mattersApi.move, { params, body: { to: 'filed', applicationNo: '1400001' } });
   const { threadId } = await owner.call(overviewApi.matter, { params });
-  const record = (step) => expert.call(docketApi.recordStep, { params, body: { step, happenedOn: '2031-03-03' } });
+  const record = (step) =>
+    expert.call(docketApi.recordStep, { params, body: { step, happenedOn: '2031-03-03' } });
   const affidavit = async () => wordsOf(await firstDraft({ expert, params, threadId }, 'evidence_affidavit'));
 
   await record('counter_statement_served');
-  expect(await affidavit()).toMatch(/Trade Marks, Ahmedabad.*in support of the opposition.*Rules 45 and 120/s);
+  expect(await affidavit()).toMatch(
+    /Trade Marks, Ahmedabad.*in support of the opposition.*Rules 45 and 120/s,
+  );
   await record('opponent_evidence');
   await record('applicant_evidence');
   const reply = await affidavit();

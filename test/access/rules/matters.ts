@@ -35,13 +35,13 @@ export const MATTER_RULES = [
   applicant(mattersApi.askForExpert, ({ registrationId }) => ({ params: { matterId: registrationId } })),
 
   expert(requestsApi.raise, { body: { label: 'An invoice' } }),
-  applicant(requestsApi.answer, ({ looseDocumentId }) => ({ body: { documentId: looseDocumentId } })),
+  either(requestsApi.answer, ({ documentId }) => ({ body: { documentId } })),
   expert(requestsApi.reject, ({ answeredRequestId }) => ({
     params: { requestId: answeredRequestId },
     body: { reason },
   })),
-  applicant(requestsApi.answer, ({ documentId, looseDocumentId }) => ({
-    body: { documentId, furtherPageIds: [looseDocumentId] },
+  either(requestsApi.answer, ({ documentId, answerId }) => ({
+    body: { documentId, furtherPageIds: [answerId] },
   })),
   expert(requestsApi.cancel),
   either(requestsApi.documents),

@@ -39,13 +39,19 @@ export const casework = {
   'matters.expertNext.abandoned': 'Closed. There is nothing to do.',
   'story.record': 'Record “{step}”',
   'story.noLongerApplies': 'No longer applies',
+  'requests.addForClient': 'Add it for the client',
+  'requests.addForClient.hint': 'Upload what came by post, e-mail or hand',
+  'requests.addForClient.unsaved': '{page, plural, =0 {This} other {Page #}} is not on the matter yet',
+  'requests.addForClient.save': 'Mark as received',
+  'requests.unsigned': 'Unsigned PDF',
   'story.hearings.title': 'Hearings',
   'story.hearings.subtitle': 'Day by day, with times and links',
   'story.hearings.today': 'Today, {day}',
+  'story.hearings.noTime': 'No time is recorded',
+  'story.hearings.unrecorded': 'Record how it went',
   'story.hearings.empty': 'No hearing is fixed',
   'story.hearings.emptyHint': 'Record a hearing notice on its matter, and it shows here under its day.',
   'story.update.title': 'Update this matter',
-  'story.update.hint': 'If something else has happened',
   'story.update.step': 'Record a step',
   'story.update.more': 'More actions',
   'story.update.deadline': 'Add a deadline',
@@ -113,7 +119,7 @@ export const casework = {
     '“{cell}” is not an Indian mobile number. The client needs one before you can invite them.',
   'portfolio.awaitsAnswer': 'It waits for your answer about {name}.',
   'portfolio.ask.otherName':
-    '{phone} belongs to {other}. If you say that they are the same, whoever has that number will see these marks.',
+    '{phone} belongs to {other}. If you say that they are the same, these marks are shown to whoever has that number once you invite them.',
   'portfolio.ask.otherNumber':
     'These rows give {phone}, but a client of this name has a number ending in {ending}. If they are the same, that number is kept.',
   'portfolio.ask.same': 'The same client',
@@ -126,7 +132,6 @@ export const casework = {
   'portfolio.newClients': '{count, plural, one {# new client} other {# new clients}}',
   'tracking.forExpert': 'The client tracks this from what they entered. The firm is not the agent on record.',
   'tracking.notJoined': 'This client has not joined Mohar, so nothing that you send here reaches them yet.',
-  'tracking.openClient': 'Open the client',
   'renewals.lateCharge.expert':
     'Waiting for the client to pay the late charge. Then file Form 4 and pay the yearly fee.',
   'renewals.restoration.expert':

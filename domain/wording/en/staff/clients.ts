@@ -2,7 +2,7 @@ export const clients = {
   'clients.title': 'Clients',
   'clients.subtitle': 'Everyone your team acts for',
   'clients.one': 'Client',
-  'clients.search': 'Search by client, mark, number or reference',
+  'clients.search': 'Name, mark or number',
   'clients.standing':
     '{standing, select, all {All} uninvited {Not invited} invited {Invited} joined {On Mohar} other {Dates missing}}',
   'clients.matters': '{count, plural, =0 {No matters yet} one {# matter} other {# matters}}',
@@ -19,6 +19,7 @@ export const clients = {
   'clients.name': 'Client’s name',
   'clients.phone': 'Mobile number',
   'clients.phone.hint': 'Once invited, whoever proves this number sees the client’s matters.',
+  'clients.call': 'Call {phone}',
   'clients.email': 'E-mail address',
   'clients.addMatter': 'Add a matter',
   'clients.addMatter.message': 'An application or registration that the firm already handles.',
@@ -34,7 +35,7 @@ export const clients = {
   'clients.invite.message': 'Whoever proves the number {phone} will see all of this client’s matters.',
   'clients.invited': 'The invitation is on its way',
   'clients.inviteAll.notice':
-    '{count, plural, one {# client has not been invited, and gets} other {# clients have not been invited, and get}} no reminders from Mohar.',
+    'These clients get nothing from Mohar, not even reminders, until they are invited and join.',
   'clients.inviteAll': 'Invite {count, plural, one {# client} other {# clients}}',
   'clients.inviteAll.message':
     'Each gets a text message, and whoever proves that number will see that client’s matters.',

@@ -26,6 +26,10 @@ export const drafting = {
   'drafting.versions.upload': 'New version',
   'drafting.sheets.title': 'Filing sheets',
   'drafting.sheets.hint': 'Copy each value into the Registry’s form.',
+  'drafting.prepared.title': 'A draft is ready on {matter}',
+  'drafting.prepared.body': '{version} is waiting for the expert to read it and send it to the client.',
+  'drafting.prepared.told':
+    'Only the expert can send this to the client. They are told of each version that you add.',
   'drafting.send': 'Send for approval',
   'drafting.send.submit': 'Send to the client',
   'drafting.send.summary': 'Summary for the client',

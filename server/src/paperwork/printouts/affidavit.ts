@@ -32,9 +32,9 @@ export function affidavit({ intake, agent, orderedTogether }: Filing): Wording |
         kind: 'clauses',
         items: [
           ...marks.flatMap((mark) => [
-`The applicant is${proprietor} of ${describeMark(mark)}, and seeks to register it for these goods or services:\n${mark.description}`,
-          `The applicant first used that mark in India on ${formatDay(mark.firstUsedOn, 'D MMMM YYYY')}, and has used it for all of those goods or services without a break since then.`,
-]),
+            `The applicant is${proprietor} of ${describeMark(mark)}, and seeks to register it for these goods or services:\n${mark.description}`,
+            `The applicant first used that mark in India on ${formatDay(mark.firstUsedOn, 'D MMMM YYYY')}, and has used it for all of those goods or services without a break since then.`,
+          ]),
           "The documents filed with this affidavit are true copies from the applicant's records, and show that use.",
         ],
       },

@@ -79,7 +79,12 @@ export function authorisation({ intake, agent, authorised }: Filing): Wording {
 }
 
 /** Without an owner, whom Mohar may not know as the register has them, those lines are filled in by hand. */
-function singleAuthorisation(subtitle: string, application: string, owner: KnownOwner | null, agent: Agent): Wording {
+function singleAuthorisation(
+  subtitle: string,
+  application: string,
+  owner: KnownOwner | null,
+  agent: Agent,
+): Wording {
   const scope = 'the application that it names';
   const applicants = owner
     ? applicantFacts(ownersOf(owner))
@@ -95,7 +100,10 @@ function singleAuthorisation(subtitle: string, application: string, owner: Known
     subtitle,
     head: 'stamp',
     blocks: [
-      { kind: 'facts', facts: [...applicants, ...agentFacts(agent), { label: 'Application', value: application }] },
+      {
+        kind: 'facts',
+        facts: [...applicants, ...agentFacts(agent), { label: 'Application', value: application }],
+      },
       { kind: 'clauses', items: FOR_ONE_APPLICATION },
       // An order for a change does not always say whether the owner is a person or an organisation.
       ...(owner?.applicantType ? executions(ownersOf(owner), agent.name, scope) : [byHand]),
