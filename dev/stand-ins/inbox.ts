@@ -34,6 +34,10 @@ export class Inbox {
     },
   };
 
+  sentTo(...addresses: string[]): InboxMessage[] {
+    return this.messages.filter(({ to }) => addresses.includes(to));
+  }
+
   /** The newest one-time code sent to a number (in E.164 form) or an address. */
   codeFor(address: string): string | undefined {
     return this.messages

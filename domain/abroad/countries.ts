@@ -22,14 +22,14 @@ const USUAL = {
 type Code = keyof typeof USUAL;
 
 export const USUAL_COUNTRIES = Object.keys(USUAL) as Code[];
-export const MAX_COUNTRIES = 40;
+const MAX_COUNTRIES = 40;
 
 export function isUsualCountry(country: string): country is Code {
   return Object.hasOwn(USUAL, country);
 }
 
 /** Splits a typed list, knows the usual countries by any of their names, and drops repeats. */
-export function tidyCountries(given: string[]): string[] {
+function tidyCountries(given: string[]): string[] {
   const named = given
     .flatMap((each) => each.split(/[,;\n]/))
     .map((each) => each.trim().replace(/\s+/g, ' '))
@@ -58,7 +58,7 @@ export function countriesField(): yup.ArraySchema<string[], yup.AnyObject> {
     );
 }
 
-export function countryName(country: string): Phrase {
+function countryName(country: string): Phrase {
   return isUsualCountry(country) ? phrase(`abroad.country.${country}`) : typed(country);
 }
 

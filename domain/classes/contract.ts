@@ -24,7 +24,7 @@ export type ClassSuggestion = InferType<typeof classSuggestion>;
 export const forgottenClass = shape({ niceClass: reply.number, title: reply.text, reason: reply.text });
 export type ForgottenClass = InferType<typeof forgottenClass>;
 
-export const goodsInClass = shape({ niceClass: reply.number, title: reply.text, goods: reply.text });
+const goodsInClass = shape({ niceClass: reply.number, title: reply.text, goods: reply.text });
 export type GoodsInClass = InferType<typeof goodsInClass>;
 
 const classAdvice = shape({
@@ -45,7 +45,7 @@ export interface PhrasedAdvice {
   split: PhrasedIn<GoodsInClass, 'title'>[];
 }
 
-export const vocabularyStatus = shape({
+const vocabularyStatus = shape({
   builtInTerms: reply.number,
   importedTerms: reply.number,
   importedAt: reply.instant.nullable(),

@@ -16,7 +16,7 @@ export function questionsFor(given: readonly string[]): Question[] {
   return QUESTIONS.filter((question) => !('after' in question) || given.includes(question.after));
 }
 
-export function answersTo({ answers, takes }: Question, given: readonly string[]): Answer[] {
+function answersTo({ answers, takes }: Question, given: readonly string[]): Answer[] {
   const chosen = answers.filter((answer) => given.includes(answer));
   return takes === 'one' ? chosen.slice(0, 1) : chosen;
 }

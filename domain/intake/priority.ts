@@ -6,7 +6,7 @@ import { askedIf, foreignCode, foreignCountry, pastDay, todayOf } from './fields
 // Trade Marks Act s.154(2).
 export const PRIORITY_MONTHS = 6;
 
-export function lastDayToClaim(priorityOn: Day): Day {
+function lastDayToClaim(priorityOn: Day): Day {
   return addMonths(priorityOn, PRIORITY_MONTHS);
 }
 

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Person } from '../support/client';
 import { bytesOf, samplePng } from '../support/documents';
 import { writePost } from '../support/news';
-import { orderBody } from '../support/orders';
+import { MARK_PACKAGE, orderBody } from '../support/orders';
 import { newEmail, newPhone, type TestServer } from '../support/server';
 import { coverFor, paralegalOf } from '../support/teams';
 import { advertise } from '../support/watch';
@@ -91,7 +91,7 @@ export async function commonFacts(server: TestServer, admin: Person, owner: Pers
     spareExpertId: (await server.expert({ takesNewWork: false })).id,
     proofs: await unusedProofs(server, owner),
     packages: {
-      mark: await packageOf({ grants: 'filing', variant: 'mark', feeTier: 'small' }),
+      mark: await packageOf(MARK_PACKAGE),
       work: await packageOf({ grants: 'filing', variant: 'work' }),
       patent: await packageOf({ grants: 'filing', variant: 'complete', feeTier: 'small' }),
       reply: await packageOf({ grants: 'add_on', variant: 'examination_reply' }),

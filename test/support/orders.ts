@@ -5,6 +5,8 @@ import { findPackage } from '@mohar/server/src/catalogue/find-packages';
 import type { Person } from './client';
 import type { TestServer } from './server';
 
+export const MARK_PACKAGE = { grants: 'filing', variant: 'mark', feeTier: 'small' } as const;
+
 /** The body of a quote or an order, for a new draft. */
 export async function orderBody(server: TestServer, wanted: WantedPackage, intake: object = {}) {
   const offer = await findPackage(server.beginWork(), wanted);

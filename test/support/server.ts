@@ -140,6 +140,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
       });
       return signIn(id);
     },
+    /** What a signed link gives. */
+    bytesAt: async (link: string) => Buffer.from(await (await fetch(new URL(link, first.url))).arrayBuffer()),
     /** Runs every sweep at the clock's time, and the jobs that follow. */
     async sweep() {
       await first.jobs.runSweeps();

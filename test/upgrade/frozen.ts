@@ -13,7 +13,7 @@ export { facts };
 
 const read = (name: string) => readFileSync(new URL(`0.1.0/${name}`, import.meta.url));
 
-export const frozenFiles = () => Object.entries(unzipSync(read('files.zip')));
+const frozenFiles = () => Object.entries(unzipSync(read('files.zip')));
 export const frozenAnswers = () => JSON.parse(gunzipSync(read('answers.json.gz')).toString());
 
 /** Every row, by table. */

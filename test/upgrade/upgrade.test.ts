@@ -98,8 +98,8 @@ describe('after an upgrade from 0.1.0', () => {
     const left = (await queued.execute(server.db)).rows;
     expect(left.filter((job) => job.lastError || before.some(({ id }) => id === job.id))).toEqual([]);
     const sentTo = (address) =>
-      server.inbox.messages
-        .filter(({ to }) => to === address)
+      server.inbox
+        .sentTo(address)
         .map(({ text }) => text)
         .join('\n');
     expect(sentTo(phoneOnly.user.phone)).toMatch(/DeccanDew|KonkanCrunch/);
@@ -135,7 +135,7 @@ describe('after an upgrade from 0.1.0', () => {
     server.inbox.messages.length = 0;
     server.clock.set('2027-03-05T09:00:00+05:30');
     await server.sweep();
-    const mail = server.inbox.messages.filter(({ to }) => to === owner.user.email);
+    const mail = server.inbox.sentTo(owner.user.email);
     expect(mail.map(({ text }) => text).join()).toContain('7 Mar 2027');
     expect((await readMatter(records.unassignedId)).expert).not.toBeNull();
   });

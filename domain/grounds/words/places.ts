@@ -33,7 +33,7 @@ const ABROAD = wordSet(`
   los-angeles manchester milano moscow new-york paris rome seoul shanghai sydney texas tokyo toronto venice zurich
 `);
 
-export const FOREIGN_PLACES: readonly string[] = [...ABROAD].map((name) => name.replaceAll('-', ' '));
+const FOREIGN_PLACES: readonly string[] = [...ABROAD].map((name) => name.replaceAll('-', ' '));
 
 /** Buyers pay more for goods from these, so the word misleads even beside a distinctive one. */
 export const PRIZED_ORIGINS = wordSet(

@@ -16,7 +16,7 @@ import { lines } from '@mohar/domain/wording/compose';
 import { phrase } from '@mohar/domain/wording/phrase';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/move-matter';
+import { matterNotice } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
 import { readHolders } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';

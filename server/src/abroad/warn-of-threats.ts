@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { markMatterStale } from '../matters/change-matter';
 import { lockMatter, type Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/move-matter';
+import { matterNotice } from '../matters/matter-notice';
 import { notifyAll } from '../notifications/notify';
 import { inTransaction, type Work } from '../platform/work';
 

@@ -239,7 +239,7 @@ describe('notifications', () => {
   test('a run of messages pushes once, the bell keeps one entry, and reading clears it', async () => {
     const { client, expert, threadId, params } = await twoInThread(server);
     await client.call(notificationsApi.registerDevice, { body: { platform: 'android', token: client.id } });
-    const pushes = () => server.inbox.messages.filter(({ to }) => to === client.id).length;
+    const pushes = () => server.inbox.sentTo(client.id).length;
 
     for (const text of ['One', 'Two']) await say(expert, threadId, text);
     expect(await bellOf(client)).toMatchObject([

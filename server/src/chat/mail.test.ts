@@ -18,7 +18,7 @@ test('an unread message is e-mailed without its words, until that is switched of
     await noticeIfUnread(server.beginWork(), { threadId, userId: client.id });
     await server.settle();
   }
-  const mails = server.inbox.messages.filter(({ to }) => to === client.user.email);
+  const mails = server.inbox.sentTo(client.user.email);
   expect(mails).toMatchObject([{ text: expect.stringContaining('You have a new message') }]);
   expect(JSON.stringify(mails)).not.toContain('secret');
 });

@@ -20,7 +20,7 @@ import { findKnownNumbers } from '../renewals/known-numbers';
 import { addRegistration } from '../renewals/save-registration';
 import { findClient } from './find-clients';
 
-export function ownDeskOf({ deskIds: [deskId] }: Actor): string {
+function ownDeskOf({ deskIds: [deskId] }: Actor): string {
   if (!deskId) throw conflict('no_desk', say('clients.noDesk'));
   return deskId;
 }

@@ -108,7 +108,7 @@ test('the digest goes once each morning, however many servers sweep', async () =
     '15 Feb 2027: Reply to examination report (5 days left, not paid for)\n  Soon (class 30) · 7654321 · Asha Rao',
   );
   expect(digests()[0]?.text).toContain('To file: 2\nUnread: 1');
-  expect(server.inbox.messages.filter(({ to }) => to === idle.user.email)).toEqual([]);
+  expect(server.inbox.sentTo(idle.user.email)).toEqual([]);
 });
 
 test('a wait that ends sooner does not hide the work that is due', async () => {

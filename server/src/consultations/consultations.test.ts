@@ -338,8 +338,7 @@ describe('booking', () => {
     });
     const reminders = async (person: Person) =>
       (await callNotices(person)).map(({ title }) => title).filter((title) => title.includes('starts at'));
-    const texts = ({ user }: Person) =>
-      server.inbox.messages.filter(({ to }) => to === user.phone).map(({ text }) => text);
+    const texts = ({ user }: Person) => server.inbox.sentTo(user.phone).map(({ text }) => text);
 
     goToMinute(-16);
     await server.sweep();

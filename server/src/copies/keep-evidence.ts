@@ -9,7 +9,7 @@ import { type DocumentRow, findOwnDocuments } from '../documents/find-documents'
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { attachDocument } from '../matters/attach-document';
 import { type Matter, statusIs } from '../matters/find-matter';
-import { matterNotice } from '../matters/move-matter';
+import { matterNotice } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';

@@ -3,7 +3,7 @@ import { explainDeadline, type Reader } from '@mohar/domain/docket/wording';
 import { linesIfAny } from '@mohar/domain/wording/compose';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import type { Matter } from '../matters/find-matter';
-import { matterNotice, needsOf } from '../matters/move-matter';
+import { matterNotice, needsOf } from '../matters/matter-notice';
 import { notifyAll } from '../notifications/notify';
 import type { Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';

@@ -13,7 +13,7 @@ import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
-import { matterNotice, needsOf } from '../matters/move-matter';
+import { matterNotice, needsOf } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
 import { readHolders } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';

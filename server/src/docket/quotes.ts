@@ -14,7 +14,7 @@ import { sql } from 'kysely';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { askForExpert } from '../matters/assign-matter';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/move-matter';
+import { matterNotice } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
 import { readHolders } from '../platform/access/members';
 import type { QuoteRequests } from '../platform/tables';

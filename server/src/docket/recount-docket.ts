@@ -28,10 +28,7 @@ export function lockDocket(work: Work, { id, parentId }: Pick<Matter, 'id' | 'pa
   return takeLock(work, `docket:${parentId ?? id}`);
 }
 
-export function readFamily(
-  { db }: Work,
-  { id, parentId }: Pick<Matter, 'id' | 'parentId'>,
-): Promise<Matter[]> {
+function readFamily({ db }: Work, { id, parentId }: Pick<Matter, 'id' | 'parentId'>): Promise<Matter[]> {
   const rootId = parentId ?? id;
   return db
     .selectFrom('matters')

@@ -46,7 +46,7 @@ describe.each([
     const { owner } = await loseFile();
     await upload(owner, samplePdf({ name: 'Later.pdf' }));
     const { url } = await owner.call(privacyApi.exportLink);
-    const zip = unzipSync(new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()));
+    const zip = unzipSync(await server.bytesAt(url));
     expect(Object.keys(zip).filter((path) => path.startsWith('documents/'))).toEqual([
       'documents/other/Later.pdf',
     ]);

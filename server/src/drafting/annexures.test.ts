@@ -28,7 +28,7 @@ async function noticeWith(...files: File[]) {
 
 async function bound({ expert, params }) {
   const { url } = await expert.call(draftingApi.evidenceLink, { params, query: { of: 'copy' } });
-  return pagesOf(Buffer.from(await (await fetch(server.url + url)).arrayBuffer()));
+  return pagesOf(await server.bytesAt(url));
 }
 
 test('annexures are bound under the notice’s numbers, even around a file that will not bind', async () => {

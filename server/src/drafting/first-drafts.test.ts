@@ -176,9 +176,7 @@ test('proof is asked for year by year, and bound under the numbers that the repl
   expect((await matter.read()).requests.open).toHaveLength(1);
 
   const { url } = await expert.call(draftingApi.evidenceLink, { params });
-  const [index, ...pages] = await pagesOf(
-    new Uint8Array(await (await fetch(expert.url + url)).arrayBuffer()),
-  );
+  const [index, ...pages] = await pagesOf(await server.bytesAt(url));
   expect(index).toMatch(/Exhibit 1.*2028–29.*1 to 2.*Exhibit 2.*2030–31.*3/s);
   expect(pages.map((page) => /Exhibit \d, page \d/.exec(page)?.[0])).toEqual([
     'Exhibit 1, page 1',

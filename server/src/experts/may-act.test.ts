@@ -39,7 +39,7 @@ const toldTo = async (person) => JSON.stringify(await person.call(notificationsA
 
 async function mailsToAdmin() {
   await server.settle();
-  return server.inbox.messages.filter(({ to }) => to === admin.user.email).map(({ subject }) => subject);
+  return server.inbox.sentTo(admin.user.email).map(({ subject }) => subject);
 }
 
 function assignWaiting() {

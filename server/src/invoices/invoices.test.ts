@@ -4,7 +4,7 @@ import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
 import type { Person } from '@mohar/test/support/client';
-import { buy, orderBody, pay, placeOrder, refund } from '@mohar/test/support/orders';
+import { buy, MARK_PACKAGE, orderBody, pay, placeOrder, refund } from '@mohar/test/support/orders';
 import { textOf } from '@mohar/test/support/pdf';
 import { newEmail } from '@mohar/test/support/server';
 import { moneyFeatures } from '@mohar/test/support/recording-grant';
@@ -17,13 +17,12 @@ import { invoiceFilesOf } from './invoice-files-of';
 
 const server = await serverForFile({ features: moneyFeatures, settings: { logLevel: 'silent' } });
 const admin = await server.admin();
-const MARK = { grants: 'filing', variant: 'mark', feeTier: 'small' } as const;
 const WORK = { grants: 'filing', variant: 'work' } as const;
 const KAVERI = { title: 'Kaveri' };
 
 async function pdfOf(person: Person, orderId: string, kind = 'invoice') {
   const { url } = await person.call(invoicesApi.link, { params: { orderId, kind } });
-  return Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
+  return server.bytesAt(url);
 }
 
 async function expectToSay(pdf: Buffer, lines: string[]) {
@@ -36,7 +35,7 @@ describe('invoices', () => {
   test('an invoice carries what the law asks for, and is e-mailed unless that is turned off', async () => {
     const email = newEmail();
     const asha = await server.applicant({ email });
-    const order = await buy(server, asha, MARK, KAVERI);
+    const order = await buy(server, asha, MARK_PACKAGE, KAVERI);
     const pdf = await pdfOf(asha, order.id);
     await expectToSay(pdf, [
       'Tax invoice',
@@ -58,7 +57,7 @@ describe('invoices', () => {
     });
     await buy(server, asha, WORK, KAVERI);
     await server.settle();
-    const mailed = server.inbox.messages.filter(({ to }) => to === email);
+    const mailed = server.inbox.sentTo(email);
     expect(mailed.map(({ attachments }) => attachments?.[0]?.content.equals(pdf))).toEqual([true]);
   });
 
@@ -66,7 +65,7 @@ describe('invoices', () => {
     const asha = await server.applicant();
     const billing = { gstin: ' 29abcde 1234f1zw', name: 'Rao Foods LLP', address: '4 MG Road, Bengaluru' };
     const order = await asha.call(ordersApi.place, {
-      body: { ...(await orderBody(server, MARK, KAVERI)), billing },
+      body: { ...(await orderBody(server, MARK_PACKAGE, KAVERI)), billing },
     });
     await pay(server, asha, order.id);
     await expectToSay(await pdfOf(asha, order.id), [
@@ -111,7 +110,7 @@ describe('invoices', () => {
       settings: { seller: { ...server.settings.seller, chargesGst: false } },
     });
     const asha = await server.applicant();
-    const order = await buy(server, asha.via(advocates), MARK, KAVERI);
+    const order = await buy(server, asha.via(advocates), MARK_PACKAGE, KAVERI);
     await advocates.close();
     const invoice = await pdfOf(asha, order.id);
     expect(await expectToSay(invoice, ['Bill of supply', '₹1,299.00', 'reverse charge'])).not.toContain('9%');
@@ -191,14 +190,14 @@ test('spending sums paid orders by Indian month and financial year, and lists a 
   });
 
   server.clock.set('2038-03-31T23:59:00+05:30');
-  await buy(server, asha, MARK, { title: 'March' });
+  await buy(server, asha, MARK_PACKAGE, { title: 'March' });
   server.clock.set('2038-04-01T00:01:00+05:30');
   await buy(server, asha, WORK, { title: 'April' });
   server.clock.set('2039-01-15T12:00:00+05:30');
-  await buy(server, asha, MARK, { title: 'January' });
-  await refund(server, (await buy(server, asha, MARK, { title: 'Refunded' })).id);
-  await placeOrder(server, asha, MARK, { title: 'Unpaid' });
-  await buy(server, await server.applicant(), MARK, { title: "Someone else's" });
+  await buy(server, asha, MARK_PACKAGE, { title: 'January' });
+  await refund(server, (await buy(server, asha, MARK_PACKAGE, { title: 'Refunded' })).id);
+  await placeOrder(server, asha, MARK_PACKAGE, { title: 'Unpaid' });
+  await buy(server, await server.applicant(), MARK_PACKAGE, { title: "Someone else's" });
 
   const first = await asha.call(spendingApi.list, { query: { limit: 2 } });
   expect(first.summary).toMatchObject({
@@ -227,16 +226,14 @@ test('spending sums paid orders by Indian month and financial year, and lists a 
 test("a year's pack holds the buyer's own papers of that year, and its table adds up to what was spent", async () => {
   const asha = await server.applicant();
   server.clock.set('2041-03-31T23:59:00+05:30');
-  await buy(server, asha, MARK, KAVERI);
+  await buy(server, asha, MARK_PACKAGE, KAVERI);
   server.clock.set('2041-04-01T00:01:00+05:30');
   await buy(server, asha, WORK, KAVERI);
-  await refund(server, (await buy(server, asha, MARK, KAVERI)).id);
-  await buy(server, await server.applicant(), MARK, KAVERI);
+  await refund(server, (await buy(server, asha, MARK_PACKAGE, KAVERI)).id);
+  await buy(server, await server.applicant(), MARK_PACKAGE, KAVERI);
 
   const { url } = await asha.call(spendingApi.packLink, { body: { year: 2041 } });
-  const { 'Summary.csv': table, ...papers } = unzipSync(
-    new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()),
-  );
+  const { 'Summary.csv': table, ...papers } = unzipSync(await server.bytesAt(url));
   expect(Object.keys(papers).sort()).toEqual([
     'CRN-41-42-000001.pdf',
     'INV-41-42-000001.pdf',

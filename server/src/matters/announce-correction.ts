@@ -5,7 +5,8 @@ import { announce } from '../platform/hooks';
 import type { Work } from '../platform/work';
 import { addTimelineEntry } from './add-timeline-entry';
 import type { Matter } from './find-matter';
-import { matterMoved, matterNotice } from './move-matter';
+import { matterNotice } from './matter-notice';
+import { matterMoved } from './move-matter';
 
 interface SavedCorrection {
   before: Matter;

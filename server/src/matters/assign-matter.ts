@@ -11,7 +11,8 @@ import { asOneEvent } from '../notifications/as-one-event';
 import { boughtWith } from './bought-together';
 import { markMatterStale } from './change-matter';
 import { lockMatter, lockMatterFor, type Matter } from './find-matter';
-import { matterNotice, moveMatter } from './move-matter';
+import { matterNotice } from './matter-notice';
+import { moveMatter } from './move-matter';
 import { keepSummaries } from './keep-summaries';
 import { NOTICE_KINDS } from '@mohar/domain/matters/status';
 

@@ -43,7 +43,7 @@ const faultsOf = (refused) =>
 async function sheetsOf({ owner, id }) {
   const params = { matterId: id, printout: 'representation' };
   const { url } = await owner.call(paperworkApi.printoutLink, { params });
-  return Buffer.from(await (await fetch(server.url + url)).arrayBuffer());
+  return server.bytesAt(url);
 }
 
 describe('ordering', () => {

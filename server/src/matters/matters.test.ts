@@ -49,7 +49,7 @@ describe('moves', () => {
       });
     }
     await server.settle();
-    const pushes = server.inbox.messages.filter(({ to }) => to === owner.id);
+    const pushes = server.inbox.sentTo(owner.id);
     expect(JSON.stringify(pushes)).toContain('You may now use ™ with this mark. Application number 5123456');
     const detail = await matter.read();
     expect(detail).toMatchObject({

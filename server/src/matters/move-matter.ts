@@ -3,7 +3,7 @@ import { matterEvents } from '@mohar/domain/matters/contract';
 import { intakeOf } from '@mohar/domain/matters/intake-of';
 import { closesFile, type MoveCause, requireMove } from '@mohar/domain/matters/moves';
 import { expertsNext, statusMeaning } from '@mohar/domain/matters/status-meaning';
-import { matterLink, type MatterStatus } from '@mohar/domain/matters/status';
+import type { MatterStatus } from '@mohar/domain/matters/status';
 import { symbolNotice } from '@mohar/domain/matters/symbols';
 import { statusPhrase } from '@mohar/domain/matters/wording';
 import type { WaitingNeed } from '@mohar/domain/notifications/needs';
@@ -16,6 +16,7 @@ import { publish } from '../platform/realtime';
 import type { Work } from '../platform/work';
 import { changeMatter, type MatterChanges } from './change-matter';
 import type { Matter } from './find-matter';
+import { needsOf, matterNotice } from './matter-notice';
 
 export interface MatterMove {
   before: Matter;
@@ -103,27 +104,4 @@ function noticesOf(move: MatterMove, note: Phrase | null, today: Day): Notice[] 
     notices.push({ ...matterNotice(matter, before.expertId, titleOf(move), brief), mail, exceptId: actorId });
   }
   return notices;
-}
-
-export function needsOf(
-  { id, title }: Pick<Matter, 'id' | 'title'>,
-  kind?: WaitingNeed['kind'] | false,
-): Notice['needs'] {
-  return kind ? [{ kind, key: id, about: title }] : undefined;
-}
-
-/** A notice that names the matter and opens it. */
-export function matterNotice(
-  matter: Pick<Matter, 'id' | 'title'>,
-  userId: string,
-  headline: Phrase,
-  body: Phrase,
-): Notice {
-  return {
-    userId,
-    topic: 'matters',
-    title: phrase('matters.notice', { headline, matter: matter.title }),
-    body,
-    link: matterLink(matter.id),
-  };
 }

@@ -31,7 +31,7 @@ test('the report saved with an order reads and prints in each reader’s languag
 
   async function print(person) {
     const { url } = await person.call(nameCheckApi.orderReportLink, { params });
-    return textOf(new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()));
+    return textOf(await server.bytesAt(url));
   }
   const printed = await print(inHindi);
   expect(printed).toContain('नाम');

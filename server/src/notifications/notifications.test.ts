@@ -30,8 +30,8 @@ async function ownerWithPhoneApp() {
 }
 
 const channelsOf = ({ user }) =>
-  server.inbox.messages
-    .filter(({ to }) => [user.id, user.phone, user.email].includes(to))
+  server.inbox
+    .sentTo(user.id, user.phone, user.email)
     .map(({ channel }) => channel)
     .sort();
 

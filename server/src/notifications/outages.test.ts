@@ -15,7 +15,7 @@ const plain = { topic: 'matters', title: typed('Filed'), body: typed('It is file
 
 beforeEach(() => goToDay(server, '2027-01-07'));
 
-const sentTo = ({ user }) => server.inbox.messages.filter(({ to }) => [user.phone, user.email].includes(to));
+const sentTo = ({ user }) => server.inbox.sentTo(user.phone, user.email);
 const takeDown = (channel) => vi.spyOn(server.inbox[channel], 'send').mockRejectedValue(new Error('Down'));
 
 async function undeliveredTo({ id }) {

@@ -5,14 +5,13 @@ import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
 import { sampleTrademark } from '@mohar/test/support/intakes';
-import { buy, openPaymentPage, orderBody, pay } from '@mohar/test/support/orders';
+import { buy, MARK_PACKAGE, openPaymentPage, orderBody, pay } from '@mohar/test/support/orders';
 import { outsideRegistration } from '@mohar/test/support/renewals';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { expect, test } from 'vitest';
 
 const server = await serverForFile();
-const MARK = { grants: 'filing', variant: 'mark', feeTier: 'small' } as const;
-const markIn = (niceClass) => orderBody(server, MARK, sampleTrademark({ niceClass }));
+const markIn = (niceClass) => orderBody(server, MARK_PACKAGE, sampleTrademark({ niceClass }));
 
 async function shopper() {
   const owner = await server.applicant();
@@ -70,7 +69,7 @@ test('an item bought elsewhere meanwhile undoes the whole charge, and is then na
   const { owner, items, place, reread, payOn, countMatters } = await shopper();
   const basket = await place();
   const page = await openPaymentPage(owner, basket.orders[0].id);
-  await buy(server, owner, MARK, sampleTrademark({ niceClass: 43 }));
+  await buy(server, owner, MARK_PACKAGE, sampleTrademark({ niceClass: 43 }));
   expect(await payOn(page)).toBe(basket.amountInr);
   expect(new Set(statuses(await reread(basket)))).toEqual(new Set(['unfulfillable']));
   expect(await countMatters()).toBe(1);

@@ -1,6 +1,6 @@
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
-import { openPaymentPage, placeOrder, refund } from '@mohar/test/support/orders';
+import { MARK_PACKAGE, openPaymentPage, placeOrder, refund } from '@mohar/test/support/orders';
 import { moneyFeatures } from '@mohar/test/support/recording-grant';
 import { newEmail } from '@mohar/test/support/server';
 import { serverForFile } from '@mohar/test/support/server-for-file';
@@ -10,13 +10,12 @@ const server = await serverForFile({ features: moneyFeatures });
 const email = newEmail();
 const admin = await server.admin({ email });
 const provider = server.standIns.payments;
-const MARK = { grants: 'filing', variant: 'mark', feeTier: 'small' } as const;
 const KAVERI = { title: 'Kaveri' };
 
 /** The provider replays, twice, the payment of an order that the restored database never had. */
 async function replayAfterRestore() {
   const asha = await server.applicant();
-  const lost = await placeOrder(server, asha, MARK, KAVERI);
+  const lost = await placeOrder(server, asha, MARK_PACKAGE, KAVERI);
   const result = provider.finish(await openPaymentPage(asha, lost.id));
   await server.db.deleteFrom('orders').where('id', '=', lost.id).execute();
   await Promise.all([provider.confirm(result), provider.confirm(result)]);
@@ -33,7 +32,7 @@ test('replayed payments are held, the admin hears once, and each is refunded onl
   const [first, second] = [await replayAfterRestore(), await replayAfterRestore()];
   expect(provider.refunds.size).toBe(0);
   expect(await listed()).toHaveLength(2);
-  expect(server.inbox.messages.filter(({ to }) => to === email)).toHaveLength(1);
+  expect(server.inbox.sentTo(email)).toHaveLength(1);
 
   await Promise.all([first.settle('refunded'), first.settle('refunded'), second.settle('kept')]);
   await server.settle();
@@ -51,12 +50,12 @@ test('a held payment pays for one order of its own amount, which gets its invoic
   await expect(settle('applied', cheaper.id)).rejects.toThrow('not the price');
   expect((await asha.call(ordersApi.get, { params: { orderId: cheaper.id } })).setback).toBeNull();
 
-  const again = await placeOrder(server, asha, MARK, KAVERI);
+  const again = await placeOrder(server, asha, MARK_PACKAGE, KAVERI);
   await Promise.all([settle('applied', again.id), settle('applied', again.id)]);
   expect((await asha.call(spendingApi.list)).items).toMatchObject([
     { id: again.id, pspReference: reference },
   ]);
-  const another = await placeOrder(server, asha, MARK, KAVERI);
+  const another = await placeOrder(server, asha, MARK_PACKAGE, KAVERI);
   await expect(settle('applied', another.id)).rejects.toThrow('already paid for an order');
   await expect(settle('refunded')).rejects.toThrow('already paid for an order');
 

@@ -4,7 +4,15 @@ import { DAY_MS, MINUTE_MS } from '@mohar/domain/india/dates';
 import { ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
 import { word } from '@mohar/domain/wording/phrase';
 import type { Person } from '@mohar/test/support/client';
-import { buy, openPaymentPage, orderBody, pay, placeOrder, refund } from '@mohar/test/support/orders';
+import {
+  buy,
+  MARK_PACKAGE,
+  openPaymentPage,
+  orderBody,
+  pay,
+  placeOrder,
+  refund,
+} from '@mohar/test/support/orders';
 import { recordingGrant, moneyFeatures } from '@mohar/test/support/recording-grant';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { describe, expect, test, vi } from 'vitest';
@@ -12,12 +20,11 @@ import { describe, expect, test, vi } from 'vitest';
 const server = await serverForFile({ features: moneyFeatures, settings: { logLevel: 'silent' } });
 const admin = await server.admin();
 const provider = server.standIns.payments;
-const MARK = { grants: 'filing', variant: 'mark', feeTier: 'small' } as const;
 const purgedOrders = new Set<string>();
 
 async function pendingOrder(intake: object = {}) {
   const asha = await server.applicant();
-  const body = await orderBody(server, MARK, { title: 'Kaveri', ...intake });
+  const body = await orderBody(server, MARK_PACKAGE, { title: 'Kaveri', ...intake });
   const place = (changes = {}) => asha.call(ordersApi.place, { body: { ...body, ...changes } });
   const order = await place();
   const params = { orderId: order.id };
@@ -54,9 +61,8 @@ async function sweepAfter(milliseconds: number) {
 describe('ordering', () => {
   test('a quote breaks down the price, lists what is left out and orders nothing', async () => {
     const asha = await server.applicant();
-    expect(
-      await asha.call(ordersApi.quote, { body: await orderBody(server, MARK, { title: ' Kaveri ' }) }),
-    ).toMatchObject({
+    const body = await orderBody(server, MARK_PACKAGE, { title: ' Kaveri ' });
+    expect(await asha.call(ordersApi.quote, { body })).toMatchObject({
       summary: [{ label: 'Title', value: 'Kaveri' }],
       exclusions: [expect.stringContaining('objects'), expect.anything(), 'Stamp paper and notary charges'],
       fees: {
@@ -83,7 +89,7 @@ describe('ordering', () => {
 
   test('a package with the wrong fee is refused, naming its twin with the same cover', async () => {
     const asha = await server.applicant();
-    const defend = { ...MARK, covers: ['hearing'] };
+    const defend = { ...MARK_PACKAGE, covers: ['hearing'] };
     const body = await orderBody(server, defend, { title: 'Kaveri', due: { feeTier: 'other' } });
     const { code, details } = await asha.refusal(ordersApi.place, { body });
     expect(code).toBe('wrong_package');
@@ -254,14 +260,14 @@ describe('paying', () => {
   test('one claim is paid for once across drafts, until it is refunded', async () => {
     const intake = { title: 'Kaveri', claim: 'term to 2037' };
     const { asha, order } = await pendingOrder(intake);
-    const rival = await placeOrder(server, asha, MARK, intake);
+    const rival = await placeOrder(server, asha, MARK_PACKAGE, intake);
     const ended = await Promise.all([order, rival].map(({ id }) => pay(server, asha, id)));
     const [lost, won] = ended.sort((a, b) => a.status.localeCompare(b.status));
     expect([lost!.status, won!.status]).toEqual(['failed', 'paid']);
     expect(await refundsOf(lost!.id)).toEqual(['paid_twice']);
-    await expect(placeOrder(server, asha, MARK, intake)).rejects.toThrow('already paid');
+    await expect(placeOrder(server, asha, MARK_PACKAGE, intake)).rejects.toThrow('already paid');
     await refund(server, won!.id);
-    expect((await buy(server, asha, MARK, intake)).status).toBe('paid');
+    expect((await buy(server, asha, MARK_PACKAGE, intake)).status).toBe('paid');
   });
 
   test('what cannot be handed over is undone and refunded', async () => {
@@ -420,7 +426,7 @@ test('a refund ends what was bought, once, and is owed until the provider takes 
 });
 
 test('after all of this, the money that the provider holds is exactly the paid orders', async () => {
-  await buy(server, await server.applicant(), MARK, { title: 'Kaveri' });
+  await buy(server, await server.applicant(), MARK_PACKAGE, { title: 'Kaveri' });
   const held = provider.charges.filter(
     ({ reference, orderId }) => !provider.refunds.has(reference) && !purgedOrders.has(orderId),
   );

@@ -71,9 +71,7 @@ test('a calendar feed and a report follow the language that their reader chose',
   async function reportFor(person) {
     const params = { clientId: owner.id, format: 'xlsx' };
     const { url } = await person.call(portfolioApi.reportLink, { params });
-    const [{ data }] = await readWorkbook(
-      Buffer.from(await (await fetch(new URL(url, server.url))).arrayBuffer()),
-    );
+    const [{ data }] = await readWorkbook(await server.bytesAt(url));
     return data.flat();
   }
   expect(await reportFor(owner)).toEqual(expect.arrayContaining(['कब तक', 'जाँच रिपोर्ट का जवाब देना']));

@@ -3,7 +3,7 @@ import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { profileApi } from '@mohar/domain/profile/contract';
 import { sampleTrademark } from '@mohar/test/support/intakes';
 import { assignedMatter } from '@mohar/test/support/matters';
-import { orderBody } from '@mohar/test/support/orders';
+import { MARK_PACKAGE, orderBody } from '@mohar/test/support/orders';
 import { printed, sheetOf } from '@mohar/test/support/paperwork';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { expect, test } from 'vitest';
@@ -39,11 +39,7 @@ test('Checkout gives the particulars, and what is wrong with them, in Hindi', as
   const owner = (await server.applicant()).speaking('hi');
   const quote = async (changes) =>
     owner.call(ordersApi.quote, {
-      body: await orderBody(
-        server,
-        { grants: 'filing', variant: 'mark', feeTier: 'small' },
-        sampleTrademark(changes),
-      ),
+      body: await orderBody(server, MARK_PACKAGE, sampleTrademark(changes)),
     });
   const { summary } = await quote(IN_USE);
   expect(Object.fromEntries(summary.map(({ label, value }) => [label, value]))).toMatchObject({

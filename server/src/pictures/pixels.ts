@@ -16,7 +16,7 @@ export interface Box {
   height: number;
 }
 
-export const MAX_MEGAPIXELS = 64;
+const MAX_MEGAPIXELS = 64;
 const NEARLY_WHITE = 230;
 
 // Pictures are read in a process of their own, one at a time.

@@ -20,8 +20,7 @@ async function queueMails(work = server.beginWork()) {
     work,
     Array.from({ length: MAILS }, (_, index) => ({ ...notice, title: typed(`Renew ${index}`) })),
   );
-  return () =>
-    new Set(server.inbox.messages.filter(({ to }) => to === email).map(({ subject }) => subject)).size;
+  return () => new Set(server.inbox.sentTo(email).map(({ subject }) => subject)).size;
 }
 
 async function jobsLeft() {

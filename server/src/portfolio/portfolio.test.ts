@@ -257,9 +257,8 @@ test('thousands of due rows bring one SMS and one mail a day, and more than the 
   await server.settle();
   server.clock.set('2027-01-08T10:00:00+05:30');
   await server.sweep();
-  const sentTo = (address) => server.inbox.messages.filter(({ to }) => to === address);
-  expect(sentTo(owner.user.phone)).toHaveLength(2);
-  expect(sentTo(owner.user.email).map(({ subject }) => subject)).toEqual([
+  expect(server.inbox.sentTo(owner.user.phone)).toHaveLength(2);
+  expect(server.inbox.sentTo(owner.user.email).map(({ subject }) => subject)).toEqual([
     '900 registrations need renewing',
     '20 registrations need renewing',
   ]);

@@ -16,7 +16,7 @@ import { addOnGrant } from '../docket/add-on-grant';
 import { findRunning } from '../docket/find-deadlines';
 import { chooseExpert } from '../experts/find-experts';
 import { lockMatter, lockMatterFor, type Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/move-matter';
+import { matterNotice } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
 import type { CheckedPurchase, Grant, OrderRow, Purchase } from '../orders/grant';
 import { asAccount } from '../platform/access/members';

@@ -32,9 +32,7 @@ test('a take-over gives the application an expert and an authorisation to sign, 
   const { url } = await owner.call(paperworkApi.printoutLink, {
     params: { ...params, printout: 'authorisation' },
   });
-  expect(await textOf(await (await fetch(server.url + url)).arrayBuffer())).toContain(
-    `No. ${body.registrationNo}`,
-  );
+  expect(await textOf(await server.bytesAt(url))).toContain(`No. ${body.registrationNo}`);
   expect(await refusalOf(TAKE_OVER)).toBe('already_paid');
   expect((await owner.refusal(renewalsApi.correct, { params, body })).code).toBe('with_expert');
 

@@ -31,7 +31,7 @@ test('an objected application is tracked free, with a deadline that is its owner
 
   server.clock.set('2027-01-29T10:00:00+05:30');
   await server.sweep();
-  expect(server.inbox.messages.filter(({ to }) => to === owner.user.phone)).toMatchObject([
+  expect(server.inbox.sentTo(owner.user.phone)).toMatchObject([
     { text: expect.stringContaining('KesarKulfi') },
   ]);
 });

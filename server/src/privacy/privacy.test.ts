@@ -30,7 +30,7 @@ const tables = (
 
 async function exportOf(person) {
   const { url } = await person.call(privacyApi.exportLink);
-  return unzipSync(new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()));
+  return unzipSync(await server.bytesAt(url));
 }
 
 function recordsIn(zip) {

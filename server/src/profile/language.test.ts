@@ -19,7 +19,7 @@ const postInHindi = (endpoint, body) =>
 
 async function subjectsTo(address) {
   await server.settle();
-  return server.inbox.messages.filter(({ to }) => to === address).map(({ subject }) => subject);
+  return server.inbox.sentTo(address).map(({ subject }) => subject);
 }
 
 async function hindiReader() {
@@ -59,7 +59,7 @@ test('codes and word of a change go in the language that the person chose', asyn
 
 test('the export’s read-me is in the person’s language', async () => {
   const { url } = await (await hindiReader()).call(privacyApi.exportLink);
-  const zip = unzipSync(new Uint8Array(await (await fetch(server.url + url)).arrayBuffer()));
+  const zip = unzipSync(await server.bytesAt(url));
   expect(strFromU8(zip['README.txt'])).toMatch(/^मोहर में आपका डेटा, जैसा वह \d+ [^a-z]+ बजे/);
 });
 

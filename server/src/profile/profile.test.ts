@@ -11,7 +11,7 @@ const server = await serverForFile();
 
 async function sentTo(address) {
   await server.settle();
-  return server.inbox.messages.filter(({ to }) => to === address).map(({ subject, text }) => subject ?? text);
+  return server.inbox.sentTo(address).map(({ subject, text }) => subject ?? text);
 }
 
 async function proofOf(person, via = 'phone') {

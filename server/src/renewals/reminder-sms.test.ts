@@ -27,9 +27,7 @@ test('an unopened push does not follow by SMS once the owner has paid, corrected
   await owner.call(renewalsApi.remove, { params: removed.params });
   goToDay(server, '2027-01-08', '11:00');
   await server.sweep();
-  expect(server.inbox.messages.filter(({ to }) => to === owner.user.phone)).toMatchObject([
-    { text: expect.stringContaining('Ignored') },
-  ]);
+  expect(server.inbox.sentTo(owner.user.phone)).toMatchObject([{ text: expect.stringContaining('Ignored') }]);
 });
 
 test.each([
@@ -46,7 +44,5 @@ test.each([
   for (const mark of marks.slice(0, paid)) await buyRenewal(server, mark);
   goToDay(server, '2027-01-17', '11:00');
   await server.sweep();
-  expect(server.inbox.messages.filter(({ to }) => to === owner.user.phone).map(({ text }) => text)).toEqual(
-    texts,
-  );
+  expect(server.inbox.sentTo(owner.user.phone).map(({ text }) => text)).toEqual(texts);
 });

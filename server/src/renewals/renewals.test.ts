@@ -106,7 +106,7 @@ describe('reminders', () => {
     const { id } = await outsideRegistration(server, { owner, expiresInDays: 90 });
     expect(await remindersOf(owner)).toEqual(['Renewal due in 90 days: Nilgiri Mist (class 30)']);
     await server.settle();
-    expect(server.inbox.messages.filter(({ to }) => to === owner.user.email)).toMatchObject([
+    expect(server.inbox.sentTo(owner.user.email)).toMatchObject([
       { text: expect.stringContaining(`/matters/${id}/renew`) },
     ]);
   });

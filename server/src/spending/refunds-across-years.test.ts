@@ -12,7 +12,7 @@ const server = await serverForFile({ features: moneyFeatures });
 async function readYear(person, year) {
   const { summary, items } = await person.call(spendingApi.list, { query: { year } });
   const { url } = await person.call(spendingApi.packLink, { body: { year } });
-  const zip = await (await fetch(server.url + url)).arrayBuffer();
+  const zip = await server.bytesAt(url);
   const { 'Summary.csv': table, ...papers } = unzipSync(new Uint8Array(zip));
   const rows = Papa.parse(strFromU8(table), { header: true, skipEmptyLines: true }).data;
   const paise = (column) => rows.reduce((sum, row) => sum + Math.round(Number(row[column]) * 100), 0);

@@ -22,7 +22,7 @@ export function requireLawfulTds(tdsInr: number, { amountInr }: TransferRow): vo
 }
 
 /** Letters and digits only, since banks drop anything else from remarks. */
-export function codeOf({ basketId }: OrderRow): string {
+function codeOf({ basketId }: OrderRow): string {
   return `MH${basketId.slice(-12).toUpperCase()}`;
 }
 
