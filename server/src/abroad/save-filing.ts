@@ -16,9 +16,8 @@ import { lines } from '@mohar/domain/wording/compose';
 import { phrase } from '@mohar/domain/wording/phrase';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/matter-notice';
+import { matterNotice, otherSideOf } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
-import { readHolders } from '../platform/access/members';
 import { inTransaction, type Work } from '../platform/work';
 import { docketRenewal } from './docket-renewals';
 import { findForeignFilings } from './find-filings';
@@ -59,7 +58,7 @@ async function report(
     renewsOn && phrase(route === 'pct' ? 'abroad.filing.enters' : 'abroad.filing.renews', { renewsOn }),
   );
   await addTimelineEntry(work, matter, { title, note, actorId });
-  const otherId = (await readHolders(work, actorId)).has(matter.userId) ? matter.expertId : matter.userId;
+  const otherId = await otherSideOf(work, matter, actorId);
   if (otherId) await notify(work, matterNotice(matter, otherId, title, note));
 }
 

@@ -14,9 +14,8 @@ import { sql } from 'kysely';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import { askForExpert } from '../matters/assign-matter';
 import { lockMatterFor, type Matter } from '../matters/find-matter';
-import { matterNotice } from '../matters/matter-notice';
+import { matterNotice, otherSideOf } from '../matters/matter-notice';
 import { notify } from '../notifications/notify';
-import { readHolders } from '../platform/access/members';
 import type { QuoteRequests } from '../platform/tables';
 import { inTransaction, type Work } from '../platform/work';
 import { makeOffer, requireEngaged } from './offers';
@@ -35,7 +34,7 @@ async function report(
 ): Promise<void> {
   const title = phrase('quotes.event', { fate });
   await addTimelineEntry(work, matter, { title, note, actorId });
-  const otherId = (await readHolders(work, actorId)).has(matter.userId) ? matter.expertId : matter.userId;
+  const otherId = await otherSideOf(work, matter, actorId);
   if (otherId) await notify(work, { ...matterNotice(matter, otherId, title, note), mail: true });
 }
 

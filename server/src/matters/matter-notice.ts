@@ -2,6 +2,8 @@ import { matterLink } from '@mohar/domain/matters/status';
 import type { WaitingNeed } from '@mohar/domain/notifications/needs';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import type { Notice } from '../notifications/notify';
+import { readHolders } from '../platform/access/members';
+import type { Work } from '../platform/work';
 import type { Matter } from './find-matter';
 
 export function needsOf(
@@ -25,4 +27,13 @@ export function matterNotice(
     body,
     link: matterLink(matter.id),
   };
+}
+
+/** Who hears of what this person did: the expert if they act for the client, and otherwise the client. */
+export async function otherSideOf(
+  work: Work,
+  { userId, expertId }: Pick<Matter, 'userId' | 'expertId'>,
+  actorId: string,
+): Promise<string | null> {
+  return (await readHolders(work, actorId)).has(userId) ? expertId : userId;
 }

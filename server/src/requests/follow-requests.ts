@@ -2,10 +2,9 @@ import { statusWithRequests } from '@mohar/domain/requests/rules';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { addTimelineEntry } from '../matters/add-timeline-entry';
 import type { Matter } from '../matters/find-matter';
-import { matterNotice, needsOf } from '../matters/matter-notice';
+import { matterNotice, needsOf, otherSideOf } from '../matters/matter-notice';
 import { type MatterMove, moveMatter } from '../matters/move-matter';
 import { notify } from '../notifications/notify';
-import { readHolders } from '../platform/access/members';
 import type { Work } from '../platform/work';
 import { findOpenRequests } from './find-requests';
 
@@ -36,7 +35,7 @@ export async function tellOtherSide(
   actorId: string,
   { headline, detail, mail, asksOwner }: News,
 ): Promise<void> {
-  const otherId = (await readHolders(work, actorId)).has(matter.userId) ? matter.expertId : matter.userId;
+  const otherId = await otherSideOf(work, matter, actorId);
   if (otherId)
     await notify(work, {
       ...matterNotice(matter, otherId, headline, detail),
