@@ -62,11 +62,15 @@ function operationOf({ path, summary, roles, params, query, body, upload, respon
   };
 }
 
+/** Shared by every server in the process. */
+const operations = new WeakMap<Endpoint, object>();
+
 export async function serveApiDocs(http: FastifyInstance, endpoints: Endpoint[]): Promise<void> {
   const paths: Record<string, object> = {};
   for (const endpoint of endpoints) {
     const path = API_PREFIX + endpoint.path.replace(/:(\w+)/g, '{$1}');
-    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: operationOf(endpoint) };
+    if (!operations.has(endpoint)) operations.set(endpoint, operationOf(endpoint));
+    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: operations.get(endpoint) };
   }
   await http.register(swagger, {
     mode: 'static',
