@@ -8,7 +8,7 @@ import { paiseField } from '../orders/contract';
 import { phrase } from '../wording/phrase';
 
 /** `held` is money that arrived but could not pay for its order. */
-export const TRANSFER_STATES = ['awaited', 'reported', 'not_found', 'confirmed', 'held'] as const;
+const TRANSFER_STATES = ['awaited', 'reported', 'not_found', 'confirmed', 'held'] as const;
 
 const bankAccount = shape({
   name: reply.text,

@@ -48,7 +48,6 @@ export const calls = {
   'calls.tooLateToChange':
     'A call can be moved or cancelled up to 2 hours before it starts. If you cannot come, tell your expert in chat.',
   'calls.slotTaken': 'That time is no longer free. Choose another.',
-  'calls.obstacle.no_credit.title': 'No call to book',
   'calls.obstacle.no_credit': 'Buy a consultation first, or book a call on an active matter.',
   'calls.obstacle.no_expert.title': 'Your expert is being assigned',
   'calls.obstacle.no_expert':

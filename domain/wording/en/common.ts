@@ -30,7 +30,6 @@ export const common = {
   'common.reason': 'Reason',
   'common.details': 'Details',
   'common.class': 'Class',
-  'common.classNumber': 'Class {niceClass}',
   'common.number': 'No. {number}',
   'common.reviewAndPay': 'Review and pay',
 } as const;

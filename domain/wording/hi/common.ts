@@ -30,7 +30,6 @@ export const common = {
   'common.reason': 'वजह',
   'common.details': 'जानकारी',
   'common.class': 'क्लास',
-  'common.classNumber': 'क्लास {niceClass}',
   'common.number': 'नं. {number}',
   'common.reviewAndPay': 'जाँचें और पेमेंट करें',
 };
