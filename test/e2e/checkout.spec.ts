@@ -2,7 +2,8 @@ import { ordersApi } from '@mohar/domain/orders/contract';
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../support/server';
 import { expectAccessible } from './accessibility';
-import { field, fillFields, fillTrademarkIntake, reviewAndPay } from './fill-intake';
+import { field } from './controls';
+import { fillFields, fillTrademarkIntake, reviewAndPay } from './fill-intake';
 import { expect, test } from './fixtures';
 import { enterCard, openPaymentWindow, payAtCheckout, payButton } from './pay';
 

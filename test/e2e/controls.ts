@@ -3,7 +3,7 @@ import type { TestServer } from '../support/server';
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
-export const press = (page: Page, name: string) => button(page, name).click();
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 /** Presses one of the owner's seldom-used actions on a matter. */
 export async function pressFolded(page: Page, name: RegExp) {
   const fold = button(page, 'More you can do');

@@ -8,8 +8,8 @@ import { pagesOf } from '../support/pdf';
 import { completeWork } from '../support/renewals';
 import { expectAccessible } from './accessibility';
 import { chooseFile } from './choose-file';
-import { button, press } from './controls';
-import { chip, field, fillFields, fillOwner, reviewAndPay } from './fill-intake';
+import { button, field, press } from './controls';
+import { chip, fillFields, fillOwner, reviewAndPay } from './fill-intake';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 

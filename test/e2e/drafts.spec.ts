@@ -3,13 +3,13 @@ import type { Page } from '@playwright/test';
 import { samplePng, upload } from '../support/documents';
 import { paidMatter } from '../support/matters';
 import type { TestServer } from '../support/server';
-import { field, fillTrademarkIntake, reviewAndPay } from './fill-intake';
+import { field, press } from './controls';
+import { fillTrademarkIntake, reviewAndPay } from './fill-intake';
 import { expect, test } from './fixtures';
 import { openPaymentWindow, payAtCheckout, payButton } from './pay';
 
 const [INDIVIDUAL, COMPANY] = ['₹5,799.00', '₹10,299.00'];
 const choose = (page: Page, price: string) => page.getByRole('radio').filter({ hasText: price }).click();
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const orders = ({ db }: TestServer) => db.selectFrom('orders').select(['status', 'setback']).execute();
 
 async function addLogoFromVault(page: Page) {

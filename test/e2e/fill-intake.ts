@@ -1,9 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { SAMPLE_OWNER, sampleTrademark } from '../support/intakes';
-
-export function field(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { field } from './controls';
 
 export async function fillFields(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);

@@ -10,8 +10,8 @@ import type { TestServer } from '../support/server';
 import { serveWebOnly } from '../support/web-only';
 import { expectAccessible } from './accessibility';
 import { chooseFile } from './choose-file';
-import { button } from './controls';
-import { chip, field, fillFields, fillOwner, fillTrademarkIntake, reviewAndPay, select } from './fill-intake';
+import { button, field } from './controls';
+import { chip, fillFields, fillOwner, fillTrademarkIntake, reviewAndPay, select } from './fill-intake';
 import { DESKTOP, expect, signedInState, test } from './fixtures';
 import { payAtCheckout, payButton } from './pay';
 

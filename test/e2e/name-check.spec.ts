@@ -3,8 +3,8 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import { textOf } from '../support/pdf';
 import { advertise } from '../support/watch';
 import { expectAccessible } from './accessibility';
-import { button } from './controls';
-import { chip, field, fillOwner, reviewAndPay } from './fill-intake';
+import { button, field } from './controls';
+import { chip, fillOwner, reviewAndPay } from './fill-intake';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 

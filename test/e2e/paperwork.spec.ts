@@ -5,10 +5,8 @@ import { assignedMatter } from '../support/matters';
 import { textOf } from '../support/pdf';
 import { expectAccessible } from './accessibility';
 import { chooseFile } from './choose-file';
-import { field } from './fill-intake';
+import { field, press } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function downloadedText(page: Page, buttonName: string) {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)]);

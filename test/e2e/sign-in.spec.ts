@@ -1,19 +1,12 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import type { Page } from '@playwright/test';
-import type { TestServer } from '../support/server';
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { field, press } from './controls';
+import { enterCode, field, press } from './controls';
 import { giveProfile } from './steps';
 
 const PHONE = '+919876543210';
 const EMAIL = 'asha@example.com';
-
-async function enterCode(page: Page, server: TestServer, sentTo: string) {
-  await field(page, '6-digit code').waitFor();
-  await server.settle();
-  await field(page, '6-digit code').fill(String(server.inbox.codeFor(sentTo)));
-}
 
 async function signOut(page: Page) {
   await page.getByRole('link', { name: 'More' }).click();

@@ -6,7 +6,8 @@ import { buy } from '../support/orders';
 import { outsideRegistration } from '../support/renewals';
 import { advertise, watching } from '../support/watch';
 import { expectAccessible } from './accessibility';
-import { field, fillFields } from './fill-intake';
+import { field } from './controls';
+import { fillFields } from './fill-intake';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout } from './pay';
 
