@@ -35,7 +35,7 @@ export const spending = {
   'spending.total': 'Total for the year',
   'spending.government': 'Government fees',
   'spending.government.hint': 'Passed on at cost',
-  'spending.service': 'Service fees',
+  'spending.service': 'Our service fees',
   'spending.service.hint': 'Including GST',
   'spending.spentIn': 'Spent in {year}',
   'spending.orders': '{count, plural, one {# paid order} other {# paid orders}}, April {from} to March {to}',
