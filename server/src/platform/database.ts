@@ -1,13 +1,7 @@
 import { toLatinDigits } from '@mohar/domain/india/digits';
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type PostgresPoolClient,
-  type RawBuilder,
-  sql,
-} from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
+import { CamelCaseRows } from './camel-case';
 import { Outage } from './outage';
 import type { DB, Json } from './tables';
 
@@ -40,7 +34,7 @@ export function openDatabase(pool: pg.Pool): Database {
       end: () => pool.end(),
     },
   });
-  return new Kysely<DB>({ dialect, plugins: [new CamelCasePlugin()] });
+  return new Kysely<DB>({ dialect, plugins: [new CamelCaseRows()] });
 }
 
 /** A value for a jsonb column. Its keys must be camelCase, because that is how they are read back. */
@@ -63,6 +57,11 @@ export function holds(text: RawBuilder<unknown>, ...parts: string[]): RawBuilder
     )})`;
   });
   return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+/** A table of rows that are few, though PostgreSQL would expect many and read whole tables to join them. */
+export function fewRows(query: RawBuilder<unknown>, columns: string): RawBuilder<never> {
+  return sql`(select * from unnest(array(select few from (${query}) as few)) as few (${sql.raw(columns)}))`;
 }
 
 export function violates(error: unknown, constraint: string): boolean {
