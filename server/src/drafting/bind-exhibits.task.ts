@@ -10,6 +10,7 @@ import {
 import { conflict } from '@mohar/domain/contract/refusal';
 import { isImage } from '@mohar/domain/files/file-kinds';
 import { say } from '@mohar/domain/wording/phrase';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import drawPdf from '../pdf/draw-pdf.task';
 
@@ -30,15 +31,23 @@ export interface Bundle {
 const MARGIN = 40;
 const LONGEST_SIDE = 2000;
 const LABEL_SIZE = 9;
+const PICTURES_AT_ONCE = 3;
 
-async function addPicture(bound: PDFDocument, bytes: Uint8Array): Promise<void> {
-  const upright = await sharp(bytes)
+/** A picture that cannot be read is left empty, for `addFile` to refuse in its turn. */
+async function fitToPage(file: ExhibitFile): Promise<ExhibitFile> {
+  if (!isImage(file.mime)) return file;
+  const upright = await sharp(file.bytes)
     .rotate()
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg()
-    .toBuffer();
-  const picture = await bound.embedJpg(new Uint8Array(upright));
+    .toBuffer()
+    .catch(() => []);
+  return { ...file, bytes: new Uint8Array(upright) };
+}
+
+async function addPicture(bound: PDFDocument, jpeg: Uint8Array): Promise<void> {
+  const picture = await bound.embedJpg(jpeg);
   const [pageWidth, pageHeight] = PageSizes.A4;
   const { width, height } = picture.scaleToFit(pageWidth - 2 * MARGIN, pageHeight - 2 * MARGIN);
   bound
@@ -89,7 +98,11 @@ export default async function bindExhibits({
   const bound = await PDFDocument.create();
   const font = await bound.embedFont(StandardFonts.Helvetica);
   const rows: string[][] = [];
-  for (const [at, { title, files }] of exhibits.entries()) {
+  const inTurn = pLimit(PICTURES_AT_ONCE);
+  const fitted = await Promise.all(
+    exhibits.map(async ({ title, files }) => ({ title, files: await inTurn.map(files, fitToPage) })),
+  );
+  for (const [at, { title, files }] of fitted.entries()) {
     const exhibit = `${noun} ${at + 1}`;
     const first = bound.getPageCount() + 1;
     for (const file of files)

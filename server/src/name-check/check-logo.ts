@@ -1,6 +1,6 @@
 import { invalidFields } from '@mohar/domain/contract/refusal';
 import type { LogoCheck } from '@mohar/domain/logos/contract';
-import { SHOWN_LIKENESS } from '@mohar/domain/logos/match';
+import { type LogoMatch, SHOWN_LIKENESS } from '@mohar/domain/logos/match';
 import { relatedClassesOf } from '@mohar/domain/similarity/related-classes';
 import { phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
@@ -13,8 +13,29 @@ import type { SignedLinks } from '../platform/signed-links';
 import type { Work } from '../platform/work';
 import { pictureUrlOf } from '../register/entry-pictures';
 
-const LOGOS_PER_READ = 500;
+const LOGOS_PER_READ = 1000;
 const MOST_SHOWN = 10;
+
+type Shapes = { entryId: string; shape: Buffer }[];
+
+async function* readShapes({ db }: Work, classes: number[]): AsyncGenerator<Shapes> {
+  let logos = db
+    .selectFrom('logoReadings')
+    .select(['entryId', 'shape'])
+    .where('edition', '=', READER_EDITION)
+    .where('problem', 'is', null)
+    .orderBy('entryId')
+    .limit(LOGOS_PER_READ);
+  if (classes.length > 0)
+    logos = logos.where(
+      sql<boolean>`(select classes from register_entries where id = entry_id) && ${[...classes, ...relatedClassesOf(classes)]}`,
+    );
+  for (let after: string | undefined = NIL; after;) {
+    const shapes: Shapes = await logos.where('entryId', '>', after).execute();
+    after = shapes[LOGOS_PER_READ - 1]?.entryId;
+    yield shapes;
+  }
+}
 
 /** The advertised logos, in these and related classes, that look most like a picture in the vault. */
 export async function checkLogo(
@@ -26,35 +47,30 @@ export async function checkLogo(
   const { fileId, mime } = await requireReadableDocument(work, actor, documentId);
   if (!mime.startsWith('image/')) throw invalidFields({ documentId: phrase('logos.notAPicture') });
   const emblems = emblemsOf(await describeLogo(await files.read(work, fileId)));
-  const logos = work.db
-    .selectFrom('registerEntries')
-    .innerJoin('logoReadings', 'entryId', 'id')
-    .select(['id', 'applicationNo', 'mark', 'classes', 'proprietor', 'pictureId', 'shape'])
-    .where('edition', '=', READER_EDITION)
-    .where('problem', 'is', null)
-    .where(
-      sql<boolean>`(${classes.length === 0} or classes && ${[...classes, ...relatedClassesOf(classes)]})`,
-    )
-    .orderBy('entryId')
-    .limit(LOGOS_PER_READ);
-  const check: LogoCheck = { hasEmblem: emblems.length > 0, compared: 0, lookalikes: [] };
-  for (let after: string | undefined = NIL; after && check.hasEmblem;) {
-    const some: Awaited<ReturnType<typeof logos.execute>> = await logos
-      .where('entryId', '>', after)
-      .where('id', '>', after)
-      .execute();
-    for (const { shape, pictureId, ...entry } of some) {
+  if (emblems.length === 0) return { hasEmblem: false, compared: 0, lookalikes: [] };
+  const closest: { id: string; match: LogoMatch }[] = [];
+  let compared = 0;
+  for await (const shapes of readShapes(work, classes)) {
+    for (const { entryId: id, shape } of shapes) {
       const match = compareShapes(emblems, unpackShape(shape), SHOWN_LIKENESS);
-      if (match)
-        check.lookalikes.push({
-          ...entry,
-          match,
-          pictureUrl: pictureUrlOf(links, { id: entry.id, pictureId }, work.now),
-        });
+      if (match) closest.push({ id, match });
     }
-    check.compared += some.length;
-    after = some[LOGOS_PER_READ - 1]?.id;
+    compared += shapes.length;
   }
-  check.lookalikes.sort((a, b) => b.match.likeness - a.match.likeness).splice(MOST_SHOWN);
-  return check;
+  closest.sort((a, b) => b.match.likeness - a.match.likeness).splice(MOST_SHOWN);
+  const entries = await work.db
+    .selectFrom('registerEntries')
+    .select(['id', 'applicationNo', 'mark', 'classes', 'proprietor', 'pictureId'])
+    .where(sql<boolean>`id = any (${closest.map(({ id }) => id)}::uuid[])`)
+    .execute();
+  const lookalikes = closest.flatMap(({ id, match }) =>
+    entries
+      .filter((entry) => entry.id === id)
+      .map(({ pictureId, ...entry }) => ({
+        ...entry,
+        match,
+        pictureUrl: pictureUrlOf(links, { id, pictureId }, work.now),
+      })),
+  );
+  return { hasEmblem: true, compared, lookalikes };
 }

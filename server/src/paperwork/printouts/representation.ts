@@ -3,9 +3,12 @@ import { nameOwners, ownersOf } from '@mohar/domain/intake/owner';
 import type { Filing } from '@mohar/domain/paperwork/filing';
 import { RIGHTS } from '@mohar/domain/rights/rights';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
+import pLimit from 'p-limit';
 import { BLANK, type Block } from '../../pdf/blocks';
 import { fitForPrint } from '../../pictures/fit-for-print';
 import type { Wording } from './wording';
+
+const VIEWS_AT_ONCE = 2;
 
 export type ReadDocument = (documentId: string) => Promise<Buffer>;
 
@@ -24,9 +27,9 @@ async function pictureOf(view: Phrase, reading: Promise<Buffer>): Promise<Buffer
 export async function representation({ intake, agent }: Filing, read: ReadDocument): Promise<Wording | null> {
   const shown = RIGHTS[intake.type].application.representation?.(intake);
   if (!shown) return null;
-  const blocks: Block[] = [];
-  for (const [index, { name, caption, documentId }] of shown.views.entries()) {
-    blocks.push({
+  const blocks = await pLimit(VIEWS_AT_ONCE).map(
+    shown.views,
+    async ({ name, caption, documentId }, index): Promise<Block> => ({
       kind: 'plate',
       corners: [
         `Applicant: ${nameOwners(ownersOf(intake))}`,
@@ -39,7 +42,7 @@ export async function representation({ intake, agent }: Filing, read: ReadDocume
         title: 'Agent for the applicant',
         lines: [agent.name, agent.credential, `Dated: ${BLANK}`],
       },
-    });
-  }
+    }),
+  );
   return { title: 'Representation sheets', isBare: true, blocks };
 }
