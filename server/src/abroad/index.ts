@@ -15,5 +15,5 @@ export function registerAbroad({ routes, jobs }: FeatureHost): void {
   );
 
   jobs.sweep('abroad.renewals', docketNearRenewals);
-  jobs.sweep('abroad.threats', warnOfThreats);
+  jobs.sweep('abroad.threats', warnOfThreats, { each: 'hour' });
 }

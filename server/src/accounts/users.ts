@@ -127,9 +127,19 @@ export function isNamed(search: string): RawBuilder<boolean> {
   return holds(sql`name || ' ' || coalesce(business_name, '')`, search);
 }
 
-/** Their ids as an array, which an index can look up beside other conditions. */
-export function usersNamed(search: string): RawBuilder<string[]> {
-  return sql`array(select id from users where ${isNamed(search)})`;
+const MOST_LOOKED_UP = 300;
+
+/** A condition on a row's `user_id`. A few clients' rows are looked up; for a common name, reading in order fills a page sooner. */
+export async function clientIsNamed(db: Work['db'], search: string): Promise<RawBuilder<boolean>> {
+  const named = await db
+    .selectFrom('users')
+    .select('id')
+    .where(isNamed(search))
+    .limit(MOST_LOOKED_UP)
+    .execute();
+  return named.length < MOST_LOOKED_UP
+    ? sql`user_id = any (array(select unnest(${named.map(({ id }) => id)}::uuid[])))`
+    : sql`(select ${isNamed(search)} from users where users.id = user_id)`;
 }
 
 export async function chosenLanguage(work: Work, userId: string): Promise<Language | null> {

@@ -6,7 +6,7 @@ import { matterLink } from '@mohar/domain/matters/status';
 import { phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
 import { findExpert } from '../experts/find-experts';
-import { bars } from '../experts/may-act';
+import { barsAtDesk } from '../experts/may-act';
 import { changeExpert } from '../experts/save-expert';
 import { transferMatters } from '../matters/assign-matter';
 import { type Notice, notifyAll } from '../notifications/notify';
@@ -37,9 +37,8 @@ type Mover = (work: Work, handOver: HandOver, waits: boolean) => Promise<Piece[]
 
 /** What the successor may not hold stays. So does a dispute with both sides on the former's desk, to be placed by hand. */
 async function findHeldBack({ db }: Work, former: Expert, successor: Expert): Promise<string[]> {
-  const barred = bars
+  const barred = barsAtDesk(former.id)
     .select('threadId')
-    .where('deskId', '=', former.id)
     .where((where) =>
       where('expertId', '=', successor.id).or(where.and({ expertId: former.id, reason: 'conflict' })),
     );

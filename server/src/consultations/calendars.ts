@@ -63,7 +63,7 @@ export async function readCalendars(
       takenTimes(now, sql`consultations.user_id = ${clientId}`).as('clientBusy'),
     ])
     .where(experts)
-    .$if(clientId !== null, (query) => query.where('experts.userId', 'not in', desksAgainst(clientId)))
+    .$call((query) => (clientId ? query.where('experts.userId', 'not in', desksAgainst(clientId)) : query))
     .execute();
   return rows.map(({ hours, noticeMinutes, expertBusy, clientBusy, ...row }) => ({
     ...row,

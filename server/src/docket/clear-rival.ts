@@ -3,7 +3,7 @@ import { conflict, invalidFields } from '@mohar/domain/contract/refusal';
 import type { docketApi } from '@mohar/domain/docket/contract';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
-import { clientsBehind } from '../experts/may-act';
+import { clientsBehind } from '../experts/disputes';
 import type { Work } from '../platform/work';
 
 /** An add-on has no desk of its own to keep apart from the other side's, so it is never sold against a client. */

@@ -68,7 +68,7 @@ export function registerDocket({ routes, jobs, hooks, settings }: FeatureHost): 
   followDocketNeeds(hooks);
   jobs.sweep('docket.stranded-requests', placeStrandedRequests);
   keepChasing({ jobs, hooks }, quoteChase);
-  jobs.sweep('docket.start-long-clocks', startLongClocks);
+  jobs.sweep('docket.start-long-clocks', startLongClocks, { each: 'hour' });
   jobs.sweep('docket.remind', sendDeadlineReminders);
 
   return { add_on: addOnGrant };

@@ -103,7 +103,7 @@ async function recordOffer(
   const hasLapsed = sql<boolean>`not (select ${offerStands(dayInIndia(work.now))} from matters where id = ${matter.id})`;
   const made = await work.db
     .insertInto('addOnOffers')
-    .values({ ...terms, matterId: matter.id, packageId: offer.id })
+    .values({ ...terms, matterId: matter.id, ownerId: matter.userId, packageId: offer.id })
     .onConflict((repeat) => repeat.columns(['matterId', 'packageId']).doUpdateSet(terms).where(hasLapsed))
     .returning('id')
     .executeTakeFirst();

@@ -1,39 +1,20 @@
 import { nextReminderDay } from '@mohar/domain/docket/reminders';
 import { addDays, type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
-import { type NotNull, type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import type { Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
 import type { DeadlineChanges } from './notices';
+import { type PaidOrder, quotesAbroad } from './paid-orders';
 
 const SHORT_NOTICE_DAYS = 14;
-
-interface PaidFiling {
-  id: string;
-  packageName: string;
-  paidAt: Date;
-}
-
-function quotesAbroad(matterId: string): RawBuilder<string> {
-  return sql`(select unnest(quote_ids) from abroad_plans where matter_id = ${matterId})`;
-}
-
-export function findPaidFilings({ db }: Work, matterId: string): Promise<PaidFiling[]> {
-  return db
-    .selectFrom('orders')
-    .select(['id', 'packageName', 'paidAt'])
-    .where((where) => where.and({ matterId, status: 'paid' }))
-    .where('packageId', 'in', quotesAbroad(matterId))
-    .$narrowType<{ paidAt: NotNull }>()
-    .execute();
-}
 
 /** For a filing abroad that was paid for in time, the option's last day is a deadline that the expert must meet. */
 export async function docketPaidPriority(
   { db, now }: Work,
   { id: matterId, userId: ownerId }: Matter,
-  paid: PaidFiling[],
+  paid: PaidOrder[],
   option: { countedOn: Day; basis: Phrase } | undefined,
 ): Promise<DeadlineChanges> {
   const changes: DeadlineChanges = { fresh: [], gone: [] };

@@ -1,10 +1,9 @@
 import type { DatedStep, DocketFacts } from '@mohar/domain/docket/count-deadlines';
-import type { Credit } from '@mohar/domain/docket/cover';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
 import { priorityDayOf } from '@mohar/domain/intake/priority';
 import { requireIntake } from '@mohar/domain/matters/intake-of';
 import { findRenewalOf, lastDayAtTodaysFee, renewalStanding } from '@mohar/domain/renewals/standing';
-import type { NotNull, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Matter } from '../matters/find-matter';
 import type { DocketSteps } from '../platform/tables';
 import type { Work } from '../platform/work';
@@ -21,19 +20,6 @@ export function readSteps({ db }: Work, ...matterIds: string[]): Promise<StepRow
     .orderBy('position', 'desc')
     .$castTo<StepRow>()
     .execute();
-}
-
-export async function readCredits({ db }: Work, matterId: string): Promise<Credit[]> {
-  const orders = await db
-    .selectFrom('orders')
-    .select(['covers', 'grants', 'paidAt'])
-    .where((where) => where.and({ matterId, status: 'paid' }))
-    .orderBy('paidAt')
-    .$narrowType<{ paidAt: NotNull }>()
-    .execute();
-  return orders.flatMap(({ covers, grants, paidAt }) =>
-    covers.map((step) => ({ step, paidAt, isAddOn: grants === 'add_on' })),
-  );
 }
 
 function filingDay(matter: Matter): Day | null {

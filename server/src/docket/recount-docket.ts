@@ -17,8 +17,9 @@ import type { Deadlines } from '../platform/tables';
 import { takeLock, type Work } from '../platform/work';
 import type { DeadlineRow } from './find-deadlines';
 import { type DeadlineChanges, type Telling, tellOfChange } from './notices';
-import { docketPaidPriority, findPaidFilings } from './paid-priority';
-import { readCredits, readSteps, recordFacts } from './read-facts';
+import { creditsOf, findPaidOrders } from './paid-orders';
+import { docketPaidPriority } from './paid-priority';
+import { readSteps, recordFacts } from './read-facts';
 import { keepSummaries } from '../matters/keep-summaries';
 
 type Recounted = CountedDeadline & { stored?: DeadlineRow; closedAt: Date | null; isCovered: boolean | null };
@@ -89,7 +90,8 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
     ),
   });
   const option = claimsPriority(steps) ? undefined : all.find(({ rule }) => RULES[rule].isOption);
-  const paidFilings = await findPaidFilings(work, matter.id);
+  const paid = await findPaidOrders(work, matter.id);
+  const paidFilings = paid.filter(({ isAbroad }) => isAbroad);
   const abroad = await docketPaidPriority(work, matter, paidFilings, option);
   const counted = all.filter(isListed).map((deadline) => {
     const before = stored.find(({ key }) => key === deadline.key);
@@ -107,7 +109,7 @@ async function recountMatter(work: Work, matter: Matter, family: Matter[]): Prom
   const gone = [...(await removeBaseless(work, matter, baseless)), ...abroad.gone];
   if (counted.length === 0) return { fresh: abroad.fresh, gone };
 
-  const rows = allotCover(counted, await readCredits(work, matter.id)).map((deadline) =>
+  const rows = allotCover(counted, paid.flatMap(creditsOf)).map((deadline) =>
     deadlineRowOf(matter, deadline, dayInIndia(work.now)),
   );
   const replacements = Object.keys(rows[0] ?? {}).map((column) => [column, sql.ref(`excluded.${column}`)]);

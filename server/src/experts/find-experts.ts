@@ -6,41 +6,44 @@ import { notFound } from '@mohar/domain/contract/refusal';
 import type { Expert, ExpertCard, expertsApi } from '@mohar/domain/experts/contract';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { isNamed } from '../accounts/users';
+import { nameOf } from '../platform/access/visible-to';
 import { readPage } from '../platform/paging';
 import type { DB } from '../platform/tables';
 import type { Work } from '../platform/work';
-import { bars } from './may-act';
+import { barsAmong, barsOnThreads } from './may-act';
 
 /** Threads break a tie, and counting them for every expert would read them all. */
 const SHORTLIST = 50;
 
 export function selectExperts({ db }: Work): SelectQueryBuilder<DB, 'experts' | 'users', Expert> {
-  return db
-    .selectFrom('experts')
-    .innerJoin('users', 'users.id', 'experts.userId')
-    .select([
-      'id',
-      'name',
-      'phone',
-      'email',
-      'credential',
-      'credentialNo',
-      'services',
-      'takesNewWork',
-      'activeMatters',
-    ])
-    .where('removedAt', 'is', null);
+  return (
+    db
+      .selectFrom('experts')
+      .innerJoin('users', 'users.id', 'experts.userId')
+      .select([
+        'id',
+        'name',
+        'phone',
+        'email',
+        'credential',
+        'credentialNo',
+        'services',
+        'takesNewWork',
+        'activeMatters',
+      ])
+      // The role lets PostgreSQL read them from an index of experts alone.
+      .where('role', '=', 'expert')
+      .where('removedAt', 'is', null)
+  );
 }
 
 export function listExperts(
   work: Work,
   { search, threadId, ...page }: InputOf<typeof expertsApi.list>['query'],
 ): Promise<Page<Expert>> {
-  // The role lets PostgreSQL read them in order from an index of experts alone.
-  let experts = selectExperts(work).where('role', '=', 'expert');
+  let experts = selectExperts(work);
   if (search) experts = experts.where(isNamed(search));
-  if (threadId)
-    experts = experts.where('id', 'not in', bars.select('expertId').where('threadId', '=', threadId));
+  if (threadId) experts = experts.where('id', 'not in', barsOnThreads([threadId]).select('expertId'));
   return readPage(experts, page, { by: ['users.createdAt', 'users.id'], direction: 'asc' });
 }
 
@@ -76,7 +79,7 @@ export function chooseExpert(
 ): Promise<Expert | undefined> {
   const isFamiliar = sql`id is not distinct from ${familiarId}`;
   const shortlist = selectOffering(work, service)
-    .where('id', 'not in', bars.select('expertId').where('threadId', '=', threadId))
+    .where('id', 'not in', barsOnThreads([threadId]).select('expertId'))
     .orderBy(isFamiliar, 'desc')
     .orderBy('activeMatters')
     .limit(SHORTLIST);
@@ -94,12 +97,13 @@ export function listMisassigned(
   { db }: Work,
   page: PageQuery,
 ): Promise<ReplyOf<typeof conflictsApi.misassigned>> {
+  const ofThread = (column: 'title' | 'link'): RawBuilder<string> =>
+    sql`(select ${sql.ref(column)} from threads where id = held.thread_id)`;
   const misassigned = db
-    .selectFrom(bars.selectAll().whereRef('deskId', '=', 'expertId').as('held'))
-    .innerJoin('threads', 'threads.id', 'threadId')
-    .innerJoin('users', 'users.id', 'held.expertId')
-    .select(['title', 'link', 'threadId', 'held.expertId', 'name as expertName', 'reason']);
-  return readPage(misassigned, page, { by: ['reason', 'threads.id'], direction: 'asc' });
+    .selectFrom(barsAmong('everyone').selectAll().whereRef('deskId', '=', 'expertId').as('held'))
+    .select(['threadId', 'expertId', 'reason', nameOf('held.expertId').$notNull().as('expertName')])
+    .select([ofThread('title').as('title'), ofThread('link').as('link')]);
+  return readPage(misassigned, page, { by: ['reason', 'threadId'], direction: 'asc' });
 }
 
 /** A column for any query: the card of the expert with this id, or null. */

@@ -20,7 +20,7 @@ import { serverForFile } from '@mohar/test/support/server-for-file';
 import { advertise, watching } from '@mohar/test/support/watch';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
-import { clientsBehind } from './may-act';
+import { clientsBehind, disputesOf } from './disputes';
 
 const server = await serverForFile();
 const admin = await server.admin({ email: newEmail() });
@@ -184,6 +184,31 @@ test("an application filed elsewhere in a client's name waits too, unless the ad
   await decide('namesake');
   expect(await assign(matterId, meera)).toMatchObject({ status: 'in_review' });
 });
+
+test.each(['a question', 'an opposition'])(
+  '%s against a name is found from that client’s side',
+  async (how) => {
+    const entry = {
+      applicationNo: how === 'a question' ? '6999002' : '6999003',
+      proprietor: 'Nym t/a RAO FOODS LTD',
+    };
+    const { asha, bela, alertId, decide, oppose } = await dispute({ entry });
+    const against = ({ id }) =>
+      server.db
+        .selectFrom(disputesOf([id]).as('side'))
+        .selectAll()
+        .where('againstId', '=', asha.id)
+        .execute();
+    expect(await against(asha)).toEqual([]);
+    if (how === 'a question') await bela.call(alertsApi.escalate, { params: { alertId } });
+    else {
+      await decide('accepted').then(oppose);
+      await server.db.updateTable('alerts').set({ wasEscalated: false }).execute();
+    }
+    expect(await against(asha)).toHaveLength(1);
+    expect(await against(await server.applicant({ name: 'Uma Nair' }))).toEqual([]);
+  },
+);
 
 test.each([
   ['Rao Foods Pvt. Ltd.', 'RAO FOODS (P) LTD', true],

@@ -6,7 +6,7 @@ import { addUser } from '../accounts/users';
 import { logChange } from '../platform/admin-log';
 import { inTransaction, type Work } from '../platform/work';
 import { findExpert, lockExpert } from './find-experts';
-import { bars } from './may-act';
+import { barsAtDesk } from './may-act';
 
 export function addExpert(work: Work, body: InputOf<typeof expertsApi.add>['body']): Promise<Expert> {
   const { credential, credentialNo, services, takesNewWork, ...person } = body;
@@ -23,9 +23,9 @@ export function addExpert(work: Work, body: InputOf<typeof expertsApi.add>['body
 }
 
 async function requireQualified({ db }: Work, { id, name }: Expert): Promise<void> {
-  const unfit = bars
+  const unfit = barsAtDesk(id)
     .select('threadId')
-    .where((where) => where.and({ deskId: id, expertId: id, reason: 'credential' }));
+    .where((where) => where.and({ expertId: id, reason: 'credential' }));
   const { threadId } = await db.selectNoFrom(unfit.limit(1).as('threadId')).executeTakeFirstOrThrow();
   if (threadId) throw invalidFields({ credential: say('assignment.holdsOtherRights', { name }) });
 }

@@ -1,5 +1,5 @@
 import { notFound } from '@mohar/domain/contract/refusal';
-import type { Nullable, Selectable, SelectQueryBuilder } from 'kysely';
+import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { FileStore } from '../files/file-store';
 import { visibleTo } from '../platform/access/visible-to';
 import type { DB, InboxPapers, InboxProposals } from '../platform/tables';
@@ -9,31 +9,28 @@ import type { PaperFile } from './reader/paper-file';
 export type ProposalRow = Selectable<InboxProposals>;
 export type PaperRow = Selectable<InboxPapers>;
 
-type Joined = Omit<DB, 'matters' | 'inboxPapers'> & {
-  matters: Nullable<DB['matters']>;
-  inboxPapers: Nullable<InboxPapers>;
-};
-type ProposalQuery = SelectQueryBuilder<Joined, 'inboxProposals' | 'matters' | 'inboxPapers', object>;
-
 /** A proposal lies on its matter's desk, and until it has a matter, on the desk where its paper was dropped. */
-export function proposalsFor({ db }: Work, personId: string): ProposalQuery {
-  return db
-    .selectFrom('inboxProposals')
-    .leftJoin('matters', 'matters.id', 'inboxProposals.matterId')
-    .leftJoin('inboxPapers', 'inboxPapers.id', 'inboxProposals.paperId')
-    .where((where) =>
-      where.or([
-        visibleTo(personId, 'matters', { side: 'firm' }),
-        where.and([where('inboxProposals.matterId', 'is', null), visibleTo(personId, 'inboxPapers')]),
-      ]),
-    );
+export function proposalsFor(
+  { db }: Work,
+  personId: string,
+  wanted: Expression<boolean>,
+): SelectQueryBuilder<DB, 'inboxProposals', object> {
+  const proposals = db.selectFrom('inboxProposals');
+  const ids = proposals.select('inboxProposals.id').where(wanted);
+  const matched = ids
+    .innerJoin('matters', 'matters.id', 'matterId')
+    .where(visibleTo(personId, 'matters', { side: 'firm' }));
+  const unmatched = ids
+    .innerJoin('inboxPapers', 'inboxPapers.id', 'paperId')
+    .where('matterId', 'is', null)
+    .where(visibleTo(personId, 'inboxPapers'));
+  return proposals.where(sql<boolean>`inbox_proposals.id = any (array${matched.unionAll(unmatched)})`);
 }
 
 export function findProposalFor(work: Work, personId: string, proposalId: string): Promise<ProposalRow> {
-  return proposalsFor(work, personId)
-    .selectAll('inboxProposals')
-    .where('inboxProposals.id', '=', proposalId)
-    .$if(work.db.isTransaction, (query) => query.forUpdate('inboxProposals'))
+  return proposalsFor(work, personId, sql`inbox_proposals.id = ${proposalId}`)
+    .selectAll()
+    .$if(work.db.isTransaction, (query) => query.forUpdate())
     .executeTakeFirstOrThrow(() => notFound('paper'));
 }
 

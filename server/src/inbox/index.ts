@@ -57,7 +57,7 @@ export function registerInbox(host: FeatureHost): void {
     proposeFromPaper(work, paperId, { files, log: host.http.log, stopping }),
   );
   jobs.sweep('inbox.unmatched', matchUnmatched);
-  jobs.sweep('inbox.settled', forgetSettled);
+  jobs.sweep('inbox.settled', forgetSettled, { each: 'hour' });
   hooks.on(journalBatchStored, proposeFromJournal);
   hooks.on(memberLeft, leavePapers);
   hooks.on(matterMoved, followNumber);

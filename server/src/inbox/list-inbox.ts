@@ -68,16 +68,13 @@ export async function listInbox(
 ): Promise<ReplyOf<typeof inboxApi.list>> {
   // Counted first, so that a paper which is finishing is never missing from both.
   const beingRead = await countBeingRead(work, actor.id);
-  const mine = proposalsFor(work, actor.id);
-  const { waiting } = await mine
-    .select(sql<number>`count(*)`.as('waiting'))
-    .where('settledAt', 'is', null)
-    .executeTakeFirstOrThrow();
+  const unsettled = proposalsFor(work, actor.id, sql`settled_at is null`);
+  const { waiting } = await unsettled.select(sql<number>`count(*)`.as('waiting')).executeTakeFirstOrThrow();
   const { items: rows, next } = await readPage(
-    mine
+    (pile === 'done' ? proposalsFor(work, actor.id, sql`settled_at is not null`) : unsettled)
+      .leftJoin('inboxPapers', 'inboxPapers.id', 'paperId')
       .selectAll('inboxProposals')
-      .select('inboxPapers.name')
-      .where('settledAt', pile === 'done' ? 'is not' : 'is', null),
+      .select('inboxPapers.name'),
     page,
     { by: ['inboxProposals.position'], direction: 'desc' },
   );

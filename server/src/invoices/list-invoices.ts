@@ -2,12 +2,12 @@ import { may } from '@mohar/domain/access/permissions';
 import type { InputOf, ReplyOf } from '@mohar/domain/contract/endpoint';
 import type { invoicesApi } from '@mohar/domain/invoices/contract';
 import { sql } from 'kysely';
-import { usersNamed } from '../accounts/users';
+import { clientIsNamed } from '../accounts/users';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import type { Actor, Work } from '../platform/work';
 
-export function listInvoices(
+export async function listInvoices(
   { db }: Work,
   staff: Actor,
   { orderId, search, ...page }: InputOf<typeof invoicesApi.list>['query'],
@@ -27,7 +27,7 @@ export function listInvoices(
   if (orderId) invoices = invoices.where('orderId', '=', orderId);
   if (search)
     invoices = invoices.where(
-      sql<boolean>`(serial = ${search.toUpperCase()} or user_id = any (${usersNamed(search)}))`,
+      sql<boolean>`(serial = ${search.toUpperCase()} or ${await clientIsNamed(db, search)})`,
     );
   return readPage(invoices, page, { by: ['issuedAt', 'serial'], direction: 'desc' });
 }

@@ -10,7 +10,7 @@ import type { Sendable } from '../platform/sendable';
 import type { DB } from '../platform/tables';
 import type { Actor, Work } from '../platform/work';
 import { CARD_COLUMNS, matterIsUnderWay } from './find-matter';
-import { usersNamed } from '../accounts/users';
+import { clientIsNamed } from '../accounts/users';
 import { soundsMatch } from '../platform/sound-search';
 
 type MattersQuery = SelectQueryBuilder<DB, 'matters', object>;
@@ -65,7 +65,7 @@ export async function countMatters(
   return { counts };
 }
 
-export function listAllMatters(
+export async function listAllMatters(
   work: Work,
   query: InputOf<typeof mattersApi.listAll>['query'],
 ): Promise<Sendable<ReplyOf<typeof mattersApi.listAll>>> {
@@ -75,7 +75,7 @@ export function listAllMatters(
     .select(['userId', 'expertId', 'threadId', clientName])
     .select(sql<string | null>`(select name from users where users.id = matters.expert_id)`.as('expertName'));
   if (search)
-    cards = cards.where(sql<boolean>`(${matterMatches(search)} or user_id = any (${usersNamed(search)}))`);
+    cards = cards.where(sql<boolean>`(${matterMatches(search)} or ${await clientIsNamed(work.db, search)})`);
   if (query.unassigned) cards = cards.where('status', '=', 'submitted');
   if (query.expertId) cards = cards.where('expertId', '=', query.expertId);
   return readPage(cards, query, { by: ['createdAt', 'id'], direction: 'desc' });

@@ -18,6 +18,7 @@ import { quoteOn } from '@mohar/test/support/quotes';
 import { newEmail, newPhone } from '@mohar/test/support/server';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { accountsStaff } from '@mohar/test/support/teams';
+import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 
 const server = await serverForFile();
@@ -172,6 +173,21 @@ test('records are found and logged by name, and only experts who may act are off
   await admin.call(mattersApi.assign, { params: { matterId }, body: { expertId: offered[0].id } });
   const [{ names }] = (await admin.call(operationsApi.actions)).items;
   expect(Object.values(names)).toEqual(expect.arrayContaining([matters[0].title, 'Meera Iyer']));
+});
+
+test('a name that hundreds share finds the records of the last of them, and no one else’s', async () => {
+  await sql`insert into users (role, name, phone, state, created_at, last_active_at)
+    select 'applicant', 'Kumbhar ' || n, '+91600000' || 1000 + n, 'Goa', now(), now() from generate_series(1, 400) as n`.execute(
+    server.db,
+  );
+  const { id, orderId } = await paidMatter(server, {
+    owner: await server.applicant({ name: 'Zoya Kumbhar' }),
+  });
+  await paidMatter(server);
+  const query = { search: 'kumbhar' };
+  expect((await admin.call(mattersApi.listAll, { query })).items).toMatchObject([{ id }]);
+  expect((await admin.call(ordersApi.listAll, { query })).items).toMatchObject([{ id: orderId }]);
+  expect((await admin.call(invoicesApi.list, { query })).items).toMatchObject([{ orderId }]);
 });
 
 test('accounts staff see a quote’s name in no list or export', async () => {

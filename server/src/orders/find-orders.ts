@@ -5,7 +5,7 @@ import { toLatinDigits } from '@mohar/domain/india/digits';
 import type { OrderForAdmin, ordersApi } from '@mohar/domain/orders/contract';
 import { referenceOf } from '@mohar/domain/transfers/reference';
 import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
-import { usersNamed } from '../accounts/users';
+import { clientIsNamed } from '../accounts/users';
 import type { Person } from '../platform/access/members';
 import { visibleTo } from '../platform/access/visible-to';
 import { readPage } from '../platform/paging';
@@ -81,7 +81,7 @@ export async function listOrders(
         .toUpperCase()
         .replace(/^UTR\W|\W/g, ''),
     );
-    orders = orders.where(sql<boolean>`(user_id = any (${usersNamed(search)})
+    orders = orders.where(sql<boolean>`(${await clientIsNamed(db, search)}
       or psp_reference in (${search}, ${transfer})
       or basket_id = (select order_id from payment_results where reference = ${transfer} and outcome = 'paid'))`);
   }

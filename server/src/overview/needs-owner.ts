@@ -34,7 +34,8 @@ const NEEDS: Record<OwnerNeed, RawBuilder<unknown>> = {
   description: sql`select id, null::jsonb, null::date from matters
     where ${visibleTo(viewer.id, 'matters', { side: 'client' })} and ${awaitsDescription}`,
   offer: sql`select matter_id, ${labelOfPackage}, null::date
-    from add_on_offers ${ownMatter} join packages on packages.id = package_id where active and ${offerStands(today)}`,
+    from add_on_offers join matters on matters.id = matter_id join packages on packages.id = package_id
+    where ${visibleTo(viewer.id, 'addOnOffers')} and active and ${offerStands(today)}`,
   payment: deadlinesThat(
     sql`party = 'expert' and not is_covered and (due_on >= ${today} or rule not like '%hearing')`,
   ),

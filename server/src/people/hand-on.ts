@@ -20,6 +20,7 @@ const RECORDS = Object.entries(EXPORTED)
 const ACCOUNT_COLUMNS: Place[] = [
   ...RECORDS,
   ['deadlines', 'ownerId'],
+  ['addOnOffers', 'ownerId'],
   ['documents', 'pickedFor'],
   ['chases', 'userId'],
   ['conflictReviews', 'userId'],

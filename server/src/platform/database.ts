@@ -60,8 +60,8 @@ export function holds(text: RawBuilder<unknown>, ...parts: string[]): RawBuilder
 }
 
 /** A table of rows that are few, though PostgreSQL would expect many and read whole tables to join them. */
-export function fewRows(query: RawBuilder<unknown>, columns: string): RawBuilder<never> {
-  return sql`(select * from unnest(array(select few from (${query}) as few)) as few (${sql.raw(columns)}))`;
+export function fewRows(query: RawBuilder<unknown>, columns: RawBuilder<unknown>): RawBuilder<never> {
+  return sql`(select * from unnest(array(select few from (${query}) as few)) as few (${columns}))`;
 }
 
 export function violates(error: unknown, constraint: string): boolean {

@@ -9,6 +9,9 @@ import type { Work } from './work';
 
 type Sweep = (work: Work) => Promise<unknown>;
 
+const SCHEDULES = { minute: '* * * * *', hour: '30 * * * *' };
+type Period = keyof typeof SCHEDULES;
+
 /** A sweep is never retried, so the queue would keep every run that failed or was killed, for good. */
 function forgetFailedRuns({ db }: Work, name: string): Promise<unknown> {
   return sql`
@@ -19,7 +22,7 @@ function forgetFailedRuns({ db }: Work, name: string): Promise<unknown> {
 export class JobRunner {
   private readonly tasks: TaskList = {};
   private readonly messageTasks: Partial<Record<Channel, TaskList>> = {};
-  private readonly sweeps = new Map<string, Sweep>();
+  private readonly sweeps = new Map<string, { sweep: Sweep; each: Period }>();
   private stoppers: (() => Promise<void>)[] = [];
 
   constructor(
@@ -46,22 +49,22 @@ export class JobRunner {
     return Object.values(this.messageTasks).flatMap(Object.keys);
   }
 
-  /** Runs each minute on one of the servers. It must depend only on the time, and be safe to run twice. */
-  sweep(name: string, sweep: Sweep): void {
-    this.sweeps.set(name, sweep);
+  /** Runs on one of the servers. It must depend only on the time, and be safe to run twice. */
+  sweep(name: string, sweep: Sweep, { each }: { each: Period } = { each: 'minute' }): void {
+    this.sweeps.set(name, { sweep, each });
     this.handle({ name }, (work) => forgetFailedRuns(work, name).then(() => sweep(work)));
   }
 
   async runSweeps(): Promise<void> {
-    for (const sweep of this.sweeps.values()) await sweep(this.beginWork());
+    for (const { sweep } of this.sweeps.values()) await sweep(this.beginWork());
   }
 
   async start({ scheduleSweeps }: { scheduleSweeps: boolean }): Promise<void> {
-    const scheduled = scheduleSweeps ? [...this.sweeps.keys()] : [];
+    const scheduled = scheduleSweeps ? [...this.sweeps] : [];
     const parsedCronItems = parseCronItems(
-      scheduled.map((task) => ({
+      scheduled.map(([task, { each }]) => ({
         task,
-        match: '* * * * *',
+        match: SCHEDULES[each],
         options: { backfillPeriod: 0, jobKey: task, maxAttempts: 1 },
       })),
     );

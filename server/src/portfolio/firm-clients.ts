@@ -58,7 +58,7 @@ export async function findKnownClients(
       'in',
       sql<string>`(select id from users where phone = any(${phones}::text[]) union select unnest(${ids}::uuid[])
         union select user_id from firm_clients where phone = any(${phones}::text[])
-        union select user_id from firm_clients, unnest(names) as known where known = any(${names}::text[]))`,
+        union select user_id from unnest(${names}::text[]) as wanted join firm_clients on names @> array[wanted])`,
     )
     // An account that has proved a number comes before a client who is only listed under it.
     .orderBy('isUnclaimed')

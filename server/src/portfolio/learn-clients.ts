@@ -51,7 +51,7 @@ export async function forgetLearnt({ db }: Work, importId: string): Promise<void
       email = nullif(email, ${learnt} ->> 'email'),
       invited_at = case when phone = ${learnt} ->> 'phone' then null else invited_at end,
       learnt = learnt - ${importId}::text
-    where ${learnt} is not null`.execute(db);
+    where learnt ? ${importId}`.execute(db);
   await sql`
     delete from firm_clients using users
     where users.id = user_id and not is_unclaimed and names = '{}'`.execute(db);

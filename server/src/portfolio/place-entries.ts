@@ -43,8 +43,8 @@ export async function placerFor(
     };
 
   const experts = await selectExperts(work).orderBy('name').execute();
-  const isAgainst = await readAdversity(work);
   const { byListing, questions } = await matchClients(work, entries, choices);
+  const isAgainst = await readAdversity(work, [...new Set([...byListing.values()].map(({ id }) => id))]);
   const rowsOf = new Map<string, number>();
   for (const { attorney } of entries) rowsOf.set(attorney, (rowsOf.get(attorney) ?? 0) + 1);
   const attorneys = [...rowsOf].map(([name, rows]) => {

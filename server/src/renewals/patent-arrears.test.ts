@@ -105,7 +105,14 @@ test('an unpaid year is offered and sold only at the band of a year still owed',
   const { db, now } = server.beginWork();
   await db
     .insertInto('addOnOffers')
-    .values({ matterId, packageId: tenth.packageId, offeredAt: now, offeredIn: 'in_review', wasDue: false })
+    .values({
+      matterId,
+      ownerId: patent.owner.id,
+      packageId: tenth.packageId,
+      offeredAt: now,
+      offeredIn: 'in_review',
+      wasDue: false,
+    })
     .execute();
   const again = { ...tenth, draftId: crypto.randomUUID() };
   await expect(buyYear(patent.owner, again)).rejects.toThrow('fits no unpaid year');

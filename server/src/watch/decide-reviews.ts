@@ -16,14 +16,14 @@ import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
 import { wordsFor, tellOpponent } from './conflict-reviews';
 import { copyLink } from '@mohar/domain/copies/contract';
-import { type Opposable, selectOpposable } from './find-opposable';
+import { type Opposable, selectReviewed } from './find-opposable';
 
 export function listReviews(
   work: Work,
   { waitingOnly, ...page }: InputOf<typeof conflictsApi.list>['query'],
 ): Promise<Sendable<ReplyOf<typeof conflictsApi.list>>> {
   const clients = work.db.selectFrom('users').select(['users.id', 'name', 'businessName']);
-  const reviews = selectOpposable(work)
+  const reviews = selectReviewed(work)
     .innerJoin('conflictReviews as asked', 'asked.id', 'reviewId')
     .whereRef('asked.alertId', 'is not distinct from', 'opposable.alertId')
     .select([
@@ -84,7 +84,7 @@ export function decideReview(
       .executeTakeFirst();
     const found =
       review &&
-      (await selectOpposable(work)
+      (await selectReviewed(work)
         .selectAll()
         .where((where) => where.and({ reviewId, alertId: review.alertId }))
         .executeTakeFirst());

@@ -3,7 +3,7 @@ import { notFound } from '@mohar/domain/contract/refusal';
 import type { Day } from '@mohar/domain/india/dates';
 import type { TypedAdvertisement } from '@mohar/domain/watch/opposition';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { clientsBehind, isReviewOf } from '../experts/may-act';
+import { clientsBehind, isReviewOf } from '../experts/disputes';
 import type { DB } from '../platform/tables';
 import type { Work } from '../platform/work';
 import { findAdvertisement } from './find-advertisement';
@@ -36,7 +36,7 @@ const alertedOrAsked = sql`
   select alert_id, user_id, mark, application_no, proprietor, oppose_by, report_id, "right"
   from conflict_reviews where alert_id is null`;
 
-export function selectOpposable(
+function selectOpposable(
   { db }: Work,
   targets: RawBuilder<unknown> = alertedOrAsked,
 ): SelectQueryBuilder<DB & { opposable: Opposable }, 'opposable', object> {
@@ -53,6 +53,13 @@ export function selectOpposable(
         where client_id <> target.user_id
       ) as other
     )`.as('opposable'),
+  );
+}
+
+/** Leaves out the many alerts about which nobody has asked for a review. */
+export function selectReviewed(work: Work): ReturnType<typeof selectOpposable> {
+  return selectOpposable(work).where(
+    sql<boolean>`(opposable.alert_id is null or opposable.alert_id = any (array(select alert_id from conflict_reviews)))`,
   );
 }
 

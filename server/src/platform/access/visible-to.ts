@@ -8,6 +8,7 @@ import { actsFor, type Person } from './members';
 const HOLDERS = {
   matters: { client: 'userId', firm: 'expertId' },
   threads: { client: 'clientId', firm: 'expertId' },
+  addOnOffers: { client: 'ownerId' },
   consultations: { client: 'userId', firm: 'expertId' },
   copyReports: { client: 'userId' },
   deadlines: { client: 'ownerId' },
