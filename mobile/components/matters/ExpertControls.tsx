@@ -23,7 +23,7 @@ type Choice = DocketTask & { label: string };
 export function ExpertControls({ matter, story, onStart }: DocketPartProps & { story: Story }): ReactNode {
   const mayFile = useMay('file');
   // While the firm's own paper is due, that is what comes next.
-  const isWorkDue = story.action?.to === 'record' && story.action.deadlineId !== undefined;
+  const isWorkDue = story.action?.to === 'record' && story.next?.deadline?.party === 'expert';
   const suggested = likelyNext(matter)
     .filter(({ label, to }) => label !== story.action?.label && (mayFile || to !== 'move'))
     .slice(0, isWorkDue ? 0 : MOST_SUGGESTED);
