@@ -49,6 +49,17 @@ export function tellOfStrayCharge(
   });
 }
 
+export function tellOfExcess(work: Work, { id, userId }: OrderRow, amount: number): Promise<void> {
+  return notify(work, {
+    userId,
+    topic: 'payments',
+    title: phrase('orders.refunding.title', { amount }),
+    body: phrase('refunds.excess'),
+    link: spendingLink(work, id),
+    mail: true,
+  });
+}
+
 export async function tellOfRefund(
   work: Work,
   order: OrderRow,

@@ -8,6 +8,7 @@ import { notify } from '../notifications/notify';
 import { lockOrder } from '../orders/find-orders';
 import type { Grants, OrderRow } from '../orders/grant';
 import { applyInstalments, findInstalments, tdsIn } from '../orders/instalments';
+import { tellOfExcess } from '../orders/notices';
 import { oweByHand } from '../orders/refund-charges';
 import { logChange } from '../platform/admin-log';
 import { markStale } from '../platform/realtime';
@@ -46,8 +47,8 @@ function decide(work: Work, orderId: string, entered: object, judge: Judge): Pro
   });
 }
 
-/** False for a repeat. While money is only held, entering its UTR again for the same order corrects its figures. */
-async function recordCharge({ db, now }: Work, charge: Charge, hasExcess: boolean): Promise<boolean> {
+/** While money is only held, entering its UTR again for the same order corrects its figures. */
+async function recordCharge({ db, now }: Work, charge: Charge): Promise<'recorded' | 'already_held' | 'already_spent'> {
   const { reference, namedOrder, amountInr, tdsInr } = charge;
   const isNew = await db
     .insertInto('paymentResults')
@@ -55,7 +56,7 @@ async function recordCharge({ db, now }: Work, charge: Charge, hasExcess: boolea
     .onConflict((conflict) => conflict.doNothing())
     .returning('reference')
     .executeTakeFirst();
-  if (isNew) return true;
+  if (isNew) return 'recorded';
   const known = await db
     .selectFrom('paymentResults')
     .selectAll()
@@ -65,11 +66,11 @@ async function recordCharge({ db, now }: Work, charge: Charge, hasExcess: boolea
     .executeTakeFirst();
   const isOwn = known?.namedOrder === namedOrder && known.hold !== 'refunded' && known.hold !== 'kept';
   if (isOwn && known.amountInr === amountInr && known.tdsInr === tdsInr)
-    return hasExcess && known.hold === 'held';
+    return known.hold === 'held' ? 'already_held' : 'already_spent';
   if (known?.hold !== 'held' && known?.hold !== 'kept') throw conflict('utr_used', say('transfers.utr.used'));
   if (!isOwn) throw conflict('utr_used', say('transfers.utr.held'));
   await db.updateTable('paymentResults').set(charge).where('reference', '=', reference).execute();
-  return true;
+  return 'recorded';
 }
 
 /** Money that cannot pay for its order joins the held payments, since only the firm's bank could send it back. */
@@ -87,7 +88,8 @@ export function confirmTransfer(
     const paidUnder = { state: 'confirmed', utr: transfer.utr ?? '' } as const;
     if (isPaid && transfer.utr !== utr && !found.hold)
       throw conflict('changed', say('transfers.confirmedAs', paidUnder));
-    if (!(await recordCharge(work, charge, excessInr > 0))) return null;
+    const entry = await recordCharge(work, charge);
+    if (entry === 'already_spent') return null;
     const instalments = await findInstalments(work, order, { ...charge, amountInr: receivedInr - excessInr });
     const allTds = tdsIn(instalments ?? [charge]);
     requireLawfulTds(allTds, transfer);
@@ -96,14 +98,19 @@ export function confirmTransfer(
       const sums = { given: receivedInr + tdsInr, amount: transfer.amountInr - earlier };
       throw invalidFields({ receivedInr: say('transfers.mismatch', sums) });
     }
-    if (!instalments || (await applyInstalments(work, grants, order, instalments)))
+    if (!instalments || (await applyInstalments(work, grants, order, instalments))) {
+      if (entry === 'already_held') return null;
       return isPaid ? paidUnder : { state: 'held', utr, tdsInr };
+    }
     await work.db
       .updateTable('paymentResults')
       .set({ hold: null, orderId })
       .where('reference', '=', reference)
       .execute();
-    if (excessInr) await oweByHand(work, { reference, orderId, amountInr: excessInr, cause: 'wrong_amount' });
+    if (excessInr) {
+      await oweByHand(work, { reference, orderId, amountInr: excessInr, cause: 'wrong_amount' });
+      await tellOfExcess(work, order, excessInr);
+    }
     return { state: 'confirmed', utr, tdsInr: allTds };
   });
 }

@@ -45,6 +45,8 @@ export function correctUtr(
           ? invalidFields({ utr: say('transfers.utr.used') })
           : error;
       });
+    // Marking a refund paid adds a row, which an update that had to wait for it would not see.
+    await db.selectFrom('refunds').select('id').where('reference', '=', mistyped).forUpdate().execute();
     await db.updateTable('refunds').set({ reference }).where('reference', '=', mistyped).execute();
     await db
       .updateTable('orders')

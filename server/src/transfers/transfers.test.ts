@@ -8,12 +8,14 @@ import { overviewApi } from '@mohar/domain/overview/contract';
 import { transfersApi } from '@mohar/domain/transfers/contract';
 import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
 import { sampleTrademark } from '@mohar/test/support/intakes';
+import { interleave } from '@mohar/test/support/interleave';
 import { buy, orderBody, pay, placeOrder, refund } from '@mohar/test/support/orders';
 import { textOf } from '@mohar/test/support/pdf';
 import { serverForFile } from '@mohar/test/support/server-for-file';
 import { accountsStaff } from '@mohar/test/support/teams';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
+import { settleRefund } from '../orders/manage-refunds';
 
 const server = await serverForFile();
 const admin = await server.admin();
@@ -199,11 +201,16 @@ async function payByHand({ orderId }) {
 }
 
 test('too much money pays the order, and the excess goes back once, apart from any refund', async () => {
-  const { params, confirm } = await awaited();
+  const { asha, params, confirm } = await awaited();
   await confirm({ receivedInr: 580_000, hold: true });
+  await expect(confirm({ receivedInr: 580_000 })).rejects.toThrow('₹5,799.00 is due');
   await expect(confirm({ receivedInr: 580_000, excessInr: 200 })).rejects.toThrow('is due');
   await Promise.all([1, 2].map(() => confirm({ receivedInr: 580_000, excessInr: 100 })));
   expect(await payByHand(params)).toEqual([100]);
+  const { items } = await asha.call(notificationsApi.list);
+  expect(items.filter(({ body }) => body.includes('send the extra back'))).toMatchObject([
+    { title: expect.stringContaining('₹1.00') },
+  ]);
   await refund(server, params.orderId);
   expect(await payByHand(params)).toEqual([579_900]);
 });
@@ -252,6 +259,22 @@ test('a mistyped UTR is corrected, held or spent, after which only the mistyped 
   expect(await sheet.text()).not.toContain(`${utr}Y`);
   await expect(other.confirm({ utr: `${utr}2` })).rejects.toThrow('already been recorded');
   expect((await other.confirm({ utr: `${utr}Y` })).state).toBe('confirmed');
+});
+
+test('a refund that is marked paid while its UTR is corrected is not paid again', async () => {
+  const { params, utr, confirm } = await awaited();
+  await confirm();
+  await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
+  const { items } = await admin.call(ordersApi.listRefunds, { query: { owed: true } });
+  const { id } = items.find(({ orderId }) => orderId === params.orderId);
+  await interleave(
+    server,
+    (work) => settleRefund(work, { refund: id, bankReference: 'N1' }),
+    () => admin.call(transfersApi.correctUtr, { body: { mistypedUtr: utr, utr: `${utr}1` } }),
+    async () => undefined,
+  );
+  await refund(server, params.orderId);
+  expect(await payByHand(params)).toEqual([569_900]);
 });
 
 test('a line pasted from a bank statement finds its transfer', async () => {
