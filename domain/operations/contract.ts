@@ -36,6 +36,15 @@ export const operationsApi = {
     body: shape({ ...profileFields, phone: mobileNumber(), email: emailAddress() }),
     response: user,
   }),
+  correctStaff: endpoint({
+    method: 'PATCH',
+    path: '/admin/staff/:userId',
+    summary: 'Correct a colleague’s details. A new e-mail address clears their password and signs them out',
+    roles: WHO_MAY.operate,
+    params: shape({ userId: id() }),
+    body: shape({ name: profileFields.name.optional(), email: emailAddress().optional() }),
+    response: user,
+  }),
   removeStaff: endpoint({
     method: 'DELETE',
     path: '/admin/staff/:userId',

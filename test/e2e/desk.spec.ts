@@ -235,6 +235,9 @@ test('an admin decides a conflict, builds a team, and lets an expert go', async 
   await press(page, 'Add a paralegal');
   await fillPerson(page, 'Dev Nair', '9811100001');
   await submit(page, 'Add');
+  await act(page, 'Dev Nair', 'Correct name or e-mail');
+  await submit(page, 'Save', { 'E-mail address': 'dev.nair@example.com' });
+  await expect(row(page, 'Dev Nair')).toContainText('dev.nair@example.com');
   await act(page, 'Dev Nair', 'Put on a team');
   await page.getByRole('radio', { name: 'Vikram Sen' }).click();
   await submit(page, 'Save');
@@ -271,7 +274,7 @@ test('an admin decides a conflict, builds a team, and lets an expert go', async 
   await expect(page.getByText('No job has failed')).toBeVisible();
 
   await openSection(page, 'Admin log');
-  await expect(row(page, 'Replace a lost mobile number')).toContainText(/Bela Shah.*Phone: \+91 98111 00002/);
+  await expect(row(page, 'Replace a lost mobile number')).toContainText(/Bela Shah.*Mobile number: \+91 98111 00002/);
   expect(await page.getByRole('main').innerText()).not.toMatch(MACHINE_TALK);
 });
 

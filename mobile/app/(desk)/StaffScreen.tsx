@@ -14,6 +14,7 @@ import {
   addExpert,
   addStaff,
   arrangeCover,
+  correctDetails,
   editExpert,
   endCover,
   handOver,
@@ -50,6 +51,7 @@ export function StaffScreen(): ReactNode {
           }}
           actions={(expert) => [
             { label: 'Edit', onPress: () => editExpert(expert) },
+            { label: 'Correct name or e-mail', onPress: () => correctDetails(expert) },
             { label: 'Hand over all work', onPress: () => handOver(expert) },
             expert.activeMatters === 0 && { label: 'Remove', onPress: () => removeStaff(expert) },
           ]}
@@ -72,8 +74,10 @@ export function StaffScreen(): ReactNode {
                 label: `Take off ${team.name}’s team`,
                 onPress: () => leaveTeam(person, team),
               })),
+              { label: 'Correct name or e-mail', onPress: () => correctDetails(person) },
               person.id !== ownId && { label: 'Remove', onPress: () => removeStaff(person) },
             ]}
+            isSettled={() => role !== 'paralegal'}
             empty={['Nobody yet', 'Add someone with the button above.']}
           />
         </Tab>

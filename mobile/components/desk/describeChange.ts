@@ -20,17 +20,58 @@ const UNHELPFUL_FIELDS = [
   'sha256',
   'utrs',
   'hasBegun',
+  'activeMatters',
+  'announcedAt',
+  'readingMinutes',
+  'termsToAccept',
 ];
-/** Stored names that the desk calls something else. */
-const DESK_WORDS: Record<string, string> = {
-  active: 'onSale',
-  hold: 'money',
-  kept: 'set aside',
-  reported: 'to confirm',
-};
+/** Stored names that the desk's forms and tables call something else. */
+const FIELD_LABELS = new Map(
+  Object.entries({
+    active: 'On sale',
+    attempts: 'Tries',
+    audience: 'Whom it is for',
+    bodyHtml: 'Article',
+    covers: 'Later steps that it pays for',
+    credentialNo: 'Enrolment or agent number',
+    email: 'E-mail address',
+    endsOn: 'Last day',
+    exclusions: 'Leaves out',
+    feeBand: 'Patent years',
+    feeTier: 'Applicants',
+    grants: 'What it buys',
+    hold: 'Money',
+    inclusions: 'Includes',
+    isQuiet: 'Without a notification',
+    person: 'Covered by',
+    phone: 'Mobile number',
+    publishedAt: 'Published',
+    refundedAt: 'Refunded in full',
+    refundReason: 'Reason',
+    serviceType: 'Service',
+    startsOn: 'First day',
+    variant: 'Kind',
+  }),
+);
+const VALUE_WORDS = new Map(
+  Object.entries({
+    applied: 'paid an order',
+    awaited: 'not reported',
+    kept: 'set aside',
+    mail: 'e-mail',
+    reported: 'to confirm',
+    sms: 'SMS',
+  }),
+);
 
-function deskWord(stored: string): string {
-  return Object.hasOwn(DESK_WORDS, stored) ? String(DESK_WORDS[stored]) : stored;
+/** A stamp value is logged under its state's name. */
+function isStampValue(field: string): boolean {
+  return /^[A-Z]/.test(field);
+}
+
+function labelOf(field: string): string {
+  if (isStampValue(field)) return `Stamp in ${field}`;
+  return FIELD_LABELS.get(field) ?? field.replace(/(Inr|Id)$/, '').split('.').map(inWords).join(', ');
 }
 
 /** The API's summary, up to where it turns to the API's own terms. */
@@ -49,7 +90,7 @@ export function describeSubject({ path, names }: Entry): string {
 function describeValue(field: string, value: unknown, names: Entry['names']): string {
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  if (typeof value === 'number') return field.endsWith('Inr') ? formatRupees(value) : String(value);
+  if (typeof value === 'number') return field.endsWith('Inr') || isStampValue(field) ? formatRupees(value) : String(value);
   if (typeof value === 'object')
     return [...new Set(Object.entries(value).map(([key, inner]) => describeValue(key, inner, names)))]
       .filter(Boolean)
@@ -63,7 +104,7 @@ function describeValue(field: string, value: unknown, names: Entry['names']): st
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return formatDay(text);
   if (field.endsWith('At')) return formatInstant(text);
   if (field === 'phone') return formatMobileNumber(text);
-  if (/^[a-z_]+$/.test(text)) return deskWord(text).replaceAll('_', ' ');
+  if (/^[a-z_]+$/.test(text)) return VALUE_WORDS.get(text) ?? text.replaceAll('_', ' ');
   return text.length > LONGEST_VALUE ? `${text.slice(0, LONGEST_VALUE)}…` : text;
 }
 
@@ -74,7 +115,7 @@ export function describeChange({ before, after, names }: Entry): string[] {
     .filter((field) => !UNHELPFUL_FIELDS.includes(field))
     .flatMap((field) => {
       const [from, to] = [was?.[field], now?.[field]].map((value) => describeValue(field, value, names));
-      const label = inWords(deskWord(field).replace(/(Inr|Id|Html)$/, ''));
+      const label = labelOf(field);
       if (!from && !to) return [];
       if (!after) return `${label}: ${from}`;
       return from ? `${label}: ${to || 'none'} (was ${from})` : `${label}: ${to}`;

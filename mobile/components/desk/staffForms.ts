@@ -54,6 +54,20 @@ export function editExpert(expert: Expert): void {
   });
 }
 
+export function correctDetails({ id: userId, name, email }: NamedPerson & { email: string | null }): void {
+  askFor(operationsApi.correctStaff, {
+    params: { userId },
+    title: name,
+    fields: {
+      name: PERSON.name,
+      email: { label: PERSON.email, hint: 'A new address clears their password and signs them out.' },
+    },
+    values: { name, email },
+    onlyEdited: true,
+    done: 'Saved',
+  });
+}
+
 export function handOver({ id: expertId, name }: Expert): void {
   askFor(consoleApi.handOver, {
     params: { expertId },

@@ -43,6 +43,28 @@ test('a password is logged as set, and no more', async () => {
   expect(await lastChange()).toEqual([{ hasPassword: false }, { hasPassword: true }]);
 });
 
+test('a colleague’s name and address are corrected, and the old address keeps no way in', async () => {
+  const meera = await server.expert();
+  const correct = (body, userId = meera.id) => admin.call(operationsApi.correctStaff, { params: { userId }, body });
+  const [mistyped, email] = [newEmail(), newEmail()];
+  await correct({ email: mistyped });
+  const stranger = await server.signIn(meera.id);
+  await stranger.call(accountsApi.sendResetCode, { body: { email: mistyped } });
+  await stranger.call(profileApi.setPassword, {
+    body: { code: server.inbox.codeFor(mistyped), password: 'a long secret' },
+  });
+
+  await correct({ name: 'Meera Iyengar', email: mistyped });
+  expect(await stranger.call(accountsApi.me)).toMatchObject({ name: 'Meera Iyengar', hasPassword: true });
+  expect(await correct({ email })).toMatchObject({ name: 'Meera Iyengar', email, hasPassword: false });
+  expect(await lastChange()).toMatchObject([{ email: mistyped }, { email }]);
+  expect((await stranger.refusal(accountsApi.me)).status).toBe(401);
+
+  await expect(correct({ email: admin.user.email })).rejects.toMatchObject({ body: { fields: { email: expect.anything() } } });
+  await expect(correct({ name: ' ' })).rejects.toMatchObject({ body: { fields: { name: expect.anything() } } });
+  await expect(correct({ name: 'Asha' }, (await server.applicant()).id)).rejects.toMatchObject({ status: 404 });
+});
+
 test("a purge takes a client's details out of the log, and leaves the entries", async () => {
   const asha = await server.applicant();
   const phone = newPhone();

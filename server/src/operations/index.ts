@@ -4,7 +4,7 @@ import type { FeatureHost } from '../platform/feature-host';
 import { listAdminActions } from './admin-log';
 import { countAttention } from './count-attention';
 import { listFailedJobs, retryJob } from './failed-jobs';
-import { addAdmin, findUsers, replaceNumber } from './manage-users';
+import { addAdmin, correctStaff, findUsers, replaceNumber } from './manage-users';
 import { readFigures } from './read-figures';
 import { removeStaff } from './remove-staff';
 import { readSetUp, sendTest } from './set-up';
@@ -19,6 +19,7 @@ export function registerOperations({ routes, ports, settings }: FeatureHost): vo
     replaceNumber(work, params.userId, body.phone),
   );
   routes.handle(operationsApi.addAdmin, ({ work, body }) => addAdmin(work, body));
+  routes.handle(operationsApi.correctStaff, ({ work, params, body }) => correctStaff(work, params.userId, body));
   routes.handle(operationsApi.removeStaff, ({ work, actor, params }) =>
     removeStaff(work, actor.id, params.userId),
   );

@@ -1,6 +1,8 @@
+import { isStaff } from '@mohar/domain/access/permissions';
 import type { User } from '@mohar/domain/accounts/fields';
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
+import { notFound } from '@mohar/domain/contract/refusal';
 import { formatMobileNumber, parseMobileNumber } from '@mohar/domain/india/phone';
 import type { operationsApi } from '@mohar/domain/operations/contract';
 import { phrase } from '@mohar/domain/wording/phrase';
@@ -13,6 +15,7 @@ import { enqueue } from '../platform/jobs';
 import { readPage } from '../platform/paging';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
+import { leaveContact } from '../profile/change-contact';
 
 export function findUsers(
   work: Work,
@@ -44,6 +47,24 @@ export function replaceNumber(work: Work, userId: string, phone: string): Promis
       title: phrase('account.numberReplaced.title'),
       body: phrase('account.numberReplaced.body', { phone: formatMobileNumber(phone) }),
     });
+    return after;
+  });
+}
+
+export function correctStaff(
+  work: Work,
+  userId: string,
+  details: InputOf<typeof operationsApi.correctStaff>['body'],
+): Promise<Sendable<User>> {
+  return inTransaction(work, async (work) => {
+    const before = await lockUser(work, userId);
+    if (!isStaff(before)) throw notFound('member of staff');
+    const { email } = details;
+    if (!email || email === before.email) return changeProfile(work, userId, details);
+    // Whoever holds the mistyped address could have set a password through it.
+    const after = await changeProfile(work, userId, { ...details, passwordHash: null });
+    await leaveContact(work, before, 'email', email);
+    await endSessions(work, userId);
     return after;
   });
 }

@@ -22,18 +22,22 @@ export async function changeContact(
   return inTransaction(work, async (work) => {
     const before = await lockUser(work, userId);
     const user = await changeProfile(work, userId, { [kind]: address });
-    if (before[kind] === address) return user;
-
-    // A sign-in begun with the old number or address must not be finished. This spends the proof too.
-    await work.db.deleteFrom('signInTickets').where('proof', '@>', toJson({ userId })).execute();
-    await mailAccountNotice(
-      work,
-      before,
-      phrase('mails.contactChanged.subject', { kind }),
-      phrase('mails.contactChanged.text', { contact: formatContact(kind, address) }),
-    );
-    if (kind === 'phone')
-      await enqueue(work, numberChangedJob, { userId, to: before.phone, newEnding: address.slice(-4) });
+    if (before[kind] !== address) await leaveContact(work, before, kind, address);
     return user;
   });
+}
+
+/** Tells the old number or address that the account has moved to `address`. */
+export async function leaveContact(work: Work, before: Profile, kind: ContactKind, address: string): Promise<void> {
+  const userId = before.id;
+  // A sign-in begun with the old one must not be finished. This spends any proof too.
+  await work.db.deleteFrom('signInTickets').where('proof', '@>', toJson({ userId })).execute();
+  await mailAccountNotice(
+    work,
+    before,
+    phrase('mails.contactChanged.subject', { kind }),
+    phrase('mails.contactChanged.text', { contact: formatContact(kind, address) }),
+  );
+  if (kind === 'phone')
+    await enqueue(work, numberChangedJob, { userId, to: before.phone, newEnding: address.slice(-4) });
 }
