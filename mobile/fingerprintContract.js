@@ -5,7 +5,7 @@ const { join } = require('node:path');
 /** The contract, with the types that no schema describes, and the code that puts replies in the cache. */
 const SOURCES = ['domain', 'mobile/hooks', 'mobile/lib', 'mobile/services'];
 
-/** A hash of all that decides the shape of cached replies. A phone discards a cache made under another. */
+/** A hash of all that decides the shape of cached replies. The app discards a cache made under another. */
 module.exports = (root = join(__dirname, '..')) => {
   const hash = createHash('sha256');
   for (const folder of SOURCES) {

@@ -8,6 +8,8 @@ import { field, press } from './controls';
 import { expect, test } from './fixtures';
 import { offlineCopyMade } from './offline-copy';
 
+const LEFT_ALONE_MS = 6500;
+
 async function buildNextRelease(webRoot: string) {
   await cp(WEB_ROOT, webRoot, { recursive: true, filter: (file) => !file.endsWith('service-worker.js') });
   const page = join(webRoot, 'index.html');
@@ -34,13 +36,22 @@ test('the web app can be installed, takes a release when that interrupts nothing
   const settings = await buildNextRelease(testInfo.outputPath('next'));
   await expect(page.getByText(/^Offline/)).toBeVisible();
   const second = await server.addServer({ port: first.port, settings });
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-    .toBe('installed');
-  await page.waitForTimeout(6500);
-  await expect(nextRelease).toHaveCount(0);
+  const stateOfNext = () => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state);
+  await expect.poll(stateOfNext).toBe('installed');
+  const idleTab = await page.context().newPage();
+  await idleTab.goto('/');
+  await page.waitForTimeout(LEFT_ALONE_MS);
+  expect(await stateOfNext()).toBe('installed');
   await press(page, 'Back');
+  await page.getByRole('link', { name: /^Chat/ }).click();
+  const search = page.getByLabel('Search chats', { exact: true });
+  await search.fill('Kav');
+  await page.waitForTimeout(LEFT_ALONE_MS);
+  expect(await stateOfNext()).toBe('installed');
+  await search.clear();
   await expect(nextRelease).toHaveCount(1);
+  await expect(idleTab.locator('[data-release=next]')).toHaveCount(1);
+  await idleTab.close();
 
   await page.goto('/prices');
   await expect(nextRelease).toHaveCount(0);
@@ -54,12 +65,13 @@ test('the web app can be installed, takes a release when that interrupts nothing
   await expect(page.getByRole('link', { name: 'होम' })).toBeVisible();
 });
 
-test('a page that is too old for the server asks for a reload, and keeps what was typed', async ({
+test('a page that is too old for the server reloads from the server, and keeps what was typed', async ({
   server,
   openAs,
 }) => {
   const { client, threadId } = await twoInThread(server);
-  const page = await openAs(client, `/chat/${threadId}`);
+  const page = await openAs(client, `/chat/${threadId}`, { serviceWorkers: 'allow' });
+  await offlineCopyMade(page);
   await field(page, 'Message').fill('Half a thought');
   await page.route('**/api/**', (route) =>
     route.continue({ headers: { ...route.request().headers(), [RELEASE_HEADER]: '0.0.1' } }),
@@ -67,6 +79,11 @@ test('a page that is too old for the server asks for a reload, and keeps what wa
   await page.evaluate(() => dispatchEvent(new Event('online')));
   await expect(page.getByText('Mohar has been updated')).toBeVisible();
   await page.unrouteAll({ behavior: 'wait' });
-  await Promise.all([page.waitForEvent('load'), press(page, 'Reload')]);
+  const [reloaded] = await Promise.all([
+    page.waitForResponse((response) => response.request().isNavigationRequest()),
+    page.waitForEvent('load'),
+    press(page, 'Reload'),
+  ]);
+  expect(reloaded.fromServiceWorker()).toBe(false);
   await expect(field(page, 'Message')).toHaveValue('Half a thought');
 });

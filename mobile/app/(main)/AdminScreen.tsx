@@ -5,6 +5,7 @@ import { Button } from '@/components/common';
 import { Overlays } from '@/components/shell/Overlays';
 import { useSignOut } from '@/hooks/useSignOut';
 import { absoluteUrl } from '@/lib/api/address';
+import { DESK_PATH } from '@/lib/navigation/routes';
 import { openLink } from '@/lib/openLink';
 import { DatabaseGate } from '../providers/DatabaseGate';
 import { say } from '@mohar/domain/wording/phrase';
@@ -12,7 +13,7 @@ import { say } from '@mohar/domain/wording/phrase';
 /** Phones carry none of the operations desk. The web twin loads it. */
 export function AdminScreen(_props: { session: Session }): ReactNode {
   const signOut = useSignOut();
-  const address = absoluteUrl('/desk');
+  const address = absoluteUrl(DESK_PATH);
   return (
     <DatabaseGate>
       <Overlays>

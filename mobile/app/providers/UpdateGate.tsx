@@ -5,8 +5,8 @@ import { Linking, Platform } from 'react-native';
 import { EntryLayout } from '@/components/auth/EntryLayout';
 import { Button } from '@/components/common/Button';
 import { appAge } from '@/lib/api/appAge';
+import { restartFromServer } from '@/lib/offline/releases';
 import { useStore } from '@/lib/store';
-import { restartApp } from '@/lib/unfinishedWork';
 import { InShownLanguage } from '@/components/shell/InShownLanguage';
 
 function storeAddress(): string {
@@ -29,7 +29,7 @@ export function UpdateGate({ children }: { children: ReactNode }): ReactNode {
 function UpdateNeeded(): ReactNode {
   return Platform.OS === 'web' ? (
     <EntryLayout title={say('upgrade.reloadTitle')} subtitle={say('upgrade.reloadWhy')}>
-      <Button label={say('upgrade.reload')} onPress={restartApp} />
+      <Button label={say('upgrade.reload')} onPress={restartFromServer} />
     </EntryLayout>
   ) : (
     <EntryLayout title={say('upgrade.updateTitle')} subtitle={say('upgrade.updateWhy')}>

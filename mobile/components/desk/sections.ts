@@ -2,7 +2,7 @@ import { may, type Permission } from '@mohar/domain/access/permissions';
 import type { Role } from '@mohar/domain/accounts/roles';
 import type { Attention } from '@mohar/domain/operations/desk-contract';
 import type { Tone } from '@/constants/colors';
-import { type IconName, navigationRef } from './kit';
+import { DESK_PATH, type IconName, navigationRef } from './kit';
 
 type Row = [
   group: string,
@@ -54,7 +54,7 @@ export interface DeskParams {
 export const SECTIONS = Object.entries<Row>(ROWS).map(
   ([screen, [group, label, icon, tone, needs, ...settles]]) => ({
     screen: screen as DeskScreen,
-    path: screen === 'today' ? '/desk' : `/desk/${screen}`,
+    path: screen === 'today' ? DESK_PATH : `${DESK_PATH}/${screen}`,
     ...{ group, label, icon, tone, needs, settles },
   }),
 );

@@ -44,6 +44,7 @@ export { formPartOf } from '@/lib/files/deviceFiles';
 export { openFile, shareFile } from '@/lib/files/linkedFiles';
 export { pickOfTypes } from '@/lib/files/pickFiles';
 export { navigationRef } from '@/lib/navigation/navigate';
+export { DESK_PATH } from '@/lib/navigation/routes';
 export { newId } from '@/lib/newId';
 export { openLink } from '@/lib/openLink';
 export { invoiceFile } from '@/lib/payment/invoiceFile';

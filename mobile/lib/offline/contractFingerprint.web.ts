@@ -1,6 +1,4 @@
-/** The page's scripts are named by their hashes. The Expo config will not do: Metro can reuse an earlier build's. */
+/** The build writes it into the page. The Expo config will not do: Metro can reuse an earlier build's. */
 export function contractFingerprint(): string {
-  return Array.from(document.querySelectorAll('script[defer]'), (script) =>
-    script.getAttribute('src'),
-  ).join();
+  return document.querySelector('meta[name=contract]')?.getAttribute('content') ?? '';
 }
