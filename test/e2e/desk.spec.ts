@@ -274,7 +274,9 @@ test('an admin decides a conflict, builds a team, and lets an expert go', async 
   await expect(page.getByText('No job has failed')).toBeVisible();
 
   await openSection(page, 'Admin log');
-  await expect(row(page, 'Replace a lost mobile number')).toContainText(/Bela Shah.*Mobile number: \+91 98111 00002/);
+  await expect(row(page, 'Replace a lost mobile number')).toContainText(
+    /Bela Shah.*Mobile number: \+91 98111 00002/,
+  );
   expect(await page.getByRole('main').innerText()).not.toMatch(MACHINE_TALK);
 });
 

@@ -7,12 +7,12 @@ import type { Person } from '../support/client';
 import { sampleMp3, samplePdf, samplePng } from '../support/documents';
 import { filedMatter } from '../support/matters';
 import type { TestServer } from '../support/server';
-import { serveWebOnly } from '../support/web-only';
 import { expectAccessible } from './accessibility';
 import { chooseFile } from './choose-file';
 import { button, field } from './controls';
 import { chip, fillFields, fillOwner, fillTrademarkIntake, reviewAndPay, select } from './fill-intake';
 import { DESKTOP, expect, signedInState, test } from './fixtures';
+import { offlineCopyMade } from './offline-copy';
 import { payAtCheckout, payButton } from './pay';
 
 const choosePackage = (page: Page, price: string) =>
@@ -105,6 +105,7 @@ test('check 3: a half-filled draft and its 25 MB file survive going offline and 
     const profile = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
       ...launchOptions,
       baseURL: api.url,
+      serviceWorkers: 'allow',
     });
     return profile.newPage();
   };
@@ -115,8 +116,8 @@ test('check 3: a half-filled draft and its 25 MB file survive going offline and 
   await choosePackage(page, '₹5,799.00');
   await fillFields(page, { 'Mark text': 'चाय Chowk', Class: '30' });
 
+  await offlineCopyMade(page);
   await api.close();
-  const appFiles = await serveWebOnly(api.port);
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await chooseFile(page, button(page, 'Upload Logo'), samplePng({ name: 'लोगो.png', sizeBytes: 25 * MB }));
   await expect(page.getByText('It uploads when you are online')).toBeVisible();
@@ -138,7 +139,6 @@ test('check 3: a half-filled draft and its 25 MB file survive going offline and 
   await button(reopened, 'Review and pay').click();
   await expect(reopened.getByRole('alert').filter({ hasText: 'Connect to continue' })).toBeVisible();
 
-  await appFiles.close();
   await server.addServer({ port: api.port });
   await expect(reopened.getByText('Uploaded · 25 MB')).toBeVisible();
   await reviewAndPay(reopened);

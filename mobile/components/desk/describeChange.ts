@@ -71,7 +71,14 @@ function isStampValue(field: string): boolean {
 
 function labelOf(field: string): string {
   if (isStampValue(field)) return `Stamp in ${field}`;
-  return FIELD_LABELS.get(field) ?? field.replace(/(Inr|Id)$/, '').split('.').map(inWords).join(', ');
+  return (
+    FIELD_LABELS.get(field) ??
+    field
+      .replace(/(Inr|Id)$/, '')
+      .split('.')
+      .map(inWords)
+      .join(', ')
+  );
 }
 
 /** The API's summary, up to where it turns to the API's own terms. */
@@ -90,7 +97,8 @@ export function describeSubject({ path, names }: Entry): string {
 function describeValue(field: string, value: unknown, names: Entry['names']): string {
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
-  if (typeof value === 'number') return field.endsWith('Inr') || isStampValue(field) ? formatRupees(value) : String(value);
+  if (typeof value === 'number')
+    return field.endsWith('Inr') || isStampValue(field) ? formatRupees(value) : String(value);
   if (typeof value === 'object')
     return [...new Set(Object.entries(value).map(([key, inner]) => describeValue(key, inner, names)))]
       .filter(Boolean)

@@ -45,7 +45,8 @@ test('a password is logged as set, and no more', async () => {
 
 test('a colleague’s name and address are corrected, and the old address keeps no way in', async () => {
   const meera = await server.expert();
-  const correct = (body, userId = meera.id) => admin.call(operationsApi.correctStaff, { params: { userId }, body });
+  const correct = (body, userId = meera.id) =>
+    admin.call(operationsApi.correctStaff, { params: { userId }, body });
   const [mistyped, email] = [newEmail(), newEmail()];
   await correct({ email: mistyped });
   const stranger = await server.signIn(meera.id);
@@ -60,9 +61,15 @@ test('a colleague’s name and address are corrected, and the old address keeps 
   expect(await lastChange()).toMatchObject([{ email: mistyped }, { email }]);
   expect((await stranger.refusal(accountsApi.me)).status).toBe(401);
 
-  await expect(correct({ email: admin.user.email })).rejects.toMatchObject({ body: { fields: { email: expect.anything() } } });
-  await expect(correct({ name: ' ' })).rejects.toMatchObject({ body: { fields: { name: expect.anything() } } });
-  await expect(correct({ name: 'Asha' }, (await server.applicant()).id)).rejects.toMatchObject({ status: 404 });
+  await expect(correct({ email: admin.user.email })).rejects.toMatchObject({
+    body: { fields: { email: expect.anything() } },
+  });
+  await expect(correct({ name: ' ' })).rejects.toMatchObject({
+    body: { fields: { name: expect.anything() } },
+  });
+  await expect(correct({ name: 'Asha' }, (await server.applicant()).id)).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test("a purge takes a client's details out of the log, and leaves the entries", async () => {

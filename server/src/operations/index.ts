@@ -19,7 +19,9 @@ export function registerOperations({ routes, ports, settings }: FeatureHost): vo
     replaceNumber(work, params.userId, body.phone),
   );
   routes.handle(operationsApi.addAdmin, ({ work, body }) => addAdmin(work, body));
-  routes.handle(operationsApi.correctStaff, ({ work, params, body }) => correctStaff(work, params.userId, body));
+  routes.handle(operationsApi.correctStaff, ({ work, params, body }) =>
+    correctStaff(work, params.userId, body),
+  );
   routes.handle(operationsApi.removeStaff, ({ work, actor, params }) =>
     removeStaff(work, actor.id, params.userId),
   );

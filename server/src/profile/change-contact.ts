@@ -28,7 +28,12 @@ export async function changeContact(
 }
 
 /** Tells the old number or address that the account has moved to `address`. */
-export async function leaveContact(work: Work, before: Profile, kind: ContactKind, address: string): Promise<void> {
+export async function leaveContact(
+  work: Work,
+  before: Profile,
+  kind: ContactKind,
+  address: string,
+): Promise<void> {
   const userId = before.id;
   // A sign-in begun with the old one must not be finished. This spends any proof too.
   await work.db.deleteFrom('signInTickets').where('proof', '@>', toJson({ userId })).execute();

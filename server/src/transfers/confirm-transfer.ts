@@ -48,7 +48,10 @@ function decide(work: Work, orderId: string, entered: object, judge: Judge): Pro
 }
 
 /** While money is only held, entering its UTR again for the same order corrects its figures. */
-async function recordCharge({ db, now }: Work, charge: Charge): Promise<'recorded' | 'already_held' | 'already_spent'> {
+async function recordCharge(
+  { db, now }: Work,
+  charge: Charge,
+): Promise<'recorded' | 'already_held' | 'already_spent'> {
   const { reference, namedOrder, amountInr, tdsInr } = charge;
   const isNew = await db
     .insertInto('paymentResults')

@@ -102,7 +102,10 @@ export const ADMIN_RULES = [
   admin(operationsApi.findUsers),
   admin(operationsApi.replaceNumber, { body: { phone: newPhone() } }),
   admin(operationsApi.addAdmin, { body: person }),
-  admin(operationsApi.correctStaff, ({ spareExpertId }) => ({ params: { userId: spareExpertId }, body: { name: 'Meera Iyengar' } })),
+  admin(operationsApi.correctStaff, ({ spareExpertId }) => ({
+    params: { userId: spareExpertId },
+    body: { name: 'Meera Iyengar' },
+  })),
   admin(operationsApi.removeStaff, ({ spareExpertId }) => ({ params: { userId: spareExpertId } })),
   admin(operationsApi.actions),
   admin(operationsApi.failedJobs),

@@ -50,7 +50,11 @@ const ROUTES = [
 
 export const ENTRY_PATHS = { SignIn: '/sign-in', SignUp: '/sign-up', ResetPassword: '/reset-password' };
 export const DESK_PATH = '/desk';
-export const APP_PATHS = [...Object.values(ENTRY_PATHS), DESK_PATH, ...ROUTES.map(({ path }) => path).filter((path) => path !== '*')];
+export const APP_PATHS = [
+  ...Object.values(ENTRY_PATHS),
+  DESK_PATH,
+  ...ROUTES.map(({ path }) => path).filter((path) => path !== '*'),
+];
 
 /** The screens that a role can open. With no role, those that need no sign-in. */
 export function routesFor(role: Role | undefined): AppRoute[] {
