@@ -4,8 +4,9 @@ import { peopleApi } from '@mohar/domain/people/contract';
 import { requestsApi } from '@mohar/domain/requests/contract';
 import { staffApi } from '@mohar/domain/teams/contract';
 import type { Page } from '@playwright/test';
-import { docketedMatter } from '../support/docket';
+import { docketedMatter, goToDay } from '../support/docket';
 import { assignedMatter } from '../support/matters';
+import { newEmail } from '../support/server';
 import { guestOf, paralegalOf } from '../support/teams';
 import { button, field, press } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
@@ -52,11 +53,12 @@ test('an owner invites a partner, whose messages bear their name, and whose devi
   await expect(partner.getByText(title)).toHaveCount(0);
 });
 
-test('an accountant sees Spending alone, and a notification opens the account that it concerns', async ({
+test('an accountant sees Spending alone, and a mailed notification opens the account that it concerns', async ({
   server,
   openAs,
 }) => {
-  const own = await assignedMatter(server, { owner: await server.applicant({ name: 'Suresh Pai' }) });
+  const email = newEmail();
+  const own = await assignedMatter(server, { owner: await server.applicant({ name: 'Suresh Pai', email }) });
   const client = await assignedMatter(server);
   const page = await openAs(await guestOf(server, client.owner, 'accountant', own.owner), '/', DESKTOP);
   const refused: string[] = [];
@@ -64,13 +66,19 @@ test('an accountant sees Spending alone, and a notification opens the account th
   await expect(page).toHaveTitle(/^Spending/);
   await expect(page.getByRole('navigation', { name: 'Main' })).not.toContainText(/Matters|Chat|Vault/);
 
+  // A request is mailed only by day.
+  goToDay(server, addDays(dayInIndia(new Date()), 1));
   await own.expert.call(requestsApi.raise, { params: own.params, body: { label: 'Label photo' } });
-  await page.goto('/notifications');
-  await shown(page, /Label photo/)
-    .first()
-    .click();
+  await server.settle();
+  const mail = server.inbox.messages.findLast(({ to, text }) => to === email && text.includes('Label photo'));
+  const [link] = mail.text.match(/http\S+/);
+  await page.goto(link);
   await expect(page).toHaveURL(new RegExp(own.id));
   await expect(page.getByRole('navigation', { name: 'Main' })).toContainText('Vault');
+  await page.goto(link);
+  await expect(page).toHaveURL(new RegExp(own.id));
+  await press(page, 'Back');
+  await expect(page).toHaveURL(/notifications$/);
   expect(refused).toEqual([]);
 });
 

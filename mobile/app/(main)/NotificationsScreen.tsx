@@ -2,7 +2,7 @@ import { dayInIndia, daysBetween, formatDay } from '@mohar/domain/india/dates';
 import type { Notification } from '@mohar/domain/notifications/contract';
 import { NOTIFICATION_TOPICS, type NotificationTopic } from '@mohar/domain/notifications/topics';
 import { say } from '@mohar/domain/wording/phrase';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { IconButton, ListScreen, type Option, Pills } from '@/components/common';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
 import {
@@ -12,7 +12,9 @@ import {
   useUnreadNotifications,
 } from '@/hooks/useNotifications';
 import { useOpenNotification } from '@/hooks/useOpenNotification';
+import { useAccounts } from '@/hooks/usePeople';
 import { navigate } from '@/lib/navigation/navigate';
+import type { ScreenProps } from '@/lib/navigation/screens';
 
 function dayHeading({ createdAt }: Notification): string {
   const day = dayInIndia(createdAt);
@@ -21,7 +23,7 @@ function dayHeading({ createdAt }: Notification): string {
   );
 }
 
-export default function NotificationsScreen(): ReactNode {
+export default function NotificationsScreen({ route, navigation }: ScreenProps<'Notifications'>): ReactNode {
   const [topic, setTopic] = useState<NotificationTopic>();
   const notifications = useNotifications(topic);
   const { data: unread } = useUnreadNotifications();
@@ -42,6 +44,18 @@ export default function NotificationsScreen(): ReactNode {
     if (!notification.readAt) markRead(notification.id);
     void follow(notification);
   }
+
+  const mailedId = route.params?.open;
+  const mailed = notifications.items.find(({ id }) => id === mailedId);
+  const knowsAccounts = useAccounts().data !== undefined;
+  const openMailed = useEffectEvent(() => {
+    if (!mailed) return notifications.loadMore();
+    navigation.setParams({ open: undefined });
+    open(mailed);
+  });
+  useEffect(() => {
+    if (mailedId && knowsAccounts) openMailed();
+  }, [mailedId, knowsAccounts, mailed?.id, notifications.items.length]);
 
   return (
     <ListScreen

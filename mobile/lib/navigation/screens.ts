@@ -63,7 +63,7 @@ export type ScreenParams = {
   NameCheck: { niceClass?: string } | undefined;
   Classes: undefined;
 
-  Notifications: undefined;
+  Notifications: { open?: string } | undefined;
   News: { postId?: string } | undefined;
   Spending: { year?: string; orderId?: string } | undefined;
 

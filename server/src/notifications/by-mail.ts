@@ -7,13 +7,19 @@ import { type Outgoing, mailAddressOf } from './outgoing';
 
 const MOST_LISTED = 50;
 
-function describe({ topic, body, link, createdAt }: Outgoing, now: Date, webUrl: string): string {
+/** A record opens only in its own account, to which its notification switches. */
+function linkTo({ id, link, hasSeveralAccounts }: Outgoing): string {
+  return hasSeveralAccounts ? `/notifications?open=${id}` : link;
+}
+
+function describe(notice: Outgoing, now: Date, webUrl: string): string {
+  const { topic, body, createdAt } = notice;
   return [
     // What a client and their lawyer write to each other stays in the app.
     topic === 'messages' ? say('notices.mail.message') : word(body),
     // A title such as "Due tomorrow" counts from the day when it was written.
     dayInIndia(createdAt) < dayInIndia(now) && say('notices.mail.written', { day: dayInIndia(createdAt) }),
-    webUrl + link,
+    webUrl + linkTo(notice),
   ]
     .filter(Boolean)
     .join('\n\n');

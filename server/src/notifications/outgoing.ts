@@ -2,6 +2,7 @@ import { DAY_MS, dayInIndia, HOUR_MS, MINUTE_MS } from '@mohar/domain/india/date
 import { isTooLate } from '@mohar/domain/notifications/needs';
 import type { Language } from '@mohar/domain/wording/languages';
 import type { Expression, Selectable } from 'kysely';
+import { hasSeveralAccounts } from '../platform/access/members';
 import { MESSAGE_LIFE_DAYS } from '../platform/message-jobs';
 import type { Notifications } from '../platform/tables';
 import type { Work } from '../platform/work';
@@ -15,6 +16,7 @@ export interface Outgoing extends Selectable<Notifications> {
   language: Language | null;
   wantsPush: boolean | null;
   wantsMail: boolean | null;
+  hasSeveralAccounts: boolean;
 }
 
 /** Oldest first. Nothing is sent to someone who has left. */
@@ -27,6 +29,7 @@ export function findOutgoing({ db }: Work, ids: string[] | Expression<string>): 
     )
     .selectAll('notifications')
     .select(['phone', 'email', 'language', 'choice.push as wantsPush', 'choice.mail as wantsMail'])
+    .select(hasSeveralAccounts.as('hasSeveralAccounts'))
     .where('notifications.id', 'in', ids)
     .where('deletionRequestedAt', 'is', null)
     .where('removedAt', 'is', null)

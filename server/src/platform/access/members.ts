@@ -35,6 +35,8 @@ export const presentAccess: RawBuilder<Access> = sql`json_build_object(
   'accountId', coalesce((select holder_id from memberships where person_id = users.id and is_current), users.id),
   'deskIds', case when users.role = 'expert' then array[users.id] end || ${otherDesksOf(sql.ref('users.id'))},
   'accessVersion', users.access_version)`;
+export const hasSeveralAccounts: RawBuilder<boolean> = sql`exists (
+  select from memberships where person_id = users.id and role in ('partner', 'accountant'))`;
 
 export async function readAccess({ db, caller }: Work, personId: string): Promise<Access | undefined> {
   if (caller?.id === personId) return caller;
