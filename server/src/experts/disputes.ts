@@ -5,6 +5,8 @@ import { fewRows } from '../platform/database';
 type Text = Expression<string | null>;
 export type ClientIds = string[] | Expression<string[]>;
 
+const hasJointOwners = sql`intake -> 'jointOwners' -> 0 ->> 'ownerName' is not null`;
+
 /** The clients whose application this is, by its number (with its thread until it is registered) or by its proprietor's name. */
 export function clientsBehind(
   applicationNo: Text,
@@ -18,6 +20,8 @@ export function clientsBehind(
     where type = ${sql.lit(right)} and kind = 'application' and ${applicationNo} in (application_no, registration_no)
     union
     select user_id, null from matters where party_key(intake ->> 'ownerName') = any (${names})
+    union
+    select user_id, null from matters where ${hasJointOwners} and joint_party_keys(intake) && ${names}
     union
     select id, null from users
     where (party_key(name) = any (${names}) or party_key(business_name) = any (${names}))
@@ -48,7 +52,8 @@ function withChallengers(clients: ClientIds): RawBuilder<string[]> {
   return sql`array(
     with client as (select id, name, business_name from users where id = any (${clients}::uuid[])),
     own as (
-      select application_no, registration_no, intake ->> 'ownerName' as name from matters
+      select application_no, registration_no, intake ->> 'ownerName' as name, intake -> 'jointOwners' as joint
+      from matters
       where user_id = any (array(select id from client)))
     select id from client
     union
@@ -56,7 +61,9 @@ function withChallengers(clients: ClientIds): RawBuilder<string[]> {
     where opposed_no = any (array(select application_no from own union select registration_no from own))
     union
     select unnest(array(select user_id from ${challenges} as challenge where party_keys(proprietor) && array[party_key(party.name)]))
-    from (select name from own union select name from client union select business_name from client) as party)`;
+    from (
+      select name from own union select jsonb_path_query(joint, '$[*].ownerName') #>> '{}' from own
+      union select name from client union select business_name from client) as party)`;
 }
 
 const proprietorUnlessNamesake = sql<

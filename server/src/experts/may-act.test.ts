@@ -48,11 +48,11 @@ function assignWaiting() {
 }
 
 /** Meera files Asha's application, and it raises an alert on Bela's watch. */
-async function dispute({ watcher, entry } = {}) {
+async function dispute({ watcher, entry, jointOwners } = {}) {
   const meera = await server.expert();
   const application = await filedMatter(server, {
     expert: meera,
-    intake: { ownerName: 'Rao Foods Pvt. Ltd.' },
+    intake: { ownerName: 'Rao Foods Pvt. Ltd.', jointOwners },
   });
   const bela = await server.applicant({ name: 'Bela Shah' });
   const vikram = await server.expert({ name: 'Vikram Sen', takesNewWork: watcher !== 'meera' });
@@ -185,6 +185,20 @@ test("an application filed elsewhere in a client's name waits too, unless the ad
   expect(await assign(matterId, meera)).toMatchObject({ status: 'in_review' });
 });
 
+test('an expert who has filed for a joint owner does not act against them', async () => {
+  const { meera, application, order, decide, oppose } = await dispute({
+    entry: { applicationNo: '6999004', proprietor: 'MR. KIRAN DESAI' },
+    jointOwners: [{ ...SAMPLE_OWNER, applicantType: 'individual', ownerName: 'Kiran Desai' }],
+  });
+  await expect(order()).rejects.toMatchObject(refusedAs('review_needed'));
+  await decide('accepted');
+  const matterId = await oppose();
+  await expect(assign(matterId, meera)).rejects.toMatchObject(refusedAs('barred_by_conflict'));
+  const opposing = await server.expert();
+  await assign(matterId, opposing);
+  await expect(assign(application.id, opposing)).rejects.toMatchObject(refusedAs('barred_by_conflict'));
+});
+
 test.each(['a question', 'an opposition'])(
   '%s against a name is found from that client’s side',
   async (how) => {
@@ -217,6 +231,10 @@ test.each([
   ['Rao Foods', 'RAO FOODS (OPC) PRIVATE LIMITED', true],
   ['Rao Foods Pvt. Ltd.', 'RAO FOODS PRIV ATE LIMI TED', true],
   ['Asha Rao', 'MISS ASHA RAO SOLE PROPRIETOR OF NYM', true],
+  ['Kiran Desai', 'UMA NAIR AND KIRAN DESAI', true],
+  ['Kiran Desai', '(1) KIRAN DESAI (2) UMA NAIR', true],
+  ['Desai & Sons', 'DESAI AND SONS', true],
+  ['Desai & Sons', 'NAIR AND SONS', false],
   ['Rao Foods Pvt. Ltd.', 'P RAO FOODS LTD', false],
 ])('the conflict check takes %s for %s: %s', async (ownerName, printed, isClient) => {
   const { owner } = await paidMatter(server, { intake: { ownerName } });
