@@ -28,10 +28,12 @@ function shareAnOwner(one: Intake, other: Intake): boolean {
   return ownersOf(one).some((a) => ownersOf(other).some((b) => isSamePerson(a.ownerName, b.ownerName)));
 }
 
+export function isRepeatOf(intake: Intake, earlier: Intake): boolean {
+  return Boolean(RIGHTS[intake.type].application.overlap(intake, earlier)?.isRepeat) && shareAnOwner(earlier, intake);
+}
+
 export function refuseRepeat(intake: Intake, earlier: EarlierFiling[]): void {
-  const first = overlapsOf(intake, earlier).find(
-    (filing) => filing.isRepeat && shareAnOwner(filing.intake, intake),
-  );
+  const first = overlapsOf(intake, earlier).find((filing) => isRepeatOf(intake, filing.intake));
   if (first) throw conflict('already_paid', first.message, { link: matterLink(first.id) });
 }
 

@@ -10,6 +10,7 @@ import type { Work } from '../platform/work';
 import { readBuyer } from './buyer';
 import { findPaidClaim, findPaidDraft } from './find-orders';
 import type { CheckedPurchase, Grants, OrderRow } from './grant';
+import { requireNoSentTransfer } from './sent-transfers';
 
 /** What is sold, and by whom. */
 export interface Shop {
@@ -60,6 +61,7 @@ export async function checkPurchase(
   if (earlier.some(repeats)) throw conflict('repeated', phrase('basket.repeated'));
   const claimed = await findPaidClaim(work, userId, checked.claim);
   if (claimed) throw conflict('already_paid', phrase('orders.alreadyPaid'), claimed);
+  await requireNoSentTransfer(work, userId, { ...checked, draftId, offer });
 
   const unchanged = await work.db
     .selectFrom('orders')

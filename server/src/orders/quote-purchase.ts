@@ -7,13 +7,11 @@ import type {
   PurchaseRequest,
   Quote,
 } from '@mohar/domain/orders/contract';
-import { linesIfAny } from '@mohar/domain/wording/compose';
 import type { Sendable } from '../platform/sendable';
 import { inTransaction, type Work } from '../platform/work';
 import { totalOf } from './basket';
 import { checkPurchase, type PricedPurchase, type Shop } from './check-purchase';
 import { packageOf } from './order-views';
-import { findSentOrders, querySentTransfer, type SentOrder } from './sent-transfers';
 
 async function readLastBilling({ db }: Work, userId: string): Promise<Billing | null> {
   const lastBilled = await db
@@ -28,13 +26,15 @@ async function readLastBilling({ db }: Work, userId: string): Promise<Billing | 
   return lastBilled?.billing ?? null;
 }
 
-function quoteOf(purchase: PricedPurchase, lastBilling: Billing | null, sent: SentOrder[]): Sendable<Quote> {
-  const { title, subject, summary, fees, offer, pending, warning, companionId } = purchase;
+function quoteOf(
+  { title, subject, summary, fees, offer, pending, warning, companionId }: PricedPurchase,
+  lastBilling: Billing | null,
+): Sendable<Quote> {
   return {
     title: subject ?? title,
     packageName: pending ? packageOf(pending) : packageLabel(offer),
     summary,
-    warning: linesIfAny(querySentTransfer(purchase, sent), warning),
+    warning: warning ?? null,
     fees,
     exclusions: packageTerms(offer, 'exclusions'),
     companionId: companionId ?? null,
@@ -49,11 +49,7 @@ export function quotePurchase(
   request: PurchaseRequest,
 ): Promise<Sendable<Quote>> {
   return inTransaction(work, async (work) =>
-    quoteOf(
-      await checkPurchase(work, shop, userId, request),
-      await readLastBilling(work, userId),
-      await findSentOrders(work, userId),
-    ),
+    quoteOf(await checkPurchase(work, shop, userId, request), await readLastBilling(work, userId)),
   );
 }
 
@@ -64,7 +60,6 @@ export async function quoteBasket(
   request: BasketRequest,
 ): Promise<Sendable<BasketQuote>> {
   const lastBilling = await readLastBilling(work, userId);
-  const sent = await findSentOrders(work, userId);
   const priced: PricedPurchase[] = [];
   const items: Sendable<BasketQuote>['items'] = [];
   for (const item of request.items) {
@@ -74,7 +69,7 @@ export async function quoteBasket(
         checkPurchase(work, shop, userId, { ...item, billing: request.billing }, priced),
       );
       priced.push(purchase);
-      items.push({ draftId, quote: quoteOf(purchase, lastBilling, sent), refusal: null });
+      items.push({ draftId, quote: quoteOf(purchase, lastBilling), refusal: null });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       items.push({ draftId, quote: null, refusal: error.phrased });

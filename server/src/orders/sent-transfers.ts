@@ -1,36 +1,35 @@
-import { isSameTitle } from '@mohar/domain/india/names';
-import { phrase, type Phrase } from '@mohar/domain/wording/phrase';
+import { isDeepStrictEqual } from 'node:util';
+import { conflict } from '@mohar/domain/contract/refusal';
+import { isRepeatOf } from '@mohar/domain/intake/earlier-filings';
+import type { Intake } from '@mohar/domain/intake/intake';
+import { phrase } from '@mohar/domain/wording/phrase';
+import type { PackageRow } from '../catalogue/find-packages';
 import type { Work } from '../platform/work';
-import type { PricedPurchase } from './check-purchase';
 import { ACCEPTS_PAYMENT } from './find-orders';
-import type { OrderRow } from './grant';
+import type { CheckedPurchase, OrderRow } from './grant';
 
-export type SentOrder = Pick<OrderRow, 'draftId' | 'variant' | 'title' | 'intake'>;
+type Wanted = CheckedPurchase & { draftId: string; offer: PackageRow };
 
-/** The account's orders whose transfer has left the bank and is not yet confirmed. */
-export function findSentOrders({ db }: Work, userId: string): Promise<SentOrder[]> {
-  return db
+function buysTheSame(order: OrderRow, { offer, claim, intake }: Wanted): boolean {
+  if (claim) return order.claim === claim;
+  if (order.grants !== offer.grants || order.serviceType !== offer.serviceType) return false;
+  if (offer.grants === 'filing') return isRepeatOf(intake as Intake, order.intake as Intake);
+  // What names nothing, as a call does, can be wanted twice.
+  const asStored = JSON.parse(JSON.stringify(intake)) as object;
+  return order.packageId === offer.id && Object.keys(asStored).length > 0 && isDeepStrictEqual(order.intake, asStored);
+}
+
+/** A draft stays on its own device, so a partner cannot know that its transfer has left the bank. */
+export async function requireNoSentTransfer({ db }: Work, userId: string, wanted: Wanted): Promise<void> {
+  const sent = await db
     .selectFrom('orders')
-    .select(['draftId', 'variant', 'title', 'intake'])
+    .selectAll()
     .where('userId', '=', userId)
     .where(ACCEPTS_PAYMENT)
     .where('basketId', 'in', db.selectFrom('transfers').select('orderId').where('state', '=', 'reported'))
     .execute();
-}
-
-const classIn = (intake: unknown): unknown => (intake as { niceClass?: number }).niceClass;
-
-/** A draft stays on its own device, so a partner could not otherwise know that it is as good as paid. */
-export function querySentTransfer(
-  { draftId, offer, title, subject, intake }: PricedPurchase,
-  sent: SentOrder[],
-): Phrase | null {
-  const isSent = sent.some(
-    (order) =>
-      order.variant === offer.variant &&
-      isSameTitle(order.title, title) &&
-      classIn(order.intake) === classIn(intake),
-  );
-  const isOwn = sent.some((order) => order.draftId === draftId);
-  return isSent && !isOwn ? phrase('transfers.alreadySent', { title: subject ?? title }) : null;
+  // Whoever reported it can still pay another way, since only they know if it failed.
+  if (sent.some(({ draftId }) => draftId === wanted.draftId)) return;
+  if (sent.some((order) => buysTheSame(order, wanted)))
+    throw conflict('transfer_sent', phrase('transfers.alreadySent', { title: wanted.title }));
 }
