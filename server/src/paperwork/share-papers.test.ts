@@ -78,6 +78,20 @@ test('the marks in use of one order share an affidavit and its proof, which serv
   ]);
 });
 
+test('an affidavit does not serve a mark that was only said to be in use after it was sworn', async () => {
+  const inUse = { markText: 'Kaapi Katte', use: 'in_use', firstUsedOn: '2020-03-15' };
+  const first = await assignedMatter(server, { intake: inUse });
+  const later = await another(first, { markText: 'Kaapi Katte', niceClass: 35 });
+  await askFor(first);
+  await sign(first);
+  await sign(first);
+  const intake = { ...(await later.read()).intake, ...inUse };
+  await later.expert.call(paperworkApi.amend, { params: later.params, body: { intake } });
+  await sign(first);
+  await askFor(later);
+  expect((await later.read()).requests.open).toMatchObject([{ paper: 'affidavit' }]);
+});
+
 test('a renewal or change gets an authorisation, unless the same owner has given one for that mark', async () => {
   const mark = await assignedMatter(server);
   const { owner, expert, admin } = mark;

@@ -44,8 +44,11 @@ const isUsedOtherwise = sql<boolean>`(${isOnDocket}
     where own.matter_id = matter_documents.matter_id
       and matter_documents.document_id = any (own.document_id || own.further_page_ids)))`;
 
-/** Attaches the papers that an expert holds to those of these threads' matters that they serve. */
-async function attachHeldPapers(work: Work, expertId: string, threadIds: string[]): Promise<void> {
+/**
+ * Attaches the papers that an expert holds to those of these threads' matters that they serve. One about use goes only
+ * as it is answered, since it cannot name a mark that came into use, or to this expert, afterwards.
+ */
+async function attachHeldPapers(work: Work, expertId: string, threadIds: string[], answeredId: string | null = null): Promise<void> {
   const served = await work.db
     .selectFrom('matters')
     .innerJoin('documentRequests', (join) => join.on(isOfSameOwners))
@@ -57,6 +60,7 @@ async function attachHeldPapers(work: Work, expertId: string, threadIds: string[
     .where(matterIsUnderWay)
     .where('documentRequests.status', '=', 'fulfilled')
     .where('answeredFor', '=', expertId)
+    .where((where) => where('paper', 'not in', USE_PAPERS).or('documentRequests.id', '=', answeredId))
     // A paper that has lost a page since is asked for afresh.
     .where(
       sql<boolean>`document_id is not null and further_page_ids <@ array(select id from documents where id = any (further_page_ids))`,
@@ -89,6 +93,7 @@ export async function followAnswer(work: Work, { matter, request, outcome }: Set
       work,
       expertId,
       threads.map(({ threadId }) => threadId),
+      request.id,
     );
   }
   await work.db
