@@ -29,7 +29,10 @@ function shareAnOwner(one: Intake, other: Intake): boolean {
 }
 
 export function isRepeatOf(intake: Intake, earlier: Intake): boolean {
-  return Boolean(RIGHTS[intake.type].application.overlap(intake, earlier)?.isRepeat) && shareAnOwner(earlier, intake);
+  return (
+    Boolean(RIGHTS[intake.type].application.overlap(intake, earlier)?.isRepeat) &&
+    shareAnOwner(earlier, intake)
+  );
 }
 
 export function refuseRepeat(intake: Intake, earlier: EarlierFiling[]): void {

@@ -8,6 +8,7 @@ import {
   slotValues,
   type Sms,
   SMS_TEMPLATES,
+  type SmsMessage,
   type SmsTemplate,
   smsText,
 } from '../src/ports/sms';
@@ -65,6 +66,9 @@ function askToRegister(template: SmsTemplate): string {
   return `${templateSetting(template, 'en')} is not set, so these messages cannot go. Register this template and set its id: ${registeredText(template, 'en')}`;
 }
 
+/** Registering takes days, so until then these go in the `attention` template, which calls them by this word. */
+const ALSO_ATTENTION: Partial<Record<SmsTemplate, string>> = { request: 'request', objection: 'notice' };
+
 /** Unlike fetch, this can tell a gateway that was never reached from one that took the message and fell silent. */
 async function ask(
   url: string,
@@ -101,9 +105,21 @@ export function createGatewaySms({
   if (body)
     requestHeaders.set('content-type', isJson ? 'application/json' : 'application/x-www-form-urlencoded');
 
+  const isRegistered = (template: SmsTemplate): boolean => Boolean(templateIds.en?.[template]);
+  const standInFor = (template: SmsTemplate): string | undefined =>
+    !isRegistered(template) && isRegistered('attention') ? ALSO_ATTENTION[template] : undefined;
+
+  function asRegistered(message: SmsMessage): SmsMessage {
+    const waiting = standInFor(message.template);
+    return waiting ? { ...message, template: 'attention', values: [...message.values, waiting] } : message;
+  }
+
   return {
-    setupFaults: SMS_TEMPLATES.filter((template) => !templateIds.en?.[template]).map(askToRegister),
-    async send(message) {
+    setupFaults: SMS_TEMPLATES.filter((template) => !isRegistered(template) && !standInFor(template)).map(
+      askToRegister,
+    ),
+    async send(given) {
+      const message = asRegistered(given);
       const wanted = message.language ?? 'en';
       const language = templateIds[wanted]?.[message.template] ? wanted : 'en';
       const templateId = templateIds[language]?.[message.template];

@@ -109,6 +109,20 @@ test('a template that is not registered yet is named, and nothing goes in its pl
   expect(gateway.requests).toHaveLength(sent);
 });
 
+test('a request or an official notice goes as a call for attention until its own template is registered', async () => {
+  const upgraded = createGatewaySms({
+    ...described,
+    templateIds: { en: { attention: '107', request: '111' } },
+  });
+  for (const template of ['objection', 'request'])
+    await upgraded.send({ ...reminder, template, values: ['Kaapi'] });
+  expect(gateway.requests.slice(-2).map(({ body }) => JSON.parse(body))).toMatchObject([
+    { template: '107', values: ['Kaapi', 'notice'] },
+    { template: '111', values: ['Kaapi', ''] },
+  ]);
+  expect(upgraded.setupFaults.join()).not.toContain('OBJECTION');
+});
+
 test('a time-out is unconfirmed only once the whole message was handed over', async () => {
   const silent = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
   await once(silent, 'listening');

@@ -16,7 +16,11 @@ function buysTheSame(order: OrderRow, { offer, claim, intake }: Wanted): boolean
   if (offer.grants === 'filing') return isRepeatOf(intake as Intake, order.intake as Intake);
   // What names nothing, as a call does, can be wanted twice.
   const asStored = JSON.parse(JSON.stringify(intake)) as object;
-  return order.packageId === offer.id && Object.keys(asStored).length > 0 && isDeepStrictEqual(order.intake, asStored);
+  return (
+    order.packageId === offer.id &&
+    Object.keys(asStored).length > 0 &&
+    isDeepStrictEqual(order.intake, asStored)
+  );
 }
 
 /** A draft stays on its own device, so a partner cannot know that its transfer has left the bank. */

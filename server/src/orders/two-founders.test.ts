@@ -61,7 +61,10 @@ test('the packages that joint owners must buy say so, in each language', async (
     .selectAll()
     .where((where) => where.and(MARK))
     .execute();
-  const naming = (words) => ({ name: expect.stringContaining(words), audience: expect.stringContaining(words) });
+  const naming = (words) => ({
+    name: expect.stringContaining(words),
+    audience: expect.stringContaining(words),
+  });
   const worded = { ...naming('joint owners'), translations: { hi: naming('सह-मालिकों') } };
   expect(offers).toMatchObject([worded, worded]);
 });

@@ -48,7 +48,12 @@ const isUsedOtherwise = sql<boolean>`(${isOnDocket}
  * Attaches the papers that an expert holds to those of these threads' matters that they serve. One about use goes only
  * as it is answered, since it cannot name a mark that came into use, or to this expert, afterwards.
  */
-async function attachHeldPapers(work: Work, expertId: string, threadIds: string[], answeredId: string | null = null): Promise<void> {
+async function attachHeldPapers(
+  work: Work,
+  expertId: string,
+  threadIds: string[],
+  answeredId: string | null = null,
+): Promise<void> {
   const served = await work.db
     .selectFrom('matters')
     .innerJoin('documentRequests', (join) => join.on(isOfSameOwners))
