@@ -10,6 +10,7 @@ import { readSecret } from '@/lib/api/secrets';
 import { readStoredSession } from '@/lib/api/sessionStorage';
 import { socketReady } from '@/lib/api/socket';
 import { navigationRef } from '@/lib/navigation/navigate';
+import { withDatabase } from '@/lib/offline/database';
 import { fileStore } from '@/lib/offline/files';
 import { recordStore } from '@/lib/offline/records';
 import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
@@ -181,6 +182,18 @@ describe("the device's data", () => {
     expect(await cached()).not.toContain(notification.title);
   });
 
+  test('keystrokes that outrun the disk are saved once, and never pass a removal', async () => {
+    await renderApp({ path: '/more', role: 'expert' });
+    const writes = jest.spyOn(await withDatabase(async (database) => database), 'runAsync');
+    await Promise.all(['t', 'te', 'tea'].map((text) => drafts.put('a', text)));
+    expect(writes.mock.calls.filter(([query]) => query.includes('INTO drafts'))).toHaveLength(1);
+    writes.mockRestore();
+    expect(await drafts.get('a')).toBe('tea');
+
+    await Promise.all([drafts.put('a', 'teak'), drafts.remove('a'), drafts.put('a', 'coffee')]);
+    expect(await drafts.list()).toEqual(['coffee']);
+  });
+
   test('records keep their order, and signing out warns before wiping them', async () => {
     fakeServer.on(accountsApi.signOut, {});
     await renderApp({ path: '/more', role: 'expert' });
@@ -193,8 +206,10 @@ describe("the device's data", () => {
     expect(await drafts.list()).toEqual(['first, edited', 'second']);
     expect(await fileStore.get('logo')).toEqual(new Uint8Array([1, 2, 3]));
 
+    await recordStore('forms').put('any:copy', { files: [] });
+
     await press('Sign out');
-    await shows(/deletes 2 drafts/);
+    await shows(/deletes 3 drafts/);
     fireEvent.press(screen.getByLabelText('Sign out'));
     await shows('Welcome to Mohar');
     expect(fakeServer.requests(accountsApi.signOut)).toHaveLength(1);

@@ -6,16 +6,22 @@ import { forgetAccount } from '@/lib/offline/forgetAccount';
 import { recordStore } from '@/lib/offline/records';
 import { useSession } from './useSession';
 
-async function describeUnsent(table: 'drafts' | 'outbox'): Promise<Phrase[]> {
-  const { length } = await recordStore(table).list();
-  return length === 0 ? [] : [phrase(`devices.signOut.${table}`, { count: length })];
+async function countIn(table: 'drafts' | 'forms' | 'outbox'): Promise<number> {
+  return (await recordStore(table).list()).length;
+}
+
+function describeUnsent(kind: 'drafts' | 'outbox', count: number): Phrase[] {
+  return count === 0 ? [] : [phrase(`devices.signOut.${kind}`, { count })];
 }
 
 /** Asks first, naming any work that exists only on this device. */
 export function useSignOut(): () => Promise<void> {
   const session = useSession();
   return async () => {
-    const unsent = [...(await describeUnsent('drafts')), ...(await describeUnsent('outbox'))];
+    const unsent = [
+      ...describeUnsent('drafts', (await countIn('drafts')) + (await countIn('forms'))),
+      ...describeUnsent('outbox', await countIn('outbox')),
+    ];
     const whatRemains = session?.user.deletionRequestedAt
       ? say('devices.signOut.deleting')
       : say('devices.signOut.safe');

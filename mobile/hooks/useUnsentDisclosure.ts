@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { recordStore } from '@/lib/offline/records';
 import { toast } from '@/lib/toast';
 
-const store = recordStore<Disclosure>('disclosures');
+const store = recordStore<Disclosure>('forms');
 
 export interface UnsentDisclosure {
   /** Only the answers that were changed on this device. Undefined until they have been read. */

@@ -19,7 +19,7 @@ export interface UnsentReport {
   startAgain: () => Promise<void>;
 }
 
-const store = recordStore<Begun>('composer');
+const store = recordStore<Begun>('forms');
 
 /** Keeps a report of a copy on the device until it is sent, apart for each record that it is made from. */
 export function useUnsentReport(originId: string = 'any'): UnsentReport {

@@ -15,6 +15,7 @@ import { chooseFile } from './choose-file';
 import { button, field, press } from './controls';
 import { DESKTOP, expect, test } from './fixtures';
 import { payAtCheckout, payButton } from './pay';
+import { savedOnDevice } from './saved-on-device';
 
 const typed = (day: string) => formatDay(day, 'DD/MM/YYYY');
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
@@ -23,7 +24,7 @@ async function report(page: Page) {
   await field(page, 'Link').fill(`See this on Bazaar ${SIGHTING.link}`);
   await field(page, 'Seller or uploader').fill(SIGHTING.seller);
   await field(page, 'Their address or e-mail').fill(SIGHTING.sellerAddress);
-  await field(page, 'What they are doing').fill(SIGHTING.account);
+  await field(page, 'What they are doing').fill('They sell it under our name.');
   await field(page, 'First seen on').fill(typed(SIGHTING.seenOn));
   await press(page, 'Keep it and see my choices');
   await expect(page.getByText('Add at least one screenshot or photo')).toBeVisible();
@@ -35,9 +36,11 @@ async function report(page: Page) {
   );
   await expect(button(page, /^Remove \w+\.png/)).toHaveCount(2);
   await page.context().setOffline(true);
+  await field(page, 'What they are doing').fill(SIGHTING.account);
   await press(page, 'Keep it and see my choices');
   await expect(page.getByText('Connect to continue').first()).toBeVisible();
   await page.context().setOffline(false);
+  await savedOnDevice(page, [SIGHTING.account]);
   await page.reload();
   await expect(field(page, 'What they are doing')).toHaveValue(SIGHTING.account);
   await expectAccessible(page);

@@ -5,6 +5,7 @@ import { filedMatter } from '../support/matters';
 import { writePost } from '../support/news';
 import { outsideRegistration } from '../support/renewals';
 import { expect, test } from './fixtures';
+import { savedOnDevice } from './saved-on-device';
 
 test('after a cold start offline, matters, documents and threads open although only Home had been seen', async ({
   server,
@@ -20,7 +21,7 @@ test('after a cold start offline, matters, documents and threads open although o
     page.getByRole('navigation', { name: 'Main' }).getByRole('link', { name }).click();
   // One word from each reply: the thread, the vault and the matter.
   const saved = ['senderName', 'Shop lease.pdf', 'paperRequests'];
-  await expect.poll(() => page.evaluate(storedTexts, saved)).toEqual(saved);
+  await savedOnDevice(page, saved);
 
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
   await page.routeWebSocket('**/api/socket', (socket) => socket.close());
@@ -60,7 +61,7 @@ test('while the API answers 500, long lists are whole and searchable under the b
   }
   const page = await openAs(owner);
   const saved = ['Mark 11', 'Bill 10.pdf', 'Story 10'];
-  await expect.poll(() => page.evaluate(storedTexts, saved)).toEqual(saved);
+  await savedOnDevice(page, saved);
   await page.route('**/api/**', (route) =>
     route.fulfill({ status: 500, json: { code: 'server_error', message: 'Our fault' } }),
   );
@@ -93,11 +94,11 @@ test('offline, a call that is over is not shown as coming', async ({ server, ope
   const page = await openAs(call.owner, `/matters/${call.matter.id}`);
   await page.getByRole('button', { name: 'Your call with Meera Iyer' }).click();
   await expect(page.getByText('Booked', { exact: true })).toBeVisible();
-  await expect.poll(() => page.evaluate(storedTexts, ['/consultations/:consultationId'])).toHaveLength(1);
+  await savedOnDevice(page, ['/consultations/:consultationId']);
   await page.goto('/more');
   call.goToMinute(10);
   await server.sweep();
-  await expect.poll(() => page.evaluate(storedTexts, ['nobody_came'])).toHaveLength(1);
+  await savedOnDevice(page, ['nobody_came']);
 
   await page.route('**/api/**', (route) => route.abort('internetdisconnected'));
   await page.goto(`/matters/${call.matter.id}`);
@@ -106,20 +107,6 @@ test('offline, a call that is over is not shown as coming', async ({ server, ope
   await page.goto(`/calls/${call.id}`);
   await expect(page.getByText('This call is no longer coming up')).toBeVisible();
 });
-
-/** Runs in the page: those of these texts that have reached the files of the device's database. */
-async function storedTexts(texts: string[]) {
-  async function read(entry): Promise<string> {
-    if (entry.kind === 'file')
-      return entry
-        .getFile()
-        .then((file) => file.text())
-        .catch(() => '');
-    return (await Array.fromAsync(entry.values(), read)).join('');
-  }
-  const stored = await read(await navigator.storage.getDirectory());
-  return texts.filter((text) => stored.includes(text));
-}
 
 test('an idle page keeps using its files, which a private window drops after ten minutes', async ({
   server,

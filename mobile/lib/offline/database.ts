@@ -9,13 +9,15 @@ export const ACCOUNT_TABLES = [
   'outbox',
   'composer',
   'cancellations',
-  'disclosures',
+  'forms',
   'files',
 ] as const;
 export type AccountTable = (typeof ACCOUNT_TABLES)[number];
 
 let opening: Promise<SQLiteDatabase> | undefined;
 let queue: Promise<unknown> = Promise.resolve();
+/** The last thing in the queue, if it is a save that has not begun. */
+let waitingSave: { row: string; body: string; done: Promise<unknown> } | undefined;
 
 async function openAndMigrate(): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync('mohar.db');
@@ -25,6 +27,7 @@ async function openAndMigrate(): Promise<SQLiteDatabase> {
 
 /** Runs work in the order asked, so an earlier keystroke's save never overwrites a later one. */
 export function withDatabase<Result>(work: (database: SQLiteDatabase) => Promise<Result>): Promise<Result> {
+  waitingSave = undefined;
   const result = queue.then(() => (opening ??= openAndMigrate())).then(work);
   queue = Promise.allSettled([result]).then(beginWork());
   return result;
@@ -49,6 +52,28 @@ export function eraseAccountRows(accountId: string, tables: readonly AccountTabl
     for (const table of tables)
       await database.runAsync(`DELETE FROM ${table} WHERE account_id LIKE ?`, [`${accountId}%`]);
   });
+}
+
+/** Keystrokes that outrun a slow disk become one save, so that the last of them is never far behind. */
+export async function saveRow(table: AccountTable, id: string, body: string): Promise<void> {
+  const row = JSON.stringify([table, storageKey(), id]);
+  if (waitingSave?.row !== row) {
+    const save: NonNullable<typeof waitingSave> = {
+      row,
+      body,
+      done: withAccount((database, accountId) => {
+        if (waitingSave === save) waitingSave = undefined;
+        return database.runAsync(
+          `INSERT INTO ${table} (account_id, id, body) VALUES (?, ?, ?)
+           ON CONFLICT (account_id, id) DO UPDATE SET body = excluded.body`,
+          [accountId, id, save.body],
+        );
+      }),
+    };
+    waitingSave = save;
+  }
+  waitingSave.body = body;
+  await waitingSave.done;
 }
 
 export async function removeRow(table: AccountTable, id: string): Promise<void> {

@@ -25,7 +25,7 @@ const MIGRATIONS = [
      PRIMARY KEY (account_id, id)
    );`,
   recordTable('cancellations'),
-  recordTable('disclosures'),
+  recordTable('forms'),
 ];
 
 export async function migrate(database: SQLiteDatabase): Promise<void> {

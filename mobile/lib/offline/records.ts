@@ -1,5 +1,5 @@
 import { createStore } from '../store';
-import { removeRow, withAccount } from './database';
+import { removeRow, saveRow, withAccount } from './database';
 
 /** The signed-in account's JSON records in one table on this device. */
 export interface RecordStore<Body> {
@@ -17,7 +17,7 @@ const revisions = {
   outbox: createStore(0),
   composer: createStore(0),
   cancellations: createStore(0),
-  disclosures: createStore(0),
+  forms: createStore(0),
 };
 
 export function recordStore<Body>(table: keyof typeof revisions): RecordStore<Body> {
@@ -37,14 +37,7 @@ export function recordStore<Body>(table: keyof typeof revisions): RecordStore<Bo
       return row && JSON.parse(row.body);
     },
     put: async (id, body) => {
-      const json = JSON.stringify(body);
-      await withAccount((database, accountId) =>
-        database.runAsync(
-          `INSERT INTO ${table} (account_id, id, body) VALUES (?, ?, ?)
-           ON CONFLICT (account_id, id) DO UPDATE SET body = excluded.body`,
-          [accountId, id, json],
-        ),
-      );
+      await saveRow(table, id, JSON.stringify(body));
       revision.set(revision.get() + 1);
     },
     remove: async (id) => {
