@@ -66,6 +66,21 @@ test('a patent counts from its provisional, and has the option once', async () =
   expect((await datesOf(owner)).filter((day) => day === '2028-08-31')).toHaveLength(1);
 });
 
+test('the classes of a brand that were filed together list their option once', async () => {
+  const owner = await server.applicant();
+  const file = (markText, niceClass) => filedMatter(server, { owner, intake: { markText, niceClass } });
+  for (const niceClass of [29, 30, 43]) await file('Sharavati', niceClass);
+  await file('Netravati', 30);
+  goToDay(server, '2027-09-10');
+  await file('Sharavati', 35);
+  const { items } = await owner.call(docketApi.list);
+  expect(items.map(({ dueOn, matter }) => `${dueOn} ${matter.title} ${matter.niceClass}`).sort()).toEqual([
+    '2028-02-29 Netravati 30',
+    '2028-02-29 Sharavati null',
+    '2028-03-10 Sharavati 35',
+  ]);
+});
+
 test('a brand is reminded twice and gently, and the option is never owed or overdue', async () => {
   const email = 'tungara@example.test';
   const owner = await server.applicant({ email });
@@ -92,7 +107,7 @@ test('a brand is reminded twice and gently, and the option is never owed or over
   expect(sent.map(({ to }) => to)).toEqual([email, email]);
   expect(await owner.call(overviewApi.home)).toMatchObject({
     needs: { count: 0 },
-    docket: { nearest: [{ rule: 'registering_abroad' }] },
+    docket: { nearest: [{ rule: 'registering_abroad', matter: { niceClass: null } }] },
   });
   expect(await datesOf(expert)).toEqual([]);
   expect(await expert.call(consoleApi.counts)).toMatchObject({ no_date: 2, waiting: 0 });
@@ -118,10 +133,7 @@ test('setting it aside silences the brand, and asking for a quote brings it back
   expect(await datesOf(owner)).toEqual([]);
 
   await owner.call(abroadApi.askForQuote, { params, body: { countries: ['US'] } });
-  expect([await datesOf(owner), await datesOf(expert)]).toEqual([
-    ['2028-02-29', '2028-02-29'],
-    ['2028-02-29'],
-  ]);
+  expect([await datesOf(owner), await datesOf(expert)]).toEqual([['2028-02-29'], ['2028-02-29']]);
   await sweepOn('2028-02-08');
   expect((await newsFor(expert)()).join()).toContain('Priority can be claimed until 29 Feb 2028');
 });

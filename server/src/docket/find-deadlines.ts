@@ -1,6 +1,6 @@
 import { type Deadline, deadline, type DocketEntry } from '@mohar/domain/docket/contract';
 import { type Day, dayInIndia } from '@mohar/domain/india/dates';
-import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
+import { type AliasedRawBuilder, type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Deadlines } from '../platform/tables';
 import type { Work } from '../platform/work';
 
@@ -36,10 +36,35 @@ export function findRunning({ db, now }: Work, matterId: string): Promise<Deadli
     .execute();
 }
 
+function matterWith(niceClass: RawBuilder<unknown>): AliasedRawBuilder<DocketEntry['matter'], 'matter'> {
+  return sql<DocketEntry['matter']>`json_build_object(
+    'id', matters.id, 'threadId', matters.thread_id, 'title', matters.title, 'type', matters.type,
+    'right', matters.right, 'kind', matters.kind,
+    'niceClass', ${niceClass}, 'number', coalesce(matters.registration_no, matters.application_no),
+    'clientName', (select name from users as client where client.id = matters.user_id)
+  )`.as('matter');
+}
+
 /** For a query that has joined `matters`. */
-export const matterOfEntry = sql<DocketEntry['matter']>`json_build_object(
-  'id', matters.id, 'threadId', matters.thread_id, 'title', matters.title, 'type', matters.type,
-  'right', matters.right, 'kind', matters.kind,
-  'niceClass', matters.nice_class, 'number', coalesce(matters.registration_no, matters.application_no),
-  'clientName', (select name from users as client where client.id = matters.user_id)
-)`.as('matter');
+export const matterOfEntry = matterWith(sql`matters.nice_class`);
+
+type Dated = 'deadlines' | 'entry';
+
+function hasTwinOption(table: Dated, byId: '<' | '<>'): RawBuilder<boolean> {
+  const own = sql.table(table);
+  return sql`(${own}.is_option and exists (
+    select from deadlines as twin join matters as other on other.id = twin.matter_id
+    where (other.user_id, other.brand_key) = (matters.user_id, matters.brand_key)
+      and (twin.owner_id, twin.due_on) = (matters.user_id, ${own}.due_on)
+      and twin.is_option and twin.closed_at is null and twin.id ${sql.raw(byId)} ${own}.id))`;
+}
+
+/** The marks of a brand that were filed together share one option, which the first of them stands for. */
+export function repeatsAnOption(table: Dated): RawBuilder<boolean> {
+  return hasTwinOption(table, '<');
+}
+
+/** As `matterOfEntry`, but a shared option names no class, since it is for them all. */
+export function matterOrBrandOf(table: Dated): typeof matterOfEntry {
+  return matterWith(sql`case when not ${hasTwinOption(table, '<>')} then matters.nice_class end`);
+}

@@ -5,15 +5,9 @@ import { sql } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 import type { HomePart } from '../matters/screen-parts';
 import { visibleTo } from '../platform/access/visible-to';
-import { DEADLINE_COLUMNS, isRunning, matterOfEntry } from './find-deadlines';
+import { DEADLINE_COLUMNS, isRunning, matterOrBrandOf, repeatsAnOption } from './find-deadlines';
 
 const OPTION_DAYS = 60;
-
-/** The marks of a brand that were filed together share one option. */
-const repeatsAnOption = sql`exists (
-  select from deadlines as twin join matters as other on other.id = twin.matter_id
-  where (twin.owner_id, twin.due_on, other.brand_key) = (deadlines.owner_id, deadlines.due_on, matters.brand_key)
-    and twin.is_option and twin.closed_at is null and twin.id < deadlines.id)`;
 
 /** An option shows only near its end, and never takes the place of something that is due. */
 export const selectDocketOnHome: HomePart<DocketOnHome> = (home, viewer) =>
@@ -23,12 +17,12 @@ export const selectDocketOnHome: HomePart<DocketOnHome> = (home, viewer) =>
       home
         .selectFrom('deadlines')
         .innerJoin('matters', 'matters.id', 'deadlines.matterId')
-        .select([...DEADLINE_COLUMNS, matterOfEntry, sql`null`.as('renewBy')])
+        .select([...DEADLINE_COLUMNS, matterOrBrandOf('deadlines'), sql`null`.as('renewBy')])
         .where(visibleTo(viewer.id, 'deadlines'))
         .where(isRunning(viewer.today))
         .where('isMinor', '=', false)
         .where(
-          sql<boolean>`(not is_option or (due_on <= ${viewer.today} + ${sql.lit(OPTION_DAYS)} and not ${repeatsAnOption}))`,
+          sql<boolean>`(not is_option or (due_on <= ${viewer.today} + ${sql.lit(OPTION_DAYS)} and not ${repeatsAnOption('deadlines')}))`,
         )
         .orderBy('isOption')
         .orderBy('dueOn')

@@ -14,7 +14,15 @@ import { toJson } from '../platform/database';
 import { readPage } from '../platform/paging';
 import type { Actor, Work } from '../platform/work';
 import { passesFilters } from './filter-docket';
-import { concernsFirm, DEADLINE_COLUMNS, type DeadlineRow, isRunning, matterOfEntry } from './find-deadlines';
+import {
+  concernsFirm,
+  DEADLINE_COLUMNS,
+  type DeadlineRow,
+  isRunning,
+  matterOfEntry,
+  matterOrBrandOf,
+  repeatsAnOption,
+} from './find-deadlines';
 
 /** Running deadlines, and the registrations whose renewal has not been ordered. An ordered one is a matter of its own. */
 export async function listDocket(
@@ -29,16 +37,16 @@ export async function listDocket(
       ? sql`matter_id = any (array(select id from matters where ${visibleTo(id, 'matters', { side: 'firm' })}))`
       : visibleTo(asAccount(accountId), table);
   const dated = sql<
-    Pick<DeadlineRow, keyof Deadline> & { matterId: string; registration: Renewable | null }
+    Pick<DeadlineRow, keyof Deadline | 'isOption'> & { matterId: string; registration: Renewable | null }
   >`(
     select deadlines.id, matter_id, due_on, counted_on, party, deadlines.title, is_estimate, null::json as registration,
-      rule, step_id, basis, if_missed, is_covered, override_reason
+      rule, step_id, basis, if_missed, is_covered, override_reason, is_option
     from deadlines where ${isOwn('deadlines')} and ${isRunning(today)}
       and ${isStaff({ role }) ? concernsFirm : sql`true`}
     union all
     select matter_id, matter_id, due_on, due_on, 'owner', ${toJson(phrase('renewal.name'))}, false,
       json_build_object('right', matters.right, 'registeredOn', registered_on, 'expiresOn', expires_on, 'paidUntil', paid_until),
-      null, null, null, null, null, null
+      null, null, null, null, null, null, false
     from renewal_schedules join matters on matters.id = matter_id
     where ${isOwn('renewalSchedules')} and restorable_until >= ${today} and not is_ordered and not is_muted
   )`;
@@ -47,13 +55,14 @@ export async function listDocket(
       .selectFrom(dated.as('entry'))
       .innerJoin('matters', 'matters.id', 'entry.matterId')
       .selectAll('entry')
-      .select(matterOfEntry)
+      .select(isStaff({ role }) ? matterOfEntry : matterOrBrandOf('entry'))
+      .$if(!isStaff({ role }), (entries) => entries.where(sql<boolean>`not ${repeatsAnOption('entry')}`))
       .where(passesFilters(isStaff({ role }) ? page : { ...page, personId: null }, today)),
     page,
     { by: ['entry.dueOn', 'entry.id'], direction: 'asc' },
   );
   return {
-    items: items.map(({ matterId, registration, ...entry }) => ({
+    items: items.map(({ matterId, isOption, registration, ...entry }) => ({
       ...entry,
       renewBy: null,
       ...(registration && wordRenewal(registration, today)),
