@@ -1,3 +1,4 @@
+import { findTables } from '@mohar/domain/drafting/find-tables';
 import type { Version } from '@mohar/domain/drafting/matter-part';
 import { MIME_TYPES } from '@mohar/domain/files/file-kinds';
 import { say } from '@mohar/domain/wording/phrase';
@@ -7,6 +8,7 @@ import { DocumentRow } from '@/components/files';
 import { useIsStaff } from '@/hooks/useAccess';
 import { useVersionText } from '@/hooks/useDrafting';
 import { PaperMeaning } from './PaperMeaning';
+import { PaperTable } from './PaperTable';
 import { GapsNotice } from './VersionActions';
 import { Opponent, VersionChip } from './VersionRow';
 
@@ -16,9 +18,17 @@ function VersionText({ matterId, versionId }: { matterId: string; versionId: str
     <SectionCard icon="reader-outline" title={say('drafting.text.title')} hint={say('drafting.text.hint')}>
       <QueryState query={text}>
         {({ paragraphs }) => (
-          <AppText color="body" selectable>
-            {paragraphs.join('\n\n')}
-          </AppText>
+          <Stack gap="lg">
+            {findTables(paragraphs).map((block, at) =>
+              typeof block === 'string' ? (
+                <AppText key={at} color="body" selectable>
+                  {block}
+                </AppText>
+              ) : (
+                <PaperTable key={at} rows={block} />
+              ),
+            )}
+          </Stack>
         )}
       </QueryState>
     </SectionCard>

@@ -1,4 +1,16 @@
-import { DeletedTextRun, Document, FootnoteReferenceRun, Header, Packer, Paragraph, TextRun } from 'docx';
+import { findTables } from '@mohar/domain/drafting/find-tables';
+import {
+  DeletedTextRun,
+  Document,
+  FootnoteReferenceRun,
+  Header,
+  Packer,
+  Paragraph,
+  Table,
+  TableCell,
+  TableRow,
+  TextRun,
+} from 'docx';
 import { expect, test } from 'vitest';
 import readVersion from './read-version.task';
 
@@ -27,4 +39,21 @@ test('words struck out with tracked changes are not shown, and are warned of', a
     paragraphs: ['A case'],
     hasMarkup: true,
   });
+});
+
+test('a table comes back cell by cell, and a typed bar makes none', async () => {
+  const cells = [
+    ['', 'The Mark', 'Cited mark'],
+    ['Class', '', '30'],
+    ['Goods', 'Tea and coffee', ''],
+  ];
+  const cellOf = (text) => new TableCell({ children: [new Paragraph(text)] });
+  const table = new Table({ rows: cells.map((row) => new TableRow({ children: row.map(cellOf) })) });
+  const [letterhead, ...hindi] = ['Pune | Mumbai', 'यह चाय है |', 'यह कॉफ़ी है |'];
+  const children = [new Paragraph(letterhead), table, ...hindi.map((text) => new Paragraph(text))];
+  const reading = await readVersion(
+    'docx',
+    await Packer.toBuffer(new Document({ sections: [{ children }] })),
+  );
+  expect(findTables(reading.paragraphs)).toEqual([letterhead, cells, hindi.join('\n\n')]);
 });
