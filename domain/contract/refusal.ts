@@ -34,11 +34,12 @@ export class Refusal extends Error {
   }
 }
 
-export function invalidFields(fields: Record<string, Words>): Refusal {
+export function invalidFields(fields: Record<string, Words>, details?: Record<string, unknown>): Refusal {
   return new Refusal(400, {
     code: 'invalid',
     message: Object.values(fields)[0] ?? phrase('input.check'),
     fields,
+    ...(details && { details }),
   });
 }
 

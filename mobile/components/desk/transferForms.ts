@@ -15,7 +15,7 @@ const FROM_STATEMENT = {
 const IS_HELD = 'The money is under Held charges';
 
 /** Where the figures do not make up the price, asks before holding the money or returning what is over. */
-async function record({ orderId, amountInr, heldInr }: TransferForStaff, found: Found): Promise<string> {
+async function record({ orderId }: TransferForStaff, found: Found): Promise<string> {
   async function send(choice?: Partial<Found>): Promise<string> {
     const { state } = await call(transfersApi.confirm, {
       params: { orderId },
@@ -27,9 +27,8 @@ async function record({ orderId, amountInr, heldInr }: TransferForStaff, found: 
   try {
     return await send();
   } catch (error) {
-    if (!isRefusal(error) || !error.body.fields?.receivedInr) throw error;
-    const given = found.receivedInr + (found.tdsInr ?? 0);
-    const excessInr = given - amountInr + (given > amountInr ? 0 : heldInr);
+    if (!isRefusal(error) || typeof error.body.details?.dueInr !== 'number') throw error;
+    const excessInr = found.receivedInr + (found.tdsInr ?? 0) - error.body.details.dueInr;
     const [title, next, confirmLabel, choice] =
       excessInr > 0
         ? [
@@ -82,8 +81,7 @@ export function enterSecondPayment({ orderId, payer }: TransferForStaff): void {
 
 export function correctFigures(transfer: TransferForStaff): void {
   const { payer, utr, tdsInr } = transfer;
-  // What is held includes the very figures that are being replaced.
-  openForm(transfersApi.confirm.body, (found) => record({ ...transfer, heldInr: 0 }, found), {
+  openForm(transfersApi.confirm.body, (found) => record(transfer, found), {
     title: `Correct ${payer}’s transfer`,
     message: `Enter what really arrived under the UTR ${utr}.`,
     fields: FIGURES,

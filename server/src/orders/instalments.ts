@@ -23,10 +23,11 @@ function isHeldFrom(userId: Expression<string | null> | string): RawBuilder<bool
 /** What a client's held transfers come to, with the tax deducted from them: all, or those sent for one basket. */
 export function heldFrom(
   userId: Expression<string | null>,
-  basketId?: Expression<string>,
+  { basketId, apartFrom }: { basketId?: Expression<string>; apartFrom?: Instalment['reference'] } = {},
 ): RawBuilder<number> {
   return sql`(select coalesce(sum(part.amount_inr + part.tds_inr), 0)::bigint from payment_results as part
-    where ${isHeldFrom(userId)} ${basketId ? sql`and part.named_order = ${basketId}::text` : sql``})`;
+    where ${isHeldFrom(userId)} ${basketId ? sql`and part.named_order = ${basketId}::text` : sql``}
+      ${apartFrom ? sql`and part.reference <> ${apartFrom}` : sql``})`;
 }
 
 export function tdsIn(instalments: Instalment[]): number {

@@ -13,7 +13,7 @@ import { oweByHand } from '../orders/refund-charges';
 import { logChange } from '../platform/admin-log';
 import { markStale } from '../platform/realtime';
 import { inTransaction, type Work } from '../platform/work';
-import { readTransfer, type TransferRow } from './find-transfers';
+import { readDueUnder, readTransfer, type TransferRow } from './find-transfers';
 import { requireLawfulTds } from './send-transfer';
 
 type Charge = { reference: string; namedOrder: string; amountInr: number; tdsInr: number };
@@ -97,9 +97,11 @@ export function confirmTransfer(
     const allTds = tdsIn(instalments ?? [charge]);
     requireLawfulTds(allTds, transfer);
     if (!instalments && !found.hold) {
-      const earlier = transfer.state === 'held' && transfer.utr === utr ? 0 : transfer.heldInr;
-      const sums = { given: receivedInr + tdsInr, amount: transfer.amountInr - earlier };
-      throw invalidFields({ receivedInr: say('transfers.mismatch', sums) });
+      const given = receivedInr + tdsInr;
+      // Money that covers the price alone needs none of the held parts.
+      const amount =
+        given > transfer.amountInr ? transfer.amountInr : await readDueUnder(work, orderId, reference);
+      throw invalidFields({ receivedInr: say('transfers.mismatch', { given, amount }) }, { dueInr: amount });
     }
     if (!instalments || (await applyInstalments(work, grants, order, instalments))) {
       if (entry === 'already_held') return null;

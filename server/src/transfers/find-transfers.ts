@@ -16,11 +16,13 @@ import { containing } from '../platform/database';
 
 export type TransferRow = Omit<TransferForStaff, 'createdAt'> & { createdAt: Date };
 
-function selectTransfers({
-  db,
-}: Work): SelectQueryBuilder<DB, 'transfers' | 'orders' | 'users', TransferRow> {
+function selectTransfers(
+  { db }: Work,
+  apartFrom?: string,
+): SelectQueryBuilder<DB, 'transfers' | 'orders' | 'users', TransferRow> {
   const price = sql<number>`(select sum(amount_inr) from orders where basket_id = transfers.order_id)`;
   const payerId = sql.ref<string>('orders.userId');
+  const basketId = sql.ref<string>('orders.id');
   return db
     .selectFrom('transfers')
     .innerJoin('orders', 'orders.id', 'transfers.orderId')
@@ -30,7 +32,7 @@ function selectTransfers({
     .select(price.as('amountInr'))
     .select(
       sql<number>`(select coalesce(max(held), 0)
-        from (values (${heldFrom(payerId)}), (${heldFrom(payerId, sql.ref('orders.id'))})) as earlier (held)
+        from (values (${heldFrom(payerId, { apartFrom })}), (${heldFrom(payerId, { basketId, apartFrom })})) as earlier (held)
         where ${ACCEPTS_PAYMENT} and held < ${price})`.as('heldInr'),
     )
     .select(
@@ -48,6 +50,14 @@ export async function readTransfer(work: Work, basketId: string): Promise<Transf
   const transfer = await findTransfer(work, basketId);
   if (!transfer) throw notFound('transfer');
   return transfer;
+}
+
+/** What the money under this reference must come to, given the other parts that are held. */
+export async function readDueUnder(work: Work, basketId: string, reference: string): Promise<number> {
+  const { amountInr, heldInr } = await selectTransfers(work, reference)
+    .where('orderId', '=', basketId)
+    .executeTakeFirstOrThrow();
+  return amountInr - heldInr;
 }
 
 export function listTransfers(

@@ -178,6 +178,20 @@ test('a held transfer’s figures can be corrected, until it is settled', async 
     await expect(confirm(short)).rejects.toThrow('already been recorded');
 });
 
+test.each([
+  ['second', '2', 279_900],
+  ['first', '', 479_900],
+])('correcting the %s of two held parts counts the other once', async (_, suffix, dueInr) => {
+  const { asha, params, utr, confirm } = await awaited();
+  await confirm({ receivedInr: 300_000, hold: true });
+  await confirm({ utr: `${utr}2`, receivedInr: 100_000, hold: true });
+  const over = { utr: utr + suffix, receivedInr: dueInr + 100 };
+  await expect(confirm(over)).rejects.toMatchObject({ body: { details: { dueInr } } });
+  expect((await asha.call(transfersApi.open, { params })).heldInr).toBe(400_000);
+  expect((await confirm({ ...over, excessInr: 100 })).state).toBe('confirmed');
+  expect([await heldFor(params), await payByHand(params)]).toEqual([[], [100]]);
+});
+
 test('unrelated money that is held from the client does not stop two parts from paying', async () => {
   const { asha, params, utr, confirm } = await awaited();
   const other = { orderId: (await placeOrder(server, asha, WATCH_PACKAGE)).id };
