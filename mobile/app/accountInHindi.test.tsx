@@ -4,11 +4,9 @@ import { privacyApi } from '@mohar/domain/privacy/contract';
 import { profileApi } from '@mohar/domain/profile/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { appAge } from '@/lib/api/appAge';
-import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp, sessionOf, shows } from '@mohar/test/screens/index';
 
 const user = { language: 'hi' };
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const shows = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test.each(['mizo', 'मिजोरम'])(
   'a state is found by “%s”, shown in Hindi and saved in English',

@@ -1,3 +1,4 @@
+export { press, shows } from './controls';
 export { device } from './device';
 export { fakeServer } from './fakeServer';
 export { sessionOf } from './people';

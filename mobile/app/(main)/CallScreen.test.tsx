@@ -12,7 +12,7 @@ import { Linking, NativeModules, Platform } from 'react-native';
 import ForegroundService from 'react-native-background-actions';
 import InCallManager from 'react-native-incall-manager';
 import { goBack, navigate } from '@/lib/navigation/navigate';
-import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { device, fakeServer, press, renderApp, sessionOf } from '@mohar/test/screens/index';
 import { sampleHome } from '@mohar/test/screens/matters';
 import { phone } from '@mohar/test/screens/webrtc';
 
@@ -59,11 +59,6 @@ beforeEach(() => {
 afterEach(() => {
   jest.useRealTimers();
 });
-
-async function press(name: string | RegExp, role = 'button') {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole(role, { name }));
-}
 
 const signalsSent = () => fakeServer.sent(roomEvents.signal).map(({ signal }) => signal);
 const pictures = () => screen.UNSAFE_queryAllByType('RTCView').map(({ props }) => props.streamURL);

@@ -4,7 +4,7 @@ import { connectionEvents } from '@mohar/domain/contract/socket';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -12,7 +12,7 @@ import { startSession } from '@/lib/api/session';
 import { createDraft, discardDraft, draftStore, readDraft, saveDraft } from '@/lib/drafts/drafts';
 import { fileStore } from '@/lib/offline/files';
 import { recordStore } from '@/lib/offline/records';
-import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp } from '@mohar/test/screens/index';
 import { listedBy } from '@mohar/test/screens/replies';
 import { sessionOf } from '@mohar/test/screens/people';
 
@@ -53,9 +53,6 @@ const quoteOf = ({ name, priceInr }: Package) => ({
 });
 const PENDING = { id: 'order', title: 'Kaveri', amountInr: 129900, status: 'pending', setback: null };
 const PAID = { ...PENDING, status: 'paid', paidAt: '2027-01-05T10:00:00Z', link: '/spending' };
-
-const press = async (name: string | RegExp, role: 'button' | 'radio' = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 let closeBrowser = () => {};
 

@@ -5,7 +5,7 @@ import { overviewApi } from '@mohar/domain/overview/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { shareFile } from '@/lib/files/linkedFiles';
-import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp } from '@mohar/test/screens/index';
 import { sampleMatter } from '@mohar/test/screens/matters';
 import { listedBy } from '@mohar/test/screens/replies';
 
@@ -39,7 +39,6 @@ const matter = sampleMatter({
   today,
   docket: { running: [deadline], past: [], steps: [assumed], offers: [] },
 });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 test('an owner sees what is due, and hands the feed to the phone’s calendar', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);

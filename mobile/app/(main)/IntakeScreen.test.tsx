@@ -14,7 +14,7 @@ import { createDraft, readDraft, saveDraft } from '@/lib/drafts/drafts';
 import { termsOf } from '@/lib/drafts/purchaseOf';
 import { goBack } from '@/lib/navigation/navigate';
 import { fileStore } from '@/lib/offline/files';
-import { fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp, sessionOf } from '@mohar/test/screens/index';
 import { sampleMatter } from '@mohar/test/screens/matters';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -39,7 +39,6 @@ const TRADEMARK = {
 };
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openDraft(offer, intake) {
   currentSession.set(sessionOf('applicant'));

@@ -5,13 +5,11 @@ import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { overviewApi, RECENT_EVENTS } from '@mohar/domain/overview/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp, shows } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
 import { listedBy } from '@mohar/test/screens/replies';
 
 const filed = sampleMatter({ status: 'filed', applicationNo: '5123456', filedAt: '2026-01-04T19:00:00Z' });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 beforeEach(() => {
   fakeServer.on(overviewApi.home, sampleHome());
@@ -25,8 +23,8 @@ test('Home invites a first filing, and promises SMS when notifications are denie
   await renderApp({
     pushGateway: { requestToken: async () => null, unregister: jest.fn(), onReceive: () => jest.fn() },
   });
-  await expectText('Start your first filing');
-  await expectText('Reminders will also arrive by SMS');
+  await shows('Start your first filing');
+  await shows('Reminders will also arrive by SMS');
 });
 
 test('a link filters the list, which opens the matter and its whole timeline', async () => {
@@ -37,11 +35,11 @@ test('a link filters the list, which opens the matter and its whole timeline', a
   await renderApp({ path: '/matters?status=filed&type=nonsense' });
   await press(/Kaapi Katte/);
   expect(fakeServer.requests(mattersApi.list).map(({ query }) => query)).toContainEqual({ status: 'filed' });
-  await expectText('You may now use ™ with this mark');
+  await shows('You may now use ™ with this mark');
   expect(screen.getByLabelText('Examination, in progress')).toBeOnTheScreen();
   expect(screen.queryByText('Entry 3')).toBeNull();
   await press('View all of the timeline');
-  await expectText('The first entry');
+  await shows('The first entry');
 });
 
 test('an expert saves an unusual number despite the warning, and loses a reassigned matter', async () => {
@@ -58,7 +56,7 @@ test('an expert saves an unusual number despite the warning, and loses a reassig
   await press('More actions');
   await press('Correct a number or date');
   fireEvent.changeText(await screen.findByLabelText('Application number'), 'tm 77');
-  await expectText(/usually seven digits/);
+  await shows(/usually seven digits/);
   fireEvent.changeText(screen.getByLabelText('Reason'), 'As on the receipt');
   await press('Save correction');
   await waitFor(() =>
@@ -69,7 +67,7 @@ test('an expert saves an unusual number despite the warning, and loses a reassig
 
   fakeServer.on(overviewApi.matter, () => Promise.reject(notFound('matter')));
   fakeServer.emit(connectionEvents.stale, { resources: ['matters'] });
-  await expectText('We could not find that matter');
+  await shows('We could not find that matter');
   expect(screen.queryByText('Chat with client')).toBeNull();
 });
 
@@ -79,7 +77,7 @@ test('opening a matter reads its notifications, and its legal words are explaine
   const link = `/matters/${filed.id}`;
   await renderApp({ path: link });
   await press('Explain these words');
-  await expectText(/is not a refusal/);
+  await shows(/is not a refusal/);
   expect(screen.queryByText('Stamp paper')).toBeNull();
   expect(fakeServer.requests(notificationsApi.markAllRead)).toMatchObject([{ query: { link } }]);
 });
@@ -93,6 +91,6 @@ test('an advertised mark leads with that stage, though its status is still Objec
     docket: { ...filed.docket, steps },
   });
   await renderApp({ path: `/matters/${filed.id}` });
-  await expectText('Advertised');
+  await shows('Advertised');
   expect(screen.queryByText('Objected')).toBeNull();
 });

@@ -8,7 +8,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
-import { fakeServer, renderApp, renderScreen, sessionOf } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp, renderScreen, sessionOf } from '@mohar/test/screens/index';
 import { sampleMatter } from '@mohar/test/screens/matters';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -28,7 +28,6 @@ const REPORT = {
   coverage: { entries: 0, missingJournals: [] },
 };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const checked = () => fakeServer.requests(nameCheckApi.check).map(({ body }) => body);
 
 test('a check waits for the suggested class, folds remote ones away and shares its PDF', async () => {

@@ -8,7 +8,7 @@ import { portfolioApi } from '@mohar/domain/portfolio/contract';
 import { renewalsApi } from '@mohar/domain/renewals/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp, shows } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
 import { listedBy } from '@mohar/test/screens/replies';
 
@@ -39,9 +39,6 @@ const yearlyFee = (feeTier, priceInr) => ({
   priceInr,
   govFeeInr: priceInr - 129_900,
 });
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 beforeEach(() => {
   fakeServer.on(overviewApi.home, sampleHome());
@@ -61,10 +58,10 @@ beforeEach(() => {
 test("a patent's yearly fee is priced by who owns it", async () => {
   fakeServer.on(ordersApi.quote, () => Promise.reject(conflict('off_sale', 'Not on sale now')));
   await renderApp({ path: '/renewals' });
-  await expectText('57 days left');
+  await shows('57 days left');
   await press('Pay year 8 Solar dryer');
   await press('Other organisation', 'radio');
-  await expectText('₹13,299.00');
+  await shows('₹13,299.00');
   await press('Review and pay');
   await waitFor(() =>
     expect(fakeServer.requests(ordersApi.quote)[0].body).toMatchObject({
@@ -77,7 +74,7 @@ test("a patent's yearly fee is priced by who owns it", async () => {
 test('a change that no package covers leads to a quote', async () => {
   await renderApp({ path: `/matters/${patent.id}/maintain` });
   await press('Ask for a quote');
-  await expectText('Send the request');
+  await shows('Send the request');
 });
 
 test.each([
@@ -97,7 +94,7 @@ test.each([
   fakeServer.on(paperworkApi.lastOwner, { owner, recent: [owner] });
   await renderApp({ path: `/matters/${mark.id}/maintain` });
   await press('Review and pay');
-  await expectText('Choose what has changed');
+  await shows('Choose what has changed');
   expect(await screen.findByDisplayValue(address)).toBeOnTheScreen();
 });
 
@@ -112,7 +109,7 @@ test('the form offers the expiry that fits, and keeps what was typed when the nu
   fireEvent.changeText(screen.getByLabelText('Expiry date'), '1/2/2030');
   await press('Use 5 Mar 2028');
   await press('Save registration');
-  await expectText('You already have this number');
+  await shows('You already have this number');
   expect(fakeServer.requests(renewalsApi.add)).toMatchObject([
     { body: { registrationNo: '3456789', expiresOn: '2028-03-05' } },
   ]);
@@ -136,11 +133,11 @@ test("a file from the phone's picker is previewed and then imported, unless it i
     });
   await renderApp({ path: '/renewals/import' });
   await press(/Choose a spreadsheet/);
-  await expectText('Max 10 MB');
+  await shows('Max 10 MB');
   expect(fakeServer.requests(portfolioApi.preview)).toEqual([]);
   await press(/Choose a spreadsheet/);
   await press('Add 1 matter');
-  await expectText('Added 1 matter');
+  await shows('Added 1 matter');
   expect(fakeServer.requests(portfolioApi.import)).toHaveLength(1);
 });
 
@@ -182,6 +179,6 @@ test('an expired mark stops asking to be renewed once that is paid for', async (
     renewals: { ...patent.renewals, underWay },
   });
   await renderApp({ path: `/matters/${patent.id}` });
-  await expectText(/^You have paid for its renewal/);
+  await shows(/^You have paid for its renewal/);
   expect(screen.queryByText(/can be renewed late/)).toBeNull();
 });

@@ -18,7 +18,7 @@ import { online } from '@/lib/api/connectivity';
 import { currentSession, expireToken } from '@/lib/api/session';
 import { openFile } from '@/lib/files/linkedFiles';
 import { fileStore } from '@/lib/offline/files';
-import { device, fakeServer, renderApp, renderScreen } from '@mohar/test/screens/index';
+import { device, fakeServer, press, renderApp, renderScreen } from '@mohar/test/screens/index';
 import { disk } from '@mohar/test/screens/fileSystem';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -41,7 +41,6 @@ const deed = {
   folder: 'agreements',
   uploadedAt: '2027-01-05T05:00:00.000Z',
 };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const cache = new Directory('cache');
 const sent = () => fakeServer.requests(documentsApi.upload).map(({ query }) => query);
 

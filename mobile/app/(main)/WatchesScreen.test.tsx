@@ -6,7 +6,7 @@ import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { type AlertDetail, alertEvents, alertsApi } from '@mohar/domain/watch/alerts-contract';
 import { type AlertSummary, OPPOSITION_PACKAGE, type Watch, watchesApi } from '@mohar/domain/watch/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp } from '@mohar/test/screens/index';
 import { sampleHome, sampleMatter } from '@mohar/test/screens/matters';
 import { listedBy } from '@mohar/test/screens/replies';
 
@@ -63,8 +63,6 @@ const ALERT: AlertDetail = {
   oppositions: [],
   today,
 };
-
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   fakeServer.on(watchesApi.list, { items: [WATCH], next: null });

@@ -7,12 +7,10 @@ import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { OfflineError } from '@/lib/api/errors';
 import { goBack, navigationRef } from '@/lib/navigation/navigate';
-import { device, renderScreen } from '@mohar/test/screens/index';
+import { device, press, renderScreen } from '@mohar/test/screens/index';
 import { DateField, FormSheet, TextField, useAppForm, useConfirmLeaving } from '.';
 
 const schema = shape({ note: line('Enter a note'), heardOn: day() });
-const press = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 async function openSheet() {
   const handlers = { onSubmit: jest.fn(), onClose: jest.fn() };
