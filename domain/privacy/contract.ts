@@ -20,6 +20,9 @@ const holdings = shape({
   registrations: reply.number,
   documents: reply.number,
   upcomingCalls: reply.number,
+  /** Partners and accountants. */
+  guests: reply.number,
+  accountsJoined: reply.number,
 });
 export type Holdings = InferType<typeof holdings>;
 

@@ -17,10 +17,12 @@ export function withdrawFirst(activeMatters: number): Phrase {
   return phrase('myData.delete.withdrawFirst', { count: activeMatters });
 }
 
-export function consequencesOfDeleting({ registrations, documents, upcomingCalls }: Holdings): string[] {
+export function consequencesOfDeleting(holdings: Holdings): string[] {
+  const { registrations, documents, upcomingCalls, guests, accountsJoined } = holdings;
   return [
     say('myData.effect.signOut'),
-    say('people.onDeleting'),
+    guests > 0 && say('people.onDeleting'),
+    accountsJoined > 0 && say('people.onDeleting.joined', { count: accountsJoined }),
     upcomingCalls > 0 && say('myData.effect.calls', { count: upcomingCalls }),
     say('myData.effect.grace', { days: DAYS_TO_CANCEL }),
     say('myData.effect.erase', { documents }),

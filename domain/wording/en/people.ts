@@ -62,8 +62,9 @@ export const people = {
   'people.handOn.message':
     'You become a partner, and only they can hand it back. Unpaid drafts do not move with it, so finish those first. Who owns each right on the register does not change.',
   'people.handOn.proof': 'We check that it is you before the account changes hands.',
-  'people.onDeleting':
-    'Your partners and accountants are removed, and you leave any account that is shared with you.',
+  'people.onDeleting': 'The people with whom you share this account are removed from it.',
+  'people.onDeleting.joined':
+    'You leave {count, plural, one {the account that is} other {the # accounts that are}} shared with you.',
 
   'people.accounts.title': 'Switch account',
   'people.accounts.subtitle': 'Your own, and those shared with you',

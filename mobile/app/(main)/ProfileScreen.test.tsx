@@ -9,16 +9,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { disk } from '@mohar/test/screens/fileSystem';
-import { fakeServer, renderApp } from '@mohar/test/screens/index';
+import { fakeServer, press, renderApp, shows } from '@mohar/test/screens/index';
 import { sessionOf } from '@mohar/test/screens/people';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const expectText = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test('an article opens in the in-app browser', async () => {
   const post = {
@@ -30,7 +28,7 @@ test('an article opens in the in-app browser', async () => {
   };
   fakeServer.on(newsApi.list, { items: [post], next: null });
   await renderApp({ path: '/news' });
-  await expectText('5 Jan 2027 · 2 min read');
+  await shows('5 Jan 2027 · 2 min read');
   await press(/Fees change/);
   expect(openBrowserAsync).toHaveBeenCalledWith(
     expect.stringMatching(/\/api\/news\/p1\/article\?language=en$/),
@@ -52,12 +50,12 @@ test('a number that has an account is explained, and another can be tried', asyn
   await press('Continue');
   await type('New mobile number', '98765 43210');
   await press('Send code');
-  await expectText(/already uses this one/);
+  await shows(/already uses this one/);
   await type('New mobile number', '07012345678');
   await press('Send code');
   await type('6-digit code', '123 456');
   await press('Confirm');
-  await expectText('This number already has an account');
+  await shows('This number already has an account');
   expect(fakeServer.requests(profileApi.changePhone)[0].body).toEqual({
     address: '+917012345678',
     code: '123456',
@@ -67,7 +65,7 @@ test('a number that has an account is explained, and another can be tried', asyn
   await press('Use another mobile number');
   await type('New mobile number', '7012345679');
   await press('Send code');
-  await expectText(/sent to \+91 70123 45679/);
+  await shows(/sent to \+91 70123 45679/);
   expect(screen.queryByText('This number already has an account')).toBeNull();
 });
 
@@ -82,7 +80,7 @@ test('Profile sends only what was edited', async () => {
 test('new terms are put to someone who accepted older ones', async () => {
   fakeServer.on(profileApi.acceptTerms, sessionOf('applicant').user);
   await renderApp({ path: '/more', user: { termsToAccept: TERMS_VERSION } });
-  await expectText('Our terms have changed');
+  await shows('Our terms have changed');
   fakeServer.on(accountsApi.me, sessionOf('applicant').user);
   await press('I accept');
   await waitFor(() => expect(screen.queryByText('Our terms have changed')).toBeNull());
@@ -94,7 +92,7 @@ test('a short password is refused beside its field', async () => {
   await type('Current password', 'the old secret');
   await type('New password', 'short');
   await press('Change password');
-  await expectText('Use at least 8 characters');
+  await shows('Use at least 8 characters');
 });
 
 test('other devices are signed out after a question', async () => {
@@ -117,17 +115,24 @@ test('help, and the terms when signed out, name the operator and its grievance c
   const grievance = { name: 'R. Nair', email: 'care@example.com', phone: null };
   fakeServer.on(privacyApi.operator, { name: 'Seal LLP', address: 'Pune', grievance });
   await renderApp({ path: '/help' });
-  await expectText('Write to R. Nair');
+  await shows('Write to R. Nair');
   await press('Payments');
   await press(/Where is my invoice/);
-  await expectText(/^Under Spending/);
+  await shows(/^Under Spending/);
   screen.unmount();
   await renderApp({ path: '/legal/terms', role: null });
-  await expectText(/between you and Seal LLP, Pune/);
+  await shows(/between you and Seal LLP, Pune/);
 });
 
 test('the export goes to the share sheet, and deleting needs a tick and then signs out', async () => {
-  fakeServer.on(privacyApi.holdings, { activeMatters: 0, registrations: 2, documents: 0, upcomingCalls: 1 });
+  fakeServer.on(privacyApi.holdings, {
+    activeMatters: 0,
+    registrations: 2,
+    documents: 0,
+    upcomingCalls: 1,
+    guests: 0,
+    accountsJoined: 1,
+  });
   fakeServer.on(privacyApi.exportLink, { url: '/api/exports/1' });
   fakeServer.on(privacyApi.requestDeletion, { purgeAt: '2027-01-21T05:00:00Z' });
   await renderApp({ path: '/more' });
@@ -141,12 +146,14 @@ test('the export goes to the share sheet, and deleting needs a tick and then sig
   );
   expect(String(disk.get(shareAsync.mock.lastCall[0]))).toContain('/api/exports/1');
   await press('Delete my account');
-  await expectText('We cancel your upcoming call.');
+  await shows('We cancel your upcoming call.');
+  await shows('You leave the account that is shared with you.');
+  expect(screen.queryByText(/are removed/)).toBeNull();
 
   await press('Delete my account');
   const submit = () => fireEvent.press(screen.getAllByRole('button', { name: 'Delete my account' }).at(-1));
   submit();
-  await expectText('Tick the box to confirm');
+  await shows('Tick the box to confirm');
   fireEvent.press(screen.getByRole('checkbox'));
   submit();
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
@@ -156,6 +163,6 @@ test('someone who asked to be deleted is offered the way back, whatever link the
   await renderApp({ path: '/vault' });
   fakeServer.on(accountsApi.me, sessionOf('applicant', { deletionRequestedAt: '2027-01-07T19:00:00Z' }).user);
   fakeServer.emit(connectionEvents.stale, { resources: ['me'] });
-  await expectText(/erased on 22 January 2027/);
+  await shows(/erased on 22 January 2027/);
   expect(screen.getByRole('button', { name: 'Keep my account' })).toBeOnTheScreen();
 });

@@ -180,6 +180,15 @@ test('removal ends a partner’s screens, socket, links, feed, notices and invit
   expect((await owner.call(documentsApi.get, { params: { documentId } })).id).toBe(documentId);
 });
 
+test('deleting an account warns of sharing only those who share', async () => {
+  const owner = await server.applicant();
+  expect(await owner.call(privacyApi.holdings)).toMatchObject({ guests: 0, accountsJoined: 0 });
+  const partner = await guestOf(server, owner, 'partner');
+  await partner.call(membershipsApi.switchTo, { params: { accountId: partner.id } });
+  expect(await owner.call(privacyApi.holdings)).toMatchObject({ guests: 1, accountsJoined: 0 });
+  expect(await partner.call(privacyApi.holdings)).toMatchObject({ guests: 0, accountsJoined: 1 });
+});
+
 test('a call seats one person from each side, and hangs up on one who is removed', async () => {
   const { owner, expert, id: matterId } = await assignedMatter(server);
   const partner = await guestOf(server, owner, 'partner');

@@ -5,6 +5,7 @@ import type { Work } from '../platform/work';
 export function countHoldings({ db }: Work, userId: string): Promise<Holdings> {
   const count = db.fn.countAll().as('count');
   const matters = db.selectFrom('matters').select(count).where('userId', '=', userId);
+  const memberships = db.selectFrom('memberships').select(count);
   return db
     .selectNoFrom([
       matters.where(matterIsUnderWay).where('isTracked', '=', false).as('activeMatters'),
@@ -16,6 +17,8 @@ export function countHoldings({ db }: Work, userId: string): Promise<Holdings> {
         .where('userId', '=', userId)
         .where('status', '=', 'booked')
         .as('upcomingCalls'),
+      memberships.where('holderId', '=', userId).as('guests'),
+      memberships.where('personId', '=', userId).as('accountsJoined'),
     ])
     .$castTo<Holdings>()
     .executeTakeFirstOrThrow();
