@@ -75,6 +75,10 @@ describe.each(LANGUAGE_CODES.filter((code) => code !== 'en'))('%s', async (code)
     }).toEqual({ missing: [], spare: [] });
   });
 
+  test('lets no word of the narrow owner switch break at its hyphen', () => {
+    expect(catalogue['checkout.packages.owner.kind']).not.toMatch(/-\p{L}/u);
+  });
+
   test('keeps each message’s placeholders, cases and figures', () => {
     const faults = Object.entries(catalogue).flatMap(([id, text]) => faultsIn(id, ENGLISH[id] ?? '', text));
     expect(faults).toEqual([]);

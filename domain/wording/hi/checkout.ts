@@ -110,8 +110,9 @@ export const checkout = {
   'checkout.packages': 'पैकेज',
   'checkout.packages.title': '{service} के पैकेज',
   'checkout.packages.owner': 'मालिक कौन है?',
+  /** The word joiner keeps a narrow switch from breaking the line at the hyphen. */
   'checkout.packages.owner.kind':
-    '{feeTier, select, small {एक व्यक्ति, स्टार्टअप या छोटा कारोबार} other {{service, select, trademark {दूसरी कंपनी या सह-मालिक} other {कोई दूसरी कंपनी}}}}',
+    '{feeTier, select, small {एक व्यक्ति, स्टार्टअप या छोटा कारोबार} other {{service, select, trademark {दूसरी कंपनी या सह-\u2060मालिक} other {कोई दूसरी कंपनी}}}}',
   'checkout.packages.allIn': 'क़ीमतों में सारे टैक्स शामिल हैं। पेमेंट के समय कुछ और नहीं जुड़ता।',
   'checkout.packages.renewal': 'पहले अपना रजिस्ट्रेशन चुनें',
   'checkout.packages.renewal.why': 'सरकारी फ़ीस उसकी तारीख़ों से तय होती है, इसलिए सही पैकेज हम चुन देंगे।',
