@@ -9,10 +9,15 @@ test('every message is valid ICU', () => {
 });
 
 test('counts, money and dates are written the Indian way', () => {
-  expect([1, 120000].map((days) => say('common.days', { days }))).toEqual(['1 day', '1,20,000 days']);
-  expect(say('common.amount', { paise: 12345600 })).toBe('₹1,23,456.00');
+  expect([1, 120000].map((days) => say('docket.left.overdue', { days }))).toEqual([
+    '1 day overdue',
+    '1,20,000 days overdue',
+  ]);
+  expect(say('checkout.pay', { amount: 12345600 })).toBe('Pay ₹1,23,456.00');
   expect(say('common.day', { day: '2027-09-30' })).toBe('30 Sep 2027');
-  expect(say('common.moment', { at: '2027-03-31T19:00:00.000Z' })).toBe('1 Apr 2027, 12:30 am');
+  expect(say('names.report.checkedAt', { at: '2027-03-31T19:00:00.000Z' })).toBe(
+    'Checked on 1 Apr 2027, 12:30 am',
+  );
 });
 
 test('a stored phrase is worded when read, and users’ text in it stays text', () => {
