@@ -9,10 +9,10 @@ import { PhotoRecovery } from '@/components/files/PhotoRecovery';
 import { ResumeFiling } from '@/components/nameCheck/ResumeFiling';
 import { NewsSync } from '@/components/news/NewsSync';
 import { OfflineCopies } from '@/components/offline/OfflineCopies';
-import { AfterFirstPaint } from '@/components/shell/AfterFirstPaint';
 import { InShownLanguage } from '@/components/shell/InShownLanguage';
 import { Overlays } from '@/components/shell/Overlays';
 import { AlertSync } from '@/components/watch/AlertSync';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import type { PushGateway } from '@/lib/pushGateway';
 import { AdminScreen } from './(main)/AdminScreen';
 import { DeletionPendingScreen } from './(main)/DeletionPendingScreen';
@@ -41,20 +41,26 @@ export default function SignedInApp({
             </InShownLanguage>
           </Overlays>
         ) : (
-          <NavigationRoot role={role}>
-            <PushProvider gateway={pushGateway}>
-              <Overlays>
-                <MainNavigator role={role} />
-                <AfterFirstPaint>
-                  <WorkOutOfSight role={role} />
-                </AfterFirstPaint>
-                <NewTermsPrompt />
-              </Overlays>
-            </PushProvider>
-          </NavigationRoot>
+          <OpenAccount role={role} pushGateway={pushGateway} />
         )}
       </AccountDataProvider>
     </DatabaseGate>
+  );
+}
+
+function OpenAccount({ role, pushGateway }: { role: Role; pushGateway?: PushGateway }): ReactNode {
+  // Kept above NavigationRoot, which mounts its children afresh at a change of language.
+  const isPainted = useIsPainted();
+  return (
+    <NavigationRoot role={role}>
+      <PushProvider gateway={pushGateway}>
+        <Overlays>
+          <MainNavigator role={role} />
+          {isPainted && <WorkOutOfSight role={role} />}
+          <NewTermsPrompt />
+        </Overlays>
+      </PushProvider>
+    </NavigationRoot>
   );
 }
 
