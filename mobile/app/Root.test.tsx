@@ -1,19 +1,24 @@
 import { accountsApi } from '@mohar/domain/accounts/contract';
 import { invalidFields, Refusal } from '@mohar/domain/contract/refusal';
 import { connectionEvents, SOCKET_SIGNED_OUT } from '@mohar/domain/contract/socket';
+import { inboxApi } from '@mohar/domain/inbox/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { tasksApi } from '@mohar/domain/teams/tasks-contract';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { ChatSync } from '@/components/chat/ChatSync';
+import { AlertSync } from '@/components/watch/AlertSync';
 import { readSecret } from '@/lib/api/secrets';
 import { readStoredSession } from '@/lib/api/sessionStorage';
 import { socketReady } from '@/lib/api/socket';
+import { shownLanguage } from '@/lib/language/choice';
 import { navigationRef } from '@/lib/navigation/navigate';
 import { withDatabase } from '@/lib/offline/database';
 import { fileStore } from '@/lib/offline/files';
 import { recordStore } from '@/lib/offline/records';
-import { device, fakeServer, renderApp, sessionOf } from '@mohar/test/screens/index';
+import { device, fakeServer, press, renderApp, sessionOf, shows } from '@mohar/test/screens/index';
 
 const drafts = recordStore('drafts');
 const draft = { id: 'd1', service: 'trademark', title: 'Kesar' };
@@ -27,11 +32,8 @@ const notification = {
   readAt: null,
 };
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const shows = async (text: string | RegExp) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const badGateway = () =>
   Promise.reject(new AxiosError('Bad Gateway', undefined, undefined, null, { status: 502, data: '<html>' }));
 const cached = async () => String(await recordStore('cache').list());
@@ -296,4 +298,29 @@ test('a push shows as a toast that opens its link and marks it read', async () =
   expect(fakeServer.requests(notificationsApi.markRead)).toMatchObject([
     { params: { notificationId: 'n1' } },
   ]);
+});
+
+test('a change of language leaves no moment in which chat and alerts go unheard', async () => {
+  const listeners = () => [ChatSync, AlertSync].flatMap((type) => screen.UNSAFE_queryAllByType(type)).length;
+  await renderApp({ path: '/more' });
+  await waitFor(() => expect(listeners()).toBe(2));
+  for (const language of ['hi', 'en']) {
+    act(() => shownLanguage.set(language));
+    expect(listeners()).toBe(2);
+  }
+});
+
+test('a paralegal’s menu counts her tasks and the waiting papers, as they change', async () => {
+  const page = { items: [], next: null };
+  const counts = { mine: 2, given: 0, open: 5, done: 9 };
+  fakeServer.on(tasksApi.list, { ...page, counts, today: '2027-01-05' });
+  fakeServer.on(inboxApi.list, { ...page, waiting: 3, beingRead: 0 });
+  await renderApp({ path: '/more', role: 'paralegal' });
+  for (const label of ['Tasks, 2 waiting', 'More, 3 waiting', 'Inbox, 3 waiting'])
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+
+  await waitFor(() => expect(socketReady.get()).toBe(true));
+  fakeServer.on(inboxApi.list, { ...page, waiting: 0, beingRead: 0 });
+  fakeServer.emit(connectionEvents.stale, { resources: ['inbox'] });
+  await waitFor(() => expect(screen.queryAllByLabelText(/3 waiting/).length).toBe(0));
 });

@@ -15,6 +15,7 @@ import {
 } from '@/components/common';
 import { IdentityCard } from '@/components/shell/IdentityCard';
 import { LanguageSwitch } from '@/components/shell/LanguageSwitch';
+import { useMenuCounts } from '@/hooks/useMenuCounts';
 import { useAccounts } from '@/hooks/usePeople';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useUser } from '@/hooks/useSession';
@@ -27,6 +28,7 @@ export default function MoreScreen(): ReactNode {
   const entries = useEntriesOfUse();
   const places = entries.filter(({ group }) => group !== 'account');
   const settings = entries.filter(({ group }) => group === 'account');
+  const countFor = useMenuCounts();
   const signOut = useSignOut();
   return (
     <Screen title={say('screens.More')} subtitle={say('menu.hint.More')} overlap={<IdentityCard />}>
@@ -44,13 +46,14 @@ export default function MoreScreen(): ReactNode {
             )}
             {places.length > 0 && (
               <Grid minWidth={88} maxColumns={5}>
-                {places.map(({ screen, label, icon, tone }) => (
+                {places.map((entry) => (
                   <ActionTile
-                    key={screen}
-                    icon={icon}
-                    tone={tone}
-                    label={label}
-                    onPress={() => navigate(screen)}
+                    key={entry.screen}
+                    icon={entry.icon}
+                    tone={entry.tone}
+                    label={entry.label}
+                    {...countFor(entry)}
+                    onPress={() => navigate(entry.screen)}
                   />
                 ))}
               </Grid>

@@ -4,6 +4,7 @@ import { shadows, type Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { makeStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Card } from './Card';
 import type { IconName } from '@/constants/icons';
 import { IconSquare, SideIcon } from './IconSquare';
@@ -25,11 +26,21 @@ export function ActionTile({
   hint,
   onPress,
   selected,
-}: TileProps & { selected?: boolean }): ReactNode {
+  count,
+  spoken,
+}: TileProps & { selected?: boolean; count?: number; spoken?: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} current={selected} style={[styles.action, selected && styles.selected]}>
-      <IconSquare icon={icon} tone={tone} size={46} solid={selected} />
+    <Touchable
+      onPress={onPress}
+      aria-label={spoken}
+      current={selected}
+      style={[styles.action, selected && styles.selected]}
+    >
+      <View>
+        <IconSquare icon={icon} tone={tone} size={46} solid={selected} />
+        <Badge count={count} style={styles.badge} />
+      </View>
       <View style={styles.words}>
         <AppText variant="small" weight="semibold" center>
           {label}
@@ -91,6 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadows.card,
   },
   selected: { borderColor: colors.link },
+  badge: { position: 'absolute', top: -6, right: -8 },
   words: { alignSelf: 'stretch' },
   figure: { flexGrow: 1, gap: space.xxs, padding: 14, borderRadius: radius.tile },
   value: { minHeight: 34, justifyContent: 'center' },

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/layout';
+import { useMenuCounts } from '@/hooks/useMenuCounts';
+import { useUser } from '@/hooks/useSession';
 import { makeStyles, useTheme } from '@/hooks/useTheme';
-import { useUnreadMessages } from '@/hooks/useUnreadMessages';
-import type { MenuEntry } from '@/lib/navigation/menu';
+import { type MenuEntry, moreMenuFor } from '@/lib/navigation/menu';
 import { navigate } from '@/lib/navigation/navigate';
 import { AppText } from '../common/AppText';
-import { Badge, labelWithUnread } from '../common/Badge';
+import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { say } from '@mohar/domain/wording/phrase';
@@ -22,28 +23,30 @@ export function TabBar({ tabs, active }: { tabs: MenuEntry[]; active: string | u
   const styles = useStyles();
   const { tones } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const unreadMessages = useUnreadMessages();
+  const behindMore = moreMenuFor(useUser().role, false);
+  const countFor = useMenuCounts();
   return (
     <View
       role="navigation"
       aria-label={say('shell.mainMenu')}
       style={[styles.bar, { paddingBottom: bottom }]}
     >
-      {tabs.map(({ screen, label, icon, tone }) => {
+      {tabs.map((tab) => {
+        const { screen, label, icon, tone } = tab;
         const current = screen === active;
-        const unread = screen === 'Chat' ? unreadMessages : 0;
+        const { count, spoken } = countFor(tab, screen === 'More' ? behindMore : undefined);
         return (
           <Touchable
             key={screen}
             role="link"
-            aria-label={labelWithUnread(label, unread)}
+            aria-label={spoken}
             current={current}
             onPress={() => openTab(screen)}
             style={styles.tab}
           >
             <View style={[styles.halo, current && { backgroundColor: tones[tone].tint }]}>
               <Icon name={current ? icon : `${icon}-outline`} size={24} color={tones[tone].ink} />
-              <Badge count={unread} style={styles.badge} />
+              <Badge count={count} style={styles.badge} />
             </View>
             <AppText
               variant="caption"

@@ -1,22 +1,18 @@
 import type { ReactNode } from 'react';
+import { useMenuCounts } from '@/hooks/useMenuCounts';
 import { useUser } from '@/hooks/useSession';
-import { useUnreadMessages } from '@/hooks/useUnreadMessages';
 import { sectionOf, sidebarMenuFor } from '@/lib/navigation/menu';
 import { resetTo } from '@/lib/navigation/navigate';
 import { openScreens } from '@/lib/navigation/position';
 import { useStore } from '@/lib/store';
-import { labelWithUnread } from '../common/Badge';
 import { SidebarMenu } from './SidebarMenu';
 
 export function Sidebar(): ReactNode {
-  const unreadMessages = useUnreadMessages();
+  const countFor = useMenuCounts();
   const { role } = useUser();
   const groups = sidebarMenuFor(role).map(({ title, entries }) => ({
     title,
-    entries: entries.map((entry) => {
-      const count = entry.screen === 'Chat' ? unreadMessages : 0;
-      return { ...entry, count, spoken: labelWithUnread(entry.label, count) };
-    }),
+    entries: entries.map((entry) => ({ ...entry, ...countFor(entry) })),
   }));
   // A screen with no section of its own keeps lit the one that it was opened from.
   const active = useStore(openScreens)

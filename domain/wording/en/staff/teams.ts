@@ -1,4 +1,5 @@
 export const teams = {
+  'teams.waiting': '{label}, {count, number} waiting',
   'teams.notParalegal': 'Only a paralegal can join a team. An expert can be given cover instead.',
   'teams.barred.conflict':
     '{name} cannot work at this desk, because it would set them against a person for whom they or their team have acted. Choose someone else.',
