@@ -6,7 +6,7 @@ import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
 import { nameCheckApi } from '@mohar/domain/name-check/contract';
 import { newsApi } from '@mohar/domain/news/contract';
-import { paymentsApi } from '@mohar/domain/orders/contract';
+import { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { privacyApi } from '@mohar/domain/privacy/contract';
 import { parse as parseDisposition } from 'content-disposition';

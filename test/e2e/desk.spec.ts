@@ -3,6 +3,7 @@ import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { conflictsApi } from '@mohar/domain/conflicts/contract';
 import { addDays, dayInIndia } from '@mohar/domain/india/dates';
 import { newsApi } from '@mohar/domain/news/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { transfersApi } from '@mohar/domain/transfers/contract';
 import { WATCH_PACKAGE } from '@mohar/domain/watch/contract';
@@ -121,9 +122,9 @@ test('accounts staff settle the day’s money, and reach nothing else', async ({
   await press(page, 'Refund');
   await expect(page.getByText('Enter an amount from ₹1.00')).toBeVisible();
   const [{ id: orderId, refundedInr }] = (
-    await accounts.call(ordersApi.listAll, { query: { search: 'Farah' } })
+    await accounts.call(booksApi.listAll, { query: { search: 'Farah' } })
   ).items;
-  await accounts.call(ordersApi.refund, {
+  await accounts.call(booksApi.refund, {
     params: { orderId },
     body: { reason: 'Agreed', amountInr: 1000, refundedInr },
   });

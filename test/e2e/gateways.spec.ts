@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@mohar/domain/india/dates';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { SHAPES, startGateway } from '../contracts/gateways/gateway';
 import { moduleFor } from '../contracts/gateways/module';
@@ -26,8 +27,8 @@ for (const shape of SHAPES) {
     expect(status).toBe('paid');
 
     const admin = await server.admin();
-    const refunds = async () => (await admin.call(ordersApi.listRefunds)).items;
-    await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 50_001 } });
+    const refunds = async () => (await admin.call(booksApi.listRefunds)).items;
+    await admin.call(booksApi.refund, { params, body: { reason: 'Agreed', amountInr: 50_001 } });
     await server.settle();
     expect(await refunds()).toMatchObject([{ state: 'pending' }]);
     expect(await sandbox.refunded(String(pspReference))).toBe(50_001);

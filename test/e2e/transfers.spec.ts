@@ -1,4 +1,4 @@
-import { ordersApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { transfersApi } from '@mohar/domain/transfers/contract';
 import { expectAccessible } from './accessibility';
 import { fillTrademarkIntake, reviewAndPay } from './fill-intake';
@@ -30,7 +30,7 @@ test('a company pays by transfer less TDS, and part of it is refunded', async ({
   });
   await expect(page).toHaveURL(/\/matters\/[\w-]+$/);
 
-  await admin.call(ordersApi.refund, { params: { orderId }, body: { reason: 'Agreed', amountInr: 50_000 } });
+  await admin.call(booksApi.refund, { params: { orderId }, body: { reason: 'Agreed', amountInr: 50_000 } });
   await page.goto(`${server.url}/spending`);
   await expect(page.getByRole('group', { name: 'Total for the year' })).toContainText('₹5,299.00');
   await page.getByRole('button', { name: /₹500.00 refunded/ }).click();

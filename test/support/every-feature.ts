@@ -9,7 +9,7 @@ import { addMilliseconds, HOUR_MS } from '@mohar/domain/india/dates';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
-import { ordersApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { peopleApi } from '@mohar/domain/people/contract';
 import { profileApi } from '@mohar/domain/profile/contract';
@@ -96,7 +96,7 @@ export async function clientOfEveryFeature(server: TestServer, expert: Person, w
   await (await addVersion(filed, await wordFile(`A reply for ${word}`))).send();
   await addVersion(filed, await wordFile(`A better reply for ${word}`));
   await owner.call(calendarApi.create);
-  await admin.call(ordersApi.refund, {
+  await admin.call(booksApi.refund, {
     params: { orderId: filed.orderId },
     body: { reason: 'Agreed', amountInr: 10_000 },
   });

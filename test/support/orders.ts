@@ -1,5 +1,6 @@
 import type { Ending } from '@mohar/dev/stand-ins/payment-provider';
 import type { WantedPackage } from '@mohar/domain/catalogue/pick-package';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { type Order, ordersApi } from '@mohar/domain/orders/contract';
 import { findPackage } from '@mohar/server/src/catalogue/find-packages';
 import type { Person } from './client';
@@ -44,5 +45,5 @@ export async function buy(server: TestServer, person: Person, wanted: WantedPack
 }
 
 export async function refund(server: TestServer, orderId: string, reason = 'The client asked for it') {
-  return (await server.admin()).call(ordersApi.refund, { params: { orderId }, body: { reason } });
+  return (await server.admin()).call(booksApi.refund, { params: { orderId }, body: { reason } });
 }

@@ -1,7 +1,7 @@
-import type { HeldPayment } from '@mohar/domain/orders/contract';
+import type { HeldPayment } from '@mohar/domain/orders/books-contract';
 import type { ReactNode } from 'react';
 import { DeskPage, Tab } from '@/components/desk/DeskPage';
-import { formatRupees, ordersApi } from '@/components/desk/kit';
+import { formatRupees, booksApi } from '@/components/desk/kit';
 import { pickFrom } from '@/components/desk/Picker';
 import { askFor, type Field } from '@/components/desk/RecordForm';
 import { Records } from '@/components/desk/Records';
@@ -22,7 +22,7 @@ const SETTLEMENTS: Record<string, string> = {
 
 function pickOrder(payableInr: number): Field {
   return pickFrom('Order', {
-    from: ordersApi.listAll,
+    from: booksApi.listAll,
     query: { payableInr },
     optionOf: ({ id, title, clientName, createdAt }) => ({
       value: id,
@@ -34,7 +34,7 @@ function pickOrder(payableInr: number): Field {
 }
 
 function payWithAll({ reference, clientName, heldInr }: HeldPayment): void {
-  askFor(ordersApi.settleHeld, {
+  askFor(booksApi.settleHeld, {
     title: `Pay an order with ${formatRupees(heldInr)}`,
     message: `This uses every transfer that is held from ${clientName}.`,
     fields: { orderId: pickOrder(heldInr) },
@@ -45,7 +45,7 @@ function payWithAll({ reference, clientName, heldInr }: HeldPayment): void {
 }
 
 function settle({ reference, clientName, amountInr, tdsInr }: HeldPayment): void {
-  askFor(ordersApi.settleHeld, {
+  askFor(booksApi.settleHeld, {
     title: `Settle ${formatRupees(amountInr)}`,
     message: clientName
       ? `${clientName} sent this as ${reference}.`
@@ -71,7 +71,7 @@ export function HeldChargesScreen(): ReactNode {
       {(Object.keys(TABS) as HeldPayment['hold'][]).map((hold) => (
         <Tab key={hold} name={hold} label={TABS[hold]} counts={hold === 'held' ? hold : undefined}>
           <Records
-            from={ordersApi.listHeld}
+            from={booksApi.listHeld}
             query={{ hold }}
             columns={{
               From: ({ clientName, reference }) => [clientName ?? 'Unknown payer', reference],

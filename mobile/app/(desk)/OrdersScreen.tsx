@@ -9,7 +9,7 @@ import {
   invoicesApi,
   ListRow,
   openFile,
-  ordersApi,
+  booksApi,
   QueryState,
   Sheet,
   StatusChip,
@@ -21,7 +21,7 @@ import { type RowOf, useReply } from '@/components/desk/requests';
 import { closeSheet, openSheet } from '@/components/desk/sheets';
 import { dayAndTime, inWords } from '@/components/desk/words';
 
-type Order = RowOf<typeof ordersApi.listAll>;
+type Order = RowOf<typeof booksApi.listAll>;
 
 const STATUSES = {
   paid: { label: 'Paid', tone: 'green' },
@@ -33,7 +33,7 @@ const REASON = { label: 'Reason', hint: 'The client sees this on the credit note
 const ISSUED = 'The credit note is issued. Follow the money under Refunds';
 
 function refundPart({ id, title, amountInr, govFeeInr, refundedInr }: Order): void {
-  askFor(ordersApi.refund, {
+  askFor(booksApi.refund, {
     params: { orderId: id },
     title: `Refund part of ${title}`,
     message: `The work goes on, unless you refund all of the ${formatRupees(amountInr - refundedInr)} that is left.`,
@@ -53,7 +53,7 @@ function refundPart({ id, title, amountInr, govFeeInr, refundedInr }: Order): vo
 }
 
 function refundAll({ id, title, clientName, amountInr, refundedInr }: Order): void {
-  askFor(ordersApi.refund, {
+  askFor(booksApi.refund, {
     params: { orderId: id },
     title: `Refund ${title} in full`,
     message: `This ends what ${clientName} bought, except a matter already filed. Its add-ons are orders of their own.`,
@@ -114,7 +114,7 @@ export function OrdersScreen(): ReactNode {
       {([undefined, 'paid', 'refunded'] as const).map((status) => (
         <Tab key={status ?? 'all'} name={status ?? 'all'} label={inWords(status ?? 'all')}>
           <Records
-            from={ordersApi.listAll}
+            from={booksApi.listAll}
             query={{ status }}
             searchBy="Client, payment reference or UTR"
             columns={{

@@ -1,7 +1,7 @@
-import type { Refund } from '@mohar/domain/orders/contract';
+import type { Refund } from '@mohar/domain/orders/books-contract';
 import type { ReactNode } from 'react';
 import { DeskPage, Tab } from '@/components/desk/DeskPage';
-import { call, formatRupees, ordersApi, StatusChip } from '@/components/desk/kit';
+import { call, formatRupees, booksApi, StatusChip } from '@/components/desk/kit';
 import { askFor } from '@/components/desk/RecordForm';
 import { Records } from '@/components/desk/Records';
 import { change } from '@/components/desk/requests';
@@ -17,7 +17,7 @@ const STATES = {
 } as const;
 
 function recordPayment({ id, clientName, amountInr }: Refund): void {
-  askFor(ordersApi.settleRefund, {
+  askFor(booksApi.settleRefund, {
     title: 'Mark this refund as paid',
     message: `First send ${formatRupees(amountInr)} to ${clientName ?? 'the payer'} from your bank.`,
     fields: { bankReference: { label: 'Bank’s reference', required: true } },
@@ -28,13 +28,13 @@ function recordPayment({ id, clientName, amountInr }: Refund): void {
 }
 
 function sendAgain({ id }: Refund): Promise<void> {
-  return change(call(ordersApi.settleRefund, { body: { refund: id } }), 'The refund will be sent again');
+  return change(call(booksApi.settleRefund, { body: { refund: id } }), 'The refund will be sent again');
 }
 
 function Refunds({ owed }: { owed?: boolean }): ReactNode {
   return (
     <Records
-      from={ordersApi.listRefunds}
+      from={booksApi.listRefunds}
       query={{ owed }}
       columns={{
         To: ({ clientName, reference }) => [clientName ?? 'Unknown payer', reference],

@@ -20,7 +20,7 @@ export { describeNature, trackName } from '@mohar/domain/matters/wording';
 export { newsApi } from '@mohar/domain/news/contract';
 export { notificationsApi } from '@mohar/domain/notifications/contract';
 export { operationsApi } from '@mohar/domain/operations/contract';
-export { ordersApi } from '@mohar/domain/orders/contract';
+export { booksApi } from '@mohar/domain/orders/books-contract';
 export { paperworkApi } from '@mohar/domain/paperwork/contract';
 export { registerApi } from '@mohar/domain/register/contract';
 export { describeCoverage, describeRun } from '@mohar/domain/register/describe-coverage';

@@ -1,5 +1,6 @@
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { packageNeededBy } from '@mohar/domain/intake/intake';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { paperworkApi } from '@mohar/domain/paperwork/contract';
 import { samplePng, upload } from '@mohar/test/support/documents';
@@ -57,7 +58,7 @@ test('of two drafts paid at once, one opens a matter and the other is refunded a
   await Promise.all(pages.map((page) => provider.confirm(provider.finish(page))));
   await server.settle();
   expect((await owner.call(mattersApi.list)).items).toHaveLength(1);
-  const { items } = await admin.call(ordersApi.listRefunds);
+  const { items } = await admin.call(booksApi.listRefunds);
   expect(items.filter(({ orderId }) => orders.some(({ id }) => id === orderId))).toMatchObject([
     { cause: 'paid_twice', amountInr: 579900, refundedAt: expect.any(String) },
   ]);

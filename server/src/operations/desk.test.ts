@@ -5,7 +5,7 @@ import { journalApi } from '@mohar/domain/journal/contract';
 import { mattersApi } from '@mohar/domain/matters/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
 import { deskApi } from '@mohar/domain/operations/desk-contract';
-import { ordersApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { registerApi } from '@mohar/domain/register/contract';
 import { describeCoverage } from '@mohar/domain/register/describe-coverage';
 import { staffApi } from '@mohar/domain/teams/contract';
@@ -48,8 +48,8 @@ test('the charts count fees less refunds, loads, and hours from payment to filin
     server.clock.advance(hours * HOUR_MS);
     await move('filed', { applicationNo: String(5_000_000 + hours) });
   }
-  const [order] = (await admin.call(ordersApi.listAll)).items;
-  await admin.call(ordersApi.refund, {
+  const [order] = (await admin.call(booksApi.listAll)).items;
+  await admin.call(booksApi.refund, {
     params: { orderId: order.id },
     body: { reason: 'Late', amountInr: 10_000 },
   });
@@ -87,8 +87,8 @@ test('what waits is counted until it is settled, and accounts staff see only mon
     loads: null,
     filing: null,
   });
-  expect((await clerk.call(ordersApi.listHeld)).items).toMatchObject([{ clientName: 'Imran Khan' }]);
-  const found = await clerk.call(ordersApi.listAll, {
+  expect((await clerk.call(booksApi.listHeld)).items).toMatchObject([{ clientName: 'Imran Khan' }]);
+  const found = await clerk.call(booksApi.listAll, {
     query: { search: 'blue kite', payableInr: amountInr },
   });
   expect(found.items).toMatchObject([{ id: orderId }]);
@@ -154,7 +154,7 @@ test('Assign, from a stale screen, leaves alone a matter that has been taken or 
     });
   await Promise.all([assign(taken, first), assign(taken, first)]);
   await expect(assign(taken, second)).rejects.toThrow('meanwhile gone to Vikram Sen');
-  const { items: orders } = await admin.call(ordersApi.listAll);
+  const { items: orders } = await admin.call(booksApi.listAll);
   await refund(server, orders.find(({ matterId }) => matterId === refunded.id).id);
   await expect(assign(refunded, first)).rejects.toThrow('needs no expert');
 });
@@ -166,7 +166,7 @@ test('records are found and logged by name, and only experts who may act are off
   const { items: matters } = await admin.call(mattersApi.listAll, { query });
   expect(matters).toMatchObject([{ id: matterId, expertName: null }]);
   expect((await admin.call(invoicesApi.list, { query })).items).toMatchObject([{ buyer: 'Zoya Merchant' }]);
-  expect((await admin.call(ordersApi.listAll, { query: { search: '%' } })).items).toEqual([]);
+  expect((await admin.call(booksApi.listAll, { query: { search: '%' } })).items).toEqual([]);
 
   const { items: offered } = await admin.call(expertsApi.list, { query: { threadId: matters[0].threadId } });
   expect(offered.map(({ name }) => name)).not.toContain('Nisha Verma');
@@ -186,7 +186,7 @@ test('a name that hundreds share finds the records of the last of them, and no o
   await paidMatter(server);
   const query = { search: 'kumbhar' };
   expect((await admin.call(mattersApi.listAll, { query })).items).toMatchObject([{ id }]);
-  expect((await admin.call(ordersApi.listAll, { query })).items).toMatchObject([{ id: orderId }]);
+  expect((await admin.call(booksApi.listAll, { query })).items).toMatchObject([{ id: orderId }]);
   expect((await admin.call(invoicesApi.list, { query })).items).toMatchObject([{ orderId }]);
 });
 
@@ -195,7 +195,7 @@ test('accounts staff see a quote’s name in no list or export', async () => {
   const { order } = await quoteOn(matter, 'Secret venture');
   await pay(server, matter.owner, (await order()).id);
   const seen = [
-    JSON.stringify(await clerk.call(ordersApi.listAll)),
+    JSON.stringify(await clerk.call(booksApi.listAll)),
     JSON.stringify(await clerk.call(invoicesApi.list)),
     String(await clerk.call(invoicesApi.export, { query: { from: today(), to: today() } })),
   ];

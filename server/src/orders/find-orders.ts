@@ -2,7 +2,7 @@ import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { notFound } from '@mohar/domain/contract/refusal';
 import { toLatinDigits } from '@mohar/domain/india/digits';
-import type { OrderForAdmin, ordersApi } from '@mohar/domain/orders/contract';
+import { type booksApi, type OrderForAdmin } from '@mohar/domain/orders/books-contract';
 import { referenceOf } from '@mohar/domain/transfers/reference';
 import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
 import { clientIsNamed } from '../accounts/users';
@@ -67,7 +67,7 @@ export async function findPaidClaim(
 export async function listOrders(
   { db }: Work,
   staff: Actor,
-  query: InputOf<typeof ordersApi.listAll>['query'],
+  query: InputOf<typeof booksApi.listAll>['query'],
 ): Promise<Page<Sendable<OrderForAdmin> & { clientName: string; paidBy: string | null }>> {
   const { search } = query;
   let orders = db

@@ -1,3 +1,4 @@
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
 import { MARK_PACKAGE, openPaymentPage, placeOrder, refund } from '@mohar/test/support/orders';
@@ -22,11 +23,11 @@ async function replayAfterRestore() {
   await server.settle();
   const { reference } = result;
   const settle = (hold: string, orderId?: string) =>
-    admin.call(ordersApi.settleHeld, { body: { reference, hold, orderId } });
+    admin.call(booksApi.settleHeld, { body: { reference, hold, orderId } });
   return { asha, lost, reference, settle };
 }
 
-const listed = async (hold?: string) => (await admin.call(ordersApi.listHeld, { query: { hold } })).items;
+const listed = async (hold?: string) => (await admin.call(booksApi.listHeld, { query: { hold } })).items;
 
 test('replayed payments are held, the admin hears once, and each is refunded only on their word', async () => {
   const [first, second] = [await replayAfterRestore(), await replayAfterRestore()];

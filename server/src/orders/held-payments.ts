@@ -1,7 +1,7 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { conflict, notFound } from '@mohar/domain/contract/refusal';
-import type { HeldPayment, ordersApi } from '@mohar/domain/orders/contract';
+import { type booksApi, type HeldPayment } from '@mohar/domain/orders/books-contract';
 import { say } from '@mohar/domain/wording/phrase';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { logChange } from '../platform/admin-log';
@@ -31,7 +31,7 @@ function selectHeld({
 
 export function listHeldPayments(
   work: Work,
-  query: InputOf<typeof ordersApi.listHeld>['query'],
+  query: InputOf<typeof booksApi.listHeld>['query'],
 ): Promise<Page<Sendable<HeldPayment>>> {
   const hold = query.hold ?? 'held';
   return readPage(selectHeld(work).where('hold', '=', hold), query, {
@@ -43,7 +43,7 @@ export function listHeldPayments(
 export function settleHeldPayment(
   work: Work,
   grants: Grants,
-  { reference, hold, orderId = null }: InputOf<typeof ordersApi.settleHeld>['body'],
+  { reference, hold, orderId = null }: InputOf<typeof booksApi.settleHeld>['body'],
 ): Promise<Sendable<HeldPayment>> {
   return inTransaction(work, async (work) => {
     const payment = await selectHeld(work)

@@ -1,5 +1,5 @@
 import type { Price } from '@mohar/domain/invoices/gst';
-import type { HeldPayment } from '@mohar/domain/orders/contract';
+import type { HeldPayment } from '@mohar/domain/orders/books-contract';
 import type { Hook } from '../platform/hooks';
 import type { OrderRow } from './grant';
 

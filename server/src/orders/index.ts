@@ -1,7 +1,9 @@
 import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { keepTranslation } from '@mohar/domain/contract/translations';
 import { GRANT_KINDS } from '@mohar/domain/catalogue/kinds';
-import { type BasketRequest, ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
+import { type BasketRequest, ordersApi } from '@mohar/domain/orders/contract';
+import { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import type { FastifyBaseLogger } from 'fastify';
 import { listPackages } from '../catalogue/find-packages';
 import type { FeatureHost } from '../platform/feature-host';
@@ -95,14 +97,14 @@ export function registerOrders(host: FeatureHost, grants: Grants): void {
     launchPayment(work, reply, params.orderId),
   );
 
-  routes.handle(ordersApi.listAll, ({ work, actor, query }) => listOrders(work, actor, query));
-  routes.handle(ordersApi.refund, async ({ work, actor, params, body }) =>
+  routes.handle(booksApi.listAll, ({ work, actor, query }) => listOrders(work, actor, query));
+  routes.handle(booksApi.refund, async ({ work, actor, params, body }) =>
     orderForStaff(await refundOrder(work, grants, params.orderId, body), actor),
   );
-  routes.handle(ordersApi.listRefunds, ({ work, query }) => listRefunds(work, query));
-  routes.handle(ordersApi.settleRefund, ({ work, body }) => settleRefund(work, body));
-  routes.handle(ordersApi.listHeld, ({ work, query }) => listHeldPayments(work, query));
-  routes.handle(ordersApi.settleHeld, ({ work, body }) => settleHeldPayment(work, grants, body));
+  routes.handle(booksApi.listRefunds, ({ work, query }) => listRefunds(work, query));
+  routes.handle(booksApi.settleRefund, ({ work, body }) => settleRefund(work, body));
+  routes.handle(booksApi.listHeld, ({ work, query }) => listHeldPayments(work, query));
+  routes.handle(booksApi.settleHeld, ({ work, body }) => settleHeldPayment(work, grants, body));
 
   jobs.handle(lookUpJob, async (work, { id }) => lookUpOrder(work, payments(), grants, id));
   jobs.handle(refundJob, (work, { reference, id = reference }) => sendRefund(work, payments(), id));

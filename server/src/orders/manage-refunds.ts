@@ -1,7 +1,7 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import type { Page } from '@mohar/domain/contract/paging';
 import { conflict } from '@mohar/domain/contract/refusal';
-import type { ordersApi, Refund } from '@mohar/domain/orders/contract';
+import { type booksApi, type Refund } from '@mohar/domain/orders/books-contract';
 import { OUTSIDE_CAUSES } from '@mohar/domain/orders/status';
 import { say } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';
@@ -14,7 +14,7 @@ import { newProviderId } from './provider';
 
 export async function listRefunds(
   { db }: Work,
-  query: InputOf<typeof ordersApi.listRefunds>['query'],
+  query: InputOf<typeof booksApi.listRefunds>['query'],
 ): Promise<Page<Sendable<Refund>>> {
   const refunds = db
     .selectFrom('refunds')
@@ -52,7 +52,7 @@ export async function listRefunds(
 /** A new refund takes the stuck one's place, since providers never reuse an id. The next sweep sends it. */
 export function settleRefund(
   work: Work,
-  { refund: id, bankReference }: InputOf<typeof ordersApi.settleRefund>['body'],
+  { refund: id, bankReference }: InputOf<typeof booksApi.settleRefund>['body'],
 ): Promise<void> {
   return inTransaction(work, async (work) => {
     const { db, now } = work;

@@ -1,7 +1,8 @@
 import { may } from '@mohar/domain/access/permissions';
 import { QUOTED } from '@mohar/domain/docket/quotes';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
-import type { Order, OrderForAdmin } from '@mohar/domain/orders/contract';
+import type { OrderForAdmin } from '@mohar/domain/orders/books-contract';
+import type { Order } from '@mohar/domain/orders/contract';
 import { typed } from '@mohar/domain/wording/compose';
 import { type Phrase, say, type Words } from '@mohar/domain/wording/phrase';
 import { sql } from 'kysely';

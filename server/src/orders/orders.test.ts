@@ -1,7 +1,9 @@
 import { TEST_ACCOUNTS } from '@mohar/dev/stand-ins/payment-form';
 import { connectionEvents } from '@mohar/domain/contract/socket';
 import { DAY_MS, MINUTE_MS } from '@mohar/domain/india/dates';
-import { ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
+import { ordersApi } from '@mohar/domain/orders/contract';
+import { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import { word } from '@mohar/domain/wording/phrase';
 import type { Person } from '@mohar/test/support/client';
 import {
@@ -47,7 +49,7 @@ const granted = (person: Person) => notices(person, 'matters');
 /** Why each of the order's charges went back, once the provider's own ledger shows that it did. */
 async function refundsOf(orderId: string | null) {
   await server.settle();
-  const { items } = await admin.call(ordersApi.listRefunds, { query: { limit: 100 } });
+  const { items } = await admin.call(booksApi.listRefunds, { query: { limit: 100 } });
   const refunds = items.filter((item) => item.orderId === orderId);
   for (const { reference, amountInr } of refunds) expect(provider.refunds.get(reference)).toBe(amountInr);
   return refunds.map(({ cause }) => cause);
@@ -72,7 +74,7 @@ describe('ordering', () => {
         taxes: [{ amountInr: 9908 }, { amountInr: 9908 }],
       },
     });
-    expect((await admin.call(ordersApi.listAll, { query: { userId: asha.id } })).items).toEqual([]);
+    expect((await admin.call(booksApi.listAll, { query: { userId: asha.id } })).items).toEqual([]);
   });
 
   test('bad input names its field, and a price cannot be sent', async () => {
@@ -311,8 +313,8 @@ describe('paying', () => {
     for (const each of [page, leftOpen]) await provider.confirm(provider.finish(each));
     expect(await refundsOf(null)).toEqual([]);
     const { reference } = provider.finish(leftOpen);
-    expect((await admin.call(ordersApi.listHeld)).items).toMatchObject([{ reference }]);
-    await admin.call(ordersApi.settleHeld, { body: { reference, hold: 'refunded' } });
+    expect((await admin.call(booksApi.listHeld)).items).toMatchObject([{ reference }]);
+    await admin.call(booksApi.settleHeld, { body: { reference, hold: 'refunded' } });
     expect(await refundsOf(null)).toEqual(['unknown_order']);
     expect(provider.refunds.has(provider.finish(page).reference)).toBe(false);
   });
@@ -416,7 +418,7 @@ test('a refund ends what was bought, once, and is owed until the provider takes 
   vi.spyOn(provider.port, 'refund').mockRejectedValueOnce(new Error('timed out'));
   await Promise.all([refund(server, order.id), refund(server, order.id)]);
   await server.settle();
-  const owed = async () => (await admin.call(ordersApi.listRefunds, { query: { owed: true } })).items;
+  const owed = async () => (await admin.call(booksApi.listRefunds, { query: { owed: true } })).items;
   expect(await owed()).toMatchObject([{ orderId: order.id }]);
   await sweepAfter(DAY_MS);
   expect(await owed()).toEqual([]);
@@ -430,7 +432,7 @@ test('after all of this, the money that the provider holds is exactly the paid o
   const held = provider.charges.filter(
     ({ reference, orderId }) => !provider.refunds.has(reference) && !purgedOrders.has(orderId),
   );
-  const { items } = await admin.call(ordersApi.listAll, { query: { status: 'paid', limit: 100 } });
+  const { items } = await admin.call(booksApi.listAll, { query: { status: 'paid', limit: 100 } });
   expect(new Map(held.map((charge) => [charge.reference, charge.amountPaise]))).toEqual(
     new Map(items.map((order) => [order.pspReference, order.amountInr])),
   );

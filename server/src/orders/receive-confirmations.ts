@@ -1,5 +1,5 @@
 import { Refusal } from '@mohar/domain/contract/refusal';
-import { paymentsApi } from '@mohar/domain/orders/contract';
+import { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import { phrase } from '@mohar/domain/wording/phrase';
 import type { FeatureHost } from '../platform/feature-host';
 import type { Grants } from './grant';

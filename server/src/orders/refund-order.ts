@@ -1,7 +1,7 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
 import { conflict, invalidFields, notFound } from '@mohar/domain/contract/refusal';
 import type { Price } from '@mohar/domain/invoices/gst';
-import type { ordersApi } from '@mohar/domain/orders/contract';
+import type { booksApi } from '@mohar/domain/orders/books-contract';
 import { phrase, say } from '@mohar/domain/wording/phrase';
 import { logChange } from '../platform/admin-log';
 import { announce } from '../platform/hooks';
@@ -14,7 +14,7 @@ import { tellOfRefund } from './notices';
 import { orderForAdmin } from './order-views';
 import { oweRefund } from './refund-charges';
 
-type Asked = InputOf<typeof ordersApi.refund>['body'];
+type Asked = InputOf<typeof booksApi.refund>['body'];
 
 /** Unless told otherwise, the service fee goes back before any of the government's. */
 function shareOf(order: OrderRow, asked: Asked): Price {

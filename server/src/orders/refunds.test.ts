@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@mohar/domain/india/dates';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
 import { buy, orderBody, pay, refund } from '@mohar/test/support/orders';
@@ -27,11 +28,11 @@ async function paidOrder(at = '2031-05-02T10:00:00+05:30') {
     orderId,
     email,
     giveBack: (body = {}) =>
-      settled(admin.call(ordersApi.refund, { params: { orderId }, body: { reason: 'Agreed', ...body } })),
+      settled(admin.call(booksApi.refund, { params: { orderId }, body: { reason: 'Agreed', ...body } })),
     report: (...refunds) => settled(provider.confirm({ ...provider.finish(pspReference), refunds })),
     returned: () => provider.refunds.get(pspReference) ?? 0,
     owed: async () =>
-      (await admin.call(ordersApi.listRefunds, { query: { owed: true } })).items.filter(
+      (await admin.call(booksApi.listRefunds, { query: { owed: true } })).items.filter(
         (item) => item.orderId === orderId,
       ),
   };
@@ -40,7 +41,7 @@ async function paidOrder(at = '2031-05-02T10:00:00+05:30') {
 test('part refunds pay once each, and their credit notes reverse the invoice to the paisa', async () => {
   const { asha, admin, orderId, giveBack, returned } = await paidOrder();
   expect(await giveBack({ amountInr: 33_333 })).toMatchObject({ status: 'paid', refundedInr: 33_333 });
-  expect((await admin.call(ordersApi.listRefunds)).items).toMatchObject([
+  expect((await admin.call(booksApi.listRefunds)).items).toMatchObject([
     { orderId, explanation: 'Part of the order was refunded.' },
   ]);
   await expect(giveBack({ amountInr: 33_333 })).rejects.toThrow('₹333.33 of this order');
@@ -116,7 +117,7 @@ test('a pending refund stays owed, is reported when it fails, and can be sent ag
   expect(failed).toMatchObject({ state: 'failed', note: 'Card closed' });
   expect(mailsTo(email)).toContain('A refund has failed');
 
-  const again = () => admin.call(ordersApi.settleRefund, { body: { refund: failed.id } });
+  const again = () => admin.call(booksApi.settleRefund, { body: { refund: failed.id } });
   await again();
   await expect(again()).rejects.toThrow('already been dealt with');
   await server.sweep();
@@ -128,7 +129,7 @@ test('a refund that is too old for the provider is paid by hand', async () => {
   vi.spyOn(provider.port, 'refund').mockResolvedValueOnce({ state: 'failed', reason: 'Too old' });
   await giveBack();
   const [{ id }] = await owed();
-  await admin.call(ordersApi.settleRefund, { body: { refund: id, bankReference: 'N0123456789' } });
+  await admin.call(booksApi.settleRefund, { body: { refund: id, bankReference: 'N0123456789' } });
   await report({ refundId: id, amountPaise: 579_900, state: 'failed' });
   await server.sweep();
   expect([await owed(), returned()]).toEqual([[], 0]);

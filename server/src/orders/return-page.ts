@@ -1,5 +1,5 @@
 import type { InputOf } from '@mohar/domain/contract/endpoint';
-import type { paymentsApi } from '@mohar/domain/orders/contract';
+import type { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import { APP_CHECKOUT_LINK } from '@mohar/domain/orders/return-link';
 import { inLanguage } from '@mohar/domain/wording/current-language';
 import type { Language } from '@mohar/domain/wording/languages';

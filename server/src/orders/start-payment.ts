@@ -1,7 +1,7 @@
 import { pathOf } from '@mohar/domain/contract/endpoint';
 import { conflict } from '@mohar/domain/contract/refusal';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@mohar/domain/india/dates';
-import { paymentsApi } from '@mohar/domain/orders/contract';
+import { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import type { PaymentWindowKind } from '@mohar/domain/orders/return-link';
 import { MINUTES_TO_PAY } from '@mohar/domain/orders/status';
 import { phrase, say } from '@mohar/domain/wording/phrase';

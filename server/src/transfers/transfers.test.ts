@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { addDays, DAY_MS, dayInIndia } from '@mohar/domain/india/dates';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { ordersApi } from '@mohar/domain/orders/contract';
 import { overviewApi } from '@mohar/domain/overview/contract';
 import { transfersApi } from '@mohar/domain/transfers/contract';
@@ -61,17 +62,17 @@ test('with no gateway, a transfer less TDS pays a basket days later, once, and i
   await expect(confirm({ receivedInr: 1_137_800 })).rejects.toThrow('comes to ₹11,378.00');
   await expect(confirm({ receivedInr: 159_800, tdsInr: 1_000_000 })).rejects.toThrow('cannot be more');
   await Promise.all([1, 2].map(() => confirm({ receivedInr: 1_137_800, tdsInr: 22_000 })));
-  const { items } = await admin.call(ordersApi.listAll, { query: { pspReference: `UTR ${utr}` } });
+  const { items } = await admin.call(booksApi.listAll, { query: { pspReference: `UTR ${utr}` } });
   expect(items.map(({ status }) => status)).toEqual(['paid', 'paid']);
   expect(await pdfAt((await read()).invoiceUrl)).toMatch(/₹110.00.*₹5,689.00/s);
 
   for (const { id } of items) await refund(server, id);
-  const owed = (await admin.call(ordersApi.listRefunds, { query: { owed: true } })).items;
+  const owed = (await admin.call(booksApi.listRefunds, { query: { owed: true } })).items;
   expect(owed.map(({ state, amountInr }) => [state, amountInr]).sort()).toEqual([
     ['by_hand', 568_900],
     ['by_hand', 568_900],
   ]);
-  await expect(admin.call(ordersApi.settleRefund, { body: { refund: owed[0].id } })).rejects.toThrow(
+  await expect(admin.call(booksApi.settleRefund, { body: { refund: owed[0].id } })).rejects.toThrow(
     'only by hand',
   );
 });
@@ -106,7 +107,7 @@ test('money for a cancelled order is held, and pays for the corrected one with i
   await expect(
     admin.call(transfersApi.confirm, { ...corrected, body: { utr, receivedInr: 568_900, tdsInr: 11_000 } }),
   ).rejects.toThrow('among the held payments');
-  await admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${utr}`, hold: 'applied', orderId } });
+  await admin.call(booksApi.settleHeld, { body: { reference: `UTR ${utr}`, hold: 'applied', orderId } });
   expect((await asha.call(ordersApi.get, corrected)).status).toBe('paid');
   expect((await asha.call(transfersApi.get, corrected)).transfer).toMatchObject({
     state: 'confirmed',
@@ -120,7 +121,7 @@ test.each(['refunded', 'kept'])(
   async (hold) => {
     const { asha, params, utr, confirm, read } = await awaited();
     await confirm({ receivedInr: 100_000, hold: true });
-    await admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${utr}`, hold } });
+    await admin.call(booksApi.settleHeld, { body: { reference: `UTR ${utr}`, hold } });
     await expect(confirm({ receivedInr: 100_000, hold: true })).rejects.toThrow(
       /already been recorded|among the held/,
     );
@@ -131,7 +132,7 @@ test.each(['refunded', 'kept'])(
 );
 
 const heldFor = async ({ orderId }) =>
-  (await admin.call(ordersApi.listHeld)).items.filter(({ namedOrder }) => namedOrder === orderId);
+  (await admin.call(booksApi.listHeld)).items.filter(({ namedOrder }) => namedOrder === orderId);
 
 test('two short transfers pay one order, with the TDS of both, and both come back in a refund', async () => {
   const { asha, params, utr, confirm, read } = await awaited();
@@ -147,12 +148,12 @@ test('two short transfers pay one order, with the TDS of both, and both come bac
   const paidBy = `UTR ${utr}, UTR ${rest.utr}`;
   expect(await pdfAt((await read()).invoiceUrl)).toMatch(new RegExp(`${paidBy}.*₹110.00.*₹5,689.00`, 's'));
   expect(await heldFor(params)).toEqual([]);
-  const found = await admin.call(ordersApi.listAll, { query: { search: `utr: ${utr}` } });
+  const found = await admin.call(booksApi.listAll, { query: { search: `utr: ${utr}` } });
   expect(found.items).toMatchObject([{ id: params.orderId, status: 'paid', paidBy }]);
   await refund(server, params.orderId);
-  expect((await admin.call(ordersApi.listRefunds)).items[0].amountInr).toBe(568_900);
+  expect((await admin.call(booksApi.listRefunds)).items[0].amountInr).toBe(568_900);
   const stalePart = { params, body: { reason: 'Agreed', amountInr: 100 } };
-  await expect(admin.call(ordersApi.refund, stalePart)).rejects.toThrow('has been refunded so far');
+  await expect(admin.call(booksApi.refund, stalePart)).rejects.toThrow('has been refunded so far');
 });
 
 test('instalments for a cancelled order stay held, and together pay for its replacement only', async () => {
@@ -162,7 +163,7 @@ test('instalments for a cancelled order stay held, and together pay for its repl
   expect(await confirm({ utr: `${utr}2`, receivedInr: 79_900 })).toMatchObject({ state: 'held', heldInr: 0 });
   expect(await heldFor(params)).toMatchObject([{ heldInr: 579_900 }, { heldInr: 579_900 }]);
   const apply = (orderId) =>
-    admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${utr}`, hold: 'applied', orderId } });
+    admin.call(booksApi.settleHeld, { body: { reference: `UTR ${utr}`, hold: 'applied', orderId } });
   await expect(apply((await awaited()).params.orderId)).rejects.toThrow('not the price');
   await apply((await placeOrder(server, asha, MARK, sampleTrademark())).id);
   expect(await heldFor(params)).toEqual([]);
@@ -173,7 +174,7 @@ test('a held transfer’s figures can be corrected, until it is settled', async 
   const short = { receivedInr: 568_900, hold: true };
   for (const { confirm } of [forgotten, returned]) await confirm(short);
   expect((await forgotten.confirm({ ...short, tdsInr: 11_000 })).state).toBe('confirmed');
-  await admin.call(ordersApi.settleHeld, { body: { reference: `UTR ${returned.utr}`, hold: 'refunded' } });
+  await admin.call(booksApi.settleHeld, { body: { reference: `UTR ${returned.utr}`, hold: 'refunded' } });
   for (const { confirm } of [forgotten, returned])
     await expect(confirm(short)).rejects.toThrow('already been recorded');
 });
@@ -207,10 +208,10 @@ test('unrelated money that is held from the client does not stop two parts from 
 
 /** Marks an order's refunds as paid, and gives their amounts. */
 async function payByHand({ orderId }) {
-  const { items } = await admin.call(ordersApi.listRefunds, { query: { owed: true } });
+  const { items } = await admin.call(booksApi.listRefunds, { query: { owed: true } });
   const owed = items.filter((refund) => refund.orderId === orderId);
   for (const { id } of owed)
-    await admin.call(ordersApi.settleRefund, { body: { refund: id, bankReference: 'N1' } });
+    await admin.call(booksApi.settleRefund, { body: { refund: id, bankReference: 'N1' } });
   return owed.map(({ amountInr }) => amountInr);
 }
 
@@ -232,7 +233,7 @@ test('too much money pays the order, and the excess goes back once, apart from a
 test('a refund that is marked paid takes nothing from the next, and an old shortfall is made up', async () => {
   const { params, confirm } = await awaited();
   await confirm({ receivedInr: 568_900, tdsInr: 11_000 });
-  await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
+  await admin.call(booksApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
   expect(await payByHand(params)).toEqual([10_000]);
   await refund(server, params.orderId);
   expect(await payByHand(params)).toEqual([558_900]);
@@ -254,7 +255,7 @@ test('a mistyped UTR is corrected, held or spent, after which only the mistyped 
   await confirm({ utr: `${utr}X`, receivedInr: 500_000, hold: true });
   await correct('X', '1');
   expect((await confirm({ utr: `${utr}Y`, receivedInr: 79_900 })).utrs).toEqual([`${utr}1`, `${utr}Y`]);
-  await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
+  await admin.call(booksApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
 
   await expect(correct('Y', '1')).rejects.toThrow('already been recorded');
   await Promise.all([correct('Y', '2'), correct('Y', '2')]);
@@ -278,8 +279,8 @@ test('a mistyped UTR is corrected, held or spent, after which only the mistyped 
 test('a refund that is marked paid while its UTR is corrected is not paid again', async () => {
   const { params, utr, confirm } = await awaited();
   await confirm();
-  await admin.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
-  const { items } = await admin.call(ordersApi.listRefunds, { query: { owed: true } });
+  await admin.call(booksApi.refund, { params, body: { reason: 'Agreed', amountInr: 10_000 } });
+  const { items } = await admin.call(booksApi.listRefunds, { query: { owed: true } });
   const { id } = items.find(({ orderId }) => orderId === params.orderId);
   await interleave(
     server,
@@ -299,7 +300,7 @@ test('a line pasted from a bank statement finds its transfer', async () => {
 
 test('a stale screen cannot confirm a paid transfer under another UTR, and a true second one is held', async () => {
   const { utr, confirm } = await awaited();
-  const held = async () => (await admin.call(ordersApi.listHeld)).items.map(({ reference }) => reference);
+  const held = async () => (await admin.call(booksApi.listHeld)).items.map(({ reference }) => reference);
   await confirm();
   await expect(confirm({ utr: `${utr}2` })).rejects.toThrow(`paid under the UTR ${utr}`);
   expect(await held()).not.toContain(`UTR ${utr}2`);
@@ -323,7 +324,7 @@ test('after each refund, a basket’s papers less their TDS come to what is in t
   const { asha, utr, confirm } = await awaited(['Kaveri', 'Tunga', 'Bhadra']);
   const [reference, receivedInr] = [`UTR ${utr}`, 1_739_700 - 33_025];
   await confirm({ receivedInr, tdsInr: 33_025 });
-  const { items } = await admin.call(ordersApi.listAll, { query: { pspReference: reference } });
+  const { items } = await admin.call(booksApi.listAll, { query: { pspReference: reference } });
   async function balance() {
     const papers = await server.db
       .selectFrom('invoices')
@@ -348,7 +349,7 @@ test('after each refund, a basket’s papers less their TDS come to what is in t
   for (const { id: orderId } of items)
     for (const part of [{ amountInr: 33_333 }, { amountInr: 540_000, refundedInr: 33_333 }, {}]) {
       await balance();
-      await admin.call(ordersApi.refund, { params: { orderId }, body: { reason: 'Agreed', ...part } });
+      await admin.call(booksApi.refund, { params: { orderId }, body: { reason: 'Agreed', ...part } });
     }
   expect(await balance()).toBe(0);
 });
@@ -358,15 +359,15 @@ test('a part refund shows on the matter, and accounts staff see the mark nowhere
   const clerk = await accountsStaff(server);
   await confirm();
   const seen = [
-    await clerk.call(ordersApi.refund, { params, body: { reason: 'Agreed', amountInr: 50_000 } }),
-    await clerk.call(ordersApi.listAll),
+    await clerk.call(booksApi.refund, { params, body: { reason: 'Agreed', amountInr: 50_000 } }),
+    await clerk.call(booksApi.listAll),
     await clerk.call(invoicesApi.list),
   ];
   for (const kind of ['invoice', 'credit_note'])
     seen.push(await pdfAt((await clerk.call(invoicesApi.link, { params: { ...params, kind } })).url));
   expect(seen.at(-1)).toContain('₹500.00');
   expect(JSON.stringify(seen)).not.toContain('Secretmark');
-  expect(JSON.stringify(await admin.call(ordersApi.listAll))).toContain('Secretmark');
+  expect(JSON.stringify(await admin.call(booksApi.listAll))).toContain('Secretmark');
   const { orders } = await asha.call(overviewApi.matter, { params: { matterId: (await read()).matterId } });
   expect(orders).toMatchObject([{ isRefunded: false, creditNotes: [{ part: 1, amountInr: 50_000 }] }]);
 });

@@ -13,7 +13,7 @@ import { newsApi } from '@mohar/domain/news/contract';
 import { notificationsApi } from '@mohar/domain/notifications/contract';
 import { operationsApi } from '@mohar/domain/operations/contract';
 import { deskApi } from '@mohar/domain/operations/desk-contract';
-import { ordersApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
 import { watchesApi } from '@mohar/domain/watch/contract';
 import { SAMPLE_POST } from '../../support/news';
 import { newEmail, newPhone } from '../../support/server';
@@ -77,9 +77,9 @@ export const ADMIN_RULES = [
   })),
   admin(docketApi.listOverdue, byExpert),
 
-  admin(ordersApi.listAll, ({ userId }) => ({ query: { userId } })),
-  admin(ordersApi.refund, { body: { reason: 'Asked for' } }),
-  admin(ordersApi.listRefunds),
+  admin(booksApi.listAll, ({ userId }) => ({ query: { userId } })),
+  admin(booksApi.refund, { body: { reason: 'Asked for' } }),
+  admin(booksApi.listRefunds),
   admin(invoicesApi.list, ({ orderId }) => ({ query: { orderId } })),
   admin(invoicesApi.export, ({ today, inDays }) => ({ query: { from: inDays(-7), to: today } })),
 

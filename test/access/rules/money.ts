@@ -1,7 +1,9 @@
 import { catalogueApi } from '@mohar/domain/catalogue/contract';
 import { type GrantKind } from '@mohar/domain/catalogue/kinds';
 import { invoicesApi } from '@mohar/domain/invoices/contract';
-import { ordersApi, paymentsApi } from '@mohar/domain/orders/contract';
+import { booksApi } from '@mohar/domain/orders/books-contract';
+import { ordersApi } from '@mohar/domain/orders/contract';
+import { paymentsApi } from '@mohar/domain/orders/payments-contract';
 import { spendingApi } from '@mohar/domain/spending/contract';
 import { transfersApi } from '@mohar/domain/transfers/contract';
 import { SAMPLE_OWNER, sampleCopyright, samplePatent, sampleTrademark } from '../../support/intakes';
@@ -91,7 +93,7 @@ export const MONEY_RULES = [
   anyone(paymentsApi.returnByPost, { params: { window: 'popup', draftId: crypto.randomUUID() } }),
   linkHolder(paymentsApi.launchPage, unpaid),
   admin(
-    ordersApi.settleRefund,
+    booksApi.settleRefund,
     { body: { refund: 'none', bankReference: 'N123' } },
     { stoppedBy: 'not_stuck' },
   ),
@@ -109,9 +111,9 @@ export const MONEY_RULES = [
   admin(transfersApi.correctUtr, () => ({ body: { mistypedUtr: '999999999998', utr: '999999999997' } }), {
     stoppedBy: 'changed',
   }),
-  admin(ordersApi.listHeld),
+  admin(booksApi.listHeld),
   admin(
-    ordersApi.settleHeld,
+    booksApi.settleHeld,
     ({ heldReference, orderId }) => ({ body: { reference: heldReference, hold: 'applied', orderId } }),
     { stoppedBy: 'paid_twice' },
   ),
