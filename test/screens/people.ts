@@ -5,6 +5,7 @@ const PEOPLE = {
   applicant: { id: '00000000-0000-4000-8000-000000000001', name: 'Asha Rao' },
   expert: { id: '00000000-0000-4000-8000-000000000002', name: 'Meera Iyer' },
   admin: { id: '00000000-0000-4000-8000-000000000003', name: 'Operations' },
+  paralegal: { id: '00000000-0000-4000-8000-000000000004', name: 'Nisha Pillai' },
 };
 
 export function sessionOf(role: Role, details: Partial<Session['user']> = {}): Session {
