@@ -433,7 +433,6 @@ test('after all of this, the money that the provider holds is exactly the paid o
     ({ reference, orderId }) => !provider.refunds.has(reference) && !purgedOrders.has(orderId),
   );
   const { items } = await admin.call(booksApi.listAll, { query: { status: 'paid', limit: 100 } });
-  expect(new Map(held.map((charge) => [charge.reference, charge.amountPaise]))).toEqual(
-    new Map(items.map((order) => [order.pspReference, order.amountInr])),
-  );
+  const paid = new Map(items.map((order) => [order.pspReference, order.amountInr]));
+  expect(new Map(held.map((charge) => [charge.reference, charge.amountPaise]))).toEqual(paid);
 });
