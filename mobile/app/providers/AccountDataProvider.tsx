@@ -4,6 +4,8 @@ import { notificationEvents } from '@mohar/domain/notifications/contract';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useState } from 'react';
+import { AfterFirstPaint } from '@/components/shell/AfterFirstPaint';
+import { Splash } from '@/components/shell/Splash';
 import { useApiQuery } from '@/hooks/useApi';
 import { useSocketEvent } from '@/hooks/useSocket';
 import { createQueryClient, refreshResources, retryFailedQueries } from '@/lib/api/queries';
@@ -30,12 +32,24 @@ export function AccountDataProvider({ session, children }: Props): ReactNode {
       persistOptions={deviceCache.options}
       onSuccess={() => queryClient.invalidateQueries()}
     >
-      <LiveData session={session}>{children}</LiveData>
+      <OnceRestored>
+        {children}
+        {/* The socket waits as its listeners do, so that they miss nothing. */}
+        <AfterFirstPaint>
+          <LiveData token={session.token} />
+        </AfterFirstPaint>
+      </OnceRestored>
     </PersistQueryClientProvider>
   );
 }
 
-function LiveData({ session: { token }, children }: Props): ReactNode {
+function OnceRestored({ children }: { children: ReactNode }): ReactNode {
+  const queryClient = useQueryClient();
+  useEffect(() => keepCacheInLanguage(queryClient), [queryClient]);
+  return useIsRestoring() ? <Splash /> : children;
+}
+
+function LiveData({ token }: { token: string }): null {
   const queryClient = useQueryClient();
   const { data: user } = useApiQuery(accountsService.me, undefined, { persist: false });
 
@@ -44,11 +58,10 @@ function LiveData({ session: { token }, children }: Props): ReactNode {
   useEffect(() => {
     if (user) void updateSessionUser(user);
   }, [user]);
-  useEffect(() => keepCacheInLanguage(queryClient), [queryClient]);
 
   useSocketEvent(connectionEvents.ready, () => refreshResources(queryClient));
   useSocketEvent(connectionEvents.stale, ({ resources }) => refreshResources(queryClient, resources));
   useSocketEvent(notificationEvents.created, () => refreshResources(queryClient, ['notifications']));
 
-  return useIsRestoring() ? null : children;
+  return null;
 }
