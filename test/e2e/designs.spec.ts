@@ -79,7 +79,9 @@ test('journey 21: a design goes from intake to renewal', async ({ server, openAs
   await desk.getByRole('checkbox', { name: /pictures or statements need correcting/ }).click();
   await press(desk, 'Save and tell the client');
   await expect(button(page, 'Add for ₹2,499.00').first()).toBeVisible();
-  await expect(shown(page, formatDay(addMonths(filedOn, 3)))).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: formatDay(addMonths(filedOn, 3), 'D MMMM YYYY') }),
+  ).toBeVisible();
   await save(desk, 'Record “Reply filed”', { 'Date it was filed': filedOn });
   await save(desk, 'Mark as registered', { 'Registration date': filedOn });
   await chooseFile(desk, button(desk, 'Upload certificate'), samplePdf({ name: 'Design certificate.pdf' }));

@@ -17,6 +17,7 @@ import { placeOrder, refund } from '../support/orders';
 import { accountsStaff } from '../support/teams';
 import { advertise, watching } from '../support/watch';
 import { accessibilityFaults, expectAccessible } from './accessibility';
+import { consoleFaults } from './console-faults';
 import { button, field, press } from './controls';
 import { act, fillPerson, openSection, row, submit, tile } from './desk-steps';
 import { chip, fillFields, select } from './fill-intake';
@@ -54,11 +55,7 @@ test('every screen of the desk is accessible, and shows no id, JSON or paise', a
   const { admin } = await seedDemo(server, { oneIn: 100 });
   await assignedMatter(server);
   const page = await openAs(admin, '/', DESKTOP);
-  const faults: string[] = [];
-  page.on(
-    'console',
-    (message) => ['error', 'warning'].includes(message.type()) && faults.push(message.text()),
-  );
+  const faults = consoleFaults(page);
   await expect(page).toHaveURL(/\/desk$/);
   const sections = page.getByRole('navigation').getByRole('link');
   await expect(sections).toHaveCount(17);

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { seedDemo } from '../support/demo';
 import { demoRecords } from '../support/demo-records';
 import { accessibilityFaults } from './accessibility';
+import { consoleFaults } from './console-faults';
 import { DESKTOP, expect, test } from './fixtures';
 import { layoutFaults } from './layout-faults';
 
@@ -15,13 +16,8 @@ const EXPERT =
 
 /** Opens each path as the browser's Forward button would, which spares a page load. Neighbours need different titles. */
 async function faultsOn(page: Page, paths: string[], findFaults = accessibilityFaults) {
-  const faults: string[] = [];
+  const faults = consoleFaults(page);
   let waiting = 0;
-  page.on(
-    'console',
-    (message) =>
-      ['error', 'warning'].includes(message.type()) && faults.push(`${page.url()}: ${message.text()}`),
-  );
   await page.getByRole('navigation').waitFor();
   await page.waitForLoadState('networkidle');
   page.on(

@@ -10,7 +10,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { currentSession } from '@/lib/api/session';
 import { choosePackage } from '@/lib/drafts/draftActions';
-import { createDraft, readDraft, saveDraft } from '@/lib/drafts/drafts';
+import { createDraft, draftStore, readDraft, saveDraft } from '@/lib/drafts/drafts';
 import { termsOf } from '@/lib/drafts/purchaseOf';
 import { goBack } from '@/lib/navigation/navigate';
 import { fileStore } from '@/lib/offline/files';
@@ -186,4 +186,11 @@ describe('the expert', () => {
     expect(setStringAsync).toHaveBeenCalledWith('Kaapi Katte');
     expect(await screen.findByText('Your client has not approved your amendment')).toBeOnTheScreen();
   });
+});
+
+test('a draft that is opened again while it is being saved has its latest answers', async () => {
+  currentSession.set(sessionOf('applicant'));
+  const { id } = await createDraft(TRADEMARK, { intake: { markText: 'Kav' } });
+  void saveDraft(id, { intake: { markText: 'Kaveri' } });
+  expect(await draftStore.list()).toMatchObject([{ intake: { markText: 'Kaveri' } }]);
 });

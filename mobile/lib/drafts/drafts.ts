@@ -6,7 +6,7 @@ import { toast } from '../toast';
 import { discardKeptFile } from '../files/keptFiles';
 import { type FileChoice, isKept } from '../files/pickedFile';
 import { newId } from '../newId';
-import { recordStore } from '../offline/records';
+import { type RecordStore, recordStore } from '../offline/records';
 
 interface ChosenPackage {
   service: ServiceType;
@@ -44,7 +44,9 @@ export type DraftContent = { intake?: object; title?: string | null } & Pick<Dra
 
 type Changes = Partial<Omit<Draft, 'id' | 'intake' | 'updatedAt'>> & DraftContent;
 
-export const draftStore = recordStore<Draft>('drafts');
+const rows = recordStore<Draft>('drafts');
+// A form that opened on a draft still being saved would write the older answers back.
+export const draftStore: RecordStore<Draft> = { ...rows, list: () => inTurn(rows.list) };
 
 const unsaved = new Map<string, Changes>();
 let lastTurn: Promise<unknown> = Promise.resolve();
