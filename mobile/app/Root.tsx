@@ -40,9 +40,13 @@ async function restoreAccount(): Promise<void> {
   await restoreLanguage();
 }
 
-function ReleaseSync(): null {
+function ToastsAndReleases(): ReactNode {
   useEffect(() => void Promise.allSettled([keepLatestRelease()]), []);
-  return null;
+  return (
+    <InShownLanguage>
+      <ToastHost />
+    </InShownLanguage>
+  );
 }
 
 export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode {
@@ -74,10 +78,7 @@ export function Root({ pushGateway }: { pushGateway?: PushGateway }): ReactNode 
             </SessionContext>
           </UpdateGate>
           <AfterFirstPaint>
-            <InShownLanguage>
-              <ToastHost />
-            </InShownLanguage>
-            <ReleaseSync />
+            <ToastsAndReleases />
           </AfterFirstPaint>
         </ThemeProvider>
       </SafeAreaProvider>

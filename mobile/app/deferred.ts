@@ -1,9 +1,12 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each part runs only when it is first shown */
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentType } from 'react';
 import type { RoutedScreen } from '@/lib/navigation/screens';
 
 // All that signing in does not need. No other target of an `import()` may share a module with it:
 // Metro moves what they share into a script that browsers load before anything shows.
+
+export const iconFont = Ionicons.font;
 
 export const signedInApp = (): typeof import('./SignedInApp') => require('./SignedInApp');
 

@@ -1,14 +1,16 @@
 import type { ComponentType, ReactNode } from 'react';
 import { lazyWithRetry } from '@/components/shell/lazyWithRetry';
-import { loadOtherFonts } from '@/lib/loadFonts';
+import { loadFonts, loadOtherFonts } from '@/lib/loadFonts';
 
 type Deferred = typeof import('./deferred');
 
 let deferred: Deferred | undefined;
 
 export async function loadDeferred(): Promise<Deferred> {
-  [deferred] = await Promise.all([import('./deferred'), loadOtherFonts()]);
-  return deferred;
+  const [parts] = await Promise.all([import('./deferred'), loadOtherFonts()]);
+  await loadFonts(parts.iconFont);
+  deferred = parts;
+  return parts;
 }
 
 /** A component from the second script. Once that has come, it shows with no placeholder. */

@@ -2,12 +2,11 @@ import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { type FontSource, loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
 
 /** Never rejects: text in the system's font is better than no screen. */
-async function loadFonts(fonts: Record<string, FontSource>): Promise<void> {
+export async function loadFonts(fonts: Record<string, FontSource>): Promise<void> {
   const loading = Promise.allSettled([loadAsync(fonts)]);
   // A browser sets its text again when a font arrives.
   if (Platform.OS !== 'web') await loading;
@@ -19,5 +18,5 @@ export function loadEntryFonts(): Promise<void> {
 }
 
 export function loadOtherFonts(): Promise<void> {
-  return loadFonts({ Poppins_500Medium, Poppins_700Bold, ...Ionicons.font });
+  return loadFonts({ Poppins_500Medium, Poppins_700Bold });
 }

@@ -1,13 +1,14 @@
 import type { HomeOverview } from '@mohar/domain/overview/contract';
 import { greetingAt } from '@mohar/domain/overview/greeting';
 import { say } from '@mohar/domain/wording/phrase';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { AskForEmail } from '@/components/account/AskForEmail';
 import { NextCall } from '@/components/calls/NextCall';
 import { Columns, Grid, ListRow, QueryState, RowGroup, Screen } from '@/components/common';
 import { HomeDeadlines } from '@/components/docket/HomeDeadlines';
 import { ActiveMatters } from '@/components/home/ActiveMatters';
 import { FirstFiling } from '@/components/home/FirstFiling';
+import { MoreServicesSheet } from '@/components/home/MoreServicesSheet';
 import { NeedsYou } from '@/components/home/NeedsYou';
 import { ServiceTiles } from '@/components/home/ServiceTiles';
 import { SmsReminderNotice } from '@/components/home/SmsReminderNotice';
@@ -26,6 +27,9 @@ export default function HomeScreen(): ReactNode {
   const home = query.data;
   const { name } = useUser();
   const now = useNow();
+  // Kept here, since the tiles move about as matters change.
+  const [showsMore, setShowsMore] = useState(false);
+  const tiles = <ServiceTiles onMore={() => setShowsMore(true)} />;
   return (
     <Screen
       title={say('screens.Home')}
@@ -37,15 +41,16 @@ export default function HomeScreen(): ReactNode {
       {/* Drafts are on the device, so they show even when the server cannot be reached. */}
       <UnfinishedDrafts />
       {home && home.counts.all > 0 ? (
-        <Portfolio home={home} />
+        <Portfolio home={home} tiles={tiles} />
       ) : (
         <>
           <QueryState query={query}>{(loaded) => loaded.hasPaid && <Figures home={loaded} />}</QueryState>
-          <ServiceTiles />
+          {tiles}
         </>
       )}
       <SmsReminderNotice />
       {home?.hasPaid && <AskForEmail />}
+      {showsMore && <MoreServicesSheet onClose={() => setShowsMore(false)} />}
     </Screen>
   );
 }
@@ -64,7 +69,7 @@ function Figures({ home }: { home: HomeOverview }): ReactNode {
   );
 }
 
-function Portfolio({ home }: { home: HomeOverview }): ReactNode {
+function Portfolio({ home, tiles }: { home: HomeOverview; tiles: ReactNode }): ReactNode {
   const { isDesktop } = useResponsive();
   const work = (
     <>
@@ -75,7 +80,7 @@ function Portfolio({ home }: { home: HomeOverview }): ReactNode {
   const services = (
     <>
       <Figures home={home} />
-      <ServiceTiles />
+      {tiles}
       <RowGroup>
         <ListRow
           icon="search"

@@ -1,11 +1,10 @@
 import type { ServiceType } from '@mohar/domain/catalogue/kinds';
 import { trackName } from '@mohar/domain/matters/wording';
 import { say } from '@mohar/domain/wording/phrase';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActionTile, Grid, SectionHeading, Stack } from '@/components/common';
 import { navigate } from '@/lib/navigation/navigate';
 import { SERVICE_LOOKS } from '@/lib/serviceLooks';
-import { MoreServicesSheet } from './MoreServicesSheet';
 
 const TILES: ServiceType[] = ['trademark', 'copyright', 'patent', 'watch', 'renewal', 'consult'];
 
@@ -16,13 +15,12 @@ function openService(service: ServiceType): void {
   else navigate('Packages', { service });
 }
 
-export function ServiceTiles(): ReactNode {
-  const [showsMore, setShowsMore] = useState(false);
+export function ServiceTiles({ onMore }: { onMore: () => void }): ReactNode {
   return (
     <Stack>
       <SectionHeading
         title={say('home.services')}
-        action={{ label: say('home.services.more'), onPress: () => setShowsMore(true) }}
+        action={{ label: say('home.services.more'), onPress: onMore }}
       />
       <Grid minWidth={88}>
         {TILES.map((service) => (
@@ -35,7 +33,6 @@ export function ServiceTiles(): ReactNode {
           />
         ))}
       </Grid>
-      {showsMore && <MoreServicesSheet onClose={() => setShowsMore(false)} />}
     </Stack>
   );
 }
