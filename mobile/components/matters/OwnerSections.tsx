@@ -6,19 +6,14 @@ import { MatterBrand } from '@/components/brands/MatterBrand';
 import { NextCall } from '@/components/calls/NextCall';
 import { Columns, HelpBanner, Notice } from '@/components/common';
 import { MatterCopy } from '@/components/copies/MatterCopy';
-import { AddOnOffers } from '@/components/docket/AddOnOffers';
 import { MatterDeadlines } from '@/components/docket/MatterDeadlines';
-import { OppositionsCard } from '@/components/docket/OppositionsCard';
-import { QuoteRequests } from '@/components/docket/Quotes';
 import type { DocketPartProps } from '@/components/docket/tasks';
-import { DraftsWaiting, MatterDrafts } from '@/components/drafting/MatterDrafts';
+import { MatterDrafts } from '@/components/drafting/MatterDrafts';
 import { ReadALetter } from '@/components/inbox/ReadALetter';
 import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
-import { MatterAmendment, MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
-import { MatterTracking, MissingDateNotice } from '@/components/portfolio/MatterTracking';
+import { MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
 import { awaitsRenewal, MatterRenewal } from '@/components/renewals/MatterRenewal';
 import { MatterDocuments } from '@/components/requests/MatterDocuments';
-import { MatterRequests } from '@/components/requests/MatterRequests';
 import { MatterOpposition } from '@/components/watch/MatterOpposition';
 import { useResponsive } from '@/hooks/useResponsive';
 import { ExpertContact } from './Contacts';
@@ -27,7 +22,7 @@ import { MatterOrders } from './MatterOrders';
 import { MatterParticulars } from './MatterParticulars';
 import { MatterTimeline } from './MatterTimeline';
 import { OwnerActions } from './OwnerActions';
-import { StoryCard } from './StoryCard';
+import { WhereItStands } from './WhereItStands';
 
 /** What needs the owner comes first, then whom to ask, then the record. */
 export function OwnerSections(told: DocketPartProps & { story: Story }): ReactNode {
@@ -56,15 +51,7 @@ export function OwnerSections(told: DocketPartProps & { story: Story }): ReactNo
     <Columns
       main={
         <>
-          <MissingDateNotice matter={matter} />
-          <StoryCard {...told} />
-          <MatterTracking matter={matter} />
-          <MatterRequests matter={matter} />
-          <MatterAmendment matter={matter} />
-          <DraftsWaiting matter={matter} />
-          <AddOnOffers matter={matter} />
-          <QuoteRequests matter={matter} />
-          <OppositionsCard matter={matter} stage={story.stage} />
+          <WhereItStands {...told} />
           {isRenewable && <MatterRenewal matter={matter} />}
           {symbol && isSymbolNews && (
             <HelpBanner icon={symbol.symbol} title={symbol.title} message={symbol.message} />

@@ -7,19 +7,14 @@ import { ClientContact } from '@/components/clients/ClientContact';
 import { Columns } from '@/components/common';
 import { PrivateNotes } from '@/components/console/PrivateNotes';
 import { MatterCopy } from '@/components/copies/MatterCopy';
-import { AddOnOffers } from '@/components/docket/AddOnOffers';
 import { MatterDeadlines } from '@/components/docket/MatterDeadlines';
-import { OppositionsCard } from '@/components/docket/OppositionsCard';
-import { QuoteRequests } from '@/components/docket/Quotes';
 import type { DocketPartProps } from '@/components/docket/tasks';
-import { DraftsWaiting, MatterDrafts } from '@/components/drafting/MatterDrafts';
+import { MatterDrafts } from '@/components/drafting/MatterDrafts';
 import { MatterNameCheck } from '@/components/nameCheck/MatterNameCheck';
-import { MatterAmendment, MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
+import { MatterPaperwork } from '@/components/paperwork/MatterPaperwork';
 import { EntryActions } from '@/components/portfolio/EntryActions';
-import { MatterTracking, MissingDateNotice } from '@/components/portfolio/MatterTracking';
 import { MatterRenewal } from '@/components/renewals/MatterRenewal';
 import { MatterDocuments } from '@/components/requests/MatterDocuments';
-import { MatterRequests } from '@/components/requests/MatterRequests';
 import { MatterTasks } from '@/components/team/MatterTasks';
 import { MatterOpposition } from '@/components/watch/MatterOpposition';
 import { useResponsive } from '@/hooks/useResponsive';
@@ -28,7 +23,7 @@ import { MatterLinks } from './MatterLinks';
 import { MatterOrders } from './MatterOrders';
 import { MatterParticulars } from './MatterParticulars';
 import { MatterTimeline } from './MatterTimeline';
-import { StoryCard } from './StoryCard';
+import { WhereItStands } from './WhereItStands';
 
 export function StaffSections(told: DocketPartProps & { story: Story }): ReactNode {
   const { matter, story } = told;
@@ -52,15 +47,7 @@ export function StaffSections(told: DocketPartProps & { story: Story }): ReactNo
     <Columns
       main={
         <>
-          <MissingDateNotice matter={matter} />
-          <StoryCard {...told} />
-          <MatterTracking matter={matter} />
-          <MatterRequests matter={matter} />
-          <MatterAmendment matter={matter} />
-          <DraftsWaiting matter={matter} />
-          <AddOnOffers matter={matter} />
-          <QuoteRequests matter={matter} />
-          <OppositionsCard matter={matter} stage={story.stage} />
+          <WhereItStands {...told} />
           <MatterDeadlines {...told} />
           <MatterTogether matter={matter} />
           <NextCall call={matter.nextCall} />
