@@ -26,7 +26,7 @@ import { MatterTimeline } from './MatterTimeline';
 import { WhereItStands } from './WhereItStands';
 
 export function StaffSections(told: DocketPartProps & { story: Story }): ReactNode {
-  const { matter, story } = told;
+  const { matter } = told;
   const { isDesktop } = useResponsive();
   const isUnfiled = awaitsFiling(matter.status);
   const controls = (
