@@ -4,8 +4,8 @@ import { AppText } from '@/components/common';
 import { useResponsive } from '@/hooks/useResponsive';
 import { makeStyles } from '@/hooks/useTheme';
 
-const LETTER_WIDTH = 8;
-const MOST_LETTERS = 10;
+const LETTER_WIDTH = 9;
+const MOST_LETTERS = 15;
 const PADDING = 6;
 
 /** Wide enough for its words, with spare room going to the columns that say most. */
